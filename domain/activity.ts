@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { idField, pageQuery } from './fields';
+
+export const TARGET_TYPES = ['vehicle', 'transport', 'order', 'quote', 'invoice'] as const;
+export type TargetType = (typeof TARGET_TYPES)[number];
+
+/** One field's move. Places, people and organisations appear by name, as they were called then. */
+const changeSchema = z.object({
+  field: z.string(),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const activitySchema = z.object({
+  id: z.string(),
+  target_type: z.enum(TARGET_TYPES),
+  target_id: z.string(),
+  actor_id: z.string(),
+  actor_name: z.string(),
+  /** A stable key for programs, such as `stage_changed`. */
+  action: z.string(),
+  /** The same in words, such as "Moved to Ready". */
+  summary: z.string(),
+  changes: z.array(changeSchema),
+  note: z.string().nullable(),
+  /** When it happened, which is earlier than `created_at` for a late tap or an offline inspection. */
+  occurred_at: z.string(),
+  created_at: z.string(),
+});
+export type Activity = z.infer<typeof activitySchema>;
+
+export const activityQuery = pageQuery.extend({
+  target_type: z.enum(TARGET_TYPES).optional(),
+  target_id: idField.optional(),
+});
+
+/** The fields whose values differ, as changes. */
+export function changesBetween<Field extends string>(
+  before: Record<Field, string | number | null>,
+  after: Record<Field, string | number | null>,
+): Change[] {
+  const asText = (value: string | number | null): string | null =>
+    value === null || value === '' ? null : String(value);
+  return (Object.keys(after) as Field[])
+    .map((field) => ({ field, from: asText(before[field]), to: asText(after[field]) }))
+    .filter(({ from, to }) => from !== to);
+}

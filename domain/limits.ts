@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  importRows: 5000,
+  importBytes: 20 * MEGABYTE,
+  photosPerRecord: 30,
+  photoBytes: 25 * MEGABYTE,
+  photoPixels: 64_000_000,
+  /** The phone cuts a photo's longer side to this before storing it. */
+  photoEdge: 2048,
+  vehiclesPerBooking: 50,
+  linesPerQuote: 200,
+  jsonBytes: MEGABYTE,
+  pageItems: 200,
+  yardVehicles: 5000,
+  /** Counts stop one past this, and the app shows "999+". */
+  count: 999,
+} as const;

@@ -1,0 +1,19 @@
+import { DateTime, IANAZone } from 'luxon';
+import * as z from 'zod';
+
+export const zoneField = z
+  .string()
+  .max(64)
+  .refine((zone) => IANAZone.isValidZone(zone), 'Use a time zone such as Europe/Amsterdam');
+
+/** The calendar day (YYYY-MM-DD) that a moment falls on in a zone. */
+export function dayIn(zone: string, moment: Date | string = new Date()): string {
+  return DateTime.fromJSDate(new Date(moment), { zone }).toFormat('yyyy-MM-dd');
+}
+
+/** A day's first moment and the next day's, which a clock change puts 23 or 25 hours apart. */
+export function dayBounds(zone: string, day: string): { start: string; end: string } {
+  const start = DateTime.fromISO(day, { zone });
+  const end = start.plus({ days: 1 }).startOf('day');
+  return { start: start.toJSDate().toISOString(), end: end.toJSDate().toISOString() };
+}

@@ -1,0 +1,54 @@
+import type { VehicleStatus } from './vehicle';
+
+/** In the order that settles a tie in time. */
+const EVENT_KINDS = ['creation', 'loading', 'delivery', 'edit', 'inspection'] as const;
+
+/** Something that happened to a vehicle. A field that it did not set is null. */
+export interface VehicleEvent {
+  kind: (typeof EVENT_KINDS)[number];
+  /** The vehicle, edit, transport or inspection that it comes from. */
+  source_id: string;
+  at: string;
+  status: VehicleStatus | null;
+  location_id: string | null;
+  mileage_km: number | null;
+  /** Whether a person vouched for the mileage, so that it counts even when it is lower. */
+  confirmed: boolean;
+  /** The pickup that an inspection completed. */
+  transport_id: string | null;
+}
+
+export interface VehicleState {
+  status: VehicleStatus;
+  location_id: string | null;
+  mileage_km: number | null;
+  /** Inspections whose unconfirmed reading is lower than the one before it. */
+  doubted_ids: string[];
+}
+
+function inOrderOfHappening(events: readonly VehicleEvent[]): VehicleEvent[] {
+  const timeOf = (event: VehicleEvent): number => {
+    if (event.kind === 'creation') return Number.MIN_SAFE_INTEGER;
+    // A driver who taps late must not overrule the yard that has already received the car.
+    const receipts = events.filter((other) => other.transport_id === event.source_id);
+    return Math.min(...[event, ...receipts].map(({ at }) => Date.parse(at)));
+  };
+  return events
+    .map((event) => ({ event, time: timeOf(event), rank: EVENT_KINDS.indexOf(event.kind) }))
+    .sort((a, b) => a.time - b.time || a.rank - b.rank || (a.event.source_id < b.event.source_id ? -1 : 1))
+    .map(({ event }) => event);
+}
+
+/** Status, location and mileage each come from the event that happened last among those that set them. */
+export function vehicleState(events: readonly VehicleEvent[], hasOrderInProgress: boolean): VehicleState {
+  const state: VehicleState = { status: 'incoming', location_id: null, mileage_km: null, doubted_ids: [] };
+  for (const event of inOrderOfHappening(events)) {
+    state.status = event.status ?? state.status;
+    state.location_id = event.location_id ?? state.location_id;
+    if (event.mileage_km === null) continue;
+    if (event.confirmed || event.mileage_km >= (state.mileage_km ?? 0)) state.mileage_km = event.mileage_km;
+    else state.doubted_ids.push(event.source_id);
+  }
+  const isParked = state.status === 'in_stock' || state.status === 'returned';
+  return hasOrderInProgress && isParked ? { ...state, status: 'in_work' } : state;
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, opendir, readFile, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+export interface StoredFile {
+  key: string;
+  writtenAt: Date;
+}
+
+/** Where photos live. A key is a relative path such as `3f/3f2a….jpg`. */
+export interface MediaStore {
+  /** Resolves once the bytes would survive a power cut. A reader never sees half a file. */
+  write(key: string, bytes: Buffer): Promise<void>;
+  read(key: string): Promise<Buffer | null>;
+  remove(key: string): Promise<void>;
+  /** Every file, what an interrupted write left behind included. */
+  list(): AsyncIterable<StoredFile>;
+}
+
+const SAFE_KEY = /^(?:[\w-]+\/)?[\w-][\w.-]*$/;
+
+function orNullIfAbsent(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
+async function flushDirectory(directory: string): Promise<void> {
+  // Windows cannot open a directory, and journals its entries by itself.
+  if (process.platform === 'win32') return;
+  const handle = await open(directory, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+export function diskMedia(directory: string): MediaStore {
+  const pathOf = (key: string): string => {
+    if (!SAFE_KEY.test(key)) throw new Error(`Not a media key: ${key}`);
+    return path.join(directory, key);
+  };
+
+  async function* filesUnder(prefix: string): AsyncGenerator<StoredFile> {
+    for await (const entry of (await opendir(path.join(directory, prefix)).catch(orNullIfAbsent)) ?? []) {
+      const key = prefix + entry.name;
+      if (!SAFE_KEY.test(key)) continue;
+      if (entry.isDirectory()) yield* filesUnder(`${key}/`);
+      else {
+        const stats = await stat(pathOf(key)).catch(orNullIfAbsent);
+        if (stats) yield { key, writtenAt: stats.mtime };
+      }
+    }
+  }
+
+  return {
+    async write(key, bytes) {
+      const target = pathOf(key);
+      const folder = path.dirname(target);
+      if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flushDirectory(path.dirname(folder));
+      const partial = `${target}.${randomUUID()}.part`;
+      try {
+        const file = await open(partial, 'wx', 0o600);
+        await file
+          .writeFile(bytes)
+          .then(() => file.sync())
+          .finally(() => file.close());
+        await rename(partial, target);
+      } catch (error) {
+        await rm(partial, { force: true });
+        throw error;
+      }
+      await flushDirectory(folder);
+    },
+    read: async (key) => readFile(pathOf(key)).catch(orNullIfAbsent),
+    remove: async (key) => rm(pathOf(key), { force: true }),
+    list: () => filesUnder(''),
+  };
+}
+
+/** The stand-in for tests and the demo. */
+export function memoryMedia(): MediaStore {
+  const files = new Map<string, { bytes: Buffer; writtenAt: Date }>();
+  return {
+    write: async (key, bytes) => void files.set(key, { bytes, writtenAt: new Date() }),
+    read: async (key) => files.get(key)?.bytes ?? null,
+    remove: async (key) => void files.delete(key),
+    async *list() {
+      for (const [key, { writtenAt }] of [...files]) yield { key, writtenAt };
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { setImmediate } from 'node:timers/promises';
+import type pg from 'pg';
+
+const INTERVAL_MS = 60_000;
+
+// Autovacuum's own rule, so that a table is read only when enough of it has changed.
+const TABLES_DUE = `
+  select stats.relid::regclass::text as name
+  from pg_stat_user_tables stats join pg_class on pg_class.oid = stats.relid
+  where greatest(n_dead_tup, n_mod_since_analyze) > 50 + 0.1 * greatest(reltuples, 0)`;
+
+export interface Upkeep {
+  /** Runs a round at once, as after an import. A failure goes to `onError`. */
+  now(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Holds the one connection for a single statement, so that requests get their turn between tables. */
+async function runAsOwner<Row extends pg.QueryResultRow>(pool: pg.Pool, statement: string): Promise<Row[]> {
+  await setImmediate();
+  const client = await pool.connect();
+  let resting = false;
+  try {
+    await client.query('reset role');
+    try {
+      return (await client.query<Row>(statement)).rows;
+    } finally {
+      await client.query('set role yardline_rest');
+      resting = true;
+    }
+  } finally {
+    // A connection that still has the owner's rights must never serve a request.
+    client.release(!resting);
+  }
+}
+
+async function runRound(pool: pg.Pool): Promise<void> {
+  await runAsOwner(pool, 'select pg_stat_force_next_flush()');
+  for (const { name } of await runAsOwner<{ name: string }>(pool, TABLES_DUE)) {
+    await runAsOwner(pool, `vacuum (analyze) ${name}`);
+  }
+  await runAsOwner(pool, 'checkpoint');
+}
+
+/** The embedded database has no background workers: without this, its tables and its log only ever grow. */
+export function startUpkeep(pool: pg.Pool, onError: (error: unknown) => void): Upkeep {
+  let rounds = Promise.resolve();
+  const now = (): Promise<void> => (rounds = rounds.then(() => runRound(pool)).catch(onError));
+  const timer = setInterval(now, INTERVAL_MS).unref();
+  return {
+    now,
+    stop: () => {
+      clearInterval(timer);
+      return rounds;
+    },
+  };
+}

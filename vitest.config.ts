@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Starting a database takes seconds, and many more on a busy two-core machine.
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    allowOnly: false,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
+      { extends: true, test: { name: 'api', include: ['server/**/*.test.ts'] } },
+      { extends: true, test: { name: 'system', include: ['e2e/**/*.test.ts'], testTimeout: 600_000 } },
+    ],
+  },
+});

@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { dayField, flagParam, idField, pageQuery } from './fields';
+import { TRANSPORT_FLAGS, TRANSPORT_STATUSES, TRANSPORT_TYPES } from './transport';
+
+/** `GET /transports`. Filters combine; `q` finds a number, plate, VIN, make, model or address. */
+export const transportQuery = pageQuery.extend({
+  status: z.enum(TRANSPORT_STATUSES).optional(),
+  /** True for requested, scheduled and in transit; false for the ended ones. */
+  open: flagParam.optional(),
+  /** The window overlaps today in the owner's zone, or it is in transit. */
+  today: flagParam.optional(),
+  /** It has any flag. */
+  attention: flagParam.optional(),
+  flag: z.enum(TRANSPORT_FLAGS).optional(),
+  /** The window overlaps this day in the owner's zone. */
+  day: dayField.optional(),
+  type: z.enum(TRANSPORT_TYPES).optional(),
+  /** Either end. */
+  location_id: idField.optional(),
+  from_location_id: idField.optional(),
+  to_location_id: idField.optional(),
+  carrier_org_id: idField.optional(),
+  vehicle_id: idField.optional(),
+  /** By the window's start. Work to do lists the earliest first, and history the latest. */
+  sort: z.enum(['earliest', 'latest']).optional(),
+});
+export type TransportQuery = z.output<typeof transportQuery>;
+
+/** `GET /transports/counts` takes the list's filters. */
+export const boardQuery = transportQuery.omit({ limit: true, cursor: true });
+export type BoardQuery = z.output<typeof boardQuery>;
+
+/** Every count stops one past `LIMITS.count`. */
+export const boardCountsSchema = z.object({
+  /** What each pill would show: these heed search, type, location, carrier and vehicle only. */
+  pills: z.object({
+    attention: z.number(),
+    today: z.number(),
+    open: z.number(),
+    requested: z.number(),
+    scheduled: z.number(),
+    in_transit: z.number(),
+  }),
+  /** The filtered list by the day its windows start. Days past its first thousand rows are left out. */
+  days: z.array(z.object({ day: z.string(), count: z.number() })),
+});
+export type BoardCounts = z.infer<typeof boardCountsSchema>;
+
+const recentPlaceSchema = z.object({
+  address: z.string(),
+  /** Set when the place is one of the organisation's own. */
+  location_id: z.string().nullable(),
+  contact_name: z.string().nullable(),
+  contact_phone: z.string().nullable(),
+});
+export type RecentPlace = z.infer<typeof recentPlaceSchema>;
+
+/** `GET /transports/places`: the ends of recent bookings, latest first, each with its last contact. */
+export const recentPlacesSchema = z.object({ items: z.array(recentPlaceSchema) });
+export type RecentPlaces = z.infer<typeof recentPlacesSchema>;

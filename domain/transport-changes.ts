@@ -1,0 +1,55 @@
+import { changesBetween, type Change } from './activity';
+import {
+  placeName,
+  TRANSPORT_STATUS_LABELS,
+  TRANSPORT_TYPE_LABELS,
+  type Transport,
+  type TransportEnd,
+} from './transport';
+import { momentInWords, windowInWords } from './transport-window';
+import { callSign } from './vehicle';
+
+/** The `field` of each change on a transport's timeline. */
+export const TRANSPORT_FIELD_LABELS = {
+  status: 'Status',
+  vehicle: 'Vehicle',
+  type: 'Type',
+  from: 'From',
+  from_contact: 'Contact at loading',
+  to: 'To',
+  to_contact: 'Contact at delivery',
+  window: 'Window',
+  carrier: 'Carrier',
+  driver: 'Driver',
+  truck: 'Truck',
+  eta: 'ETA',
+  notes: 'Notes',
+} as const;
+export type TransportField = keyof typeof TRANSPORT_FIELD_LABELS;
+
+const listed = (...parts: (string | null)[]): string => [...new Set(parts)].filter(Boolean).join(', ');
+
+/** Each part of a transport as people read it. */
+export function transportInWords(transport: Transport): Record<TransportField, string | null> {
+  const place = (end: TransportEnd): string => listed(placeName(transport, end), transport[`${end}_address`]);
+  return {
+    status: TRANSPORT_STATUS_LABELS[transport.status],
+    vehicle: callSign(transport.vehicle),
+    type: TRANSPORT_TYPE_LABELS[transport.type],
+    from: place('from'),
+    from_contact: listed(transport.from_contact_name, transport.from_contact_phone),
+    to: place('to'),
+    to_contact: listed(transport.to_contact_name, transport.to_contact_phone),
+    window: windowInWords(transport, transport.timezone),
+    carrier: transport.carrier_name,
+    driver: listed(transport.driver_name, transport.driver_phone),
+    truck: transport.truck,
+    eta: transport.eta && momentInWords(transport.eta, transport.timezone),
+    notes: transport.notes,
+  };
+}
+
+/** What differs between two versions: for the timeline, and to explain a refused stale edit. */
+export function transportChanges(before: Transport, after: Transport): Change[] {
+  return changesBetween(transportInWords(before), transportInWords(after));
+}

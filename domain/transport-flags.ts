@@ -1,0 +1,32 @@
+import { SNAG_LABELS, type Transport, type TransportFlag } from './transport';
+import { gapInWords } from './transport-window';
+
+/** A carrier that has not confirmed this long before the window opens needs a call. */
+export const CONFIRM_WITHIN_HOURS = 24;
+
+const withNote = (text: string, note?: string | null): string => (note ? `${text}: ${note}` : text);
+
+/** Why a transport carries one of its `flags`, in words. */
+export function flagReason(flag: TransportFlag, transport: Transport, now: Date = new Date()): string {
+  const { window_start, window_end, eta, problem } = transport;
+  switch (flag) {
+    case 'problem':
+      return withNote(SNAG_LABELS[problem?.kind ?? 'other'], problem?.note);
+    case 'late': {
+      if (eta && eta > window_end && new Date(window_end) > now) {
+        return `Late: expected ${gapInWords(eta, window_end)} after the window`;
+      }
+      const missed = transport.status === 'in_transit' ? 'delivered' : 'loaded';
+      return `Late: not ${missed}, window ended ${gapInWords(now, window_end)} ago`;
+    }
+    case 'no_carrier':
+      if (transport.carrier_org_id) return `No carrier: ${transport.carrier_name} is no longer connected`;
+      return transport.declined_at
+        ? withNote('Carrier declined', transport.decline_reason)
+        : 'No carrier yet';
+    case 'unconfirmed': {
+      const gap = gapInWords(now, window_start);
+      return `Not confirmed, window ${new Date(window_start) > now ? `opens in ${gap}` : `opened ${gap} ago`}`;
+    }
+  }
+}

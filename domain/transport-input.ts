@@ -1,0 +1,185 @@
+import * as z from 'zod';
+import { idField, instantField, requiredText, textField, wholeNumber } from './fields';
+import { LIMITS } from './limits';
+import { photoIdsField } from './photo';
+import { problemSchema } from './problem';
+import { signOffSchema } from './sign-off';
+import {
+  HANDOVERS,
+  SNAG_KINDS,
+  TRANSPORT_ENDS,
+  TRANSPORT_STATUSES,
+  TRANSPORT_TYPES,
+  transportSchema,
+} from './transport';
+import { mileageField } from './vehicle';
+
+/** Text that may be left out. An emptied field is stored as null. */
+function blankable(text: z.ZodString): z.ZodType<string | null, string | null> {
+  return text.nullable().transform((value) => value || null);
+}
+
+const nameField = blankable(textField(120));
+const phoneField = blankable(textField(40).regex(/^(\+?[\d\s()./-]*\d[\d\s)]*)?$/, 'Enter a phone number'));
+const noteField = blankable(textField(2000));
+const versionField = wholeNumber(1, 2_000_000_000);
+const isDistinct = (ids: string[]): boolean => new Set(ids).size === ids.length;
+
+/** What a planner decides. A location fills in its address. */
+const planFields = z.object({
+  type: z.enum(TRANSPORT_TYPES, 'Choose pickup or delivery'),
+  from_location_id: idField.nullish(),
+  from_address: textField(300).optional(),
+  from_contact_name: nameField.optional(),
+  from_contact_phone: phoneField.optional(),
+  to_location_id: idField.nullish(),
+  to_address: textField(300).optional(),
+  to_contact_name: nameField.optional(),
+  to_contact_phone: phoneField.optional(),
+  window_start: instantField,
+  window_end: instantField,
+  carrier_org_id: idField.nullish(),
+  notes: noteField.optional(),
+});
+export type TransportPlan = z.output<typeof planFields>;
+export const PLAN_FIELDS = planFields.keyof().options;
+
+/** What is wrong between a plan's fields, by field. The server also asks this of a patched plan. */
+export function planErrors(plan: TransportPlan): Record<string, string> {
+  const errors: Record<string, string> = {};
+  for (const end of TRANSPORT_ENDS) {
+    if (plan[`${end}_location_id`] || plan[`${end}_address`]) continue;
+    errors[`${end}_address`] = 'Choose a location or enter an address';
+  }
+  if (plan.to_location_id && plan.to_location_id === plan.from_location_id) {
+    errors.to_location_id = 'Choose a different place from where it starts';
+  }
+  if (Date.parse(plan.window_end) <= Date.parse(plan.window_start)) {
+    errors.window_end = 'The window must end after it starts';
+  }
+  return errors;
+}
+
+function checkPlan(plan: TransportPlan, context: z.RefinementCtx): void {
+  for (const [field, message] of Object.entries(planErrors(plan))) {
+    context.addIssue({ code: 'custom', path: [field], message });
+  }
+}
+
+const bookingFields = planFields.extend({
+  status: z.enum(['requested', 'scheduled'], 'A new transport is requested or scheduled').optional(),
+  /** Accepts a window that overlaps another of the same vehicle. */
+  confirm: z.boolean().optional(),
+});
+const bookedVehicle = z.object({ id: idField.optional(), vehicle_id: idField });
+
+/** `POST /transports` → the transport. */
+export const transportInput = bookingFields.extend(bookedVehicle.shape).superRefine(checkPlan);
+export type TransportInput = z.output<typeof transportInput>;
+
+/** `POST /transports/batch`: one route, a transport for each vehicle, all or nothing. */
+export const bookingInput = bookingFields
+  .extend({
+    vehicles: z
+      .array(bookedVehicle)
+      .min(1, 'Choose a vehicle')
+      .max(LIMITS.vehiclesPerBooking, `A booking holds at most ${LIMITS.vehiclesPerBooking} vehicles`)
+      .refine((all) => isDistinct(all.map(({ vehicle_id }) => vehicle_id)), 'A vehicle is listed twice')
+      .refine((all) => isDistinct(all.flatMap(({ id }) => id ?? [])), 'A transport id is used twice'),
+  })
+  .superRefine(checkPlan);
+export type BookingInput = z.output<typeof bookingInput>;
+
+export const bookingSchema = z.object({ items: z.array(transportSchema) });
+export type Booking = z.infer<typeof bookingSchema>;
+
+/** The photos follow through `POST /vehicles/:id/photos` with `transport_id`, before or after. */
+export const proofInput = z.object({
+  signature: signOffSchema.nullish(),
+  odometer_km: mileageField.nullish(),
+  note: noteField.optional(),
+  photo_ids: photoIdsField.optional(),
+});
+export type ProofInput = z.output<typeof proofInput>;
+
+/** `POST /transports/:id/proofs`: a proof for a handover that was recorded without one. */
+export const lateProofInput = proofInput.extend({ handover: z.enum(HANDOVERS) });
+export type LateProofInput = z.output<typeof lateProofInput>;
+
+export const driverInput = z
+  .object({
+    driver_name: nameField,
+    driver_phone: phoneField,
+    truck: blankable(textField(60)),
+    eta: instantField.nullable(),
+  })
+  .partial();
+export type DriverInput = z.output<typeof driverInput>;
+export const DRIVER_FIELDS = driverInput.keyof().options;
+
+/** `PATCH /transports/:id`: plan fields need `edit`, driver fields `set_driver`, a status its step. */
+export const transportPatch = planFields
+  .extend({
+    ...driverInput.shape,
+    vehicle_id: idField,
+    status: z.enum(TRANSPORT_STATUSES),
+    /** When the vehicle was loaded or delivered, if not now. */
+    occurred_at: instantField,
+    /** Why it is cancelled. */
+    reason: noteField,
+    proof: proofInput,
+    version: versionField,
+    confirm: z.boolean(),
+  })
+  .partial();
+export type TransportPatch = z.output<typeof transportPatch>;
+
+/** `POST /transports/bulk`: one change to several transports, each of which succeeds or fails alone. */
+export const bulkInput = transportPatch
+  .pick({ status: true, carrier_org_id: true, occurred_at: true, reason: true })
+  .extend({
+    ids: z
+      .array(idField)
+      .min(1, 'Select a transport')
+      .max(LIMITS.pageItems, `Select at most ${LIMITS.pageItems} transports`)
+      .refine(isDistinct, 'A transport is listed twice'),
+  })
+  .refine(({ status, carrier_org_id }) => status !== undefined || carrier_org_id !== undefined, {
+    path: ['status'],
+    error: 'Give a status or a carrier',
+  });
+export type BulkInput = z.output<typeof bulkInput>;
+
+/** In the order of `ids`. Each result has either a transport or an error. */
+export const bulkOutcomeSchema = z.object({
+  results: z.array(
+    z.object({ id: z.string(), transport: transportSchema.nullable(), error: problemSchema.nullable() }),
+  ),
+});
+export type BulkOutcome = z.infer<typeof bulkOutcomeSchema>;
+
+/** `POST /transports/:id/confirm`. With `version`, a window that has moved meanwhile is not confirmed. */
+export const confirmInput = driverInput.extend({ version: versionField.optional() });
+export type ConfirmInput = z.output<typeof confirmInput>;
+
+/** `POST /transports/:id/decline` → 204, since a carrier can no longer read what it has declined. */
+export const declineInput = z.object({ reason: requiredText(2000, 'Say why') });
+export type DeclineInput = z.output<typeof declineInput>;
+
+/** `POST /transports/:id/comments`. It appears in `GET /activity` as `commented`, with a `note`. */
+export const commentInput = z.object({ id: idField.optional(), note: requiredText(2000, 'Write a comment') });
+export type CommentInput = z.output<typeof commentInput>;
+
+/** `POST /transports/:id/problems`. */
+export const snagInput = z
+  .object({
+    id: idField.optional(),
+    kind: z.enum(SNAG_KINDS, 'Choose what is wrong'),
+    note: noteField.optional(),
+  })
+  .refine(({ kind, note }) => kind !== 'other' || note, { path: ['note'], error: 'Say what is wrong' });
+export type SnagInput = z.output<typeof snagInput>;
+
+/** `POST /transports/:id/resolve`: ends its open problems. */
+export const resolutionInput = z.object({ note: noteField.optional() });
+export type ResolutionInput = z.output<typeof resolutionInput>;

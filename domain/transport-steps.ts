@@ -1,0 +1,122 @@
+import { may, ROLES, type Role } from './permissions';
+import {
+  isOpen,
+  OPEN_TRANSPORT_STATUSES,
+  TRANSPORT_ACTIONS,
+  type Handover,
+  type Transport,
+  type TransportAction,
+  type TransportStatus,
+} from './transport';
+
+const PLANNERS = ROLES.filter((role) => may(role, 'planTransports'));
+const DISPATCHERS = [...PLANNERS, 'external'] as const;
+
+/** Who may do what, on a transport that they can read. An external who can read one is its carrier. */
+const WHO: Record<TransportAction, readonly Role[]> = {
+  schedule: PLANNERS,
+  confirm: DISPATCHERS,
+  load: ROLES,
+  deliver: ROLES,
+  decline: DISPATCHERS,
+  cancel: PLANNERS,
+  edit: PLANNERS,
+  set_driver: DISPATCHERS,
+  add_proof: ROLES,
+  comment: ROLES,
+  report_problem: ROLES,
+  resolve_problem: ROLES,
+  delete: ROLES.filter((role) => may(role, 'administer')),
+};
+
+/** Every move of status that there is. */
+export const TRANSPORT_STEPS = {
+  schedule: { from: ['requested'], to: 'scheduled' },
+  load: { from: ['scheduled'], to: 'in_transit' },
+  deliver: { from: ['in_transit'], to: 'delivered' },
+  cancel: { from: OPEN_TRANSPORT_STATUSES, to: 'cancelled' },
+} as const satisfies Partial<
+  Record<TransportAction, { from: readonly TransportStatus[]; to: TransportStatus }>
+>;
+export type TransportStep = keyof typeof TRANSPORT_STEPS;
+
+export const TRANSPORT_ACTION_LABELS: Record<TransportAction, string> = {
+  schedule: 'Schedule',
+  confirm: 'Confirm',
+  load: 'Mark loaded',
+  deliver: 'Mark delivered',
+  decline: 'Decline',
+  cancel: 'Cancel transport',
+  edit: 'Edit',
+  set_driver: 'Driver and ETA',
+  add_proof: 'Add proof',
+  comment: 'Comment',
+  report_problem: 'Report problem',
+  resolve_problem: 'Resolve problem',
+  delete: 'Delete',
+};
+
+/** The step that leads to a status. None leads back to `requested`. */
+export function stepTo(status: TransportStatus): TransportStep | undefined {
+  return (Object.keys(TRANSPORT_STEPS) as TransportStep[]).find(
+    (step) => TRANSPORT_STEPS[step].to === status,
+  );
+}
+
+/** The handover that brought a transport to this status, and that `add_proof` is for. */
+export function handoverAt(status: TransportStatus): Handover | undefined {
+  if (status === 'in_transit') return 'loading';
+  return status === 'delivered' ? 'delivery' : undefined;
+}
+
+export interface Standing extends Pick<Transport, 'status' | 'carrier_org_id' | 'confirmed_at' | 'flags'> {
+  /** The handovers that have a proof, whoever may read it. */
+  proven: readonly Handover[];
+}
+
+export function roleAllows(role: Role, action: TransportAction): boolean {
+  return WHO[action].includes(role);
+}
+
+export function stateAllows(standing: Standing, action: TransportAction): boolean {
+  const { status, flags } = standing;
+  const waitsForCarrier = standing.carrier_org_id !== null && isOpen(status) && status !== 'in_transit';
+  switch (action) {
+    case 'schedule':
+    case 'load':
+    case 'deliver':
+    case 'cancel':
+      return (TRANSPORT_STEPS[action].from as readonly TransportStatus[]).includes(status);
+    case 'confirm':
+      return waitsForCarrier && standing.confirmed_at === null && !flags.includes('no_carrier');
+    case 'decline':
+      return waitsForCarrier;
+    case 'edit':
+    case 'set_driver':
+    case 'report_problem':
+      return isOpen(status);
+    case 'add_proof': {
+      const handover = handoverAt(status);
+      return handover !== undefined && !standing.proven.includes(handover);
+    }
+    case 'resolve_problem':
+      return flags.includes('problem');
+    case 'comment':
+      return true;
+    case 'delete':
+      return !isOpen(status);
+  }
+}
+
+export function actionsFor(standing: Standing, role: Role): TransportAction[] {
+  return TRANSPORT_ACTIONS.filter((action) => roleAllows(role, action) && stateAllows(standing, action));
+}
+
+/** The one button on a card. A carrier confirms first; the owner's people need not wait for that. */
+export function nextStep(
+  { actions }: Pick<Transport, 'actions'>,
+  role: Role,
+): 'confirm' | 'schedule' | 'load' | 'deliver' | undefined {
+  if (role === 'external' && actions.includes('confirm')) return 'confirm';
+  return (['schedule', 'load', 'deliver'] as const).find((step) => actions.includes(step));
+}

@@ -1,0 +1,72 @@
+import { DateTime } from 'luxon';
+import type { Transport } from './transport';
+
+export type TransportWindow = Pick<Transport, 'window_start' | 'window_end'>;
+
+export interface WindowPreset extends TransportWindow {
+  label: string;
+}
+
+const MORNING = { from: 8, until: 12 };
+const AFTERNOON = { from: 13, until: 17 };
+const ALL_DAY = { from: MORNING.from, until: AFTERNOON.until };
+
+/** Less than this left of a window, and it is no longer offered. */
+const SHORTEST_OFFER = { minutes: 30 };
+
+function inZone(moment: Date | string, zone: string): DateTime {
+  return DateTime.fromJSDate(new Date(moment), { zone }).setLocale('en-US');
+}
+
+/** The usual windows that are still ahead, soonest first, by the clock on the owner's wall. */
+export function windowPresets(zone: string, now: Date = new Date()): WindowPreset[] {
+  const today = inZone(now, zone);
+  const tomorrow = today.plus({ days: 1 });
+  const following = tomorrow.plus({ days: tomorrow.weekday >= 5 ? 8 - tomorrow.weekday : 1 });
+  const offers = [
+    ['This morning', today, MORNING],
+    ['This afternoon', today, AFTERNOON],
+    ['Tomorrow morning', tomorrow, MORNING],
+    ['Tomorrow afternoon', tomorrow, AFTERNOON],
+    ['Tomorrow, all day', tomorrow, ALL_DAY],
+    [`${following.toFormat('cccc')}, all day`, following, ALL_DAY],
+  ] as const;
+  const at = (day: DateTime, hour: number): string =>
+    day.set({ hour }).startOf('hour').toJSDate().toISOString();
+  return offers
+    .map(([label, day, { from, until }]) => ({
+      label,
+      window_start: at(day, from),
+      window_end: at(day, until),
+    }))
+    .filter(({ window_end }) => inZone(window_end, zone) >= today.plus(SHORTEST_OFFER));
+}
+
+const DAY_AND_TIME = 'ccc d LLL HH:mm';
+
+/** "Wed 6 Jan 09:00": for text that is kept, where "today" would go stale. */
+export function momentInWords(moment: string, zone: string): string {
+  return inZone(moment, zone).toFormat(DAY_AND_TIME);
+}
+
+/** "Wed 6 Jan 09:00–12:00", or with both days when it runs past midnight. */
+export function windowInWords({ window_start, window_end }: TransportWindow, zone: string): string {
+  const [start, end] = [inZone(window_start, zone), inZone(window_end, zone)];
+  return start.hasSame(end, 'day')
+    ? `${start.toFormat(DAY_AND_TIME)}–${end.toFormat('HH:mm')}`
+    : `${start.toFormat(DAY_AND_TIME)} – ${end.toFormat(DAY_AND_TIME)}`;
+}
+
+/** The time between two moments, as "25 min", "3 h" or "2 days". */
+export function gapInWords(one: Date | string, other: Date | string): string {
+  const minutes = Math.abs(new Date(one).getTime() - new Date(other).getTime()) / 60_000;
+  if (minutes < 90) return `${Math.max(1, Math.round(minutes))} min`;
+  return minutes < 48 * 60 ? `${Math.round(minutes / 60)} h` : `${Math.round(minutes / (24 * 60))} days`;
+}
+
+/** An actual time against the plan: "on time", "25 min late" or "2 h early". */
+export function punctuality({ window_start, window_end }: TransportWindow, actual: string): string {
+  if (Date.parse(actual) > Date.parse(window_end)) return `${gapInWords(actual, window_end)} late`;
+  if (Date.parse(actual) < Date.parse(window_start)) return `${gapInWords(actual, window_start)} early`;
+  return 'on time';
+}

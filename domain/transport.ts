@@ -1,0 +1,156 @@
+import * as z from 'zod';
+import { signOffSchema } from './sign-off';
+import { vehicleIdentitySchema } from './vehicle';
+
+export const TRANSPORT_TYPES = ['pickup', 'delivery'] as const;
+export type TransportType = (typeof TRANSPORT_TYPES)[number];
+export const TRANSPORT_TYPE_LABELS: Record<TransportType, string> = {
+  pickup: 'Pickup',
+  delivery: 'Delivery',
+};
+
+export const OPEN_TRANSPORT_STATUSES = ['requested', 'scheduled', 'in_transit'] as const;
+export const TRANSPORT_STATUSES = [...OPEN_TRANSPORT_STATUSES, 'delivered', 'cancelled'] as const;
+export type TransportStatus = (typeof TRANSPORT_STATUSES)[number];
+export const TRANSPORT_STATUS_LABELS: Record<TransportStatus, string> = {
+  requested: 'Requested',
+  scheduled: 'Scheduled',
+  in_transit: 'In transit',
+  delivered: 'Delivered',
+  cancelled: 'Cancelled',
+};
+
+export function isOpen(status: TransportStatus): boolean {
+  return (OPEN_TRANSPORT_STATUSES as readonly TransportStatus[]).includes(status);
+}
+
+/** Most urgent first, which is also their order in an answer. */
+export const TRANSPORT_FLAGS = ['problem', 'late', 'no_carrier', 'unconfirmed'] as const;
+export type TransportFlag = (typeof TRANSPORT_FLAGS)[number];
+
+export const TRANSPORT_ACTIONS = [
+  'schedule',
+  'confirm',
+  'load',
+  'deliver',
+  'decline',
+  'cancel',
+  'edit',
+  'set_driver',
+  'add_proof',
+  'comment',
+  'report_problem',
+  'resolve_problem',
+  'delete',
+] as const;
+export type TransportAction = (typeof TRANSPORT_ACTIONS)[number];
+
+export const SNAG_KINDS = ['not_ready', 'wont_start', 'nobody_there', 'other'] as const;
+export type SnagKind = (typeof SNAG_KINDS)[number];
+export const SNAG_LABELS: Record<SnagKind, string> = {
+  not_ready: 'Vehicle not ready',
+  wont_start: "Won't start",
+  nobody_there: 'Nobody there',
+  other: 'Other problem',
+};
+
+/** A problem on the road. `Problem` is taken by the API's errors. */
+const snagSchema = z.object({
+  kind: z.enum(SNAG_KINDS),
+  note: z.string().nullable(),
+  reported_at: z.string(),
+});
+
+export const HANDOVERS = ['loading', 'delivery'] as const;
+export type Handover = (typeof HANDOVERS)[number];
+export const HANDOVER_LABELS: Record<Handover, string> = { loading: 'Loading', delivery: 'Delivery' };
+
+const proofSchema = z.object({
+  handover: z.enum(HANDOVERS),
+  signature: signOffSchema.nullable(),
+  odometer_km: z.number().nullable(),
+  note: z.string().nullable(),
+  photo_ids: z.array(z.string()),
+  /** Those of `photo_ids` that are still on a phone. */
+  missing_photo_ids: z.array(z.string()),
+  recorded_by_name: z.string(),
+  created_at: z.string(),
+});
+export type Proof = z.infer<typeof proofSchema>;
+
+/** An item of `GET /transports`. */
+export const transportSchema = z.object({
+  id: z.string(),
+  /** Such as `TR-10042`. */
+  number: z.string(),
+  org_id: z.string(),
+  org_name: z.string(),
+  /** The owner's zone, in which every time of this transport is shown. */
+  timezone: z.string(),
+  vehicle_id: z.string(),
+  vehicle: vehicleIdentitySchema,
+  type: z.enum(TRANSPORT_TYPES),
+  status: z.enum(TRANSPORT_STATUSES),
+  from_address: z.string(),
+  from_location_id: z.string().nullable(),
+  from_location_name: z.string().nullable(),
+  from_contact_name: z.string().nullable(),
+  from_contact_phone: z.string().nullable(),
+  to_address: z.string(),
+  to_location_id: z.string().nullable(),
+  to_location_name: z.string().nullable(),
+  to_contact_name: z.string().nullable(),
+  to_contact_phone: z.string().nullable(),
+  window_start: z.string(),
+  window_end: z.string(),
+  notes: z.string().nullable(),
+  /** Null on a scheduled transport means the owner's own driver. */
+  carrier_org_id: z.string().nullable(),
+  carrier_name: z.string().nullable(),
+  confirmed_at: z.string().nullable(),
+  /** Set from a carrier's refusal until someone else is given the job. */
+  declined_at: z.string().nullable(),
+  decline_reason: z.string().nullable(),
+  driver_name: z.string().nullable(),
+  driver_phone: z.string().nullable(),
+  truck: z.string().nullable(),
+  eta: z.string().nullable(),
+  scheduled_at: z.string().nullable(),
+  loaded_at: z.string().nullable(),
+  delivered_at: z.string().nullable(),
+  cancelled_at: z.string().nullable(),
+  cancel_reason: z.string().nullable(),
+  /** The latest problem that is not resolved. */
+  problem: snagSchema.nullable(),
+  flags: z.array(z.enum(TRANSPORT_FLAGS)),
+  /** What the caller may do next. */
+  actions: z.array(z.enum(TRANSPORT_ACTIONS)),
+  version: z.number(),
+  created_at: z.string(),
+  updated_at: z.string(),
+});
+export type Transport = z.infer<typeof transportSchema>;
+
+/** `GET /transports/:id`, and the answer to every write on one transport. */
+export const transportDetailSchema = transportSchema.extend({ proofs: z.array(proofSchema) });
+export type TransportDetail = z.infer<typeof transportDetailSchema>;
+
+export const TRANSPORT_ENDS = ['from', 'to'] as const;
+export type TransportEnd = (typeof TRANSPORT_ENDS)[number];
+
+/** What people call an end: the yard's name, else the address. */
+export function placeName(
+  transport: Pick<Transport, `${TransportEnd}_${'address' | 'location_name'}`>,
+  end: TransportEnd,
+): string {
+  return transport[`${end}_location_name`] ?? transport[`${end}_address`];
+}
+
+/** A move between two of the owner's locations is a pickup, whatever was asked for. */
+export function typeOfMove(move: {
+  type: TransportType;
+  from_location_id?: string | null;
+  to_location_id?: string | null;
+}): TransportType {
+  return move.from_location_id && move.to_location_id ? 'pickup' : move.type;
+}

@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import type { Sharp } from 'sharp';
+import { LIMITS } from '@yardline/domain/limits';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const STORED_EDGE = 4096;
+const THUMBNAIL_EDGE = 480;
+
+// No image is decoded twice, so a cache would only hold memory.
+sharp.cache(false);
+sharp.concurrency(1);
+
+/** Two at a time leaves half of Node's thread pool to file reads and password checks. */
+const inTurn = pLimit(2);
+
+export interface PreparedPhoto {
+  bytes: Buffer;
+  thumbnail: Buffer;
+  width: number;
+  height: number;
+  sha256: string;
+  /** Of the file as it was sent, to tell a repeat from another photo under the same id. */
+  upload_sha256: string;
+}
+
+export class ImageRefusal extends Error {
+  constructor(
+    readonly code: 'invalid' | 'too_large',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const sha256 = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
+
+function fitted(bytes: Buffer, edge: number): Sharp {
+  // Many phones write JPEGs that decode with a warning, so only errors count.
+  return sharp(bytes, { failOn: 'error', autoOrient: true, limitInputPixels: LIMITS.photoPixels })
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' });
+}
+
+async function checkHeader(upload: Buffer): Promise<void> {
+  const header = await (async () => sharp(upload, { limitInputPixels: false }).metadata())().catch(
+    () => null,
+  );
+  if (!header || !ACCEPTED_FORMATS.includes(header.format)) {
+    throw new ImageRefusal('invalid', 'The file is not a JPEG, PNG or WebP image');
+  }
+  if (header.width * header.height > LIMITS.photoPixels) {
+    throw new ImageRefusal('too_large', `A photo has at most ${LIMITS.photoPixels / 1e6} megapixels`);
+  }
+}
+
+/**
+ * An upright JPEG without metadata, and its thumbnail. The upload is read only when its turn has come, so
+ * that waiting uploads take no memory.
+ */
+export function preparePhoto(readUpload: () => Promise<Buffer>): Promise<PreparedPhoto> {
+  return inTurn(async () => {
+    const upload = await readUpload();
+    await checkHeader(upload);
+    const { data, info } = await fitted(upload, STORED_EDGE)
+      .jpeg({ quality: 85 })
+      .toBuffer({ resolveWithObject: true })
+      .catch(() => {
+        throw new ImageRefusal('invalid', 'The image is cut short or damaged');
+      });
+    return {
+      bytes: data,
+      thumbnail: await fitted(data, THUMBNAIL_EDGE).jpeg({ quality: 72 }).toBuffer(),
+      width: info.width,
+      height: info.height,
+      sha256: sha256(data),
+      upload_sha256: sha256(upload),
+    };
+  });
+}
+
+/** A stored photo at the size that a page needs. */
+export function shrinkPhoto(bytes: Buffer, edge: number): Promise<Buffer> {
+  return inTurn(() => fitted(bytes, edge).jpeg({ quality: 75 }).toBuffer());
+}

@@ -1,0 +1,69 @@
+import { shrinkPhoto } from '../media/images';
+import type { MediaStore } from '../media/store';
+import { INK } from './report';
+import type { Report } from './report';
+
+export interface ReportPhoto {
+  storage_key: string;
+  sha256: string;
+  taken_at: string | Date;
+  caption?: string;
+}
+
+const COLUMNS = 2;
+const GAP = 14;
+const PICTURE_HEIGHT = 176;
+/** About 280 dots an inch at half a page's width. */
+const PRINT_EDGE = 960;
+
+export const PHOTO_ROW_HEIGHT = PICTURE_HEIGHT + 44;
+
+/** One place in the grid: a photo, or the words that stand in for one. */
+export type PhotoCell = ReportPhoto | string;
+
+async function drawCell(
+  report: Report,
+  media: MediaStore,
+  cell: PhotoCell,
+  x: number,
+  y: number,
+): Promise<void> {
+  const width = (report.width - GAP) / COLUMNS;
+  const line = { width, height: 11, ellipsis: true };
+  const stored = typeof cell === 'string' ? null : await media.read(cell.storage_key);
+  report.pdf.rect(x, y, width, PICTURE_HEIGHT).fill(INK.wash);
+  if (stored) {
+    const picture = await shrinkPhoto(stored, PRINT_EDGE);
+    report.pdf.image(picture, x, y, { fit: [width, PICTURE_HEIGHT], align: 'center', valign: 'center' });
+  } else {
+    const words = typeof cell === 'string' ? cell : 'The file of this photo is missing from the server';
+    report.pen(8.5, INK.muted).text(words, x, y + PICTURE_HEIGHT / 2 - 5, { ...line, align: 'center' });
+  }
+  if (typeof cell === 'string') return;
+  const below = y + PICTURE_HEIGHT + 4;
+  report.pen(8.5).text(cell.caption ?? 'Photo', x, below, line);
+  report.pen(7, INK.muted).text(`Taken ${report.time(cell.taken_at)} · SHA-256:`, x, below + 12, line);
+  report.pen(5.8, INK.muted).text(cell.sha256, x, below + 22, { lineBreak: false });
+}
+
+/** Photos two abreast, uncropped, each with the time it was taken and the SHA-256 of its stored file. */
+export async function drawPhotos(
+  report: Report,
+  media: MediaStore,
+  cells: readonly PhotoCell[],
+): Promise<void> {
+  const step = (report.width + GAP) / COLUMNS;
+  for (let first = 0; first < cells.length; first += COLUMNS) {
+    const top = report.reserve(PHOTO_ROW_HEIGHT);
+    for (const [column, cell] of cells.slice(first, first + COLUMNS).entries()) {
+      await drawCell(report, media, cell, report.left + column * step, top);
+    }
+    report.pdf.y = top + PHOTO_ROW_HEIGHT;
+  }
+}
+
+export function notePhotosToCome(report: Report, count: number): void {
+  if (count === 0) return;
+  const photos = count === 1 ? '1 photo is' : `${count} photos are`;
+  report.notice(`${photos} still to come from the phone. Fetch this document again later to include them.`);
+}

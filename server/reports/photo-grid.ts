@@ -65,5 +65,5 @@ export async function drawPhotos(
 export function notePhotosToCome(report: Report, count: number): void {
   if (count === 0) return;
   const photos = count === 1 ? '1 photo is' : `${count} photos are`;
-  report.notice(`${photos} still to come from the phone. Fetch this document again later to include them.`);
+  report.notice(`${photos} still to come from the phone. A later copy of this document will be complete.`);
 }

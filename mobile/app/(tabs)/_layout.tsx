@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { SignedIn } from '@/features/shell/signed-in';
+import { AppTabs } from '@/features/shell/tabs';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <SignedIn>
+      <AppTabs />
+    </SignedIn>
+  );
+}

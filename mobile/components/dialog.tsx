@@ -1,0 +1,140 @@
+import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { color, layout, radius, space, text } from '@/constants/theme';
+import { failureOf } from '@/store/failure';
+import { Button } from './button';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+interface DialogState {
+  question?: Question & { answer: (confirmed: boolean) => void };
+  hosts: string[];
+}
+
+let state: DialogState = { hosts: [] };
+const listeners = new Set<() => void>();
+
+function update(change: Partial<DialogState>): void {
+  state = { ...state, ...change };
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  state.question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean): void => {
+      update({ question: undefined });
+      resolve(confirmed);
+    };
+    update({ question: { ...question, answer } });
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    danger: true,
+  });
+}
+
+/** The user said no. Forms and `useAction` stop on it without showing an error. */
+export class Declined extends Error {}
+
+/** Sends a call; if the server answers with a warning, asks the user and sends it again, confirmed. */
+export async function withConfirmation<Answer>(
+  call: (confirmed: true | undefined) => Promise<Answer>,
+  confirmLabel = 'Save anyway',
+): Promise<Answer> {
+  try {
+    return await call(undefined);
+  } catch (error) {
+    const { code, message } = failureOf(error);
+    if (code !== 'confirmation_required') throw error;
+    if (!(await confirm({ title: 'Are you sure?', message, confirmLabel }))) throw new Declined();
+    return call(true);
+  }
+}
+
+/** Draws the open question. iOS shows a modal only from the topmost one, so any other modal holds a host too. */
+export function DialogHost(): ReactNode {
+  const id = useId();
+  const { question, hosts } = useSyncExternalStore(subscribe, () => state);
+  useEffect(() => {
+    update({ hosts: [...state.hosts, id] });
+    return () => update({ hosts: state.hosts.filter((host) => host !== id) });
+  }, [id]);
+
+  if (!question || hosts.at(-1) !== id) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={question.title}
+      onRequestClose={() => question.answer(false)}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <Text role="heading" aria-level={2} style={text.section}>
+            {question.title}
+          </Text>
+          {question.message && (
+            <ScrollView>
+              <Text style={[text.body, styles.message]}>{question.message}</Text>
+            </ScrollView>
+          )}
+          <View style={[layout.row, styles.buttons]}>
+            <Button
+              grow
+              variant="outlined"
+              label={question.cancelLabel ?? 'Cancel'}
+              onPress={() => question.answer(false)}
+            />
+            <Button
+              grow
+              danger={question.danger}
+              label={question.confirmLabel}
+              onPress={() => question.answer(true)}
+            />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    backgroundColor: color.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    gap: space.md,
+    padding: space.gutter,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.card,
+  },
+  message: { color: color.mutedBright, lineHeight: 22 },
+  buttons: { marginTop: space.sm, alignItems: 'stretch' },
+});

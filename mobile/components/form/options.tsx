@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { color, layout, radius, size, space, text, toneColor } from '@/constants/theme';
+import type { Choice } from '../choice';
+import { Icon } from '../icon';
+import { Touchable } from '../touchable';
+import { FieldFrame, inputStyles, type FieldProps } from './field-frame';
+
+export interface OptionsProps<Value extends string> extends FieldProps {
+  choices: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** Large buttons of which one is chosen. More than three wrap. */
+export function Options<Value extends string>({
+  choices,
+  value,
+  onChange,
+  ...field
+}: OptionsProps<Value>): ReactNode {
+  return (
+    <FieldFrame {...field}>
+      <View role="radiogroup" aria-label={field.label} style={styles.options}>
+        {choices.map((choice) => {
+          const chosen = choice.value === value;
+          const fill = toneColor[choice.tone ?? 'accent'];
+          return (
+            <Touchable
+              key={choice.value}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(choice.value)}
+              style={[
+                styles.option,
+                choices.length === 4 && styles.half,
+                field.error ? inputStyles.invalid : null,
+                chosen && { backgroundColor: fill, borderColor: fill },
+              ]}
+            >
+              <Text style={[styles.label, chosen && styles.chosenLabel]}>{choice.label}</Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function Checkbox({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.toggle}
+    >
+      <Icon
+        name={value ? 'checkbox' : 'square-outline'}
+        size={24}
+        tint={value ? color.accent : color.mutedBright}
+      />
+      <ToggleWords label={label} hint={hint} />
+    </Touchable>
+  );
+}
+
+/** The whole row is the switch, which a gloved thumb can hit. */
+export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.toggle}
+    >
+      <ToggleWords label={label} hint={hint} />
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+function ToggleWords({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode {
+  return (
+    <View style={layout.fill}>
+      <Text style={text.body}>{label}</Text>
+      {hint ? <Text style={text.muted}>{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: {
+    flexGrow: 1,
+    flexBasis: '28%',
+    minHeight: size.glove,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: color.rule,
+    backgroundColor: color.card,
+  },
+  half: { flexBasis: '45%' },
+  label: { color: color.text, fontSize: 15, fontWeight: '600', textAlign: 'center' },
+  chosenLabel: { color: color.onFill },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.glove,
+    paddingVertical: space.sm,
+  },
+  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: color.inputEdge },
+  trackOn: { alignItems: 'flex-end', backgroundColor: color.accent },
+  thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: color.text },
+});

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import {
+  get,
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { useAction } from '@/hooks/use-action';
+import { failureOf } from '@/store/failure';
+
+export type Form<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
+
+/** A form that checks its values with one of the domain's schemas. */
+export function useSchemaForm<Values extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+): Form<Values, Output> {
+  return useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+}
+
+interface Submission {
+  submit: () => Promise<void>;
+  busy: boolean;
+  /** Why the last try failed, as far as no field says so. */
+  failure: string | undefined;
+  /** Something was entered that leaving would lose. */
+  unsaved: boolean;
+}
+
+const CHECK_FIELDS = 'Check the marked fields.';
+
+/** Checks the form and hands its values to `save`. A refusal that `save` throws shows beside its fields. */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: Form<Values, Output>,
+  save: (values: Output) => Promise<unknown>,
+): Submission {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState<string>();
+  const [saved, setSaved] = useState(false);
+
+  function showRefusal(error: unknown): void {
+    const { message, fields = {} } = failureOf(error);
+    const refused = Object.entries(fields);
+    const onForm = refused.filter(([name]) => get(form.getValues(), name) !== undefined);
+    onForm.forEach(([name, reason], index) =>
+      form.setError(name as FieldPath<Values>, { message: reason }, { shouldFocus: index === 0 }),
+    );
+    if (refused.length === 0 || onForm.length < refused.length) setFailure(message);
+  }
+
+  const [submit, busy] = useAction(async () => {
+    setFailure(undefined);
+    setSaved(false);
+    await form.handleSubmit(async (values) => {
+      await save(values);
+      setSaved(true);
+    })();
+  }, showRefusal);
+
+  return {
+    submit,
+    busy,
+    failure: failure ?? (Object.keys(errors).length > 0 ? CHECK_FIELDS : undefined),
+    unsaved: isDirty && !busy && !saved,
+  };
+}
+
+/** The values that differ from those that an edit started with. */
+export function changedValues<Values extends object>(
+  before: Partial<Record<keyof Values, unknown>>,
+  after: Values,
+): Partial<Values> {
+  const changed = Object.entries(after).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof Values]),
+  );
+  return Object.fromEntries(changed) as Partial<Values>;
+}

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Page } from '@yardline/domain/fields';
+import { useMemo, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { color, size, space } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
+import { itemsOf } from '@/store/api';
+import { failureOf } from '@/store/failure';
+import { Button } from './button';
+import { Pending, readableData, type QueryResult } from './loaded';
+import { Notice } from './notice';
+import { Spinner } from './states';
+
+export interface PagedResult<Item> extends QueryResult<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Item> {
+  query: PagedResult<Item>;
+  /** `previous` is the item above, for lists that put a heading where a group starts. */
+  renderItem: (item: Item, previous: Item | undefined) => ReactNode;
+  empty: ReactNode;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  columns?: number;
+  gap?: number;
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  columns = 1,
+  gap = space.md,
+}: PagedListProps<Item>): ReactNode {
+  useRefetchOnReturn(query);
+  const data = readableData(query);
+  const items = useMemo(() => itemsOf(data), [data]);
+  const [refresh, refreshing] = useAction(async () => query.refetch());
+  const cell = { padding: gap / 2 };
+  // Being offline has its own banner.
+  const failure = data && query.error ? failureOf(query.error) : undefined;
+
+  return (
+    <FlashList
+      key={columns}
+      data={items}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, cell]}>{renderItem(item, items[index - 1])}</View>
+      )}
+      ListHeaderComponent={
+        <>
+          {header ? <View style={[styles.header, cell]}>{header}</View> : null}
+          {failure && failure.code !== 'unreachable' && (
+            <Notice tone="danger" message={`Not refreshed. ${failure.message}`} />
+          )}
+        </>
+      }
+      ListEmptyComponent={<>{data ? empty : <Pending query={query} />}</>}
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : <ShowMore query={query} />}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      // A new first row should come into view, not push in above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={color.accent} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: space.gutter - gap / 2,
+        paddingTop: space.card - gap / 2,
+        paddingBottom: size.ring + space.xl,
+      }}
+    />
+  );
+}
+
+/** Loads the next page of a list that is part of a longer screen. */
+export function ShowMore({ query }: { query: PagedResult<unknown> }): ReactNode {
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      variant="plain"
+      size="small"
+      label="Show more"
+      needsConnection
+      busy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+  header: { gap: space.md },
+});

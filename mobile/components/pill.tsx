@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, Text } from 'react-native';
+import { color, radius, size, space, toneColor, type Tone } from '@/constants/theme';
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+interface PillProps {
+  label: string;
+  onPress: () => unknown;
+  selected?: boolean;
+  /** The fill when selected. */
+  tone?: Tone;
+  icon?: IconName;
+  /** An applied filter, which a tap takes off. */
+  removable?: boolean;
+  disabled?: boolean;
+}
+
+export function Pill({ label, selected, tone = 'accent', icon, removable, ...props }: PillProps): ReactNode {
+  const filled = selected || removable;
+  const ink = filled ? color.onFill : color.text;
+  return (
+    <Touchable
+      {...props}
+      aria-label={removable ? `Remove ${label}` : label}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      style={[styles.pill, filled && { backgroundColor: toneColor[tone] }]}
+    >
+      {icon && <Icon name={icon} size={16} tint={ink} />}
+      <Text style={[styles.label, { color: ink }]} numberOfLines={1}>
+        {label}
+      </Text>
+      {removable && <Icon name="close" size={16} tint={ink} />}
+    </Touchable>
+  );
+}
+
+/** One line of pills that scrolls sideways, out to the edges of the gutter that it stands in. */
+export function PillRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: size.target,
+    maxWidth: 280,
+    paddingHorizontal: space.card,
+    borderRadius: radius.pill + 2,
+    backgroundColor: color.rule,
+  },
+  label: { flexShrink: 1, fontSize: 14, fontWeight: '600' },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  rowContent: { gap: space.sm, paddingHorizontal: space.gutter },
+});

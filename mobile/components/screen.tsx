@@ -1,0 +1,104 @@
+import { useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, layout, space } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { Header, OfflineBanner, TabTools, type HeaderProps } from './header';
+
+export interface ScreenProps extends HeaderProps {
+  /** Fixed under the header, on its colour: a search box, pills. */
+  top?: ReactNode;
+  /** Like `top`, but scrolls away with the content. */
+  hero?: ReactNode;
+  /** Buttons pinned at the bottom, side by side. */
+  actions?: ReactNode;
+  /** Stands over the pinned buttons. */
+  actionsNote?: ReactNode;
+  /** False for content that scrolls by itself, such as a `PagedList`; it then gets no padding either. */
+  scroll?: boolean;
+  /** Uses a desktop's width. Scrolling content is otherwise as wide as a form. */
+  wide?: boolean;
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  top,
+  hero,
+  actions,
+  actionsNote,
+  scroll = true,
+  wide,
+  onRefresh,
+  scrollRef,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  // A tab bar keeps clear of the home bar by itself.
+  const bottom = useContext(TabTools) ? 0 : insets.bottom;
+  const width = wide || !scroll ? layout.pageWidth : layout.formWidth;
+  const [refresh, refreshing] = useAction(async () => onRefresh?.());
+  const band = (content: ReactNode): ReactNode =>
+    content ? (
+      <View style={styles.top}>
+        <View style={[width, styles.topContent]}>{content}</View>
+      </View>
+    ) : null;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <Header {...header} />
+      <OfflineBanner />
+      {band(top)}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            onRefresh && (
+              <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={color.accent} />
+            )
+          }
+          contentContainerStyle={[styles.scrolled, !actions && { paddingBottom: bottom }]}
+        >
+          {band(hero)}
+          <View style={[width, styles.content]}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View style={[layout.fill, !wide && layout.pageWidth, !actions && { paddingBottom: bottom }]}>
+          {children}
+        </View>
+      )}
+      {actions ? (
+        <View style={[styles.actionBar, { paddingBottom: bottom }]}>
+          <View style={[layout.formWidth, styles.actionContent]}>
+            {actionsNote}
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.page },
+  top: { borderBottomWidth: 1, borderColor: color.rule, backgroundColor: color.card },
+  topContent: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.card,
+  },
+  scrolled: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: space.card, padding: space.gutter },
+  actionBar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.card },
+  actionContent: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  actions: { flexDirection: 'row', gap: space.md },
+});

@@ -1,0 +1,91 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { color, layout, radius, size, space, text } from '@/constants/theme';
+import { Button, IconButton } from './button';
+import { DialogHost } from './dialog';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a `PagedList`. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, list, children }: SheetProps): ReactNode {
+  const sheet = useRef<ActionSheetRef>(null);
+  const height = useWindowDimensions().height * 0.85;
+  useEffect(() => sheet.current?.show(), []);
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      containerStyle={styles.sheet}
+      defaultOverlayOpacity={0.6}
+      backdropProps={{ 'aria-label': 'Dismiss', role: 'button' }}
+      openAnimationConfig={{ duration: 200, dampingRatio: 1 }}
+      onRequestClose={() => {
+        onClose();
+        return false;
+      }}
+    >
+      <View style={[styles.frame, list ? { height } : { maxHeight: height }]}>
+        <View style={styles.head}>
+          <Text role="heading" aria-level={2} style={[text.section, layout.fill]}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        {list ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+      <DialogHost />
+    </ActionSheet>
+  );
+}
+
+interface FilterSheetProps {
+  onApply: () => void;
+  onClear: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FilterSheet({ onApply, onClear, ...props }: FilterSheetProps): ReactNode {
+  const buttons = (
+    <View style={layout.row}>
+      <Button grow variant="outlined" label="Clear" onPress={onClear} />
+      <Button grow label="Apply" onPress={onApply} />
+    </View>
+  );
+  return <Sheet title="Filter" footer={buttons} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: size.form,
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+    backgroundColor: color.card,
+  },
+  frame: { flexShrink: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, padding: space.sm },
+  content: { gap: space.card, padding: space.gutter, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: color.rule,
+  },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { color, layout, radius, size, space, text } from '@/constants/theme';
+import type { ToastAction } from '@/store/toast';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+
+function toastView(icon: IconName, tint: string): ToastConfig[string] {
+  return function ToastView({
+    text1,
+    isVisible,
+    props,
+  }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+    if (!isVisible) return null;
+    return (
+      <View role="alert" style={styles.toast}>
+        <Icon name={icon} tint={tint} />
+        <Text style={[text.body, layout.fill]}>{text1}</Text>
+        {props.action && <Button size="small" {...props.action} />}
+      </View>
+    );
+  };
+}
+
+const VIEWS: ToastConfig = {
+  success: toastView('checkmark-circle', color.success),
+  error: toastView('alert-circle', color.danger),
+  info: toastView('information-circle', color.moving),
+};
+
+/** Toasts stand under the header, clear of its buttons and of the pinned actions. */
+export function ToastHost(): ReactNode {
+  return <Toast config={VIEWS} topOffset={useSafeAreaInsets().top + size.ring + space.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    width: '90%',
+    maxWidth: 480,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.inputEdge,
+    backgroundColor: color.raised,
+  },
+});

@@ -1,0 +1,14 @@
+import type { TargetType } from '@yardline/domain/activity';
+import type { Href } from 'expo-router';
+
+const FOLDERS = {
+  vehicle: 'vehicles',
+  transport: 'transports',
+  order: 'work-orders',
+  quote: 'quotes',
+  invoice: 'invoices',
+} as const satisfies Record<TargetType, string>;
+
+export function hrefOf(type: TargetType, id: string): Href {
+  return `/${FOLDERS[type]}/${id}`;
+}

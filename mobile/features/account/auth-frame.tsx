@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Icon } from '@/components/icon';
+import { color, layout, radius, space, text } from '@/constants/theme';
+
+/** The frame of the screens that come before signing in. */
+export function AuthFrame({
+  title,
+  lead,
+  children,
+}: {
+  title: string;
+  lead?: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <SafeAreaView style={layout.fill}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View style={styles.brand}>
+            <Icon name="car-sport" size={56} tint={color.accent} />
+            <Text role="heading" aria-level={1} style={[text.title, styles.centred]}>
+              {title}
+            </Text>
+            {lead && <Text style={[text.body, styles.lead]}>{lead}</Text>}
+          </View>
+          <View style={styles.card}>{children}</View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 460,
+    gap: space.gutter,
+    padding: space.gutter,
+  },
+  brand: { alignItems: 'center', gap: space.sm },
+  centred: { textAlign: 'center' },
+  lead: { color: color.mutedBright, textAlign: 'center' },
+  card: { gap: space.card, padding: space.gutter, borderRadius: radius.card, backgroundColor: color.card },
+});

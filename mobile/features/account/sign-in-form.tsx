@@ -1,0 +1,43 @@
+import { loginInput } from '@yardline/domain/account';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { TextField } from '@/components/form/fields';
+import { useSchemaForm, useSubmit } from '@/components/form/use-form';
+import { Notice } from '@/components/notice';
+import { accountApi } from './api';
+import { startSession } from './session';
+
+export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function SignInForm({ email = '' }: { email?: string }): ReactNode {
+  const [login] = accountApi.useLoginMutation();
+  const form = useSchemaForm(loginInput, { email, password: '' });
+  const { submit, busy, failure } = useSubmit(form, async (values) =>
+    startSession(await login(values).unwrap()),
+  );
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        {...EMAIL_INPUT}
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label="Password"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {failure && <Notice tone="danger" message={failure} />}
+      <Button label="Sign in" busy={busy} onPress={submit} />
+    </>
+  );
+}

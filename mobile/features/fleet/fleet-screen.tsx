@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, RingButton } from '@/components/button';
+import { PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { SearchBox } from '@/components/search-box';
+import { EmptyState } from '@/components/states';
+import { layout, size } from '@/constants/theme';
+import { useMay, useProfile } from '@/store/hooks';
+import { useVehiclesInfiniteQuery, type VehicleFilters } from './api';
+import { FleetFilters } from './fleet-filters';
+import { VehicleTile } from './vehicle-tile';
+
+const TILE_WIDTH = 220;
+
+const addVehicle = (): void => router.push('/vehicles/new');
+
+function EmptyFleet(): ReactNode {
+  const { role, location_ids } = useProfile();
+  const mayImport = useMay('administer');
+  if (role === 'employee' && location_ids.length === 0) {
+    return (
+      <EmptyState
+        icon="location-outline"
+        title="You have no location yet"
+        message="Ask an admin to add you to one. Its vehicles then appear here."
+      />
+    );
+  }
+  return (
+    <EmptyState icon="car-sport-outline" title="No vehicles yet — add or import">
+      <View style={layout.row}>
+        <Button needsConnection size="small" label="Add" onPress={addVehicle} />
+        {mayImport && (
+          <Button
+            needsConnection
+            size="small"
+            variant="outlined"
+            label="Import"
+            onPress={() => router.push('/data')}
+          />
+        )}
+      </View>
+    </EmptyState>
+  );
+}
+
+export function FleetScreen(): ReactNode {
+  const [q, setQ] = useState('');
+  const [filters, setFilters] = useState<VehicleFilters>({});
+  const vehicles = useVehiclesInfiniteQuery({ ...filters, q });
+  const width = Math.min(useWindowDimensions().width, size.page);
+  const narrowed = q !== '' || Object.values(filters).some((value) => value !== undefined);
+  return (
+    <Screen
+      title="Fleet"
+      scroll={false}
+      top={
+        <>
+          <SearchBox placeholder="Plate, VIN, make or model" onSearch={setQ} />
+          <FleetFilters filters={filters} onChange={setFilters} />
+        </>
+      }
+    >
+      <PagedList
+        query={vehicles}
+        columns={Math.max(2, Math.floor(width / TILE_WIDTH))}
+        renderItem={(vehicle) => <VehicleTile vehicle={vehicle} />}
+        empty={
+          narrowed ? (
+            <EmptyState
+              icon="search"
+              title="No vehicle matches"
+              message="Try fewer letters, or take a filter off."
+            />
+          ) : (
+            <EmptyFleet />
+          )
+        }
+      />
+      {useMay('editVehicles') && <RingButton label="Add vehicle" onPress={addVehicle} />}
+    </Screen>
+  );
+}

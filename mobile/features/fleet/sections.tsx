@@ -1,0 +1,18 @@
+import type { Vehicle } from '@yardline/domain/vehicle';
+import type { ReactNode } from 'react';
+import { ActivityList } from '@/features/activity/activity-list';
+
+/** What follows a vehicle's own details, top to bottom. */
+export function VehicleSections({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  return (
+    <>
+      {/* inspections */}
+
+      {/* transports */}
+
+      {/* orders */}
+
+      <ActivityList type="vehicle" id={vehicle.id} />
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { callSign, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button, IconButton } from '@/components/button';
+import { FieldFrame, inputStyles, type FieldProps } from '@/components/form/field-frame';
+import { Icon } from '@/components/icon';
+import { PagedList } from '@/components/paged-list';
+import { SearchBox } from '@/components/search-box';
+import { Sheet } from '@/components/sheet';
+import { EmptyState } from '@/components/states';
+import { Touchable } from '@/components/touchable';
+import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
+import { color, layout, size, space, text } from '@/constants/theme';
+import { useVehicleQuery, useVehiclesInfiniteQuery } from './api';
+
+interface VehicleSheetProps {
+  onPick: (vehicle: Vehicle) => void;
+  onClose: () => void;
+  /** For choosing several: these are ticked, and the sheet gets a Done button. */
+  pickedIds?: readonly string[];
+}
+
+export function VehicleSheet({ onPick, onClose, pickedIds }: VehicleSheetProps): ReactNode {
+  const [q, setQ] = useState('');
+  const vehicles = useVehiclesInfiniteQuery({ q });
+  return (
+    <Sheet
+      list
+      title={pickedIds ? 'Choose vehicles' : 'Choose a vehicle'}
+      onClose={onClose}
+      footer={pickedIds && <Button label={`Done (${pickedIds.length})`} onPress={onClose} />}
+    >
+      <View style={styles.search}>
+        <SearchBox placeholder="Plate, VIN, make or model" onSearch={setQ} />
+      </View>
+      <PagedList
+        query={vehicles}
+        gap={0}
+        empty={<EmptyState icon="car-outline" title={q ? 'No vehicle matches' : 'No vehicles yet'} />}
+        renderItem={(vehicle) => {
+          const picked = pickedIds?.includes(vehicle.id);
+          return (
+            <Touchable
+              role={pickedIds ? 'checkbox' : 'button'}
+              aria-checked={picked}
+              onPress={() => onPick(vehicle)}
+              style={styles.choice}
+            >
+              {pickedIds && (
+                <Icon
+                  name={picked ? 'checkbox' : 'square-outline'}
+                  tint={picked ? color.accent : undefined}
+                />
+              )}
+              <View style={layout.fill}>
+                <VehicleTitle vehicle={vehicle}>
+                  <VehicleStatusTag status={vehicle.status} />
+                </VehicleTitle>
+              </View>
+            </Touchable>
+          );
+        }}
+      />
+    </Sheet>
+  );
+}
+
+interface VehiclePickerProps extends FieldProps {
+  value: string | null | undefined;
+  onChange: (id: string | null, vehicle?: Vehicle) => void;
+  clearable?: boolean;
+}
+
+export function VehiclePicker({ value, onChange, clearable, ...field }: VehiclePickerProps): ReactNode {
+  const [choosing, setChoosing] = useState(false);
+  const { currentData: vehicle } = useVehicleQuery(value || skipToken);
+  const name = vehicle && `${callSign(vehicle)} ${makeAndModel(vehicle)}`;
+  return (
+    <FieldFrame {...field}>
+      <View style={layout.row}>
+        <Touchable
+          aria-label={`${field.label}: ${name ?? 'choose a vehicle'}`}
+          onPress={() => setChoosing(true)}
+          style={[inputStyles.box, inputStyles.button, layout.fill, field.error ? inputStyles.invalid : null]}
+        >
+          <View style={layout.fill}>
+            {vehicle ? (
+              <VehicleTitle vehicle={vehicle} />
+            ) : (
+              <Text style={[text.body, inputStyles.placeholder]}>{value ? '…' : 'Choose a vehicle'}</Text>
+            )}
+          </View>
+          <Icon name="search" size={18} />
+        </Touchable>
+        {clearable && value ? (
+          <IconButton icon="close-circle" label={`Clear ${field.label}`} onPress={() => onChange(null)} />
+        ) : null}
+      </View>
+      {choosing && (
+        <VehicleSheet
+          onClose={() => setChoosing(false)}
+          onPick={(picked) => {
+            setChoosing(false);
+            onChange(picked.id, picked);
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.gutter },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.ring,
+    borderBottomWidth: 1,
+    borderColor: color.rule,
+  },
+});

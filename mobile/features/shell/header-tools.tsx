@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/button';
+import { notificationsApi } from '@/features/notifications/api';
+
+/** The right of every tab's header. */
+export function HeaderTools(): ReactNode {
+  const unread = notificationsApi.useUnreadNotificationsQuery().data?.unread_count ?? 0;
+  return (
+    <>
+      <IconButton icon="search" label="Search" onPress={() => router.push('/search')} />
+      <IconButton
+        icon="notifications-outline"
+        label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
+        badge={unread}
+        onPress={() => router.push('/notifications')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useProfileRefresh } from '@/features/account/api';
+
+/** What runs in the background while a user is signed in. It is mounted afresh for each user. */
+export function SessionWork(): ReactNode {
+  useProfileRefresh();
+  return null;
+}

@@ -1,0 +1,72 @@
+import type { Role } from '@yardline/domain/permissions';
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabTools } from '@/components/header';
+import { Icon, type IconName } from '@/components/icon';
+import { color, size } from '@/constants/theme';
+import { useProfile } from '@/store/hooks';
+import { HeaderTools } from './header-tools';
+
+interface Tab {
+  /** Its file in `app/(tabs)`. */
+  name: string;
+  title: string;
+  icon: IconName;
+  shownTo?: (role: Role) => boolean;
+}
+
+const isPartner = (role: Role): boolean => role === 'external';
+const isStaff = (role: Role): boolean => !isPartner(role);
+
+const TABS: Tab[] = [
+  // Staff reach Home from the header, which leaves the bar to their five tabs.
+  { name: 'index', title: 'Home', icon: 'home', shownTo: isPartner },
+  { name: 'fleet', title: 'Fleet', icon: 'car-sport', shownTo: isStaff },
+  // { name: 'pipeline', title: 'Pipeline', icon: 'albums', shownTo: isStaff },
+
+  // { name: 'orders', title: 'Orders', icon: 'construct' },
+
+  // { name: 'planning', title: 'Planning', icon: 'calendar' },
+
+  { name: 'more', title: 'More', icon: 'ellipsis-horizontal' },
+];
+
+export function AppTabs(): ReactNode {
+  const { role } = useProfile();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <TabTools value={<HeaderTools />}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: color.accent,
+          tabBarInactiveTintColor: color.mutedBright,
+          tabBarHideOnKeyboard: true,
+          tabBarStyle: [styles.bar, { height: size.ring + 4 + bottom }],
+          tabBarLabelStyle: styles.label,
+        }}
+      >
+        {TABS.map(({ name, title, icon, shownTo }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarAccessibilityLabel: title,
+              tabBarIcon: ({ color: tint }) => <Icon name={icon} size={24} tint={tint} />,
+              ...(shownTo?.(role) === false && { href: null }),
+            }}
+          />
+        ))}
+      </Tabs>
+    </TabTools>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopColor: color.rule, backgroundColor: color.card },
+  label: { fontSize: 12, lineHeight: 16 },
+});

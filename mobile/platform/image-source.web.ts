@@ -1,0 +1,49 @@
+import type { AxiosInstance } from 'axios';
+import type { ImageSource } from 'expo-image';
+import { useEffect, useState } from 'react';
+import type { ImageAccess } from './image-source';
+
+const KEPT_IMAGES = 400;
+
+/** Object URLs by path, least recently used first. An <img> cannot send a token. */
+const images = new Map<string, Promise<string | null>>();
+
+function release(path: string): void {
+  void images.get(path)?.then((uri) => uri && URL.revokeObjectURL(uri));
+  images.delete(path);
+}
+
+function load(http: AxiosInstance, path: string): Promise<string | null> {
+  const image =
+    images.get(path) ??
+    http.get<Blob>(path, { responseType: 'blob' }).then(
+      ({ data }) => URL.createObjectURL(data),
+      () => {
+        images.delete(path);
+        return null;
+      },
+    );
+  images.delete(path);
+  images.set(path, image);
+  const [oldest] = images.keys();
+  if (oldest && images.size > KEPT_IMAGES) release(oldest);
+  return image;
+}
+
+export function useImageSource(path: string | null, { http, online }: ImageAccess): ImageSource | null {
+  const [loaded, setLoaded] = useState<{ cacheKey: string; uri: string }>();
+  const isLoaded = loaded?.cacheKey === path;
+  useEffect(() => {
+    if (!path || isLoaded) return;
+    let wanted = true;
+    void load(http, path).then((uri) => wanted && uri && setLoaded({ cacheKey: path, uri }));
+    return () => {
+      wanted = false;
+    };
+  }, [http, path, isLoaded, online]);
+  return isLoaded ? loaded : null;
+}
+
+export async function forgetImages(): Promise<void> {
+  [...images.keys()].forEach(release);
+}

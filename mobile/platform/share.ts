@@ -1,0 +1,15 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+
+const folder = (): Directory => new Directory(Paths.cache, 'shared');
+
+export async function shareFile(bytes: ArrayBuffer, name: string, mimeType: string): Promise<void> {
+  const file = new File(folder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(new Uint8Array(bytes));
+  await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export function forgetSharedFiles(): void {
+  if (folder().exists) folder().delete();
+}

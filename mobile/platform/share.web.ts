@@ -1,0 +1,10 @@
+export async function shareFile(bytes: ArrayBuffer, name: string, mimeType: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+}
+
+/** A browser's downloads belong to its user. */
+export function forgetSharedFiles(): void {}

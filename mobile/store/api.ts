@@ -1,0 +1,60 @@
+import { createApi, type EndpointBuilder, type InfiniteQueryDefinition } from '@reduxjs/toolkit/query/react';
+import type { Page } from '@yardline/domain/fields';
+import { baseQuery } from './base-query';
+
+export const TAGS = [
+  'Activity',
+  'Appointment',
+  'Connection',
+  'Home',
+  'Import',
+  'Inspection',
+  'Invoice',
+  'Location',
+  'Me',
+  'Notification',
+  'Order',
+  'Organisation',
+  'Photo',
+  'Quote',
+  'Search',
+  'Share',
+  'Stage',
+  'Subscription',
+  'Transport',
+  'User',
+  'Vehicle',
+] as const;
+export type Tag = (typeof TAGS)[number];
+
+/** Each feature adds its calls with `api.injectEndpoints`. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAGS,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+type Cursor = string | null;
+
+/** An endpoint for a list that answers `{items, next_cursor}`. Empty filters are left out of the call. */
+export function pagedQuery<Item, Filters extends object, Answer extends Page<Item> = Page<Item>>(
+  build: EndpointBuilder<typeof baseQuery, Tag, 'api'>,
+  url: string,
+  tags: Tag[],
+): InfiniteQueryDefinition<Filters, Cursor, typeof baseQuery, Tag, Answer, 'api', unknown> {
+  return build.infiniteQuery<Answer, Filters, Cursor>({
+    infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next_cursor },
+    query: ({ queryArg, pageParam }) => {
+      const filters = Object.entries(queryArg).filter(([, value]) => value !== '');
+      return { url, params: { ...Object.fromEntries(filters), cursor: pageParam } };
+    },
+    providesTags: tags,
+  });
+}
+
+export function itemsOf<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -1,0 +1,62 @@
+import type { Middleware } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { createTransform } from 'redux-persist';
+import { api } from './api';
+
+type Queries = ReturnType<typeof api.reducer>['queries'];
+
+/** Android's storage takes about 2 MB a key, and the text is escaped once more on its way there. */
+const STORED_CHARACTERS = 700_000;
+const KEPT_UNUSED_QUERIES = 100;
+
+function firstPageOf(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
+  return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
+}
+
+/** The newest answers that fit in storage, each as last loaded even if its latest refresh failed. */
+export function storableQueries(queries: Queries): Queries {
+  const answered = Object.entries(queries)
+    .filter(([, query]) => query?.data !== undefined)
+    .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0));
+  const stored: Record<string, unknown> = {};
+  let room = STORED_CHARACTERS;
+  for (const [key, query] of answered) {
+    const entry = {
+      ...query,
+      status: QueryStatus.fulfilled,
+      error: undefined,
+      direction: undefined,
+      data: firstPageOf(query?.data),
+    };
+    const length = JSON.stringify(entry).length;
+    if (length > room) continue;
+    room -= length;
+    stored[key] = entry;
+  }
+  return stored as Queries;
+}
+
+export const boundedCache = createTransform<Queries, Queries>(storableQueries, null, {
+  whitelist: ['queries'],
+});
+
+/**
+ * RTK Query drops an answer that no screen shows as soon as it may be stale, which would leave nothing to read
+ * offline. This keeps the most recent ones; a screen that shows one again refreshes it anyway.
+ */
+export const keepUnusedAnswers: Middleware = () => (next) => {
+  const unused = new Map<string, unknown>();
+  return (action) => {
+    if (api.internalActions.removeQueryResult.match(action)) {
+      unused.set(action.payload.queryCacheKey, action);
+      const [oldest] = unused;
+      if (!oldest || unused.size <= KEPT_UNUSED_QUERIES) return action;
+      unused.delete(oldest[0]);
+      return next(oldest[1]);
+    }
+    const usedKey = (action as { meta?: { arg?: { queryCacheKey?: string } } }).meta?.arg?.queryCacheKey;
+    if (usedKey) unused.delete(usedKey);
+    return next(action);
+  };
+};

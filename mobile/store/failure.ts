@@ -1,0 +1,36 @@
+import { problemSchema, type ProblemBody, type ProblemCode } from '@yardline/domain/problem';
+import { isAxiosError } from 'axios';
+
+/** Why a call failed. `unreachable` is no answer, or one that is not our server's. */
+export interface Failure extends Omit<ProblemBody, 'code'> {
+  code: ProblemCode | 'unreachable' | 'unexpected';
+  status: number | null;
+}
+
+const UNREACHABLE: Failure = {
+  code: 'unreachable',
+  status: null,
+  message: 'The server cannot be reached. Check your connection and try again.',
+};
+
+function isFailure(error: unknown): error is Failure {
+  return (
+    typeof error === 'object' && error !== null && 'code' in error && 'status' in error && 'message' in error
+  );
+}
+
+/** Reads anything that a call, a query's `error` or a mutation's `unwrap()` can throw. */
+export function failureOf(error: unknown): Failure {
+  if (isAxiosError(error)) {
+    const status = error.response?.status ?? null;
+    const problem = problemSchema.safeParse(error.response?.data);
+    if (problem.success) return { ...problem.data, status };
+    // A proxy in front of the server may refuse an upload by itself.
+    return status === 413
+      ? { code: 'too_large', status, message: 'This is too large to send.' }
+      : UNREACHABLE;
+  }
+  if (isFailure(error)) return error;
+  const message = error instanceof Error ? error.message : 'Something went wrong. Try again.';
+  return { code: 'unexpected', status: null, message };
+}

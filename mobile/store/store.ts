@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import type { Profile } from '@yardline/domain/account';
+import { persistReducer, persistStore } from 'redux-persist';
+import { API_URL } from '@/platform/api-url';
+import { forgetImages } from '@/platform/image-source';
+import { secretStorage } from '@/platform/secret-storage';
+import { forgetSharedFiles } from '@/platform/share';
+import { api } from './api';
+import { accountReducer, authReducer, signedIn, signedOut } from './auth';
+import { boundedCache, keepUnusedAnswers } from './cache';
+import { createHttp } from './http';
+import { clockOffsetSeen, onlineChanged, serverLinkReducer } from './server-link';
+import { toast } from './toast';
+
+/** The Date header counts whole seconds and spends time on the way, so smaller differences are noise. */
+const CLOCK_NOISE_MS = 3000;
+
+const stored = {
+  storage: AsyncStorage,
+  // The keychain refuses the default prefix's colon.
+  keyPrefix: 'yardline.',
+  // By default a slow read counts as empty storage, and a failed write passes in silence.
+  timeout: 0,
+  writeFailHandler: (): void => toast.error('This device is out of storage. Free some space.'),
+};
+export const authStorage = { ...stored, key: 'auth', storage: secretStorage, whitelist: ['session'] };
+
+const reducer = combineReducers({
+  auth: persistReducer(authStorage, authReducer),
+  account: persistReducer({ ...stored, key: 'account' }, accountReducer),
+  serverLink: persistReducer(
+    { ...stored, key: 'serverLink', whitelist: ['clockOffsetMs'] },
+    serverLinkReducer,
+  ),
+  api: persistReducer<ReturnType<typeof api.reducer>>(
+    { ...stored, key: 'cache', whitelist: ['queries'], transforms: [boundedCache], throttle: 500 },
+    api.reducer,
+  ),
+});
+export type RootState = ReturnType<typeof reducer>;
+
+export const http = createHttp({
+  baseUrl: API_URL,
+  getSession: () => currentState().auth.session,
+  onRefreshed: (signIn): void => void store.dispatch(signedIn(signIn)),
+  onExpired: (): void => void endSession({ expired: true }),
+  onReachable: setOnline,
+  onServerTime: (epochMs): void => {
+    const offset = epochMs - Date.now();
+    if (Math.abs(offset - currentState().serverLink.clockOffsetMs) < CLOCK_NOISE_MS) return;
+    store.dispatch(clockOffsetSeen(Math.abs(offset) < CLOCK_NOISE_MS ? 0 : offset));
+  },
+});
+
+export const store = configureStore({
+  reducer,
+  middleware: (defaults) =>
+    defaults({ thunk: { extraArgument: { http } }, serializableCheck: false, immutableCheck: false }).concat(
+      keepUnusedAnswers,
+      api.middleware,
+    ),
+});
+export type AppDispatch = typeof store.dispatch;
+
+export const persistor = persistStore(store);
+
+function currentState(): RootState {
+  return store.getState();
+}
+
+/** The signed-in user, or null. */
+export function selectProfile({ auth, account }: RootState): Profile | null {
+  return auth.session && auth.session.user_id === account.profile?.id ? account.profile : null;
+}
+
+export function setOnline(online: boolean): void {
+  if (online === currentState().serverLink.online) return;
+  store.dispatch(onlineChanged(online));
+  store.dispatch(online ? api.internalActions.onOnline() : api.internalActions.onOffline());
+}
+
+/** Now by the server's clock, as far as this phone knows it. */
+export function serverNow(): Date {
+  return new Date(Date.now() + currentState().serverLink.clockOffsetMs);
+}
+
+/** Forgets the user and all that was loaded for them. The outbox is not touched. */
+export async function endSession({ expired }: { expired: boolean }): Promise<void> {
+  store.dispatch(signedOut({ expired }));
+  store.dispatch(api.util.resetApiState());
+  forgetSharedFiles();
+  await Promise.all([persistor.flush(), forgetImages()]);
+}

@@ -1,0 +1,59 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { getStoredState } from 'redux-persist';
+import { API_URL } from '@/platform/api-url';
+import { onSecretChangedElsewhere } from '@/platform/secret-storage';
+import { api } from './api';
+import { sessionAdopted } from './auth';
+import type { Session } from './http';
+import { authStorage, endSession, http, setOnline, store } from './store';
+
+const PROBE_MS = 3000;
+
+/** The client reports the outcome by itself, as it does for every call. */
+function probe(): void {
+  http.get('/health', { timeout: 10_000 }).catch(() => undefined);
+}
+
+function watchConnection(): () => void {
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/health`,
+    reachabilityTest: async (response) => response.ok,
+    useNativeReachability: false,
+  });
+  const stopListening = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    if (isConnected === false) setOnline(false);
+    else if (isInternetReachable === false || !store.getState().serverLink.online) probe();
+  });
+  const timer = setInterval(() => store.getState().serverLink.online || probe(), PROBE_MS);
+  return () => {
+    stopListening();
+    clearInterval(timer);
+  };
+}
+
+function watchForeground(): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    store.dispatch(state === 'active' ? api.internalActions.onFocus() : api.internalActions.onFocusLost()),
+  );
+  return () => subscription.remove();
+}
+
+/** Refresh tokens rotate, so a browser tab that kept its own would be signed out by its neighbour. */
+async function followOtherTab(): Promise<void> {
+  const theirs = ((await getStoredState(authStorage)) as { session?: Session | null } | undefined)?.session;
+  const ours = store.getState().auth.session;
+  if (!ours) return;
+  if (theirs?.user_id === ours.user_id) store.dispatch(sessionAdopted(theirs));
+  else await endSession({ expired: false });
+}
+
+/** Keeps the store in step with the network, the foreground and other tabs, until the result is called. */
+export function watchSurroundings(): () => void {
+  const stops = [
+    watchConnection(),
+    watchForeground(),
+    onSecretChangedElsewhere(authStorage.keyPrefix + authStorage.key, () => void followOtherTab()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,102 @@
+import type { AddressInfo } from 'node:net';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@yardline/domain/limits';
+import fastify, { LogController, type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type * as z from 'zod';
+import { Accounts } from './auth/accounts';
+import { Tokens } from './auth/tokens';
+import { inviteUrl, publicUrlOf, type Config } from './config';
+import type { Database } from './db/database';
+import { requireSignIn } from './http/authenticate';
+import { answerError } from './http/errors';
+import { describeApi } from './http/openapi';
+import type { Services } from './http/routes';
+import { serveWebApp } from './http/web-app';
+import type { MediaStore } from './media/store';
+import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes';
+
+export interface Store {
+  database: Database;
+  media: MediaStore;
+  signingKey: Buffer;
+}
+
+export interface AppOptions extends Pick<Config, 'host' | 'port' | 'publicUrl' | 'trustProxy' | 'logLevel'> {
+  /** The compiler holds answers to their schemas, so only tests pay for checking them again. */
+  serializer?: FastifySerializerCompiler<z.ZodType>;
+}
+
+export interface RunningApp {
+  app: FastifyInstance;
+  services: Services;
+  url: string;
+}
+
+export async function startApp(
+  { database, media, signingKey }: Store,
+  options: AppOptions,
+): Promise<RunningApp> {
+  const app = fastify({
+    logger: { level: options.logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustProxy,
+    bodyLimit: LIMITS.jsonBytes,
+    exposeHeadRoutes: false,
+    frameworkErrors: answerError,
+  });
+  const url = (): string => publicUrlOf({ ...options, port: (app.server.address() as AddressInfo).port });
+  const tokens = new Tokens(signingKey);
+  const services: Services = {
+    accounts: new Accounts(database, tokens),
+    media,
+    linkTo: (token) => inviteUrl(url(), token),
+    ping: database.ping,
+    afterBulkWrite: database.afterBulkWrite,
+  };
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(options.serializer ?? (() => JSON.stringify));
+  app.setErrorHandler(answerError);
+  app.addHook('onResponse', (request, reply, done) => {
+    // Without the query string, which holds what people searched for.
+    const [path] = request.url.split('?');
+    request.log.info({
+      method: request.method,
+      path,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await app.register(multipart);
+  await describeApi(app);
+  await serveWebApp(app);
+
+  for (const routes of OPEN_ROUTES) await app.register(routes, services);
+  await app.register(async (signedIn) => {
+    requireSignIn(signedIn, database, tokens);
+    for (const routes of SIGNED_IN_ROUTES) await signedIn.register(routes, services);
+  });
+
+  await app.listen({ host: options.host, port: options.port });
+  return { app, services, url: url() };
+}

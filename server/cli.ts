@@ -1,0 +1,46 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import * as z from 'zod';
+import { addOrg, resetLink } from './commands/links';
+import { serve } from './commands/serve';
+import { readConfig } from './config';
+
+const USAGE = `Usage: yardline COMMAND
+
+  serve               Serve the API at / and the web app at /app/
+  add-org --name NAME --email EMAIL [--timezone ZONE] [--currency CODE]
+                      Add an organisation and print its admin's link
+  reset-link EMAIL    Print a link to set a new password
+
+Settings: HOST, PORT, PUBLIC_URL, DATA_DIR, DATABASE_URL, TRUST_PROXY, LOG_LEVEL`;
+
+async function run(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      name: { type: 'string' },
+      email: { type: 'string' },
+      timezone: { type: 'string' },
+      currency: { type: 'string' },
+    },
+  });
+  const [command, argument] = positionals;
+  if (values.help) return console.log(USAGE);
+  const config = readConfig(process.env);
+  switch (command) {
+    case 'serve':
+      return serve(config);
+    case 'add-org':
+      return addOrg(config, values);
+    case 'reset-link':
+      return resetLink(config, argument);
+    default:
+      throw new Error(command ? `Unknown command "${command}"\n\n${USAGE}` : USAGE);
+  }
+}
+
+run().catch((error: Error) => {
+  console.error(error instanceof z.ZodError ? z.prettifyError(error) : error.message || error);
+  process.exitCode = 1;
+});

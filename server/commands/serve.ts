@@ -1,0 +1,19 @@
+import { startApp } from '../app';
+import type { Config } from '../config';
+import { openStore } from '../store';
+
+export async function serve(config: Config): Promise<void> {
+  const store = await openStore(config);
+  const { app, services, url } = await startApp(store, config).catch(async (error: unknown) => {
+    await store.database.close();
+    throw error;
+  });
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (closing ??= app.close().then(() => store.database.close())));
+  }
+
+  console.log(`Yardline is running at ${url}/app/`);
+  const token = await services.accounts.setupToken();
+  if (token) console.log(`Create the first admin at ${services.linkTo(token)}`);
+}

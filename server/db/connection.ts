@@ -1,0 +1,80 @@
+import {
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  type QueryResult,
+} from 'kysely';
+import type pg from 'pg';
+import type { DatabaseRole } from './roles';
+import type { DB } from './tables';
+
+/** Each connection keeps a plan for every named statement, so their number is bounded. */
+const MOST_NAMED_STATEMENTS = 1000;
+const statementNumbers = new Map<string, number>();
+
+function statementName(role: DatabaseRole, text: string): string | undefined {
+  if (!statementNumbers.has(text) && statementNumbers.size < MOST_NAMED_STATEMENTS) {
+    statementNumbers.set(text, statementNumbers.size);
+  }
+  const number = statementNumbers.get(text);
+  // A plan has its role's policies built in, and would be made anew at each change of role.
+  return number === undefined ? undefined : `${role}_${number}`;
+}
+
+const nothing = (): Promise<void> => Promise.resolve();
+const alreadyOpen = (): Promise<void> => Promise.reject(new Error('The transaction is already open'));
+
+/** Kysely on a client whose transaction is open, sending prepared statements. */
+export class TransactionConnection implements DatabaseConnection {
+  readonly db: Kysely<DB>;
+  role: DatabaseRole = 'yardline_rest';
+  private client: pg.ClientBase | undefined;
+
+  constructor(client: pg.ClientBase) {
+    this.client = client;
+    const driver: Driver = {
+      init: nothing,
+      acquireConnection: () => Promise.resolve(this),
+      releaseConnection: nothing,
+      destroy: nothing,
+      beginTransaction: alreadyOpen,
+      commitTransaction: alreadyOpen,
+      rollbackTransaction: alreadyOpen,
+    };
+    this.db = new Kysely<DB>({
+      dialect: {
+        createDriver: () => driver,
+        createAdapter: () => new PostgresAdapter(),
+        createQueryCompiler: () => new PostgresQueryCompiler(),
+        createIntrospector: (db) => new PostgresIntrospector(db),
+      },
+    });
+  }
+
+  async query<Row>(text: string, values: readonly unknown[]): Promise<QueryResult<Row>> {
+    if (!this.client) throw new Error('The transaction has ended');
+    const result = await this.client.query({
+      name: statementName(this.role, text),
+      text,
+      values: [...values],
+    });
+    return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
+  }
+
+  executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    return this.query(sql, parameters);
+  }
+
+  streamQuery(): never {
+    throw new Error('Read a page a transaction instead of streaming');
+  }
+
+  /** The client goes to someone else next, so a query that comes late must not reach it. */
+  end(): void {
+    this.client = undefined;
+  }
+}

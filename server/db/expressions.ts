@@ -1,0 +1,25 @@
+import { LIMITS } from '@yardline/domain/limits';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+
+/** The driver would send an array as a PostgreSQL array, not as JSON. */
+export function jsonb<Value>(value: Value): RawBuilder<Value> {
+  return sql`${JSON.stringify(value)}::jsonb`;
+}
+
+/** Like `in`, but one statement however many values there are, none included. */
+export function isAnyOf(column: string, values: readonly string[]): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(${values})`;
+}
+
+/** Whether a text holds a phrase, ignoring case, accents, spaces and hyphens. For small tables. */
+export function mentions(column: string, phrase: string): RawBuilder<boolean> {
+  return sql`strpos(fold(${sql.ref(column)}), (select nullif(fold(${phrase}), ''))) > 0`;
+}
+
+/** Counts a query's rows up to one past the limit, so that a large fleet costs no more than a small one. */
+export function cappedCount<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  most: number = LIMITS.count,
+): RawBuilder<number> {
+  return sql`(select count(*) from ${query.clearSelect().limit(sql.lit(most + 1))} as counted)`;
+}

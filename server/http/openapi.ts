@@ -1,0 +1,21 @@
+import swagger from '@fastify/swagger';
+import { problemSchema } from '@yardline/domain/problem';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { version } from '../../package.json';
+
+export async function describeApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Yardline', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      security: [{ bearer: [] }],
+    },
+    transform: (route) => {
+      const response = { ...(route.schema?.response as object), default: problemSchema };
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+    },
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+}

@@ -1,0 +1,36 @@
+import type { FastifyReply } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { Accounts } from '../auth/accounts';
+import type { Created } from '../db/create-once';
+import type { MediaStore } from '../media/store';
+
+/** What routes may use beside `request.transact`. The pool is not among it. */
+export type Services = {
+  accounts: Accounts;
+  media: MediaStore;
+  linkTo(token: string): string;
+  ping(): Promise<void>;
+  afterBulkWrite(): Promise<void>;
+};
+
+export type Routes = FastifyPluginAsyncZod<Services>;
+
+export const NO_CONTENT = { 204: z.void() };
+
+export function createdOrRepeated<Schema extends z.ZodType>(schema: Schema): { 200: Schema; 201: Schema } {
+  return { 200: schema, 201: schema };
+}
+
+export function answerCreated<Item>(reply: Pick<FastifyReply, 'statusCode'>, created: Created<Item>): Item {
+  reply.statusCode = created.isNew ? 201 : 200;
+  return created.record;
+}
+
+export async function answerNothing(
+  reply: Pick<FastifyReply, 'statusCode'>,
+  work: Promise<unknown>,
+): Promise<void> {
+  await work;
+  reply.statusCode = 204;
+}

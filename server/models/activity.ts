@@ -1,0 +1,20 @@
+import type { Activity, activityQuery } from '@yardline/domain/activity';
+import type { Page } from '@yardline/domain/fields';
+import type * as z from 'zod';
+import { mentions } from '../db/expressions';
+import { paginate } from '../db/paging';
+import type { Tx } from '../db/transaction';
+
+export function listActivity(
+  { db }: Tx,
+  { target_type, target_id, q, ...page }: z.output<typeof activityQuery>,
+): Promise<Page<Activity>> {
+  let query = db
+    .selectFrom('activity')
+    .select(['id', 'target_type', 'target_id', 'actor_id', 'actor_name', 'action', 'summary', 'changes'])
+    .select(['note', 'occurred_at', 'created_at']);
+  if (target_type) query = query.where('target_type', '=', target_type);
+  if (target_id) query = query.where('target_id', '=', target_id);
+  if (q) query = query.where(mentions('summary', q));
+  return paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, page);
+}

@@ -1,0 +1,115 @@
+import type { Page, PageQuery } from '@yardline/domain/fields';
+import type { Location, LocationInput, LocationPatch } from '@yardline/domain/organisation';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { createOnce, type Created } from '../db/create-once';
+import { isAnyOf, mentions } from '../db/expressions';
+import { paginate } from '../db/paging';
+import type { DB } from '../db/tables';
+import type { Tx } from '../db/transaction';
+import { found, invalid, Problem } from '../problem';
+import { demand } from './permission';
+
+function locations({ db }: Tx): SelectQueryBuilder<DB, 'location', Location> {
+  return db
+    .selectFrom('location')
+    .select(['id', 'org_id', 'name', 'address'])
+    .where('deleted_at', 'is', null);
+}
+
+export async function readLocation(tx: Tx, id: string): Promise<Location> {
+  return found(await locations(tx).where('id', '=', id).executeTakeFirst(), 'Location');
+}
+
+export function listLocations(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Location>> {
+  const query = q ? locations(tx).where(mentions('name', q)) : locations(tx);
+  return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
+}
+
+/** The organisation's locations with these ids, else an error on `field`. */
+export async function demandLocations(tx: Tx, ids: readonly string[], field: string): Promise<Location[]> {
+  const rows = ids.length ? await locations(tx).where(isAnyOf('id', ids)).execute() : [];
+  if (rows.length < new Set(ids).size) throw invalid(field, 'Choose one of your locations');
+  return rows;
+}
+
+/** Where a new vehicle stands unless told: the user's first location, else the organisation's. */
+export async function defaultLocationId(tx: Tx): Promise<string> {
+  const { id } = await locations(tx)
+    .orderBy(sql`array_position(my_locations(), id)`)
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Also of a deleted location, which old events may still name. */
+export async function locationName({ db }: Tx, id: string): Promise<string> {
+  return (await db.selectFrom('location').select('name').where('id', '=', id).executeTakeFirstOrThrow()).name;
+}
+
+async function demandFreeName(tx: Tx, name: string, id: string): Promise<void> {
+  const twin = locations(tx).where(sql<boolean>`fold(name) = fold(${name})`);
+  if (await twin.where('id', '<>', id).executeTakeFirst())
+    throw invalid('name', 'A location has this name already');
+}
+
+export function addLocation(tx: Tx, input: LocationInput): Promise<Created<Location>> {
+  demand(tx, 'administer', 'add locations');
+  return createOnce(tx, {
+    kind: 'location',
+    input,
+    read: (id) => readLocation(tx, id),
+    async insert(id) {
+      await demandFreeName(tx, input.name, id);
+      await tx.db
+        .insertInto('location')
+        .values({ ...input, id, org_id: tx.actor.org_id })
+        .execute();
+    },
+  });
+}
+
+export async function editLocation(tx: Tx, id: string, patch: LocationPatch): Promise<Location> {
+  const location = { ...(await readLocation(tx, id)), ...patch };
+  demand(tx, 'administer', 'change locations');
+  const { name, address } = location;
+  await demandFreeName(tx, name, id);
+  await tx.db.updateTable('location').set({ name, address }).where('id', '=', id).execute();
+  return location;
+}
+
+export async function deleteLocation(tx: Tx, id: string): Promise<void> {
+  const { db } = tx;
+  const { name } = await readLocation(tx, id);
+  demand(tx, 'administer', 'delete locations');
+  if ((await locations(tx).orderBy('id').forUpdate().execute()).length === 1) {
+    throw new Problem('conflict', 'The last location cannot be deleted');
+  }
+  const parked = db
+    .selectFrom('vehicle')
+    .select('id')
+    .where('location_id', '=', id)
+    .where('deleted_at', 'is', null);
+  if (await parked.limit(1).executeTakeFirst()) {
+    throw new Problem('conflict', `${name} still has vehicles. Move them first.`);
+  }
+  const expected = db
+    .selectFrom('transport')
+    .select('id')
+    .where('to_location_id', '=', id)
+    .where('status', 'not in', ['delivered', 'cancelled']);
+  if (await expected.limit(1).executeTakeFirst()) {
+    throw new Problem('conflict', `A transport is still bound for ${name}. Finish or cancel it first.`);
+  }
+  await db
+    .updateTable('location')
+    .set({ deleted_at: sql`now()` })
+    .where('id', '=', id)
+    .execute();
+  await db
+    .updateTable('app_user')
+    .set({ location_ids: sql`array_remove(location_ids, ${id})` })
+    .where(sql<boolean>`${id} = any(location_ids)`)
+    .execute();
+}

@@ -1,0 +1,33 @@
+import { idParams } from '@yardline/domain/fields';
+import {
+  makesSchema,
+  vehicleInput,
+  vehiclePatch,
+  vehicleQuery,
+  vehicleSchema,
+} from '@yardline/domain/vehicle';
+import { serveResource } from '../http/resource';
+import type { Routes } from '../http/routes';
+import { listMakes, listVehicles, readVehicle } from '../models/vehicle';
+import { addVehicle, deleteVehicle, editVehicle, restoreVehicle } from '../models/vehicle-write';
+
+export const vehicleRoutes: Routes = async (app) => {
+  serveResource(app, '/vehicles', {
+    record: vehicleSchema,
+    list: [vehicleQuery, listVehicles],
+    read: readVehicle,
+    create: [vehicleInput, addVehicle],
+    edit: [vehiclePatch, editVehicle],
+    remove: deleteVehicle,
+  });
+
+  app.get('/vehicles/makes', { schema: { response: { 200: makesSchema } } }, async (request) => ({
+    makes: await request.transact(listMakes),
+  }));
+
+  app.post(
+    '/vehicles/:id/restore',
+    { schema: { params: idParams, response: { 200: vehicleSchema } } },
+    (request) => request.transact((tx) => restoreVehicle(tx, request.params.id)),
+  );
+};

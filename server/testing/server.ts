@@ -1,0 +1,62 @@
+import assert from 'node:assert';
+import { decodeJwt } from 'jose';
+import { sql } from 'kysely';
+import { startApp, type AppOptions } from '../app';
+import { inviteOwner } from '../models/invite';
+import { openThrowawayStore } from '../store';
+import { acceptLink, Client } from './client';
+import { staffCompany, uniqueEmail } from './company';
+import { scratchDatabase } from './scratch-database';
+
+/** Turns an answer that strays from its schema, by an extra field too, into a 500. */
+const checkingSerializer: AppOptions['serializer'] =
+  ({ schema }) =>
+  (answer) => {
+    const text = JSON.stringify(answer);
+    const sent = text === undefined ? undefined : JSON.parse(text);
+    assert.deepStrictEqual(sent, schema.parse(sent));
+    return text;
+  };
+
+/** The real server on a loopback port, with an empty database and media in memory. */
+export async function startTestServer(options: Partial<AppOptions> = {}) {
+  const place = await scratchDatabase();
+  const store = await openThrowawayStore(place);
+  const defaults = { host: '127.0.0.1', port: 0, logLevel: 'error', serializer: checkingSerializer };
+  const { app, services, url } = await startApp(store, { ...defaults, ...options });
+
+  /** The admin of a new, empty owner organisation. */
+  async function addOwner({ name = 'Yard Co', timezone = 'Europe/Amsterdam' } = {}) {
+    const token = await store.database.asAccounts((db) =>
+      inviteOwner(db, { name, timezone, email: uniqueEmail('admin') }),
+    );
+    return acceptLink(url, services.linkTo(token), { name: 'Admin' });
+  }
+
+  return {
+    ...store,
+    app,
+    services,
+    url,
+    anonymous: new Client(url),
+    addOwner,
+    addCompany: async (owner?: Parameters<typeof addOwner>[0]) => staffCompany(await addOwner(owner)),
+    /** Raw SQL under a user's database role and policies. */
+    sqlAs: (client: Client, text: string) =>
+      store.database.asUser(decodeJwt(client.session!.access_token).sub!, 'write', async ({ db }) => {
+        return (await sql.raw<any>(text).execute(db)).rows;
+      }),
+    /** Raw SQL past every policy, to prove that a hidden row exists or to move a clock. */
+    sql: (text: string, values: unknown[] = []) =>
+      store.database.asOwner(async (client) => (await client.query(text, values)).rows),
+    async close() {
+      const closed = app.close();
+      app.server.closeAllConnections();
+      await closed;
+      await store.database.close();
+      await place.drop?.();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,20 @@
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+
+const DIRECTORY = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'yardline-screens');
+
+/** Saves the page at both sizes for a person to look at, then puts its size back. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const original = page.viewportSize() ?? PHONE.viewport;
+  for (const [size, { viewport }] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+    await page.setViewportSize(viewport);
+    // Lists and sheets lay themselves out again a few frames after a resize.
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: join(DIRECTORY, `${name}-${size}.png`), animations: 'disabled' });
+  }
+  await page.setViewportSize(original);
+}

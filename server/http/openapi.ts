@@ -2,13 +2,13 @@ import swagger from '@fastify/swagger';
 import { problemSchema } from '@yardline/domain/problem';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 export async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Yardline', version },
+      info: { title: 'Yardline', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{ bearer: [] }],
     },

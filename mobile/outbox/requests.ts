@@ -1,0 +1,95 @@
+import { inspectionReceiptSchema } from '@yardline/domain/inspection';
+import { photoReceiptSchema } from '@yardline/domain/photo';
+import { problemSchema } from '@yardline/domain/problem';
+import { isAxiosError } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
+import type { QueueItem } from './entry';
+import type { OutboxPorts } from './ports';
+import type { Outcome, Step } from './steps';
+
+/** A slow upload may take as long as it needs. Only one that has stopped moving is cut. */
+const SILENCE_MS = 120_000;
+
+const PASSING_STATUSES = [401, 408, 429];
+
+const NO_ANSWER: Outcome = { result: 'postponed', reason: 'No connection to the server.' };
+const NOT_OUR_SERVER: Outcome = {
+  result: 'postponed',
+  reason: 'Something other than the server answered. This network may need a sign-in.',
+};
+const FILE_GONE: Outcome = { result: 'refused', reason: 'A photo is no longer on this device.' };
+
+function outcomeOfError(error: unknown): Outcome {
+  if (!isAxiosError(error) || !error.response) return NO_ANSWER;
+  const { status, data } = error.response;
+  const problem = problemSchema.safeParse(data).data;
+  if (status >= 500 || PASSING_STATUSES.includes(status)) {
+    return { result: 'postponed', reason: problem?.message ?? 'The server is not available.' };
+  }
+  if (!problem) return NOT_OUR_SERVER;
+  return { result: 'refused', reason: Object.values(problem.fields ?? {})[0] ?? problem.message };
+}
+
+async function sendInspection(
+  { http }: OutboxPorts,
+  item: QueueItem,
+  config: AxiosRequestConfig,
+): Promise<Outcome> {
+  const answer = await http.post('/inspections', item.inspection, config);
+  const receipt = inspectionReceiptSchema.safeParse(answer.data).data;
+  if (receipt?.id !== item.id) return NOT_OUR_SERVER;
+  return { result: 'stored', missingPhotoIds: receipt.missing_photo_ids };
+}
+
+async function sendPhoto(
+  { http, files }: OutboxPorts,
+  item: QueueItem,
+  photo: QueueItem['photos'][number],
+  config: AxiosRequestConfig,
+): Promise<Outcome> {
+  const file = await files.uploadPart(photo.id);
+  if (!file) return FILE_GONE;
+
+  const form = new FormData();
+  form.append('id', photo.id);
+  if (item.transport_id) form.append('transport_id', item.transport_id);
+  else form.append('inspection_id', item.id);
+  form.append('taken_at', photo.taken_at);
+  form.append('file', file as Blob);
+
+  const answer = await http.post(`/vehicles/${item.vehicle.id}/photos`, form, {
+    ...config,
+    // Without it axios labels React Native's form as URL-encoded, which Android refuses to send.
+    headers: { 'Content-Type': 'multipart/form-data' },
+  });
+  return photoReceiptSchema.safeParse(answer.data).data?.id === photo.id
+    ? { result: 'stored' }
+    : NOT_OUR_SERVER;
+}
+
+/** Never rejects. Only the server's receipt for this very id counts as stored. */
+export async function send(
+  ports: OutboxPorts,
+  { item, photo }: Step,
+  request: AbortController,
+): Promise<Outcome> {
+  const watch = (): (() => void) => ports.clock.after(SILENCE_MS, () => request.abort());
+  let stopWatching = watch();
+  let isSettled = false;
+  const config: AxiosRequestConfig = {
+    signal: request.signal,
+    timeout: 0,
+    onUploadProgress: () => {
+      stopWatching();
+      if (!isSettled) stopWatching = watch();
+    },
+  };
+  try {
+    return await (photo ? sendPhoto(ports, item, photo, config) : sendInspection(ports, item, config));
+  } catch (error) {
+    return outcomeOfError(error);
+  } finally {
+    isSettled = true;
+    stopWatching();
+  }
+}

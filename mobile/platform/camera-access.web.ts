@@ -1,0 +1,44 @@
+import { LIMITS } from '@yardline/domain/limits';
+import type { CameraAccess } from './camera-access';
+
+const POLL_MS = 30;
+
+// expo-camera reports a missing camera as a refusal, and the two need different help.
+export async function askForCamera(): Promise<CameraAccess> {
+  try {
+    if (!(await isCameraAllowed())) {
+      const stream = await navigator.mediaDevices.getUserMedia({ video: true });
+      stream.getTracks().forEach((track) => track.stop());
+    }
+    return 'granted';
+  } catch (error) {
+    return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'absent';
+  }
+}
+
+/** A browser names its cameras only to a page that may use them. */
+export async function isCameraAllowed(): Promise<boolean> {
+  const devices = await navigator.mediaDevices.enumerateDevices();
+  return devices.some(({ kind, label }) => kind === 'videoinput' && label !== '');
+}
+
+export async function openCameraSettings(): Promise<string | null> {
+  return 'A page cannot open the browser’s settings. Tap the icon beside the address, allow the camera, then try again.';
+}
+
+async function playingPreview(): Promise<HTMLVideoElement | null> {
+  for (;;) {
+    const video = document.querySelector('video');
+    if (!video || video.readyState === video.HAVE_ENOUGH_DATA) return video;
+    await new Promise((resolve) => setTimeout(resolve, POLL_MS));
+  }
+}
+
+/** expo-camera says "ready" before the first frame, and leaves the stream at 640 pixels: too few for a scratch. */
+export async function previewReady(): Promise<void> {
+  const stream = (await playingPreview())?.srcObject;
+  if (!(stream instanceof MediaStream)) return;
+  const sharp = { width: { ideal: LIMITS.photoEdge }, height: { ideal: LIMITS.photoEdge * 0.75 } };
+  await Promise.allSettled(stream.getVideoTracks().map((track) => track.applyConstraints(sharp)));
+  await playingPreview();
+}

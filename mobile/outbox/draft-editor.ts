@@ -10,7 +10,9 @@ import type { OutboxPorts } from './ports';
 import { UNTRIED } from './steps';
 
 /** What a draft is about. A user has one draft in a `slot`, and `href` is the screen that resumes it. */
-export type DraftSubject = Pick<Draft, 'slot' | 'vehicle' | 'title' | 'href'> & { transport_id?: string };
+export type DraftSubject = Pick<Draft, 'slot' | 'vehicle' | 'title' | 'href'> & {
+  transport_id?: string | null;
+};
 
 /** What the form knows of an inspection. The draft supplies the rest. */
 export type InspectionAnswers = Omit<

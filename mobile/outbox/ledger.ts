@@ -13,6 +13,7 @@ const STRAY_FILE_AGE_MS = 60 * 60 * 1000;
  * memory, because another browser tab may have written since.
  */
 export class Ledger {
+  isLoaded = false;
   private known = new Map<string, Entry>();
   /** Progress that a full disk refused. Sending has to go on, since that is what frees the disk. */
   private readonly unsaved = new Map<string, Entry>();
@@ -39,6 +40,7 @@ export class Ledger {
     return this.inTurn(async () => {
       const entries = (await this.storedTexts()).flatMap((text) => parseEntry(text) ?? []);
       this.known = new Map(entries.map((entry) => [entry.id, this.unsaved.get(entry.id) ?? entry]));
+      this.isLoaded = true;
     });
   }
 

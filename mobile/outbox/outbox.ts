@@ -12,7 +12,7 @@ export type OutboxUser = Pick<User, 'id' | 'name' | 'org_id' | 'role'>;
 
 /** What the signed-in user may see of the outbox. */
 export interface OutboxView {
-  /** False until storage has been read. */
+  /** False until a user is signed in and storage has been read. */
   ready: boolean;
   drafts: Draft[];
   /** Oldest first. */
@@ -31,7 +31,6 @@ export interface OutboxListener {
 /** Drafts and the queue of inspections and photos. They belong to their author and outlive a sign-out. */
 export class Outbox {
   private user: OutboxUser | null = null;
-  private ready = false;
   private readonly ledger: Ledger;
   private readonly sender: Sender;
 
@@ -56,7 +55,7 @@ export class Outbox {
     const isMine = ({ author, adopted_by }: QueueItem): boolean =>
       author.id === this.user?.id || adopted_by === this.user?.id;
     return {
-      ready: this.ready,
+      ready: this.ledger.isLoaded && this.user !== null,
       drafts: draftsOf(this.ledger, this.user?.id),
       queue: items.filter(isMine),
       leftByColleagues: items.filter((item) => !isMine(item)),
@@ -74,9 +73,6 @@ export class Outbox {
   /** Reads storage again and sends without waiting out any pause: for a reconnect or the foreground. */
   async wake(): Promise<void> {
     await this.ledger.load();
-    await this.ledger.inTurn(async () => {
-      this.ready = true;
-    });
     this.sender.endPauses();
     await this.sender.drain();
   }

@@ -1,0 +1,156 @@
+import { LIMITS } from '@yardline/domain/limits';
+import { CameraView } from 'expo-camera';
+import { impactAsync } from 'expo-haptics';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Spinner } from '@/components/states';
+import { Touchable } from '@/components/touchable';
+import { color, layout, radius, size, space, text } from '@/constants/theme';
+import type { DraftPhotos } from '@/features/sync/use-draft';
+import { useAction } from '@/hooks/use-action';
+import { previewReady } from '@/platform/camera-access';
+import { AnyPhoto } from './any-photo';
+import { FullScreen, RoundButton } from './full-screen';
+import { NoCamera } from './no-camera';
+import { PhotoViewer } from './photo-viewer';
+import { useCameraAccess } from './use-camera-access';
+import { useShots } from './use-shots';
+
+interface CameraSheetProps {
+  draft: DraftPhotos;
+  /** Given to every photo taken, such as the key of one damage. */
+  tag?: string;
+  title?: string;
+  /** Called once every picture taken is in storage. */
+  onClose: () => void;
+}
+
+/** The full-screen camera. Mount it to open it; it stays open from one photo to the next. */
+export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraSheetProps): ReactNode {
+  const camera = useRef<CameraView>(null);
+  const { access, askAgain, giveUp } = useCameraAccess();
+  const shots = useShots(draft, tag);
+  const [isReady, setReady] = useState(false);
+  const [isLit, setLit] = useState(false);
+  const [isReviewing, setReviewing] = useState(false);
+  const ids = draft.photos.map(({ id }) => id);
+  const lastId = ids.at(-1);
+
+  const [shoot, isShooting] = useAction(() =>
+    shots.take(async () => {
+      void impactAsync().catch(() => undefined);
+      const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.92 });
+      if (!picture) throw new Error('The camera has closed');
+      return [picture.uri];
+    }),
+  );
+
+  async function choose(): Promise<void> {
+    const { assets } = await launchImageLibraryAsync({
+      allowsMultipleSelection: true,
+      selectionLimit: shots.room,
+    });
+    await shots.take(async () => assets?.map(({ uri }) => uri) ?? []);
+  }
+  const [chooseOnce] = useAction(choose);
+
+  // A picture that could not be stored keeps the camera open, so that its message is read.
+  const [close, isClosing] = useAction(async () => (await shots.finish()) && onClose());
+
+  return (
+    <FullScreen
+      title={title}
+      closeLabel="Close camera"
+      onClose={close}
+      tools={
+        <>
+          <Text role="status" style={styles.counter}>{`${ids.length}/${LIMITS.photosPerRecord}`}</Text>
+          {access === 'granted' && (
+            <RoundButton
+              icon={isLit ? 'flash' : 'flash-off'}
+              tint={isLit ? color.warning : color.text}
+              label={isLit ? 'Turn the light off' : 'Turn the light on'}
+              onPress={() => setLit(!isLit)}
+            />
+          )}
+        </>
+      }
+      controls={
+        <>
+          <View style={[layout.fill, layout.row]}>
+            {lastId && (
+              <Touchable aria-label="Review photos" onPress={() => setReviewing(true)}>
+                <AnyPhoto id={lastId} style={styles.last} />
+              </Touchable>
+            )}
+            {shots.isStoring && <ActivityIndicator color={color.accent} aria-label="Storing photos" />}
+          </View>
+          {access === 'granted' && (
+            <Touchable
+              aria-label="Take photo"
+              disabled={!isReady || isShooting || isClosing || shots.room <= 0}
+              onPress={shoot}
+              style={styles.shutter}
+            >
+              <View style={styles.shutterCore} />
+            </Touchable>
+          )}
+          <View style={styles.done}>
+            <Button label="Done" variant={lastId ? 'filled' : 'outlined'} busy={isClosing} onPress={close} />
+          </View>
+        </>
+      }
+    >
+      {access === null && <Spinner />}
+      {access === 'granted' && (
+        <CameraView
+          ref={camera}
+          facing="back"
+          enableTorch={isLit}
+          style={layout.fill}
+          onCameraReady={() => void previewReady().then(() => setReady(true))}
+          onMountError={giveUp}
+        />
+      )}
+      {(access === 'denied' || access === 'absent') && (
+        <NoCamera access={access} isFull={shots.room <= 0} onAskAgain={askAgain} onChoose={chooseOnce} />
+      )}
+      {(shots.problem || ids.length >= LIMITS.photosPerRecord) && (
+        <View style={styles.note}>
+          <Notice
+            tone={shots.problem ? 'danger' : 'warning'}
+            message={shots.problem ?? 'That is the most photos that fit. Remove one to take another.'}
+          />
+        </View>
+      )}
+      {isReviewing && (
+        <PhotoViewer
+          ids={ids}
+          index={ids.length - 1}
+          onRemove={draft.removePhoto}
+          onClose={() => setReviewing(false)}
+        />
+      )}
+    </FullScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { ...text.section, fontVariant: ['tabular-nums'] },
+  last: { width: size.ring, height: size.ring, borderRadius: radius.small, backgroundColor: color.raised },
+  shutter: { padding: 5, borderRadius: size.ring, borderWidth: 4, borderColor: color.accent },
+  shutterCore: { width: size.ring, height: size.ring, borderRadius: size.ring, backgroundColor: color.text },
+  done: { flex: 1, alignItems: 'flex-end' },
+  note: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: color.card,
+  },
+});

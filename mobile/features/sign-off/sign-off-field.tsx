@@ -1,0 +1,75 @@
+import { SIGN_OFF_LABELS, type SignOff } from '@yardline/domain/sign-off';
+import { useRef, type ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import type { Choice } from '@/components/choice';
+import { Options } from '@/components/form/options';
+import { TextBox } from '@/components/form/text-box';
+import { layout, text } from '@/constants/theme';
+import { SignaturePad } from './signature-pad';
+
+type Outcome = SignOff['outcome'] | 'none';
+
+const CHOICES: Choice<Outcome>[] = [
+  { value: 'none', label: 'Skip', tone: 'neutral' },
+  { value: 'signed', label: 'Signature' },
+  { value: 'nobody_present', label: SIGN_OFF_LABELS.nobody_present },
+  { value: 'refused', label: SIGN_OFF_LABELS.refused },
+];
+
+interface SignOffFieldProps {
+  /** A signature may still lack its name or strokes: check it with `signOffSchema` before saving. */
+  value: SignOff | null;
+  onChange: (value: SignOff | null) => void;
+  allowRefused?: boolean;
+  label?: string;
+  error?: string;
+}
+
+/** What the other party did at a handover. */
+export function SignOffField({
+  value,
+  onChange,
+  allowRefused,
+  label = 'Sign-off (optional)',
+  error,
+}: SignOffFieldProps): ReactNode {
+  // The signer may have left by the time that a slip onto another choice is noticed.
+  const entered = useRef<Omit<Extract<SignOff, { outcome: 'signed' }>, 'outcome'>>({ name: '', strokes: [] });
+
+  function choose(outcome: Outcome): void {
+    const { name, strokes } = { ...entered.current, ...value };
+    entered.current = { name, strokes };
+    if (outcome === 'signed') onChange({ outcome, name, strokes });
+    else if (outcome === 'refused') onChange({ outcome, name });
+    else onChange(outcome === 'none' ? null : { outcome });
+  }
+
+  return (
+    <View style={layout.stack}>
+      <Options
+        label={label}
+        choices={CHOICES.filter((choice) => allowRefused || choice.value !== 'refused')}
+        value={value?.outcome ?? 'none'}
+        onChange={choose}
+      />
+      {value && value.outcome !== 'nobody_present' && (
+        <TextBox
+          label={value.outcome === 'signed' ? 'Name of the signer' : 'Who refused (optional)'}
+          autoCapitalize="words"
+          autoCorrect={false}
+          maxLength={120}
+          value={value.name ?? ''}
+          onChange={(name) => onChange({ ...value, name })}
+        />
+      )}
+      {value?.outcome === 'signed' && (
+        <SignaturePad strokes={value.strokes} onChange={(strokes) => onChange({ ...value, strokes })} />
+      )}
+      {error ? (
+        <Text role="alert" style={text.error}>
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { ProgressBar } from '@/components/progress-bar';
+import { layout, text, type Tone } from '@/constants/theme';
+import { PhotoStrip } from '@/features/photos/photo-strip';
+import { plural } from '@/format/numbers';
+import { useAction } from '@/hooks/use-action';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import type { QueueItem } from '@/outbox/entry';
+import { awaitsInspection, hasFailed, holdUpReason, storedPhotoCount } from '@/outbox/steps';
+import { useAppSelector, useOnline } from '@/store/hooks';
+import { DiscardButton, EntryTitle, nameOf } from './entry-parts';
+import { outbox } from './outbox';
+
+const STATES = {
+  queued: { label: 'Queued', tone: 'warning' },
+  sending: { label: 'Sending', tone: 'moving' },
+  failed: { label: 'Failed', tone: 'danger' },
+} satisfies Record<string, { label: string; tone: Tone }>;
+
+function progressOf(item: QueueItem, doneAt: string): { words: string; fraction: number } {
+  const stored = storedPhotoCount(item);
+  const isSaved = item.inspection_progress.stored;
+  const fraction = (stored + Number(isSaved)) / (item.photos.length + Number(item.inspection !== null));
+  const photos = plural(item.photos.length, 'photo');
+  const record = isSaved ? 'Inspection saved' : doneAt;
+  return { words: `${record} · ${fraction > 0 ? `${stored} of ${photos}` : photos}`, fraction };
+}
+
+function RetryButton({ item, label }: { item: QueueItem; label: string }): ReactNode {
+  const [retry, busy] = useAction(() => outbox.retry(item.id));
+  return (
+    <Button
+      size="small"
+      label={label}
+      accessibilityLabel={`${label}: ${nameOf(item)}`}
+      busy={busy}
+      onPress={retry}
+    />
+  );
+}
+
+export function QueueCard({ item }: { item: QueueItem }): ReactNode {
+  const online = useOnline();
+  const isSending = useAppSelector((state) => state.outbox.sendingId === item.id) && online;
+  const failed = hasFailed(item);
+  const reason = holdUpReason(item);
+  const { words, fraction } = progressOf(item, useTimeFormat().dateTime(item.queued_at));
+  const unsentIds = item.photos.filter(({ progress }) => !progress.stored).map(({ id }) => id);
+  return (
+    <Card>
+      <EntryTitle entry={item} {...STATES[failed ? 'failed' : isSending ? 'sending' : 'queued']} />
+      <Text style={text.muted}>{words}</Text>
+      {!failed && (isSending || fraction > 0) && <ProgressBar fraction={fraction} label={nameOf(item)} />}
+      {failed && (
+        <>
+          {reason && <Notice tone="danger" message={reason} />}
+          <PhotoStrip ids={unsentIds} />
+          <View style={layout.row}>
+            <Text style={[text.muted, layout.fill]}>Kept on this device</Text>
+            <DiscardButton
+              entry={item}
+              loses={{ inspection: awaitsInspection(item), photos: unsentIds.length }}
+              onDiscard={() => outbox.discard(item.id)}
+            />
+            <RetryButton item={item} label="Retry" />
+          </View>
+        </>
+      )}
+      {!failed && reason && online && !isSending && (
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Notice message={reason} />
+          </View>
+          <RetryButton item={item} label="Retry now" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function ColleagueCard({ item }: { item: QueueItem }): ReactNode {
+  const { words } = progressOf(item, useTimeFormat().dateTime(item.queued_at));
+  return (
+    <Card>
+      <EntryTitle entry={item} {...STATES[hasFailed(item) ? 'failed' : 'queued']} />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text style={text.body}>{item.author.name}</Text>
+          <Text style={text.muted}>{words}</Text>
+        </View>
+        <RetryButton item={item} label="Send" />
+      </View>
+    </Card>
+  );
+}

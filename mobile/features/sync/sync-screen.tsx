@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { EmptyState, Spinner } from '@/components/states';
+import { text } from '@/constants/theme';
+import { useAppSelector } from '@/store/hooks';
+import { DraftCard } from './draft-card';
+import { outbox } from './outbox';
+import { ColleagueCard, QueueCard } from './queue-card';
+
+export function SyncScreen(): ReactNode {
+  const { ready, queue, drafts, leftByColleagues } = useAppSelector((state) => state.outbox);
+  return (
+    <Screen title="Waiting to sync" onRefresh={() => void outbox.wake()}>
+      {!ready && <Spinner />}
+      {ready && queue.length + drafts.length + leftByColleagues.length === 0 && (
+        <EmptyState
+          icon="cloud-done-outline"
+          title="Everything is synced"
+          message="Inspections and photos wait here until the server has them."
+        />
+      )}
+      {queue.map((item) => (
+        <QueueCard key={item.id} item={item} />
+      ))}
+      {leftByColleagues.length > 0 && (
+        <Section title="Left by colleagues">
+          <Text style={text.muted}>Saved on this device and not sent yet. It stays in their name.</Text>
+          {leftByColleagues.map((item) => (
+            <ColleagueCard key={item.id} item={item} />
+          ))}
+        </Section>
+      )}
+      {drafts.length > 0 && (
+        <Section title="Not finished">
+          {drafts.map((draft) => (
+            <DraftCard key={draft.id} draft={draft} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

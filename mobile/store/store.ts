@@ -10,6 +10,7 @@ import { api } from './api';
 import { accountReducer, authReducer, signedIn, signedOut } from './auth';
 import { boundedCache, keepUnusedAnswers } from './cache';
 import { createHttp } from './http';
+import { outboxReducer } from './outbox';
 import { clockOffsetSeen, onlineChanged, serverLinkReducer } from './server-link';
 import { toast } from './toast';
 
@@ -33,6 +34,7 @@ const reducer = combineReducers({
     { ...stored, key: 'serverLink', whitelist: ['clockOffsetMs'] },
     serverLinkReducer,
   ),
+  outbox: outboxReducer,
   api: persistReducer<ReturnType<typeof api.reducer>>(
     { ...stored, key: 'cache', whitelist: ['queries'], transforms: [boundedCache], throttle: 500 },
     api.reducer,

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/button';
 import { notificationsApi } from '@/features/notifications/api';
+import { QueuedBadge } from '@/features/sync/queued-badge';
 
 /** The right of every tab's header. */
 export function HeaderTools(): ReactNode {
   const unread = notificationsApi.useUnreadNotificationsQuery().data?.unread_count ?? 0;
   return (
     <>
+      <QueuedBadge />
       <IconButton icon="search" label="Search" onPress={() => router.push('/search')} />
       <IconButton
         icon="notifications-outline"

@@ -1,0 +1,26 @@
+import { render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import path from 'node:path';
+import { signedIn } from '@/store/auth';
+import { endSession, persistor, setOnline, store } from '@/store/store';
+import { northYard, profileOf, signInOf } from './records';
+import { page, standIn } from './stand-in';
+
+/** Leaves the store as it is just after this user (a role, a profile, or null for nobody) has signed in. */
+export async function signInAs(user) {
+  while (!persistor.getState().bootstrapped) await new Promise((resolve) => setTimeout(resolve, 1));
+  await endSession({ expired: false });
+  setOnline(true);
+  if (!user) return;
+  const profile = typeof user === 'string' ? profileOf(user) : user;
+  standIn.on('GET /me', profile);
+  if (!standIn.answers.has('GET /locations')) standIn.on('GET /locations', page([northYard]));
+  store.dispatch(signedIn(signInOf(profile)));
+}
+
+/** The whole app, with its real routes and store, opened at an address. */
+export async function openApp(location, user = 'admin') {
+  await signInAs(user);
+  render(<ExpoRoot context={getMockContext(path.join(__dirname, '../app'))} location={location} />);
+}

@@ -27,10 +27,12 @@ export const TRANSPORT_FIELD_LABELS = {
 } as const;
 export type TransportField = keyof typeof TRANSPORT_FIELD_LABELS;
 
+type Described = Omit<Transport, 'actions'>;
+
 const listed = (...parts: (string | null)[]): string => [...new Set(parts)].filter(Boolean).join(', ');
 
 /** Each part of a transport as people read it. */
-export function transportInWords(transport: Transport): Record<TransportField, string | null> {
+export function transportInWords(transport: Described): Record<TransportField, string | null> {
   const place = (end: TransportEnd): string => listed(placeName(transport, end), transport[`${end}_address`]);
   return {
     status: TRANSPORT_STATUS_LABELS[transport.status],
@@ -50,6 +52,6 @@ export function transportInWords(transport: Transport): Record<TransportField, s
 }
 
 /** What differs between two versions: for the timeline, and to explain a refused stale edit. */
-export function transportChanges(before: Transport, after: Transport): Change[] {
+export function transportChanges(before: Described, after: Described): Change[] {
   return changesBetween(transportInWords(before), transportInWords(after));
 }

@@ -8,38 +8,75 @@ create table transport (
   vehicle jsonb not null,
   type text not null check (type in ('pickup', 'delivery')),
   status text not null check (status in ('requested', 'scheduled', 'in_transit', 'delivered', 'cancelled')),
-  from_address text not null,
-  to_address text not null,
+  is_open boolean not null generated always as (status in ('requested', 'scheduled', 'in_transit')) stored,
+  -- A location's name and address are kept as they were booked.
   from_location_id uuid,
+  from_location_name text,
+  from_address text not null,
+  from_contact_name text,
+  from_contact_phone text,
   to_location_id uuid,
+  to_location_name text,
+  to_address text not null,
+  to_contact_name text,
+  to_contact_phone text,
   window_start timestamptz(3) not null,
   window_end timestamptz(3) not null check (window_end > window_start),
+  -- A short window that overlaps a day starts near it. The few long ones have an index of their own.
+  is_long boolean not null generated always as (window_end - window_start > interval '48 hours') stored,
+  notes text,
   carrier_org_id uuid references organisation,
+  confirmed_at timestamptz(3),
+  declined_at timestamptz(3),
+  decline_reason text,
+  driver_name text,
+  driver_phone text,
+  truck text,
+  eta timestamptz(3),
+  scheduled_at timestamptz(3),
   loaded_at timestamptz(3),
-  delivered_at timestamptz(3),
+  delivered_at timestamptz(3) check (delivered_at >= loaded_at),
+  cancelled_at timestamptz(3),
+  cancel_reason text,
+  -- What the two tables below hold for this row, so that a list need not ask them.
+  has_snag boolean not null default false,
+  proven text[] not null default '{}',
   booked_by uuid not null references app_user,
   version integer not null default 1,
   created_at timestamptz(3) not null default now(),
+  updated_at timestamptz(3) not null default now(),
   deleted_at timestamptz(3),
   search_key text not null generated always as (
     'tr' || serial::text || ' ' || fold(vehicle ->> 'plate') || ' ' || fold(vehicle ->> 'vin') || ' '
-    || fold(from_address) || ' ' || fold(to_address)
+    || fold(vehicle ->> 'make') || fold(vehicle ->> 'model') || ' '
+    || fold(from_location_name) || ' ' || fold(from_address) || ' '
+    || fold(to_location_name) || ' ' || fold(to_address)
   ) stored,
+  unique (id, org_id),
   foreign key (vehicle_id, org_id) references vehicle (id, org_id),
   foreign key (from_location_id, org_id) references location (id, org_id),
   foreign key (to_location_id, org_id) references location (id, org_id)
 );
 create index on transport (vehicle_id);
-create index on transport (org_id, window_start, id) where deleted_at is null;
-create index on transport (carrier_org_id, window_start, id) where deleted_at is null;
 create unique index transport_one_in_transit on transport (vehicle_id) where status = 'in_transit';
+create index on transport (org_id, window_start, id) where deleted_at is null;
+create index on transport (org_id, status, window_start, id) where deleted_at is null;
+create index on transport (org_id, window_start, id) where deleted_at is null and (is_open or has_snag);
+create index on transport (org_id, window_end) where deleted_at is null and is_long;
+create index on transport (org_id, serial) where deleted_at is null;
+create index on transport (carrier_org_id, window_start, id) where deleted_at is null;
+create index on transport (carrier_org_id, window_start, id) where deleted_at is null and (is_open or has_snag);
+create index on transport (from_location_id, window_start, id) where deleted_at is null;
+create index on transport (to_location_id, window_start, id) where deleted_at is null;
 create index on transport using gin (search_key gin_trgm_ops);
 
 alter table transport enable row level security;
 grant select on transport to yardline_user;
 grant insert on transport to yardline_staff, yardline_employee;
 grant update on transport to yardline_staff;
-grant update (status, loaded_at, delivered_at, version) on transport to yardline_employee, yardline_external;
+grant update (status, loaded_at, delivered_at, declined_at, decline_reason, has_snag, proven, version, updated_at)
+  on transport to yardline_employee, yardline_external;
+grant update (scheduled_at, confirmed_at, driver_name, driver_phone, truck, eta) on transport to yardline_external;
 grant select, update on transport to yardline_effects;
 create policy whole_board on transport to yardline_staff
   using (org_id = (select my_org()) and (deleted_at is null or (select i_am_admin())));
@@ -51,3 +88,63 @@ create policy own_yards on transport to yardline_employee
 create policy own_jobs on transport to yardline_external
   using (carrier_org_id = (select my_org()) and org_id = any ((select my_owners())::uuid[]) and deleted_at is null);
 create policy effects on transport to yardline_effects using (org_id = (select effects_org()));
+
+-- A problem and a proof each belong to the carrier of their moment, and stay hidden from its successors.
+create function is_on_my_watch(job uuid, carrier uuid) returns boolean language plpgsql stable as $$
+begin
+  return (my_role() <> 'external' or carrier = my_org()) and exists (select from transport where id = job);
+end $$;
+
+create table transport_snag (
+  id uuid primary key,
+  org_id uuid not null,
+  transport_id uuid not null,
+  carrier_org_id uuid references organisation,
+  kind text not null check (kind in ('not_ready', 'wont_start', 'nobody_there', 'other')),
+  note text,
+  reported_at timestamptz(3) not null default clock_timestamp(),
+  resolved_at timestamptz(3),
+  foreign key (transport_id, org_id) references transport (id, org_id)
+);
+create index on transport_snag (transport_id, reported_at) where resolved_at is null;
+
+alter table transport_snag enable row level security;
+grant select, insert, update (resolved_at) on transport_snag to yardline_user;
+grant select on transport_snag to yardline_effects;
+-- One reported while there was no carrier is for whoever gets the job.
+create policy on_my_watch on transport_snag to yardline_user
+  using (is_on_my_watch(transport_id, coalesce(carrier_org_id, my_org())));
+create policy effects on transport_snag for select to yardline_effects using (org_id = (select effects_org()));
+
+create table transport_proof (
+  transport_id uuid not null,
+  handover text not null check (handover in ('loading', 'delivery')),
+  org_id uuid not null,
+  carrier_org_id uuid references organisation,
+  signature jsonb,
+  odometer_km integer check (odometer_km >= 0),
+  note text,
+  photo_ids uuid[] not null,
+  recorded_by uuid not null references app_user,
+  recorded_by_name text not null,
+  created_at timestamptz(3) not null default clock_timestamp(),
+  primary key (transport_id, handover),
+  foreign key (transport_id, org_id) references transport (id, org_id)
+);
+
+alter table transport_proof enable row level security;
+grant select, insert on transport_proof to yardline_user;
+create policy on_my_watch on transport_proof to yardline_user using (is_on_my_watch(transport_id, carrier_org_id));
+
+-- The owner of a transport whose proof still waits for this photo from the caller, who may since have
+-- been taken off the job. Null for anyone else.
+create function owner_awaiting_photo(job uuid, car uuid, photo uuid) returns uuid
+language sql stable security definer set search_path = public, pg_temp
+return (
+  select p.org_id from transport_proof p join transport t on t.id = p.transport_id
+  where p.transport_id = job and t.vehicle_id = car and photo = any (p.photo_ids)
+    and p.org_id = any (my_owners()) and (p.carrier_org_id = my_org() or p.recorded_by = my_id())
+  limit 1
+);
+revoke all on function owner_awaiting_photo from public;
+grant execute on function owner_awaiting_photo to yardline_user;

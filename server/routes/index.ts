@@ -9,6 +9,7 @@ import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
 import { stageRoutes } from './stages';
 import { subscriptionRoutes } from './subscriptions';
+import { transportRoutes } from './transports';
 import { userRoutes } from './users';
 import { vehicleRoutes } from './vehicles';
 
@@ -23,6 +24,7 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   organisationRoutes,
   stageRoutes,
   subscriptionRoutes,
+  transportRoutes,
   userRoutes,
   vehicleRoutes,
 ];

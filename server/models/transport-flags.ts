@@ -1,0 +1,37 @@
+import { TRANSPORT_FLAGS, type TransportFlag } from '@yardline/domain/transport';
+import { CONFIRM_WITHIN_HOURS } from '@yardline/domain/transport-flags';
+import { sql, type RawBuilder } from 'kysely';
+import { DateTime } from 'luxon';
+
+/** The one place where flags are derived. It is SQL, so that a list can both show them and filter by them. */
+function flagConditions(): Record<TransportFlag, RawBuilder<boolean>> {
+  const now = DateTime.now();
+  const soon = now.plus({ hours: CONFIRM_WITHIN_HOURS });
+  const carrierIsConnected = sql`transport.carrier_org_id in (select org_b from connection where status = 'active')`;
+  return {
+    problem: sql`(transport.has_snag and (
+      select true from transport_snag where transport_id = transport.id and resolved_at is null limit 1) is true)`,
+    late: sql`(transport.is_open and transport.window_end < greatest(transport.eta, ${now.toISO()}))`,
+    no_carrier: sql`(transport.is_open and case when transport.carrier_org_id is null
+      then transport.status = 'requested' or transport.declined_at is not null
+      else not ${carrierIsConnected} end)`,
+    unconfirmed: sql`(transport.is_open and transport.loaded_at is null and transport.confirmed_at is null
+      and transport.window_start <= ${soon.toISO()} and ${carrierIsConnected})`,
+  };
+}
+
+export function flagsColumn(): RawBuilder<TransportFlag[]> {
+  const conditions = flagConditions();
+  const raised = TRANSPORT_FLAGS.map((flag) => sql`case when ${conditions[flag]} then ${sql.lit(flag)} end`);
+  return sql`array_remove(array[${sql.join(raised)}], null)`;
+}
+
+export function hasAnyFlag(flags: readonly TransportFlag[] = TRANSPORT_FLAGS): RawBuilder<boolean> {
+  const conditions = flagConditions();
+  const any = sql.join(
+    flags.map((flag) => conditions[flag]),
+    sql` or `,
+  );
+  // The first half names the partial index of unfinished work.
+  return sql`((transport.is_open or transport.has_snag) and (${any}) is true)`;
+}

@@ -1,0 +1,133 @@
+import { idParams, pageOf } from '@yardline/domain/fields';
+import { transportDetailSchema, transportSchema } from '@yardline/domain/transport';
+import {
+  boardCountsSchema,
+  boardQuery,
+  recentPlacesSchema,
+  transportQuery,
+} from '@yardline/domain/transport-board';
+import {
+  bookingInput,
+  bookingSchema,
+  bulkInput,
+  bulkOutcomeSchema,
+  commentInput,
+  confirmInput,
+  declineInput,
+  lateProofInput,
+  resolutionInput,
+  snagInput,
+  transportInput,
+  transportPatch,
+  type BulkOutcome,
+} from '@yardline/domain/transport-input';
+import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
+import { countBoard, listTransports, recentPlaces } from '../models/transport-board';
+import { bookTransport, bookTransports } from '../models/transport-booking';
+import {
+  addComment,
+  confirmTransport,
+  declineTransport,
+  deleteTransport,
+  reportSnag,
+  resolveSnags,
+} from '../models/transport-dispatch';
+import { editTransport } from '../models/transport-edit';
+import { addProof } from '../models/transport-proof';
+import { getTransport } from '../models/transport-read';
+import { Problem } from '../problem';
+
+const ONE = { params: idParams, response: { 200: transportDetailSchema } };
+const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
+
+export const transportRoutes: Routes = async (app) => {
+  app.get(
+    '/transports',
+    { schema: { querystring: transportQuery, response: { 200: pageOf(transportSchema) } } },
+    (request) => request.transact((tx) => listTransports(tx, request.query)),
+  );
+  app.get(
+    '/transports/counts',
+    { schema: { querystring: boardQuery, response: { 200: boardCountsSchema } } },
+    (request) => request.transact((tx) => countBoard(tx, request.query)),
+  );
+  app.get('/transports/places', { schema: { response: { 200: recentPlacesSchema } } }, async (request) => ({
+    items: await request.transact(recentPlaces),
+  }));
+
+  app.post(
+    '/transports',
+    { schema: { body: transportInput, response: ADDED_TO_ONE.response } },
+    async (request, reply) =>
+      answerCreated(reply, await request.transact((tx) => bookTransport(tx, request.body))),
+  );
+  app.post(
+    '/transports/batch',
+    { schema: { body: bookingInput, response: createdOrRepeated(bookingSchema) } },
+    async (request, reply) =>
+      answerCreated(reply, await request.transact((tx) => bookTransports(tx, request.body))),
+  );
+
+  app.post(
+    '/transports/bulk',
+    { schema: { body: bulkInput, response: { 200: bulkOutcomeSchema } } },
+    async (request) => {
+      const { ids, ...change } = request.body;
+      const results: BulkOutcome['results'] = [];
+      for (const id of ids) {
+        try {
+          const { proofs, ...transport } = await request.transact((tx) => editTransport(tx, id, change));
+          results.push({ id, transport, error: null });
+        } catch (error) {
+          if (!(error instanceof Problem) || error.body.code === 'unauthenticated') throw error;
+          results.push({ id, transport: null, error: error.body });
+        }
+      }
+      return { results };
+    },
+  );
+
+  app.get('/transports/:id', { schema: ONE }, (request) =>
+    request.transact((tx) => getTransport(tx, request.params.id)),
+  );
+  app.patch('/transports/:id', { schema: { ...ONE, body: transportPatch } }, (request) =>
+    request.transact((tx) => editTransport(tx, request.params.id, request.body)),
+  );
+  app.delete('/transports/:id', { schema: { params: idParams, response: NO_CONTENT } }, (request, reply) =>
+    answerNothing(
+      reply,
+      request.transact((tx) => deleteTransport(tx, request.params.id)),
+    ),
+  );
+
+  app.post('/transports/:id/confirm', { schema: { ...ONE, body: confirmInput.nullish() } }, (request) =>
+    request.transact((tx) => confirmTransport(tx, request.params.id, request.body ?? {})),
+  );
+  app.post(
+    '/transports/:id/decline',
+    { schema: { params: idParams, body: declineInput, response: NO_CONTENT } },
+    (request, reply) =>
+      answerNothing(
+        reply,
+        request.transact((tx) => declineTransport(tx, request.params.id, request.body)),
+      ),
+  );
+  app.post(
+    '/transports/:id/comments',
+    { schema: { ...ADDED_TO_ONE, body: commentInput } },
+    async (request, reply) =>
+      answerCreated(reply, await request.transact((tx) => addComment(tx, request.params.id, request.body))),
+  );
+  app.post(
+    '/transports/:id/problems',
+    { schema: { ...ADDED_TO_ONE, body: snagInput } },
+    async (request, reply) =>
+      answerCreated(reply, await request.transact((tx) => reportSnag(tx, request.params.id, request.body))),
+  );
+  app.post('/transports/:id/resolve', { schema: { ...ONE, body: resolutionInput.nullish() } }, (request) =>
+    request.transact((tx) => resolveSnags(tx, request.params.id, request.body ?? {})),
+  );
+  app.post('/transports/:id/proofs', { schema: { ...ONE, body: lateProofInput } }, (request) =>
+    request.transact((tx) => addProof(tx, request.params.id, request.body)),
+  );
+};

@@ -1,5 +1,6 @@
 import type { Routes } from '../http/routes';
 import { activityRoutes } from './activity';
+import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
 import { connectionRoutes } from './connections';
 import { healthRoutes } from './health';
@@ -17,6 +18,7 @@ export const OPEN_ROUTES: Routes[] = [authRoutes, healthRoutes];
 
 export const SIGNED_IN_ROUTES: Routes[] = [
   activityRoutes,
+  appointmentRoutes,
   connectionRoutes,
   homeRoutes,
   locationRoutes,

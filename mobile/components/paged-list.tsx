@@ -27,6 +27,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   columns?: number;
   gap?: number;
+  gutter?: number;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -36,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   columns = 1,
   gap = space.md,
+  gutter = space.gutter,
 }: PagedListProps<Item>): ReactNode {
   useRefetchOnReturn(query);
   const data = readableData(query);
@@ -72,7 +74,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
-        paddingHorizontal: space.gutter - gap / 2,
+        paddingHorizontal: gutter - gap / 2,
         paddingTop: space.card - gap / 2,
         paddingBottom: size.ring + space.xl,
       }}

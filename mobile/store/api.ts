@@ -1,5 +1,11 @@
-import { createApi, type EndpointBuilder, type InfiniteQueryDefinition } from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  type EndpointBuilder,
+  type InfiniteQueryDefinition,
+  type QueryDefinition,
+} from '@reduxjs/toolkit/query/react';
 import type { Page } from '@yardline/domain/fields';
+import { LIMITS } from '@yardline/domain/limits';
 import { baseQuery } from './base-query';
 
 export const TAGS = [
@@ -52,6 +58,29 @@ export function pagedQuery<Item, Filters extends object, Answer extends Page<Ite
       return { url, params: { ...Object.fromEntries(filters), cursor: pageParam } };
     },
     providesTags: tags,
+  });
+}
+
+/** Every page of a short list, such as the choices of a picker. */
+export function wholeList<Item, Filters extends object | void = void>(
+  build: EndpointBuilder<typeof baseQuery, Tag, 'api'>,
+  url: string,
+  tag: Tag,
+): QueryDefinition<Filters, typeof baseQuery, Tag, Item[], 'api', unknown> {
+  return build.query<Item[], Filters>({
+    queryFn: async (filters, _api, _options, call) => {
+      const items: Item[] = [];
+      let cursor: string | null = null;
+      do {
+        const { data, error } = await call({ url, params: { ...filters, limit: LIMITS.pageItems, cursor } });
+        if (error) return { error };
+        const page = data as Page<Item>;
+        items.push(...page.items);
+        cursor = page.next_cursor;
+      } while (cursor);
+      return { data: items };
+    },
+    providesTags: [tag],
   });
 }
 

@@ -1,34 +1,7 @@
 import type { User } from '@yardline/domain/account';
-import type { Page } from '@yardline/domain/fields';
-import { LIMITS } from '@yardline/domain/limits';
 import type { Location, Organisation } from '@yardline/domain/organisation';
-import type { EndpointBuilder, QueryDefinition } from '@reduxjs/toolkit/query';
-import { api, type Tag } from '@/store/api';
-import type { baseQuery } from '@/store/base-query';
+import { api, wholeList } from '@/store/api';
 import { useProfile } from '@/store/hooks';
-
-/** Every page of a short list, for the choices of a picker. */
-function wholeList<Item>(
-  build: EndpointBuilder<typeof baseQuery, Tag, 'api'>,
-  url: string,
-  tag: Tag,
-): QueryDefinition<void, typeof baseQuery, Tag, Item[], 'api', unknown> {
-  return build.query<Item[], void>({
-    queryFn: async (_arg, _api, _options, call) => {
-      const items: Item[] = [];
-      let cursor: string | null = null;
-      do {
-        const { data, error } = await call({ url, params: { limit: LIMITS.pageItems, cursor } });
-        if (error) return { error };
-        const page = data as Page<Item>;
-        items.push(...page.items);
-        cursor = page.next_cursor;
-      } while (cursor);
-      return { data: items };
-    },
-    providesTags: [tag],
-  });
-}
 
 const directoryApi = api.injectEndpoints({
   endpoints: (build) => ({

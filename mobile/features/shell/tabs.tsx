@@ -24,7 +24,7 @@ const TABS: Tab[] = [
   // Staff reach Home from the header, which leaves the bar to their five tabs.
   { name: 'index', title: 'Home', icon: 'home', shownTo: isPartner },
   { name: 'fleet', title: 'Fleet', icon: 'car-sport', shownTo: isStaff },
-  // { name: 'pipeline', title: 'Pipeline', icon: 'albums', shownTo: isStaff },
+  { name: 'pipeline', title: 'Pipeline', icon: 'albums', shownTo: isStaff },
 
   // { name: 'orders', title: 'Orders', icon: 'construct' },
 

@@ -1,0 +1,1 @@
+export { StagesScreen as default } from '@/features/pipeline/stages-screen';

@@ -1,0 +1,154 @@
+import { mayPlanFor, type Appointment } from '@yardline/domain/appointment';
+import { dayBounds, dayIn } from '@yardline/domain/time';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { IconButton, RingButton } from '@/components/button';
+import { Loaded } from '@/components/loaded';
+import { Pill, PillRow } from '@/components/pill';
+import { Touchable } from '@/components/touchable';
+import { layout, size, space, text } from '@/constants/theme';
+import { useColleagues, useLocations } from '@/features/directory/api';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { useOnline, useProfile } from '@/store/hooks';
+import { serverNow } from '@/store/store';
+import { useAppointmentsQuery } from './api';
+import { AppointmentSheet, type OpenAppointment } from './appointment-sheet';
+import { DayColumn, WeekCell } from './columns';
+import { DaySheet } from './day-sheet';
+import { Grid } from './grid';
+import { hourSlot, onDay, shiftDay, shownHours, USUAL_START, weekOf, type Span } from './period';
+
+type Grouping = 'user_id' | 'location_id';
+
+interface Group {
+  id: string | null;
+  name: string;
+}
+
+/** The employees or locations that get a column: an employee's own, and whichever others have something on. */
+function useGroups(grouping: Grouping, appointments: Appointment[]): Group[] {
+  const profile = useProfile();
+  const [people, locations] = [useColleagues(), useLocations()];
+  const own = grouping === 'user_id' ? [profile.id] : profile.location_ids;
+  const isBusy = (id: string): boolean => appointments.some((appointment) => appointment[grouping] === id);
+  const groups = (grouping === 'user_id' ? people : locations)
+    .filter(({ id }) => profile.role !== 'employee' || own.includes(id) || isBusy(id))
+    .sort((a, b) => Number(isBusy(b.id)) - Number(isBusy(a.id)));
+  return [...groups, { id: null, name: grouping === 'user_id' ? 'Nobody yet' : 'No location' }];
+}
+
+export function CalendarView(): ReactNode {
+  const profile = useProfile();
+  const online = useOnline();
+  const format = useTimeFormat();
+  const { zone } = format;
+  const today = dayIn(zone, serverNow());
+  const [day, setDay] = useState(today);
+  const [isWeek, setIsWeek] = useState(false);
+  const [grouping, setGrouping] = useState<Grouping>('user_id');
+  const [pickingDay, setPickingDay] = useState(false);
+  const [open, setOpen] = useState<OpenAppointment>();
+
+  // The whole week is loaded for a day too, so that stepping through it waits for nothing.
+  const week = weekOf(day);
+  const [monday = day, sunday = day] = [week[0], week.at(-1)];
+  const query = useAppointmentsQuery({
+    from: dayBounds(zone, monday).start,
+    to: dayBounds(zone, sunday).end,
+  });
+  const shown = isWeek ? (query.currentData ?? []) : onDay(query.currentData ?? [], zone, day);
+  const groups = useGroups(grouping, shown);
+  const hours = shownHours(isWeek ? [] : shown, zone, day);
+
+  const blank = {
+    title: '',
+    kind: 'appointment' as const,
+    user_id: profile.role === 'employee' ? profile.id : null,
+    location_id: null,
+    vehicle_id: null,
+  };
+
+  function columnProps({ id, name }: Group): Omit<ComponentProps<typeof WeekCell>, 'day'> {
+    const fresh = { ...blank, [grouping]: id };
+    // What belongs to someone who has left still shows, in the last column.
+    const groupOf = (appointment: Appointment): string | null =>
+      groups.find((group) => group.id === appointment[grouping])?.id ?? null;
+    return {
+      name,
+      appointments: shown.filter((appointment) => groupOf(appointment) === id),
+      onOpen: setOpen,
+      onNew:
+        online && mayPlanFor(profile, fresh.user_id)
+          ? (slot: Span) => setOpen({ ...fresh, ...slot })
+          : undefined,
+    };
+  }
+
+  const rows = isWeek
+    ? week.map((weekDay) => ({
+        key: weekDay,
+        cell: (group: Group) => <WeekCell {...columnProps(group)} day={weekDay} />,
+      }))
+    : [{ key: day, cell: (group: Group) => <DayColumn {...columnProps(group)} day={day} hours={hours} /> }];
+  const period = isWeek ? `${format.date(monday)} – ${format.date(sunday)}` : format.day(day);
+  const [unit, step] = isWeek ? ['week', 7] : ['day', 1];
+
+  return (
+    <View style={layout.fill}>
+      <View style={styles.controls}>
+        <PillRow>
+          <Pill label="Day" selected={!isWeek} onPress={() => setIsWeek(false)} />
+          <Pill label="Week" selected={isWeek} onPress={() => setIsWeek(true)} />
+          <Pill label="Employee" selected={grouping === 'user_id'} onPress={() => setGrouping('user_id')} />
+          <Pill
+            label="Location"
+            selected={grouping === 'location_id'}
+            onPress={() => setGrouping('location_id')}
+          />
+        </PillRow>
+        <View style={layout.row}>
+          <IconButton
+            icon="chevron-back"
+            label={`Previous ${unit}`}
+            onPress={() => setDay(shiftDay(day, -step))}
+          />
+          <Touchable
+            aria-label={`${period}. Choose a day`}
+            onPress={() => setPickingDay(true)}
+            style={styles.period}
+          >
+            <Text style={[text.link, styles.periodText]}>{period + format.zoneNote()}</Text>
+          </Touchable>
+          <IconButton
+            icon="chevron-forward"
+            label={`Next ${unit}`}
+            onPress={() => setDay(shiftDay(day, step))}
+          />
+        </View>
+      </View>
+      <Loaded query={query}>{() => <Grid columns={groups} rows={rows} />}</Loaded>
+      <RingButton
+        label="New appointment"
+        onPress={() => setOpen({ ...blank, ...hourSlot(zone, day, USUAL_START) })}
+      />
+      {open && <AppointmentSheet appointment={open} onClose={() => setOpen(undefined)} />}
+      {pickingDay && (
+        <DaySheet
+          day={day}
+          today={today}
+          onClose={() => setPickingDay(false)}
+          onPick={(picked) => {
+            setDay(picked);
+            setPickingDay(false);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.gutter, paddingTop: space.md },
+  period: { flex: 1, minHeight: size.target, justifyContent: 'center' },
+  periodText: { textAlign: 'center' },
+});

@@ -1,0 +1,48 @@
+import type { Appointment } from '@yardline/domain/appointment';
+import { dayBounds } from '@yardline/domain/time';
+import { DateTime } from 'luxon';
+
+export type Span = Pick<Appointment, 'start' | 'end'>;
+
+const WORKING_DAY = { from: 7, to: 19 };
+/** The hour of a new appointment for which only a day was tapped. */
+export const USUAL_START = 9;
+
+export function shiftDay(day: string, days: number): string {
+  return DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toFormat('yyyy-MM-dd');
+}
+
+/** Monday to Sunday around a day. */
+export function weekOf(day: string): string[] {
+  const { weekday } = DateTime.fromISO(day, { zone: 'utc' });
+  return Array.from({ length: 7 }, (_, index) => shiftDay(day, index + 1 - weekday));
+}
+
+export function hourSlot(zone: string, day: string, hour: number): Span {
+  const start = DateTime.fromISO(day, { zone }).set({ hour });
+  return { start: start.toJSDate().toISOString(), end: start.plus({ hours: 1 }).toJSDate().toISOString() };
+}
+
+export function onDay(appointments: Appointment[], zone: string, day: string): Appointment[] {
+  const { start, end } = dayBounds(zone, day);
+  return appointments.filter((appointment) => appointment.start < end && appointment.end > start);
+}
+
+/** Where a span stands on a day's wall clock, in hours from 0 to 24. */
+export function hoursOn({ start, end }: Span, zone: string, day: string): { from: number; to: number } {
+  const bounds = dayBounds(zone, day);
+  const hourOf = (moment: string): number => {
+    if (moment <= bounds.start) return 0;
+    const { hour, minute } = DateTime.fromISO(moment, { zone });
+    return moment >= bounds.end ? 24 : hour + minute / 60;
+  };
+  return { from: hourOf(start), to: hourOf(end) };
+}
+
+/** The working hours, widened to hold whatever starts or ends outside them. */
+export function shownHours(appointments: Appointment[], zone: string, day: string): number[] {
+  const spans = appointments.map((appointment) => hoursOn(appointment, zone, day));
+  const from = Math.floor(Math.min(WORKING_DAY.from, ...spans.map((span) => span.from)));
+  const to = Math.ceil(Math.max(WORKING_DAY.to, ...spans.map((span) => span.to)));
+  return Array.from({ length: to - from }, (_, index) => from + index);
+}

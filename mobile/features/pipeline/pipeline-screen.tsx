@@ -1,0 +1,106 @@
+import type { Stage } from '@yardline/domain/stage';
+import { callSign, type Vehicle } from '@yardline/domain/vehicle';
+import { useState, type ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Loaded } from '@/components/loaded';
+import { ListRow, Rows } from '@/components/rows';
+import { Screen } from '@/components/screen';
+import { Sheet } from '@/components/sheet';
+import { color, layout, radius, space } from '@/constants/theme';
+import { failureOf } from '@/store/failure';
+import { toast } from '@/store/toast';
+import { useMoveVehicleMutation, useStagesQuery } from './api';
+import { CardFace, StageCard } from './stage-card';
+import { StageColumn } from './stage-column';
+import { BOARD_INSET, COLUMN_WIDTH, useCardDrag } from './use-card-drag';
+
+function Board({ stages }: { stages: Stage[] }): ReactNode {
+  const [moveVehicle] = useMoveVehicleMutation();
+  const [choosingFor, setChoosingFor] = useState<Vehicle>();
+
+  async function move(vehicle: Vehicle, stage: Stage | undefined): Promise<void> {
+    setChoosingFor(undefined);
+    if (!stage || stage.id === vehicle.stage_id) return;
+    const { error } = await moveVehicle({ vehicle, stageId: stage.id });
+    if (error) toast.error(`${callSign(vehicle)} was not moved. ${failureOf(error).message}`);
+    else toast.success(`${callSign(vehicle)} moved to ${stage.name}`);
+  }
+
+  const { drag, held, position, frameRef, scrollRef, onScroll, measure } = useCardDrag(
+    stages.length,
+    (vehicle, column) => void move(vehicle, stages[column]),
+  );
+
+  return (
+    <View ref={frameRef} onLayout={measure} style={styles.frame}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        tabIndex={0}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        style={layout.fill}
+        contentContainerStyle={styles.columns}
+      >
+        {stages.map((stage, index) => (
+          <StageColumn
+            key={stage.id}
+            stage={stage}
+            isTarget={held?.column === index}
+            renderCard={(vehicle) => (
+              <StageCard
+                vehicle={vehicle}
+                drag={drag}
+                isHeld={held?.vehicle.id === vehicle.id}
+                onChooseStage={setChoosingFor}
+              />
+            )}
+          />
+        ))}
+      </ScrollView>
+      {held && (
+        <Animated.View aria-hidden style={[styles.inHand, { transform: position.getTranslateTransform() }]}>
+          <CardFace vehicle={held.vehicle} />
+        </Animated.View>
+      )}
+      {choosingFor && (
+        <Sheet title={`Move ${callSign(choosingFor)} to`} onClose={() => setChoosingFor(undefined)}>
+          <Rows>
+            {stages
+              .filter(({ id }) => id !== choosingFor.stage_id)
+              .map((stage) => (
+                <ListRow key={stage.id} title={stage.name} onPress={() => move(choosingFor, stage)} />
+              ))}
+          </Rows>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+export function PipelineScreen(): ReactNode {
+  const stages = useStagesQuery();
+  return (
+    <Screen title="Pipeline" scroll={false} wide>
+      <Loaded query={stages}>{(loaded) => <Board stages={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+const IN_HAND_WIDTH = COLUMN_WIDTH - 2 * space.xl;
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  columns: { paddingHorizontal: BOARD_INSET, paddingTop: space.xs },
+  inHand: {
+    position: 'absolute',
+    left: -IN_HAND_WIDTH / 2,
+    top: -2 * space.xl,
+    width: IN_HAND_WIDTH,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: color.accent,
+    backgroundColor: color.raised,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,114 @@
+import { stageInput, type Stage } from '@yardline/domain/stage';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/button';
+import { confirm } from '@/components/dialog';
+import { TextField } from '@/components/form/fields';
+import { FormSheet } from '@/components/form/form-screen';
+import { useSchemaForm } from '@/components/form/use-form';
+import { Loaded } from '@/components/loaded';
+import { ListRow, Rows } from '@/components/rows';
+import { Screen } from '@/components/screen';
+import { color, layout } from '@/constants/theme';
+import { formatCount } from '@/format/numbers';
+import { useAction } from '@/hooks/use-action';
+import { newId } from '@/platform/new-id';
+import { useOnline } from '@/store/hooks';
+import { useAddStageMutation, useDeleteStageMutation, useEditStageMutation, useStagesQuery } from './api';
+
+function StageSheet({ stage, onClose }: { stage?: Stage; onClose: () => void }): ReactNode {
+  const [id] = useState(newId);
+  const form = useSchemaForm(stageInput, { name: stage?.name ?? '' });
+  const [add] = useAddStageMutation();
+  const [edit] = useEditStageMutation();
+  return (
+    <FormSheet
+      title={stage ? 'Rename stage' : 'New stage'}
+      form={form}
+      onClose={onClose}
+      onSubmit={async ({ name }) => {
+        await (stage ? edit({ id: stage.id, name }) : add({ id, name })).unwrap();
+        onClose();
+      }}
+    >
+      <TextField control={form.control} name="name" label="Name" />
+    </FormSheet>
+  );
+}
+
+function StageRow({
+  stage,
+  isLast,
+  onRename,
+}: {
+  stage: Stage;
+  isLast: boolean;
+  onRename: () => void;
+}): ReactNode {
+  const { id, name, position, vehicle_count } = stage;
+  const offline = !useOnline();
+  const [edit] = useEditStageMutation();
+  const [deleteStage] = useDeleteStageMutation();
+  const [shift] = useAction((by: number) => edit({ id, position: position + by }).unwrap());
+  const [remove] = useAction(async () => {
+    if (await confirm({ title: `Delete ${name}?`, confirmLabel: 'Delete', danger: true }))
+      await deleteStage(id).unwrap();
+  });
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${formatCount(vehicle_count)} ${vehicle_count === 1 ? 'vehicle' : 'vehicles'}`}
+    >
+      <View style={[layout.row, { gap: 0 }]}>
+        <IconButton
+          icon="arrow-up"
+          label={`Move ${name} up`}
+          disabled={offline || !position}
+          onPress={() => shift(-1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          label={`Move ${name} down`}
+          disabled={offline || isLast}
+          onPress={() => shift(1)}
+        />
+        <IconButton icon="pencil" label={`Rename ${name}`} disabled={offline} onPress={onRename} />
+        <IconButton
+          icon="trash-outline"
+          tint={color.danger}
+          label={`Delete ${name}`}
+          disabled={offline}
+          onPress={remove}
+        />
+      </View>
+    </ListRow>
+  );
+}
+
+export function StagesScreen(): ReactNode {
+  const stages = useStagesQuery();
+  const [editing, setEditing] = useState<{ stage?: Stage }>();
+  return (
+    <Screen
+      title="Pipeline stages"
+      backTo="/more"
+      actions={<Button grow needsConnection label="Add stage" onPress={() => setEditing({})} />}
+    >
+      <Loaded query={stages}>
+        {(loaded) => (
+          <Rows>
+            {loaded.map((stage) => (
+              <StageRow
+                key={stage.id}
+                stage={stage}
+                isLast={stage === loaded.at(-1)}
+                onRename={() => setEditing({ stage })}
+              />
+            ))}
+          </Rows>
+        )}
+      </Loaded>
+      {editing && <StageSheet stage={editing.stage} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}

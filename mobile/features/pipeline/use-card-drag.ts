@@ -1,0 +1,106 @@
+import type { Vehicle } from '@yardline/domain/vehicle';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import {
+  Animated,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type View,
+} from 'react-native';
+import { space } from '@/constants/theme';
+
+export const COLUMN_WIDTH = 244;
+export const BOARD_INSET = space.md;
+/** Held this close to the board's edge, a card scrolls it. */
+const EDGE = 44;
+const SCROLL_STEP = 8;
+const FRAME_MS = 16;
+
+export interface Point {
+  absoluteX: number;
+  absoluteY: number;
+}
+
+export interface CardDrag {
+  start: (vehicle: Vehicle, point: Point) => void;
+  move: (point: Point) => void;
+  end: (dropped: boolean) => void;
+}
+
+interface BoardDrag {
+  drag: CardDrag;
+  /** The card in hand, and the index of the column under it. */
+  held?: { vehicle: Vehicle; column: number };
+  /** The pointer, measured from the board's corner. */
+  position: Animated.ValueXY;
+  frameRef: RefObject<View | null>;
+  scrollRef: RefObject<ScrollView | null>;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Call it when the frame has been laid out. */
+  measure: () => void;
+}
+
+export function useCardDrag(columns: number, onDrop: (vehicle: Vehicle, column: number) => void): BoardDrag {
+  const frameRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const board = useRef({ left: 0, top: 0, width: 0, scrolled: 0, pointer: 0, hasLeftEdge: false });
+  const inHand = useRef<Vehicle>(undefined);
+  const [held, setHeld] = useState<BoardDrag['held']>();
+  const [position] = useState(() => new Animated.ValueXY());
+
+  function columnUnderPointer(): number {
+    const { pointer, scrolled } = board.current;
+    return Math.max(0, Math.min(columns - 1, Math.floor((pointer + scrolled - BOARD_INSET) / COLUMN_WIDTH)));
+  }
+
+  function follow(): void {
+    const column = columnUnderPointer();
+    setHeld((before) => (before && before.column !== column ? { ...before, column } : before));
+  }
+
+  const isHolding = held !== undefined;
+  useEffect(() => {
+    if (!isHolding) return;
+    const timer = setInterval(() => {
+      const { pointer, width, scrolled, hasLeftEdge } = board.current;
+      const direction = Number(pointer > width - EDGE) - Number(pointer < EDGE);
+      // A card picked up at the edge must not set the board off before it has been moved.
+      if (!direction) board.current.hasLeftEdge = true;
+      else if (hasLeftEdge)
+        scrollRef.current?.scrollTo({ x: scrolled + direction * SCROLL_STEP, animated: false });
+    }, FRAME_MS);
+    return () => clearInterval(timer);
+  }, [isHolding]);
+
+  function move({ absoluteX, absoluteY }: Point): void {
+    board.current.pointer = absoluteX - board.current.left;
+    position.setValue({ x: board.current.pointer, y: absoluteY - board.current.top });
+    follow();
+  }
+
+  function start(vehicle: Vehicle, point: Point): void {
+    inHand.current = vehicle;
+    board.current.hasLeftEdge = false;
+    move(point);
+    setHeld({ vehicle, column: columnUnderPointer() });
+  }
+
+  function end(dropped: boolean): void {
+    if (dropped && inHand.current) onDrop(inHand.current, columnUnderPointer());
+    inHand.current = undefined;
+    setHeld(undefined);
+  }
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    board.current.scrolled = nativeEvent.contentOffset.x;
+    follow();
+  }
+
+  function measure(): void {
+    frameRef.current?.measureInWindow((left, top, width) =>
+      Object.assign(board.current, { left, top, width }),
+    );
+  }
+
+  return { drag: { start, move, end }, held, position, frameRef, scrollRef, onScroll, measure };
+}

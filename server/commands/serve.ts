@@ -1,5 +1,6 @@
 import { startApp } from '../app';
 import type { Config } from '../config';
+import { keepClearingOrphans } from '../media/orphans';
 import { openStore } from '../store';
 
 export async function serve(config: Config): Promise<void> {
@@ -8,9 +9,19 @@ export async function serve(config: Config): Promise<void> {
     await store.database.close();
     throw error;
   });
+  const stopClearing = keepClearingOrphans(store.database, store.media, (error) =>
+    app.log.error(String(error)),
+  );
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (closing ??= app.close().then(() => store.database.close())));
+    process.on(
+      signal,
+      () =>
+        void (closing ??= app
+          .close()
+          .then(stopClearing)
+          .then(() => store.database.close())),
+    );
   }
 
   console.log(`Yardline is running at ${url}/app/`);

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { Sharp } from 'sharp';
 import { LIMITS } from '@yardline/domain/limits';
+import { invalid, Problem } from '../problem';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const STORED_EDGE = 4096;
@@ -21,20 +22,7 @@ export interface PreparedPhoto {
   width: number;
   height: number;
   sha256: string;
-  /** Of the file as it was sent, to tell a repeat from another photo under the same id. */
-  upload_sha256: string;
 }
-
-export class ImageRefusal extends Error {
-  constructor(
-    readonly code: 'invalid' | 'too_large',
-    message: string,
-  ) {
-    super(message);
-  }
-}
-
-const sha256 = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
 
 function fitted(bytes: Buffer, edge: number): Sharp {
   // Many phones write JPEGs that decode with a warning, so only errors count.
@@ -48,10 +36,10 @@ async function checkHeader(upload: Buffer): Promise<void> {
     () => null,
   );
   if (!header || !ACCEPTED_FORMATS.includes(header.format)) {
-    throw new ImageRefusal('invalid', 'The file is not a JPEG, PNG or WebP image');
+    throw invalid('file', 'The file is not a JPEG, PNG or WebP image');
   }
   if (header.width * header.height > LIMITS.photoPixels) {
-    throw new ImageRefusal('too_large', `A photo has at most ${LIMITS.photoPixels / 1e6} megapixels`);
+    throw new Problem('too_large', `A photo has at most ${LIMITS.photoPixels / 1e6} megapixels`);
   }
 }
 
@@ -67,15 +55,14 @@ export function preparePhoto(readUpload: () => Promise<Buffer>): Promise<Prepare
       .jpeg({ quality: 85 })
       .toBuffer({ resolveWithObject: true })
       .catch(() => {
-        throw new ImageRefusal('invalid', 'The image is cut short or damaged');
+        throw invalid('file', 'The image is cut short or damaged');
       });
     return {
       bytes: data,
       thumbnail: await fitted(data, THUMBNAIL_EDGE).jpeg({ quality: 72 }).toBuffer(),
       width: info.width,
       height: info.height,
-      sha256: sha256(data),
-      upload_sha256: sha256(upload),
+      sha256: createHash('sha256').update(data).digest('hex'),
     };
   });
 }

@@ -1,23 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, opendir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, opendir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-
-export interface StoredFile {
-  key: string;
-  writtenAt: Date;
-}
 
 /** Where photos live. A key is a relative path such as `3f/3f2a….jpg`. */
 export interface MediaStore {
   /** Resolves once the bytes would survive a power cut. A reader never sees half a file. */
   write(key: string, bytes: Buffer): Promise<void>;
   read(key: string): Promise<Buffer | null>;
+  /** Also removes what an interrupted write left behind. */
   remove(key: string): Promise<void>;
-  /** Every file, what an interrupted write left behind included. */
-  list(): AsyncIterable<StoredFile>;
+  list(): AsyncIterable<{ key: string }>;
 }
 
 const SAFE_KEY = /^(?:[\w-]+\/)?[\w-][\w.-]*$/;
+
+const PARTIAL = '.part';
 
 function orNullIfAbsent(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -37,15 +33,12 @@ export function diskMedia(directory: string): MediaStore {
     return path.join(directory, key);
   };
 
-  async function* filesUnder(prefix: string): AsyncGenerator<StoredFile> {
+  async function* filesUnder(prefix: string): AsyncGenerator<{ key: string }> {
     for await (const entry of (await opendir(path.join(directory, prefix)).catch(orNullIfAbsent)) ?? []) {
       const key = prefix + entry.name;
       if (!SAFE_KEY.test(key)) continue;
       if (entry.isDirectory()) yield* filesUnder(`${key}/`);
-      else {
-        const stats = await stat(pathOf(key)).catch(orNullIfAbsent);
-        if (stats) yield { key, writtenAt: stats.mtime };
-      }
+      else if (!key.endsWith(PARTIAL)) yield { key };
     }
   }
 
@@ -54,9 +47,9 @@ export function diskMedia(directory: string): MediaStore {
       const target = pathOf(key);
       const folder = path.dirname(target);
       if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flushDirectory(path.dirname(folder));
-      const partial = `${target}.${randomUUID()}.part`;
+      const partial = target + PARTIAL;
       try {
-        const file = await open(partial, 'wx', 0o600);
+        const file = await open(partial, 'w', 0o600);
         await file
           .writeFile(bytes)
           .then(() => file.sync())
@@ -69,20 +62,23 @@ export function diskMedia(directory: string): MediaStore {
       await flushDirectory(folder);
     },
     read: async (key) => readFile(pathOf(key)).catch(orNullIfAbsent),
-    remove: async (key) => rm(pathOf(key), { force: true }),
+    async remove(key) {
+      await rm(pathOf(key), { force: true });
+      await rm(pathOf(key) + PARTIAL, { force: true });
+    },
     list: () => filesUnder(''),
   };
 }
 
 /** The stand-in for tests and the demo. */
 export function memoryMedia(): MediaStore {
-  const files = new Map<string, { bytes: Buffer; writtenAt: Date }>();
+  const files = new Map<string, Buffer>();
   return {
-    write: async (key, bytes) => void files.set(key, { bytes, writtenAt: new Date() }),
-    read: async (key) => files.get(key)?.bytes ?? null,
+    write: async (key, bytes) => void files.set(key, bytes),
+    read: async (key) => files.get(key) ?? null,
     remove: async (key) => void files.delete(key),
     async *list() {
-      for (const [key, { writtenAt }] of [...files]) yield { key, writtenAt };
+      for (const key of [...files.keys()]) yield { key };
     },
   };
 }

@@ -3,22 +3,14 @@ import { AREA_LABELS, describeDamage, RATING_LABELS } from '@yardline/domain/fin
 import type { Area, Damage } from '@yardline/domain/findings';
 import { INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
 import type { Inspection } from '@yardline/domain/inspection';
-import type { Photo } from '@yardline/domain/photo';
 import { callSign, makeAndModel } from '@yardline/domain/vehicle';
 import type { MediaStore } from '../media/store';
+import type { InspectionReportData } from '../models/inspection';
 import { drawDamageMap, MAP_SIZE } from './damage-map';
 import { drawPhotos, notePhotosToCome, PHOTO_ROW_HEIGHT } from './photo-grid';
 import type { PhotoCell } from './photo-grid';
 import { INK, kilometres, Report } from './report';
 import type { Row } from './report';
-
-export interface InspectionReportData {
-  inspection: Inspection;
-  /** The stored photos that the previous inspection names. */
-  earlierPhotos: Photo[];
-  organisation: string;
-  zone: string;
-}
 
 const areaList = (areas: Area[]): string => areas.map((area) => AREA_LABELS[area]).join(', ');
 const isNew = (damage: Damage, { previous }: Inspection): boolean =>

@@ -5,14 +5,17 @@ import { authRoutes } from './auth';
 import { connectionRoutes } from './connections';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
+import { inspectionRoutes } from './inspections';
 import { locationRoutes } from './locations';
 import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
+import { photoRoutes } from './photos';
 import { stageRoutes } from './stages';
 import { subscriptionRoutes } from './subscriptions';
 import { transportRoutes } from './transports';
 import { userRoutes } from './users';
 import { vehicleRoutes } from './vehicles';
+import { yardRoutes } from './yard';
 
 export const OPEN_ROUTES: Routes[] = [authRoutes, healthRoutes];
 
@@ -21,12 +24,15 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   appointmentRoutes,
   connectionRoutes,
   homeRoutes,
+  inspectionRoutes,
   locationRoutes,
   notificationRoutes,
   organisationRoutes,
+  photoRoutes,
   stageRoutes,
   subscriptionRoutes,
   transportRoutes,
   userRoutes,
   vehicleRoutes,
+  yardRoutes,
 ];

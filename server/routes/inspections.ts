@@ -1,0 +1,41 @@
+import { idParams } from '@yardline/domain/fields';
+import {
+  inspectionInput,
+  inspectionQuery,
+  inspectionReceiptSchema,
+  inspectionSchema,
+} from '@yardline/domain/inspection';
+import { dayIn } from '@yardline/domain/time';
+import { callSign } from '@yardline/domain/vehicle';
+import * as z from 'zod';
+import { serveResource } from '../http/resource';
+import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
+import { listInspections, readInspection, readInspectionReport } from '../models/inspection';
+import { addInspection, deleteInspection } from '../models/inspection-write';
+import { inspectionReport } from '../reports/inspection';
+import { sendPdf } from '../reports/send';
+
+export const inspectionRoutes: Routes = async (app, { media }) => {
+  serveResource(app, '/inspections', {
+    record: inspectionSchema,
+    list: [inspectionQuery, listInspections],
+    read: readInspection,
+    remove: deleteInspection,
+  });
+
+  const response = createdOrRepeated(z.union([inspectionSchema, inspectionReceiptSchema]));
+  app.post('/inspections', { schema: { body: inspectionInput, response } }, async (request, reply) =>
+    answerCreated(reply, await request.transact((tx) => addInspection(tx, request.body))),
+  );
+
+  app.get(
+    '/inspections/:id/report',
+    { schema: { params: idParams, produces: ['application/pdf'] } },
+    async (request, reply) => {
+      const data = await request.transact((tx) => readInspectionReport(tx, request.params.id));
+      const { kind, vehicle, performed_at } = data.inspection;
+      const name = `${kind}-${callSign(vehicle)}-${dayIn(data.zone, performed_at)}`;
+      return sendPdf(reply, name, await inspectionReport(data, media));
+    },
+  );
+};

@@ -56,6 +56,8 @@ create policy admin_deletes on inspection for update to yardline_staff
 create policy effects on inspection to yardline_effects using (org_id = (select effects_org()));
 
 alter table vehicle add column last_inspection_id uuid;
+-- Where a rerouted pickup was due before, so that an inspection done there is still taken.
+alter table transport add column if not exists earlier_destination_ids uuid[] not null default '{}';
 
 create table photo (
   id uuid primary key,
@@ -104,6 +106,9 @@ create policy own_proofs on photo for select to yardline_external
     and (uploader_org_id = (select my_org()) or (uploader_org_id = org_id and is_in_readable_proof(transport_id, id)))
   );
 create policy effects on photo to yardline_effects using (org_id = (select effects_org()));
+
+grant select (org_id, transport_id, photo_ids) on transport_proof to yardline_effects;
+create policy counts_photos on transport_proof for select to yardline_effects using (org_id = (select effects_org()));
 
 -- A file is announced here before it is written, and struck off as its photo commits. What stays behind names
 -- the orphans exactly, so a server that is started on the wrong database deletes nobody's photos.

@@ -6,6 +6,7 @@ import {
   photoSchema,
   type PhotoInput,
 } from '@yardline/domain/photo';
+import type { FastifySchemaCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
@@ -19,6 +20,10 @@ const IMAGES = {
   '/photos/:id': (key: string): string => key,
   '/photos/:id/thumbnail': thumbnailKey,
 };
+
+/** A multipart body is still a stream when the request is validated, so its schema only describes it. */
+const exceptTheBody: typeof validatorCompiler = (part) =>
+  part.httpPart === 'body' ? (): boolean => true : validatorCompiler(part);
 
 function parseFields(fields: unknown): PhotoInput {
   const { data, error } = photoInput.safeParse(fields);
@@ -36,8 +41,7 @@ export const photoRoutes: Routes = async (app, { media }) => {
         body: z.object({ ...photoInput.shape, file: z.file() }),
         response: createdOrRepeated(photoReceiptSchema),
       },
-      // The body is still a stream here, so its schema only describes it.
-      validatorCompiler: (part) => (part.httpPart === 'body' ? (): boolean => true : validatorCompiler(part)),
+      validatorCompiler: exceptTheBody as FastifySchemaCompiler<unknown>,
     },
     (request, reply) =>
       withUpload(request, async ({ fields, sha256, read }) => {

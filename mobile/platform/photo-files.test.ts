@@ -11,6 +11,8 @@ const mockPhone = {
   held: 0,
 };
 
+jest.unmock('./photo-files');
+
 jest.mock('expo-file-system', () => {
   class Path {
     uri: string;

@@ -66,6 +66,8 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `yardline://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
+jest.mock('@/platform/photo-files', () => require('./photo-device').photoFilesModule);
+jest.mock('expo-camera', () => require('./photo-device').cameraModule);
 jest.mock('@/platform/share', () => ({ shareFile: jest.fn(), forgetSharedFiles: jest.fn() }));
 
 axios.defaults.adapter = standIn.adapter;

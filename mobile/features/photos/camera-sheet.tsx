@@ -67,7 +67,11 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
       onClose={close}
       tools={
         <>
-          <Text role="status" style={styles.counter}>{`${ids.length}/${LIMITS.photosPerRecord}`}</Text>
+          <Text
+            role="status"
+            aria-label={`${ids.length} of ${LIMITS.photosPerRecord} photos taken`}
+            style={styles.counter}
+          >{`${ids.length}/${LIMITS.photosPerRecord}`}</Text>
           {access === 'granted' && (
             <RoundButton
               icon={isLit ? 'flash' : 'flash-off'}

@@ -18,6 +18,8 @@ export interface ScreenProps extends HeaderProps {
   scroll?: boolean;
   /** Uses a desktop's width. Scrolling content is otherwise as wide as a form. */
   wide?: boolean;
+  /** Holds a list to a form's width. */
+  narrow?: boolean;
   onRefresh?: () => unknown;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
@@ -30,6 +32,7 @@ export function Screen({
   actionsNote,
   scroll = true,
   wide,
+  narrow,
   onRefresh,
   scrollRef,
   children,
@@ -38,7 +41,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // A tab bar keeps clear of the home bar by itself.
   const bottom = useContext(TabTools) ? 0 : insets.bottom;
-  const width = wide || !scroll ? layout.pageWidth : layout.formWidth;
+  const width = wide || (!scroll && !narrow) ? layout.pageWidth : layout.formWidth;
   const [refresh, refreshing] = useAction(async () => onRefresh?.());
   const band = (content: ReactNode): ReactNode =>
     content ? (
@@ -71,9 +74,7 @@ export function Screen({
           <View style={[width, styles.content]}>{children}</View>
         </ScrollView>
       ) : (
-        <View style={[layout.fill, !wide && layout.pageWidth, !actions && { paddingBottom: bottom }]}>
-          {children}
-        </View>
+        <View style={[layout.fill, !wide && width, !actions && { paddingBottom: bottom }]}>{children}</View>
       )}
       {actions ? (
         <View style={[styles.actionBar, { paddingBottom: bottom }]}>

@@ -15,7 +15,7 @@ function toastView(icon: IconName, tint: string): ToastConfig[string] {
   }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
     if (!isVisible) return null;
     return (
-      <View role="alert" style={styles.toast}>
+      <View role="alert" pointerEvents={props.action ? 'auto' : 'none'} style={styles.toast}>
         <Icon name={icon} tint={tint} />
         <Text style={[text.body, layout.fill]}>{text1}</Text>
         {props.action && <Button size="small" {...props.action} />}

@@ -48,14 +48,15 @@ type Cursor = string | null;
 /** An endpoint for a list that answers `{items, next_cursor}`. Empty filters are left out of the call. */
 export function pagedQuery<Item, Filters extends object, Answer extends Page<Item> = Page<Item>>(
   build: EndpointBuilder<typeof baseQuery, Tag, 'api'>,
-  url: string,
+  address: string | ((filters: Filters) => { url: string }),
   tags: Tag[],
 ): InfiniteQueryDefinition<Filters, Cursor, typeof baseQuery, Tag, Answer, 'api', unknown> {
   return build.infiniteQuery<Answer, Filters, Cursor>({
     infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next_cursor },
     query: ({ queryArg, pageParam }) => {
+      if (typeof address !== 'string') return { ...address(queryArg), params: { cursor: pageParam } };
       const filters = Object.entries(queryArg).filter(([, value]) => value !== '');
-      return { url, params: { ...Object.fromEntries(filters), cursor: pageParam } };
+      return { url: address, params: { ...Object.fromEntries(filters), cursor: pageParam } };
     },
     providesTags: tags,
   });

@@ -1,6 +1,5 @@
 import type {
   AcceptInviteInput,
-  InviteSummary,
   LoginInput,
   PasswordChange,
   Profile,
@@ -17,9 +16,6 @@ export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     login: build.mutation<SignIn, LoginInput>({
       query: (body) => ({ url: '/auth/login', method: 'POST', body }),
-    }),
-    inspectInvite: build.mutation<InviteSummary, string>({
-      query: (token) => ({ url: '/auth/inspect-invite', method: 'POST', body: { token } }),
     }),
     acceptInvite: build.mutation<SignIn, AcceptInviteInput>({
       query: (body) => ({ url: '/auth/accept-invite', method: 'POST', body }),

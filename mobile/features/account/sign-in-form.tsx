@@ -8,6 +8,16 @@ import { accountApi } from './api';
 import { startSession } from './session';
 
 export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } as const;
+export const PASSWORD_INPUT = {
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoComplete: 'current-password',
+} as const;
+export const NEW_PASSWORD_INPUT = {
+  ...PASSWORD_INPUT,
+  autoComplete: 'new-password',
+  hint: 'At least 8 characters',
+} as const;
 
 export function SignInForm({ email = '' }: { email?: string }): ReactNode {
   const [login] = accountApi.useLoginMutation();
@@ -30,9 +40,7 @@ export function SignInForm({ email = '' }: { email?: string }): ReactNode {
         control={form.control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
+        {...PASSWORD_INPUT}
         enterKeyHint="go"
         onSubmitEditing={submit}
       />

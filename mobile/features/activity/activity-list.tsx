@@ -7,18 +7,12 @@ import { Rows } from '@/components/rows';
 import { Section } from '@/components/section';
 import { color, space, text } from '@/constants/theme';
 import type { TimeFormat } from '@/format/time';
+import { inWords } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { itemsOf } from '@/store/api';
 import { useActivityInfiniteQuery } from './api';
 
 const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d[\d:.]*Z$/;
-
-function inWords(key: string): string {
-  const words = key.replace(/_(id|km)$/, '').replaceAll('_', ' ');
-  return words === 'vin' || words === 'eta'
-    ? words.toUpperCase()
-    : words.charAt(0).toUpperCase() + words.slice(1);
-}
 
 export function describeChange({ field, from, to }: Change, format: TimeFormat): string {
   function show(value: string | null): string {

@@ -1,3 +1,4 @@
+import type { Photo } from '@yardline/domain/photo';
 import type { Vehicle, VehicleInput, VehiclePatch, VehicleQuery } from '@yardline/domain/vehicle';
 import { api, pagedQuery, type Tag } from '@/store/api';
 
@@ -9,6 +10,7 @@ const SHOWING_VEHICLES: Tag[] = ['Vehicle', 'Activity', 'Stage', 'Transport', 'O
 export const {
   useVehiclesInfiniteQuery,
   useVehicleQuery,
+  useVehiclePhotosInfiniteQuery,
   useVehicleMakesQuery,
   useAddVehicleMutation,
   useEditVehicleMutation,
@@ -21,6 +23,11 @@ export const {
       query: (id) => `/vehicles/${encodeURIComponent(id)}`,
       providesTags: ['Vehicle'],
     }),
+    vehiclePhotos: pagedQuery<Photo, { vehicleId: string }>(
+      build,
+      ({ vehicleId }) => ({ url: `/vehicles/${vehicleId}/photos` }),
+      ['Photo', 'Inspection'],
+    ),
     vehicleMakes: build.query<{ makes: string[] }, void>({
       query: () => '/vehicles/makes',
       providesTags: ['Vehicle'],

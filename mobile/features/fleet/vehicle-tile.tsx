@@ -9,6 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { Plate, VehicleStatusTag } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { color, radius, space, text } from '@/constants/theme';
+import { VehicleQueuedTag } from '@/features/sync/queued-badge';
 import { formatKm } from '@/format/numbers';
 
 export function VehicleTile({ vehicle }: { vehicle: Vehicle }): ReactNode {
@@ -24,6 +25,7 @@ export function VehicleTile({ vehicle }: { vehicle: Vehicle }): ReactNode {
         ) : (
           <VehicleStatusTag status={vehicle.status} />
         )}
+        <VehicleQueuedTag vehicleId={vehicle.id} />
       </View>
       <LinearGradient
         colors={['transparent', color.photoShade, color.black]}
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.black,
   },
   photo: { position: 'absolute', top: 0, left: 0, right: 0, height: 165 },
-  status: { alignSelf: 'flex-end', margin: space.sm },
+  status: { alignItems: 'flex-end', gap: space.xs, margin: space.sm },
   caption: { alignItems: 'flex-start', gap: 2, padding: space.sm + 2, paddingTop: space.gutter },
   facts: { color: color.accentBright, fontSize: 14 },
   vin: { color: color.mutedBright, fontSize: 11 },

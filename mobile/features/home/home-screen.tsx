@@ -8,9 +8,10 @@ import { Screen } from '@/components/screen';
 import { searchFrame } from '@/components/search-box';
 import { Touchable } from '@/components/touchable';
 import { color, space, text } from '@/constants/theme';
+import { RecentNotifications } from '@/features/notifications/recent-notifications';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
-import { api, TAGS } from '@/store/api';
-import { useAppDispatch, useMay } from '@/store/hooks';
+import { useRefreshAll } from '@/hooks/use-refresh-all';
+import { useMay } from '@/store/hooks';
 import { useHomeCountsQuery } from './api';
 import { HomeSections } from './sections';
 
@@ -52,10 +53,10 @@ function Hero(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const dispatch = useAppDispatch();
   return (
-    <Screen title="Yardline" hero={<Hero />} onRefresh={() => dispatch(api.util.invalidateTags([...TAGS]))}>
+    <Screen title="Yardline" hero={<Hero />} onRefresh={useRefreshAll()}>
       <HomeSections />
+      <RecentNotifications />
     </Screen>
   );
 }

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { FormScreen } from '@/components/form/form-screen';
+import { useSchemaForm } from '@/components/form/use-form';
+import { hrefOf } from '@/constants/links';
+import { useLocations } from '@/features/directory/api';
+import { newId } from '@/platform/new-id';
+import { failureOf } from '@/store/failure';
+import { useMay, useProfile } from '@/store/hooks';
+import { useAddVehicleMutation } from './api';
+import { RestoreButton } from './restore-button';
+import { entryOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
+
+export function AddVehicleScreen(): ReactNode {
+  const [id] = useState(newId);
+  const isAdmin = useMay('administer');
+  const [addVehicle, { error }] = useAddVehicleMutation();
+  const form = useSchemaForm(vehicleFormSchema, entryOf({}, isAdmin));
+
+  const firstLocation = useLocations()[0]?.id;
+  const defaultLocation = useProfile().location_ids[0] ?? firstLocation;
+  useEffect(() => {
+    if (!form.getValues('location_id')) form.resetField('location_id', { defaultValue: defaultLocation });
+  }, [form, defaultLocation]);
+
+  async function save(values: VehicleValues): Promise<void> {
+    await addVehicle({ ...values, id }).unwrap();
+    router.replace(hrefOf('vehicle', id));
+  }
+
+  const twin = error && form.formState.errors.vin ? failureOf(error).existing : undefined;
+  const openTwin = (): void => twin && router.push(hrefOf('vehicle', twin.id));
+  const twinAction = twin?.deleted
+    ? isAdmin && <RestoreButton id={twin.id} onRestored={openTwin} />
+    : twin && <Button variant="outlined" size="small" label="Open that vehicle" onPress={openTwin} />;
+
+  return (
+    <FormScreen title="Add vehicle" backTo="/fleet" form={form} onSubmit={save}>
+      <VehicleFields form={form} vinNote={twinAction} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,164 @@
+import { INSPECTION_KIND_LABELS, INSPECTION_KINDS } from '@yardline/domain/inspection';
+import { callSign, type Vehicle } from '@yardline/domain/vehicle';
+import { suggestedKind } from '@yardline/domain/yard';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { confirm } from '@/components/dialog';
+import { goBack } from '@/components/header';
+import { Loaded } from '@/components/loaded';
+import { DetailRow, Rows } from '@/components/rows';
+import { Screen } from '@/components/screen';
+import { Tag } from '@/components/tag';
+import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
+import { layout } from '@/constants/theme';
+import { useLocations, usePartners } from '@/features/directory/api';
+import { SubscribeToggle } from '@/features/notifications/subscribe-toggle';
+import { VehicleQueuedTag } from '@/features/sync/queued-badge';
+import { formatKm, formatMoney } from '@/format/numbers';
+import { useAction } from '@/hooks/use-action';
+import { useRefreshAll } from '@/hooks/use-refresh-all';
+import { useMay, useProfile } from '@/store/hooks';
+import { toast } from '@/store/toast';
+import { useDeleteVehicleMutation, useVehicleQuery } from './api';
+import { RestoreButton } from './restore-button';
+import { VehicleSections } from './sections';
+import { VehicleGallery } from './vehicle-gallery';
+
+function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { currency } = useProfile().organisation;
+  const showPrices = useMay('readPrices');
+  const location = useLocations().find(({ id }) => id === vehicle.location_id);
+  const customer = usePartners().find(({ id }) => id === vehicle.customer_org_id);
+  const price = (amount?: string | null): string | null => (amount ? formatMoney(amount, currency) : null);
+  const hasLeft = vehicle.status === 'delivered' || vehicle.status === 'in_transport';
+  return (
+    <Rows>
+      <DetailRow label="VIN" value={vehicle.vin} />
+      <DetailRow label="Year" value={vehicle.year} />
+      <DetailRow label="Mileage" value={vehicle.mileage_km === null ? null : formatKm(vehicle.mileage_km)} />
+      <DetailRow label={hasLeft ? 'Last location' : 'Location'} value={location?.name} />
+      {customer && <DetailRow label="Customer" value={customer.name} />}
+      {showPrices && <DetailRow label="Purchase price" value={price(vehicle.purchase_price)} />}
+      {showPrices && <DetailRow label="Sale price" value={price(vehicle.sale_price)} />}
+    </Rows>
+  );
+}
+
+function DeleteButton({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const [deleteVehicle] = useDeleteVehicleMutation();
+  const [remove, busy] = useAction(async () => {
+    const message =
+      'It leaves the fleet, and keeps its history. An admin can restore it from the fleet’s filter.';
+    if (
+      !(await confirm({
+        title: `Delete ${callSign(vehicle)}?`,
+        message,
+        confirmLabel: 'Delete',
+        danger: true,
+      }))
+    )
+      return;
+    await deleteVehicle(vehicle.id).unwrap();
+    toast.success('Vehicle deleted');
+    goBack('/fleet');
+  });
+  return (
+    <Button
+      needsConnection
+      danger
+      variant="plain"
+      icon="trash-outline"
+      label="Delete vehicle"
+      busy={busy}
+      onPress={remove}
+    />
+  );
+}
+
+function InspectButtons({ vehicle: { id, status } }: { vehicle: Vehicle }): ReactNode {
+  const likely = suggestedKind(status);
+  return INSPECTION_KINDS.map((kind) => (
+    <Button
+      key={kind}
+      grow
+      label={INSPECTION_KIND_LABELS[kind]}
+      variant={kind === likely ? 'filled' : 'outlined'}
+      onPress={() => router.push(`/inspect?vehicle=${id}&kind=${kind}`)}
+    />
+  ));
+}
+
+function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { id } = vehicle;
+  const isAdmin = useMay('administer');
+  const mayInspect = useMay('inspect');
+  const refreshAll = useRefreshAll();
+  const frame = { title: callSign(vehicle), backTo: '/fleet' } as const;
+
+  if (vehicle.deleted_at) {
+    return (
+      <Screen {...frame} actions={isAdmin && <RestoreButton grow id={id} />}>
+        <VehicleTitle large vehicle={vehicle}>
+          <Tag label="Deleted" tone="danger" />
+        </VehicleTitle>
+        <VehicleFacts vehicle={vehicle} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...frame}
+      onRefresh={refreshAll}
+      tools={
+        <Button
+          needsConnection
+          variant="plain"
+          size="small"
+          icon="create-outline"
+          label="Edit"
+          onPress={() => router.push(`/vehicles/${id}/edit`)}
+        />
+      }
+      actions={mayInspect && <InspectButtons vehicle={vehicle} />}
+    >
+      <VehicleGallery vehicle={vehicle} />
+      <VehicleTitle large vehicle={vehicle}>
+        <VehicleQueuedTag vehicleId={id} />
+        <VehicleStatusTag status={vehicle.status} />
+      </VehicleTitle>
+      <VehicleFacts vehicle={vehicle} />
+      <View style={layout.row}>
+        <Button
+          needsConnection
+          grow
+          size="small"
+          variant="outlined"
+          label="Arrange transport"
+          onPress={() => router.push(`/transports/new?vehicle=${id}`)}
+        />
+        <Button
+          needsConnection
+          grow
+          size="small"
+          variant="outlined"
+          label="New order"
+          onPress={() => router.push(`/work-orders/new?vehicle=${id}`)}
+        />
+      </View>
+      <SubscribeToggle type="vehicle" id={id} />
+      <VehicleSections vehicle={vehicle} />
+      {isAdmin && <DeleteButton vehicle={vehicle} />}
+    </Screen>
+  );
+}
+
+export function VehicleScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Loaded query={useVehicleQuery(id)} screen={{ title: 'Vehicle', backTo: '/fleet' }}>
+      {(vehicle) => <VehicleDetail vehicle={vehicle} />}
+    </Loaded>
+  );
+}

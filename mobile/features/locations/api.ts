@@ -1,0 +1,25 @@
+import type { Location, LocationInput, LocationPatch } from '@yardline/domain/organisation';
+import { api, pagedQuery } from '@/store/api';
+
+export const {
+  useLocationsInfiniteQuery,
+  useAddLocationMutation,
+  useEditLocationMutation,
+  useDeleteLocationMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    locations: pagedQuery<Location, { q: string }>(build, '/locations', ['Location']),
+    addLocation: build.mutation<Location, LocationInput>({
+      query: (body) => ({ url: '/locations', method: 'POST', body }),
+      invalidatesTags: ['Location'],
+    }),
+    editLocation: build.mutation<Location, LocationPatch & { id: string }>({
+      query: ({ id, ...body }) => ({ url: `/locations/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['Location', 'Transport'],
+    }),
+    deleteLocation: build.mutation<unknown, string>({
+      query: (id) => ({ url: `/locations/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Location', 'User', 'Me'],
+    }),
+  }),
+});

@@ -1,0 +1,57 @@
+import type { Notification } from '@yardline/domain/notification';
+import * as Notifications from 'expo-notifications';
+
+export type NoticePermission = 'granted' | 'denied' | 'undetermined';
+
+/** Notices that the app shows through the operating system. They are local: no push token is ever asked for. */
+export interface SystemNotices {
+  permission: () => Promise<NoticePermission>;
+  askPermission: () => Promise<NoticePermission>;
+  /** A browser wants the question to follow a tap; a phone may be asked at sign-in. */
+  mayAskUnprompted: boolean;
+  show: (notification: Notification) => Promise<void>;
+  onOpen: (handler: (notification: Notification) => void) => () => void;
+  clear: () => Promise<void>;
+}
+
+const CHANNEL = 'updates';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android asks for permission, and shows notices, only once a channel exists. */
+const ensureChannel = (): Promise<unknown> =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Updates',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+export const systemNotices: SystemNotices = {
+  mayAskUnprompted: true,
+  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async askPermission() {
+    await ensureChannel();
+    return (await Notifications.requestPermissionsAsync()).status;
+  },
+  async show(notification) {
+    await ensureChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: notification.id,
+      content: { title: 'Yardline', body: notification.text, data: notification },
+      trigger: { channelId: CHANNEL },
+    });
+  },
+  onOpen(handler) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
+      handler(notification.request.content.data as Notification),
+    );
+    return () => subscription.remove();
+  },
+  clear: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -28,7 +28,7 @@ const TABS: Tab[] = [
 
   // { name: 'orders', title: 'Orders', icon: 'construct' },
 
-  // { name: 'planning', title: 'Planning', icon: 'calendar' },
+  { name: 'planning', title: 'Planning', icon: 'calendar' },
 
   { name: 'more', title: 'More', icon: 'ellipsis-horizontal' },
 ];

@@ -1,0 +1,30 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/screen';
+import { Segments } from '@/components/segments';
+import { TransportBoard } from '@/features/transports/board/transport-board';
+import { useMay } from '@/store/hooks';
+
+const TRANSPORTS = { value: 'transports', label: 'Transports', Content: TransportBoard };
+const SEGMENTS = [
+  TRANSPORTS,
+  // calendar
+];
+
+export function PlanningScreen(): ReactNode {
+  const { segment } = useLocalSearchParams<{ segment?: string }>();
+  const segments = useMay('useCalendar') ? SEGMENTS : [TRANSPORTS];
+  const { value, Content } = segments.find((choice) => choice.value === segment) ?? TRANSPORTS;
+  return (
+    <Screen title="Planning" scroll={false}>
+      {segments.length > 1 && (
+        <Segments
+          choices={segments}
+          value={value}
+          onChange={(chosen) => router.setParams({ segment: chosen })}
+        />
+      )}
+      <Content />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Transport, TransportDetail } from '@yardline/domain/transport';
+import type { BoardCounts, BoardQuery, RecentPlaces, TransportQuery } from '@yardline/domain/transport-board';
+import type {
+  Booking,
+  BookingInput,
+  BulkInput,
+  BulkOutcome,
+  CommentInput,
+  ConfirmInput,
+  DeclineInput,
+  LateProofInput,
+  ResolutionInput,
+  SnagInput,
+  TransportPatch,
+} from '@yardline/domain/transport-input';
+import { api, pagedQuery, type Tag } from '@/store/api';
+
+/** The calls under `/transports/:id/`, each with its body. */
+interface Reports {
+  confirm: ConfirmInput;
+  decline: DeclineInput;
+  comments: CommentInput;
+  problems: SnagInput;
+  resolve: ResolutionInput;
+  proofs: LateProofInput;
+}
+type Report = { [Path in keyof Reports]: { id: string; path: Path; body: Reports[Path] } }[keyof Reports];
+
+/** A step moves the vehicle too. */
+const AFFECTED: Tag[] = ['Transport', 'Activity', 'Vehicle', 'Search'];
+
+export const {
+  useTransportsInfiniteQuery,
+  useTransportQuery,
+  useLazyTransportQuery,
+  useTransportCountsQuery,
+  useRecentPlacesQuery,
+  useBookTransportsMutation,
+  useEditTransportMutation,
+  useEditTransportsMutation,
+  useReportOnTransportMutation,
+  useDeleteTransportMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    transports: pagedQuery<Transport, Partial<TransportQuery>>(build, '/transports', ['Transport']),
+    transport: build.query<TransportDetail, string>({
+      query: (id) => `/transports/${encodeURIComponent(id)}`,
+      providesTags: ['Transport', 'Photo'],
+    }),
+    transportCounts: build.query<BoardCounts, BoardQuery>({
+      query: (params) => ({ url: '/transports/counts', params, quiet: true }),
+      providesTags: ['Transport'],
+    }),
+    recentPlaces: build.query<RecentPlaces, void>({
+      query: () => ({ url: '/transports/places', quiet: true }),
+    }),
+    bookTransports: build.mutation<Booking, BookingInput>({
+      query: (body) => ({ url: '/transports/batch', method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    editTransport: build.mutation<TransportDetail, TransportPatch & { id: string }>({
+      query: ({ id, ...body }) => ({ url: `/transports/${id}`, method: 'PATCH', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    editTransports: build.mutation<BulkOutcome, BulkInput>({
+      query: (body) => ({ url: '/transports/bulk', method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    reportOnTransport: build.mutation<unknown, Report>({
+      query: ({ id, path, body }) => ({ url: `/transports/${id}/${path}`, method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    deleteTransport: build.mutation<unknown, string>({
+      query: (id) => ({ url: `/transports/${id}`, method: 'DELETE' }),
+      invalidatesTags: AFFECTED,
+    }),
+  }),
+});

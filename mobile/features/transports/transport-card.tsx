@@ -1,0 +1,73 @@
+import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card, CardFact } from '@/components/card';
+import { VehicleTitle } from '@/components/vehicle-title';
+import { hrefOf } from '@/constants/links';
+import { layout, size, space, text } from '@/constants/theme';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { useProfile } from '@/store/hooks';
+import { Flags, Route, TransportStatusTag } from './transport-parts';
+import { arrival, driverOf, joined, windowHours } from './wording';
+
+export function openTransport({ id }: Pick<Transport, 'id'>): void {
+  router.push(hrefOf('transport', id));
+}
+
+/** The other party: the carrier to an owner, and the owner to a carrier. */
+export function useCounterpart(transport: Transport): { label: string; value: string } {
+  return useProfile().role === 'external'
+    ? { label: 'For', value: transport.org_name }
+    : { label: 'Carrier', value: driverOf(transport) ?? '—' };
+}
+
+interface TransportCardProps {
+  transport: Transport;
+  /** Ends the footer: usually one small button. */
+  action?: ReactNode;
+  /** Replaces opening the transport. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  outlined?: boolean;
+}
+
+export function TransportCard({ transport, action, onPress, ...card }: TransportCardProps): ReactNode {
+  const { number, vehicle, type, status, window_start, timezone } = transport;
+  const format = useTimeFormat(timezone);
+  const counterpart = useCounterpart(transport);
+  return (
+    <Card
+      {...card}
+      testID={number}
+      onPress={onPress ?? (() => openTransport(transport))}
+      footer={
+        <View style={styles.footer}>
+          <View style={styles.window}>
+            <CardFact label={format.day(window_start)} value={windowHours(transport, format)} />
+          </View>
+          <CardFact grow {...counterpart} />
+          {action}
+        </View>
+      }
+    >
+      <VehicleTitle vehicle={vehicle}>
+        <TransportStatusTag status={status} />
+      </VehicleTitle>
+      <View style={styles.route}>
+        <Route transport={transport} />
+        <Text style={text.caption}>
+          {joined(number, TRANSPORT_TYPE_LABELS[type], arrival(transport, format))}
+          {format.zoneNote(window_start)}
+        </Text>
+      </View>
+      <Flags transport={transport} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { ...layout.row, flex: 1, gap: space.md, minHeight: size.target },
+  window: { maxWidth: '36%' },
+  route: { gap: 2 },
+});

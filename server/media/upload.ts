@@ -27,6 +27,8 @@ async function openSpool(): Promise<FileHandle> {
 }
 
 async function receive(request: FastifyRequest, spool: FileHandle): Promise<Upload> {
+  // The parser would wait for ever for a sender that has already gone.
+  if (request.raw.destroyed) throw new Error('the connection was closed');
   const fields: Upload['fields'] = {};
   const hash = createHash('sha256');
   let files = 0;

@@ -1,6 +1,7 @@
 import { compareFindings } from '@yardline/domain/comparison';
 import type { Page } from '@yardline/domain/fields';
 import type { Inspection, InspectionQuery, PreviousInspection } from '@yardline/domain/inspection';
+import { LIMITS } from '@yardline/domain/limits';
 import type { Photo } from '@yardline/domain/photo';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../db/expressions';
@@ -14,6 +15,7 @@ import { photos } from './photo';
 type StoredInspection = Omit<Inspection, 'photos' | 'missing_photo_ids' | 'comparison'>;
 
 const EXACT_FILTERS = ['vehicle_id', 'transport_id', 'inspector_id', 'location_id', 'kind'] as const;
+const FEW_VEHICLES = 500;
 
 /** Worked out on reading, because an earlier inspection can still arrive, or be deleted. */
 const PREVIOUS = sql<PreviousInspection | null>`(
@@ -84,6 +86,19 @@ export async function readInspection(tx: Tx, id: string): Promise<Inspection> {
   return found(await findInspection(tx, id), 'Inspection');
 }
 
+/** The vehicles of an employee who has so few that walking the whole organisation's inspections would be slow. */
+async function fewVehiclesInCare({ db, actor }: Tx, filters: InspectionQuery): Promise<string[] | undefined> {
+  if (actor.role !== 'employee' || filters.vehicle_id) return undefined;
+  // Of another yard's or person's inspections, hardly any may be theirs to read.
+  const few = filters.location_id || filters.inspector_id ? LIMITS.yardVehicles : FEW_VEHICLES;
+  const { rows } = await sql<{ id: string }>`
+    select id from vehicle
+    union all
+    select vehicle_id from transport where is_open and to_location_id = any(${actor.location_ids})
+    limit ${sql.lit(few + 1)}`.execute(db);
+  return rows.length > few ? undefined : rows.map(({ id }) => id);
+}
+
 /** Latest first. `q` searches the vehicle's plate, VIN, make and model. */
 export async function listInspections(tx: Tx, filters: InspectionQuery): Promise<Page<Inspection>> {
   let query = inspections(tx);
@@ -91,6 +106,8 @@ export async function listInspections(tx: Tx, filters: InspectionQuery): Promise
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
+  const few = await fewVehiclesInCare(tx, filters);
+  if (few) query = query.where(isAnyOf('vehicle_id', few));
   if (filters.q) {
     const matching = tx.db.selectFrom('vehicle').select('vehicle.id');
     query = query.where('vehicle_id', 'in', matching.where(await searchCondition(tx, 'vehicle', filters.q)));

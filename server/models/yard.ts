@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Item } from '@yardline/domain/findings';
 import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
 import { vehicleState } from '@yardline/domain/vehicle-state';
@@ -67,7 +68,8 @@ async function toArrival(tx: Tx, pickup: Pickup, vehicle: VehicleRow | undefined
 async function withFindings({ db }: Tx, rows: VehicleRow[]): Promise<YardVehicle[]> {
   const findings = await db
     .selectFrom('inspection')
-    .select(['id', 'performed_at', 'odometer_km', 'items', 'damages'])
+    .select(['id', 'performed_at', 'odometer_km', 'damages'])
+    .select(sql<Item[]>`jsonb_path_query_array(items, '$[*] ? (@.rating != "ok")')`.as('items'))
     .where(
       isAnyOf(
         'id',
@@ -75,9 +77,7 @@ async function withFindings({ db }: Tx, rows: VehicleRow[]): Promise<YardVehicle
       ),
     )
     .execute();
-  const byId = new Map(
-    findings.map((last) => [last.id, { ...last, items: last.items.filter(({ rating }) => rating !== 'ok') }]),
-  );
+  const byId = new Map(findings.map((last) => [last.id, last]));
   return rows.map(({ last_inspection_id, ...vehicle }) => ({
     ...vehicle,
     last_inspection: byId.get(last_inspection_id ?? '') ?? null,

@@ -84,11 +84,13 @@ function drawDamages(report: Report, inspection: Inspection): void {
 function beforeAndAfter({ inspection, earlierPhotos }: InspectionReportData): PhotoCell[] {
   const { previous, comparison, photos } = inspection;
   if (!previous || !comparison) return [];
+  const shown = new Set<string>();
   return comparison.new_damages.flatMap((damage): PhotoCell[] => {
     const earlierIds = earlierPhotoIds(damage, previous);
     const before = earlierPhotos.find(({ id }) => earlierIds.includes(id));
     const now = photos.find(({ id }) => damage.photo_ids.includes(id));
-    if (!now) return [];
+    if (!now || shown.has(now.id)) return [];
+    shown.add(now.id);
     return [
       before ? { ...before, caption: 'Before' } : 'No earlier photo of damage here',
       { ...now, caption: `Now · ${describeDamage(damage)}` },

@@ -21,6 +21,9 @@ const LABEL_WIDTH = 112;
 const fontFile = (name: string): string =>
   createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
 
+/** pdfkit takes seconds to find where a very long word must break, so it is given places to. */
+const breakable = (text: string): string => text.replace(/\S{24}(?=\S)/gu, '$&\u200B');
+
 export interface ReportHeading {
   organisation: string;
   title: string;
@@ -83,8 +86,9 @@ export class Report {
   rows(rows: readonly Row[], left: number = this.left, labelWidth = LABEL_WIDTH): void {
     const right = this.left + this.width;
     const valueBox = { width: right - left - labelWidth };
-    for (const [label, value, colour] of rows) {
-      if (!value) continue;
+    for (const [label, text, colour] of rows) {
+      if (!text) continue;
+      const value = breakable(text);
       const top = this.reserve(Math.min(200, this.pen(9.5).heightOfString(value, valueBox)) + 9);
       const page = this.pdf.page;
       this.pdf.moveTo(left, top).lineTo(right, top).lineWidth(0.5).stroke(INK.rule);

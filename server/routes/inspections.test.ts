@@ -130,6 +130,7 @@ describe('access', () => {
     const { id } = await inspect(car);
     expect((await attempt(car, {}, planner)).status).toBe(403);
     for (const user of [planner, employee]) {
+      expect(await user.list(`/inspections?location_id=${north.id}&limit=1`)).toMatchObject([{ id }]);
       expect(await user.list(`/inspections?q=${car.vin}`)).toMatchObject([{ id }]);
       expect((await user.try('DELETE', `/inspections/${id}`)).status).toBe(403);
     }

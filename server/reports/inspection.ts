@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { countNewDamage, earlierPhotoIds, isKnownDamage } from '@yardline/domain/comparison';
 import { AREA_LABELS, describeDamage, RATING_LABELS } from '@yardline/domain/findings';
 import type { Area, Damage } from '@yardline/domain/findings';
@@ -66,7 +67,7 @@ function drawChecklist(report: Report, { items }: Inspection): void {
   );
 }
 
-function drawDamages(report: Report, inspection: Inspection): void {
+async function drawDamages(report: Report, inspection: Inspection): Promise<void> {
   const damages = inspection.damages.map((damage) => ({ ...damage, isNew: isNew(damage, inspection) }));
   report.section('Damage map', MAP_SIZE.height);
   const { y: top, page } = report.pdf;
@@ -76,7 +77,12 @@ function drawDamages(report: Report, inspection: Inspection): void {
     const words = [describeDamage(damage), damage.note].filter(Boolean).join('\n');
     return [`${index + 1}  ${inspection.previous ? age : ''}`, words, damage.isNew ? INK.danger : INK.text];
   });
-  report.rows(rows.length > 0 ? rows : [['', 'No damage is marked.']], report.left + MAP_SIZE.width + 24, 62);
+  if (rows.length === 0) rows.push(['', 'No damage is marked.']);
+  for (const row of rows) {
+    report.rows([row], report.left + MAP_SIZE.width + 24, 62);
+    // A hundred long notes take seconds to set, and other requests must not wait for that.
+    await setImmediate();
+  }
   if (report.pdf.page === page) report.pdf.y = Math.max(report.pdf.y, top + MAP_SIZE.height);
 }
 
@@ -121,7 +127,7 @@ export async function inspectionReport(data: InspectionReportData, media: MediaS
   drawFacts(report, inspection);
   drawChanges(report, inspection);
   drawChecklist(report, inspection);
-  drawDamages(report, inspection);
+  await drawDamages(report, inspection);
   report.section('Sign-off', inspection.signature?.outcome === 'signed' ? 120 : 20);
   report.signOff(inspection.signature);
 

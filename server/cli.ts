@@ -8,6 +8,7 @@ import { readConfig } from './config';
 const USAGE = `Usage: yardline COMMAND
 
   serve               Serve the API at / and the web app at /app/
+  serve --demo        The same with sample data, of which nothing is kept
   add-org --name NAME --email EMAIL [--timezone ZONE] [--currency CODE]
                       Add an organisation and print its admin's link
   reset-link EMAIL    Print a link to set a new password
@@ -19,6 +20,7 @@ async function run(): Promise<void> {
     allowPositionals: true,
     options: {
       help: { type: 'boolean', short: 'h' },
+      demo: { type: 'boolean' },
       name: { type: 'string' },
       email: { type: 'string' },
       timezone: { type: 'string' },
@@ -30,7 +32,7 @@ async function run(): Promise<void> {
   const config = readConfig(process.env);
   switch (command) {
     case 'serve':
-      return serve(config);
+      return serve(config, values.demo ?? false);
     case 'add-org':
       return addOrg(config, values);
     case 'reset-link':

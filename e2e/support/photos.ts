@@ -4,7 +4,12 @@ import { expect, type Page } from '@playwright/test';
 export async function takePhotos(page: Page, count: number): Promise<void> {
   const shutter = page.getByRole('button', { name: 'Take photo', exact: true });
   for (let taken = 0; taken < count; taken++) await shutter.click();
-  await page.getByRole('dialog').filter({ has: shutter }).last().getByRole('button', { name: 'Done' }).click();
+  await page
+    .getByRole('dialog')
+    .filter({ has: shutter })
+    .last()
+    .getByRole('button', { name: 'Done' })
+    .click();
   await expect(shutter).toBeHidden();
 }
 

@@ -1,0 +1,78 @@
+import { centreOf, touchDown } from './support/drag';
+import { DESKTOP, screenshot } from './support/screens';
+import { expect, test } from './support/test';
+
+const column = (page, name: string) => page.getByRole('group', { name });
+
+test('a mouse drags the whole card, and a click still opens it', async ({ company, open }) => {
+  for (const plate of ['KX482P', 'R771TD', 'GH905L']) await company.addVehicle({ plate });
+  const page = await open(company.planner, '/pipeline', DESKTOP);
+  await page.getByText('KX482P').hover();
+  await page.mouse.down();
+  const ready = await centreOf(column(page, 'Ready'));
+  await page.mouse.move(ready.x, ready.y, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('KX482P moved to Ready')).toBeVisible();
+  await screenshot(page, 'pipeline');
+  await column(page, 'Ready').getByText('KX482P').click();
+  await expect(page).toHaveURL(/\/vehicles\//);
+});
+
+test('a card held at the edge scrolls the board, and a finger on its body only scrolls', async ({
+  company,
+  open,
+}) => {
+  await company.addVehicle({ plate: 'KX482P' });
+  const page = await open(company.employee, '/pipeline');
+  const finger = await touchDown(page, await centreOf(page.getByTestId('drag-handle')));
+  await finger.slideTo(380);
+  await expect(column(page, 'Delivery')).toBeInViewport({ ratio: 0.95 });
+  await finger.lift();
+  await expect(page.getByText('KX482P moved to Delivery')).toBeVisible();
+
+  const swipe = await touchDown(page, await centreOf(column(page, 'Delivery').getByText('KX482P')));
+  await swipe.slideTo(380);
+  await swipe.lift();
+  await expect(column(page, 'Delivery')).not.toBeInViewport({ ratio: 0.9 });
+  await expect(column(page, 'Delivery').getByText('KX482P')).toBeAttached();
+});
+
+test('a refused move snaps back and says why', async ({ company, open }) => {
+  await company.addVehicle({ plate: 'KX482P' });
+  const page = await open(company.planner, '/pipeline');
+  await page.getByRole('button', { name: 'Move KX482P to…' }).click();
+  const [, inspection] = await company.admin.list('/stages');
+  await company.admin.delete(`/stages/${inspection.id}`);
+  await page.getByRole('button', { name: 'Inspection' }).click();
+  await expect(page.getByText('KX482P was not moved. This stage no longer exists')).toBeVisible();
+  await expect(column(page, 'Arrival').getByText('KX482P')).toBeVisible();
+});
+
+test('an admin adds, renames, reorders and deletes stages', async ({ company, open }) => {
+  await company.addVehicle();
+  const page = await open(company.admin, '/stages');
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  for (const [button, name] of [
+    ['Add stage', 'Photos'],
+    ['Rename Ready', 'For sale'],
+  ]) {
+    await press(button);
+    await page.getByLabel('Name', { exact: true }).fill(name);
+    await press('Save');
+  }
+  await press('Move Photos up');
+  await press('Delete Arrival');
+  await press('Delete');
+  await expect(page.getByText('Arrival still holds vehicles')).toBeVisible();
+  await press('Delete Inspection');
+  await press('Delete');
+  await expect(page.getByText('Inspection', { exact: true })).toBeHidden();
+  await screenshot(page, 'stages');
+  expect((await company.admin.list('/stages')).map(({ name }) => name)).toEqual([
+    'Arrival',
+    'Preparation',
+    'For sale',
+    'Photos',
+    'Delivery',
+  ]);
+});

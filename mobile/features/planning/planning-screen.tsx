@@ -2,14 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
+import { CalendarView } from '@/features/calendar/calendar-view';
 import { TransportBoard } from '@/features/transports/board/transport-board';
 import { useMay } from '@/store/hooks';
 
 const TRANSPORTS = { value: 'transports', label: 'Transports', Content: TransportBoard };
-const SEGMENTS = [
-  TRANSPORTS,
-  // calendar
-];
+const SEGMENTS = [TRANSPORTS, { value: 'calendar', label: 'Calendar', Content: CalendarView }];
 
 export function PlanningScreen(): ReactNode {
   const { segment } = useLocalSearchParams<{ segment?: string }>();

@@ -12,9 +12,9 @@ const { admin, planner, employee, southEmployee, carrier, rivalCarrier, customer
 const stranger = await server.addOwner();
 
 async function fileCount() {
-  let count = 0;
-  for await (const _file of server.media.list()) count++;
-  return count;
+  const files = [];
+  for await (const file of server.media.list()) files.push(file);
+  return files.length;
 }
 
 describe('a photo', () => {

@@ -1,12 +1,14 @@
 import type { HomeCounts } from '@yardline/domain/home';
+import { may } from '@yardline/domain/permissions';
 import type { Tx } from '../db/transaction';
+import { countOpenOrders } from './order';
+import { countPendingQuotes } from './quote';
 import { countTransportsToday } from './transport-board';
 
 export async function homeCounts(tx: Tx): Promise<HomeCounts> {
   return {
-    open_orders: null,
-    pending_quotes: null,
-
+    open_orders: await countOpenOrders(tx),
+    pending_quotes: may(tx.actor.role, 'readQuotes') ? await countPendingQuotes(tx) : null,
     transports_today: await countTransportsToday(tx),
   };
 }

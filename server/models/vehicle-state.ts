@@ -93,5 +93,12 @@ export async function settleVehicle(
       .where('id', '=', id)
       .execute();
   }
+  if (state.location_id !== before.location_id) {
+    await db
+      .updateTable('work_order')
+      .set({ location_id: state.location_id })
+      .where('vehicle_id', '=', id)
+      .execute();
+  }
   return { before, after: { ...before, ...state } };
 }

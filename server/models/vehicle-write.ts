@@ -157,7 +157,7 @@ async function customerChange(tx: Tx, from: string | null, to: string | null): P
 /** Transports and orders keep a copy of the identity, for readers who may not see the vehicle. */
 function copyIdentity(tx: Tx, id: string, identity: VehicleIdentity): Promise<void> {
   return tx.asEffects(tx.actor.org_id, async () => {
-    for (const table of ['transport', 'work_order'] as const) {
+    for (const table of ['transport', 'work_order', 'quote', 'invoice'] as const) {
       await tx.db
         .updateTable(table)
         .set({ vehicle: jsonb(identity) })

@@ -6,15 +6,19 @@ import { connectionRoutes } from './connections';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
 import { inspectionRoutes } from './inspections';
+import { invoiceRoutes } from './invoices';
 import { locationRoutes } from './locations';
 import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
 import { photoRoutes } from './photos';
+import { quoteRoutes } from './quotes';
+import { shareRoutes } from './shares';
 import { stageRoutes } from './stages';
 import { subscriptionRoutes } from './subscriptions';
 import { transportRoutes } from './transports';
 import { userRoutes } from './users';
 import { vehicleRoutes } from './vehicles';
+import { workOrderRoutes } from './work-orders';
 import { yardRoutes } from './yard';
 
 export const OPEN_ROUTES: Routes[] = [authRoutes, healthRoutes];
@@ -25,14 +29,18 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   connectionRoutes,
   homeRoutes,
   inspectionRoutes,
+  invoiceRoutes,
   locationRoutes,
   notificationRoutes,
   organisationRoutes,
   photoRoutes,
+  quoteRoutes,
+  shareRoutes,
   stageRoutes,
   subscriptionRoutes,
   transportRoutes,
   userRoutes,
   vehicleRoutes,
+  workOrderRoutes,
   yardRoutes,
 ];

@@ -1,0 +1,56 @@
+import type { Page } from '@yardline/domain/fields';
+import { invoiceActions, type Invoice, type InvoiceQuery } from '@yardline/domain/invoice';
+import type { Owned } from '@yardline/domain/order';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { paginate } from '../db/paging';
+import { searchCondition } from '../db/search';
+import type { DB } from '../db/tables';
+import type { Tx } from '../db/transaction';
+import { found } from '../problem';
+import { ownerOf, readOwners } from './order-owner';
+import { PAPER_COLUMNS, sharedIds, vatRate } from './order-paper';
+
+type Row = Omit<Invoice, Exclude<keyof Owned, 'org_id'> | 'actions'>;
+
+function invoices({ db }: Tx): SelectQueryBuilder<DB, 'invoice', Row> {
+  return db
+    .selectFrom('invoice')
+    .select([...PAPER_COLUMNS, vatRate, 'status', 'sent_at', 'paid_at'])
+    .select(['issuer_org_id', 'issuer_name', 'recipient_org_id', 'recipient_name'])
+    .where('deleted_at', 'is', null);
+}
+
+function present({ actor }: Tx, owners: Owned[], row: Row): Invoice {
+  const actions = invoiceActions(row.status, {
+    role: actor.role,
+    isIssuer: row.issuer_org_id === actor.org_id,
+    isRecipient: row.recipient_org_id === actor.org_id,
+  });
+  return { ...row, ...ownerOf(owners, row), actions };
+}
+
+export async function readInvoice(tx: Tx, id: string): Promise<Invoice> {
+  const [row, owners] = await Promise.all([
+    invoices(tx).where('id', '=', id).executeTakeFirst(),
+    readOwners(tx),
+  ]);
+  return present(tx, owners, found(row, 'Invoice'));
+}
+
+export async function listInvoices(tx: Tx, filters: InvoiceQuery): Promise<Page<Invoice>> {
+  let query = invoices(tx);
+  if (tx.actor.role === 'external') {
+    query = query.where(sql<boolean>`(
+      issuer_org_id = (select my_org()) or recipient_org_id = (select my_org()) or id = any(${sharedIds('invoice')}))`);
+  }
+  for (const field of ['status', 'order_id', 'issuer_org_id', 'recipient_org_id'] as const) {
+    const value = filters[field];
+    if (value !== undefined) query = query.where(field, '=', value);
+  }
+  if (filters.q) query = query.where(await searchCondition(tx, 'invoice', filters.q));
+  const [page, owners] = await Promise.all([
+    paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters),
+    readOwners(tx),
+  ]);
+  return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
+}

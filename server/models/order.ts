@@ -1,0 +1,114 @@
+import type { Page } from '@yardline/domain/fields';
+import {
+  orderActions,
+  type Order,
+  type OrderQuery,
+  type OrderStanding,
+  type Owned,
+} from '@yardline/domain/order';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { cappedCount } from '../db/expressions';
+import { paginate } from '../db/paging';
+import { searchCondition } from '../db/search';
+import type { DB } from '../db/tables';
+import type { Tx } from '../db/transaction';
+import { found } from '../problem';
+import { ownerOf, readOwners } from './order-owner';
+import { sharedIds } from './order-paper';
+
+type Row = Omit<Order, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
+  location_id: string | null;
+  is_asked: boolean;
+};
+type Rows = SelectQueryBuilder<DB, 'work_order', Row>;
+
+export interface SeenOrder {
+  order: Order;
+  standing: OrderStanding;
+}
+
+function orders({ db, actor }: Tx): Rows {
+  const query = db
+    .selectFrom('work_order')
+    .select(['id', 'org_id', 'number', 'vehicle_id', 'vehicle', 'location_id', 'title', 'description'])
+    .select(['due_date', 'status', 'version', 'created_at', 'updated_at'])
+    .where('deleted_at', 'is', null);
+  if (actor.role !== 'external') {
+    return query.select([
+      'assignee_user_id',
+      'assignee_org_id',
+      sql<string | null>`coalesce(
+        (select name from app_user where id = assignee_user_id),
+        (select name from organisation where id = assignee_org_id))`.as('assignee_name'),
+      sql.lit(false).as('is_asked'),
+    ]);
+  }
+  const isMine = sql`assignee_org_id = (select my_org())`;
+  return query.select([
+    sql<null>`null`.as('assignee_user_id'),
+    sql<string | null>`case when ${isMine} then assignee_org_id end`.as('assignee_org_id'),
+    sql<string | null>`case when ${isMine} then ${actor.org_name} end`.as('assignee_name'),
+    // A supplier that was turned down may try again, until the order is given to someone.
+    sql<boolean>`exists (
+      select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
+        and (quote.is_undecided or work_order.status = 'open'))`.as('is_asked'),
+  ]);
+}
+
+function present({ actor }: Tx, owners: Owned[], { location_id, is_asked, ...row }: Row): SeenOrder {
+  const standing: OrderStanding = {
+    role: actor.role,
+    isAssignee: row.assignee_user_id === actor.id || row.assignee_org_id === actor.org_id,
+    isAtOwnYard: actor.location_ids.some((id) => id === location_id),
+    isAskedToQuote: is_asked,
+  };
+  return {
+    order: { ...row, ...ownerOf(owners, row), actions: orderActions(row.status, standing) },
+    standing,
+  };
+}
+
+export async function seeOrder(tx: Tx, id: string): Promise<SeenOrder> {
+  const [row, owners] = await Promise.all([
+    orders(tx).where('id', '=', id).executeTakeFirst(),
+    readOwners(tx),
+  ]);
+  return present(tx, owners, found(row, 'Order'));
+}
+
+export async function readOrder(tx: Tx, id: string): Promise<Order> {
+  return (await seeOrder(tx, id)).order;
+}
+
+function listed(tx: Tx): Rows {
+  if (tx.actor.role !== 'external') return orders(tx);
+  return orders(tx).where(sql<boolean>`(
+    assignee_org_id = (select my_org()) or id = any(
+      array(select order_id from quote where supplier_org_id = (select my_org())) || ${sharedIds('order')}))`);
+}
+
+export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Order>> {
+  const { role, org_id } = tx.actor;
+  const { open, assignee_user_id, assignee_org_id = org_id, q } = filters;
+  // A filter must not tell a partner what the answer hides.
+  if (role === 'external' && (assignee_user_id || assignee_org_id !== org_id)) {
+    return { items: [], next_cursor: null };
+  }
+  let query = listed(tx);
+  for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'assignee_org_id', 'due_date'] as const) {
+    const value = filters[field];
+    if (value !== undefined) query = query.where(field, '=', value);
+  }
+  if (open !== undefined) query = query.where('is_open', '=', sql.lit(open));
+  if (q) query = query.where(await searchCondition(tx, 'work_order', q));
+  const [page, owners] = await Promise.all([
+    paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters),
+    readOwners(tx),
+  ]);
+  return { ...page, items: page.items.map((row) => present(tx, owners, row).order) };
+}
+
+export async function countOpenOrders(tx: Tx): Promise<number> {
+  const count = cappedCount(listed(tx).where('is_open', '=', sql.lit(true)));
+  return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
+}

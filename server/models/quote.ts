@@ -1,0 +1,74 @@
+import type { Page } from '@yardline/domain/fields';
+import type { OrderStatus, Owned } from '@yardline/domain/order';
+import { quoteActions, type Quote, type QuoteQuery, type QuoteStatus } from '@yardline/domain/quote';
+import { dayIn } from '@yardline/domain/time';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { cappedCount, jsonb } from '../db/expressions';
+import { paginate } from '../db/paging';
+import { searchCondition } from '../db/search';
+import type { DB } from '../db/tables';
+import type { Tx } from '../db/transaction';
+import { found } from '../problem';
+import { ownerOf, readOwners } from './order-owner';
+import { PAPER_COLUMNS, sharedIds, vatRate } from './order-paper';
+
+type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & { order_status: OrderStatus | null };
+type Rows = SelectQueryBuilder<DB, 'quote', Row>;
+
+/** A quote is valid through the end of its last day, by its owner's calendar. */
+export function hasExpired(owners: readonly Owned[]): RawBuilder<boolean> {
+  const todays = Object.fromEntries(owners.map(({ org_id, timezone }) => [org_id, dayIn(timezone)]));
+  return sql`(status = 'submitted' and valid_until < (${jsonb(todays)} ->> org_id::text)::date)`;
+}
+
+const isPending = (owners: Owned[]): RawBuilder<boolean> => sql`(is_undecided and not ${hasExpired(owners)})`;
+
+function quotes({ db }: Tx, owners: Owned[]): Rows {
+  return db
+    .selectFrom('quote')
+    .select([...PAPER_COLUMNS, vatRate, 'supplier_org_id', 'supplier_name', 'valid_until', 'notes'])
+    .select([
+      sql<QuoteStatus>`case when ${hasExpired(owners)} then 'expired' else status end`.as('status'),
+      sql<OrderStatus | null>`(select status from work_order where id = order_id)`.as('order_status'),
+    ])
+    .where('deleted_at', 'is', null);
+}
+
+function present({ actor }: Tx, owners: Owned[], { order_status, ...row }: Row): Quote {
+  const isSupplier = row.supplier_org_id === actor.org_id;
+  const actions = quoteActions(row.status, { role: actor.role, isSupplier, orderStatus: order_status });
+  return { ...row, ...ownerOf(owners, row), actions };
+}
+
+export async function readQuote(tx: Tx, id: string, column: 'id' | 'offer_id' = 'id'): Promise<Quote> {
+  const owners = await readOwners(tx);
+  const row = await quotes(tx, owners).where(column, '=', id).executeTakeFirst();
+  return present(tx, owners, found(row, 'Quote'));
+}
+
+function listed(tx: Tx, owners: Owned[]): Rows {
+  const query = quotes(tx, owners);
+  if (tx.actor.role !== 'external') return query;
+  return query.where(sql<boolean>`(supplier_org_id = (select my_org()) or id = any(${sharedIds('quote')}))`);
+}
+
+export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quote>> {
+  const { status, pending, order_id, supplier_org_id, q } = filters;
+  const owners = await readOwners(tx);
+  let query = listed(tx, owners);
+  if (status === 'expired') query = query.where(hasExpired(owners));
+  else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasExpired(owners)));
+  if (pending !== undefined)
+    query = query.where((eb) => (pending ? isPending(owners) : eb.not(isPending(owners))));
+  if (order_id) query = query.where('order_id', '=', order_id);
+  if (supplier_org_id) query = query.where('supplier_org_id', '=', supplier_org_id);
+  if (q) query = query.where(await searchCondition(tx, 'quote', q));
+  const page = await paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters);
+  return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
+}
+
+export async function countPendingQuotes(tx: Tx): Promise<number> {
+  const owners = await readOwners(tx);
+  const count = cappedCount(listed(tx, owners).where(isPending(owners)));
+  return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
+}

@@ -1,0 +1,16 @@
+import { invoiceInput, invoicePatch, invoiceQuery, invoiceSchema } from '@yardline/domain/invoice';
+import { serveResource } from '../http/resource';
+import type { Routes } from '../http/routes';
+import { listInvoices, readInvoice } from '../models/invoice';
+import { addInvoice, deleteInvoice, editInvoice } from '../models/invoice-write';
+
+export const invoiceRoutes: Routes = async (app) => {
+  serveResource(app, '/invoices', {
+    record: invoiceSchema,
+    list: [invoiceQuery, listInvoices],
+    read: readInvoice,
+    create: [invoiceInput, addInvoice],
+    edit: [invoicePatch, editInvoice],
+    remove: deleteInvoice,
+  });
+};

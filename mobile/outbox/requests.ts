@@ -17,6 +17,10 @@ const NOT_OUR_SERVER: Outcome = {
   result: 'postponed',
   reason: 'Something other than the server answered. This network may need a sign-in.',
 };
+const OUT_OF_REACH: Outcome = {
+  result: 'refused',
+  reason: 'You no longer have access to this vehicle or transport. Ask an admin, then retry.',
+};
 const FILE_GONE: Outcome = { result: 'refused', reason: 'A photo is no longer on this device.' };
 
 function outcomeOfError(error: unknown): Outcome {
@@ -27,6 +31,7 @@ function outcomeOfError(error: unknown): Outcome {
     return { result: 'postponed', reason: problem?.message ?? 'The server is not available.' };
   }
   if (!problem) return NOT_OUR_SERVER;
+  if (problem.code === 'not_found') return OUT_OF_REACH;
   return { result: 'refused', reason: Object.values(problem.fields ?? {})[0] ?? problem.message };
 }
 

@@ -5,7 +5,8 @@ import { color, radius, space } from '@/constants/theme';
 import { AnyPhoto } from './any-photo';
 import { PhotoViewer } from './photo-viewer';
 
-const THUMBNAIL = 80;
+/** Four and a bit fit a phone, which shows that there are more. */
+const THUMBNAIL = 74;
 
 interface PhotoStripProps {
   /** Of photos on the device or on the server. */

@@ -1,9 +1,12 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
+import { nameDialog } from '@/platform/name-dialog';
 import { Button, IconButton } from './button';
 import { DialogHost } from './dialog';
+
+const RESIZE_SETTLED_MS = 100;
 
 interface SheetProps {
   title: string;
@@ -18,8 +21,23 @@ interface SheetProps {
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, list, children }: SheetProps): ReactNode {
   const sheet = useRef<ActionSheetRef>(null);
-  const height = useWindowDimensions().height * 0.85;
+  const windowHeight = useWindowDimensions().height;
+  const height = windowHeight * 0.85;
   useEffect(() => sheet.current?.show(), []);
+
+  // The library keeps the first `onRequestClose` that it gets, which would not know of anything typed since.
+  const latestOnClose = useRef(onClose);
+  useEffect(() => {
+    latestOnClose.current = onClose;
+  });
+
+  // It also finds its place only when its own size changes, so a new window size changes that by a pixel.
+  const [fit, setFit] = useState({ windowHeight, pixel: 0 });
+  useEffect(() => {
+    if (fit.windowHeight === windowHeight) return;
+    const timer = setTimeout(() => setFit({ windowHeight, pixel: 1 - fit.pixel }), RESIZE_SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [fit, windowHeight]);
 
   return (
     <ActionSheet
@@ -29,11 +47,14 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
       backdropProps={{ 'aria-label': 'Dismiss', role: 'button' }}
       openAnimationConfig={{ duration: 200, dampingRatio: 1 }}
       onRequestClose={() => {
-        onClose();
+        latestOnClose.current();
         return false;
       }}
     >
-      <View style={[styles.frame, list ? { height } : { maxHeight: height }]}>
+      <View
+        ref={(frame) => nameDialog(frame, title)}
+        style={[styles.frame, { marginTop: fit.pixel }, list ? { height } : { maxHeight: height }]}
+      >
         <View style={styles.head}>
           <Text role="heading" aria-level={2} style={[text.section, layout.fill]}>
             {title}

@@ -1,4 +1,4 @@
-import type { SignIn } from '@yardline/domain/account';
+import { signInSchema, type SignIn } from '@yardline/domain/account';
 import { AxiosError, create, isAxiosError, isCancel, type AxiosInstance, type AxiosResponse } from 'axios';
 import { failureOf } from './failure';
 
@@ -20,6 +20,8 @@ export interface HttpOptions {
 
 const TIMEOUT_MS = 60_000;
 
+const notOurServer = (): AxiosError => new AxiosError('Not our server', AxiosError.ERR_NETWORK);
+
 const hasType = (response: AxiosResponse, type: string): boolean =>
   String(response.headers['content-type']).includes(type);
 
@@ -36,7 +38,7 @@ function createTransport({ baseUrl, onReachable, onServerTime }: HttpOptions): A
   const transport = create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
   transport.interceptors.response.use((response) => {
     // The API never answers with a page; a captive portal does.
-    if (hasType(response, 'text/html')) throw new AxiosError('Not our server', AxiosError.ERR_NETWORK);
+    if (hasType(response, 'text/html')) throw notOurServer();
     return response;
   });
   transport.interceptors.response.use(
@@ -66,8 +68,10 @@ export function createHttp(options: HttpOptions): AxiosInstance {
   async function refresh({ refresh_token }: Session): Promise<void> {
     const isCurrent = (): boolean => getSession()?.refresh_token === refresh_token;
     try {
-      const { data } = await transport.post<SignIn>('/auth/refresh', { refresh_token });
-      if (isCurrent()) onRefreshed(data);
+      const { data } = await transport.post<unknown>('/auth/refresh', { refresh_token });
+      const signIn = signInSchema.safeParse(data).data;
+      if (!signIn) throw notOurServer();
+      if (isCurrent()) onRefreshed(signIn);
     } catch (error) {
       if (failureOf(error).code !== 'unauthenticated') throw error;
       if (isCurrent()) onExpired();

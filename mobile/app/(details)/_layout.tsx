@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SignedIn } from '@/features/shell/signed-in';
 
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+
 export default function DetailsLayout(): ReactNode {
   return (
     <SignedIn>

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { SignedIn } from '@/features/shell/signed-in';
 import { AppTabs } from '@/features/shell/tabs';
 
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+
 export default function TabsLayout(): ReactNode {
   return (
     <SignedIn>

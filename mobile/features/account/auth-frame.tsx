@@ -1,7 +1,7 @@
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Icon } from '@/components/icon';
 import { color, layout, radius, space, text } from '@/constants/theme';
 
 /** The frame of the screens that come before signing in. */
@@ -19,7 +19,7 @@ export function AuthFrame({
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.brand}>
-            <Icon name="car-sport" size={56} tint={color.accent} />
+            <Image source={require('@/assets/splash.png')} accessibilityLabel="" style={styles.mark} />
             <Text role="heading" aria-level={1} style={[text.title, styles.centred]}>
               {title}
             </Text>
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     padding: space.gutter,
   },
   brand: { alignItems: 'center', gap: space.sm },
+  mark: { width: 88, height: 88 },
   centred: { textAlign: 'center' },
   lead: { color: color.mutedBright, textAlign: 'center' },
   card: { gap: space.card, padding: space.gutter, borderRadius: radius.card, backgroundColor: color.card },

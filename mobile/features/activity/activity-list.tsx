@@ -6,6 +6,7 @@ import { ShowMore } from '@/components/paged-list';
 import { Rows } from '@/components/rows';
 import { Section } from '@/components/section';
 import { color, space, text } from '@/constants/theme';
+import { formatKm } from '@/format/numbers';
 import type { TimeFormat } from '@/format/time';
 import { inWords } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -18,6 +19,7 @@ export function describeChange({ field, from, to }: Change, format: TimeFormat):
   function show(value: string | null): string {
     if (value === null) return '—';
     if (MOMENT.test(value)) return format.dateTime(value);
+    if (field.endsWith('_km')) return formatKm(Number(value));
     return field === 'status' ? inWords(value) : value;
   }
   return `${inWords(field)}: ${from === null ? '' : `${show(from)} → `}${show(to)}`;

@@ -29,7 +29,7 @@ export function AddVehicleScreen(): ReactNode {
     router.replace(hrefOf('vehicle', id));
   }
 
-  const twin = error && form.formState.errors.vin ? failureOf(error).existing : undefined;
+  const twin = form.formState.errors.vin && error ? failureOf(error).existing : undefined;
   const openTwin = (): void => twin && router.push(hrefOf('vehicle', twin.id));
   const twinAction = twin?.deleted
     ? isAdmin && <RestoreButton id={twin.id} onRestored={openTwin} />

@@ -13,7 +13,7 @@ export function VehicleGallery({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const photos = itemsOf(query.currentData);
   const [chosenId, setChosenId] = useState<string>();
   const [enlarged, setEnlarged] = useState(false);
-  const shownId = chosenId ?? vehicle.cover_photo_id ?? photos[0]?.id;
+  const shownId = photos.find(({ id }) => id === chosenId)?.id ?? vehicle.cover_photo_id ?? photos[0]?.id;
 
   if (!shownId) return <Photo id={null} style={[styles.large, styles.blank]} />;
   const ids = photos.length > 0 ? photos.map(({ id }) => id) : [shownId];

@@ -14,11 +14,15 @@ export const lineInput = z.object({
     .refine((qty) => qty > 0, 'Must be more than 0'),
   unit_price: moneyField,
 });
+export type LineEntry = z.input<typeof lineInput>;
 
-export const linesField = z
-  .array(z.unknown(), 'Add at least one line')
-  .max(LIMITS.linesPerQuote, { error: `Use at most ${LIMITS.linesPerQuote} lines`, abort: true })
-  .pipe(z.array(lineInput));
+/** Lines past the limit are not read, so that a huge list is refused quickly. */
+export const linesField = z.preprocess(
+  (lines: LineEntry[]) => (Array.isArray(lines) ? lines.slice(0, LIMITS.linesPerQuote + 1) : lines),
+  z
+    .array(lineInput, 'Add at least one line')
+    .max(LIMITS.linesPerQuote, `Use at most ${LIMITS.linesPerQuote} lines`),
+);
 
 export const vatField = decimalField(2, '100').transform(Number);
 

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { ActivityList } from '@/features/activity/activity-list';
+import { VehicleOrders } from '@/features/orders/sections';
 import { VehicleTransports } from '@/features/transports/vehicle-transports';
 
 /** What follows a vehicle's own details, top to bottom. */
@@ -11,7 +12,7 @@ export function VehicleSections({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
       <VehicleTransports vehicleId={vehicle.id} />
 
-      {/* orders */}
+      <VehicleOrders vehicleId={vehicle.id} />
 
       <ActivityList type="vehicle" id={vehicle.id} />
     </>

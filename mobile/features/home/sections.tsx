@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PartnerWork } from '@/features/orders/sections';
 
 /** Home's sections, top to bottom. Each decides who sees it, and draws nothing when it has nothing to show. */
 export function HomeSections(): ReactNode {
@@ -10,7 +11,7 @@ export function HomeSections(): ReactNode {
 
       {/* a carrier's jobs */}
 
-      {/* a supplier's and a customer's work */}
+      <PartnerWork />
     </>
   );
 }

@@ -26,7 +26,7 @@ const TABS: Tab[] = [
   { name: 'fleet', title: 'Fleet', icon: 'car-sport', shownTo: isStaff },
   { name: 'pipeline', title: 'Pipeline', icon: 'albums', shownTo: isStaff },
 
-  // { name: 'orders', title: 'Orders', icon: 'construct' },
+  { name: 'orders', title: 'Orders', icon: 'construct' },
 
   { name: 'planning', title: 'Planning', icon: 'calendar' },
 

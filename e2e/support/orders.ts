@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+/** Screens that lie under the top one stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const cardOf = (page: Page, { number }: { number: string }) =>
+  page.getByTestId(number).filter({ visible: true });
+
+export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+/** Presses a button, and then the one of the question that it asks. */
+export async function pressAndConfirm(page: Page, name: string, confirmation = name) {
+  await press(page, name);
+  await page.getByRole('dialog').getByRole('button', { name: confirmation, exact: true }).click();
+}
+
+export async function fillLine(page: Page, position: number, desc: string, qty: string, price: string) {
+  const line = page.getByTestId(`line-${position}`);
+  await line.getByLabel('Description').fill(desc);
+  await line.getByLabel('Quantity').fill(qty);
+  await line.getByLabel('Unit price').fill(price);
+}
+
+export const totalOn = (page: Page) => page.getByTestId('total').filter({ visible: true });

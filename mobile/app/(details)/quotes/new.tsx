@@ -1,0 +1,1 @@
+export { NewQuoteScreen as default } from '@/features/orders/quote-form';

@@ -1,0 +1,95 @@
+import type { Quote, QuoteAction } from '@yardline/domain/quote';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { Loaded } from '@/components/loaded';
+import { DetailRow, Rows } from '@/components/rows';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { text } from '@/constants/theme';
+import { ActivityList } from '@/features/activity/activity-list';
+import { formatMoney } from '@/format/numbers';
+import { useRefreshAll } from '@/hooks/use-refresh-all';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { useDecideQuoteMutation, useQuoteQuery } from './api';
+import { SubmitQuoteButton } from './cards';
+import { PriceTable } from './price-table';
+import { DeleteButton, OrderRow, RecordHeading, WriteButton } from './record-parts';
+import { Sharing } from './sharing';
+
+const PINNED: QuoteAction[] = ['submit', 'reject', 'approve'];
+
+function QuoteDetail({ quote }: { quote: Quote }): ReactNode {
+  const { id, number, supplier_name, valid_until, notes, timezone } = quote;
+  const [decide] = useDecideQuoteMutation();
+  const format = useTimeFormat(timezone);
+  const can = (action: QuoteAction): boolean => quote.actions.includes(action);
+
+  const actions = (
+    <>
+      {can('submit') && <SubmitQuoteButton orderId={quote.order_id} />}
+      {can('reject') && (
+        <WriteButton
+          grow
+          danger
+          variant="outlined"
+          label={quote.status === 'requested' ? 'Withdraw request' : 'Reject'}
+          question={{
+            title: `Reject ${number}?`,
+            message: `${supplier_name} is told.`,
+            confirmLabel: 'Reject',
+          }}
+          write={() => decide({ id, status: 'rejected' }).unwrap()}
+        />
+      )}
+      {can('approve') && (
+        <WriteButton
+          grow
+          label="Approve"
+          question={{
+            title: `Approve ${formatMoney(quote.total, quote.currency)}?`,
+            message: `${quote.order_number} is assigned to ${supplier_name}, and its other quotes are rejected.`,
+          }}
+          write={() => decide({ id, status: 'approved' }).unwrap()}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={number}
+      backTo="/orders?segment=quotes"
+      onRefresh={useRefreshAll()}
+      actions={PINNED.some(can) && actions}
+    >
+      <RecordHeading title={quote.order_title} record={quote} />
+      <Rows>
+        <OrderRow paper={quote} authorId={quote.supplier_org_id} />
+        <DetailRow label="Supplier" value={supplier_name} />
+        <DetailRow label="For" value={quote.org_name} />
+        {valid_until && <DetailRow label="Valid until" value={format.date(valid_until)} />}
+      </Rows>
+      <PriceTable paper={quote} />
+      {notes !== '' && (
+        <Section title="Notes">
+          <Text selectable style={text.body}>
+            {notes}
+          </Text>
+        </Section>
+      )}
+      {can('share') && <Sharing type="quote" id={id} />}
+      <ActivityList type="quote" id={id} zone={timezone} />
+      <DeleteButton type="quote" record={quote} />
+    </Screen>
+  );
+}
+
+export function QuoteScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Loaded query={useQuoteQuery(id)} screen={{ title: 'Quote', backTo: '/orders?segment=quotes' }}>
+      {(quote) => <QuoteDetail quote={quote} />}
+    </Loaded>
+  );
+}

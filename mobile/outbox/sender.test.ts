@@ -153,6 +153,17 @@ describe('refusals', () => {
   });
 });
 
+test('what one browser tab has discarded, another does not send', async () => {
+  bench.intercept = noAnswer;
+  const [id] = await bench.inspect(await bench.open(), 'ok', 0);
+  await (await bench.open()).discard(id!);
+  bench.calls.length = 0;
+
+  await bench.waitOutPauses();
+
+  expect(bench.calls).toEqual([]);
+});
+
 describe('whose queue it is', () => {
   async function leaveOneBehind() {
     const outbox = await bench.open();

@@ -69,6 +69,8 @@ export class Sender {
     const { id } = step.item;
     const request = new AbortController();
     this.request = request;
+    // Another browser tab may have sent or discarded it.
+    if (!(await this.ledger.inTurn(() => this.ledger.read(id)))) return;
     const outcome = await send(this.ports, step, request);
     const wasInterrupted = this.request !== request;
     if (wasInterrupted && outcome.result !== 'stored') return;

@@ -11,7 +11,11 @@ import { page, refusal, standIn } from '@/testing/stand-in';
 import { outbox } from './outbox';
 
 const receipt = ({ body }) => ({ id: body.id, missing_photo_ids: [] });
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function saveInspection(about = subject) {
   await act(() => outbox.draft(about).queueInspection(answersWith('ok')));
@@ -82,7 +86,6 @@ test('Discard says what would be lost, and deletes only when confirmed', async (
   await press('Discard Return GH905L');
   expect(await screen.findByText(/The inspection and 1 photo will be lost/)).toBeOnTheScreen();
   await press('Keep');
-  await act(async () => {});
   expect(photoDisk.photos.size).toBe(1);
 
   await press('Discard Return GH905L');

@@ -100,6 +100,36 @@ test('signing out wipes what was loaded, in every tab', async ({ open, company }
   await expect.poll(isStored).toBe(false);
 });
 
+test("an invite opened in its sender's own browser leaves the new user signed in", async ({
+  open,
+  company,
+}) => {
+  const first = await open(company.admin, '/settings');
+  await expect(shown(first, company.admin.user.email)).toBeVisible();
+  const email = uniqueEmail('office');
+  const second = await first.context().newPage();
+  await second.goto((await company.admin.post('/invites', { email, role: 'planner' })).url);
+  await expect(shown(second, /^Going on signs .* out/)).toBeVisible();
+  await fill(second, { 'Your name': 'New planner', Password: PASSWORD });
+  await button(second, 'Create account').click();
+
+  for (const tab of [first, second]) {
+    await tab.getByRole('tab', { name: 'More' }).click();
+    await expect(shown(tab, 'New planner')).toBeVisible();
+  }
+});
+
+test('signing out offline asks first', async ({ open, company }) => {
+  const page = await open(company.employee, '/settings');
+  await button(page, 'Sign out').waitFor();
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline — changes will sync')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('signing in again needs a connection');
+  await answer(page, 'Sign out anyway');
+  await expect(field(page, 'Password')).toBeVisible();
+});
+
 test('an admin adds a location, and cannot delete one that holds vehicles', async ({ open, company }) => {
   await company.addVehicle();
   const page = await open(company.admin, '/locations');

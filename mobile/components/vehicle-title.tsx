@@ -44,9 +44,12 @@ interface VehicleTitleProps {
 
 export function VehicleTitle({ vehicle, title, large, children }: VehicleTitleProps): ReactNode {
   return (
-    <View style={layout.row}>
+    <View style={large ? layout.wrap : layout.row}>
       <Plate vehicle={vehicle} />
-      <Text style={[large ? text.section : text.strong, layout.fill]} numberOfLines={large ? 3 : 1}>
+      <Text
+        style={large ? [text.section, styles.wrapping] : [text.strong, layout.fill]}
+        numberOfLines={large ? undefined : 1}
+      >
         {title ?? makeAndModel(vehicle)}
       </Text>
       {children}
@@ -57,10 +60,12 @@ export function VehicleTitle({ vehicle, title, large, children }: VehicleTitlePr
 const styles = StyleSheet.create({
   plate: {
     flexShrink: 1,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: 5,
     backgroundColor: color.text,
   },
+  wrapping: { flexGrow: 1, maxWidth: '100%' },
   letters: { color: color.onFill, fontSize: 14, fontWeight: '800', letterSpacing: 1 },
 });

@@ -2,3 +2,6 @@
 export function warnBeforePageExit(): () => void {
   return () => undefined;
 }
+
+/** Only a browser has a page to load again. */
+export function reloadPage(): void {}

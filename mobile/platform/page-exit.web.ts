@@ -4,3 +4,7 @@ export function warnBeforePageExit(): () => void {
   window.addEventListener('beforeunload', warn);
   return () => window.removeEventListener('beforeunload', warn);
 }
+
+export function reloadPage(): void {
+  window.location.reload();
+}

@@ -15,7 +15,7 @@ function firstPageOf(data: unknown): unknown {
 }
 
 /** The newest answers that fit in storage, each as last loaded even if its latest refresh failed. */
-export function storableQueries(queries: Queries): Queries {
+function storableQueries(queries: Queries): Queries {
   const answered = Object.entries(queries)
     .filter(([, query]) => query?.data !== undefined)
     .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0));

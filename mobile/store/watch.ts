@@ -2,11 +2,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { getStoredState } from 'redux-persist';
 import { API_URL } from '@/platform/api-url';
+import { reloadPage } from '@/platform/page-exit';
 import { onSecretChangedElsewhere } from '@/platform/secret-storage';
 import { api } from './api';
 import { sessionAdopted } from './auth';
 import type { Session } from './http';
-import { authStorage, endSession, http, setOnline, store } from './store';
+import { authStorage, endSession, http, persistor, setOnline, store } from './store';
 
 const PROBE_MS = 3000;
 
@@ -44,8 +45,11 @@ async function followOtherTab(): Promise<void> {
   const theirs = ((await getStoredState(authStorage)) as { session?: Session | null } | undefined)?.session;
   const ours = store.getState().auth.session;
   if (!ours) return;
-  if (theirs?.user_id === ours.user_id) store.dispatch(sessionAdopted(theirs));
-  else await endSession({ expired: false });
+  if (theirs?.user_id === ours.user_id) return void store.dispatch(sessionAdopted(theirs));
+  // Storage now belongs to whoever the other tab has, so this one must not write its own sign-out there.
+  persistor.pause();
+  await endSession({ expired: false });
+  reloadPage();
 }
 
 /** Keeps the store in step with the network, the foreground and other tabs, until the result is called. */

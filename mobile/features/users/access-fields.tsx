@@ -1,5 +1,7 @@
+import type { UserPatch } from '@yardline/domain/account';
 import { ROLE_LABELS, type Role } from '@yardline/domain/permissions';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { choicesOf } from '@/components/choice';
 import { FieldFrame } from '@/components/form/field-frame';
@@ -14,38 +16,29 @@ const ROLE_HINTS: Partial<Record<Role, string>> = {
   employee: 'Receives and returns the vehicles at their locations. Sees no prices.',
 };
 
-interface AccessFieldsProps {
-  role: Role | undefined;
-  locationIds: string[] | undefined;
-  onRole: (role: Role) => void;
-  onLocations: (ids: string[]) => void;
-  errors: { role?: { message?: string }; location_ids?: { message?: string } };
-}
-
 /** A staff member's role and, for an employee, locations. A partner's users have neither to choose. */
-export function AccessFields({
-  role,
-  locationIds = [],
-  onRole,
-  onLocations,
-  errors,
-}: AccessFieldsProps): ReactNode {
+export function AccessFields(): ReactNode {
+  const { field: role, fieldState: roleState } = useController<UserPatch, 'role'>({ name: 'role' });
+  const { field: places, fieldState: placesState } = useController<UserPatch, 'location_ids'>({
+    name: 'location_ids',
+  });
+  const locationIds = places.value ?? [];
   const locations = useLocations();
-  if (role === 'external') return null;
+  if (role.value === 'external') return null;
   return (
     <>
       <Options
         label="Role"
         choices={STAFF_ROLES}
-        value={role}
-        onChange={onRole}
-        hint={role && ROLE_HINTS[role]}
-        error={errors.role?.message}
+        value={role.value}
+        onChange={role.onChange}
+        hint={role.value && ROLE_HINTS[role.value]}
+        error={roleState.error?.message}
       />
-      {role === 'employee' && (
+      {role.value === 'employee' && (
         <FieldFrame
           label="Locations"
-          error={errors.location_ids?.message}
+          error={placesState.error?.message}
           hint={locationIds.length === 0 ? 'Without a location they see no vehicles.' : undefined}
         >
           <View>
@@ -55,7 +48,7 @@ export function AccessFields({
                 label={name}
                 value={locationIds.includes(id)}
                 onChange={(on) =>
-                  onLocations(on ? [...locationIds, id] : locationIds.filter((other) => other !== id))
+                  places.onChange(on ? [...locationIds, id] : locationIds.filter((other) => other !== id))
                 }
               />
             ))}

@@ -1,5 +1,6 @@
 import { inviteInput, userPatch, type User } from '@yardline/domain/account';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
 import { changedValues, useSchemaForm } from '@/components/form/use-form';
@@ -8,8 +9,6 @@ import { EMAIL_INPUT } from '@/features/account/sign-in-form';
 import { useProfile } from '@/store/hooks';
 import { AccessFields } from './access-fields';
 import { useEditUserMutation, useInviteUserMutation } from './api';
-
-const BY_USER = { shouldDirty: true, shouldValidate: true };
 
 interface InviteUserSheetProps {
   /** Ticked to begin with. */
@@ -38,13 +37,9 @@ export function InviteUserSheet({ locationIds, onInvited, onClose }: InviteUserS
       }}
     >
       <TextField control={form.control} name="email" label="E-mail" {...EMAIL_INPUT} />
-      <AccessFields
-        role={form.watch('role')}
-        locationIds={form.watch('location_ids')}
-        errors={form.formState.errors}
-        onRole={(chosen) => form.setValue('role', chosen, BY_USER)}
-        onLocations={(ids) => form.setValue('location_ids', ids, BY_USER)}
-      />
+      <FormProvider {...form}>
+        <AccessFields />
+      </FormProvider>
     </FormSheet>
   );
 }
@@ -67,13 +62,9 @@ export function EditUserSheet({ user, onClose }: { user: User; onClose: () => vo
       }}
     >
       <TextField control={form.control} name="name" label="Name" />
-      <AccessFields
-        role={form.watch('role')}
-        locationIds={form.watch('location_ids')}
-        errors={form.formState.errors}
-        onRole={(chosen) => form.setValue('role', chosen, BY_USER)}
-        onLocations={(ids) => form.setValue('location_ids', ids, BY_USER)}
-      />
+      <FormProvider {...form}>
+        <AccessFields />
+      </FormProvider>
     </FormSheet>
   );
 }

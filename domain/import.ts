@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { pageQuery } from './fields';
+
+export const IMPORT_FIELD_LABELS = {
+  vin: 'VIN',
+  plate: 'Plate',
+  make: 'Make',
+  model: 'Model',
+  year: 'Year',
+  mileage_km: 'Mileage',
+  location_id: 'Location',
+  purchase_price: 'Purchase price',
+  sale_price: 'Sale price',
+  status: 'Status',
+  stage_id: 'Stage',
+  customer_org_id: 'Customer',
+} as const;
+export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
+
+const importFieldSchema = z.enum(Object.keys(IMPORT_FIELD_LABELS) as [ImportField, ...ImportField[]]);
+
+const mileageUnitSchema = z.enum(['km', 'miles']);
+export type MileageUnit = z.infer<typeof mileageUnitSchema>;
+
+const importColumnSchema = z.object({
+  header: z.string(),
+  /** Null for an ignored column. */
+  field: importFieldSchema.nullable(),
+  /** Why a column that looks like one of ours is ignored. */
+  note: z.string().nullable(),
+});
+export type ImportColumn = z.infer<typeof importColumnSchema>;
+
+const errorRowSchema = z.object({
+  /** As a spreadsheet numbers it. */
+  row: z.number(),
+  /** As the file has it. */
+  vin: z.string(),
+  /** Each starts with the field that it is about, if there is one. */
+  errors: z.array(z.string()),
+});
+export type ErrorRow = z.infer<typeof errorRowSchema>;
+
+const IMPORT_STATUSES = ['preview', 'committed', 'failed'] as const;
+
+export const importSummarySchema = z.object({
+  id: z.string(),
+  entity: z.literal('vehicles'),
+  /** `failed` is a commit that could add no vehicle. */
+  status: z.enum(IMPORT_STATUSES),
+  file_name: z.string().nullable(),
+  row_count: z.number(),
+  valid_count: z.number(),
+  inserted_count: z.number(),
+  created_at: z.string(),
+});
+export type ImportSummary = z.infer<typeof importSummarySchema>;
+
+export const importJobSchema = importSummarySchema.extend({
+  columns: z.array(importColumnSchema),
+  /** Null without a mileage column. */
+  mileage_unit: mileageUnitSchema.nullable(),
+  error_rows: z.array(errorRowSchema),
+});
+export type ImportJob = z.infer<typeof importJobSchema>;
+
+export const importQuery = pageQuery.extend({ status: z.enum(IMPORT_STATUSES).optional() });
+export type ImportQuery = z.output<typeof importQuery>;
+
+/** A file's own text, short and storable enough to repeat in a message. */
+export function excerpt(text: string): string {
+  const shown = text.slice(0, 60).replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
+  return text.length > 60 ? `${shown}…` : shown;
+}
+
+export function fieldError(field: ImportField, message: string): string {
+  return `${IMPORT_FIELD_LABELS[field]}: ${message}`;
+}

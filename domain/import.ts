@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { pageQuery } from './fields';
+import { LIMITS } from './limits';
 
 export const IMPORT_FIELD_LABELS = {
   vin: 'VIN',
@@ -42,6 +43,7 @@ const errorRowSchema = z.object({
 export type ErrorRow = z.infer<typeof errorRowSchema>;
 
 const IMPORT_STATUSES = ['preview', 'committed', 'failed'] as const;
+export type ImportStatus = (typeof IMPORT_STATUSES)[number];
 
 export const importSummarySchema = z.object({
   id: z.string(),
@@ -76,3 +78,5 @@ export function excerpt(text: string): string {
 export function fieldError(field: ImportField, message: string): string {
   return `${IMPORT_FIELD_LABELS[field]}: ${message}`;
 }
+
+export const FILE_TOO_LARGE = `An import takes a file of at most ${LIMITS.importBytes / 1024 ** 2} MB`;

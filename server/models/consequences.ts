@@ -1,5 +1,6 @@
 import { changesBetween, type Change } from '@yardline/domain/activity';
 import { callSign, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { jsonb } from '../db/expressions';
 import type { Tx } from '../db/transaction';
@@ -100,4 +101,21 @@ export function applyConsequences(tx: Tx, happening: Happening): Promise<void> {
     else await writeActivity(tx, happening);
     for (const notice of notices) await sendNotice(tx, happening.ownerId, notice);
   });
+}
+
+/** The same Activity row on each of many new records of the caller's organisation, which nobody follows yet. */
+export async function recordForEach(
+  tx: Tx,
+  type: Target['type'],
+  ids: readonly string[],
+  { action, summary }: Pick<Happening, 'action' | 'summary'>,
+): Promise<void> {
+  const { id, name, org_id } = tx.actor;
+  const insert = sql`
+    insert into activity (
+      id, org_id, target_type, target_id, actor_id, actor_name, action, summary, changes, for_all_partners, occurred_at
+    )
+    select gen_random_uuid(), ${org_id}, ${type}, target_id, ${id}, ${name}, ${action}, ${summary}, '[]', false, now()
+    from unnest(${ids}::uuid[]) as target_id`;
+  await tx.asEffects(org_id, () => insert.execute(tx.db));
 }

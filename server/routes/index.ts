@@ -3,6 +3,7 @@ import { activityRoutes } from './activity';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
 import { connectionRoutes } from './connections';
+import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
 import { inspectionRoutes } from './inspections';
@@ -13,6 +14,11 @@ import { organisationRoutes } from './organisations';
 import { photoRoutes } from './photos';
 import { quoteRoutes } from './quotes';
 import { shareRoutes } from './shares';
+import { importRoutes } from './imports';
+import { locationRoutes } from './locations';
+import { notificationRoutes } from './notifications';
+import { organisationRoutes } from './organisations';
+import { searchRoutes } from './search';
 import { stageRoutes } from './stages';
 import { subscriptionRoutes } from './subscriptions';
 import { transportRoutes } from './transports';
@@ -27,6 +33,7 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   activityRoutes,
   appointmentRoutes,
   connectionRoutes,
+  exportRoutes,
   homeRoutes,
   inspectionRoutes,
   invoiceRoutes,
@@ -36,6 +43,11 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   photoRoutes,
   quoteRoutes,
   shareRoutes,
+  importRoutes,
+  locationRoutes,
+  notificationRoutes,
+  organisationRoutes,
+  searchRoutes,
   stageRoutes,
   subscriptionRoutes,
   transportRoutes,

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { textField } from './fields';
+import { vehicleSchema } from './vehicle';
+
+/** A search shows the newest of each type. Each type's own list has the rest. */
+export const RESULTS_PER_TYPE = 10;
+
+export const searchQuery = z.object({ q: textField(100).default('') });
+
+export const searchResultsSchema = z.object({
+  vehicles: z.array(vehicleSchema),
+});
+export type SearchResults = z.infer<typeof searchResultsSchema>;

@@ -1,0 +1,75 @@
+import type { ExportEntity } from '@yardline/domain/export';
+import type { Page, PageQuery } from '@yardline/domain/fields';
+import { DateTime } from 'luxon';
+import { VEHICLE_COLUMNS, type Columns, type Wording } from '../csv/export-columns';
+import type { Cell } from '../csv/write';
+import type { Tx } from '../db/transaction';
+import { found } from '../problem';
+import { demand } from './permission';
+import { listVehicles } from './vehicle';
+
+/** Small enough that a page keeps other requests waiting for milliseconds only. */
+const PAGE_ROWS = 250;
+
+interface ExportPage {
+  headers: string[];
+  rows: Cell[][];
+  next_cursor: string | null;
+}
+
+export interface Export {
+  zone: string;
+  readPage(tx: Tx, cursor?: string): Promise<ExportPage>;
+}
+
+type Source = (tx: Tx, wording: Wording, cursor?: string) => Promise<ExportPage>;
+
+function source<Item>(
+  list: (tx: Tx, query: PageQuery) => Promise<Page<Item>>,
+  columns: Columns<Item>,
+): Source {
+  const cells = Object.values(columns);
+  return async (tx, wording, cursor) => {
+    const { items, next_cursor } = await list(tx, { limit: PAGE_ROWS, cursor });
+    const rows = items.map((item) => cells.map((cell) => cell(item, wording)));
+    return { headers: Object.keys(columns), rows, next_cursor };
+  };
+}
+
+const SOURCES: Partial<Record<ExportEntity, Source>> = {
+  vehicles: source(listVehicles, VEHICLE_COLUMNS),
+};
+
+/** Deleted locations and former partners too, since old records still name them. */
+async function namesById({ db }: Tx): Promise<Map<string | null, string>> {
+  const named = await db
+    .selectFrom('connection')
+    .select(['org_b as id', 'name'])
+    .where('org_b', 'is not', null)
+    .unionAll(db.selectFrom('location').select(['id', 'name']))
+    .unionAll(db.selectFrom('stage').select(['id', 'name']))
+    .unionAll(db.selectFrom('app_user').select(['id', 'name']))
+    .execute();
+  return new Map(named.map(({ id, name }) => [id, name]));
+}
+
+/** Each page is then read in a transaction of its own, by someone who must still be an admin. */
+export async function startExport(tx: Tx, entity: ExportEntity): Promise<Export> {
+  const demandAdmin = (present: Tx): void => demand(present, 'administer', 'export');
+  demandAdmin(tx);
+  const read = found(SOURCES[entity], 'Export');
+  const zone = tx.actor.timezone;
+  const names = await namesById(tx);
+  const wording: Wording = {
+    name: (id) => names.get(id),
+    time: (moment) =>
+      moment && DateTime.fromJSDate(new Date(moment), { zone }).toISO({ precision: 'second' }),
+  };
+  return {
+    zone,
+    readPage(later, cursor) {
+      demandAdmin(later);
+      return read(later, wording, cursor);
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { Page, PageQuery } from '@yardline/domain/fields';
+import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
+import type { Tx } from '../db/transaction';
+import { listVehicles } from './vehicle';
+
+/** Asks each type's own list, so that a search shows exactly what the user would find there. */
+export async function searchEverything(tx: Tx, q: string): Promise<SearchResults> {
+  const found = async <Item>(list: (tx: Tx, query: PageQuery) => Promise<Page<Item>>): Promise<Item[]> =>
+    q ? (await list(tx, { q, limit: RESULTS_PER_TYPE })).items : [];
+  return {
+    vehicles: await found(listVehicles),
+  };
+}

@@ -1,0 +1,37 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { exportFileName, exportParams } from '@yardline/domain/export';
+import { dayIn } from '@yardline/domain/time';
+import { BYTE_ORDER_MARK, csvLines } from '../csv/write';
+import type { Routes } from '../http/routes';
+import { startExport } from '../models/export';
+
+export const exportRoutes: Routes = async (app) => {
+  const schema = { params: exportParams, description: 'Answers with CSV, in UTF-8 with a byte-order mark.' };
+
+  app.get('/export/:entity', { schema }, async (request, reply) => {
+    const { entity } = request.params;
+    // Before the first byte, so that a refusal can still be an error answer.
+    const { zone, readPage } = await request.transact((tx) => startExport(tx, entity));
+    const first = await request.transact((tx) => readPage(tx));
+
+    // A transaction a page, and the next page only when the client has taken this one. A failure on the
+    // way breaks the connection, so that half a file cannot pass for a whole one.
+    async function* lines(): AsyncGenerator<string> {
+      yield BYTE_ORDER_MARK + csvLines([first.headers, ...first.rows]);
+      for (let cursor = first.next_cursor; cursor;) {
+        // The embedded database answers without yielding, which would starve other requests.
+        await setImmediate();
+        const after: string = cursor;
+        const page = await request.transact((tx) => readPage(tx, after));
+        yield csvLines(page.rows);
+        cursor = page.next_cursor;
+      }
+    }
+
+    return reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${exportFileName(entity, dayIn(zone))}"`)
+      .send(Readable.from(lines(), { objectMode: false }));
+  });
+};

@@ -1,0 +1,155 @@
+import { LIMITS } from '@yardline/domain/limits';
+import { describe, expect, test } from 'vitest';
+import { nextVin } from '../testing/company';
+import { csvBody, importCsv } from '../testing/imports';
+import { useServer } from '../testing/use-server';
+
+const server = await useServer();
+const { admin, planner, employee, supplier, north, south, addVehicle } = await server.addCompany();
+const vins = (count: number) => Array.from({ length: count }, nextVin);
+const preview = (lines: string[]) => admin.post('/imports', csvBody(lines.join('\n')));
+const withVin = (vin: string) => admin.list(`/vehicles?vin=${vin}`);
+
+function multipart(content: string | Buffer, name = 'fleet.csv') {
+  const form = new FormData();
+  form.append('file', csvBody(content), name);
+  return form;
+}
+
+describe('preview and commit', () => {
+  test('ten rows with two invalid VINs list two errors and add eight vehicles', async () => {
+    const owner = await server.addOwner();
+    const rows = vins(8).toSpliced(2, 0, 'TOOSHORT').concat('WVWZZZ1KZOW000001');
+    const answer = await owner.try('POST', '/imports', multipart(['vin', ...rows].join('\n')));
+    expect(answer).toMatchObject({
+      status: 201,
+      body: {
+        status: 'preview',
+        file_name: 'fleet.csv',
+        row_count: 10,
+        valid_count: 8,
+        error_rows: [{ row: 4 }, { row: 11 }],
+      },
+    });
+    expect(await owner.list('/vehicles')).toEqual([]);
+
+    const job = await owner.post(`/imports/${answer.body.id}/commit`);
+    expect(job).toMatchObject({ status: 'committed', inserted_count: 8 });
+    expect(await owner.list('/vehicles?status=incoming')).toHaveLength(8);
+    expect(await owner.get(`/imports/${job.id}`)).toEqual(job);
+    expect(await owner.list('/imports?q=fleet&status=committed')).toMatchObject([{ id: job.id }]);
+  });
+
+  test('stores every field, with activity, and the values outlive an edit', async () => {
+    const [full, bare] = vins(2);
+    await importCsv(
+      admin,
+      `vin;plate;make;year;km;location;status;purchase price\n${full};ab 12;Kia;2020;1.200;south yard;in stock;€ 9.500,50\n${bare}`,
+    );
+    const [vehicle] = await withVin(full);
+    const stored = {
+      plate: 'AB12',
+      year: 2020,
+      mileage_km: 1200,
+      location_id: south.id,
+      status: 'in_stock',
+      purchase_price: '9500.50',
+    };
+    expect(vehicle).toMatchObject(stored);
+    expect(await admin.list(`/activity?target_type=vehicle&target_id=${vehicle.id}`)).toMatchObject([
+      { action: 'created', actor_id: admin.user.id },
+    ]);
+    expect(await admin.patch(`/vehicles/${vehicle.id}`, { model: 'Rio' })).toMatchObject(stored);
+    const [arrival] = await admin.list('/stages');
+    expect(await withVin(bare)).toMatchObject([
+      { location_id: north.id, stage_id: arrival.id, sale_price: null },
+    ]);
+  });
+
+  test('a VIN that is in the fleet, deleted or not, is a row error', async () => {
+    const [present, deleted] = [await addVehicle(), await addVehicle()];
+    await admin.delete(`/vehicles/${deleted.id}`);
+    expect((await preview(['vin', present.vin, deleted.vin])).error_rows.map(({ errors }) => errors)).toEqual(
+      [['VIN: Vehicle already exists'], [expect.stringMatching(/already exists.*restored/)]],
+    );
+  });
+
+  test('what changed after the preview becomes row errors', async () => {
+    const [taken, homeless, fine] = vins(3);
+    const yard = await admin.post('/locations', { name: 'Overflow' });
+    const { id } = await preview([
+      'vin,location,sale price',
+      `${taken},,1`,
+      `${homeless},Overflow,`,
+      `${fine},,`,
+    ]);
+    await addVehicle({ vin: taken, sale_price: 7 });
+    await admin.delete(`/locations/${yard.id}`);
+    expect(await admin.post(`/imports/${id}/commit`)).toMatchObject({
+      status: 'committed',
+      inserted_count: 1,
+      error_rows: [
+        { row: 2, errors: ['VIN: Vehicle already exists'] },
+        { row: 3, errors: ['Location: Removed since the preview'] },
+      ],
+    });
+    expect(await withVin(taken)).toMatchObject([{ sale_price: '7.00' }]);
+  });
+
+  test('a job commits once, however often it is sent', async () => {
+    const { id } = await preview(['vin', ...vins(3)]);
+    const answers = await Promise.all([1, 2, 3, 4].map(() => admin.post(`/imports/${id}/commit`)));
+    expect(answers).toMatchObject(Array(4).fill({ status: 'committed', inserted_count: 3, error_rows: [] }));
+  });
+
+  test('two jobs with the same vehicles add them once between them', async () => {
+    const same = vins(300);
+    const jobs = [await preview(['vin', ...same]), await preview(['vin', ...same.toReversed()])];
+    const answers = await Promise.all(jobs.map(({ id }) => admin.post(`/imports/${id}/commit`)));
+    expect(answers.map(({ status, inserted_count }) => [status, inserted_count]).sort()).toEqual([
+      ['committed', 300],
+      ['failed', 0],
+    ]);
+  });
+
+  test('characters that the database cannot hold are a row error', async () => {
+    const { error_rows } = await preview(['vin,make,\0', `${nextVin()},K\0ia,`, `\0${'x'.repeat(58)}🚗,,`]);
+    expect(error_rows.map(({ row }) => row)).toEqual([2, 3]);
+  });
+});
+
+describe('refusals', () => {
+  const huge = Buffer.alloc(LIMITS.importBytes + 1, 'a');
+  const broken = new Blob(['--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nvin'], {
+    type: 'multipart/form-data; boundary=x',
+  });
+
+  test.each([
+    ['no VIN column', csvBody('plate\nAB12'), 422, /No VIN column/],
+    ['5,001 rows', csvBody(['vin', ...vins(5001)].join('\n')), 413, /5,000 rows/],
+    ['a body past the size limit', csvBody(huge), 413, /20 MB/],
+    ['a file past the size limit', multipart(huge), 413, /20 MB/],
+    ['a form without a file', new FormData(), 422, /multipart field/],
+    ['a form that breaks off', broken, 422, /broke off/],
+    ['JSON', { vin: 'x' }, 422, /text\/csv/],
+  ])('%s gets one message', async (_, body, status, message) => {
+    expect(await admin.try('POST', '/imports', body)).toMatchObject({
+      status,
+      body: { message: expect.stringMatching(message) },
+    });
+  });
+
+  test('only the admins of its organisation reach a job', async () => {
+    const { id } = await preview(['vin', nextVin()]);
+    for (const user of [planner, employee, supplier]) {
+      expect((await user.try('POST', '/imports', csvBody('vin'))).status).toBe(403);
+      expect((await user.try('GET', '/imports')).status).toBe(403);
+    }
+    for (const user of [planner, employee, supplier, await server.addOwner()]) {
+      expect((await user.try('GET', `/imports/${id}`)).status).toBe(404);
+      expect((await user.try('POST', `/imports/${id}/commit`)).status).toBe(404);
+      expect(await server.sqlAs(user, 'select id from import_job')).toEqual([]);
+    }
+    expect((await admin.get(`/imports/${id}`)).status).toBe('preview');
+  });
+});

@@ -1,0 +1,80 @@
+import { idParams, pageOf } from '@yardline/domain/fields';
+import {
+  excerpt,
+  FILE_TOO_LARGE,
+  importJobSchema,
+  importQuery,
+  importSummarySchema,
+} from '@yardline/domain/import';
+import { checkSheet } from '@yardline/domain/import-rows';
+import { LIMITS } from '@yardline/domain/limits';
+import type { FastifyRequest } from 'fastify';
+import { readSheet } from '../csv/read';
+import type { Routes } from '../http/routes';
+import { commitImport, importChoices, listImports, readImport, storePreview } from '../models/import-job';
+import { invalid, Problem } from '../problem';
+
+const TOO_LARGE_CODES = ['FST_ERR_CTP_BODY_TOO_LARGE', 'FST_REQ_FILE_TOO_LARGE'];
+
+async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name: string | null }> {
+  if (Buffer.isBuffer(request.body)) return { bytes: request.body, name: null };
+  const limits = { fileSize: LIMITS.importBytes, files: 1, fields: 10 };
+  try {
+    const part = request.isMultipart() ? await request.file({ limits }) : undefined;
+    if (part) return { bytes: await part.toBuffer(), name: excerpt(part.filename ?? '') || null };
+  } catch (error) {
+    // The multipart parser's own errors carry no status.
+    throw error instanceof Error && 'statusCode' in error
+      ? error
+      : invalid('file', 'The upload broke off. Send it again');
+  }
+  throw invalid('file', 'Send the CSV as the multipart field “file”, or as a text/csv body');
+}
+
+export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
+  // Clients label a CSV in many ways, and its bytes must arrive undecoded under each.
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser(
+    '*',
+    { parseAs: 'buffer', bodyLimit: LIMITS.importBytes },
+    (_request, bytes, done) => done(null, bytes),
+  );
+
+  app.post(
+    '/imports',
+    {
+      schema: {
+        description:
+          'Previews a CSV of vehicles, sent as the multipart field `file` or as a `text/csv` body.',
+        response: { 201: importJobSchema },
+      },
+      errorHandler(error) {
+        throw TOO_LARGE_CODES.includes(error.code) ? new Problem('too_large', FILE_TOO_LARGE) : error;
+      },
+    },
+    async (request, reply) => {
+      const choices = await request.transact(importChoices);
+      const { bytes, name } = await uploadOf(request);
+      const sheet = checkSheet(readSheet(bytes), choices);
+      const job = await request.transact((tx) => storePreview(tx, sheet, name));
+      reply.statusCode = 201;
+      return job;
+    },
+  );
+
+  app.get(
+    '/imports',
+    { schema: { querystring: importQuery, response: { 200: pageOf(importSummarySchema) } } },
+    (request) => request.transact((tx) => listImports(tx, request.query)),
+  );
+
+  const oneJob = { schema: { params: idParams, response: { 200: importJobSchema } } };
+  app.get('/imports/:id', oneJob, (request) => request.transact((tx) => readImport(tx, request.params.id)));
+
+  app.post('/imports/:id/commit', oneJob, async (request, reply) => {
+    const job = await request.transact((tx) => commitImport(tx, request.params.id));
+    // After the answer: the embedded database does nothing else while it tidies up.
+    reply.raw.once('close', () => void afterBulkWrite());
+    return job;
+  });
+};

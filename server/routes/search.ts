@@ -1,0 +1,11 @@
+import { searchQuery, searchResultsSchema } from '@yardline/domain/search';
+import type { Routes } from '../http/routes';
+import { searchEverything } from '../models/search';
+
+export const searchRoutes: Routes = async (app) => {
+  app.get(
+    '/search',
+    { schema: { querystring: searchQuery, response: { 200: searchResultsSchema } } },
+    (request) => request.transact((tx) => searchEverything(tx, request.query.q)),
+  );
+};

@@ -1,0 +1,11 @@
+import type { SearchResults } from '@yardline/domain/search';
+import { api } from '@/store/api';
+
+export const { useSearchEverythingQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    searchEverything: build.query<SearchResults, string>({
+      query: (q) => ({ url: '/search', params: { q } }),
+      providesTags: ['Search'],
+    }),
+  }),
+});

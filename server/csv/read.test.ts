@@ -139,6 +139,7 @@ describe('a file that cannot be imported', () => {
     ['is a workbook', 'PK\x03\x04 and so on', /Excel workbook/],
     ['has an open quote', `vin,model\n${VIN},"Golf\n${OTHER_VIN},Polo`, /Row 2 has a quotation mark/],
     ['has 5,001 rows', `vin\n${`${VIN}\n`.repeat(5001)}`, /at most 5,000 rows/],
+    ['is too wide', `vin\n${','.repeat(2000)}`, /Row 2 has more than 1024 columns/],
     ['is one endless line', `vin\n${','.repeat(1e6)}`, /Line 2 is too long/],
   ])('says so when it %s', (_, file, message) => expect(() => check(file)).toThrow(message));
 

@@ -12,6 +12,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = { rows: 50, characters: 64 * 1024 };
 /** As many rows as a spreadsheet has, empty ones included. */
 const MOST_LINES = 1_048_576;
+const MOST_COLUMNS = 1024;
 const LONGEST_LINE = 256 * 1024;
 /** The first bytes of .xlsx, .ods and .numbers files, and of .xls files. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -77,6 +78,8 @@ function rowsBelow(header: Header, text: string): SheetRow[] {
           `Row ${row} has a quotation mark that is not closed. Remove it, or save the file again as CSV`,
         );
       }
+      if (data.length > MOST_COLUMNS)
+        throw invalid('file', `Row ${row} has more than ${MOST_COLUMNS} columns`);
       if (row <= header.row) return;
       const cells = data.map((cell) => cell && readCell(cell));
       const repeatsHeader = header.cells.every((name, index) => name === cells[index]);

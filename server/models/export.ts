@@ -1,7 +1,7 @@
 import type { ExportEntity } from '@yardline/domain/export';
 import type { Page, PageQuery } from '@yardline/domain/fields';
-import { DateTime } from 'luxon';
 import { VEHICLE_COLUMNS, type Columns, type Wording } from '../csv/export-columns';
+import { timeWriter } from '../csv/times';
 import type { Cell } from '../csv/write';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
@@ -62,8 +62,7 @@ export async function startExport(tx: Tx, entity: ExportEntity): Promise<Export>
   const names = await namesById(tx);
   const wording: Wording = {
     name: (id) => names.get(id),
-    time: (moment) =>
-      moment && DateTime.fromJSDate(new Date(moment), { zone }).toISO({ precision: 'second' }),
+    time: timeWriter(zone),
   };
   return {
     zone,

@@ -1,4 +1,13 @@
-import type { Vehicle } from '@yardline/domain/vehicle';
+import type { Appointment } from '@yardline/domain/appointment';
+import { AREAS, describeDamage } from '@yardline/domain/findings';
+import type { Inspection } from '@yardline/domain/inspection';
+import type { Invoice } from '@yardline/domain/invoice';
+import type { Order } from '@yardline/domain/order';
+import type { Priced } from '@yardline/domain/pricing';
+import type { Quote } from '@yardline/domain/quote';
+import { describeSignOff } from '@yardline/domain/sign-off';
+import type { Transport } from '@yardline/domain/transport';
+import type { Vehicle, VehicleIdentity } from '@yardline/domain/vehicle';
 import type { Cell } from './write';
 
 export interface Wording {
@@ -34,4 +43,93 @@ export const VEHICLE_COLUMNS: Columns<Vehicle> = {
   ...plain<Vehicle>('purchase_price', 'sale_price'),
   ...times<Vehicle>('created_at', 'updated_at'),
   ...plain<Vehicle>('id'),
+};
+
+const IDENTITY: Columns<{ vehicle: VehicleIdentity | null }> = {
+  plate: ({ vehicle }) => vehicle?.plate,
+  vin: ({ vehicle }) => vehicle?.vin,
+  make: ({ vehicle }) => vehicle?.make,
+  model: ({ vehicle }) => vehicle?.model,
+};
+
+const PRICING: Columns<Priced & { currency: string }> = {
+  lines: ({ lines }) =>
+    lines.map(({ qty, desc, unit_price }) => `${qty} × ${desc} at ${unit_price}`).join('\n'),
+  ...plain<Priced & { currency: string }>('vat_pct', 'total', 'currency'),
+};
+
+const RATINGS: Columns<Inspection> = Object.fromEntries(
+  AREAS.flatMap((area) => {
+    const itemOf = ({ items }: Inspection): Inspection['items'][number] | undefined =>
+      items.find((item) => item.area === area);
+    return [
+      [area, (inspection: Inspection) => itemOf(inspection)?.rating],
+      [`${area}_note`, (inspection: Inspection) => itemOf(inspection)?.note],
+    ];
+  }),
+);
+
+export const INSPECTION_COLUMNS: Columns<Inspection> = {
+  ...times<Inspection>('performed_at'),
+  ...IDENTITY,
+  ...plain<Inspection>(
+    'kind',
+    'location_name',
+    'inspector_name',
+    'odometer_km',
+    'odometer_doubted',
+    'fuel_pct',
+  ),
+  ...RATINGS,
+  damages: ({ damages }) =>
+    damages.map((damage) => describeDamage(damage) + (damage.note && ` (${damage.note})`)).join('\n'),
+  photo_count: ({ photos }) => photos.length,
+  sign_off: ({ signature }) => signature && describeSignOff(signature),
+  ...plain<Inspection>('transport_number', 'id'),
+};
+
+export const TRANSPORT_COLUMNS: Columns<Transport> = {
+  ...plain<Transport>('number', 'type', 'status'),
+  ...IDENTITY,
+  ...plain<Transport>('from_location_name', 'from_address', 'to_location_name', 'to_address'),
+  ...times<Transport>('window_start', 'window_end', 'eta', 'loaded_at', 'delivered_at'),
+  ...plain<Transport>('carrier_name', 'driver_name', 'truck', 'notes', 'cancel_reason'),
+  flags: ({ flags }) => flags.join(' '),
+  ...times<Transport>('created_at', 'scheduled_at', 'confirmed_at', 'cancelled_at'),
+  ...plain<Transport>('id'),
+};
+
+export const ORDER_COLUMNS: Columns<Order> = {
+  ...plain<Order>('number', 'status', 'title', 'description', 'assignee_name', 'due_date'),
+  ...IDENTITY,
+  ...times<Order>('created_at', 'updated_at'),
+  ...plain<Order>('id'),
+};
+
+export const QUOTE_COLUMNS: Columns<Quote> = {
+  ...plain<Quote>('number', 'status', 'order_number', 'order_title', 'supplier_name'),
+  ...IDENTITY,
+  ...PRICING,
+  ...plain<Quote>('valid_until', 'notes'),
+  ...times<Quote>('created_at'),
+  ...plain<Quote>('id'),
+};
+
+export const INVOICE_COLUMNS: Columns<Invoice> = {
+  ...plain<Invoice>('number', 'status', 'order_number', 'order_title', 'issuer_name', 'recipient_name'),
+  ...IDENTITY,
+  ...PRICING,
+  ...times<Invoice>('created_at', 'sent_at', 'paid_at'),
+  ...plain<Invoice>('id'),
+};
+
+export type AppointmentWithVehicle = Appointment & { vehicle: VehicleIdentity | null };
+
+export const APPOINTMENT_COLUMNS: Columns<AppointmentWithVehicle> = {
+  ...plain<Appointment>('title', 'kind'),
+  ...times<Appointment>('start', 'end'),
+  employee: ({ user_id }, { name }) => name(user_id),
+  location: ({ location_id }, { name }) => name(location_id),
+  ...IDENTITY,
+  ...plain<Appointment>('id'),
 };

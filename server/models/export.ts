@@ -1,11 +1,28 @@
 import type { ExportEntity } from '@yardline/domain/export';
 import type { Page, PageQuery } from '@yardline/domain/fields';
-import { VEHICLE_COLUMNS, type Columns, type Wording } from '../csv/export-columns';
+import {
+  APPOINTMENT_COLUMNS,
+  INSPECTION_COLUMNS,
+  INVOICE_COLUMNS,
+  ORDER_COLUMNS,
+  QUOTE_COLUMNS,
+  TRANSPORT_COLUMNS,
+  VEHICLE_COLUMNS,
+  type AppointmentWithVehicle,
+  type Columns,
+  type Wording,
+} from '../csv/export-columns';
 import { timeWriter } from '../csv/times';
 import type { Cell } from '../csv/write';
+import { isAnyOf } from '../db/expressions';
 import type { Tx } from '../db/transaction';
-import { found } from '../problem';
+import { listAppointments } from './appointment';
+import { listInspections } from './inspection';
+import { listInvoices } from './invoice';
+import { listOrders } from './order';
 import { demand } from './permission';
+import { listQuotes } from './quote';
+import { listTransports } from './transport-board';
 import { listVehicles } from './vehicle';
 
 /** Small enough that a page keeps other requests waiting for milliseconds only. */
@@ -36,8 +53,29 @@ function source<Item>(
   };
 }
 
-const SOURCES: Partial<Record<ExportEntity, Source>> = {
+async function listAppointmentsWithVehicles(tx: Tx, query: PageQuery): Promise<Page<AppointmentWithVehicle>> {
+  const page = await listAppointments(tx, query);
+  const ids = page.items.flatMap(({ vehicle_id }) => vehicle_id ?? []);
+  const vehicles = await tx.db
+    .selectFrom('vehicle')
+    .select(['id', 'plate', 'vin', 'make', 'model'])
+    .where(isAnyOf('id', ids))
+    .execute();
+  const items = page.items.map((item) => ({
+    ...item,
+    vehicle: vehicles.find(({ id }) => id === item.vehicle_id) ?? null,
+  }));
+  return { ...page, items };
+}
+
+const SOURCES: Record<ExportEntity, Source> = {
   vehicles: source(listVehicles, VEHICLE_COLUMNS),
+  inspections: source(listInspections, INSPECTION_COLUMNS),
+  transports: source(listTransports, TRANSPORT_COLUMNS),
+  orders: source(listOrders, ORDER_COLUMNS),
+  quotes: source(listQuotes, QUOTE_COLUMNS),
+  invoices: source(listInvoices, INVOICE_COLUMNS),
+  appointments: source(listAppointmentsWithVehicles, APPOINTMENT_COLUMNS),
 };
 
 /** Deleted locations and former partners too, since old records still name them. */
@@ -57,7 +95,6 @@ async function namesById({ db }: Tx): Promise<Map<string | null, string>> {
 export async function startExport(tx: Tx, entity: ExportEntity): Promise<Export> {
   const demandAdmin = (present: Tx): void => demand(present, 'administer', 'export');
   demandAdmin(tx);
-  const read = found(SOURCES[entity], 'Export');
   const zone = tx.actor.timezone;
   const names = await namesById(tx);
   const wording: Wording = {
@@ -68,7 +105,7 @@ export async function startExport(tx: Tx, entity: ExportEntity): Promise<Export>
     zone,
     readPage(later, cursor) {
       demandAdmin(later);
-      return read(later, wording, cursor);
+      return SOURCES[entity](later, wording, cursor);
     },
   };
 }

@@ -1,6 +1,10 @@
 import type { Page, PageQuery } from '@yardline/domain/fields';
 import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
 import type { Tx } from '../db/transaction';
+import { listInvoices } from './invoice';
+import { listOrders } from './order';
+import { listQuotes } from './quote';
+import { listTransports } from './transport-board';
 import { listVehicles } from './vehicle';
 
 /** Asks each type's own list, so that a search shows exactly what the user would find there. */
@@ -9,5 +13,9 @@ export async function searchEverything(tx: Tx, q: string): Promise<SearchResults
     q ? (await list(tx, { q, limit: RESULTS_PER_TYPE })).items : [];
   return {
     vehicles: await found(listVehicles),
+    orders: await found(listOrders),
+    quotes: await found(listQuotes),
+    invoices: await found(listInvoices),
+    transports: await found(listTransports),
   };
 }

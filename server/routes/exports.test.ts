@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { addPartner, nextVin } from '../testing/company';
 import { exportedRows, importCsv } from '../testing/imports';
+import { inspectionOf, rated } from '../testing/inspections';
+import { offerOf, ordersOf } from '../testing/orders';
+import { transportsOf } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -80,6 +83,80 @@ describe('vehicles', () => {
     const [deleted] = await admin.list(`/vehicles?vin=${vins.pop()}`);
     await admin.delete(`/vehicles/${deleted.id}`);
     expect((await exportedRows(admin, 'vehicles')).map(({ vin }) => vin).sort()).toEqual(vins);
+  });
+});
+
+describe('the other records', async () => {
+  const company = await server.addCompany();
+  const { admin, employee, supplier, north, addVehicle } = company;
+  const vehicle = await addVehicle({ plate: 'KX482P' });
+  const identity = { plate: 'KX482P', vin: vehicle.vin };
+
+  test('inspections carry their ratings and readings', async () => {
+    await employee.post('/inspections', inspectionOf(vehicle.id, { items: rated({ keys: 'missing' }) }));
+    expect(await exportedRows(admin, 'inspections')).toMatchObject([
+      {
+        ...identity,
+        kind: 'receive',
+        odometer_km: '1000',
+        exterior: 'ok',
+        keys: 'missing',
+        location_name: 'North Yard',
+      },
+    ]);
+  });
+
+  test('transports carry planned and actual times', async () => {
+    const window = { window_start: '2026-07-01T07:00:00Z', window_end: '2026-07-01T10:00:00Z' };
+    const transport = await transportsOf(company).book({
+      status: 'delivered',
+      vehicle_id: vehicle.id,
+      ...window,
+    });
+    const [row] = await exportedRows(admin, 'transports');
+    expect(row).toMatchObject({
+      ...identity,
+      number: transport.number,
+      carrier_name: 'Delta Haul',
+      window_start: '2026-07-01T09:00:00+02:00',
+    });
+    expect(Date.parse(transport.delivered_at) - Date.parse(row.delivered_at)).toBeLessThan(1000);
+  });
+
+  test('orders, quotes and invoices carry their totals, but a supplier’s draft stays its own', async () => {
+    const { awarded, share } = ordersOf(company);
+    const { order, quote } = await awarded({ vehicle_id: vehicle.id, title: '@wash' });
+    const { lines, vat_pct } = offerOf(order);
+    const invoice = await supplier.post('/invoices', { order_id: order.id, number: 'GW-1', lines, vat_pct });
+    expect(await exportedRows(admin, 'work-orders')).toMatchObject([
+      { ...identity, title: "'@wash", assignee_name: 'Glass Works' },
+    ]);
+    expect(await exportedRows(admin, 'quotes')).toContainEqual(
+      expect.objectContaining({
+        number: quote.number,
+        total: '302.50',
+        lines: '2 × Labour at 100.00\n1 × Sealant at 50.00',
+      }),
+    );
+    expect(await exportedRows(admin, 'invoices')).toEqual([]);
+    await share('invoice', invoice, admin, supplier);
+    expect(await exportedRows(admin, 'invoices')).toMatchObject([
+      { number: 'GW-1', status: 'sent', total: '302.50' },
+    ]);
+  });
+
+  test('appointments name their employee, location and vehicle', async () => {
+    const span = { start: '2026-01-05T08:00:00Z', end: '2026-01-05T09:00:00Z' };
+    await admin.post('/appointments', {
+      title: 'Handover',
+      ...span,
+      user_id: employee.user.id,
+      location_id: north.id,
+      vehicle_id: vehicle.id,
+    });
+    expect(await exportedRows(admin, 'appointments')).toMatchObject([
+      { ...identity, employee: 'North employee', location: 'North Yard', start: '2026-01-05T09:00:00+01:00' },
+    ]);
   });
 });
 

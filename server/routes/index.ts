@@ -6,6 +6,7 @@ import { connectionRoutes } from './connections';
 import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
+import { importRoutes } from './imports';
 import { inspectionRoutes } from './inspections';
 import { invoiceRoutes } from './invoices';
 import { locationRoutes } from './locations';
@@ -13,12 +14,8 @@ import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
 import { photoRoutes } from './photos';
 import { quoteRoutes } from './quotes';
-import { shareRoutes } from './shares';
-import { importRoutes } from './imports';
-import { locationRoutes } from './locations';
-import { notificationRoutes } from './notifications';
-import { organisationRoutes } from './organisations';
 import { searchRoutes } from './search';
+import { shareRoutes } from './shares';
 import { stageRoutes } from './stages';
 import { subscriptionRoutes } from './subscriptions';
 import { transportRoutes } from './transports';
@@ -35,6 +32,7 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   connectionRoutes,
   exportRoutes,
   homeRoutes,
+  importRoutes,
   inspectionRoutes,
   invoiceRoutes,
   locationRoutes,
@@ -42,12 +40,8 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   organisationRoutes,
   photoRoutes,
   quoteRoutes,
-  shareRoutes,
-  importRoutes,
-  locationRoutes,
-  notificationRoutes,
-  organisationRoutes,
   searchRoutes,
+  shareRoutes,
   stageRoutes,
   subscriptionRoutes,
   transportRoutes,

@@ -1,29 +1,28 @@
-import type { TargetType } from '@yardline/domain/activity';
 import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
+import type { Vehicle } from '@yardline/domain/vehicle';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
 import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
+import { InvoiceCard, OrderCard, QuoteCard } from '@/features/orders/cards';
+import { TransportCard } from '@/features/transports/transport-card';
 
 interface GroupProps<Item> {
   title: string;
-  type: TargetType;
   items: readonly Item[];
   children: (item: Item) => ReactNode;
 }
 
-function Group<Item extends { id: string }>({ title, type, items, children }: GroupProps<Item>): ReactNode {
+function Group<Item extends { id: string }>({ title, items, children }: GroupProps<Item>): ReactNode {
   if (items.length === 0) return null;
   return (
     <Section title={title}>
       {items.map((item) => (
-        <Card key={item.id} onPress={() => router.push(hrefOf(type, item.id))}>
-          {children(item)}
-        </Card>
+        <Fragment key={item.id}>{children(item)}</Fragment>
       ))}
       {items.length === RESULTS_PER_TYPE && (
         <Text style={text.muted}>These are the first {RESULTS_PER_TYPE}. Type more to narrow them down.</Text>
@@ -32,18 +31,34 @@ function Group<Item extends { id: string }>({ title, type, items, children }: Gr
   );
 }
 
+function FoundVehicle({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  return (
+    <Card onPress={() => router.push(hrefOf('vehicle', vehicle.id))}>
+      <VehicleTitle vehicle={vehicle}>
+        <VehicleStatusTag status={vehicle.status} />
+      </VehicleTitle>
+      <Text style={text.muted}>{vehicle.vin}</Text>
+    </Card>
+  );
+}
+
 export function ResultGroups({ results }: { results: SearchResults }): ReactNode {
   return (
     <>
-      <Group title="Vehicles" type="vehicle" items={results.vehicles}>
-        {(vehicle) => (
-          <>
-            <VehicleTitle vehicle={vehicle}>
-              <VehicleStatusTag status={vehicle.status} />
-            </VehicleTitle>
-            <Text style={text.muted}>{vehicle.vin}</Text>
-          </>
-        )}
+      <Group title="Vehicles" items={results.vehicles}>
+        {(vehicle) => <FoundVehicle vehicle={vehicle} />}
+      </Group>
+      <Group title="Transports" items={results.transports}>
+        {(transport) => <TransportCard transport={transport} />}
+      </Group>
+      <Group title="Work orders" items={results.orders}>
+        {(order) => <OrderCard order={order} />}
+      </Group>
+      <Group title="Quotes" items={results.quotes}>
+        {(quote) => <QuoteCard quote={quote} />}
+      </Group>
+      <Group title="Invoices" items={results.invoices}>
+        {(invoice) => <InvoiceCard invoice={invoice} />}
       </Group>
     </>
   );

@@ -1,0 +1,85 @@
+import { RESULTS_PER_TYPE } from '@yardline/domain/search';
+import { expect, test } from 'vitest';
+import { offerOf, ordersOf } from '../testing/orders';
+import { transportsOf } from '../testing/transports';
+import { useServer } from '../testing/use-server';
+
+const server = await useServer();
+const company = await server.addCompany();
+const { admin, employee, southEmployee, carrier, rivalCarrier, supplier, customer, addVehicle } = company;
+const { awarded, share } = ordersOf(company);
+
+const vehicle = await addVehicle({ plate: 'KX-482-P', make: 'Škoda' });
+const transport = await transportsOf(company).book({ vehicle_id: vehicle.id });
+const { order, quote, rivalQuote } = await awarded({ vehicle_id: vehicle.id });
+const invoice = await supplier.post('/invoices', {
+  order_id: order.id,
+  number: 'GW-7',
+  lines: offerOf(order).lines,
+  vat_pct: 21,
+});
+await share('invoice', invoice, admin, supplier);
+
+/** The ids in each group that has any. */
+async function search(user, q: string) {
+  const groups = Object.entries<any[]>(await user.get(`/search?q=${encodeURIComponent(q)}`));
+  return Object.fromEntries(
+    groups.filter(([, items]) => items.length).map(([type, items]) => [type, items.map(({ id }) => id)]),
+  );
+}
+
+test('a part of a plate finds every type of record', async () => {
+  expect(await search(admin, 'x48 2')).toEqual({
+    vehicles: [vehicle.id],
+    orders: [order.id],
+    quotes: [rivalQuote.id, quote.id],
+    invoices: [invoice.id],
+    transports: [transport.id],
+  });
+});
+
+test('each user finds only what they may read', async () => {
+  expect(await search(employee, 'KX482P')).toEqual({
+    vehicles: [vehicle.id],
+    orders: [order.id],
+    transports: [transport.id],
+  });
+  expect((await employee.get('/search?q=KX482P')).vehicles[0]).not.toHaveProperty('purchase_price');
+  expect(await search(supplier, 'KX482P')).toEqual({
+    orders: [order.id],
+    quotes: [quote.id],
+    invoices: [invoice.id],
+  });
+  expect(await search(carrier, 'KX482P')).toEqual({ transports: [transport.id] });
+  for (const user of [southEmployee, rivalCarrier, customer])
+    expect(await search(user, 'KX482P')).toEqual({});
+});
+
+test('a number finds its record, but not for an unconnected organisation', async () => {
+  expect((await search(admin, order.number)).orders).toEqual([order.id]);
+  expect(await search(admin, transport.number)).toEqual({ transports: [transport.id] });
+  expect(await search(await server.addOwner(), order.number)).toEqual({});
+});
+
+test('wildcards and quotes are plain text', async () => {
+  const odd = await addVehicle({ model: `100%_"o'k"\\` });
+  for (const q of ['%', '_', '0%_', `"o'k"`, '\\'])
+    expect(await search(admin, q)).toEqual({ vehicles: [odd.id] });
+  for (const q of ['KX%P', 'KX_82P', '%%%', "' or ''='"]) expect(await search(admin, q)).toEqual({});
+});
+
+test('nothing to search for finds nothing, in every group', async () => {
+  expect(await admin.get('/search')).toEqual({
+    vehicles: [],
+    orders: [],
+    quotes: [],
+    invoices: [],
+    transports: [],
+  });
+  expect(await search(admin, ' - ')).toEqual({});
+});
+
+test('a group is bounded', async () => {
+  for (let count = 0; count <= RESULTS_PER_TYPE; count++) await addVehicle({ make: 'Lancia' });
+  expect((await search(admin, 'lancia')).vehicles).toHaveLength(RESULTS_PER_TYPE);
+});

@@ -107,7 +107,7 @@ export function matchColumns(
 }
 
 /** A column as a spreadsheet names it: A, B, … AA. */
-export function columnLetter(index: number): string {
+function columnLetter(index: number): string {
   const letter = String.fromCharCode(65 + (index % 26));
   return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
 }

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { addPartner, nextVin } from '../testing/company';
 import { exportedRows, importCsv } from '../testing/imports';
 import { inspectionOf, rated } from '../testing/inspections';
@@ -167,3 +167,20 @@ test('only admins export, and only what there is', async () => {
   }
   expect((await admin.try('GET', '/export/users')).status).toBe(404);
 });
+
+test.each(['gzip', 'identity'])(
+  'an export that fails halfway does not pass for whole (%s)',
+  async (encoding) => {
+    const admin = await server.addOwner();
+    await importCsv(admin, ['vin', ...Array.from({ length: 2500 }, nextVin)].join('\n'));
+    const { asUser } = server.database;
+    const transactions = vi.spyOn(server.database, 'asUser');
+    for (let count = 0; count < 9; count++) transactions.mockImplementationOnce(asUser);
+    transactions.mockRejectedValueOnce(new Error('A late page is lost'));
+    await expect(
+      admin.try('GET', '/export/vehicles', undefined, { 'accept-encoding': encoding }),
+    ).rejects.toThrow();
+    expect(transactions).toHaveBeenCalledTimes(10);
+    transactions.mockRestore();
+  },
+);

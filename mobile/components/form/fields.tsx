@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { DateBox, type DateBoxProps } from './date-box';
-import { Options, Toggle, type OptionsProps, type ToggleProps } from './options';
+import { Options, type OptionsProps } from './options';
 import { Select, type SelectProps } from './select';
 import { NumberBox, TextBox, type NumberBoxProps, type TextBoxProps } from './text-box';
 
@@ -96,15 +96,6 @@ export function OptionsField<Values extends FieldValues, Output>({
       error={fieldState.error?.message}
     />
   );
-}
-
-export function ToggleField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<Values, Output, ToggleProps>): ReactNode {
-  const { field } = useController({ control, name });
-  return <Toggle {...props} value={Boolean(field.value)} onChange={field.onChange} />;
 }
 
 export function DateField<Values extends FieldValues, Output>({

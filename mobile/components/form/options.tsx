@@ -47,7 +47,7 @@ export function Options<Value extends string>({
   );
 }
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   hint?: string;
   value: boolean;

@@ -15,7 +15,7 @@ import { useActivityInfiniteQuery } from './api';
 
 const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d[\d:.]*Z$/;
 
-export function describeChange({ field, from, to }: Change, format: TimeFormat): string {
+function describeChange({ field, from, to }: Change, format: TimeFormat): string {
   function show(value: string | null): string {
     if (value === null) return '—';
     if (MOMENT.test(value)) return format.dateTime(value);

@@ -57,7 +57,7 @@ create policy effects on inspection to yardline_effects using (org_id = (select 
 
 alter table vehicle add column last_inspection_id uuid;
 -- Where a rerouted pickup was due before, so that an inspection done there is still taken.
-alter table transport add column if not exists earlier_destination_ids uuid[] not null default '{}';
+alter table transport add column earlier_destination_ids uuid[] not null default '{}';
 
 create table photo (
   id uuid primary key,

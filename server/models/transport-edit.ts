@@ -39,6 +39,15 @@ function differing(before: TransportRow, values: TransportValues): TransportValu
 
 const isEmpty = (values: TransportValues): boolean => Object.keys(values).length === 0;
 
+async function destinationsSoFar({ db }: Tx, id: string): Promise<string[]> {
+  const query = db
+    .selectFrom('transport')
+    .select(['earlier_destination_ids', 'to_location_id'])
+    .where('id', '=', id);
+  const { earlier_destination_ids, to_location_id } = await query.executeTakeFirstOrThrow();
+  return earlier_destination_ids.concat(to_location_id ?? []);
+}
+
 async function planValues(tx: Tx, before: TransportRow, patch: TransportPatch): Promise<TransportValues> {
   if (![...PLAN_FIELDS, 'vehicle_id'].some((field) => field in patch)) return {};
   demandRole(tx, 'edit');
@@ -60,6 +69,8 @@ async function planValues(tx: Tx, before: TransportRow, patch: TransportPatch): 
   return {
     ...values,
     ...(hasNewWindow && { confirmed_at: null }),
+    ...('to_location_id' in values &&
+      before.to_location_id && { earlier_destination_ids: await destinationsSoFar(tx, before.id) }),
     ...('carrier_org_id' in values && NO_CARRIER_DETAILS),
   };
 }

@@ -1,12 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Photo } from '@yardline/domain/photo';
 import { describeSignOff } from '@yardline/domain/sign-off';
 import type { Handover, TransportDetail } from '@yardline/domain/transport';
 import type { LateProofInput, ProofInput } from '@yardline/domain/transport-input';
 import { handoverAt } from '@yardline/domain/transport-steps';
 import { sql } from 'kysely';
-import { jsonb } from '../db/expressions';
+import { isAnyOf, jsonb } from '../db/expressions';
 import type { Tx } from '../db/transaction';
 import { found, Problem } from '../problem';
+import { photos } from './photo';
 import { lockTransport } from './transport-lock';
 import { record } from './transport-news';
 import { getTransport, liveTransports, type TransportRow } from './transport-read';
@@ -57,10 +59,10 @@ export async function storeProof(
     .set({ proven: [...proven, handover] })
     .where('id', '=', id)
     .execute();
-  const photos = photo_ids.length > 0 && `${photo_ids.length} photo${photo_ids.length === 1 ? '' : 's'}`;
+  const photoCount = photo_ids.length > 0 && `${photo_ids.length} photo${photo_ids.length === 1 ? '' : 's'}`;
   await record(tx, transport, {
     action: 'proof_added',
-    summary: [`Proof of ${handover}`, signature && describeSignOff(signature), photos]
+    summary: [`Proof of ${handover}`, signature && describeSignOff(signature), photoCount]
       .filter(Boolean)
       .join(' · '),
     note,
@@ -74,6 +76,18 @@ export async function addProof(
 ): Promise<TransportDetail> {
   await storeProof(tx, await lockTransport(tx, id), handover, proof);
   return getTransport(tx, id);
+}
+
+export async function readTransportNote(
+  tx: Tx,
+  id: string,
+): Promise<{ transport: TransportDetail; photos: Photo[] }> {
+  const transport = await getTransport(tx, id);
+  const named = transport.proofs.flatMap(({ photo_ids }) => photo_ids);
+  return {
+    transport,
+    photos: await photos(tx).where('transport_id', '=', id).where(isAnyOf('id', named)).execute(),
+  };
 }
 
 interface ProofPhoto {

@@ -95,7 +95,9 @@ export async function readRow(tx: Tx, id: string): Promise<TransportRow> {
 }
 
 function readProofs(tx: Tx, id: string): Promise<Proof[]> {
-  const missingPhotos = sql<string[]>`photo_ids`;
+  const missingPhotos = sql<string[]>`array(
+    select named from unnest(photo_ids) as named
+    where not exists (select from photo where id = named and transport_id = transport_proof.transport_id))`;
   return tx.db
     .selectFrom('transport_proof')
     .select(['handover', 'signature', 'odometer_km', 'note', 'photo_ids', 'recorded_by_name', 'created_at'])

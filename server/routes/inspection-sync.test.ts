@@ -128,6 +128,7 @@ describe('an inspection linked to a pickup', () => {
 
   it.each([
     ['cancelled', { status: 'cancelled' }, 'cancelled'],
+    ['rerouted', { to_location_id: south.id }, 'scheduled'],
   ])('is stored after the pickup was %s, which it leaves alone', async (_name, patch, status) => {
     const car = await addVehicle({ location_id: south.id });
     const pickup = await book(car);

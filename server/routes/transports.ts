@@ -33,14 +33,16 @@ import {
   resolveSnags,
 } from '../models/transport-dispatch';
 import { editTransport } from '../models/transport-edit';
-import { addProof } from '../models/transport-proof';
+import { addProof, readTransportNote } from '../models/transport-proof';
 import { getTransport } from '../models/transport-read';
 import { Problem } from '../problem';
+import { sendPdf } from '../reports/send';
+import { transportNote } from '../reports/transport-note';
 
 const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
 
-export const transportRoutes: Routes = async (app) => {
+export const transportRoutes: Routes = async (app, { media }) => {
   app.get(
     '/transports',
     { schema: { querystring: transportQuery, response: { 200: pageOf(transportSchema) } } },
@@ -129,5 +131,14 @@ export const transportRoutes: Routes = async (app) => {
   );
   app.post('/transports/:id/proofs', { schema: { ...ONE, body: lateProofInput } }, (request) =>
     request.transact((tx) => addProof(tx, request.params.id, request.body)),
+  );
+
+  app.get(
+    '/transports/:id/report',
+    { schema: { params: idParams, produces: ['application/pdf'] } },
+    async (request, reply) => {
+      const note = await request.transact((tx) => readTransportNote(tx, request.params.id));
+      return sendPdf(reply, note.transport.number, await transportNote(note, media));
+    },
   );
 };

@@ -41,6 +41,25 @@ create index on work_order (assignee_user_id, created_at, id) where deleted_at i
 create index on work_order (assignee_org_id, created_at, id) where deleted_at is null;
 create index on work_order using gin (search_key gin_trgm_ops);
 
+-- Every order that a partner has ever had to do with, in the order of its list. It grants nothing: it lets that
+-- list start from the partner's own orders, rather than try the policy on all of the owner's.
+create table order_partner (
+  partner_org_id uuid not null references organisation,
+  id uuid not null,
+  org_id uuid not null,
+  created_at timestamptz(3) not null,
+  primary key (id, partner_org_id),
+  foreign key (id, org_id) references work_order (id, org_id)
+);
+create index on order_partner (partner_org_id, created_at, id);
+
+alter table order_partner enable row level security;
+grant select on order_partner to yardline_user;
+grant insert on order_partner to yardline_effects;
+create policy own on order_partner for select to yardline_external
+  using (partner_org_id = (select my_org()) and org_id = any ((select my_owners())::uuid[]));
+create policy effects on order_partner for insert to yardline_effects with check (org_id = (select effects_org()));
+
 -- Quotes and invoices copy what names their order and their parties, because a share opens nothing but them.
 create table quote (
   id uuid primary key,
@@ -99,6 +118,8 @@ create table invoice (
   issuer_name text not null,
   recipient_org_id uuid not null references organisation,
   recipient_name text not null,
+  partner_org_id uuid not null
+    generated always as (case issuer_org_id when org_id then recipient_org_id else issuer_org_id end) stored,
   lines jsonb not null,
   vat_pct numeric(5, 2) not null,
   total numeric(20, 2) not null,
@@ -122,8 +143,7 @@ create index on invoice (order_id);
 create index on invoice (vehicle_id);
 create index on invoice (org_id, created_at, id) where deleted_at is null;
 create index on invoice (org_id, status, created_at, id) where deleted_at is null;
-create index on invoice (issuer_org_id, created_at, id) where deleted_at is null;
-create index on invoice (recipient_org_id, created_at, id) where deleted_at is null;
+create index on invoice (partner_org_id, created_at, id) where deleted_at is null;
 create index on invoice using gin (search_key gin_trgm_ops);
 
 create table share (

@@ -8,7 +8,7 @@ import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 import { ownerOf, readOwners } from './order-owner';
-import { PAPER_COLUMNS, sharedIds, vatRate } from './order-paper';
+import { candidatePapers, PAPER_COLUMNS, vatRate } from './order-paper';
 
 type Row = Omit<Invoice, Exclude<keyof Owned, 'org_id'> | 'actions'>;
 
@@ -38,12 +38,10 @@ export async function readInvoice(tx: Tx, id: string): Promise<Invoice> {
 }
 
 export async function listInvoices(tx: Tx, filters: InvoiceQuery): Promise<Page<Invoice>> {
-  let query = invoices(tx);
-  if (tx.actor.role === 'external') {
-    query = query.where(sql<boolean>`(
-      issuer_org_id = (select my_org()) or recipient_org_id = (select my_org()) or id = any(${sharedIds('invoice')}))`);
-  }
-  for (const field of ['status', 'order_id', 'issuer_org_id', 'recipient_org_id'] as const) {
+  let query = invoices(tx).where(await candidatePapers(tx, 'invoice', 'partner_org_id'));
+  // As a literal, so that a rare status gets a plan of its own.
+  if (filters.status) query = query.where('status', '=', sql.lit(filters.status));
+  for (const field of ['order_id', 'issuer_org_id', 'recipient_org_id'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }

@@ -4,6 +4,7 @@ import { callSign } from '@yardline/domain/vehicle';
 import type { Tx } from '../db/transaction';
 import { applyConsequences, type Happening } from './consequences';
 import type { Notice } from './notice';
+import { involvePartner } from './order';
 
 export function recordOnOrder(
   tx: Tx,
@@ -48,6 +49,7 @@ export async function recordCreation(tx: Tx, order: Order): Promise<void> {
 export async function recordAssignment(tx: Tx, before: Order, after: Order): Promise<void> {
   const { assignee_user_id, assignee_org_id, assignee_name, number, title } = after;
   if (before.assignee_user_id === assignee_user_id && before.assignee_org_id === assignee_org_id) return;
+  if (assignee_org_id) await involvePartner(tx, after, assignee_org_id);
   const changes = statusChanges(before, after);
   const topic = assignee_user_id === tx.actor.id ? 'orders' : 'always';
   await recordOnOrder(tx, after, {

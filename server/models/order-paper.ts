@@ -1,9 +1,11 @@
 import type { Order } from '@yardline/domain/order';
+import { may } from '@yardline/domain/permissions';
 import { totalsOf, type Line } from '@yardline/domain/pricing';
 import type { ShareableType } from '@yardline/domain/share';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql, type RawBuilder } from 'kysely';
-import { jsonb } from '../db/expressions';
+import { isAnyOf, jsonb } from '../db/expressions';
+import type { Tx } from '../db/transaction';
 
 /** What quotes and invoices both answer with. */
 export const PAPER_COLUMNS = [
@@ -43,9 +45,21 @@ export function pricedColumns(
 }
 
 /**
- * The ids that are shared with the calling partner. The policies decide row by row what a partner sees; its
- * lists name the candidates as well, so that they start from its own records and not from all of the owner's.
+ * Narrows a list of quotes or invoices to what the caller can have to do with. The policies would hide the rest,
+ * but only after trying every row that the owner has.
  */
-export function sharedIds(type: ShareableType): RawBuilder<string[]> {
-  return sql`array(select target_id from share where org_id = (select my_org()) and target_type = ${type})`;
+export async function candidatePapers(
+  { db, actor }: Tx,
+  type: ShareableType,
+  partnerColumn: string,
+): Promise<RawBuilder<boolean>> {
+  if (actor.role !== 'external') return sql.lit(may(actor.role, 'readQuotes'));
+  const shares = await db
+    .selectFrom('share')
+    .select('target_id')
+    .where((eb) => eb.and({ org_id: actor.org_id, target_type: type }))
+    .execute();
+  const isOwn = sql<boolean>`${sql.ref(partnerColumn)} = (select my_org())`;
+  const sharedIds = shares.map(({ target_id }) => target_id);
+  return sharedIds.length ? sql`(${isOwn} or ${isAnyOf('id', sharedIds)})` : isOwn;
 }

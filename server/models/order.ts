@@ -14,7 +14,6 @@ import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 import { ownerOf, readOwners } from './order-owner';
-import { sharedIds } from './order-paper';
 
 type Row = Omit<Order, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
   location_id: string | null;
@@ -30,8 +29,17 @@ export interface SeenOrder {
 function orders({ db, actor }: Tx): Rows {
   const query = db
     .selectFrom('work_order')
-    .select(['id', 'org_id', 'number', 'vehicle_id', 'vehicle', 'location_id', 'title', 'description'])
-    .select(['due_date', 'status', 'version', 'created_at', 'updated_at'])
+    .select([
+      'work_order.id',
+      'work_order.org_id',
+      'number',
+      'vehicle_id',
+      'vehicle',
+      'location_id',
+      'title',
+      'description',
+    ])
+    .select(['due_date', 'status', 'version', 'work_order.created_at', 'updated_at'])
     .where('deleted_at', 'is', null);
   if (actor.role !== 'external') {
     return query.select([
@@ -80,11 +88,21 @@ export async function readOrder(tx: Tx, id: string): Promise<Order> {
   return (await seeOrder(tx, id)).order;
 }
 
+/** Puts an order on a partner's list, where it shows for as long as the policies let the partner read it. */
+export async function involvePartner(tx: Tx, order: Order, partner_org_id: string): Promise<void> {
+  const { id, org_id, created_at } = order;
+  await tx.asEffects(org_id, () =>
+    tx.db
+      .insertInto('order_partner')
+      .values({ id, org_id, created_at, partner_org_id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+}
+
 function listed(tx: Tx): Rows {
   if (tx.actor.role !== 'external') return orders(tx);
-  return orders(tx).where(sql<boolean>`(
-    assignee_org_id = (select my_org()) or id = any(
-      array(select order_id from quote where supplier_org_id = (select my_org())) || ${sharedIds('order')}))`);
+  return orders(tx).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;
 }
 
 export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Order>> {
@@ -101,8 +119,9 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
   }
   if (open !== undefined) query = query.where('is_open', '=', sql.lit(open));
   if (q) query = query.where(await searchCondition(tx, 'work_order', q));
+  const sorted = role === 'external' ? 'order_partner' : 'work_order';
   const [page, owners] = await Promise.all([
-    paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters),
+    paginate(query, { by: [`${sorted}.created_at`, `${sorted}.id`], direction: 'desc' }, filters),
     readOwners(tx),
   ]);
   return { ...page, items: page.items.map((row) => present(tx, owners, row).order) };

@@ -7,6 +7,7 @@ import type { Tx } from '../db/transaction';
 import { invalid, Problem } from '../problem';
 import { demandPartner } from './connection';
 import type { Notice } from './notice';
+import { involvePartner } from './order';
 import { recordAssignment } from './order-activity';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';
@@ -47,6 +48,7 @@ async function requestQuote(
     .insertInto('quote')
     .values({ ...headingOf(order), ...parties, id, order_id, status: 'requested' })
     .execute();
+  await involvePartner(tx, order, supplier_org_id);
   const notice = {
     text: `Quote requested from ${supplier_name} for ${order.number}: ${order.title}`,
     target: { type: 'quote', id },

@@ -10,7 +10,7 @@ import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 import { ownerOf, readOwners } from './order-owner';
-import { PAPER_COLUMNS, sharedIds, vatRate } from './order-paper';
+import { candidatePapers, PAPER_COLUMNS, vatRate } from './order-paper';
 
 type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & { order_status: OrderStatus | null };
 type Rows = SelectQueryBuilder<DB, 'quote', Row>;
@@ -46,16 +46,12 @@ export async function readQuote(tx: Tx, id: string, column: 'id' | 'offer_id' = 
   return present(tx, owners, found(row, 'Quote'));
 }
 
-function listed(tx: Tx, owners: Owned[]): Rows {
-  const query = quotes(tx, owners);
-  if (tx.actor.role !== 'external') return query;
-  return query.where(sql<boolean>`(supplier_org_id = (select my_org()) or id = any(${sharedIds('quote')}))`);
-}
+const candidates = (tx: Tx): Promise<RawBuilder<boolean>> => candidatePapers(tx, 'quote', 'supplier_org_id');
 
 export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quote>> {
   const { status, pending, order_id, supplier_org_id, q } = filters;
   const owners = await readOwners(tx);
-  let query = listed(tx, owners);
+  let query = quotes(tx, owners).where(await candidates(tx));
   if (status === 'expired') query = query.where(hasExpired(owners));
   else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasExpired(owners)));
   if (pending !== undefined)
@@ -69,6 +65,10 @@ export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quot
 
 export async function countPendingQuotes(tx: Tx): Promise<number> {
   const owners = await readOwners(tx);
-  const count = cappedCount(listed(tx, owners).where(isPending(owners)));
+  const count = cappedCount(
+    quotes(tx, owners)
+      .where(await candidates(tx))
+      .where(isPending(owners)),
+  );
   return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
 }

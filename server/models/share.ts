@@ -12,7 +12,7 @@ import { found, invalid, Problem } from '../problem';
 import { applyConsequences } from './consequences';
 import { readInvoice } from './invoice';
 import { customerOf, sendInvoice } from './invoice-write';
-import { readOrder } from './order';
+import { involvePartner, readOrder } from './order';
 import { lockOrderRow } from './order-lock';
 import { demand } from './permission';
 import { readQuote } from './quote';
@@ -126,6 +126,7 @@ export async function addShare(tx: Tx, input: ShareInput): Promise<Created<Share
           shared_by_org_id: actor.org_id,
         })
         .execute();
+      if (!('order_id' in record)) await involvePartner(tx, record, org_id);
       if (!toRecipient) await announce(tx, record, await readShare(tx, id));
       else if (toRecipient.status === 'draft') await sendInvoice(tx, toRecipient);
     },

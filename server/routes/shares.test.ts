@@ -27,6 +27,7 @@ async function finishedJob() {
 test('rivals find no trace of each other', async () => {
   const { admin, supplier, rivalSupplier, order, quote, rivalQuote, invoice, share } = await finishedJob();
   await share('order', order, supplier);
+  expect(await rivalSupplier.list('/work-orders')).toMatchObject([{ id: order.id, assignee_org_id: null }]);
   for (const [reader, rival, records] of [
     [rivalSupplier, supplier, [quote, invoice]],
     [supplier, rivalSupplier, [rivalQuote]],

@@ -113,6 +113,7 @@ describe('status', () => {
       assignee_name: 'North employee',
     });
     expect(await sees(supplier, order)).toBe(false);
+    expect(await supplier.list(`/work-orders?q=${order.number}`)).toEqual([]);
     expect((await change(planner, order, { assignee_user_id: null })).body.status).toBe('open');
 
     await change(admin, order, { ...toSupplier, status: 'in_progress' });

@@ -19,6 +19,7 @@ function describeChange({ field, from, to }: Change, format: TimeFormat): string
   function show(value: string | null): string {
     if (value === null) return '—';
     if (MOMENT.test(value)) return format.dateTime(value);
+    if (field === 'due_date') return format.date(value);
     if (field.endsWith('_km')) return formatKm(Number(value));
     return field === 'status' ? inWords(value) : value;
   }

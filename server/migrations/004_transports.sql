@@ -83,7 +83,7 @@ create policy whole_board on transport to yardline_staff
 create policy own_yards on transport to yardline_employee
   using (
     org_id = (select my_org()) and deleted_at is null
-    and array[from_location_id, to_location_id] && (select my_locations())
+    and (from_location_id = any ((select my_locations())::uuid[]) or to_location_id = any ((select my_locations())::uuid[]))
   );
 create policy own_jobs on transport to yardline_external
   using (carrier_org_id = (select my_org()) and org_id = any ((select my_owners())::uuid[]) and deleted_at is null);

@@ -1,8 +1,9 @@
-import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { color, layout, radius, space, text } from '@/constants/theme';
 import { failureOf } from '@/store/failure';
 import { Button } from './button';
+import { shared } from './shared';
 
 interface Question {
   title: string;
@@ -12,32 +13,16 @@ interface Question {
   danger?: boolean;
 }
 
-interface DialogState {
-  question?: Question & { answer: (confirmed: boolean) => void };
-  hosts: string[];
-}
-
-let state: DialogState = { hosts: [] };
-const listeners = new Set<() => void>();
-
-function update(change: Partial<DialogState>): void {
-  state = { ...state, ...change };
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const asked = shared<(Question & { answer: (confirmed: boolean) => void }) | null>(null);
 
 export function confirm(question: Question): Promise<boolean> {
-  state.question?.answer(false);
+  asked.get()?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
-      update({ question: undefined });
+      asked.set(null);
       resolve(confirmed);
     };
-    update({ question: { ...question, answer } });
+    asked.set({ ...question, answer });
   });
 }
 
@@ -69,16 +54,9 @@ export async function withConfirmation<Answer>(
   }
 }
 
-/** Draws the open question. iOS shows a modal only from the topmost one, so any other modal holds a host too. */
 export function DialogHost(): ReactNode {
-  const id = useId();
-  const { question, hosts } = useSyncExternalStore(subscribe, () => state);
-  useEffect(() => {
-    update({ hosts: [...state.hosts, id] });
-    return () => update({ hosts: state.hosts.filter((host) => host !== id) });
-  }, [id]);
-
-  if (!question || hosts.at(-1) !== id) return null;
+  const question = useSyncExternalStore(asked.subscribe, asked.get);
+  if (!question) return null;
   return (
     <Modal
       transparent

@@ -4,7 +4,7 @@ import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
 import { nameDialog } from '@/platform/name-dialog';
 import { Button, IconButton } from './button';
-import { DialogHost } from './dialog';
+import { Overlays } from './overlays';
 
 const RESIZE_SETTLED_MS = 100;
 
@@ -44,6 +44,7 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
       ref={sheet}
       containerStyle={styles.sheet}
       defaultOverlayOpacity={0.6}
+      ExtraOverlayComponent={<Overlays />}
       backdropProps={{ 'aria-label': 'Dismiss', role: 'button' }}
       openAnimationConfig={{ duration: 200, dampingRatio: 1 }}
       onRequestClose={() => {
@@ -70,7 +71,6 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      <DialogHost />
     </ActionSheet>
   );
 }

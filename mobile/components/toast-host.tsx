@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
-import type { ToastAction } from '@/store/toast';
+import { toast, type ToastAction } from '@/store/toast';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 
@@ -32,6 +32,7 @@ const VIEWS: ToastConfig = {
 
 /** Toasts stand under the header, clear of its buttons and of the pinned actions. */
 export function ToastHost(): ReactNode {
+  useEffect(toast.resume, []);
   return <Toast config={VIEWS} topOffset={useSafeAreaInsets().top + size.ring + space.sm} />;
 }
 

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { failureOf } from './failure';
 
 export interface ToastAction {
@@ -6,23 +6,36 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+let latest: (ToastShowParams & { until: number }) | undefined;
+
+function show(params: ToastShowParams, lastingMs: number): void {
+  latest = { ...params, until: Date.now() + lastingMs };
+  const timing = Number.isFinite(lastingMs) ? { visibilityTime: lastingMs } : { autoHide: false };
+  Toast.show({ ...params, ...timing, onHide: () => (latest = undefined) });
+}
+
 export const toast = {
   success(message: string): void {
-    Toast.show({ type: 'success', text1: message, visibilityTime: 3000 });
+    show({ type: 'success', text1: message }, 3000);
   },
   info(message: string): void {
-    Toast.show({ type: 'info', text1: message });
+    show({ type: 'info', text1: message }, 4000);
   },
   /** Takes a sentence, or whatever a call threw. */
   error(error: unknown): void {
     const message = typeof error === 'string' ? error : failureOf(error).message;
-    Toast.show({ type: 'error', text1: message, visibilityTime: 7000 });
+    show({ type: 'error', text1: message }, 7000);
   },
   /** Stays until `hide`. */
   offer(message: string, action: ToastAction): void {
-    Toast.show({ type: 'info', text1: message, autoHide: false, props: { action } });
+    show({ type: 'info', text1: message, props: { action } }, Infinity);
   },
   hide(): void {
+    latest = undefined;
     Toast.hide();
+  },
+  /** Carries a toast on in a new host, as when the sheet that showed it closes. */
+  resume(): void {
+    if (latest && latest.until > Date.now()) show(latest, latest.until - Date.now());
   },
 };

@@ -47,5 +47,6 @@ const inputStyle: CSSProperties = {
   background: color.page,
   color: color.text,
   colorScheme: 'dark',
-  font: '16px system-ui, sans-serif',
+  // What react-native-web makes of the font "System".
+  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     backgroundColor: color.page,
     color: color.text,
+    fontFamily: 'System',
     fontSize: 16,
   },
 });

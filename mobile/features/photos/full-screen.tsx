@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, Text, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DialogHost } from '@/components/dialog';
 import { Icon, type IconName } from '@/components/icon';
+import { Overlays } from '@/components/overlays';
 import { Touchable } from '@/components/touchable';
 import { color, layout, size, space, text } from '@/constants/theme';
 
@@ -47,7 +47,7 @@ export function FullScreen({
         </View>
         <View style={styles.stage}>{children}</View>
         {controls ? <View style={[layout.formWidth, styles.controls]}>{controls}</View> : null}
-        <DialogHost />
+        <Overlays />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { DialogHost } from '@/components/dialog';
-import { ToastHost } from '@/components/toast-host';
+import { Overlays } from '@/components/overlays';
 import { color } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { persistor, selectProfile, store } from '@/store/store';
 import { watchSurroundings } from '@/store/watch';
 import { SessionWork } from './session-work';
+import { useLinkAfterSignIn } from './use-link-after-sign-in';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -29,6 +29,7 @@ const NAVIGATION_THEME: Theme = {
 function Routes(): ReactNode {
   const userId = useAppSelector((state) => selectProfile(state)?.id);
   useEffect(watchSurroundings, []);
+  useLinkAfterSignIn(userId !== undefined);
   return (
     <>
       <Stack screenOptions={{ headerShown: false, title: 'Yardline' }}>
@@ -53,8 +54,7 @@ export function Root(): ReactNode {
           <ThemeProvider value={NAVIGATION_THEME}>
             <StatusBar style="light" />
             <Routes />
-            <DialogHost />
-            <ToastHost />
+            <Overlays />
           </ThemeProvider>
         </PersistGate>
       </Provider>

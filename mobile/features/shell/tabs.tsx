@@ -68,5 +68,5 @@ export function AppTabs(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderTopColor: color.rule, backgroundColor: color.card },
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16 },
 });

@@ -13,6 +13,6 @@ export async function lockDirectory(directory: string): Promise<FileHandle> {
   await handle.close();
   throw new Error(
     `The embedded database in ${directory} is in use by another Yardline process. ` +
-      'Stop that process first, or set DATABASE_URL so that several can share a PostgreSQL database.',
+      'The server must be stopped first. Only on PostgreSQL (DATABASE_URL) can processes work side by side.',
   );
 }

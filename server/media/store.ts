@@ -1,5 +1,6 @@
 import { mkdir, open, opendir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { demandFreeSpace } from '../disk-space';
 
 /** Where photos live. A key is a relative path such as `3f/3f2a….jpg`. */
 export interface MediaStore {
@@ -15,12 +16,15 @@ const SAFE_KEY = /^(?:[\w-]+\/)?[\w-][\w.-]*$/;
 
 const PARTIAL = '.part';
 
+/** Photos stop short of filling the disk, so that a database on the same disk keeps working. */
+const MEGABYTES_KEPT_FREE = 64;
+
 function orNullIfAbsent(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
   throw error;
 }
 
-async function flushDirectory(directory: string): Promise<void> {
+export async function flushDirectory(directory: string): Promise<void> {
   // Windows cannot open a directory, and journals its entries by itself.
   if (process.platform === 'win32') return;
   const handle = await open(directory, 'r');
@@ -47,6 +51,7 @@ export function diskMedia(directory: string): MediaStore {
       const target = pathOf(key);
       const folder = path.dirname(target);
       if (await mkdir(folder, { recursive: true, mode: 0o700 })) await flushDirectory(path.dirname(folder));
+      await demandFreeSpace(folder, MEGABYTES_KEPT_FREE);
       const partial = target + PARTIAL;
       try {
         const file = await open(partial, 'w', 0o600);

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import * as z from 'zod';
+import { backup, restore } from './commands/backups';
 import { addOrg, resetLink } from './commands/links';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
@@ -12,7 +13,10 @@ const USAGE = `Usage: yardline COMMAND
   add-org --name NAME --email EMAIL [--timezone ZONE] [--currency CODE]
                       Add an organisation and print its admin's link
   reset-link EMAIL    Print a link to set a new password
+  backup FILE         Write the database and the photos to one file
+  restore FILE        Read such a file into an empty store of either engine
 
+On the embedded database, the server must be stopped for all but serve.
 Settings: HOST, PORT, PUBLIC_URL, DATA_DIR, DATABASE_URL, TRUST_PROXY, LOG_LEVEL`;
 
 async function run(): Promise<void> {
@@ -29,6 +33,7 @@ async function run(): Promise<void> {
   });
   const [command, argument] = positionals;
   if (values.help) return console.log(USAGE);
+  if (values.demo && command !== 'serve') throw new Error('--demo goes with serve only');
   const config = readConfig(process.env);
   switch (command) {
     case 'serve':
@@ -37,6 +42,10 @@ async function run(): Promise<void> {
       return addOrg(config, values);
     case 'reset-link':
       return resetLink(config, argument);
+    case 'backup':
+      return backup(config, argument);
+    case 'restore':
+      return restore(config, argument);
     default:
       throw new Error(command ? `Unknown command "${command}"\n\n${USAGE}` : USAGE);
   }

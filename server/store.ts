@@ -11,13 +11,28 @@ function logDatabaseFault(error: unknown): void {
   console.error(JSON.stringify({ level: 50, time: Date.now(), source: 'database', msg }));
 }
 
+export interface StorePlace {
+  database: DatabasePlace;
+  mediaDirectory: string;
+}
+
+export function placeOf({
+  dataDirectory,
+  databaseUrl,
+}: Pick<Config, 'dataDirectory' | 'databaseUrl'>): StorePlace {
+  return {
+    database: { url: databaseUrl, directory: join(dataDirectory, 'database') },
+    mediaDirectory: join(dataDirectory, 'media'),
+  };
+}
+
 /** Everything that the server keeps: the database, the photos and the signing key. */
-export async function openStore({ dataDirectory, databaseUrl }: Config): Promise<Store> {
-  await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
-  const signingKey = await loadSigningKey(dataDirectory);
-  const place = { url: databaseUrl, directory: join(dataDirectory, 'database') };
-  const database = await openDatabase(place, logDatabaseFault);
-  return { database, media: diskMedia(join(dataDirectory, 'media')), signingKey };
+export async function openStore(config: Config): Promise<Store> {
+  await mkdir(config.dataDirectory, { recursive: true, mode: 0o700 });
+  const signingKey = await loadSigningKey(config.dataDirectory);
+  const place = placeOf(config);
+  const database = await openDatabase(place.database, logDatabaseFault);
+  return { database, media: diskMedia(place.mediaDirectory), signingKey };
 }
 
 export async function openThrowawayStore(place: DatabasePlace = {}): Promise<Store> {

@@ -3,8 +3,10 @@ import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+const KEY_BYTES = 32;
+
 export function newSigningKey(): Buffer {
-  return randomBytes(32);
+  return randomBytes(KEY_BYTES);
 }
 
 export async function loadSigningKey(dataDirectory: string): Promise<Buffer> {
@@ -18,5 +20,7 @@ export async function loadSigningKey(dataDirectory: string): Promise<Buffer> {
     });
     await rm(draft);
   }
-  return readFile(path);
+  const key = await readFile(path);
+  if (key.length < KEY_BYTES) throw new Error(`${path} is too short to be safe. Delete it to get a new key.`);
+  return key;
 }

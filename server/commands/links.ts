@@ -26,6 +26,6 @@ export function addOrg(config: Config, options: unknown): Promise<void> {
 }
 
 export function resetLink(config: Config, address: unknown): Promise<void> {
-  const email = emailField.parse(address);
+  const email = z.string('Give the address: yardline reset-link EMAIL').pipe(emailField).parse(address);
   return printLink(config, (db) => issueResetInvite(db, email, null));
 }

@@ -1,14 +1,28 @@
+import type { FastifyInstance } from 'fastify';
 import { startApp } from '../app';
 import type { Config } from '../config';
 import { seedDemo } from '../demo/seed';
 import { keepClearingOrphans } from '../media/orphans';
 import { openStore, openThrowawayStore } from '../store';
 
+const GRACE_MS = 5000;
+
+/** Requests in hand get a moment to finish. A stalled upload is cut off, and its phone sends it again. */
+async function stopListening(app: FastifyInstance): Promise<void> {
+  // A connection that falls idle only after the close would otherwise stay open for its keep-alive time.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 export async function serve(config: Config, isDemo: boolean): Promise<void> {
   const store = await (isDemo ? openThrowawayStore() : openStore(config));
-  const running = await startApp(store, config).catch(async (error: unknown) => {
+  const running = await startApp(store, config).catch(async (error: NodeJS.ErrnoException) => {
     await store.database.close();
-    throw error;
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${config.port} is in use. Stop what listens there, or set PORT to another.`);
   });
   const { app, services, url } = running;
   const stopClearing = keepClearingOrphans(store.database, store.media, (error) =>
@@ -16,7 +30,7 @@ export async function serve(config: Config, isDemo: boolean): Promise<void> {
   );
 
   async function shutDown(): Promise<void> {
-    await app.close();
+    await stopListening(app);
     await stopClearing();
     await store.database.close();
   }

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { openEmbedded } from './embedded';
+import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
 import { transactAsAccounts, transactAsUser, type Db, type Mode, type Tx } from './transaction';
 import { startUpkeep } from './upkeep';
@@ -30,18 +30,42 @@ types.setTypeParser(DATE, (day: string) => day);
 types.setTypeParser(TIMESTAMPTZ, (moment: string) => new Date(moment).toISOString());
 types.setTypeParser(INT8, Number);
 
+function explainRefusal({ connectionString }: pg.PoolConfig): (error: NodeJS.ErrnoException) => never {
+  return (error) => {
+    if (!connectionString) throw error;
+    throw new Error(`Cannot connect to the PostgreSQL of DATABASE_URL: ${error.message || error.code}`);
+  };
+}
+
 /** A connection of its own, with the owner's rights. */
 export async function withClient<Result>(
   config: pg.PoolConfig,
   work: (client: pg.ClientBase) => Promise<Result>,
 ): Promise<Result> {
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool(config).on('error', () => undefined);
   try {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(explainRefusal(config));
+    // A lost connection also fails the query in hand, which is where it is reported.
+    client.on('error', () => undefined);
     return await work(client).finally(() => client.release());
   } finally {
     await pool.end();
   }
+}
+
+async function reach(place: DatabasePlace): Promise<{ embedded?: Embedded; config: pg.PoolConfig }> {
+  if (place.url) return { config: { connectionString: place.url, connectionTimeoutMillis: 10_000 } };
+  const embedded = await openEmbedded(place);
+  return { embedded, config: embedded.poolConfig };
+}
+
+/** The owner's connection to a database as it is, unmigrated. */
+export async function withDatabaseAsItIs<Result>(
+  place: DatabasePlace,
+  work: (client: pg.ClientBase) => Promise<Result>,
+): Promise<Result> {
+  const { embedded, config } = await reach(place);
+  return withClient(config, work).finally(() => embedded?.close());
 }
 
 /** Opens and migrates the database. `onError` hears of faults that belong to no request. */
@@ -49,8 +73,7 @@ export async function openDatabase(
   place: DatabasePlace,
   onError: (error: unknown) => void,
 ): Promise<Database> {
-  const embedded = place.url ? undefined : await openEmbedded(place);
-  const config = embedded?.poolConfig ?? { connectionString: place.url, connectionTimeoutMillis: 10_000 };
+  const { embedded, config } = await reach(place);
   await withClient(config, migrate).catch(async (error: unknown) => {
     await embedded?.close();
     throw error;

@@ -1,0 +1,91 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { open, rename, rm, type FileHandle } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { Header } from 'tar';
+import { flushDirectory } from '../media/store';
+
+/** One file in a backup. Each is small, so that one at a time is all that memory holds. */
+export interface Entry {
+  path: string;
+  bytes: Buffer;
+}
+
+const BLOCK = 512;
+/** The last entry: a digest of all before it. A file without it was cut short. */
+const SEAL = 'sha256';
+
+const paddingOf = (size: number): number => (BLOCK - (size % BLOCK)) % BLOCK;
+
+function encode({ path, bytes }: Entry): Buffer {
+  const header = Buffer.alloc(BLOCK);
+  new Header({ path, size: bytes.length, type: 'File', mode: 0o600, mtime: new Date() }).encode(header);
+  return Buffer.concat([header, bytes, Buffer.alloc(paddingOf(bytes.length))]);
+}
+
+/** Writes a tar file that only its owner may read. It appears under its name once it is whole and flushed. */
+export async function writeArchive(file: string, entries: AsyncIterable<Entry>): Promise<void> {
+  const draft = `${file}.${randomUUID().slice(0, 8)}.part`;
+  const handle = await open(draft, 'wx', 0o600);
+  try {
+    const hash = createHash('sha256');
+    for await (const entry of entries) {
+      hash.update(entry.path).update(entry.bytes);
+      await handle.appendFile(encode(entry));
+    }
+    await handle.appendFile(encode({ path: SEAL, bytes: Buffer.from(hash.digest('hex')) }));
+    await handle.appendFile(Buffer.alloc(2 * BLOCK));
+    await handle.sync();
+    await handle.close();
+    await rename(draft, file);
+    await flushDirectory(dirname(file));
+  } finally {
+    await handle.close();
+    await rm(draft, { force: true });
+  }
+}
+
+export function damaged(file: string): Error {
+  return new Error(`${file} is cut short or damaged.`);
+}
+
+export function foreign(file: string): Error {
+  return new Error(`${file} is not a Yardline backup.`);
+}
+
+async function readAt(handle: FileHandle, position: number, length: number): Promise<Buffer> {
+  return (await handle.read(Buffer.alloc(length), 0, length, position)).buffer;
+}
+
+function decode(block: Buffer): Header | undefined {
+  try {
+    const header = new Header(block);
+    return header.cksumValid ? header : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Yields each entry, the first of which must be `firstPath`. Only an iteration that ends has proved the file whole. */
+export async function* readArchive(file: string, firstPath: string): AsyncGenerator<Entry, void> {
+  const handle = await open(file, 'r');
+  try {
+    const end = (await handle.stat()).size;
+    const hash = createHash('sha256');
+    for (let position = 0; ;) {
+      const { path, size = 0 } = decode(await readAt(handle, position, BLOCK)) ?? {};
+      if (position === 0 && path !== firstPath) throw foreign(file);
+      position += BLOCK;
+      if (!path || position + size > end) throw damaged(file);
+      const bytes = await readAt(handle, position, size);
+      position += size + paddingOf(size);
+      if (path === SEAL) {
+        if (bytes.toString() !== hash.digest('hex')) throw damaged(file);
+        return;
+      }
+      hash.update(path).update(bytes);
+      yield { path, bytes };
+    }
+  } finally {
+    await handle.close();
+  }
+}

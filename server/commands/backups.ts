@@ -1,0 +1,20 @@
+import { backUp } from '../backup/back-up';
+import { restoreBackup } from '../backup/restore';
+import type { Config } from '../config';
+import { placeOf } from '../store';
+
+export async function backup(config: Config, file: string | undefined): Promise<void> {
+  if (!file) throw new Error('Name the file to write: yardline backup FILE');
+  const place = placeOf(config);
+  const { rows, files, missing } = await backUp(place, file);
+  console.log(`Wrote ${rows} rows and ${files} photo files to ${file}`);
+  // One lost photo must not stop every later backup, nor may a wrong DATA_DIR pass for a success.
+  if (missing)
+    throw new Error(`The backup lacks ${missing} photo files that are not in ${place.mediaDirectory}.`);
+}
+
+export async function restore(config: Config, file: string | undefined): Promise<void> {
+  if (!file) throw new Error('Name the file to read: yardline restore FILE');
+  const { rows, files } = await restoreBackup(placeOf(config), file);
+  console.log(`Restored ${rows} rows and ${files} photo files from ${file}`);
+}

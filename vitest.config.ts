@@ -9,7 +9,17 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
       { extends: true, test: { name: 'api', include: ['server/**/*.test.ts'] } },
-      { extends: true, test: { name: 'system', include: ['e2e/**/*.test.ts'], testTimeout: 600_000 } },
+      {
+        extends: true,
+        test: {
+          name: 'system',
+          include: ['e2e/**/*.test.ts'],
+          exclude: ['e2e/hosting/**'],
+          testTimeout: 600_000,
+        },
+      },
+      // These need PostgreSQL and root, and fail without them.
+      { extends: true, test: { name: 'hosting', include: ['e2e/hosting/*.test.ts'], testTimeout: 600_000 } },
     ],
   },
 });

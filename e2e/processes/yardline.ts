@@ -11,11 +11,17 @@ import { acceptLink, Client } from '../../server/testing/client';
 import { staffCompany } from '../../server/testing/company';
 import { scratchPostgres } from '../../server/testing/scratch-database';
 
-const CLI = ['--import=tsx', fileURLToPath(new URL('../../server/cli.ts', import.meta.url))];
+const FROM_SOURCE = [
+  process.execPath,
+  '--import=tsx',
+  fileURLToPath(new URL('../../server/cli.ts', import.meta.url)),
+];
 
 export interface Settings {
   DATA_DIR: string;
   DATABASE_URL?: string;
+  /** An installed `yardline`, to run in place of the sources. */
+  PROGRAM?: string;
   [name: string]: string | undefined;
 }
 
@@ -44,10 +50,11 @@ export const placeOfStore = ({ DATA_DIR, DATABASE_URL }: Settings) =>
 export const sqlOn = (store: Settings, text: string) =>
   withDatabaseAsItIs(placeOfStore(store).database, async (client) => (await client.query(text)).rows);
 
-function launch(settings: Settings, args: string[]) {
+function launch({ PROGRAM, ...settings }: Settings, args: string[]) {
   // No setting of the developer's own may reach the process.
   const env = { PATH: process.env.PATH, HOST: '127.0.0.1', PORT: '0', ...settings };
-  const child = spawn(process.execPath, [...CLI, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const [program, ...first] = PROGRAM ? [PROGRAM] : FROM_SOURCE;
+  const child = spawn(program!, [...first, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));

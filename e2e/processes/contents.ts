@@ -4,7 +4,7 @@ import { join, relative } from 'node:path';
 import { withDatabaseAsItIs } from '../../server/db/database';
 import { placeOfStore, type Settings } from './yardline';
 
-export const sha256 = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
+const sha256 = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
 
 /** The digest of each file in the media folder, by key. */
 export function filesOf(store: Settings) {

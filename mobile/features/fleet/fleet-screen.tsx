@@ -7,10 +7,12 @@ import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { EmptyState } from '@/components/states';
 import { layout, size } from '@/constants/theme';
+import { useOfflineFleet } from '@/features/yard/use-offline-fleet';
+import { YardNotices } from '@/features/yard/yard-notices';
 import { useMay, useProfile } from '@/store/hooks';
 import { useVehiclesInfiniteQuery, type VehicleFilters } from './api';
 import { FleetFilters } from './fleet-filters';
-import { VehicleTile } from './vehicle-tile';
+import { VehicleTile, type TileVehicle } from './vehicle-tile';
 
 const TILE_WIDTH = 220;
 
@@ -50,6 +52,7 @@ export function FleetScreen(): ReactNode {
   const [q, setQ] = useState('');
   const [filters, setFilters] = useState<VehicleFilters>({});
   const vehicles = useVehiclesInfiniteQuery({ ...filters, q });
+  const held = useOfflineFleet(q, filters);
   const width = Math.min(useWindowDimensions().width, size.page);
   const narrowed = q !== '' || Object.values(filters).some((value) => value !== undefined);
   return (
@@ -60,11 +63,12 @@ export function FleetScreen(): ReactNode {
         <>
           <SearchBox placeholder="Plate, VIN, make or model" onSearch={setQ} />
           <FleetFilters filters={filters} onChange={setFilters} />
+          {held && <YardNotices />}
         </>
       }
     >
-      <PagedList
-        query={vehicles}
+      <PagedList<TileVehicle>
+        query={held && (q !== '' || !vehicles.currentData) ? held : vehicles}
         columns={Math.max(2, Math.floor(width / TILE_WIDTH))}
         renderItem={(vehicle) => <VehicleTile vehicle={vehicle} />}
         empty={

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { ActivityList } from '@/features/activity/activity-list';
+import { VehicleInspections } from '@/features/inspections/sections';
 import { VehicleOrders } from '@/features/orders/sections';
 import { VehicleTransports } from '@/features/transports/vehicle-transports';
 
@@ -8,7 +9,7 @@ import { VehicleTransports } from '@/features/transports/vehicle-transports';
 export function VehicleSections({ vehicle }: { vehicle: Vehicle }): ReactNode {
   return (
     <>
-      {/* inspections */}
+      <VehicleInspections vehicleId={vehicle.id} />
 
       <VehicleTransports vehicleId={vehicle.id} />
 

@@ -1,6 +1,4 @@
-import { INSPECTION_KIND_LABELS, INSPECTION_KINDS } from '@yardline/domain/inspection';
 import { callSign, type Vehicle } from '@yardline/domain/vehicle';
-import { suggestedKind } from '@yardline/domain/yard';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,12 +12,15 @@ import { Tag } from '@/components/tag';
 import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
 import { layout } from '@/constants/theme';
 import { useLocations, usePartners } from '@/features/directory/api';
+import { InspectButtons } from '@/features/inspections/sections';
 import { SubscribeToggle } from '@/features/notifications/subscribe-toggle';
 import { VehicleQueuedTag } from '@/features/sync/queued-badge';
+import { OfflineVehicleScreen } from '@/features/yard/offline-vehicle-screen';
+import { useYard } from '@/features/yard/use-yard';
 import { formatKm, formatMoney } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
-import { useMay, useProfile } from '@/store/hooks';
+import { useMay, useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
 import { useDeleteVehicleMutation, useVehicleQuery } from './api';
 import { RestoreButton } from './restore-button';
@@ -75,19 +76,6 @@ function DeleteButton({ vehicle }: { vehicle: Vehicle }): ReactNode {
       onPress={remove}
     />
   );
-}
-
-function InspectButtons({ vehicle: { id, status } }: { vehicle: Vehicle }): ReactNode {
-  const likely = suggestedKind(status);
-  return INSPECTION_KINDS.map((kind) => (
-    <Button
-      key={kind}
-      grow
-      label={INSPECTION_KIND_LABELS[kind]}
-      variant={kind === likely ? 'filled' : 'outlined'}
-      onPress={() => router.push(`/inspect?vehicle=${id}&kind=${kind}`)}
-    />
-  ));
 }
 
 function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
@@ -156,8 +144,13 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
 export function VehicleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useVehicleQuery(id);
+  const online = useOnline();
+  const { yard } = useYard();
+  const held = !online && !query.currentData && yard?.vehicles.find((vehicle) => vehicle.id === id);
+  if (held) return <OfflineVehicleScreen vehicle={held} />;
   return (
-    <Loaded query={useVehicleQuery(id)} screen={{ title: 'Vehicle', backTo: '/fleet' }}>
+    <Loaded query={query} screen={{ title: 'Vehicle', backTo: '/fleet' }}>
       {(vehicle) => <VehicleDetail vehicle={vehicle} />}
     </Loaded>
   );

@@ -1,4 +1,5 @@
 import { makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
+import type { YardVehicle } from '@yardline/domain/yard';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,7 +13,10 @@ import { color, radius, space, text } from '@/constants/theme';
 import { VehicleQueuedTag } from '@/features/sync/queued-badge';
 import { formatKm } from '@/format/numbers';
 
-export function VehicleTile({ vehicle }: { vehicle: Vehicle }): ReactNode {
+/** A vehicle from the server or from the yard snapshot. */
+export type TileVehicle = Omit<YardVehicle, 'last_inspection'> & Partial<Pick<Vehicle, 'deleted_at'>>;
+
+export function VehicleTile({ vehicle }: { vehicle: TileVehicle }): ReactNode {
   const facts = [vehicle.year, vehicle.mileage_km !== null && formatKm(vehicle.mileage_km)]
     .filter(Boolean)
     .join(' · ');

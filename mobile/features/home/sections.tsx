@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
+import { Drafts } from '@/features/inspections/sections';
 import { PartnerWork } from '@/features/orders/sections';
+import { Arrivals } from '@/features/yard/arrivals';
 
 /** Home's sections, top to bottom. Each decides who sees it, and draws nothing when it has nothing to show. */
 export function HomeSections(): ReactNode {
   return (
     <>
-      {/* drafts */}
+      <Drafts />
 
-      {/* arrivals */}
+      <Arrivals />
 
       {/* a carrier's jobs */}
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { yardSnapshot } from '@/features/yard/snapshot';
 import { Outbox } from '@/outbox/outbox';
 import type { Clock } from '@/outbox/ports';
 import { newId } from '@/platform/new-id';
@@ -24,7 +25,10 @@ export const outbox = new Outbox(
   { storage: AsyncStorage, files: photoFiles, http, clock, newId },
   {
     onChange: (view) => store.dispatch(outboxChanged(view)),
-    onStored: () => store.dispatch(api.util.invalidateTags(CHANGED_BY_SYNC)),
+    onStored: ({ inspection }) => {
+      if (inspection) yardSnapshot.record(inspection);
+      store.dispatch(api.util.invalidateTags(CHANGED_BY_SYNC));
+    },
   },
 );
 

@@ -1,0 +1,135 @@
+import { compareFindings, countNewDamage, earlierPhotoIds } from '@yardline/domain/comparison';
+import {
+  AREA_LABELS,
+  RATING_LABELS,
+  type Area,
+  type Damage,
+  type Findings,
+  type Rating,
+} from '@yardline/domain/findings';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { ListRow, Rows } from '@/components/rows';
+import { Section } from '@/components/section';
+import { Tag } from '@/components/tag';
+import { Touchable } from '@/components/touchable';
+import { color, layout, radius, space, text, type Tone } from '@/constants/theme';
+import { AnyPhoto } from '@/features/photos/any-photo';
+import { PhotoViewer } from '@/features/photos/photo-viewer';
+import { formatKm, plural } from '@/format/numbers';
+import { DamageMap } from './damage-map';
+import { DamageTitle } from './damage-title';
+
+export const RATING_TONES: Record<Rating, Tone> = { ok: 'success', damage: 'warning', missing: 'danger' };
+
+interface FindingsProps {
+  findings: Findings;
+  previous: Findings | null;
+}
+
+const areaNames = (areas: Area[]): string => areas.map((area) => AREA_LABELS[area].toLowerCase()).join(', ');
+
+/** What has changed since the previous inspection, in a few lines. */
+export function Changes({ findings, previous }: FindingsProps): ReactNode {
+  if (!previous) return <Text style={text.muted}>First inspection: there is nothing to compare with.</Text>;
+  const { distance_km, new_damages, newly_damaged, newly_missing } = compareFindings(findings, previous);
+  return (
+    <Card>
+      <Text style={text.overline}>Since the previous inspection</Text>
+      {countNewDamage(findings, previous) === 0 && (
+        <Notice tone="success" icon="checkmark-circle" message="No new damage" />
+      )}
+      {new_damages.length > 0 && <Notice message={plural(new_damages.length, 'new damage')} />}
+      {newly_damaged.length > 0 && <Notice message={`Newly damaged: ${areaNames(newly_damaged)}`} />}
+      {newly_missing.length > 0 && <Notice message={`Newly missing: ${areaNames(newly_missing)}`} />}
+      <Notice
+        icon="speedometer-outline"
+        tone={distance_km < 0 ? 'warning' : 'neutral'}
+        message={
+          distance_km < 0
+            ? `The odometer reads ${formatKm(-distance_km)} less`
+            : `${formatKm(distance_km)} driven`
+        }
+      />
+    </Card>
+  );
+}
+
+function PhotoSide({ label, ids }: { label: string; ids: string[] }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const [first] = ids;
+  return (
+    <View style={styles.side}>
+      <Text style={text.label}>{ids.length > 1 ? `${label} (${ids.length})` : label}</Text>
+      {first ? (
+        <Touchable aria-label={`${label}: enlarge`} onPress={() => setOpen(true)}>
+          <AnyPhoto id={first} style={styles.photo} />
+        </Touchable>
+      ) : (
+        <View style={[styles.photo, styles.blank]}>
+          <Text style={text.label}>No photo</Text>
+        </View>
+      )}
+      {isOpen && <PhotoViewer ids={ids} index={0} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+/** Earlier and present photos, side by side. */
+export function PhotoPair({ earlier, present }: { earlier: string[] | null; present: string[] }): ReactNode {
+  if (!earlier?.length && present.length === 0) return null;
+  return (
+    <View style={styles.pair}>
+      {earlier && <PhotoSide label="Before" ids={earlier} />}
+      <PhotoSide label="Now" ids={present} />
+    </View>
+  );
+}
+
+export function Damages({ findings, previous }: FindingsProps): ReactNode {
+  const repaired = previous ? compareFindings(findings, previous).repaired_damages : [];
+  if (findings.damages.length + repaired.length === 0) return null;
+  const earlierOf = (damage: Damage): string[] | null =>
+    previous && [...new Set([...damage.earlier_photo_ids, ...earlierPhotoIds(damage, previous)])];
+  return (
+    <Section title="Damage">
+      {findings.damages.some(({ panel }) => panel) && (
+        <DamageMap damages={findings.damages} previous={previous} />
+      )}
+      {findings.damages.map((damage, index) => (
+        <Card key={index}>
+          <DamageTitle damage={damage} number={index + 1} previous={previous} />
+          <PhotoPair earlier={earlierOf(damage)} present={damage.photo_ids} />
+        </Card>
+      ))}
+      {repaired.map((damage, index) => (
+        <Card key={index}>
+          <DamageTitle damage={{ ...damage, photo_ids: [] }} previous={previous} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+export function Checklist({ items }: Pick<Findings, 'items'>): ReactNode {
+  return (
+    <Section title="Condition">
+      <Rows>
+        {items.map(({ area, rating, note }) => (
+          <ListRow key={area} title={AREA_LABELS[area]} subtitle={note || null}>
+            <Tag label={RATING_LABELS[rating]} tone={RATING_TONES[rating]} />
+          </ListRow>
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.sm },
+  side: { ...layout.fill, gap: space.xs, maxWidth: '50%' },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.small, backgroundColor: color.raised },
+  blank: { alignItems: 'center', justifyContent: 'center' },
+});

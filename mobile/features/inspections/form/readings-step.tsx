@@ -1,0 +1,48 @@
+import { DAMAGE_NEEDS_PHOTO, needsPhoto } from '@yardline/domain/inspection';
+import { mileageField } from '@yardline/domain/vehicle';
+import type { ReactNode } from 'react';
+import { Options } from '@/components/form/options';
+import { NumberBox } from '@/components/form/text-box';
+import { PhotoField } from '@/features/photos/photo-field';
+import { formatKm } from '@/format/numbers';
+import type { Answers, StepProps } from './answers';
+
+const FUEL_LEVELS = [0, 10, 25, 50, 75, 100].map((level) => ({ value: String(level), label: `${level}%` }));
+
+export function readingErrors({ odometer_km, fuel_pct }: Answers): { odometer?: string; fuel?: string } {
+  return {
+    odometer:
+      odometer_km === null
+        ? 'Enter the odometer reading'
+        : mileageField.safeParse(odometer_km).error?.issues[0]?.message,
+    fuel: fuel_pct === null ? 'Choose the fuel or charge level' : undefined,
+  };
+}
+
+export function lacksPhoto({ form, photos }: StepProps['draft']): boolean {
+  return photos.length === 0 && needsPhoto(Object.values(form.ratings).map((rating) => ({ rating })));
+}
+
+export function ReadingsStep({ draft, vehicle, showErrors }: StepProps): ReactNode {
+  const { form, change } = draft;
+  const errors = showErrors ? readingErrors(form) : {};
+  return (
+    <>
+      <NumberBox
+        label="Odometer (km)"
+        hint={vehicle.mileage_km === null ? undefined : `Last reading: ${formatKm(vehicle.mileage_km)}`}
+        value={form.odometer_km}
+        onChange={(odometer_km) => change({ odometer_km })}
+        error={errors.odometer}
+      />
+      <Options
+        label="Fuel or charge"
+        choices={FUEL_LEVELS}
+        value={form.fuel_pct?.toString()}
+        onChange={(level) => change({ fuel_pct: Number(level) })}
+        error={errors.fuel}
+      />
+      <PhotoField draft={draft} hint={lacksPhoto(draft) ? DAMAGE_NEEDS_PHOTO : undefined} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { signOffSchema } from '@yardline/domain/sign-off';
+import type { ReactNode } from 'react';
+import { DetailRow, Rows } from '@/components/rows';
+import { PhotoField } from '@/features/photos/photo-field';
+import { SignOffField } from '@/features/sign-off/sign-off-field';
+import { formatKm } from '@/format/numbers';
+import { Changes, Checklist, Damages } from '../findings-view';
+import { findingsOf, type Answers, type StepProps } from './answers';
+import { lacksPhoto } from './readings-step';
+
+export function signOffError({ signature }: Answers): string | undefined {
+  return signOffSchema.nullable().safeParse(signature).error?.issues[0]?.message;
+}
+
+/** All that the other party signs for stands above the signature. */
+export function ReviewStep({
+  draft,
+  vehicle,
+  showErrors,
+  children,
+}: StepProps & { children: ReactNode }): ReactNode {
+  const { form } = draft;
+  const previous = vehicle.last_inspection;
+  const findings = findingsOf(form, draft.photos, previous);
+  return (
+    <>
+      <Changes findings={findings} previous={previous} />
+      <PhotoField
+        draft={draft}
+        error={showErrors && lacksPhoto(draft) ? 'Damage needs a photo' : undefined}
+      />
+      <Damages findings={findings} previous={previous} />
+      <Checklist items={findings.items} />
+      <Rows>
+        <DetailRow label="Odometer" value={formatKm(findings.odometer_km)} />
+        <DetailRow label="Fuel or charge" value={`${form.fuel_pct}%`} />
+      </Rows>
+      {children}
+      <SignOffField
+        allowRefused
+        value={form.signature}
+        onChange={(signature) => draft.change({ signature })}
+        error={showErrors ? signOffError(form) : undefined}
+      />
+    </>
+  );
+}

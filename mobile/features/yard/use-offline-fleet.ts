@@ -1,0 +1,25 @@
+import type { YardVehicle } from '@yardline/domain/yard';
+import { useMemo } from 'react';
+import type { PagedResult } from '@/components/paged-list';
+import type { VehicleFilters } from '@/features/fleet/api';
+import { useOnline } from '@/store/hooks';
+import { asLoadedList, searchVehicles } from './search';
+import { yardSnapshot } from './snapshot';
+import { useYard } from './use-yard';
+
+const KNOWN_FILTERS = ['status', 'location_id', 'make'] as const;
+
+/** The fleet from the snapshot. Null online, with no snapshot, or for a filter that it cannot answer. */
+export function useOfflineFleet(q: string, filters: VehicleFilters): PagedResult<YardVehicle> | null {
+  const online = useOnline();
+  const { yard } = useYard();
+  return useMemo(() => {
+    const applied = KNOWN_FILTERS.filter((name) => filters[name] !== undefined);
+    const asked = Object.values(filters).filter((value) => value !== undefined);
+    if (online || !yard || asked.length > applied.length) return null;
+    const found = searchVehicles(yard.vehicles, q).filter((vehicle) =>
+      applied.every((name) => vehicle[name] === filters[name]),
+    );
+    return asLoadedList(found, yardSnapshot.refresh);
+  }, [online, yard, q, filters]);
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/notice';
+import { plural } from '@/format/numbers';
+import { useYard } from './use-yard';
+
+/** Says where the yard on this device falls short. */
+export function YardNotices(): ReactNode {
+  const { yard, unsaved } = useYard();
+  return (
+    <>
+      {yard?.truncated && (
+        <Notice
+          message={`This device holds ${plural(yard.vehicles.length, 'vehicle')}. Finding the others needs a connection.`}
+        />
+      )}
+      {unsaved && <Notice message="The yard could not be stored for offline use. Free some space." />}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { INSPECTION_KIND_LABELS, type InspectionKind } from '@yardline/domain/inspection';
+import type { YardVehicle } from '@yardline/domain/yard';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Text } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { SearchBox } from '@/components/search-box';
+import { EmptyState, Spinner } from '@/components/states';
+import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
+import { text } from '@/constants/theme';
+import { useVehiclesInfiniteQuery } from '@/features/fleet/api';
+import { itemsOf } from '@/store/api';
+import { useOnline } from '@/store/hooks';
+import { asLoadedList, searchVehicles } from './search';
+import { yardSnapshot } from './snapshot';
+import { useYard } from './use-yard';
+import { YardNotices } from './yard-notices';
+
+type Listed = Omit<YardVehicle, 'last_inspection'>;
+
+function NothingFound({ hasYard, isSearch }: { hasYard: boolean; isSearch: boolean }): ReactNode {
+  if (!useOnline() && !hasYard) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="The yard is not on this device yet"
+        message="Connect once, and it stays available without a signal."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title={isSearch ? 'No vehicle matches' : 'No vehicles at your locations'}
+      message={isSearch ? 'Try fewer letters, or the end of the VIN.' : undefined}
+    >
+      <Button needsConnection size="small" label="Add vehicle" onPress={() => router.push('/vehicles/new')} />
+    </EmptyState>
+  );
+}
+
+/** Finds the vehicle to inspect: on the device, and on the server when the device may not have it. */
+export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined }): ReactNode {
+  const [q, setQ] = useState('');
+  const { yard, settled } = useYard();
+  const online = useOnline();
+  const held = useMemo(() => searchVehicles(yard?.vehicles ?? [], q), [yard, q]);
+  const asksServer = online && (!yard || (q !== '' && (yard.truncated || held.length === 0)));
+  const { currentData, isFetching } = useVehiclesInfiniteQuery(asksServer ? { q } : skipToken);
+  const list = useMemo(() => {
+    const more = itemsOf(currentData).filter(({ id }) => !held.some((vehicle) => vehicle.id === id));
+    return asLoadedList<Listed>([...held, ...more], yardSnapshot.refresh);
+  }, [held, currentData]);
+
+  return (
+    <Screen
+      narrow
+      scroll={false}
+      title={`${kind ? INSPECTION_KIND_LABELS[kind] : 'Inspect'} a vehicle`}
+      top={
+        <>
+          <SearchBox autoFocus placeholder="Plate, VIN, make or model" onSearch={setQ} />
+          <YardNotices />
+        </>
+      }
+    >
+      <PagedList
+        query={list}
+        renderItem={(vehicle) => (
+          <Card
+            onPress={() => router.replace({ pathname: '/inspect', params: { vehicle: vehicle.id, kind } })}
+          >
+            <VehicleTitle vehicle={vehicle}>
+              <VehicleStatusTag status={vehicle.status} />
+            </VehicleTitle>
+            <Text style={text.muted}>{vehicle.vin}</Text>
+          </Card>
+        )}
+        empty={isFetching || !settled ? <Spinner /> : <NothingFound hasYard={!!yard} isSearch={q !== ''} />}
+      />
+    </Screen>
+  );
+}

@@ -1,4 +1,6 @@
+import type { Change } from '@yardline/domain/activity';
 import { isOpen, type Transport, type TransportEnd } from '@yardline/domain/transport';
+import { TRANSPORT_FIELD_LABELS, type TransportField } from '@yardline/domain/transport-changes';
 import type { TimeFormat } from '@/format/time';
 
 export const OWN_DRIVER = 'Own driver';
@@ -34,4 +36,9 @@ export function arrival(transport: Transport, format: TimeFormat): string | null
 export function streetOf(transport: Transport, end: TransportEnd): string | null {
   const [name, address] = [transport[`${end}_location_name`], transport[`${end}_address`]];
   return name !== null && name !== address ? address : null;
+}
+
+export function changeInWords({ field, from, to }: Change): string {
+  const label = TRANSPORT_FIELD_LABELS[field as TransportField];
+  return `${label}: ${from === null ? '' : `${from} → `}${to ?? 'none'}`;
 }

@@ -1,15 +1,125 @@
-import type { ReactNode } from 'react';
+import { dayIn } from '@yardline/domain/time';
+import type { Transport } from '@yardline/domain/transport';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton, RingButton } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
-import { EmptyState } from '@/components/states';
-import { useTransportsInfiniteQuery } from '../api';
+import { color, layout, space } from '@/constants/theme';
+import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
+import { useWide } from '@/hooks/use-wide';
+import { itemsOf } from '@/store/api';
+import { useMay } from '@/store/hooks';
+import { StepButton } from '../actions/step-button';
+import { useTransportActions } from '../actions/use-transport-actions';
+import { useTransportCountsQuery, useTransportsInfiniteQuery } from '../api';
 import { TransportCard } from '../transport-card';
+import { BoardControls } from './board-filters';
+import { queryOf, scopeOf, type BoardView } from './board-view';
+import { BulkBar } from './bulk-bar';
+import { DayHeading } from './day-heading';
+import { DenseRow } from './dense-row';
+import { EmptyBoard } from './empty-board';
+import { Tick } from './tick';
+import { useSelection } from './use-selection';
+
+const dayOf = ({ timezone, window_start }: Transport): string => dayIn(timezone, window_start);
+
+/** The scope is in the address, where Home's count can set it. Arriving by such a link drops what would hide rows. */
+function useBoardView(): [BoardView, (change: Partial<BoardView>) => void] {
+  const scope = scopeOf(useLocalSearchParams<{ filter?: string }>().filter);
+  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '' });
+  const [linkedScope, setLinkedScope] = useState(scope);
+  if (linkedScope !== scope) {
+    setLinkedScope(scope);
+    if (view.scope !== scope) setView({ ...view, scope, filters: {} });
+  }
+  function change(update: Partial<BoardView>): void {
+    setView((before) => ({ ...before, ...update }));
+    if (update.scope) router.setParams({ filter: update.scope });
+  }
+  return [view, change];
+}
 
 export function TransportBoard(): ReactNode {
+  const [view, changeView] = useBoardView();
+  const query = queryOf(view);
+  const transports = useTransportsInfiniteQuery(query);
+  const counts = useTransportCountsQuery(query);
+  useRefetchOnReturn(counts);
+  const listed = itemsOf(transports.currentData);
+  const selection = useSelection(listed);
+  const actions = useTransportActions();
+  const wide = useWide();
+  const mayBook = useMay('requestTransports');
+  const [askedToSelect, setAskedToSelect] = useState(false);
+  const selecting = askedToSelect || selection.transports.length > 0;
+
+  function heading(transport: Transport): ReactNode {
+    const day = dayOf(transport);
+    const group = wide || selecting ? listed.filter((other) => dayOf(other) === day) : undefined;
+    return (
+      <DayHeading
+        day={day}
+        zone={transport.timezone}
+        count={counts.currentData?.days.find((counted) => counted.day === day)?.count}
+        tick={group && { checked: group.every(selection.has), onPress: () => selection.toggle(group) }}
+      />
+    );
+  }
+
+  function entry(transport: Transport): ReactNode {
+    const toggle = (): void => selection.toggle([transport]);
+    const tick = { label: `Select ${transport.number}`, checked: selection.has(transport), onPress: toggle };
+    const step = <StepButton transport={transport} actions={actions} />;
+    if (wide) return <DenseRow transport={transport} tick={tick} action={step} />;
+    return (
+      <TransportCard
+        transport={transport}
+        outlined={tick.checked}
+        onPress={selecting ? toggle : undefined}
+        onLongPress={toggle}
+        action={selecting ? <Tick {...tick} /> : step}
+      />
+    );
+  }
+
+  function finishSelecting(failedIds: string[]): void {
+    selection.keepOnly(failedIds);
+    setAskedToSelect(false);
+  }
+
   return (
-    <PagedList
-      query={useTransportsInfiniteQuery({ open: true })}
-      renderItem={(transport) => <TransportCard transport={transport} />}
-      empty={<EmptyState icon="trail-sign-outline" title="No open transports" />}
-    />
+    <View style={layout.fill}>
+      <PagedList
+        query={transports}
+        gap={wide ? space.xs : space.md}
+        header={
+          <BoardControls view={view} counts={counts.data?.pills} onChange={changeView}>
+            {!wide && (
+              <IconButton
+                icon="checkbox-outline"
+                label="Select several"
+                tint={selecting ? color.accent : color.text}
+                onPress={() => (selecting ? finishSelecting([]) : setAskedToSelect(true))}
+              />
+            )}
+          </BoardControls>
+        }
+        renderItem={(transport, previous) => (
+          <>
+            {(!previous || dayOf(previous) !== dayOf(transport)) && heading(transport)}
+            {entry(transport)}
+          </>
+        )}
+        empty={<EmptyBoard view={view} onWiden={() => changeView({ scope: 'all', filters: {} })} />}
+      />
+      {selecting ? (
+        <BulkBar transports={selection.transports} onFinish={finishSelecting} />
+      ) : (
+        mayBook && <RingButton label="Book a transport" onPress={() => router.push('/transports/new')} />
+      )}
+      {actions.sheet}
+    </View>
   );
 }

@@ -1,0 +1,1 @@
+export { EditTransportScreen as default } from '@/features/transports/booking/edit-screen';

@@ -1,0 +1,1 @@
+export { ProofScreen as default } from '@/features/transports/proof-screen';

@@ -1,0 +1,1 @@
+export { BookingScreen as default } from '@/features/transports/booking/booking-screen';

@@ -1,0 +1,52 @@
+import type { Handover } from '@yardline/domain/transport';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import * as z from 'zod';
+import { Button } from '@/components/button';
+import { useSchemaForm, useSubmit } from '@/components/form/use-form';
+import { Notice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { toast } from '@/store/toast';
+import { useEditTransportMutation } from '../api';
+import { ActualTimeField, actualTimeField } from './actual-time';
+import { HANDOVER_STEPS, proofHref } from './handover';
+import { Subject, type ActionSheetProps } from './subject';
+
+const schema = z.object({ occurred_at: actualTimeField });
+
+/** Loading and delivery cannot be taken back, so each takes this second tap. */
+export function HandoverSheet({ transport, handover, onClose }: ActionSheetProps & { handover: Handover }): ReactNode {
+  const { status, done } = HANDOVER_STEPS[handover];
+  const [edit] = useEditTransportMutation();
+  const form = useSchemaForm(schema, { occurred_at: null });
+  const { field, fieldState } = useController({ control: form.control, name: 'occurred_at' });
+  const { submit, busy, failure } = useSubmit(form, async ({ occurred_at }) => {
+    await edit({ id: transport.id, status, occurred_at }).unwrap();
+    toast.success(`${transport.number} ${done}`);
+    onClose();
+  });
+
+  function addProof(): void {
+    onClose();
+    const time = field.value ? `&at=${encodeURIComponent(field.value)}` : '';
+    router.push(`${proofHref(transport, handover)}${time}` as ReturnType<typeof proofHref>);
+  }
+
+  return (
+    <Sheet
+      title={`Mark as ${done}`}
+      onClose={onClose}
+      footer={
+        <>
+          {failure && !fieldState.error && <Notice tone="danger" message={failure} />}
+          <Button needsConnection size="large" label={`Yes, ${done}`} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <Subject transport={transport} />
+      <ActualTimeField value={field.value} onChange={field.onChange} zone={transport.timezone} error={fieldState.error?.message} />
+      <Button variant="outlined" icon="camera-outline" label="Add signature or photos" onPress={addProof} />
+    </Sheet>
+  );
+}

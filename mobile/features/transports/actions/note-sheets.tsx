@@ -1,0 +1,140 @@
+import { SNAG_LABELS } from '@yardline/domain/transport';
+import { commentInput, declineInput, resolutionInput, snagInput, transportPatch } from '@yardline/domain/transport-input';
+import type { ReactNode } from 'react';
+import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
+import type * as z from 'zod';
+import { choicesOf } from '@/components/choice';
+import { OptionsField, TextField } from '@/components/form/fields';
+import { FormSheet } from '@/components/form/form-screen';
+import { useSchemaForm, type Form } from '@/components/form/use-form';
+import { newId } from '@/platform/new-id';
+import { toast } from '@/store/toast';
+import { useEditTransportMutation, useReportOnTransportMutation } from '../api';
+import { Subject, type ActionSheetProps } from './subject';
+
+interface NoteSheetProps<Values extends FieldValues, Output> extends ActionSheetProps {
+  title: string;
+  submitLabel: string;
+  danger?: boolean;
+  schema: z.ZodType<Output, Values>;
+  initial: NoInfer<DefaultValues<Values>>;
+  /** The sheet's text box. */
+  field: { name: NoInfer<FieldPath<Values>>; label: string; hint?: string };
+  send: (values: Output) => Promise<unknown>;
+  done: string;
+  children?: (form: Form<Values, Output>) => ReactNode;
+}
+
+function NoteSheet<Values extends FieldValues, Output extends FieldValues>({
+  transport, schema, initial, field, send, done, children, ...sheet
+}: NoteSheetProps<Values, Output>): ReactNode {
+  const form = useSchemaForm(schema, initial);
+  return (
+    <FormSheet
+      {...sheet}
+      form={form}
+      onSubmit={async (values) => {
+        await send(values);
+        toast.success(done);
+        sheet.onClose();
+      }}
+    >
+      <Subject transport={transport} />
+      {children?.(form)}
+      <TextField multiline control={form.control} maxLength={2000} {...field} />
+    </FormSheet>
+  );
+}
+
+const toldTo = (name: string | null): string | undefined => (name ? `${name} can read this.` : undefined);
+
+export function CommentSheet(props: ActionSheetProps): ReactNode {
+  const [report] = useReportOnTransportMutation();
+  const { id, carrier_name, org_name } = props.transport;
+  return (
+    <NoteSheet
+      {...props}
+      title="Comment"
+      submitLabel="Send"
+      schema={commentInput}
+      initial={{ id: newId(), note: '' }}
+      field={{ name: 'note', label: 'Your comment', hint: toldTo(carrier_name && `${org_name} and ${carrier_name}`) }}
+      send={(body) => report({ id, path: 'comments', body }).unwrap()}
+      done="Comment added"
+    />
+  );
+}
+
+export function ProblemSheet(props: ActionSheetProps): ReactNode {
+  const [report] = useReportOnTransportMutation();
+  return (
+    <NoteSheet
+      {...props}
+      title="Report a problem"
+      submitLabel="Report"
+      schema={snagInput}
+      initial={{ id: newId(), note: '' }}
+      field={{ name: 'note', label: 'Details' }}
+      send={(body) => report({ id: props.transport.id, path: 'problems', body }).unwrap()}
+      done="Problem reported"
+    >
+      {({ control }) => <OptionsField control={control} name="kind" label="What is wrong?" choices={choicesOf(SNAG_LABELS)} />}
+    </NoteSheet>
+  );
+}
+
+export function ResolveSheet(props: ActionSheetProps): ReactNode {
+  const [report] = useReportOnTransportMutation();
+  return (
+    <NoteSheet
+      {...props}
+      title="Resolve the problem"
+      submitLabel="Mark resolved"
+      schema={resolutionInput}
+      initial={{ note: '' }}
+      field={{ name: 'note', label: 'What was done (optional)' }}
+      send={(body) => report({ id: props.transport.id, path: 'resolve', body }).unwrap()}
+      done="Problem resolved"
+    />
+  );
+}
+
+export function DeclineSheet({ onDeclined, ...props }: ActionSheetProps & { onDeclined?: () => void }): ReactNode {
+  const [report] = useReportOnTransportMutation();
+  const { id, number, org_name } = props.transport;
+  return (
+    <NoteSheet
+      {...props}
+      danger
+      title="Decline this job"
+      submitLabel="Decline job"
+      schema={declineInput}
+      initial={{ reason: '' }}
+      field={{ name: 'reason', label: 'Reason', hint: toldTo(org_name) }}
+      send={(body) => report({ id, path: 'decline', body }).unwrap().then(onDeclined)}
+      done={`${number} declined`}
+    />
+  );
+}
+
+export function CancelSheet(props: ActionSheetProps): ReactNode {
+  const [edit] = useEditTransportMutation();
+  const { id, number, carrier_name } = props.transport;
+  return (
+    <NoteSheet
+      {...props}
+      danger
+      title="Cancel this transport?"
+      submitLabel={`Cancel ${number}`}
+      schema={transportPatch}
+      initial={{ status: 'cancelled', reason: '' }}
+      field={{
+        name: 'reason',
+        label: 'Reason (optional)',
+        hint: `This cannot be undone.${carrier_name ? ` ${carrier_name} is told.` : ''}`,
+      }}
+      send={(patch) => edit({ ...patch, id }).unwrap()}
+      done={`${number} cancelled`}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/states';
+import { useMay } from '@/store/hooks';
+import type { BoardView, Scope } from './board-view';
+
+const TITLES: Record<Scope, string> = {
+  attention: 'Nothing needs attention',
+  today: 'No transports today',
+  open: 'No open transports',
+  all: 'No transports yet',
+};
+
+export function EmptyBoard({ view, onWiden }: { view: BoardView; onWiden: () => void }): ReactNode {
+  const mayBook = useMay('requestTransports');
+  const { scope, filters, q } = view;
+  const isFiltered = Object.values(filters).some(Boolean);
+  const widen = (scope !== 'all' || isFiltered) && (
+    <Button size="small" variant="outlined" label={q ? 'Search all transports' : 'Show all transports'} onPress={onWiden} />
+  );
+  if (q || isFiltered) {
+    return (
+      <EmptyState icon="search" title="No transport matches" message="Search finds a number, plate, VIN or address.">
+        {widen}
+      </EmptyState>
+    );
+  }
+  const next = mayBook ? 'Book one with the + button.' : 'Transports that are assigned to you appear here.';
+  return scope === 'attention' ? (
+    <EmptyState
+      icon="checkmark-done"
+      title={TITLES[scope]}
+      message="Late and unconfirmed transports, reported problems and those without a carrier gather here."
+    />
+  ) : (
+    <EmptyState icon="trail-sign-outline" title={TITLES[scope]} message={next}>
+      {widen}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Transport } from '@yardline/domain/transport';
+import { useState } from 'react';
+
+interface Selection {
+  /** As last seen. They stay selected through a search, so that a truck's load can be gathered plate by plate. */
+  transports: Transport[];
+  has: (transport: Transport) => boolean;
+  /** Selects them all, or unselects them if they all were. */
+  toggle: (transports: Transport[]) => void;
+  keepOnly: (ids: string[]) => void;
+}
+
+export function useSelection(listed: Transport[]): Selection {
+  const [chosen, setChosen] = useState<Transport[]>([]);
+  const has = ({ id }: Transport): boolean => chosen.some((other) => other.id === id);
+  return {
+    transports: chosen.map((kept) => listed.find(({ id }) => id === kept.id) ?? kept),
+    has,
+    toggle: (group) =>
+      setChosen(
+        group.every(has)
+          ? chosen.filter((kept) => !group.some(({ id }) => id === kept.id))
+          : [...chosen, ...group.filter((transport) => !has(transport))],
+      ),
+    keepOnly: (ids) => setChosen(chosen.filter(({ id }) => ids.includes(id))),
+  };
+}

@@ -1,0 +1,50 @@
+import { HANDOVERS, type Proof, type TransportDetail } from '@yardline/domain/transport';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { Section } from '@/components/section';
+import { text } from '@/constants/theme';
+import { PhotoStrip } from '@/features/photos/photo-strip';
+import { SignOffView } from '@/features/sign-off/sign-off-view';
+import { DraftCard } from '@/features/sync/draft-card';
+import { useDrafts, useQueue } from '@/features/sync/hooks';
+import { formatKm, plural } from '@/format/numbers';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { proofSlot } from '../actions/handover';
+import { joined } from '../wording';
+
+function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
+  const { signature, odometer_km, note, photo_ids, missing_photo_ids } = proof;
+  const format = useTimeFormat(zone);
+  const onThisDevice = useQueue().flatMap(({ photos }) => photos.map(({ id }) => id));
+  const viewable = photo_ids.filter((id) => !missing_photo_ids.includes(id) || onThisDevice.includes(id));
+  return (
+    <Card>
+      <PhotoStrip ids={viewable} />
+      {missing_photo_ids.length > 0 && (
+        <Notice tone="moving" icon="cloud-upload-outline" message={`${plural(missing_photo_ids.length, 'photo')} still to be uploaded`} />
+      )}
+      {signature && <SignOffView signOff={signature} />}
+      {odometer_km !== null && <Text style={text.body}>Odometer {formatKm(odometer_km)}</Text>}
+      {note && <Text selectable style={text.body}>{note}</Text>}
+      <Text style={text.muted}>{joined(proof.recorded_by_name, format.dateTime(proof.created_at))}</Text>
+    </Card>
+  );
+}
+
+/** Each handover's proof, and any that was begun on this device and not sent. */
+export function Proofs({ transport }: { transport: TransportDetail }): ReactNode {
+  const drafts = useDrafts();
+  return HANDOVERS.map((handover) => {
+    const proof = transport.proofs.find((stored) => stored.handover === handover);
+    const draft = drafts.find(({ slot }) => slot === proofSlot(transport, handover));
+    if (!proof && !draft) return null;
+    return (
+      <Section key={handover} title={`Proof of ${handover}`}>
+        {proof && <ProofCard proof={proof} zone={transport.timezone} />}
+        {draft && <DraftCard draft={draft} />}
+      </Section>
+    );
+  });
+}

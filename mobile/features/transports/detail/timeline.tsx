@@ -1,0 +1,88 @@
+import type { Activity } from '@yardline/domain/activity';
+import type { Transport } from '@yardline/domain/transport';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Icon, type IconName } from '@/components/icon';
+import { Loaded } from '@/components/loaded';
+import { ShowMore } from '@/components/paged-list';
+import { Rows } from '@/components/rows';
+import { Section } from '@/components/section';
+import { color, radius, space, text } from '@/constants/theme';
+import { useActivityInfiniteQuery } from '@/features/activity/api';
+import type { TimeFormat } from '@/format/time';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { itemsOf } from '@/store/api';
+import { changeInWords, joined } from '../wording';
+
+const MARKS: Record<string, { name: IconName; tint?: string }> = {
+  created: { name: 'add-circle-outline' },
+  status_changed: { name: 'arrow-forward-circle', tint: color.moving },
+  assigned: { name: 'people-outline' },
+  withdrawn: { name: 'people-outline' },
+  confirmed: { name: 'checkmark-circle', tint: color.success },
+  declined: { name: 'close-circle', tint: color.danger },
+  commented: { name: 'chatbubble', tint: color.accent },
+  problem_reported: { name: 'warning', tint: color.warning },
+  problem_resolved: { name: 'checkmark-done', tint: color.success },
+  proof_added: { name: 'camera-outline' },
+};
+
+/** A step that was entered this much after it happened shows both times. */
+const LATE_ENTRY_MS = 5 * 60_000;
+
+function Entry({ entry, format }: { entry: Activity; format: TimeFormat }): ReactNode {
+  const { action, summary, changes, note, actor_name, occurred_at, created_at } = entry;
+  const wasEnteredLater = Date.parse(created_at) - Date.parse(occurred_at) > LATE_ENTRY_MS;
+  return (
+    <View style={styles.entry}>
+      <Icon size={20} {...(MARKS[action] ?? { name: 'create-outline' })} />
+      <View style={styles.words}>
+        {action !== 'commented' && <Text style={text.strong}>{summary}</Text>}
+        {changes.map((change) => (
+          <Text key={change.field} style={styles.change}>{changeInWords(change)}</Text>
+        ))}
+        {note ? <Text selectable style={[text.body, styles.note]}>{note}</Text> : null}
+        <Text style={text.muted}>
+          {joined(actor_name, format.dateTime(occurred_at), wasEnteredLater && `entered ${format.dateTime(created_at)}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function Timeline({ transport }: { transport: Transport }): ReactNode {
+  const activity = useActivityInfiniteQuery({ target_type: 'transport', target_id: transport.id, limit: 20 });
+  const format = useTimeFormat(transport.timezone);
+  return (
+    <Section title="Timeline">
+      <Loaded query={activity}>
+        {(data) => (
+          <View testID="timeline">
+            <Rows>
+              {itemsOf(data).map((entry) => (
+                <Entry key={entry.id} entry={entry} format={format} />
+              ))}
+            </Rows>
+          </View>
+        )}
+      </Loaded>
+      <ShowMore query={activity} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
+  words: { flex: 1, gap: 2 },
+  change: { color: color.mutedBright, fontSize: 14 },
+  note: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginVertical: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+    backgroundColor: color.raised,
+  },
+});

@@ -1,0 +1,119 @@
+import { TRANSPORT_TYPE_LABELS, type TransportDetail } from '@yardline/domain/transport';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { goBack } from '@/components/header';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { Touchable } from '@/components/touchable';
+import { VehicleTitle } from '@/components/vehicle-title';
+import { hrefOf } from '@/constants/links';
+import { color, size, space } from '@/constants/theme';
+import { QueuedBadge } from '@/features/sync/queued-badge';
+import { useWide } from '@/hooks/use-wide';
+import { api } from '@/store/api';
+import { useAppDispatch, useMay, useOnline, useProfile } from '@/store/hooks';
+import { mainDeed, StepButton } from '../actions/step-button';
+import { useTransportActions, type Deed, type TransportActions } from '../actions/use-transport-actions';
+import { useTransportQuery } from '../api';
+import { Flags, TransportStatusTag } from '../transport-parts';
+import { Facts } from './facts';
+import { MoreActions } from './more-actions';
+import { Progress } from './progress';
+import { Proofs } from './proofs';
+import { Timeline } from './timeline';
+
+function Detail({ transport, actions }: { transport: TransportDetail; actions: TransportActions }): ReactNode {
+  const { id, number, type, status, vehicle, flags } = transport;
+  const dispatch = useAppDispatch();
+  const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
+  const deed = mainDeed(transport, useProfile().role);
+  const start = (chosen: Deed): Promise<void> => actions.start(chosen, transport);
+  const title = (
+    <VehicleTitle large vehicle={vehicle}>
+      <TransportStatusTag status={status} />
+    </VehicleTitle>
+  );
+  return (
+    <Screen
+      title={`${number} · ${TRANSPORT_TYPE_LABELS[type]}`}
+      backTo="/planning"
+      wide={wide}
+      onRefresh={() => dispatch(api.util.invalidateTags(['Transport', 'Activity']))}
+      tools={
+        <>
+          <QueuedBadge />
+          {transport.actions.includes('edit') && (
+            <IconButton icon="create-outline" label="Edit" tint={color.text} disabled={!online} onPress={() => router.push(`/transports/${id}/edit`)} />
+          )}
+        </>
+      }
+      actions={
+        deed && (
+          <>
+            {deed === 'confirm' && <Button needsConnection size="large" variant="outlined" label="Decline" onPress={() => start('decline')} />}
+            <StepButton large transport={transport} actions={actions} />
+          </>
+        )
+      }
+    >
+      <View style={[styles.columns, wide && styles.sideBySide]}>
+        <View style={[styles.column, wide && styles.half]}>
+          {mayOpenVehicle ? (
+            <Touchable
+              accessibilityHint="Opens the vehicle"
+              onPress={() => router.push(hrefOf('vehicle', transport.vehicle_id))}
+              style={styles.vehicle}
+            >
+              {title}
+            </Touchable>
+          ) : (
+            title
+          )}
+          {flags.length > 0 && (
+            <Card style={styles.flags}>
+              <Flags transport={transport} />
+              {transport.actions.includes('resolve_problem') && (
+                <Button needsConnection size="small" variant="outlined" label="Resolve problem" onPress={() => start('resolve_problem')} />
+              )}
+            </Card>
+          )}
+          <Facts transport={transport} start={start} />
+          {!wide && <Progress transport={transport} />}
+          <MoreActions transport={transport} start={start} />
+          <Proofs transport={transport} />
+        </View>
+        <View style={[styles.column, wide && styles.half]}>
+          {wide && <Progress transport={transport} />}
+          <Timeline transport={transport} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+export function TransportScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isCarrier = useProfile().role === 'external';
+  // A carrier can no longer read a job that it has declined.
+  const actions = useTransportActions(isCarrier ? () => goBack('/') : undefined);
+  return (
+    <>
+      <Loaded query={useTransportQuery(id)} screen={{ title: 'Transport', backTo: '/planning' }}>
+        {(transport) => <Detail transport={transport} actions={actions} />}
+      </Loaded>
+      {actions.sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { gap: space.card },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  column: { gap: space.card },
+  half: { flex: 1 },
+  vehicle: { minHeight: size.target, justifyContent: 'center', marginVertical: -space.sm },
+  flags: { borderColor: color.warning },
+});

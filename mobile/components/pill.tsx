@@ -14,15 +14,24 @@ interface PillProps {
   /** An applied filter, which a tap takes off. */
   removable?: boolean;
   disabled?: boolean;
+  accessibilityLabel?: string;
 }
 
-export function Pill({ label, selected, tone = 'accent', icon, removable, ...props }: PillProps): ReactNode {
+export function Pill({
+  label,
+  selected,
+  tone = 'accent',
+  icon,
+  removable,
+  accessibilityLabel,
+  ...props
+}: PillProps): ReactNode {
   const filled = selected || removable;
   const ink = filled ? color.onFill : color.text;
   return (
     <Touchable
       {...props}
-      aria-label={removable ? `Remove ${label}` : label}
+      aria-label={accessibilityLabel ?? (removable ? `Remove ${label}` : label)}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={[styles.pill, filled && { backgroundColor: toneColor[tone] }]}

@@ -14,6 +14,8 @@ interface FormProps<Values extends FieldValues, Output> {
   /** Saves, then leaves. What it throws is shown, and the form keeps its values. */
   onSubmit: (values: Output) => Promise<unknown>;
   submitLabel?: string;
+  /** Stands over the button, where it cannot scroll out of sight. */
+  note?: ReactNode;
   children: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   onSubmit,
   submitLabel = 'Save',
+  note,
   secondAction,
   ...screen
 }: FormProps<Values, Output> & HeaderProps & { secondAction?: ReactNode }): ReactNode {
@@ -29,7 +32,12 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <Screen
       {...screen}
-      actionsNote={failure && <Notice tone="danger" message={failure} />}
+      actionsNote={
+        <>
+          {note}
+          {failure && <Notice tone="danger" message={failure} />}
+        </>
+      }
       actions={
         <>
           {secondAction}
@@ -44,6 +52,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   form,
   onSubmit,
   submitLabel = 'Save',
+  note,
   danger,
   onClose,
   ...sheet
@@ -58,6 +67,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       onClose={close}
       footer={
         <>
+          {note}
           {failure && <Notice tone="danger" message={failure} />}
           <Button needsConnection danger={danger} label={submitLabel} busy={busy} onPress={submit} />
         </>

@@ -10,11 +10,8 @@ export function VehicleSections({ vehicle }: { vehicle: Vehicle }): ReactNode {
   return (
     <>
       <VehicleInspections vehicleId={vehicle.id} />
-
       <VehicleTransports vehicleId={vehicle.id} />
-
       <VehicleOrders vehicleId={vehicle.id} />
-
       <ActivityList type="vehicle" id={vehicle.id} />
     </>
   );

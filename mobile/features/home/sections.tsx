@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Drafts } from '@/features/inspections/sections';
 import { PartnerWork } from '@/features/orders/sections';
+import { CarrierJobs } from '@/features/transports/carrier-jobs';
 import { Arrivals } from '@/features/yard/arrivals';
 
 /** Home's sections, top to bottom. Each decides who sees it, and draws nothing when it has nothing to show. */
@@ -8,11 +9,8 @@ export function HomeSections(): ReactNode {
   return (
     <>
       <Drafts />
-
       <Arrivals />
-
-      {/* a carrier's jobs */}
-
+      <CarrierJobs />
       <PartnerWork />
     </>
   );

@@ -27,7 +27,11 @@ import { arrival, joined, streetOf } from './wording';
 function Stop({ job, end, isNext }: { job: Transport; end: TransportEnd; isNext: boolean }): ReactNode {
   return (
     <View style={layout.row}>
-      <Icon name={end === 'from' ? 'ellipse-outline' : 'location'} size={16} tint={isNext ? color.accent : color.muted} />
+      <Icon
+        name={end === 'from' ? 'ellipse-outline' : 'location'}
+        size={16}
+        tint={isNext ? color.accent : color.muted}
+      />
       <Text style={[isNext ? text.body : text.muted, layout.fill]}>
         {[placeName(job, end), streetOf(job, end)].filter(Boolean).join(', ')}
       </Text>
@@ -101,7 +105,10 @@ function Jobs(): ReactNode {
       {jobs.length > 0 && (
         <Section
           title="Your transports"
-          action={{ label: 'See all', onPress: () => router.navigate('/planning?segment=transports&filter=open') }}
+          action={{
+            label: 'See all',
+            onPress: () => router.navigate('/planning?segment=transports&filter=open'),
+          }}
         >
           {jobs.map((job) => (
             <JobCard key={job.id} job={job} actions={actions} />

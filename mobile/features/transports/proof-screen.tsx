@@ -73,7 +73,11 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
   const [save, saving] = useAction(
     async () => {
       const photo_ids = draft.photos.map((photo) => photo.id);
-      const { data, error } = schema.safeParse({ ...draft.form, photo_ids, ...(hasHappened && { occurred_at: null }) });
+      const { data, error } = schema.safeParse({
+        ...draft.form,
+        photo_ids,
+        ...(hasHappened && { occurred_at: null }),
+      });
       if (error) {
         const fields = error.issues.map(({ path, message }) => [path[0], message]).reverse();
         return refuse('Check the marked fields.', Object.fromEntries(fields));
@@ -92,7 +96,8 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
 
   const [discard] = useAction(async () => {
     const message = 'Its signature and photos have not been sent, and will be gone.';
-    if (!(await confirm({ title: 'Discard this proof?', message, confirmLabel: 'Discard', danger: true }))) return;
+    if (!(await confirm({ title: 'Discard this proof?', message, confirmLabel: 'Discard', danger: true })))
+      return;
     await draft.discard();
     goBack(detail);
   });
@@ -120,7 +125,11 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
       {draft.ready ? (
         <>
           <PhotoField draft={draft} label="Photos (optional)" error={errors.photo_ids} />
-          <SignOffField value={draft.form.signature} onChange={(signature) => change({ signature })} error={errors.signature} />
+          <SignOffField
+            value={draft.form.signature}
+            onChange={(signature) => change({ signature })}
+            error={errors.signature}
+          />
           <NumberBox
             label="Odometer in km (optional)"
             hint="A record only: it does not change the vehicle's mileage."

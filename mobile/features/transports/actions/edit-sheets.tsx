@@ -39,7 +39,13 @@ function EditSheet({ transport, done, extra, children, ...sheet }: EditSheetProp
 
 export function ScheduleSheet(props: ActionSheetProps): ReactNode {
   return (
-    <EditSheet {...props} title="Who drives it?" submitLabel="Schedule" done="scheduled" extra={() => ({ status: 'scheduled' })}>
+    <EditSheet
+      {...props}
+      title="Who drives it?"
+      submitLabel="Schedule"
+      done="scheduled"
+      extra={() => ({ status: 'scheduled' })}
+    >
       <CarrierField />
     </EditSheet>
   );
@@ -58,7 +64,11 @@ export function ReassignSheet(props: ActionSheetProps): ReactNode {
     >
       <CarrierField
         none={status === 'requested' ? 'None yet' : undefined}
-        hint={carrier_name ? `If you choose another, ${carrier_name} is told that the job is withdrawn.` : undefined}
+        hint={
+          carrier_name
+            ? `If you choose another, ${carrier_name} is told that the job is withdrawn.`
+            : undefined
+        }
       />
     </EditSheet>
   );
@@ -77,7 +87,14 @@ export function DriverSheet(props: ActionSheetProps): ReactNode {
     <EditSheet {...props} title="Driver and ETA" submitLabel="Save" done="updated">
       {({ control }) => (
         <>
-          <DateField clearable control={control} name="eta" label="ETA" mode="datetime" zone={props.transport.timezone} />
+          <DateField
+            clearable
+            control={control}
+            name="eta"
+            label="ETA"
+            mode="datetime"
+            zone={props.transport.timezone}
+          />
           <TextField nullable control={control} name="driver_name" label="Driver" autoCapitalize="words" />
           <TextField nullable control={control} name="driver_phone" label="Driver's phone" inputMode="tel" />
           <TextField nullable control={control} name="truck" label="Truck" autoCorrect={false} />

@@ -16,7 +16,11 @@ import { Subject, type ActionSheetProps } from './subject';
 const schema = z.object({ occurred_at: actualTimeField });
 
 /** Loading and delivery cannot be taken back, so each takes this second tap. */
-export function HandoverSheet({ transport, handover, onClose }: ActionSheetProps & { handover: Handover }): ReactNode {
+export function HandoverSheet({
+  transport,
+  handover,
+  onClose,
+}: ActionSheetProps & { handover: Handover }): ReactNode {
   const { status, done } = HANDOVER_STEPS[handover];
   const [edit] = useEditTransportMutation();
   const form = useSchemaForm(schema, { occurred_at: null });
@@ -45,7 +49,12 @@ export function HandoverSheet({ transport, handover, onClose }: ActionSheetProps
       }
     >
       <Subject transport={transport} />
-      <ActualTimeField value={field.value} onChange={field.onChange} zone={transport.timezone} error={fieldState.error?.message} />
+      <ActualTimeField
+        value={field.value}
+        onChange={field.onChange}
+        zone={transport.timezone}
+        error={fieldState.error?.message}
+      />
       <Button variant="outlined" icon="camera-outline" label="Add signature or photos" onPress={addProof} />
     </Sheet>
   );

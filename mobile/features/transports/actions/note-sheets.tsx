@@ -1,5 +1,11 @@
 import { SNAG_LABELS } from '@yardline/domain/transport';
-import { commentInput, declineInput, resolutionInput, snagInput, transportPatch } from '@yardline/domain/transport-input';
+import {
+  commentInput,
+  declineInput,
+  resolutionInput,
+  snagInput,
+  transportPatch,
+} from '@yardline/domain/transport-input';
 import type { ReactNode } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
@@ -26,7 +32,14 @@ interface NoteSheetProps<Values extends FieldValues, Output> extends ActionSheet
 }
 
 function NoteSheet<Values extends FieldValues, Output extends FieldValues>({
-  transport, schema, initial, field, send, done, children, ...sheet
+  transport,
+  schema,
+  initial,
+  field,
+  send,
+  done,
+  children,
+  ...sheet
 }: NoteSheetProps<Values, Output>): ReactNode {
   const form = useSchemaForm(schema, initial);
   return (
@@ -58,7 +71,11 @@ export function CommentSheet(props: ActionSheetProps): ReactNode {
       submitLabel="Send"
       schema={commentInput}
       initial={{ id: newId(), note: '' }}
-      field={{ name: 'note', label: 'Your comment', hint: toldTo(carrier_name && `${org_name} and ${carrier_name}`) }}
+      field={{
+        name: 'note',
+        label: 'Your comment',
+        hint: toldTo(carrier_name && `${org_name} and ${carrier_name}`),
+      }}
       send={(body) => report({ id, path: 'comments', body }).unwrap()}
       done="Comment added"
     />
@@ -78,7 +95,9 @@ export function ProblemSheet(props: ActionSheetProps): ReactNode {
       send={(body) => report({ id: props.transport.id, path: 'problems', body }).unwrap()}
       done="Problem reported"
     >
-      {({ control }) => <OptionsField control={control} name="kind" label="What is wrong?" choices={choicesOf(SNAG_LABELS)} />}
+      {({ control }) => (
+        <OptionsField control={control} name="kind" label="What is wrong?" choices={choicesOf(SNAG_LABELS)} />
+      )}
     </NoteSheet>
   );
 }
@@ -99,7 +118,10 @@ export function ResolveSheet(props: ActionSheetProps): ReactNode {
   );
 }
 
-export function DeclineSheet({ onDeclined, ...props }: ActionSheetProps & { onDeclined?: () => void }): ReactNode {
+export function DeclineSheet({
+  onDeclined,
+  ...props
+}: ActionSheetProps & { onDeclined?: () => void }): ReactNode {
   const [report] = useReportOnTransportMutation();
   const { id, number, org_name } = props.transport;
   return (

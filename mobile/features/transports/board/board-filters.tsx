@@ -1,4 +1,8 @@
-import { OPEN_TRANSPORT_STATUSES, TRANSPORT_STATUS_LABELS, TRANSPORT_TYPE_LABELS } from '@yardline/domain/transport';
+import {
+  OPEN_TRANSPORT_STATUSES,
+  TRANSPORT_STATUS_LABELS,
+  TRANSPORT_TYPE_LABELS,
+} from '@yardline/domain/transport';
 import type { BoardCounts } from '@yardline/domain/transport-board';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,12 +51,20 @@ interface BoardSheetProps {
 
 function BoardSheet({ filters, selectors, onApply, onClose }: BoardSheetProps): ReactNode {
   const [draft, setDraft] = useState(filters);
-  const set = (name: keyof BoardFilters) => (value: string | null) => setDraft({ ...draft, [name]: value ?? undefined });
+  const set = (name: keyof BoardFilters) => (value: string | null) =>
+    setDraft({ ...draft, [name]: value ?? undefined });
   return (
     <FilterSheet onClose={onClose} onClear={() => onApply({})} onApply={() => onApply(draft)}>
       <DateBox clearable mode="date" label="Day" value={draft.day} onChange={set('day')} />
       {selectors.map(({ name, label, choices }) => (
-        <Select key={name} label={label} none={`Any ${label.toLowerCase()}`} choices={choices} value={draft[name]} onChange={set(name)} />
+        <Select
+          key={name}
+          label={label}
+          none={`Any ${label.toLowerCase()}`}
+          choices={choices}
+          value={draft[name]}
+          onChange={set(name)}
+        />
       ))}
     </FilterSheet>
   );
@@ -66,19 +78,31 @@ interface BoardControlsProps {
   children?: ReactNode;
 }
 
-export function BoardControls({ view: { scope, filters, q }, counts, onChange, children }: BoardControlsProps): ReactNode {
+export function BoardControls({
+  view: { scope, filters, q },
+  counts,
+  onChange,
+  children,
+}: BoardControlsProps): ReactNode {
   const [sheetOpen, setSheetOpen] = useState(false);
   const selectors = useSelectors();
   const format = useTimeFormat();
-  const counted = (label: string, count?: number): string => (count === undefined ? label : `${label} ${formatCount(count)}`);
+  const counted = (label: string, count?: number): string =>
+    count === undefined ? label : `${label} ${formatCount(count)}`;
 
   // An open status by itself has a pill of its own.
-  const statusPill = scope === 'all' && !filters.day ? OPEN_TRANSPORT_STATUSES.find((status) => status === filters.status) : undefined;
+  const statusPill =
+    scope === 'all' && !filters.day
+      ? OPEN_TRANSPORT_STATUSES.find((status) => status === filters.status)
+      : undefined;
   const applied = [
     ...(filters.day ? [{ name: 'day', label: format.day(filters.day) }] : []),
     ...selectors
       .filter(({ name }) => filters[name] && !(name === 'status' && statusPill))
-      .map(({ name, label, choices }) => ({ name, label: choices.find(({ value }) => value === filters[name])?.label ?? label })),
+      .map(({ name, label, choices }) => ({
+        name,
+        label: choices.find(({ value }) => value === filters[name])?.label ?? label,
+      })),
   ];
   const show = (chosen: Scope, status?: BoardFilters['status']): void =>
     onChange({ scope: chosen, filters: { ...filters, status, day: undefined } });
@@ -87,7 +111,11 @@ export function BoardControls({ view: { scope, filters, q }, counts, onChange, c
     <>
       <View style={styles.tools}>
         <View style={layout.fill}>
-          <SearchBox placeholder="Plate, number, address" initial={q} onSearch={(typed) => onChange({ q: typed })} />
+          <SearchBox
+            placeholder="Plate, number, address"
+            initial={q}
+            onSearch={(typed) => onChange({ q: typed })}
+          />
         </View>
         <IconButton
           icon="options-outline"
@@ -100,7 +128,12 @@ export function BoardControls({ view: { scope, filters, q }, counts, onChange, c
       </View>
       <PillRow>
         {applied.map(({ name, label }) => (
-          <Pill key={name} removable label={label} onPress={() => onChange({ filters: { ...filters, [name]: undefined } })} />
+          <Pill
+            key={name}
+            removable
+            label={label}
+            onPress={() => onChange({ filters: { ...filters, [name]: undefined } })}
+          />
         ))}
         {(['attention', 'today', 'open'] as const).map((name) => (
           <Pill
@@ -120,7 +153,11 @@ export function BoardControls({ view: { scope, filters, q }, counts, onChange, c
             onPress={() => show('all', status)}
           />
         ))}
-        <Pill label={SCOPE_LABELS.all} selected={scope === 'all' && !filters.status && !filters.day} onPress={() => show('all')} />
+        <Pill
+          label={SCOPE_LABELS.all}
+          selected={scope === 'all' && !filters.status && !filters.day}
+          onPress={() => show('all')}
+        />
       </PillRow>
       {sheetOpen && (
         <BoardSheet

@@ -1,7 +1,12 @@
 import { isOpen } from '@yardline/domain/transport';
 import type { BoardQuery } from '@yardline/domain/transport-board';
 
-export const SCOPE_LABELS = { attention: 'Needs attention', today: 'Today', open: 'Open', all: 'All' } as const;
+export const SCOPE_LABELS = {
+  attention: 'Needs attention',
+  today: 'Today',
+  open: 'Open',
+  all: 'All',
+} as const;
 export type Scope = keyof typeof SCOPE_LABELS;
 
 export type BoardFilters = Pick<BoardQuery, 'status' | 'day' | 'type' | 'location_id' | 'carrier_org_id'>;

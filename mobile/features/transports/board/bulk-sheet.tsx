@@ -40,7 +40,11 @@ interface BulkSheetProps {
 }
 
 /** Asks for what a change to several transports needs, then shows how each of them fared. */
-export function BulkSheet({ deed: { label, done, needs, status }, transports, onClose }: BulkSheetProps): ReactNode {
+export function BulkSheet({
+  deed: { label, done, needs, status },
+  transports,
+  onClose,
+}: BulkSheetProps): ReactNode {
   const [editAll] = useEditTransportsMutation();
   const carriers = useCarriers();
   const [carrier, setCarrier] = useState<string | null>(null);
@@ -53,7 +57,8 @@ export function BulkSheet({ deed: { label, done, needs, status }, transports, on
   const [send, sending] = useAction(
     async () => {
       const moment = actualTimeField.safeParse(time);
-      const gap = moment.error?.issues[0]?.message ?? (!status && !carrier ? 'Choose who drives them' : undefined);
+      const gap =
+        moment.error?.issues[0]?.message ?? (!status && !carrier ? 'Choose who drives them' : undefined);
       setError(gap);
       setFailure(undefined);
       if (gap) return;
@@ -71,7 +76,11 @@ export function BulkSheet({ deed: { label, done, needs, status }, transports, on
 
   return (
     <Sheet
-      title={failedIds ? `${done} ${transports.length - failedIds.length} of ${transports.length}` : `${label} ${count}`}
+      title={
+        failedIds
+          ? `${done} ${transports.length - failedIds.length} of ${transports.length}`
+          : `${label} ${count}`
+      }
       onClose={close}
       footer={
         <>

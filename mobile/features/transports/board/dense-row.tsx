@@ -43,8 +43,14 @@ export function DenseRow({ transport, tick, action }: DenseRowProps): ReactNode 
           <Flags transport={transport} />
         </View>
         <View style={styles.carrier}>
-          <Text style={styles.plain} numberOfLines={1}>{counterpart.value}</Text>
-          {crew ? <Text style={text.caption} numberOfLines={1}>{crew}</Text> : null}
+          <Text style={styles.plain} numberOfLines={1}>
+            {counterpart.value}
+          </Text>
+          {crew ? (
+            <Text style={text.caption} numberOfLines={1}>
+              {crew}
+            </Text>
+          ) : null}
         </View>
         <View style={styles.status}>
           <TransportStatusTag status={status} />

@@ -16,11 +16,20 @@ export function EmptyBoard({ view, onWiden }: { view: BoardView; onWiden: () => 
   const { scope, filters, q } = view;
   const isFiltered = Object.values(filters).some(Boolean);
   const widen = (scope !== 'all' || isFiltered) && (
-    <Button size="small" variant="outlined" label={q ? 'Search all transports' : 'Show all transports'} onPress={onWiden} />
+    <Button
+      size="small"
+      variant="outlined"
+      label={q ? 'Search all transports' : 'Show all transports'}
+      onPress={onWiden}
+    />
   );
   if (q || isFiltered) {
     return (
-      <EmptyState icon="search" title="No transport matches" message="Search finds a number, plate, VIN or address.">
+      <EmptyState
+        icon="search"
+        title="No transport matches"
+        message="Search finds a number, plate, VIN or address."
+      >
         {widen}
       </EmptyState>
     );

@@ -13,8 +13,18 @@ export interface TickProps {
 /** A checkbox that stands beside what it selects. */
 export function Tick({ label, checked, onPress }: TickProps): ReactNode {
   return (
-    <Touchable role="checkbox" aria-checked={checked} aria-label={label} onPress={onPress} style={styles.tick}>
-      <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} tint={checked ? color.accent : color.mutedBright} />
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.tick}
+    >
+      <Icon
+        name={checked ? 'checkbox' : 'square-outline'}
+        size={24}
+        tint={checked ? color.accent : color.mutedBright}
+      />
     </Touchable>
   );
 }

@@ -43,7 +43,10 @@ function BookingForm({ initial, opensResult }: BookingFormProps): ReactNode {
 
   const { submit, busy, failure, unsaved } = useSubmit(form, async (values) => {
     const status = wanted.current;
-    const { items } = await withConfirmation((confirm) => book({ ...values, status, confirm }).unwrap(), 'Book anyway');
+    const { items } = await withConfirmation(
+      (confirm) => book({ ...values, status, confirm }).unwrap(),
+      'Book anyway',
+    );
     const only = items.length === 1 ? items[0] : undefined;
     toast.success(`${only?.number ?? `${items.length} transports`} ${status}`);
     if (only && opensResult) router.replace(hrefOf('transport', only.id));
@@ -55,7 +58,13 @@ function BookingForm({ initial, opensResult }: BookingFormProps): ReactNode {
     wanted.current = status;
     setPressed(status);
     await submit();
-    const firstFields = ['vehicles', 'from_address', 'to_address', 'from_location_id', 'to_location_id'] as const;
+    const firstFields = [
+      'vehicles',
+      'from_address',
+      'to_address',
+      'from_location_id',
+      'to_location_id',
+    ] as const;
     if (firstFields.some((field) => form.getFieldState(field).invalid)) scroll.current?.scrollTo({ y: 0 });
   }
 

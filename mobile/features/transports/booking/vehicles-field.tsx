@@ -23,7 +23,8 @@ export function VehiclesField(): ReactNode {
   const pickedIds = field.value.map(({ vehicle_id }) => vehicle_id);
   const error = fieldState.error?.message;
 
-  const remove = (id: string): void => field.onChange(field.value.filter(({ vehicle_id }) => vehicle_id !== id));
+  const remove = (id: string): void =>
+    field.onChange(field.value.filter(({ vehicle_id }) => vehicle_id !== id));
 
   function pick(vehicle: Vehicle): void {
     if (pickedIds.includes(vehicle.id)) return remove(vehicle.id);
@@ -41,7 +42,11 @@ export function VehiclesField(): ReactNode {
         {field.value.map(({ vehicle_id, vehicle }) => (
           <View key={vehicle_id} style={styles.vehicle}>
             <VehicleTitle vehicle={vehicle}>
-              <IconButton icon="close-circle" label={`Remove ${callSign(vehicle)}`} onPress={() => remove(vehicle_id)} />
+              <IconButton
+                icon="close-circle"
+                label={`Remove ${callSign(vehicle)}`}
+                onPress={() => remove(vehicle_id)}
+              />
             </VehicleTitle>
           </View>
         ))}

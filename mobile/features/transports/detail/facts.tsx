@@ -27,8 +27,14 @@ function Place({ transport, end }: { transport: Transport; end: TransportEnd }):
   return (
     <DetailRow label={end === 'from' ? 'From' : 'To'}>
       <View style={styles.lines}>
-        <Text selectable style={[text.strong, styles.right]}>{placeName(transport, end)}</Text>
-        {aside ? <Text selectable style={[text.muted, styles.right]}>{aside}</Text> : null}
+        <Text selectable style={[text.strong, styles.right]}>
+          {placeName(transport, end)}
+        </Text>
+        {aside ? (
+          <Text selectable style={[text.muted, styles.right]}>
+            {aside}
+          </Text>
+        ) : null}
         {phone && <CallLink name={name} phone={phone} />}
       </View>
     </DetailRow>
@@ -54,8 +60,15 @@ function Changeable({ label, value, onChange }: ChangeableProps): ReactNode {
   );
 }
 
-export function Facts({ transport, start }: { transport: Transport; start: (deed: Deed) => unknown }): ReactNode {
-  const { status, actions, window_start, window_end, driver_name, driver_phone, truck, eta, notes } = transport;
+export function Facts({
+  transport,
+  start,
+}: {
+  transport: Transport;
+  start: (deed: Deed) => unknown;
+}): ReactNode {
+  const { status, actions, window_start, window_end, driver_name, driver_phone, truck, eta, notes } =
+    transport;
   const format = useTimeFormat(transport.timezone);
   const counterpart = useCounterpart(transport);
   const mayEdit = actions.includes('edit');
@@ -65,7 +78,11 @@ export function Facts({ transport, start }: { transport: Transport; start: (deed
     <Rows>
       <Place transport={transport} end="from" />
       <Place transport={transport} end="to" />
-      <Changeable label="Window" value={format.window(window_start, window_end)} onChange={mayEdit && (() => start('reschedule'))} />
+      <Changeable
+        label="Window"
+        value={format.window(window_start, window_end)}
+        onChange={mayEdit && (() => start('reschedule'))}
+      />
       <Changeable
         label={counterpart.label}
         value={counterpart.value === '—' ? null : counterpart.value}
@@ -77,12 +94,16 @@ export function Facts({ transport, start }: { transport: Transport; start: (deed
           <CallLink name={null} phone={driver_phone} />
         </DetailRow>
       )}
-      {isOpen(status) && (eta || setDriver) && <Changeable label="ETA" value={eta && format.dateTime(eta)} onChange={setDriver} />}
+      {isOpen(status) && (eta || setDriver) && (
+        <Changeable label="ETA" value={eta && format.dateTime(eta)} onChange={setDriver} />
+      )}
       <DetailRow label="VIN" value={transport.vehicle.vin} />
       {notes && (
         <View style={styles.notes}>
           <Text style={text.muted}>Notes for the driver</Text>
-          <Text selectable style={text.body}>{notes}</Text>
+          <Text selectable style={text.body}>
+            {notes}
+          </Text>
         </View>
       )}
     </Rows>
@@ -92,6 +113,13 @@ export function Facts({ transport, start }: { transport: Transport; start: (deed
 const styles = StyleSheet.create({
   lines: { flex: 1, alignItems: 'flex-end' },
   right: { flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
-  call: { ...layout.row, maxWidth: '100%', gap: 6, minHeight: size.target, marginVertical: -space.sm, marginTop: -2 },
+  call: {
+    ...layout.row,
+    maxWidth: '100%',
+    gap: 6,
+    minHeight: size.target,
+    marginVertical: -space.sm,
+    marginTop: -2,
+  },
   notes: { gap: 2, paddingVertical: space.md },
 });

@@ -17,7 +17,9 @@ export interface Milestone {
 export function milestonesOf(transport: TransportDetail, format: TimeFormat): Milestone[] {
   const { created_at, scheduled_at, confirmed_at, loaded_at, delivered_at, cancelled_at, eta } = transport;
   const step = (title: string, at: string | null, plan: string, ...notes: (string | null)[]): Milestone =>
-    at ? { title, state: 'reached', detail: joined(format.dateTime(at), ...notes) } : { title, state: 'ahead', detail: plan };
+    at
+      ? { title, state: 'reached', detail: joined(format.dateTime(at), ...notes) }
+      : { title, state: 'ahead', detail: plan };
 
   function handover(title: string, name: Handover, at: string | null, plan: string): Milestone {
     const proof = transport.proofs.find((stored) => stored.handover === name);
@@ -38,13 +40,25 @@ export function milestonesOf(transport: TransportDetail, format: TimeFormat): Mi
   const steps = [
     step('Requested', created_at, ''),
     step('Scheduled', scheduled_at, 'Not yet', driverOf(transport)),
-    ...(confirmed_at || awaitsConfirmation ? [step('Confirmed', confirmed_at, `Waiting for ${transport.carrier_name}`)] : []),
+    ...(confirmed_at || awaitsConfirmation
+      ? [step('Confirmed', confirmed_at, `Waiting for ${transport.carrier_name}`)]
+      : []),
     handover('Loaded', 'loading', loaded_at, `Planned from ${format.dateTime(transport.window_start)}`),
-    handover('Delivered', 'delivery', delivered_at, eta ? `Expected ${format.dateTime(eta)}` : `Planned by ${format.dateTime(transport.window_end)}`),
+    handover(
+      'Delivered',
+      'delivery',
+      delivered_at,
+      eta ? `Expected ${format.dateTime(eta)}` : `Planned by ${format.dateTime(transport.window_end)}`,
+    ),
   ];
   const reached = steps.filter(({ state }) => state === 'reached');
   if (cancelled_at) {
-    return [...reached, { ...step('Cancelled', cancelled_at, '', transport.cancel_reason), state: 'stopped' }];
+    return [
+      ...reached,
+      { ...step('Cancelled', cancelled_at, '', transport.cancel_reason), state: 'stopped' },
+    ];
   }
-  return steps.map((milestone) => (milestone === reached.at(-1) && !delivered_at ? { ...milestone, state: 'current' } : milestone));
+  return steps.map((milestone) =>
+    milestone === reached.at(-1) && !delivered_at ? { ...milestone, state: 'current' } : milestone,
+  );
 }

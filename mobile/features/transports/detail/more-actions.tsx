@@ -17,7 +17,13 @@ import type { Deed } from '../actions/use-transport-actions';
 import { useDeleteTransportMutation } from '../api';
 
 /** All that can be done besides the next step. */
-export function MoreActions({ transport, start }: { transport: Transport; start: (deed: Deed) => unknown }): ReactNode {
+export function MoreActions({
+  transport,
+  start,
+}: {
+  transport: Transport;
+  start: (deed: Deed) => unknown;
+}): ReactNode {
   const { id, number, type, status, actions, vehicle_id, carrier_name } = transport;
   const online = useOnline();
   const isCarrier = useProfile().role === 'external';
@@ -25,10 +31,13 @@ export function MoreActions({ transport, start }: { transport: Transport; start:
   const [deleteTransport] = useDeleteTransportMutation();
   const handover = handoverAt(status);
 
-  const [share, sharing] = useAction(() => downloadAndShare(`/transports/${id}/report`, `${number}.pdf`, 'application/pdf'));
+  const [share, sharing] = useAction(() =>
+    downloadAndShare(`/transports/${id}/report`, `${number}.pdf`, 'application/pdf'),
+  );
   const [remove] = useAction(async () => {
     const message = 'It leaves every list, with its timeline and proofs.';
-    if (!(await confirm({ title: `Delete ${number}?`, message, confirmLabel: 'Delete', danger: true }))) return;
+    if (!(await confirm({ title: `Delete ${number}?`, message, confirmLabel: 'Delete', danger: true })))
+      return;
     await deleteTransport(id).unwrap();
     toast.success(`${number} deleted`);
     goBack('/planning');
@@ -37,23 +46,41 @@ export function MoreActions({ transport, start }: { transport: Transport; start:
   const pill = (label: string, icon: IconName, onPress: () => unknown, disabled = !online): ReactNode => (
     <Pill label={label} icon={icon} onPress={onPress} disabled={disabled} />
   );
-  const offer = (action: TransportAction, icon: IconName, onPress: () => unknown, label = TRANSPORT_ACTION_LABELS[action]): ReactNode =>
-    actions.includes(action) && pill(label, icon, onPress);
+  const offer = (
+    action: TransportAction,
+    icon: IconName,
+    onPress: () => unknown,
+    label = TRANSPORT_ACTION_LABELS[action],
+  ): ReactNode => actions.includes(action) && pill(label, icon, onPress);
 
   return (
     <View style={layout.wrap}>
       {offer('report_problem', 'warning-outline', () => start('report_problem'))}
       {offer('comment', 'chatbubble-outline', () => start('comment'))}
-      {handover && actions.includes('add_proof') &&
-        pill(TRANSPORT_ACTION_LABELS.add_proof, 'camera-outline', () => router.push(proofHref(transport, handover)), false)}
-      {mayInspect && type === 'pickup' && isOpen(status) &&
-        pill('Inspect on arrival', 'clipboard-outline', () => router.push(`/inspect?vehicle=${vehicle_id}&transport=${id}`), false)}
+      {handover &&
+        actions.includes('add_proof') &&
+        pill(
+          TRANSPORT_ACTION_LABELS.add_proof,
+          'camera-outline',
+          () => router.push(proofHref(transport, handover)),
+          false,
+        )}
+      {mayInspect &&
+        type === 'pickup' &&
+        isOpen(status) &&
+        pill(
+          'Inspect on arrival',
+          'clipboard-outline',
+          () => router.push(`/inspect?vehicle=${vehicle_id}&transport=${id}`),
+          false,
+        )}
       {!isCarrier && offer('confirm', 'checkmark', () => start('confirm'), `Confirm for ${carrier_name}`)}
       {!isCarrier && offer('decline', 'close', () => start('decline'), 'Carrier declined')}
       {isCarrier && !actions.includes('confirm') && offer('decline', 'close', () => start('decline'))}
       {pill(sharing ? 'Preparing…' : 'Share note', 'share-outline', share, !online || sharing)}
       {mayBook && pill('Duplicate', 'copy-outline', () => router.push(`/transports/new?copy=${id}`))}
-      {mayBook && pill('Book return trip', 'return-down-back', () => router.push(`/transports/new?back=${id}`))}
+      {mayBook &&
+        pill('Book return trip', 'return-down-back', () => router.push(`/transports/new?back=${id}`))}
       {offer('cancel', 'close-circle-outline', () => start('cancel'))}
       {offer('delete', 'trash-outline', remove)}
     </View>

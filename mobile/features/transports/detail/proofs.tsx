@@ -23,11 +23,19 @@ function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
     <Card>
       <PhotoStrip ids={viewable} />
       {missing_photo_ids.length > 0 && (
-        <Notice tone="moving" icon="cloud-upload-outline" message={`${plural(missing_photo_ids.length, 'photo')} still to be uploaded`} />
+        <Notice
+          tone="moving"
+          icon="cloud-upload-outline"
+          message={`${plural(missing_photo_ids.length, 'photo')} still to be uploaded`}
+        />
       )}
       {signature && <SignOffView signOff={signature} />}
       {odometer_km !== null && <Text style={text.body}>Odometer {formatKm(odometer_km)}</Text>}
-      {note && <Text selectable style={text.body}>{note}</Text>}
+      {note && (
+        <Text selectable style={text.body}>
+          {note}
+        </Text>
+      )}
       <Text style={text.muted}>{joined(proof.recorded_by_name, format.dateTime(proof.created_at))}</Text>
     </Card>
   );

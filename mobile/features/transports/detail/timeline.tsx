@@ -39,11 +39,21 @@ function Entry({ entry, format }: { entry: Activity; format: TimeFormat }): Reac
       <View style={styles.words}>
         {action !== 'commented' && <Text style={text.strong}>{summary}</Text>}
         {changes.map((change) => (
-          <Text key={change.field} style={styles.change}>{changeInWords(change)}</Text>
+          <Text key={change.field} style={styles.change}>
+            {changeInWords(change)}
+          </Text>
         ))}
-        {note ? <Text selectable style={[text.body, styles.note]}>{note}</Text> : null}
+        {note ? (
+          <Text selectable style={[text.body, styles.note]}>
+            {note}
+          </Text>
+        ) : null}
         <Text style={text.muted}>
-          {joined(actor_name, format.dateTime(occurred_at), wasEnteredLater && `entered ${format.dateTime(created_at)}`)}
+          {joined(
+            actor_name,
+            format.dateTime(occurred_at),
+            wasEnteredLater && `entered ${format.dateTime(created_at)}`,
+          )}
         </Text>
       </View>
     </View>

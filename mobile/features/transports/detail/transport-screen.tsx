@@ -25,7 +25,13 @@ import { Progress } from './progress';
 import { Proofs } from './proofs';
 import { Timeline } from './timeline';
 
-function Detail({ transport, actions }: { transport: TransportDetail; actions: TransportActions }): ReactNode {
+function Detail({
+  transport,
+  actions,
+}: {
+  transport: TransportDetail;
+  actions: TransportActions;
+}): ReactNode {
   const { id, number, type, status, vehicle, flags } = transport;
   const dispatch = useAppDispatch();
   const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
@@ -46,14 +52,28 @@ function Detail({ transport, actions }: { transport: TransportDetail; actions: T
         <>
           <QueuedBadge />
           {transport.actions.includes('edit') && (
-            <IconButton icon="create-outline" label="Edit" tint={color.text} disabled={!online} onPress={() => router.push(`/transports/${id}/edit`)} />
+            <IconButton
+              icon="create-outline"
+              label="Edit"
+              tint={color.text}
+              disabled={!online}
+              onPress={() => router.push(`/transports/${id}/edit`)}
+            />
           )}
         </>
       }
       actions={
         deed && (
           <>
-            {deed === 'confirm' && <Button needsConnection size="large" variant="outlined" label="Decline" onPress={() => start('decline')} />}
+            {deed === 'confirm' && (
+              <Button
+                needsConnection
+                size="large"
+                variant="outlined"
+                label="Decline"
+                onPress={() => start('decline')}
+              />
+            )}
             <StepButton large transport={transport} actions={actions} />
           </>
         )
@@ -76,7 +96,13 @@ function Detail({ transport, actions }: { transport: TransportDetail; actions: T
             <Card style={styles.flags}>
               <Flags transport={transport} />
               {transport.actions.includes('resolve_problem') && (
-                <Button needsConnection size="small" variant="outlined" label="Resolve problem" onPress={() => start('resolve_problem')} />
+                <Button
+                  needsConnection
+                  size="small"
+                  variant="outlined"
+                  label="Resolve problem"
+                  onPress={() => start('resolve_problem')}
+                />
               )}
             </Card>
           )}

@@ -8,7 +8,9 @@ import { usePlan } from './plan-form';
 /** Haulage firms are usually contractors, so those come first. */
 export function useCarriers(): Choice[] {
   const partners = usePartners();
-  return choicesByName(['contractor', 'supplier'].flatMap((kind) => partners.filter(({ type }) => type === kind)));
+  return choicesByName(
+    ['contractor', 'supplier'].flatMap((kind) => partners.filter(({ type }) => type === kind)),
+  );
 }
 
 export function CarrierField({ none = OWN_DRIVER, hint }: { none?: string; hint?: string }): ReactNode {

@@ -28,7 +28,9 @@ function suggestionsFor(locations: Location[], recent: RecentPlace[]): Suggestio
     address,
     name,
   }));
-  const others = recent.filter(({ location_id }) => !location_id).map((place) => ({ ...place, name: place.address }));
+  const others = recent
+    .filter(({ location_id }) => !location_id)
+    .map((place) => ({ ...place, name: place.address }));
   return [...yards, ...others];
 }
 
@@ -58,7 +60,10 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
   /** One place's contact must not stay behind for the next, unless the user entered it. */
   function choose(place?: RecentPlace): void {
     const contact = { [nameField]: place?.contact_name ?? null, [phoneField]: place?.contact_phone ?? null };
-    change({ ...placeAt(end, place?.location_id ?? null, place?.address), ...(!contactWasTyped.current && contact) });
+    change({
+      ...placeAt(end, place?.location_id ?? null, place?.address),
+      ...(!contactWasTyped.current && contact),
+    });
   }
 
   function typeContact(field: string, value: string): void {
@@ -72,7 +77,9 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
     <View style={styles.place}>
       {locationId ? (
         <FieldFrame label={label} error={error}>
-          <View style={[inputStyles.box, inputStyles.button, styles.yard, error ? inputStyles.invalid : null]}>
+          <View
+            style={[inputStyles.box, inputStyles.button, styles.yard, error ? inputStyles.invalid : null]}
+          >
             <Icon name="business" size={20} tint={color.accent} />
             <View style={layout.fill}>
               <Text style={text.strong}>{yard?.name ?? address}</Text>

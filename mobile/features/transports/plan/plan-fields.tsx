@@ -1,4 +1,9 @@
-import { TRANSPORT_ENDS, TRANSPORT_TYPE_LABELS, typeOfMove, type TransportType } from '@yardline/domain/transport';
+import {
+  TRANSPORT_ENDS,
+  TRANSPORT_TYPE_LABELS,
+  typeOfMove,
+  type TransportType,
+} from '@yardline/domain/transport';
 import type { ReactNode } from 'react';
 import { choicesOf } from '@/components/choice';
 import { Options } from '@/components/form/options';
@@ -22,7 +27,8 @@ export function PlanFields({ noCarrierLabel }: { noCarrierLabel?: string }): Rea
 
   /** A pickup ends at the yard and a delivery starts there, so the yard changes sides with the type. */
   function chooseType(type: TransportType): void {
-    const yardIsAtWrongEnd = !isBetweenYards && plan[type === 'pickup' ? 'from_location_id' : 'to_location_id'];
+    const yardIsAtWrongEnd =
+      !isBetweenYards && plan[type === 'pickup' ? 'from_location_id' : 'to_location_id'];
     change({ type, ...(yardIsAtWrongEnd && reversedRoute(plan)) });
   }
 

@@ -29,7 +29,9 @@ export function reversedRoute(plan: PlanValues): Partial<PlanValues> {
 }
 
 /** Checks with one of the domain's schemas, but names every gap at once where that would stop at the first. */
-export function planFormSchema<Values extends PlanValues, Output>(schema: z.ZodType<Output>): z.ZodType<Output, Values> {
+export function planFormSchema<Values extends PlanValues, Output>(
+  schema: z.ZodType<Output>,
+): z.ZodType<Output, Values> {
   return z.custom<Values>().transform((values, context) => {
     const { window_start, window_end } = values;
     const gaps = {
@@ -38,7 +40,8 @@ export function planFormSchema<Values extends PlanValues, Output>(schema: z.ZodT
       ...(window_start && !window_end && { window_end: 'Enter when the window ends' }),
     };
     const parsed = schema.safeParse(values);
-    for (const [field, message] of Object.entries(gaps)) context.addIssue({ code: 'custom', path: [field], message });
+    for (const [field, message] of Object.entries(gaps))
+      context.addIssue({ code: 'custom', path: [field], message });
     for (const { path, message } of parsed.error?.issues ?? []) {
       if (values[path[0] as keyof Values] !== null) context.addIssue({ code: 'custom', path, message });
     }

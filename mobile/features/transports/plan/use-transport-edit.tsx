@@ -67,13 +67,18 @@ export function useTransportEdit(transport: Transport): TransportEdit {
       form.reset(valuesOf(latest));
       form.reset({ ...valuesOf(latest), ...entered }, { keepDefaultValues: true });
       setTheirs(changes);
-      throw new Error('Not saved: someone else changed this transport. Your input is kept; check it and save again.');
+      throw new Error(
+        'Not saved: someone else changed this transport. Your input is kept; check it and save again.',
+      );
     }
   }
 
   const meanwhile = theirs.length > 0 && (
     <View role="status">
-      <Notice icon="swap-horizontal" message={['Changed meanwhile', ...theirs.map(changeInWords)].join('\n')} />
+      <Notice
+        icon="swap-horizontal"
+        message={['Changed meanwhile', ...theirs.map(changeInWords)].join('\n')}
+      />
     </View>
   );
   return { form, save, meanwhile };

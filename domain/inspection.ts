@@ -25,14 +25,14 @@ export const STATUS_AFTER_INSPECTION = {
   return: 'returned',
 } as const satisfies Record<InspectionKind, VehicleStatus>;
 
-export const MAX_DAMAGES = 100;
+const MAX_DAMAGES = 100;
 export const DAMAGE_NEEDS_PHOTO = 'Add at least one photo of the damage';
 
 export function needsPhoto(items: readonly { rating: Rating | null | undefined }[]): boolean {
   return items.some(({ rating }) => rating === 'damage');
 }
 
-export const fuelField = wholeNumber(0, 100);
+const fuelField = wholeNumber(0, 100);
 
 export const inspectionInput = z
   .object({

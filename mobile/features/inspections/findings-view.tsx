@@ -1,4 +1,4 @@
-import { compareFindings, countNewDamage, earlierPhotoIds } from '@yardline/domain/comparison';
+import { compareFindings, countNewDamage, earlierPhotoIds, isKnownDamage } from '@yardline/domain/comparison';
 import {
   AREA_LABELS,
   RATING_LABELS,
@@ -93,12 +93,14 @@ export function Damages({ findings, previous }: FindingsProps): ReactNode {
   if (findings.damages.length + repaired.length === 0) return null;
   const earlierOf = (damage: Damage): string[] | null =>
     previous && [...new Set([...damage.earlier_photo_ids, ...earlierPhotoIds(damage, previous)])];
+  const rank = (damage: Damage): number => Number(previous !== null && isKnownDamage(damage, previous));
+  const newFirst = [...findings.damages.entries()].sort(([, a], [, b]) => rank(a) - rank(b));
   return (
     <Section title="Damage">
       {findings.damages.some(({ panel }) => panel) && (
         <DamageMap damages={findings.damages} previous={previous} />
       )}
-      {findings.damages.map((damage, index) => (
+      {newFirst.map(([index, damage]) => (
         <Card key={index}>
           <DamageTitle damage={damage} number={index + 1} previous={previous} />
           <PhotoPair earlier={earlierOf(damage)} present={damage.photo_ids} />

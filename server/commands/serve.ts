@@ -37,8 +37,14 @@ export async function serve(config: Config, isDemo: boolean): Promise<void> {
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (closing ??= shutDown()));
 
-  const lines = isDemo ? await seedDemo(running, store) : [];
-  const token = await services.accounts.setupToken();
-  if (token) lines.push(`Create the first admin at ${services.linkTo(token)}`);
-  console.log([`Yardline is running at ${url}/app/`, ...lines].join('\n'));
+  try {
+    const lines = isDemo ? await seedDemo(running, store) : [];
+    const token = await services.accounts.setupToken();
+    if (token) lines.push(`Create the first admin at ${services.linkTo(token)}`);
+    console.log([`Yardline is running at ${url}/app/`, ...lines].join('\n'));
+  } catch (error) {
+    // Otherwise a start that failed would go on listening.
+    await (closing ??= shutDown());
+    throw error;
+  }
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { color, layout, radius, space, text } from '@/constants/theme';
+import { DialogLayer } from '@/platform/dialog-layer';
 import { failureOf } from '@/store/failure';
 import { Button } from './button';
 import { shared } from './shared';
@@ -58,12 +59,7 @@ export function DialogHost(): ReactNode {
   const question = useSyncExternalStore(asked.subscribe, asked.get);
   if (!question) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={question.title}
-      onRequestClose={() => question.answer(false)}
-    >
+    <DialogLayer label={question.title} onDismiss={() => question.answer(false)}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <Text role="heading" aria-level={2} style={text.section}>
@@ -90,7 +86,7 @@ export function DialogHost(): ReactNode {
           </View>
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

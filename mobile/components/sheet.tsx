@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
+import { useModalTurn } from '@/platform/modal-turn';
 import { nameDialog } from '@/platform/name-dialog';
 import { Button, IconButton } from './button';
 import { Overlays } from './overlays';
@@ -23,7 +24,10 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
   const sheet = useRef<ActionSheetRef>(null);
   const windowHeight = useWindowDimensions().height;
   const height = windowHeight * 0.85;
-  useEffect(() => sheet.current?.show(), []);
+  const hasTurn = useModalTurn();
+  useEffect(() => {
+    if (hasTurn) sheet.current?.show();
+  }, [hasTurn]);
 
   // The library keeps the first `onRequestClose` that it gets, which would not know of anything typed since.
   const latestOnClose = useRef(onClose);

@@ -125,6 +125,15 @@ test('a small picture is not enlarged, and one outside the cache is left where i
   expect([...mockPhone.files.values()].map(({ width }) => width)).toEqual([800, 800]);
 });
 
+test('a photo counts as kept even if the system has cleared its original meanwhile', async () => {
+  const original = shoot();
+  const keeping = photoFiles.keep('one', original);
+  mockPhone.files.delete(original);
+
+  await keeping;
+  expect(await localPhotoUri('one')).not.toBeNull();
+});
+
 test('a file that is no picture is refused in words', async () => {
   await expect(photoFiles.keep('one', shoot({}))).rejects.toThrow(UNREADABLE_PICTURE);
   expect(mockPhone.held).toBe(0);

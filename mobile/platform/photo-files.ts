@@ -26,13 +26,21 @@ async function fit(sourceUri: string): Promise<string> {
   }
 }
 
+function dropOriginal(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch {
+    // The photo is safe by now, and the system clears its cache by itself.
+  }
+}
+
 export const photoFiles: PhotoFiles = {
   async keep(id, sourceUri) {
     const fitted = new File(await fit(sourceUri));
     folder().create({ idempotent: true });
     // The system may purge the cache at any time, but not the documents.
     fitted.move(fileOf(id));
-    if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
+    if (sourceUri.startsWith(Paths.cache.uri)) dropOriginal(sourceUri);
   },
 
   async uploadPart(id) {

@@ -1,5 +1,5 @@
 import type { Notification } from '@yardline/domain/notification';
-import * as Notifications from 'expo-notifications';
+import * as Notifications from './local-notifications';
 
 export type NoticePermission = 'granted' | 'denied' | 'undetermined';
 
@@ -32,12 +32,23 @@ const ensureChannel = (): Promise<unknown> =>
     importance: Notifications.AndroidImportance.HIGH,
   });
 
+/** Android 13 and later say "denied" before they have ever asked. */
+function permissionOf({
+  status,
+  canAskAgain,
+}: {
+  status: NoticePermission;
+  canAskAgain: boolean;
+}): NoticePermission {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 export const systemNotices: SystemNotices = {
   mayAskUnprompted: true,
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async askPermission() {
     await ensureChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    return permissionOf(await Notifications.requestPermissionsAsync());
   },
   async show(notification) {
     await ensureChannel();

@@ -4,7 +4,22 @@ import axios from 'axios';
 import { standIn } from './stand-in';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => {
+  const mock = require('react-native-reanimated/mock');
+  const useSharedValue = (value) =>
+    require('react').useState(() => ({
+      value,
+      get() {
+        return this.value;
+      },
+      set(next) {
+        this.value = next;
+      },
+      addListener() {},
+      removeListener() {},
+    }))[0];
+  return { ...mock, useSharedValue };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -51,7 +66,7 @@ jest.mock('expo-secure-store', () => {
     },
   };
 });
-jest.mock('expo-notifications', () => ({
+jest.mock('@/platform/local-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),

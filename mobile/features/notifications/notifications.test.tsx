@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
+import * as Notifications from '@/platform/local-notifications';
 import { vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { page, standIn } from '@/testing/stand-in';
@@ -49,4 +49,11 @@ test('without permission, the badge and the list still work', async () => {
   expect(await screen.findByText(vehicle.vin)).toBeOnTheScreen();
   expect(standIn.callsTo('POST /notifications/read')[0].body).toEqual({ ids: ['news'] });
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('the user is asked on an Android phone that says "denied" before it has asked', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  jest.clearAllMocks();
+  await openApp('/');
+  await waitFor(() => expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1));
 });

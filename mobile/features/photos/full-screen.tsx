@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Overlays } from '@/components/overlays';
 import { Touchable } from '@/components/touchable';
 import { color, layout, size, space, text } from '@/constants/theme';
+import { useModalTurn } from '@/platform/modal-turn';
 
 interface FullScreenProps {
   title: string;
@@ -27,10 +28,14 @@ export function FullScreen({
   controls,
   children,
 }: FullScreenProps): ReactNode {
+  const hasTurn = useModalTurn();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
     <Modal
+      visible={hasTurn}
+      // An opaque one flashes white, and on iOS takes the camera below it out of the window.
+      transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}

@@ -1,6 +1,6 @@
-import { router, type Href } from 'expo-router';
-import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { createContext, useCallback, useContext, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, layout, size, space, text } from '@/constants/theme';
 import { useOnline } from '@/store/hooks';
@@ -26,11 +26,26 @@ export interface HeaderProps {
   tools?: ReactNode;
 }
 
+/** Android's own Back does what the header's does. */
+function HardwareBack({ onBack }: { onBack: () => void }): ReactNode {
+  useFocusEffect(
+    useCallback(() => {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack]),
+  );
+  return null;
+}
+
 export function Header({ title, backTo, onBack, tools }: HeaderProps): ReactNode {
   const tabTools = useContext(TabTools);
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
+      {onBack && Platform.OS === 'android' && <HardwareBack onBack={onBack} />}
       <View style={[layout.pageWidth, styles.bar]}>
         {tabTools ? (
           <IconButton

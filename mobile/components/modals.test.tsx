@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
+import gestures from 'react-native-gesture-handler/lib/commonjs/RNGestureHandlerModule';
+import { vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { standIn } from '@/testing/stand-in';
 
@@ -32,4 +34,38 @@ test('a sheet takes the place of another', async () => {
   await press('Create invite');
   expect(await screen.findByText('Send the link')).toBeOnTheScreen();
   expect(openModals()).toBe(1);
+});
+
+test("a sheet switches off the library's drag, which would stop its content from scrolling", async () => {
+  const update = jest.spyOn(gestures, 'updateGestureHandler');
+  await startInvite();
+  fireEvent.changeText(screen.getByLabelText('E-mail'), '');
+  await waitFor(() => expect(update.mock.lastCall[1]).toMatchObject({ activeOffsetYEnd: 5, enabled: false }));
+});
+
+describe('in an inspection', () => {
+  const vehicle = vehicleOf();
+  const choose = async (name) => fireEvent.press((await screen.findAllByRole('radio', { name }))[0]);
+
+  beforeEach(() => standIn.on(`GET /vehicles/${vehicle.id}`, vehicle));
+
+  test("a damage's camera takes the place of its sheet", async () => {
+    await openApp(`/inspect?vehicle=${vehicle.id}`, 'employee');
+    await choose('Damage');
+    await press('Add exterior damage');
+    await choose('Dent');
+    await choose('Small');
+    await screen.findByRole('button', { name: 'Take photo' });
+    expect(openModals()).toBe(1);
+  });
+
+  test("Android's Back leads to the step before", async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await openApp(`/inspect?vehicle=${vehicle.id}`, 'admin');
+    await press('Rest is OK');
+    await screen.findByText(/\(2\/3\)/);
+    if (Platform.OS === 'android') act(() => void listen.mock.lastCall[1]());
+    else await press('Back');
+    expect(await screen.findByText(/\(1\/3\)/)).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { usePanGestureContext } from 'react-native-actions-sheet/dist/src/context';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
 import { useModalTurn } from '@/platform/modal-turn';
 import { nameDialog } from '@/platform/name-dialog';
@@ -17,6 +18,14 @@ interface SheetProps {
   /** For content that scrolls by itself, such as a `PagedList`. */
   list?: boolean;
   children: ReactNode;
+}
+
+/** On a phone the library takes every upward drag even with its gestures off, so nothing inside would scroll. */
+function LeaveDragsAlone(): ReactNode {
+  const { ref } = usePanGestureContext();
+  // At each render, since the library may set its ref only after the first.
+  useEffect(() => void ref.current?.enabled(false));
+  return null;
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
@@ -75,6 +84,7 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
+      <LeaveDragsAlone />
     </ActionSheet>
   );
 }

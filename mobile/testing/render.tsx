@@ -19,8 +19,14 @@ export async function signInAs(user) {
   store.dispatch(signedIn(signInOf(profile)));
 }
 
-/** The whole app, with its real routes and store, opened at an address. */
+export const routes = () => getMockContext(path.join(__dirname, '../app'));
+
+/** The whole app, with its real routes and store, opened at an address by whoever is signed in. */
+export function renderApp(location) {
+  render(<ExpoRoot context={routes()} location={location} />);
+}
+
 export async function openApp(location, user = 'admin') {
   await signInAs(user);
-  render(<ExpoRoot context={getMockContext(path.join(__dirname, '../app'))} location={location} />);
+  renderApp(location);
 }

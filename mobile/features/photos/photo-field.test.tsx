@@ -50,7 +50,7 @@ test('the camera stays open and counts, and a photo can be enlarged and removed'
   expect(thumbnails()).toHaveLength(2);
 
   await press('Enlarge photo 2');
-  expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+  expect(await screen.findByText('Photo 2 of 2')).toBeOnTheScreen();
   await press('Remove photo');
   await press('Remove');
 

@@ -8,14 +8,14 @@ import {
 } from '@yardline/domain/findings';
 import { LIMITS } from '@yardline/domain/limits';
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { choicesOf } from '@/components/choice';
 import { Options } from '@/components/form/options';
 import { Select } from '@/components/form/select';
 import { TextBox } from '@/components/form/text-box';
 import { Sheet } from '@/components/sheet';
-import { text } from '@/constants/theme';
+import { layout, text } from '@/constants/theme';
 import { CameraSheet } from '@/features/photos/camera-sheet';
 import { PhotoField } from '@/features/photos/photo-field';
 import { withDamage, type ListedDamage, type StepProps } from './answers';
@@ -52,16 +52,19 @@ export function DamageSheet({ draft, start, onClose }: DamageSheetProps): ReactN
     onClose();
   }
 
+  // In the sheet's place, not inside it: iOS cannot close two modals at once.
+  if (isCameraOpen)
+    return <CameraSheet draft={draft} tag={key} title={damagePlace(damage)} onClose={onClose} />;
   return (
     <Sheet
       title={damagePlace(damage)}
       onClose={onClose}
       footer={
         isEdit && (
-          <>
+          <View style={layout.row}>
             <Button grow danger variant="outlined" label="Remove damage" onPress={remove} />
             <Button grow label="Done" onPress={onClose} />
-          </>
+          </View>
         )
       }
     >
@@ -99,7 +102,6 @@ export function DamageSheet({ draft, start, onClose }: DamageSheetProps): ReactN
       ) : (
         <Text style={text.muted}>The camera opens once both are chosen.</Text>
       )}
-      {isCameraOpen && <CameraSheet draft={draft} tag={key} title={damagePlace(damage)} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { inviteUrl, publicUrlOf, type Config } from './config';
 import type { Database } from './db/database';
 import { requireSignIn } from './http/authenticate';
 import { answerError } from './http/errors';
+import { acceptEmptyJson } from './http/json-body';
 import { describeApi } from './http/openapi';
 import type { Services } from './http/routes';
 import { serveWebApp } from './http/web-app';
@@ -57,6 +58,7 @@ export async function startApp(
     afterBulkWrite: database.afterBulkWrite,
   };
 
+  acceptEmptyJson(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(options.serializer ?? (() => JSON.stringify));
   app.setErrorHandler(answerError);

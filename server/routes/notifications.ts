@@ -11,11 +11,11 @@ export const notificationRoutes: Routes = async (app) => {
 
   app.post(
     '/notifications/read',
-    { schema: { body: markReadInput, response: NO_CONTENT } },
+    { schema: { body: markReadInput.nullish(), response: NO_CONTENT } },
     (request, reply) =>
       answerNothing(
         reply,
-        request.transact((tx) => markRead(tx, request.body.ids)),
+        request.transact((tx) => markRead(tx, request.body?.ids)),
       ),
   );
 };

@@ -111,6 +111,9 @@ export const vehicleQuery = pageQuery.extend({
 });
 export type VehicleQuery = z.output<typeof vehicleQuery>;
 
+/** `GET /vehicles/:id`. With `deleted`, an admin also gets a deleted vehicle, to restore it. */
+export const oneVehicleQuery = z.object({ deleted: flagParam.optional() });
+
 /** `GET /vehicles/makes`: the choices for the make filter. */
 export const makesSchema = z.object({ makes: z.array(z.string()) });
 

@@ -8,7 +8,7 @@ import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT } from './r
 interface Resource<Item, Query, Input, Patch> {
   record: z.ZodType<Item>;
   list: [z.ZodType<Query>, (tx: Tx, query: Query) => Promise<Page<Item>>];
-  read: (tx: Tx, id: string) => Promise<Item>;
+  read?: (tx: Tx, id: string) => Promise<Item>;
   create?: [z.ZodType<Input>, (tx: Tx, input: Input) => Promise<Created<Item>>];
   edit?: [z.ZodType<Patch>, (tx: Tx, id: string, patch: Patch) => Promise<Item>];
   remove?: (tx: Tx, id: string) => Promise<unknown>;
@@ -30,9 +30,11 @@ export function serveResource<Item, Query, Input, Patch>(
   app.get(path, { schema: { querystring: list[0], response: { 200: pageOf(record) } } }, (request) =>
     request.transact((tx) => list[1](tx, request.query as Query)),
   );
-  app.get<ById>(one, { schema: answersOne }, (request) =>
-    request.transact((tx) => read(tx, request.params.id)),
-  );
+  if (read) {
+    app.get<ById>(one, { schema: answersOne }, (request) =>
+      request.transact((tx) => read(tx, request.params.id)),
+    );
+  }
   if (create) {
     app.post(
       path,

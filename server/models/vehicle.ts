@@ -47,9 +47,14 @@ function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', Vehicle>
     .select(['purchase_price', 'sale_price']) as SelectQueryBuilder<DB, 'vehicle', Vehicle>;
 }
 
-/** Admins can also open a deleted vehicle, to restore it. */
+/** For an admin, this includes a deleted vehicle. */
 export async function readVehicle(tx: Tx, id: string): Promise<Vehicle> {
   return found(await vehicles(tx).where('vehicle.id', '=', id).executeTakeFirst(), 'Vehicle');
+}
+
+export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Promise<Vehicle> {
+  const vehicle = await readVehicle(tx, id);
+  return found(vehicle.deleted_at && !evenIfDeleted ? null : vehicle, 'Vehicle');
 }
 
 export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<Vehicle>> {

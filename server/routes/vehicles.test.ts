@@ -123,6 +123,9 @@ test('a deleted vehicle is hidden, keeps its VIN, and can be restored by an admi
   expect(await admin.list(`/vehicles?q=${vin}`)).toEqual([]);
   expect((await planner.try('GET', `/vehicles/${id}`)).status).toBe(404);
   expect(await planner.list('/vehicles?deleted=true')).toEqual([]);
+  expect((await admin.try('GET', `/vehicles/${id}`)).status).toBe(404);
+  expect((await planner.try('GET', `/vehicles/${id}?deleted=true`)).status).toBe(404);
+  expect((await admin.get(`/vehicles/${id}?deleted=true`)).deleted_at).not.toBeNull();
   expect((await admin.try('POST', '/vehicles', { vin })).body.existing).toEqual({ id, deleted: true });
   await admin.post(`/vehicles/${id}/restore`);
   expect((await planner.get(`/vehicles/${id}`)).deleted_at).toBeNull();

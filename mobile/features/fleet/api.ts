@@ -20,7 +20,7 @@ export const {
   endpoints: (build) => ({
     vehicles: pagedQuery<Vehicle, VehicleFilters>(build, '/vehicles', ['Vehicle']),
     vehicle: build.query<Vehicle, string>({
-      query: (id) => `/vehicles/${encodeURIComponent(id)}`,
+      query: (id) => ({ url: `/vehicles/${encodeURIComponent(id)}`, params: { deleted: true } }),
       providesTags: ['Vehicle'],
     }),
     vehiclePhotos: pagedQuery<Photo, { vehicleId: string }>(

@@ -31,6 +31,7 @@ export type User = z.infer<typeof userSchema>;
 /** The signed-in user: `GET /me`, and `user` in a sign-in's answer. */
 export const profileSchema = userSchema.extend({
   muted_topics: z.array(z.enum(NOTICE_TOPICS)),
+  push_token: z.string().nullish(),
   organisation: organisationSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -75,7 +75,11 @@ export async function invitePartner(
         throw invalid('email', 'You are already connected through this address');
       }
       // Inviting again is how an expired link is replaced.
-      await db.updateTable('connection').set({ status: 'revoked' }).where('email', '=', email).execute();
+      await db
+        .updateTable('connection')
+        .set({ status: 'revoked' })
+        .where((eb) => eb.and({ email, status: 'invited' }))
+        .execute();
       await db
         .insertInto('connection')
         .values({ id, org_a: actor.org_id, status: 'invited', email, name, type })

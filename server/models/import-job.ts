@@ -15,7 +15,7 @@ import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
-import { defaultLocationId } from './location';
+import { defaultLocationId, holdLocations } from './location';
 import { demand } from './permission';
 import { holdStage } from './stage';
 import { addVehiclesInBulk } from './vehicle-bulk';
@@ -133,7 +133,7 @@ export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
 
   // Neither a stage nor a location can be deleted from here until the vehicles stand in it.
   const firstStage = await holdStage(tx);
-  await tx.db.selectFrom('location').select('id').orderBy('id').forKeyShare().execute();
+  await holdLocations(tx);
   const choices = await importChoices(tx);
   const known = new Set(REFERENCES.flatMap((field) => choices[field].map((choice) => choice.id)));
   const placed = withRefusals(

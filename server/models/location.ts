@@ -25,9 +25,16 @@ export function listLocations(tx: Tx, { q, ...page }: PageQuery): Promise<Page<L
   return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
 }
 
-/** The organisation's locations with these ids, else an error on `field`. */
+/** No location can be deleted until the transaction ends. An employee could not lock their rows. */
+export async function holdLocations({ db }: Tx): Promise<void> {
+  await sql`select pg_advisory_xact_lock_shared(hashtext('locations ' || my_org()))`.execute(db);
+}
+
+/** Holds the organisation's locations with these ids, else gives an error on `field`. */
 export async function demandLocations(tx: Tx, ids: readonly string[], field: string): Promise<Location[]> {
-  const rows = ids.length ? await locations(tx).where(isAnyOf('id', ids)).execute() : [];
+  if (ids.length === 0) return [];
+  await holdLocations(tx);
+  const rows = await locations(tx).where(isAnyOf('id', ids)).execute();
   if (rows.length < new Set(ids).size) throw invalid(field, 'Choose one of your locations');
   return rows;
 }
@@ -71,19 +78,20 @@ export function addLocation(tx: Tx, input: LocationInput): Promise<Created<Locat
 }
 
 export async function editLocation(tx: Tx, id: string, patch: LocationPatch): Promise<Location> {
-  const location = { ...(await readLocation(tx, id)), ...patch };
+  await readLocation(tx, id);
   demand(tx, 'administer', 'change locations');
-  const { name, address } = location;
-  await demandFreeName(tx, name, id);
-  await tx.db.updateTable('location').set({ name, address }).where('id', '=', id).execute();
-  return location;
+  if (patch.name) await demandFreeName(tx, patch.name, id);
+  if (Object.keys(patch).length)
+    await tx.db.updateTable('location').set(patch).where('id', '=', id).execute();
+  return readLocation(tx, id);
 }
 
 export async function deleteLocation(tx: Tx, id: string): Promise<void> {
   const { db } = tx;
   const { name } = await readLocation(tx, id);
   demand(tx, 'administer', 'delete locations');
-  if ((await locations(tx).orderBy('id').forUpdate().execute()).length === 1) {
+  await sql`select pg_advisory_xact_lock(hashtext('locations ' || my_org()))`.execute(db);
+  if (!(await locations(tx).where('id', '<>', id).limit(1).executeTakeFirst())) {
     throw new Problem('conflict', 'The last location cannot be deleted');
   }
   const parked = db
@@ -107,9 +115,13 @@ export async function deleteLocation(tx: Tx, id: string): Promise<void> {
     .set({ deleted_at: sql`now()` })
     .where('id', '=', id)
     .execute();
-  await db
-    .updateTable('app_user')
-    .set({ location_ids: sql`array_remove(location_ids, ${id})` })
-    .where(sql<boolean>`${id} = any(location_ids)`)
-    .execute();
+  const unassign = (table: 'app_user' | 'invite'): Promise<unknown> =>
+    db
+      .updateTable(table)
+      .set({ location_ids: sql`array_remove(location_ids, ${id})` })
+      .where(sql<boolean>`${id} = any(location_ids)`)
+      .execute();
+  // Invites first, so that one being accepted now has become a user by the second statement.
+  await tx.asAccounts(() => unassign('invite'));
+  await unassign('app_user');
 }

@@ -52,13 +52,10 @@ export function listOrganisations(
 }
 
 export async function editOrganisation(tx: Tx, id: string, patch: OrganisationPatch): Promise<Organisation> {
-  const { name, timezone, currency } = await readOrganisation(tx, id);
+  await readOrganisation(tx, id);
   demand(tx, 'administer', 'change the organisation');
   if (id !== tx.actor.org_id) throw new Problem('forbidden', 'You can only change your own organisation');
-  await tx.db
-    .updateTable('organisation')
-    .set({ name, timezone, currency, ...patch })
-    .where('id', '=', id)
-    .execute();
+  if (Object.keys(patch).length)
+    await tx.db.updateTable('organisation').set(patch).where('id', '=', id).execute();
   return readOrganisation(tx, id);
 }

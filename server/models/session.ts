@@ -20,7 +20,10 @@ export function findCredential(
     .executeTakeFirst();
 }
 
+/** Also withdraws any link to reset the password, which would be a way back in. */
 export async function endSessionsOf(db: Db, userId: string, exceptId?: string): Promise<void> {
+  const address = db.selectFrom('app_user').select('email').where('id', '=', userId);
+  await db.deleteFrom('invite').where('kind', '=', 'reset').where('email', '=', address).execute();
   await db
     .deleteFrom('session')
     .where('user_id', '=', userId)

@@ -52,7 +52,7 @@ export function listUsers(
 export async function readProfile(tx: Tx): Promise<Profile> {
   const user = await tx.db
     .selectFrom('app_user')
-    .select([...COLUMNS, 'muted_topics'])
+    .select([...COLUMNS, 'muted_topics', 'push_token'])
     .where('id', '=', tx.actor.id)
     .executeTakeFirstOrThrow();
   return { ...user, organisation: await readOrganisation(tx, user.org_id) };
@@ -81,17 +81,16 @@ async function demandAnotherManager({ db }: Tx, leavingId: string): Promise<void
 
 export async function editUser(tx: Tx, id: string, patch: UserPatch): Promise<User> {
   const user = await readUser(tx, id);
-  const { name, active, role, location_ids } = { ...user, ...patch };
-  demandUserManager(tx, role);
-  await demandLocations(tx, patch.location_ids ?? [], 'location_ids');
-  if (!active || role !== user.role) await demandAnotherManager(tx, id);
+  const { role, location_ids, ...personal } = patch;
+  demandUserManager(tx, role ?? user.role);
+  await demandLocations(tx, location_ids ?? [], 'location_ids');
+  if (patch.active === false || (role && role !== 'admin' && role !== 'external'))
+    await demandAnotherManager(tx, id);
 
-  const placement = role === 'external' ? {} : { role, location_ids };
-  await tx.db
-    .updateTable('app_user')
-    .set({ name, active, ...placement })
-    .where('id', '=', id)
-    .execute();
-  if (!active) await tx.asAccounts(() => endSessionsOf(tx.db, id));
+  // Only what the patch names, so that a new name cannot undo a deactivation made at the same moment.
+  const changes = user.role === 'external' ? personal : patch;
+  if (Object.keys(changes).length)
+    await tx.db.updateTable('app_user').set(changes).where('id', '=', id).execute();
+  if (patch.active === false) await tx.asAccounts(() => endSessionsOf(tx.db, id));
   return readUser(tx, id);
 }

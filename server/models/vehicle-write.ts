@@ -16,7 +16,7 @@ import type { Tx } from '../db/transaction';
 import { invalid, Problem } from '../problem';
 import { demandPartner } from './connection';
 import { applyConsequences, type Happening } from './consequences';
-import { defaultLocationId, demandLocations } from './location';
+import { defaultLocationId, demandLocations, holdLocations } from './location';
 import { demand, demandVersion } from './permission';
 import { holdStage } from './stage';
 import { readVehicle } from './vehicle';
@@ -249,6 +249,7 @@ export async function restoreVehicle(tx: Tx, id: string): Promise<Vehicle> {
   demand(tx, 'administer', 'restore vehicles');
   if (!vehicle.deleted_at) return vehicle;
   // Its stage and location may have been deleted in the meantime.
+  await holdLocations(tx);
   const { db } = tx;
   const isGone = async (table: 'stage' | 'location', rowId: string): Promise<boolean> =>
     Boolean(

@@ -158,3 +158,16 @@ test('of two admins who demote each other at once, one remains', async () => {
   const last = remaining.id === one.user.id ? one : other;
   expect((await last.try('PATCH', `/users/${remaining.id}`, { active: false })).status).toBe(409);
 });
+
+test('a reset link dies when its user changes the password or is deactivated', async () => {
+  const user = await addColleague(admin, 'Forgetful', 'planner');
+  const path = `/users/${user.user.id}`;
+  for (const overtake of [
+    () => user.post('/me/password', { current_password: PASSWORD, password: 'remembered after all' }),
+    () => admin.patch(path, { active: false }).then(() => admin.patch(path, { active: true })),
+  ]) {
+    const link = (await admin.post(`${path}/reset-link`)).url;
+    await overtake();
+    await expect(acceptLink(url, link, {})).rejects.toThrow('withdrawn');
+  }
+});

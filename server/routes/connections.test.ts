@@ -69,3 +69,13 @@ test('revoking ends a connection and kills an open invite', async () => {
   expect(await names(planner, '/organisations')).not.toContain('Short Stay');
   await expect(acceptLink(server.url, invited.url, { name: 'Late' })).rejects.toThrow('withdrawn');
 });
+
+test('an invite that is sent twice leaves its first link working, and only once', async () => {
+  const invite = { id: crypto.randomUUID(), email: uniqueEmail('twice'), name: 'Twice', type: 'supplier' };
+  const [first, second] = [
+    await admin.post('/connections', invite),
+    await admin.post('/connections', invite),
+  ];
+  await acceptLink(server.url, first.url, { name: 'Office' });
+  await expect(acceptLink(server.url, second.url, { name: 'Office' })).rejects.toThrow('has been used');
+});

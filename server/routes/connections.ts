@@ -22,6 +22,7 @@ export const connectionRoutes: Routes = async (app, { linkTo }) => {
     list: [connectionQuery, listConnections],
     read: readConnection,
     edit: [connectionPatch, revokeConnection],
+    remove: revokeConnection,
   });
 
   app.post(

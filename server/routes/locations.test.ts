@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { acceptLink } from '../testing/client';
+import { nextVin, uniqueEmail } from '../testing/company';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -7,6 +9,35 @@ const { admin, planner, southEmployee, north, south, addVehicle } = await server
 test('only admins add locations, and no two read the same', async () => {
   expect((await planner.try('POST', '/locations', { name: 'Dock' })).status).toBe(403);
   expect((await admin.try('POST', '/locations', { name: 'north  yard' })).body.fields).toHaveProperty('name');
+});
+
+test('a location that is deleted leaves its open invites too', async () => {
+  const dock = await admin.post('/locations', { name: 'Dock' });
+  const { url } = await admin.post('/invites', {
+    email: uniqueEmail('new'),
+    role: 'employee',
+    location_ids: [dock.id, north.id],
+  });
+  await admin.delete(`/locations/${dock.id}`);
+  expect((await acceptLink(server.url, url, { name: 'New' })).user.location_ids).toEqual([north.id]);
+});
+
+test('of parking a vehicle at a location and deleting it at the same moment, one fails', async () => {
+  for (let round = 0; round < 10; round += 1) {
+    const { id } = await admin.post('/locations', { name: `Overflow ${round}` });
+    const [parked, deleted] = await Promise.all([
+      admin.try('POST', '/vehicles', { vin: nextVin(), location_id: id }),
+      admin.try('DELETE', `/locations/${id}`),
+    ]);
+    expect([parked.status, deleted.status]).toBeOneOf([
+      [201, 409],
+      [422, 204],
+    ]);
+    if (parked.status === 201) {
+      await admin.delete(`/vehicles/${parked.body.id}`);
+      await admin.delete(`/locations/${id}`);
+    }
+  }
 });
 
 test('a location goes once it is empty, and leaves its employees; the last one stays', async () => {

@@ -103,22 +103,33 @@ export async function countTransportsToday(tx: Tx): Promise<number | null> {
   return (await tx.db.selectNoFrom(today.as('count')).executeTakeFirstOrThrow()).count;
 }
 
-async function countByDay(tx: Tx, transports: TransportSelection, pill: Pill): Promise<BoardCounts['days']> {
+async function countByDay(
+  tx: Tx,
+  scoped: TransportSelection,
+  owners: Owner[],
+  pill: Pill,
+): Promise<BoardCounts['days']> {
   const direction = directionOf(pill);
-  const head = transports
+  const head = underPill(scoped, owners, pill)
     .select(['org_id', 'window_start'])
     .orderBy('window_start', direction)
     .limit(sql.lit(LIMITS.count + 1));
-  const days = await tx.db
+  const rows = await tx.db
     .selectFrom(head.as('head'))
-    .innerJoin('organisation', 'organisation.id', 'head.org_id')
-    .select([
-      sql<string>`(window_start at time zone timezone)::date`.as('day'),
-      sql<number>`count(*)`.as('count'),
-    ])
-    .groupBy('day')
-    .orderBy('day', direction)
+    .select(['org_id', sql<number[]>`array_agg(date_part('epoch', window_start) * 1000)`.as('starts')])
+    .groupBy('org_id')
     .execute();
+
+  // Not in SQL, because PostgreSQL lacks some names of zones and reads others differently.
+  const counts = new Map<string, number>();
+  for (const { org_id, starts } of rows) {
+    const timeZone = owners.find(({ id }) => id === org_id)?.timezone;
+    // Swedish dates are ISO dates, and this is many times quicker than luxon.
+    const { format } = new Intl.DateTimeFormat('sv', { timeZone });
+    for (const day of starts.map(format)) counts.set(day, (counts.get(day) ?? 0) + 1);
+  }
+  const days = [...counts].map(([day, count]) => ({ day, count })).sort((a, b) => a.day.localeCompare(b.day));
+  if (direction === 'desc') days.reverse();
   const isCutShort = days.reduce((sum, { count }) => sum + count, 0) > LIMITS.count;
   return isCutShort && days.length > 1 ? days.slice(0, -1) : days;
 }
@@ -135,7 +146,7 @@ export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts
       ...OPEN_TRANSPORT_STATUSES.map((status) => count({ status }).as(status)),
     ])
     .executeTakeFirstOrThrow();
-  return { pills, days: await countByDay(tx, underPill(scoped, owners, query), query) };
+  return { pills, days: await countByDay(tx, scoped, owners, query) };
 }
 
 export async function recentPlaces(tx: Tx): Promise<RecentPlace[]> {

@@ -83,6 +83,7 @@ const noteField = textField(1000)
 
 export const itemsField = z
   .array(itemSchema.extend({ note: noteField }), 'Rate all five areas')
+  .max(AREAS.length, 'Rate all five areas, each once')
   .refine(
     (items) => items.length === AREAS.length && new Set(items.map(({ area }) => area)).size === AREAS.length,
     'Rate all five areas, each once',

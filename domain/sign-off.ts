@@ -9,10 +9,18 @@ const TOO_DETAILED = `A signature has at most ${SIGNATURE_MAX_POINTS} points`;
 
 const pointSchema = z.tuple([wholeNumber(0, SIGNATURE_BOX.width), wholeNumber(0, SIGNATURE_BOX.height)]);
 
-const strokesSchema = z
-  .array(z.array(pointSchema).min(1), 'Ask for a signature')
-  .min(1, 'Ask for a signature')
-  .refine((strokes) => strokes.flat().length <= SIGNATURE_MAX_POINTS, TOO_DETAILED);
+/** The points are counted before any is read, so that a huge drawing is refused quickly. */
+const strokesSchema = z.preprocess(
+  (strokes: [number, number][][], context) => {
+    if (Array.isArray(strokes) && strokes.flat().length > SIGNATURE_MAX_POINTS)
+      context.addIssue(TOO_DETAILED);
+    return strokes;
+  },
+  z
+    .array(z.array(pointSchema).min(1), 'Ask for a signature')
+    .min(1, 'Ask for a signature')
+    .max(SIGNATURE_MAX_POINTS, TOO_DETAILED),
+);
 export type Strokes = z.infer<typeof strokesSchema>;
 
 /** What the other party did at a handover. It closes an inspection or a transport's proof. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   Kysely,
   PostgresAdapter,
@@ -9,6 +10,7 @@ import {
   type QueryResult,
 } from 'kysely';
 import type pg from 'pg';
+import { isDatabaseError } from './database-error';
 import type { DatabaseRole } from './roles';
 import type { DB } from './tables';
 
@@ -23,6 +25,12 @@ function statementName(role: DatabaseRole, text: string): string | undefined {
   const number = statementNumbers.get(text);
   // A plan has its role's policies built in, and would be made anew at each change of role.
   return number === undefined ? undefined : `${role}_${number}`;
+}
+
+/** A statement that was sent behind a failing one fails too, and must not be the error that gets reported. */
+async function afterItsCause(error: unknown): Promise<never> {
+  if (isDatabaseError(error) && error.code === '25P02') await setImmediate();
+  throw error;
 }
 
 const nothing = (): Promise<void> => Promise.resolve();
@@ -57,11 +65,13 @@ export class TransactionConnection implements DatabaseConnection {
 
   async query<Row>(text: string, values: readonly unknown[]): Promise<QueryResult<Row>> {
     if (!this.client) throw new Error('The transaction has ended');
-    const result = await this.client.query({
-      name: statementName(this.role, text),
-      text,
-      values: [...values],
-    });
+    const result = await this.client
+      .query({
+        name: statementName(this.role, text),
+        text,
+        values: [...values],
+      })
+      .catch(afterItsCause);
     return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
 

@@ -1,0 +1,67 @@
+import type { Company } from '../company';
+import { photoForm } from '../inspections';
+import { pathOf, SIGNED, transportsOf } from '../transports';
+import { AT_NORTH, STAFF } from './cast';
+import { ADMIN, entries } from './calls';
+
+export function transportWrites(company: Company) {
+  const { planner, rivalCarrier, addVehicle } = company;
+  const { book, route } = transportsOf(company);
+  const hands = [...AT_NORTH, 'carrier'] as const;
+  const dispatchers = [...STAFF, 'carrier'] as const;
+  const [requested, scheduled, moving, delivered] = ['requested', 'scheduled', 'in_transit', 'delivered'].map(
+    (status) => entries(hands, () => book({ status })),
+  );
+  const troubled = entries(hands, async () =>
+    planner.post(pathOf(await book(), 'problems'), { kind: 'not_ready' }),
+  );
+  const aboutVehicle = entries(undefined, addVehicle);
+  const aboutTransport = entries(undefined, () => book({ status: 'scheduled' }));
+  // The vehicle in the path is hidden from a carrier, so the transport decides.
+  const carried = entries(hands, async () => {
+    const { id, vehicle_id } = await book({ status: 'in_transit' });
+    return { id: vehicle_id, transport_id: id };
+  });
+  const unassigned =
+    (fields?: object) =>
+    ({ id }) =>
+      route({ vehicle_id: id, carrier_org_id: null, ...fields });
+  const patch = 'PATCH /transports/{id}';
+  const proof = { note: 'Keys in the box', signature: SIGNED };
+  return [
+    aboutVehicle('POST /transports', AT_NORTH, unassigned()),
+    aboutVehicle('POST /transports', STAFF, unassigned({ status: 'scheduled' }), 'scheduled'),
+    aboutVehicle('POST /transports', STAFF, ({ id }) => route({ vehicle_id: id }), 'with a carrier'),
+    aboutVehicle('POST /transports/batch', AT_NORTH, ({ id }) =>
+      route({ vehicles: [{ vehicle_id: id }], carrier_org_id: null }),
+    ),
+    aboutTransport('POST /transports/bulk', hands, ({ id }) => ({ ids: [id], status: 'in_transit' }), 'load'),
+    aboutTransport(
+      'POST /transports/bulk',
+      STAFF,
+      ({ id }) => ({ ids: [id], status: 'cancelled' }),
+      'cancel',
+    ),
+    requested(patch, STAFF, { status: 'scheduled' }, 'schedule'),
+    requested(patch, STAFF, { window_end: '2199-01-01T00:00:00Z' }, 'reschedule'),
+    requested(patch, STAFF, { to_address: 'Elsewhere 1' }, 'reroute'),
+    requested(patch, STAFF, { carrier_org_id: rivalCarrier.user.org_id }, 'reassign'),
+    requested(patch, STAFF, { status: 'cancelled' }, 'cancel'),
+    scheduled(patch, dispatchers, { driver_name: 'Driver', eta: '2199-01-01T00:00:00Z' }, 'driver and ETA'),
+    scheduled(patch, hands, { status: 'in_transit', proof }, 'load'),
+    moving(patch, hands, { status: 'delivered' }, 'deliver'),
+    requested('POST /transports/{id}/confirm', dispatchers, {}),
+    requested('POST /transports/{id}/decline', dispatchers, { reason: 'No truck' }),
+    requested('POST /transports/{id}/comments', hands, { note: 'Gate 4' }),
+    requested('POST /transports/{id}/problems', hands, { kind: 'wont_start' }),
+    troubled('POST /transports/{id}/resolve', hands, {}),
+    moving('POST /transports/{id}/proofs', hands, { handover: 'loading', ...proof }),
+    carried(
+      'POST /vehicles/{id}/photos',
+      hands,
+      ({ transport_id }) => photoForm({ transport_id }),
+      'of a proof',
+    ),
+    delivered('DELETE /transports/{id}', ADMIN),
+  ];
+}

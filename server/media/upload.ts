@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { LIMITS } from '@yardline/domain/limits';
 import type { FastifyRequest } from 'fastify';
+import { failAtLimit } from '../http/file-part';
 import { invalid, Problem } from '../problem';
 
 export interface Upload {
@@ -38,11 +39,11 @@ async function receive(request: FastifyRequest, spool: FileHandle): Promise<Uplo
       continue;
     }
     if (++files > 1) throw invalid('file', 'Send one photo a request');
+    failAtLimit(part, tooLarge());
     for await (const chunk of part.file as AsyncIterable<Buffer>) {
       hash.update(chunk);
       await spool.appendFile(chunk);
     }
-    if (part.file.truncated) throw tooLarge();
   }
   if (files === 0) throw invalid('file', 'Attach the photo as the part named file');
   const read = async (): Promise<Buffer> => {

@@ -10,6 +10,7 @@ import { checkSheet } from '@yardline/domain/import-rows';
 import { LIMITS } from '@yardline/domain/limits';
 import type { FastifyRequest } from 'fastify';
 import { readSheet } from '../csv/read';
+import { failAtLimit } from '../http/file-part';
 import type { Routes } from '../http/routes';
 import { commitImport, importChoices, listImports, readImport, storePreview } from '../models/import-job';
 import { invalid, Problem } from '../problem';
@@ -21,10 +22,13 @@ async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name:
   const limits = { fileSize: LIMITS.importBytes, files: 1, fields: 10 };
   try {
     const part = request.isMultipart() ? await request.file({ limits }) : undefined;
-    if (part) return { bytes: await part.toBuffer(), name: excerpt(part.filename ?? '') || null };
+    if (part) {
+      failAtLimit(part, new Problem('too_large', FILE_TOO_LARGE));
+      return { bytes: await part.toBuffer(), name: excerpt(part.filename ?? '') || null };
+    }
   } catch (error) {
     // The multipart parser's own errors carry no status.
-    throw error instanceof Error && 'statusCode' in error
+    throw error instanceof Problem || (error instanceof Error && 'statusCode' in error)
       ? error
       : invalid('file', 'The upload broke off. Send it again');
   }

@@ -38,12 +38,12 @@ export async function setPassword(
   hash: string,
   keepSessionId?: string,
 ): Promise<void> {
+  await endSessionsOf(db, userId, keepSessionId);
   await db
     .insertInto('credential')
     .values({ user_id: userId, password_hash: hash })
     .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ password_hash: hash }))
     .execute();
-  await endSessionsOf(db, userId, keepSessionId);
 }
 
 export async function startSession(db: Db, userId: string, refreshToken: string): Promise<string> {

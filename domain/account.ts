@@ -101,4 +101,8 @@ export const userPatch = z
   .partial();
 export type UserPatch = z.infer<typeof userPatch>;
 
-export const userQuery = pageQuery.extend({ role: z.enum(ROLES).optional(), active: flagParam.optional() });
+export const userQuery = pageQuery.extend({
+  email: emailField.optional(),
+  role: z.enum(ROLES).optional(),
+  active: flagParam.optional(),
+});

@@ -33,6 +33,9 @@ export function wholeNumberParam(min: number, max: number): z.ZodType<number, un
 
 export const flagParam = z.stringbool();
 
+/** A filter for a record's whole number, such as TR-10042. */
+export const numberParam = textField(40).optional();
+
 const isThisEra = (iso: string): boolean => iso >= '1970' && iso < '2200';
 const OUT_OF_ERA = 'Use a year from 1970 to 2199';
 

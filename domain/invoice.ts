@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, pageQuery, requiredText } from './fields';
+import { idField, numberParam, pageQuery, requiredText } from './fields';
 import { orderPaperSchema } from './order';
 import { may, type Role } from './permissions';
 import { linesField, pricedSchema, vatField } from './pricing';
@@ -68,6 +68,8 @@ export const invoicePatch = invoiceFields.extend({ status: z.enum(INVOICE_STATUS
 export type InvoicePatch = z.output<typeof invoicePatch>;
 
 export const invoiceQuery = pageQuery.extend({
+  number: numberParam,
+  vehicle_id: idField.optional(),
   status: z.enum(INVOICE_STATUSES).optional(),
   order_id: idField.optional(),
   issuer_org_id: idField.optional(),

@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { dayField, flagParam, idField, pageQuery, requiredText, textField, wholeNumber } from './fields';
+import {
+  dayField,
+  flagParam,
+  idField,
+  numberParam,
+  pageQuery,
+  requiredText,
+  textField,
+  wholeNumber,
+} from './fields';
 import { may, type Role } from './permissions';
 import { vehicleIdentitySchema } from './vehicle';
 
@@ -157,6 +166,7 @@ export const orderPatch = orderFields
 export type OrderPatch = z.output<typeof orderPatch>;
 
 export const orderQuery = pageQuery.extend({
+  number: numberParam,
   status: z.enum(ORDER_STATUSES).optional(),
   /** Neither done nor cancelled. */
   open: flagParam.optional(),

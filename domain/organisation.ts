@@ -63,6 +63,7 @@ export type InvitedConnection = z.infer<typeof invitedConnectionSchema>;
 
 export const connectionPatch = z.object({ status: z.literal('revoked', 'A connection can only be revoked') });
 export const connectionQuery = pageQuery.extend({
+  org_b: idField.optional(),
   status: z.enum(CONNECTION_STATUSES).optional(),
   type: z.enum(PARTNER_TYPES).optional(),
 });

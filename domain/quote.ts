@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { dayField, flagParam, idField, pageQuery, textField } from './fields';
+import { dayField, flagParam, idField, numberParam, pageQuery, textField } from './fields';
 import { isUnstarted, orderPaperSchema, type OrderStatus } from './order';
 import { may, type Role } from './permissions';
 import { linesField, pricedSchema, vatField } from './pricing';
@@ -75,6 +75,8 @@ export const quotePatch = z.object({
 export type QuotePatch = z.output<typeof quotePatch>;
 
 export const quoteQuery = pageQuery.extend({
+  number: numberParam,
+  vehicle_id: idField.optional(),
   status: z.enum(QUOTE_STATUSES).optional(),
   /** Requested, or submitted and still valid. */
   pending: flagParam.optional(),

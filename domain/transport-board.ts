@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import { dayField, flagParam, idField, pageQuery } from './fields';
+import { dayField, flagParam, idField, numberParam, pageQuery } from './fields';
 import { TRANSPORT_FLAGS, TRANSPORT_STATUSES, TRANSPORT_TYPES } from './transport';
 
 /** `GET /transports`. Filters combine; `q` finds a number, plate, VIN, make, model or address. */
 export const transportQuery = pageQuery.extend({
+  number: numberParam,
   status: z.enum(TRANSPORT_STATUSES).optional(),
   /** True for requested, scheduled and in transit; false for the ended ones. */
   open: flagParam.optional(),

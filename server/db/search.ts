@@ -21,3 +21,12 @@ export async function searchCondition(
     ? isAnyOf(`${table}.id`, ids)
     : sql`strpos(${sql.ref(`${table}.search_key`)}, (select nullif(fold(${phrase}), ''))) > 0`;
 }
+
+/** The condition that a record has this number, which only the search index can find quickly. */
+export async function numberCondition(
+  tx: Tx,
+  table: Exclude<SearchedTable, 'vehicle'>,
+  number: string,
+): Promise<RawBuilder<boolean>> {
+  return sql`(${sql.ref(`${table}.number`)} = ${number} and ${await searchCondition(tx, table, number)})`;
+}

@@ -32,9 +32,10 @@ export async function readConnection(tx: Tx, id: string): Promise<Connection> {
 
 export function listConnections(
   tx: Tx,
-  { status, type, q, ...page }: z.output<typeof connectionQuery>,
+  { org_b, status, type, q, ...page }: z.output<typeof connectionQuery>,
 ): Promise<Page<Connection>> {
   let query = connections(tx);
+  if (org_b) query = query.where('org_b', '=', org_b);
   if (status) query = query.where('status', '=', status);
   if (type) query = query.where('connection.type', '=', type);
   if (q) query = query.where((eb) => eb.or([mentions('connection.name', q), mentions('email', q)]));

@@ -3,7 +3,7 @@ import { invoiceActions, type Invoice, type InvoiceQuery } from '@yardline/domai
 import type { Owned } from '@yardline/domain/order';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { paginate } from '../db/paging';
-import { searchCondition } from '../db/search';
+import { numberCondition, searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
@@ -41,10 +41,11 @@ export async function listInvoices(tx: Tx, filters: InvoiceQuery): Promise<Page<
   let query = invoices(tx).where(await candidatePapers(tx, 'invoice', 'partner_org_id'));
   // As a literal, so that a rare status gets a plan of its own.
   if (filters.status) query = query.where('status', '=', sql.lit(filters.status));
-  for (const field of ['order_id', 'issuer_org_id', 'recipient_org_id'] as const) {
+  for (const field of ['order_id', 'vehicle_id', 'issuer_org_id', 'recipient_org_id'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
+  if (filters.number) query = query.where(await numberCondition(tx, 'invoice', filters.number));
   if (filters.q) query = query.where(await searchCondition(tx, 'invoice', filters.q));
   const [page, owners] = await Promise.all([
     paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters),

@@ -9,7 +9,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { cappedCount } from '../db/expressions';
 import { paginate } from '../db/paging';
-import { searchCondition } from '../db/search';
+import { numberCondition, searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
@@ -118,6 +118,7 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
     if (value !== undefined) query = query.where(field, '=', value);
   }
   if (open !== undefined) query = query.where('is_open', '=', sql.lit(open));
+  if (filters.number) query = query.where(await numberCondition(tx, 'work_order', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'work_order', q));
   const sorted = role === 'external' ? 'order_partner' : 'work_order';
   const [page, owners] = await Promise.all([

@@ -5,7 +5,7 @@ import { dayIn } from '@yardline/domain/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { cappedCount, jsonb } from '../db/expressions';
 import { paginate } from '../db/paging';
-import { searchCondition } from '../db/search';
+import { numberCondition, searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
@@ -56,8 +56,10 @@ export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quot
   else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasExpired(owners)));
   if (pending !== undefined)
     query = query.where((eb) => (pending ? isPending(owners) : eb.not(isPending(owners))));
+  if (filters.vehicle_id) query = query.where('vehicle_id', '=', filters.vehicle_id);
   if (order_id) query = query.where('order_id', '=', order_id);
   if (supplier_org_id) query = query.where('supplier_org_id', '=', supplier_org_id);
+  if (filters.number) query = query.where(await numberCondition(tx, 'quote', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'quote', q));
   const page = await paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters);
   return { ...page, items: page.items.map((row) => present(tx, owners, row)) };

@@ -7,7 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
 import { cappedCount } from '../db/expressions';
 import { paginate, type PageOrder } from '../db/paging';
-import { searchCondition } from '../db/search';
+import { numberCondition, searchCondition } from '../db/search';
 import type { Tx } from '../db/transaction';
 import { hasAnyFlag } from './transport-flags';
 import { asRows, liveTransports, withActions, type TransportSelection } from './transport-read';
@@ -44,7 +44,7 @@ function idsOverlapping(owners: Owner[], day?: string): RawBuilder<unknown> {
     lateral (${overlapping} and window_start > span.earliest union all ${overlapping} and is_long) as job`;
 }
 
-type Scope = Pick<BoardQuery, 'q' | 'location_id' | (typeof EXACT_FILTERS)[number]>;
+type Scope = Pick<BoardQuery, 'q' | 'number' | 'location_id' | (typeof EXACT_FILTERS)[number]>;
 type Pill = Omit<BoardQuery, keyof Scope>;
 
 async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
@@ -53,7 +53,8 @@ async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
     const value = scope[column];
     if (value) transports = transports.where(column, '=', value);
   }
-  const { location_id, q } = scope;
+  const { number, location_id, q } = scope;
+  if (number) transports = transports.where(await numberCondition(tx, 'transport', number));
   if (location_id) {
     transports = transports.where((eb) =>
       eb.or({ from_location_id: location_id, to_location_id: location_id }),

@@ -40,9 +40,10 @@ export async function readUser({ db }: Tx, id: string): Promise<User> {
 
 export function listUsers(
   { db }: Tx,
-  { role, active, q, ...page }: z.output<typeof userQuery>,
+  { email, role, active, q, ...page }: z.output<typeof userQuery>,
 ): Promise<Page<User>> {
   let query = db.selectFrom('app_user').select(COLUMNS);
+  if (email) query = query.where('email', '=', email);
   if (role) query = query.where('role', '=', role);
   if (active !== undefined) query = query.where('active', '=', active);
   if (q) query = query.where((eb) => eb.or([mentions('name', q), mentions('email', q)]));

@@ -1,0 +1,74 @@
+import { transportsOf, windowAt } from '../server/testing/transports';
+import { answer, button, field, shown } from './support/controls';
+import { pollNow } from './support/poll';
+import { DESKTOP } from './support/screens';
+import { expect, test } from './support/test';
+
+const listed = (page) => page.getByTestId(/^TR-/).filter({ visible: true });
+
+test('Home’s count opens today, and each flag gives its reason', async ({ company, open }) => {
+  const { book } = transportsOf(company);
+  const moving = await book({ status: 'in_transit' });
+  const late = await book({ ...windowAt(-60), carrier_org_id: null });
+  const soon = await book(windowAt(72));
+  const page = await open(company.planner);
+  await page.getByRole('button', { name: /Transports today/ }).click();
+  await expect(listed(page)).toHaveText([new RegExp(moving.number)]);
+
+  await page.getByRole('button', { name: 'Needs attention' }).click();
+  await expect(listed(page)).toHaveText([/Late: not loaded.*No carrier yet/]);
+  await company.planner.patch(`/transports/${soon.id}`, windowAt(5));
+  await company.carrier.post(`/transports/${moving.id}/problems`, { kind: 'other', note: 'Flat tyre' });
+  await pollNow(page);
+  await expect(listed(page)).toHaveText([/Late/, /Not confirmed/, /Flat tyre/]);
+
+  await page.getByRole('searchbox').filter({ visible: true }).fill(late.number);
+  await expect(listed(page)).toHaveCount(1);
+});
+
+test('the filter sheet narrows the board', async ({ company, open }) => {
+  const { book } = transportsOf(company);
+  await book();
+  const theirs = await book({ carrier_org_id: company.rivalCarrier.user.org_id });
+  const page = await open(company.planner, '/planning');
+  await button(page, 'Filter').click();
+  await field(page, 'Carrier').selectOption({ label: 'Rival Freight' });
+  await button(page, 'Apply').click();
+  await expect(listed(page)).toHaveText([new RegExp(theirs.number)]);
+  await button(page, 'Remove Rival Freight').click();
+  await expect(listed(page)).toHaveCount(2);
+});
+
+test('several are loaded at once, with a result for each', async ({ company, open }) => {
+  const { book } = transportsOf(company);
+  const [ready, unscheduled] = [await book({ status: 'scheduled' }), await book()];
+  const page = await open(company.planner, '/planning', DESKTOP);
+  for (const { number } of [ready, unscheduled])
+    await page.getByRole('checkbox', { name: `Select ${number}` }).click();
+  await button(page, 'Load selected').click();
+  await button(page, 'Load 2 transports').click();
+
+  await expect(page.getByRole('heading', { name: 'Loaded 1 of 2' })).toBeVisible();
+  await expect(page.getByTestId(`result-${unscheduled.number}`)).toContainText('requested');
+  await button(page, 'Done').click();
+  await expect(page.getByTestId(ready.number)).toContainText('In transit');
+  await expect(page.getByRole('checkbox', { name: `Select ${unscheduled.number}` })).toBeChecked();
+});
+
+test('a planner reschedules and cancels, and an admin deletes what has ended', async ({ company, open }) => {
+  const { id, number } = await transportsOf(company).book({ status: 'scheduled' });
+  const page = await open(company.admin, `/transports/${id}`);
+  await page.getByRole('button', { name: /^Window/ }).click();
+  await button(page, 'Tomorrow morning').click();
+  await button(page, 'Save window').click();
+  await expect(page.getByTestId('timeline')).toContainText(/Window: .* → /);
+
+  await button(page, 'Cancel transport').click();
+  await field(page, 'Reason (optional)').fill('Sold elsewhere');
+  await button(page, `Cancel ${number}`).click();
+  await expect(page.getByTestId('progress')).toContainText('Sold elsewhere');
+  await button(page, 'Delete').click();
+  await answer(page, 'Delete');
+  await expect(shown(page, `${number} deleted`)).toBeVisible();
+  expect(await company.planner.list('/transports')).toEqual([]);
+});

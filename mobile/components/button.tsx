@@ -75,7 +75,7 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, tint, badge = 0, ...props }: IconButtonProps): ReactNode {
   return (
-    <Touchable {...props} aria-label={label} style={styles.iconButton}>
+    <Touchable {...props} aria-label={label} style={styles.square}>
       <Icon name={icon} size={24} tint={tint} />
       {badge > 0 && (
         <Text style={styles.badge} maxFontSizeMultiplier={1.2}>
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   label: { fontSize: 16, fontWeight: '700', textAlign: 'center' },
   smallLabel: { fontSize: 14 },
   reason: { fontSize: 11 },
-  iconButton: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  square: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
     top: 3,

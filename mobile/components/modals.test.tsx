@@ -3,7 +3,7 @@ import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import gestures from 'react-native-gesture-handler/lib/commonjs/RNGestureHandlerModule';
 import { vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
-import { standIn } from '@/testing/stand-in';
+import { refusal, standIn } from '@/testing/stand-in';
 
 jest.unmock('react-native-actions-sheet');
 
@@ -68,4 +68,17 @@ describe('in an inspection', () => {
     else await press('Back');
     expect(await screen.findByText(/\(1\/3\)/)).toBeOnTheScreen();
   });
+});
+
+test('a save that fails after its sheet was closed is still reported', async () => {
+  let answer;
+  standIn.on('POST /invites', () => new Promise((resolve) => (answer = resolve)));
+  await startInvite();
+  await press('Create invite');
+  await waitFor(() => expect(answer).toBeDefined());
+  await press('Close');
+  await waitFor(() => expect(openModals()).toBe(0));
+
+  answer(refusal('forbidden', 'Only admins invite.'));
+  expect(await screen.findByText('Not saved. Only admins invite.')).toBeOnTheScreen();
 });

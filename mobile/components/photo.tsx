@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { color } from '@/constants/theme';
 import { useImageSource } from '@/platform/image-source';
@@ -24,6 +24,7 @@ export function Photo({ id, full, fit = 'cover', label = '', style }: PhotoProps
   const access = { http, token, online: useOnline() };
   const thumbnail = useImageSource(id && `/photos/${id}/thumbnail`, access);
   const original = useImageSource(id && full ? `/photos/${id}` : null, access);
+  const [hasFailed, setFailed] = useState(false);
   const source = original ?? thumbnail;
   return (
     <View style={[styles.frame, fit === 'cover' && styles.ground, style]}>
@@ -32,6 +33,9 @@ export function Photo({ id, full, fit = 'cover', label = '', style }: PhotoProps
       )}
       {source && (
         <Image
+          // An image never tries again by itself, so one that failed is made anew when the signal returns.
+          key={String(hasFailed && access.online)}
+          onError={() => setFailed(true)}
           source={source}
           placeholder={original && thumbnail}
           placeholderContentFit={fit}

@@ -32,7 +32,7 @@ const VIEWS: ToastConfig = {
 
 /** Toasts stand under the header, clear of its buttons and of the pinned actions. */
 export function ToastHost(): ReactNode {
-  useEffect(toast.resume, []);
+  useEffect(() => toast.resume(), []);
   return <Toast config={VIEWS} topOffset={useSafeAreaInsets().top + size.ring + space.sm} />;
 }
 

@@ -8,13 +8,13 @@ export const profileLoaded = createAction<Profile>('auth/profileLoaded');
 /** Another tab of the same browser has refreshed the tokens. */
 export const sessionAdopted = createAction<Session>('auth/sessionAdopted');
 
-interface AuthState {
+interface SessionState {
   session: Session | null;
   /** The last session was ended by the server, not by its user. */
   expired: boolean;
 }
 
-export const authReducer = createReducer<AuthState>({ session: null, expired: false }, (on) =>
+export const authReducer = createReducer<SessionState>({ session: null, expired: false }, (on) =>
   on
     .addCase(signedIn, (_, { payload: { access_token, refresh_token, user } }) => ({
       session: { access_token, refresh_token, user_id: user.id },

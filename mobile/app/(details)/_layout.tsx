@@ -4,7 +4,7 @@ import { SignedIn } from '@/features/shell/signed-in';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
-export default function DetailsLayout(): ReactNode {
+export default function SignedInStack(): ReactNode {
   return (
     <SignedIn>
       <Stack screenOptions={{ headerShown: false }} />

@@ -4,7 +4,7 @@ import { AppTabs } from '@/features/shell/tabs';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
-export default function TabsLayout(): ReactNode {
+export default function SignedInTabs(): ReactNode {
   return (
     <SignedIn>
       <AppTabs />

@@ -24,9 +24,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   submitLabel = 'Save',
   note,
-  secondAction,
   ...screen
-}: FormProps<Values, Output> & HeaderProps & { secondAction?: ReactNode }): ReactNode {
+}: FormProps<Values, Output> & HeaderProps): ReactNode {
   const { submit, busy, failure, unsaved } = useSubmit(form, onSubmit);
   useLeaveGuard(unsaved);
   return (
@@ -38,12 +37,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           {failure && <Notice tone="danger" message={failure} />}
         </>
       }
-      actions={
-        <>
-          {secondAction}
-          <Button grow needsConnection label={submitLabel} busy={busy} onPress={submit} />
-        </>
-      }
+      actions={<Button grow needsConnection label={submitLabel} busy={busy} onPress={submit} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -12,6 +12,7 @@ import {
 import type * as z from 'zod';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
+import { toast } from '@/store/toast';
 
 export type Form<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
 
@@ -43,7 +44,15 @@ export function useSubmit<Values extends FieldValues, Output>(
   const [failure, setFailure] = useState<string>();
   const [saved, setSaved] = useState(false);
 
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+
   function showRefusal(error: unknown): void {
+    // The user may have left the form during a slow save.
+    if (!isShown.current) return toast.error(`Not saved. ${failureOf(error).message}`);
     const { message, fields = {} } = failureOf(error);
     const refused = Object.entries(fields);
     const onForm = refused.filter(([name]) => get(form.getValues(), name) !== undefined);

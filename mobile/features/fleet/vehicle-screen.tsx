@@ -3,9 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { confirm } from '@/components/dialog';
-import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
+import { DeleteButton, EditButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { Tag } from '@/components/tag';
@@ -18,10 +17,8 @@ import { VehicleQueuedTag } from '@/features/sync/queued-badge';
 import { OfflineVehicleScreen } from '@/features/yard/offline-vehicle-screen';
 import { useYard } from '@/features/yard/use-yard';
 import { formatKm, formatMoney } from '@/format/numbers';
-import { useAction } from '@/hooks/use-action';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
-import { toast } from '@/store/toast';
 import { useDeleteVehicleMutation, useVehicleQuery } from './api';
 import { RestoreButton } from './restore-button';
 import { VehicleSections } from './sections';
@@ -47,40 +44,10 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
-function DeleteButton({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const [deleteVehicle] = useDeleteVehicleMutation();
-  const [remove, busy] = useAction(async () => {
-    const message =
-      'It leaves the fleet, and keeps its history. An admin can restore it from the fleet’s filter.';
-    if (
-      !(await confirm({
-        title: `Delete ${callSign(vehicle)}?`,
-        message,
-        confirmLabel: 'Delete',
-        danger: true,
-      }))
-    )
-      return;
-    await deleteVehicle(vehicle.id).unwrap();
-    toast.success('Vehicle deleted');
-    goBack('/fleet');
-  });
-  return (
-    <Button
-      needsConnection
-      danger
-      variant="plain"
-      icon="trash-outline"
-      label="Delete vehicle"
-      busy={busy}
-      onPress={remove}
-    />
-  );
-}
-
 function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { id } = vehicle;
   const isAdmin = useMay('administer');
+  const [deleteVehicle] = useDeleteVehicleMutation();
   const mayInspect = useMay('inspect');
   const refreshAll = useRefreshAll();
   const frame = { title: callSign(vehicle), backTo: '/fleet' } as const;
@@ -99,16 +66,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
     <Screen
       {...frame}
       onRefresh={refreshAll}
-      tools={
-        <Button
-          needsConnection
-          variant="plain"
-          size="small"
-          icon="create-outline"
-          label="Edit"
-          onPress={() => router.push(`/vehicles/${id}/edit`)}
-        />
-      }
+      tools={<EditButton href={`/vehicles/${id}/edit`} />}
       actions={mayInspect && <InspectButtons vehicle={vehicle} />}
     >
       <VehicleGallery vehicle={vehicle} />
@@ -137,7 +95,15 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
       </View>
       <SubscribeToggle type="vehicle" id={id} />
       <VehicleSections vehicle={vehicle} />
-      {isAdmin && <DeleteButton vehicle={vehicle} />}
+      {isAdmin && (
+        <DeleteButton
+          noun="vehicle"
+          name={callSign(vehicle)}
+          consequence="It leaves the fleet, and keeps its history. An admin can restore it from the fleet’s filter."
+          remove={() => deleteVehicle(id).unwrap()}
+          backTo="/fleet"
+        />
+      )}
     </Screen>
   );
 }

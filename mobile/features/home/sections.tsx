@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Drafts } from '@/features/inspections/sections';
-import { PartnerWork } from '@/features/orders/sections';
+import { PartnerWork } from '@/features/orders/partner-work';
 import { CarrierJobs } from '@/features/transports/carrier-jobs';
 import { Arrivals } from '@/features/yard/arrivals';
 

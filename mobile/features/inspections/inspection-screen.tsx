@@ -4,10 +4,9 @@ import { callSign } from '@yardline/domain/vehicle';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
-import { confirm } from '@/components/dialog';
-import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
+import { DeleteButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -21,7 +20,6 @@ import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { downloadAndShare } from '@/store/download';
 import { useMay } from '@/store/hooks';
-import { toast } from '@/store/toast';
 import { useDeleteInspectionMutation, useInspectionQuery } from './api';
 import { Changes, Checklist, Damages, PhotoPair } from './findings-view';
 
@@ -76,36 +74,9 @@ function Facts({ inspection }: InspectionProps): ReactNode {
   );
 }
 
-function DeleteButton({ inspection }: InspectionProps): ReactNode {
-  const [deleteInspection] = useDeleteInspectionMutation();
-  const [remove, busy] = useAction(async () => {
-    const sure = await confirm({
-      title: 'Delete this inspection?',
-      message:
-        'It no longer counts for the vehicle’s status, mileage and location, and its photos are hidden.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (!sure) return;
-    await deleteInspection(inspection.id).unwrap();
-    toast.success('Inspection deleted');
-    goBack(hrefOf('vehicle', inspection.vehicle_id));
-  });
-  return (
-    <Button
-      needsConnection
-      danger
-      variant="plain"
-      icon="trash-outline"
-      label="Delete inspection"
-      busy={busy}
-      onPress={remove}
-    />
-  );
-}
-
 function InspectionDetail({ inspection }: InspectionProps): ReactNode {
   const { id, vehicle, vehicle_id, kind, previous, signature, missing_photo_ids: missing } = inspection;
+  const [deleteInspection] = useDeleteInspectionMutation();
   const photoIds = inspection.photos.map((photo) => photo.id);
   const description = repairsOf(inspection);
   const [share, sharing] = useAction(() =>
@@ -149,7 +120,14 @@ function InspectionDetail({ inspection }: InspectionProps): ReactNode {
           <SignOffView signOff={signature} />
         </Section>
       )}
-      {useMay('administer') && <DeleteButton inspection={inspection} />}
+      {useMay('administer') && (
+        <DeleteButton
+          noun="inspection"
+          consequence="It no longer counts for the vehicle’s status, mileage and location, and its photos are hidden."
+          remove={() => deleteInspection(id).unwrap()}
+          backTo={hrefOf('vehicle', vehicle_id)}
+        />
+      )}
     </Screen>
   );
 }

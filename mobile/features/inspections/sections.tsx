@@ -9,20 +9,16 @@ import type { Vehicle } from '@yardline/domain/vehicle';
 import { suggestedKind } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import { Button } from '@/components/button';
-import { Loaded } from '@/components/loaded';
-import { ShowMore } from '@/components/paged-list';
-import { ListRow, Rows } from '@/components/rows';
+import { ListSection } from '@/components/list-section';
+import { ListRow } from '@/components/rows';
 import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
-import { text } from '@/constants/theme';
 import { DraftCard } from '@/features/sync/draft-card';
 import { useDrafts } from '@/features/sync/hooks';
 import { useYard } from '@/features/yard/use-yard';
 import { formatKm } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { itemsOf } from '@/store/api';
 import { useInspectionsInfiniteQuery } from './api';
 
 export function Drafts(): ReactNode {
@@ -73,21 +69,8 @@ function InspectionRow({ inspection }: { inspection: Inspection }): ReactNode {
 export function VehicleInspections({ vehicleId }: { vehicleId: string }): ReactNode {
   const inspections = useInspectionsInfiniteQuery({ vehicle_id: vehicleId, limit: 5 });
   return (
-    <Section title="Inspections">
-      <Loaded query={inspections}>
-        {(data) =>
-          itemsOf(data).length === 0 ? (
-            <Text style={text.muted}>No inspections yet.</Text>
-          ) : (
-            <Rows>
-              {itemsOf(data).map((inspection) => (
-                <InspectionRow key={inspection.id} inspection={inspection} />
-              ))}
-            </Rows>
-          )
-        }
-      </Loaded>
-      <ShowMore query={inspections} />
-    </Section>
+    <ListSection title="Inspections" query={inspections} empty="No inspections yet.">
+      {(inspection) => <InspectionRow inspection={inspection} />}
+    </ListSection>
   );
 }

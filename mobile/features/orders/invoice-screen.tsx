@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
+import { EditButton, WriteButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { ActivityList } from '@/features/activity/activity-list';
@@ -10,7 +11,7 @@ import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useAddShareMutation, useEditInvoiceMutation, useInvoiceQuery } from './api';
 import { PriceTable } from './price-table';
-import { DeleteButton, EditButton, OrderRow, RecordHeading, WriteButton } from './record-parts';
+import { DeleteRecordButton, OrderRow, RecordHeading } from './record-parts';
 import { Sharing } from './sharing';
 
 const backTo = '/orders?segment=invoices';
@@ -69,7 +70,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       <PriceTable paper={invoice} />
       {can('share') && <Sharing type="invoice" id={id} recipientId={recipient_org_id} />}
       <ActivityList type="invoice" id={id} zone={timezone} />
-      <DeleteButton type="invoice" record={invoice} />
+      <DeleteRecordButton type="invoice" record={invoice} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { Loaded } from '@/components/loaded';
+import { EditButton, WriteButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { hrefOf } from '@/constants/links';
@@ -15,7 +16,7 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay, useProfile } from '@/store/hooks';
 import { useEditOrderMutation, useOrderQuery } from './api';
 import { SubmitQuoteButton } from './cards';
-import { DeleteButton, EditButton, RecordHeading, WriteButton } from './record-parts';
+import { DeleteRecordButton, RecordHeading } from './record-parts';
 import { RequestQuotesSheet } from './request-quotes';
 import { OrderPapers } from './sections';
 import { Sharing } from './sharing';
@@ -116,7 +117,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
           write={take('cancel')}
         />
       )}
-      <DeleteButton type="order" record={order} />
+      <DeleteRecordButton type="order" record={order} />
       {requesting && <RequestQuotesSheet orderId={id} onClose={() => setRequesting(false)} />}
     </Screen>
   );

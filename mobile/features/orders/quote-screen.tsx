@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Loaded } from '@/components/loaded';
+import { WriteButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -14,7 +15,7 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import { useDecideQuoteMutation, useQuoteQuery } from './api';
 import { SubmitQuoteButton } from './cards';
 import { PriceTable } from './price-table';
-import { DeleteButton, OrderRow, RecordHeading, WriteButton } from './record-parts';
+import { DeleteRecordButton, OrderRow, RecordHeading } from './record-parts';
 import { Sharing } from './sharing';
 
 const PINNED: QuoteAction[] = ['submit', 'reject', 'approve'];
@@ -80,7 +81,7 @@ function QuoteDetail({ quote }: { quote: Quote }): ReactNode {
       )}
       {can('share') && <Sharing type="quote" id={id} />}
       <ActivityList type="quote" id={id} zone={timezone} />
-      <DeleteButton type="quote" record={quote} />
+      <DeleteRecordButton type="quote" record={quote} />
     </Screen>
   );
 }

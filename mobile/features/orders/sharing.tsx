@@ -7,6 +7,7 @@ import { SelectField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
 import { useSchemaForm } from '@/components/form/use-form';
 import { Loaded } from '@/components/loaded';
+import { WriteButton } from '@/components/record-buttons';
 import { ListRow, Rows } from '@/components/rows';
 import { Section } from '@/components/section';
 import { text } from '@/constants/theme';
@@ -14,7 +15,6 @@ import { usePartners } from '@/features/directory/api';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { itemsOf } from '@/store/api';
 import { useAddShareMutation, useDeleteOrderRecordMutation, useSharesInfiniteQuery } from './api';
-import { WriteButton } from './record-parts';
 
 interface SharingProps {
   type: ShareableType;

@@ -1,13 +1,11 @@
 import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
-import type { Vehicle } from '@yardline/domain/vehicle';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { Text } from 'react-native';
-import { Card } from '@/components/card';
 import { Section } from '@/components/section';
-import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
+import { FoundVehicle } from '@/features/fleet/found-vehicle';
 import { InvoiceCard, OrderCard, QuoteCard } from '@/features/orders/cards';
 import { TransportCard } from '@/features/transports/transport-card';
 
@@ -31,22 +29,13 @@ function Group<Item extends { id: string }>({ title, items, children }: GroupPro
   );
 }
 
-function FoundVehicle({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  return (
-    <Card onPress={() => router.push(hrefOf('vehicle', vehicle.id))}>
-      <VehicleTitle vehicle={vehicle}>
-        <VehicleStatusTag status={vehicle.status} />
-      </VehicleTitle>
-      <Text style={text.muted}>{vehicle.vin}</Text>
-    </Card>
-  );
-}
-
 export function ResultGroups({ results }: { results: SearchResults }): ReactNode {
   return (
     <>
       <Group title="Vehicles" items={results.vehicles}>
-        {(vehicle) => <FoundVehicle vehicle={vehicle} />}
+        {(vehicle) => (
+          <FoundVehicle vehicle={vehicle} onPress={() => router.push(hrefOf('vehicle', vehicle.id))} />
+        )}
       </Group>
       <Group title="Transports" items={results.transports}>
         {(transport) => <TransportCard transport={transport} />}

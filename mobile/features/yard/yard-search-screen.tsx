@@ -3,16 +3,13 @@ import { INSPECTION_KIND_LABELS, type InspectionKind } from '@yardline/domain/in
 import type { YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { EmptyState, Spinner } from '@/components/states';
-import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
-import { text } from '@/constants/theme';
 import { useVehiclesInfiniteQuery } from '@/features/fleet/api';
+import { FoundVehicle } from '@/features/fleet/found-vehicle';
 import { itemsOf } from '@/store/api';
 import { useOnline } from '@/store/hooks';
 import { asLoadedList, searchVehicles } from './search';
@@ -71,14 +68,10 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
       <PagedList
         query={list}
         renderItem={(vehicle) => (
-          <Card
+          <FoundVehicle
+            vehicle={vehicle}
             onPress={() => router.replace({ pathname: '/inspect', params: { vehicle: vehicle.id, kind } })}
-          >
-            <VehicleTitle vehicle={vehicle}>
-              <VehicleStatusTag status={vehicle.status} />
-            </VehicleTitle>
-            <Text style={text.muted}>{vehicle.vin}</Text>
-          </Card>
+          />
         )}
         empty={isFetching || !settled ? <Spinner /> : <NothingFound hasYard={!!yard} isSearch={q !== ''} />}
       />

@@ -7,6 +7,10 @@ export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false
 
 const DIRECTORY = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'yardline-screens');
 
+export async function saveScreen(page: Page, name: string): Promise<void> {
+  await page.screenshot({ path: join(DIRECTORY, `${name}.png`), animations: 'disabled' });
+}
+
 /** Saves the page at both sizes for a person to look at, then puts its size back. */
 export async function screenshot(page: Page, name: string): Promise<void> {
   const original = page.viewportSize() ?? PHONE.viewport;
@@ -14,7 +18,7 @@ export async function screenshot(page: Page, name: string): Promise<void> {
     await page.setViewportSize(viewport);
     // Lists and sheets lay themselves out again a few frames after a resize.
     await page.waitForTimeout(400);
-    await page.screenshot({ path: join(DIRECTORY, `${name}-${size}.png`), animations: 'disabled' });
+    await saveScreen(page, `${name}-${size}`);
   }
   await page.setViewportSize(original);
 }

@@ -1,0 +1,190 @@
+import { readdirSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { seedDemo } from '../server/demo/seed';
+import { DEMO_PASSWORD } from '../server/demo/visitor';
+import { Client } from '../server/testing/client';
+import { button } from './support/controls';
+import { saveScreen } from './support/screens';
+import { test as base, expect, signIn } from './support/test';
+
+const LONG = 'Internationale Autotransporte und Fahrzeugaufbereitung Müller-Lüdenscheidt';
+
+/** The demo's day with names too long for a small phone. Gives the ids that the routes below name. */
+const test = base.extend<object, { ids: Record<string, string> }>({
+  ids: [
+    async ({ server }, provide) => {
+      await seedDemo(server, server);
+      const login = { email: 'admin@demo.example', password: DEMO_PASSWORD };
+      const admin = new Client(server.url, await server.anonymous.post('/auth/login', login));
+      const first = async (path: string) => (await admin.list(path))[0].id;
+      const vehicle = await first('/vehicles?q=GH905L');
+      const [transport, order] = [
+        await first('/transports?status=in_transit'),
+        await first('/work-orders?q=dent'),
+      ];
+      await admin.patch(`/vehicles/${vehicle}`, {
+        model: 'ID.4 Pro Performance 4MOTION Business Edition Long Range',
+      });
+      await admin.patch(`/transports/${transport}`, { from_address: LONG, from_contact_name: LONG });
+      await admin.patch(`/work-orders/${order}`, { title: LONG });
+      await admin.patch(`/locations/${await first('/locations?q=north')}`, { name: LONG });
+      await admin.patch(`/users/${await first('/users?role=employee')}`, { name: LONG });
+      await provide({
+        vehicle,
+        transport,
+        order,
+        inspection: await first(`/inspections?vehicle_id=${vehicle}`),
+        quote: await first('/quotes?status=submitted'),
+        invoice: await first('/invoices'),
+        draft: (await admin.post('/invoices', { order_id: order })).id,
+        import: (
+          await admin.post(
+            '/imports',
+            new Blob(['vin,colour\nWVWZZZ1KZAW000001,red\nSHORT,blue'], { type: 'text/csv' }),
+          )
+        ).id,
+      });
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+});
+
+/** Each is a route, with buttons to press on it for the steps and sheets that have no route of their own. */
+const TOURS: Record<string, string[][]> = {
+  nobody: [['/sign-in'], ['/invite#token=unknown'], ['/nowhere']],
+  'admin at the fleet': [
+    ['/'],
+    ['/fleet', 'Filter'],
+    ['/vehicles/:vehicle', 'Enlarge photo'],
+    ['/vehicles/:vehicle/edit'],
+    ['/vehicles/new'],
+    ['/inspections/:inspection'],
+    ['/pipeline', 'Move KX482P to…'],
+    ['/search?q=GH905L'],
+    ['/notifications'],
+  ],
+  'admin at the papers': [
+    ['/orders'],
+    ['/orders?segment=quotes'],
+    ['/work-orders/:order', 'Request quotes'],
+    ['/work-orders/:order/edit'],
+    ['/work-orders/new'],
+    ['/quotes/:quote'],
+    ['/invoices/:invoice'],
+    ['/invoices/:draft/edit'],
+    ['/invoices/new?order=:order'],
+  ],
+  'admin at the settings': [
+    ['/more'],
+    ['/settings'],
+    ['/users'],
+    ['/locations'],
+    ['/network'],
+    ['/stages'],
+    ['/data'],
+    ['/imports/:import'],
+  ],
+  planner: [
+    ['/planning', 'Filter'],
+    ['/transports/:transport', 'Report problem'],
+    ['/transports/:transport/edit'],
+    ['/transports/new', 'Choose a vehicle'],
+    ['/planning?segment=calendar', 'Week', 'New appointment'],
+  ],
+  employee: [
+    ['/'],
+    ['/inspect?kind=receive'],
+    ['/inspect?vehicle=:vehicle&kind=return', 'Rest is OK', 'Next'],
+    ['/sync'],
+  ],
+  carrier: [
+    ['/'],
+    ['/transports/:transport'],
+    ['/transports/:transport/proof?handover=delivery', 'Add photos'],
+  ],
+  supplier: [['/'], ['/quotes/new?order=:order']],
+  customer: [['/'], ['/orders?segment=invoices']],
+};
+
+/** Text that runs off the screen with no way to scroll to it. */
+function textOffScreen(): string[] {
+  const scrollsSideways = (element: Element | null): boolean =>
+    element !== null &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter(
+      (text) =>
+        text.checkVisibility() &&
+        text.getBoundingClientRect().right > innerWidth + 1 &&
+        !scrollsSideways(text),
+    )
+    .map((text) => text.textContent!);
+}
+
+/** As a phone's larger text setting does: words grow, while icons and boxes do not. */
+function scaleText(factor: number): void {
+  for (const text of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea, select')) {
+    text.style.zoom =
+      factor === 1 || /ionicons/i.test(getComputedStyle(text).fontFamily) ? '' : String(factor);
+  }
+}
+
+async function inspectScreen(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
+  // Colours are judged once a sheet has come to rest.
+  await page.waitForTimeout(400);
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect
+    .soft(
+      grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+      name,
+    )
+    .toEqual([]);
+  await saveScreen(page, name);
+  await page.evaluate(scaleText, 1.3);
+  expect.soft(await page.evaluate(textOffScreen), name).toEqual([]);
+  await saveScreen(page, `${name}-large`);
+  await page.evaluate(scaleText, 1);
+}
+
+for (const [tour, stops] of Object.entries(TOURS)) {
+  test(`${tour}: each screen opens by its address, fits a small phone and passes axe`, async ({
+    ids,
+    newPage,
+  }) => {
+    test.slow();
+    const page = await newPage({ viewport: { width: 360, height: 640 } });
+    const [user] = tour.split(' ');
+    if (user !== 'nobody') {
+      await page.goto('/app/');
+      await signIn(page, `${user}@demo.example`, DEMO_PASSWORD);
+    }
+    for (const [route, ...presses] of stops) {
+      await page.goto(`/app${route.replace(/:(\w+)/g, (_, name) => ids[name])}`);
+      const name = `${user}${route}`.replace(/\W+/g, '-');
+      await inspectScreen(page, name);
+      if (!presses.length && (await button(page, 'Back').isVisible())) {
+        const opened = page.url();
+        await button(page, 'Back').click();
+        await expect.soft(page, `Back from ${route}`).not.toHaveURL(opened);
+      }
+      for (const [index, label] of presses.entries()) {
+        await page.getByRole('button', { name: label }).first().click();
+        await inspectScreen(page, `${name}-${index}`);
+      }
+    }
+  });
+}
+
+test('the tours leave out no route', () => {
+  const toured = Object.values(TOURS)
+    .flat()
+    .map(([route]) => route.split(/[?#]/)[0].replace(/:\w+/, '[id]'));
+  const routes = readdirSync(new URL('../mobile/app', import.meta.url), { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx') && !/_layout|not-found/.test(file))
+    .map((file) => file.replace(/^\(\w+\)|\/index|\.tsx$/g, '') || '/');
+  expect(toured).toEqual(expect.arrayContaining(routes));
+});

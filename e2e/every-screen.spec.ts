@@ -5,6 +5,7 @@ import { seedDemo } from '../server/demo/seed';
 import { DEMO_PASSWORD } from '../server/demo/visitor';
 import { Client } from '../server/testing/client';
 import { button } from './support/controls';
+import { enterReadings, radio, rate } from './support/inspections';
 import { saveScreen } from './support/screens';
 import { test as base, expect, signIn } from './support/test';
 
@@ -32,6 +33,7 @@ const test = base.extend<object, { ids: Record<string, string> }>({
       await admin.patch(`/users/${await first('/users?role=employee')}`, { name: LONG });
       await provide({
         vehicle,
+        arriving: await first('/vehicles?q=KX482P'),
         transport,
         order,
         inspection: await first(`/inspections?vehicle_id=${vehicle}`),
@@ -50,9 +52,20 @@ const test = base.extend<object, { ids: Record<string, string> }>({
   ],
 });
 
+async function enterReadingsAndGoOn(page: Page): Promise<void> {
+  await enterReadings(page, 24_000);
+  await button(page, 'Next').click();
+  await radio(page, 'Signature').click();
+}
+
+async function openDamage(page: Page): Promise<void> {
+  await rate(page, 'Exterior', 'Damage');
+  await page.getByTestId('bonnet').click();
+}
+
 /** Each is a route, with buttons to press on it for the steps and sheets that have no route of their own. */
-const TOURS: Record<string, string[][]> = {
-  nobody: [['/sign-in'], ['/invite#token=unknown'], ['/nowhere']],
+const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>))[]][]> = {
+  nobody: [['/sign-in'], ['/invite#token=unknown']],
   'admin at the fleet': [
     ['/'],
     ['/fleet', 'Filter'],
@@ -95,8 +108,10 @@ const TOURS: Record<string, string[][]> = {
   employee: [
     ['/'],
     ['/inspect?kind=receive'],
-    ['/inspect?vehicle=:vehicle&kind=return', 'Rest is OK', 'Next'],
+    ['/inspect?vehicle=:vehicle&kind=return', 'Rest is OK', enterReadingsAndGoOn],
+    ['/inspect?vehicle=:arriving&kind=receive', openDamage],
     ['/sync'],
+    ['/nowhere'],
   ],
   carrier: [
     ['/'],
@@ -171,8 +186,9 @@ for (const [tour, stops] of Object.entries(TOURS)) {
         await button(page, 'Back').click();
         await expect.soft(page, `Back from ${route}`).not.toHaveURL(opened);
       }
-      for (const [index, label] of presses.entries()) {
-        await page.getByRole('button', { name: label }).first().click();
+      for (const [index, press] of presses.entries()) {
+        if (typeof press === 'string') await page.getByRole('button', { name: press }).first().click();
+        else await press(page);
         await inspectScreen(page, `${name}-${index}`);
       }
     }

@@ -27,7 +27,7 @@ export function Segments<Value extends string>({
             onPress={() => onChange(choice.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            <Text style={[text.strong, { color: selected ? color.accent : color.mutedBright }]}>
+            <Text style={[text.strong, styles.label, { color: selected ? color.accent : color.mutedBright }]}>
               {choice.label}
             </Text>
           </Touchable>
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  label: { textAlign: 'center' },
   selected: { borderColor: color.accent },
 });

@@ -53,7 +53,8 @@ export const text = StyleSheet.create({
 });
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without minWidth, a browser lets one long word push its neighbours off the screen.
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   stack: { gap: space.md },

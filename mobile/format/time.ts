@@ -31,6 +31,7 @@ export function timeFormat(zone: string, now: () => Date): TimeFormat {
   function zoneNote(moment = now().toISOString()): string {
     const there = read(moment);
     if (there.offset === there.toLocal().offset) return '';
+    if (zone === 'UTC') return ' (UTC)';
     return ` (${zone.split('/').at(-1)?.replaceAll('_', ' ')} time)`;
   }
 

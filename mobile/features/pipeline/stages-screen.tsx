@@ -1,15 +1,14 @@
 import { stageInput, type Stage } from '@yardline/domain/stage';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { confirm } from '@/components/dialog';
+import { DirectoryCard } from '@/components/directory-screen';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
 import { useSchemaForm } from '@/components/form/use-form';
 import { Loaded } from '@/components/loaded';
-import { ListRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
-import { color, layout } from '@/constants/theme';
+import { color } from '@/constants/theme';
 import { formatCount } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
 import { newId } from '@/platform/new-id';
@@ -36,7 +35,7 @@ function StageSheet({ stage, onClose }: { stage?: Stage; onClose: () => void }):
   );
 }
 
-function StageRow({
+function StageEntry({
   stage,
   isLast,
   onRename,
@@ -55,33 +54,34 @@ function StageRow({
       await deleteStage(id).unwrap();
   });
   return (
-    <ListRow
-      title={name}
-      subtitle={`${formatCount(vehicle_count)} ${vehicle_count === 1 ? 'vehicle' : 'vehicles'}`}
-    >
-      <View style={[layout.row, { gap: 0 }]}>
-        <IconButton
-          icon="arrow-up"
-          label={`Move ${name} up`}
-          disabled={offline || !position}
-          onPress={() => shift(-1)}
-        />
-        <IconButton
-          icon="arrow-down"
-          label={`Move ${name} down`}
-          disabled={offline || isLast}
-          onPress={() => shift(1)}
-        />
-        <IconButton icon="pencil" label={`Rename ${name}`} disabled={offline} onPress={onRename} />
-        <IconButton
-          icon="trash-outline"
-          tint={color.danger}
-          label={`Delete ${name}`}
-          disabled={offline}
-          onPress={remove}
-        />
-      </View>
-    </ListRow>
+    <DirectoryCard
+      name={name}
+      lines={[`${formatCount(vehicle_count)} ${vehicle_count === 1 ? 'vehicle' : 'vehicles'}`]}
+      actions={
+        <>
+          <IconButton
+            icon="arrow-up"
+            label={`Move ${name} up`}
+            disabled={offline || !position}
+            onPress={() => shift(-1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={`Move ${name} down`}
+            disabled={offline || isLast}
+            onPress={() => shift(1)}
+          />
+          <IconButton icon="pencil" label={`Rename ${name}`} disabled={offline} onPress={onRename} />
+          <IconButton
+            icon="trash-outline"
+            tint={color.danger}
+            label={`Delete ${name}`}
+            disabled={offline}
+            onPress={remove}
+          />
+        </>
+      }
+    />
   );
 }
 
@@ -96,16 +96,16 @@ export function StagesScreen(): ReactNode {
     >
       <Loaded query={stages}>
         {(loaded) => (
-          <Rows>
+          <>
             {loaded.map((stage) => (
-              <StageRow
+              <StageEntry
                 key={stage.id}
                 stage={stage}
                 isLast={stage === loaded.at(-1)}
                 onRename={() => setEditing({ stage })}
               />
             ))}
-          </Rows>
+          </>
         )}
       </Loaded>
       {editing && <StageSheet stage={editing.stage} onClose={() => setEditing(undefined)} />}

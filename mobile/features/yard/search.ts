@@ -3,11 +3,15 @@ import type { PagedResult } from '@/components/paged-list';
 
 const keys = new WeakMap<VehicleIdentity, string>();
 
+/** Letters whose stroke is no accent to Unicode. */
+const STROKED: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss' };
+
 const fold = (words: string): string =>
   words
     .normalize('NFD')
-    .replace(/[\u0300-\u036f\s-]/g, '')
-    .toLowerCase();
+    .replace(/[\u0300-\u036f\s.-]/g, '')
+    .toLowerCase()
+    .replace(/[łøđß]/g, (letter) => STROKED[letter] ?? letter);
 
 function keyOf(vehicle: VehicleIdentity): string {
   const prepared = keys.get(vehicle);
@@ -18,7 +22,7 @@ function keyOf(vehicle: VehicleIdentity): string {
   return key;
 }
 
-/** Ignores case, accents, spaces and hyphens. Plates that start with the text come first. */
+/** Ignores case, accents, spaces, hyphens and full stops. Plates that start with the text come first. */
 export function searchVehicles<Found extends VehicleIdentity>(vehicles: Found[], query: string): Found[] {
   const whole = fold(query);
   const words = query.split(/\s+/).map(fold);

@@ -74,7 +74,7 @@ export function statusEntry(from: TransportStatus, to: TransportStatus): Entry {
   return { action: 'status_changed', summary: STEP_WORDS[to], changes: [change] };
 }
 
-export function recordStep(tx: Tx, before: TransportRow, after: TransportRow): Promise<void> {
+function recordStep(tx: Tx, before: TransportRow, after: TransportRow): Promise<void> {
   const { status, number, vehicle_id, loaded_at } = after;
   return record(tx, after, {
     ...statusEntry(before.status, status),

@@ -14,7 +14,7 @@ export interface Known {
   readers: Kinds;
 }
 
-export const PRICE = '7654.32';
+const PRICE = '7654.32';
 
 export const appointmentOf = (fields: object = {}) => ({
   title: 'Handover',

@@ -16,3 +16,14 @@ export function Icon({
 }): ReactNode {
   return <Ionicons name={name} size={size} color={tint} aria-hidden />;
 }
+
+/** The box of a checkbox. */
+export function TickBox({ checked }: { checked: boolean }): ReactNode {
+  return (
+    <Icon
+      name={checked ? 'checkbox' : 'square-outline'}
+      size={24}
+      tint={checked ? color.accent : undefined}
+    />
+  );
+}

@@ -5,3 +5,8 @@ export function inWords(key: string): string {
     ? words.toUpperCase()
     : words.charAt(0).toUpperCase() + words.slice(1);
 }
+
+/** The facts that are known, on one line. */
+export function joined(...parts: (string | number | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { color, layout, radius, size, space, text, toneColor } from '@/constants/theme';
 import type { Choice } from '../choice';
-import { Icon } from '../icon';
+import { TickBox } from '../icon';
 import { Touchable } from '../touchable';
 import { FieldFrame, inputStyles, type FieldProps } from './field-frame';
 
@@ -65,11 +65,7 @@ export function Checkbox({ label, hint, value, onChange, disabled }: ToggleProps
       onPress={() => onChange(!value)}
       style={styles.toggle}
     >
-      <Icon
-        name={value ? 'checkbox' : 'square-outline'}
-        size={24}
-        tint={value ? color.accent : color.mutedBright}
-      />
+      <TickBox checked={value} />
       <ToggleWords label={label} hint={hint} />
     </Touchable>
   );

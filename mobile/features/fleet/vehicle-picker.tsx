@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { FieldFrame, inputStyles, type FieldProps } from '@/components/form/field-frame';
-import { Icon } from '@/components/icon';
+import { Icon, TickBox } from '@/components/icon';
 import { PagedList } from '@/components/paged-list';
 import { SearchBox } from '@/components/search-box';
 import { Sheet } from '@/components/sheet';
@@ -47,12 +47,7 @@ export function VehicleSheet({ onPick, onClose, pickedIds }: VehicleSheetProps):
               onPress={() => onPick(vehicle)}
               style={styles.choice}
             >
-              {pickedIds && (
-                <Icon
-                  name={picked ? 'checkbox' : 'square-outline'}
-                  tint={picked ? color.accent : undefined}
-                />
-              )}
+              {pickedIds && <TickBox checked={picked === true} />}
               <View style={layout.fill}>
                 <VehicleTitle vehicle={vehicle}>
                   <VehicleStatusTag status={vehicle.status} />

@@ -12,14 +12,13 @@ import { hrefOf } from '@/constants/links';
 import { color, radius, space, text } from '@/constants/theme';
 import { VehicleQueuedTag } from '@/features/sync/queued-badge';
 import { formatKm } from '@/format/numbers';
+import { joined } from '@/format/words';
 
 /** A vehicle from the server or from the yard snapshot. */
 export type TileVehicle = Omit<YardVehicle, 'last_inspection'> & Partial<Pick<Vehicle, 'deleted_at'>>;
 
 export function VehicleTile({ vehicle }: { vehicle: TileVehicle }): ReactNode {
-  const facts = [vehicle.year, vehicle.mileage_km !== null && formatKm(vehicle.mileage_km)]
-    .filter(Boolean)
-    .join(' · ');
+  const facts = joined(vehicle.year, vehicle.mileage_km !== null && formatKm(vehicle.mileage_km));
   return (
     <Touchable onPress={() => router.push(hrefOf('vehicle', vehicle.id))} style={styles.tile}>
       <Photo id={vehicle.cover_photo_id} style={styles.photo} />

@@ -5,6 +5,7 @@ import { Text, View } from 'react-native';
 import { Tag } from '@/components/tag';
 import { layout, text } from '@/constants/theme';
 import { plural } from '@/format/numbers';
+import { joined } from '@/format/words';
 
 interface DamageTitleProps {
   damage: Damage;
@@ -15,7 +16,7 @@ interface DamageTitleProps {
 
 export function DamageTitle({ damage, number, previous }: DamageTitleProps): ReactNode {
   const photos = damage.photo_ids.length;
-  const facts = [DAMAGE_KIND_LABELS[damage.kind], damage.size, photos > 0 && plural(photos, 'photo')];
+  const facts = joined(DAMAGE_KIND_LABELS[damage.kind], damage.size, photos > 0 && plural(photos, 'photo'));
   const standing = (): ReactNode => {
     if (!number) return <Tag label="Repaired" tone="success" />;
     if (!previous) return null;
@@ -25,7 +26,7 @@ export function DamageTitle({ damage, number, previous }: DamageTitleProps): Rea
     <View style={layout.row}>
       <View style={layout.fill}>
         <Text style={text.strong}>{`${number ? `${number}. ` : ''}${damagePlace(damage)}`}</Text>
-        <Text style={text.muted}>{facts.filter(Boolean).join(' · ')}</Text>
+        <Text style={text.muted}>{facts}</Text>
         {damage.note !== '' && <Text style={text.body}>{damage.note}</Text>}
       </View>
       {standing()}

@@ -11,6 +11,7 @@ import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, layout, space, text } from '@/constants/theme';
+import { joined } from '@/format/words';
 import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { itemsOf } from '@/store/api';
@@ -22,7 +23,7 @@ import { useTransportsInfiniteQuery } from './api';
 import { call } from './call';
 import { openTransport } from './transport-card';
 import { Flags, TransportStatusTag } from './transport-parts';
-import { arrival, joined, streetOf } from './wording';
+import { arrival, streetOf } from './wording';
 
 function Stop({ job, end, isNext }: { job: Transport; end: TransportEnd; isNext: boolean }): ReactNode {
   return (

@@ -6,10 +6,11 @@ import { Card, CardFact } from '@/components/card';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { layout, size, space, text } from '@/constants/theme';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useProfile } from '@/store/hooks';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
-import { arrival, driverOf, joined, windowHours } from './wording';
+import { arrival, driverOf, windowHours } from './wording';
 
 export function openTransport({ id }: Pick<Transport, 'id'>): void {
   router.push(hrefOf('transport', id));

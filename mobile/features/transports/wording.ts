@@ -5,10 +5,6 @@ import type { TimeFormat } from '@/format/time';
 
 export const OWN_DRIVER = 'Own driver';
 
-export function joined(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Who drives it. Having no carrier is a choice only once it has been scheduled without one. */
 export function driverOf({ carrier_name, scheduled_at, declined_at }: Transport): string | null {
   return carrier_name ?? (scheduled_at && !declined_at ? OWN_DRIVER : null);

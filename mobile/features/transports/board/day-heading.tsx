@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { layout, space, text } from '@/constants/theme';
 import { formatCount } from '@/format/numbers';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { joined } from '../wording';
 import { Tick } from './tick';
 
 interface DayHeadingProps {

@@ -4,10 +4,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, layout, radius, space, text } from '@/constants/theme';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { openTransport, useCounterpart } from '../transport-card';
 import { Flags, Route, TransportStatusTag } from '../transport-parts';
-import { arrival, joined, windowHours } from '../wording';
+import { arrival, windowHours } from '../wording';
 import { Tick, type TickProps } from './tick';
 
 interface DenseRowProps {

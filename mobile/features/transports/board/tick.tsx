@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/icon';
+import { TickBox } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
-import { color, size } from '@/constants/theme';
+import { size } from '@/constants/theme';
 
 export interface TickProps {
   label: string;
@@ -20,11 +20,7 @@ export function Tick({ label, checked, onPress }: TickProps): ReactNode {
       onPress={onPress}
       style={styles.tick}
     >
-      <Icon
-        name={checked ? 'checkbox' : 'square-outline'}
-        size={24}
-        tint={checked ? color.accent : color.mutedBright}
-      />
+      <TickBox checked={checked} />
     </Touchable>
   );
 }

@@ -5,12 +5,13 @@ import { Icon } from '@/components/icon';
 import { DetailRow, Rows } from '@/components/rows';
 import { Touchable } from '@/components/touchable';
 import { color, layout, size, space, text } from '@/constants/theme';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline } from '@/store/hooks';
 import type { Deed } from '../actions/use-transport-actions';
 import { call } from '../call';
 import { useCounterpart } from '../transport-card';
-import { joined, streetOf } from '../wording';
+import { streetOf } from '../wording';
 
 function CallLink({ name, phone }: { name: string | null; phone: string }): ReactNode {
   return (

@@ -3,7 +3,8 @@ import type { Handover, TransportDetail } from '@yardline/domain/transport';
 import { punctuality } from '@yardline/domain/transport-window';
 import { plural } from '@/format/numbers';
 import type { TimeFormat } from '@/format/time';
-import { driverOf, joined } from '../wording';
+import { joined } from '@/format/words';
+import { driverOf } from '../wording';
 
 export interface Milestone {
   title: string;

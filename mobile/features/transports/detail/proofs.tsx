@@ -10,9 +10,9 @@ import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { DraftCard } from '@/features/sync/draft-card';
 import { useDrafts, useQueue } from '@/features/sync/hooks';
 import { formatKm, plural } from '@/format/numbers';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { proofSlot } from '../actions/handover';
-import { joined } from '../wording';
 
 function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
   const { signature, odometer_km, note, photo_ids, missing_photo_ids } = proof;

@@ -3,16 +3,13 @@ import type { Transport } from '@yardline/domain/transport';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
-import { Loaded } from '@/components/loaded';
-import { ShowMore } from '@/components/paged-list';
-import { Rows } from '@/components/rows';
-import { Section } from '@/components/section';
+import { ListSection } from '@/components/list-section';
 import { color, radius, space, text } from '@/constants/theme';
 import { useActivityInfiniteQuery } from '@/features/activity/api';
 import type { TimeFormat } from '@/format/time';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { itemsOf } from '@/store/api';
-import { changeInWords, joined } from '../wording';
+import { changeInWords } from '../wording';
 
 const MARKS: Record<string, { name: IconName; tint?: string }> = {
   created: { name: 'add-circle-outline' },
@@ -64,20 +61,11 @@ export function Timeline({ transport }: { transport: Transport }): ReactNode {
   const activity = useActivityInfiniteQuery({ target_type: 'transport', target_id: transport.id, limit: 20 });
   const format = useTimeFormat(transport.timezone);
   return (
-    <Section title="Timeline">
-      <Loaded query={activity}>
-        {(data) => (
-          <View testID="timeline">
-            <Rows>
-              {itemsOf(data).map((entry) => (
-                <Entry key={entry.id} entry={entry} format={format} />
-              ))}
-            </Rows>
-          </View>
-        )}
-      </Loaded>
-      <ShowMore query={activity} />
-    </Section>
+    <View testID="timeline">
+      <ListSection title="Timeline" query={activity} empty="Nothing has happened yet.">
+        {(entry) => <Entry entry={entry} format={format} />}
+      </ListSection>
+    </View>
   );
 }
 

@@ -12,9 +12,9 @@ import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { color, size, space } from '@/constants/theme';
 import { QueuedBadge } from '@/features/sync/queued-badge';
+import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
-import { api } from '@/store/api';
-import { useAppDispatch, useMay, useOnline, useProfile } from '@/store/hooks';
+import { useMay, useOnline, useProfile } from '@/store/hooks';
 import { mainDeed, StepButton } from '../actions/step-button';
 import { useTransportActions, type Deed, type TransportActions } from '../actions/use-transport-actions';
 import { useTransportQuery } from '../api';
@@ -33,7 +33,6 @@ function Detail({
   actions: TransportActions;
 }): ReactNode {
   const { id, number, type, status, vehicle, flags } = transport;
-  const dispatch = useAppDispatch();
   const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
   const deed = mainDeed(transport, useProfile().role);
   const start = (chosen: Deed): Promise<void> => actions.start(chosen, transport);
@@ -47,7 +46,7 @@ function Detail({
       title={`${number} · ${TRANSPORT_TYPE_LABELS[type]}`}
       backTo="/planning"
       wide={wide}
-      onRefresh={() => dispatch(api.util.invalidateTags(['Transport', 'Activity']))}
+      onRefresh={useRefreshAll()}
       tools={
         <>
           <QueuedBadge />

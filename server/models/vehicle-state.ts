@@ -57,6 +57,17 @@ export async function vehicleEvents({ db }: Tx, id: string): Promise<VehicleEven
   return rows;
 }
 
+/** An old event must not send a vehicle back to a deleted location, where nobody would look for it. */
+async function standingPlace({ db }: Tx, present: string, wanted: string | null): Promise<string> {
+  if (wanted === present) return present;
+  const place = db
+    .selectFrom('location')
+    .select('id')
+    .where('id', '=', wanted)
+    .where('deleted_at', 'is', null);
+  return (await place.executeTakeFirst())?.id ?? present;
+}
+
 /** Works a vehicle's state out anew and stores it. Needs the effects role. */
 export async function settleVehicle(
   tx: Tx,
@@ -76,7 +87,7 @@ export async function settleVehicle(
       .executeTakeFirst(),
   ]);
   const { doubted_ids, ...settled } = vehicleState(events, Boolean(orderInProgress));
-  const state = { ...settled, location_id: settled.location_id ?? before.location_id };
+  const state = { ...settled, location_id: await standingPlace(tx, before.location_id, settled.location_id) };
 
   const isDoubted = isAnyOf('id', doubted_ids);
   await db

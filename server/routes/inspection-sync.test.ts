@@ -9,7 +9,7 @@ const { admin, planner, employee, southEmployee, carrier, north, south, addVehic
   await server.addCompany();
 
 const inspect = (car, fields?, user = employee) => user.post('/inspections', inspectionOf(car.id, fields));
-const stateOf = (car) => admin.get(`/vehicles/${car.id}`);
+const stateOf = (car) => admin.get(`/vehicles/${car.id}?deleted=true`);
 const book = (car, fields?) => planner.post('/transports', pickupOf(car.id, north.id, fields));
 
 describe('an inspection that arrives late', () => {

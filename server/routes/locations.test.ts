@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { acceptLink } from '../testing/client';
 import { nextVin, uniqueEmail } from '../testing/company';
+import { inspectionOf } from '../testing/inspections';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -38,6 +39,15 @@ test('of parking a vehicle at a location and deleting it at the same moment, one
       await admin.delete(`/locations/${id}`);
     }
   }
+});
+
+test('undoing an inspection does not send a vehicle back to a deleted location', async () => {
+  const dock = await admin.post('/locations', { name: 'Old dock' });
+  const { id } = await addVehicle({ location_id: dock.id });
+  const inspection = await admin.post('/inspections', inspectionOf(id, { location_id: north.id }));
+  await admin.delete(`/locations/${dock.id}`);
+  await admin.delete(`/inspections/${inspection.id}`);
+  expect(await admin.get(`/vehicles/${id}`)).toMatchObject({ status: 'incoming', location_id: north.id });
 });
 
 test('a location goes once it is empty, and leaves its employees; the last one stays', async () => {

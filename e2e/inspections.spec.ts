@@ -231,6 +231,30 @@ test('offline, Fleet finds a vehicle never opened, and its pickup can be unlinke
   expect(await company.admin.get(`/transports/${pickup.id}`)).toMatchObject({ status: 'scheduled' });
 });
 
+test('a signature cannot be saved under findings that changed after it', async ({ company, open }) => {
+  const { id } = await company.addVehicle(CAR);
+  const page = await open(company.employee, `/inspect?vehicle=${id}&kind=receive`);
+  await button(page, 'Rest is OK').click();
+  await enterReadings(page, 1100);
+  await button(page, 'Next').click();
+  await radio(page, 'Signature').click();
+  await field(page, 'Name of the signer').fill('Driver');
+  await drawSignature(page);
+
+  await button(page, 'Previous').click();
+  await radio(page, '25%').click();
+  await button(page, 'Next').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, /^The findings changed after signing/).first()).toBeVisible();
+
+  await page.getByRole('button', { name: 'Clear' }).click();
+  await drawSignature(page);
+  await save(page);
+  await expect
+    .poll(() => company.admin.list('/inspections'))
+    .toMatchObject([{ fuel_pct: 25, signature: { name: 'Driver' } }]);
+});
+
 test('the yard is refetched by its ETag, and wiped at sign-out', async ({ company, open }) => {
   const page = await open(company.employee);
   await expect.poll(() => storedYard(page)).toBeTruthy();

@@ -36,6 +36,8 @@ export interface Answers {
   confirmed_km: number | null;
   fuel_pct: number | null;
   signature: SignOff | null;
+  /** The last strokes drawn, and what stood above them at that moment. */
+  signed: { strokes: string; findings: string } | null;
 }
 
 export const BLANK: Answers = {
@@ -51,6 +53,7 @@ export const BLANK: Answers = {
   confirmed_km: null,
   fuel_pct: null,
   signature: null,
+  signed: null,
 };
 
 export interface StepProps {
@@ -93,6 +96,22 @@ export function findingsOf(form: Answers, photos: DraftPhoto[], previous: Findin
     }),
     damages: presentDamages(form, photos, previous),
   };
+}
+
+function signedFindings({ ratings, notes, found, repaired, odometer_km, fuel_pct }: Answers): string {
+  const areas = AREAS.map((area) => [ratings[area], notes[area] ?? '']);
+  return JSON.stringify([areas, found, [...repaired].sort(), odometer_km, fuel_pct]);
+}
+
+export function withSignOff(form: Answers, signature: SignOff | null): Answers {
+  const strokes = signature?.outcome === 'signed' ? JSON.stringify(signature.strokes) : undefined;
+  if (!strokes || strokes === form.signed?.strokes) return { ...form, signature };
+  return { ...form, signature, signed: { strokes, findings: signedFindings(form) } };
+}
+
+/** A signature must not end up under findings that the signer never saw. */
+export function changedSinceSigning(form: Answers): boolean {
+  return form.signature?.outcome === 'signed' && form.signed?.findings !== signedFindings(form);
 }
 
 export function withRestOk({ ratings }: Answers): Answers['ratings'] {

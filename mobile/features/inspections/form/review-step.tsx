@@ -5,11 +5,14 @@ import { PhotoField } from '@/features/photos/photo-field';
 import { SignOffField } from '@/features/sign-off/sign-off-field';
 import { formatKm } from '@/format/numbers';
 import { Changes, Checklist, Damages } from '../findings-view';
-import { findingsOf, type Answers, type StepProps } from './answers';
+import { changedSinceSigning, findingsOf, withSignOff, type Answers, type StepProps } from './answers';
 import { lacksPhoto } from './readings-step';
 
-export function signOffError({ signature }: Answers): string | undefined {
-  return signOffSchema.nullable().safeParse(signature).error?.issues[0]?.message;
+const CHANGED = 'The findings changed after signing. Clear the pad and have it signed again.';
+
+export function signOffError(form: Answers): string | undefined {
+  const gap = signOffSchema.nullable().safeParse(form.signature).error?.issues[0]?.message;
+  return gap ?? (changedSinceSigning(form) ? CHANGED : undefined);
 }
 
 /** All that the other party signs for stands above the signature. */
@@ -39,7 +42,7 @@ export function ReviewStep({
       <SignOffField
         allowRefused
         value={form.signature}
-        onChange={(signature) => draft.change({ signature })}
+        onChange={(signature) => draft.change((answers) => withSignOff(answers, signature))}
         error={showErrors ? signOffError(form) : undefined}
       />
     </>

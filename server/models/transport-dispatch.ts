@@ -7,6 +7,7 @@ import type {
   ResolutionInput,
   SnagInput,
 } from '@yardline/domain/transport-input';
+import { callSign } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
 import type { Tx } from '../db/transaction';
@@ -49,7 +50,7 @@ export async function confirmTransport(tx: Tx, id: string, input: ConfirmInput):
   await saveTransport(tx, id, values);
   const after = await readRow(tx, id);
   if (values.confirmed_at) {
-    const notices = [noticeOf(after, `confirmed by ${after.carrier_name}`)];
+    const notices = [noticeOf(after, `confirmed by ${after.carrier_name}: ${callSign(after.vehicle)}`)];
     await record(tx, after, { action: 'confirmed', summary: `Confirmed by ${after.carrier_name}`, notices });
   }
   await recordChanges(tx, before, after);

@@ -118,9 +118,13 @@ function editInWords(transport: TransportRow, changes: Change[]): { summary: str
   if (fields.some((field) => !['driver', 'truck', 'eta'].includes(field))) {
     return { summary: 'Details changed', news: `changed: ${jobInWords(transport)}` };
   }
+  const car = callSign(transport.vehicle);
   return fields.includes('eta') && transport.eta
-    ? { summary: 'ETA given', news: `is expected ${momentInWords(transport.eta, transport.timezone)}` }
-    : { summary: 'Driver details changed', news: 'has new driver details' };
+    ? {
+        summary: 'ETA given',
+        news: `is expected ${momentInWords(transport.eta, transport.timezone)}: ${car}`,
+      }
+    : { summary: 'Driver details changed', news: `has new driver details: ${car}` };
 }
 
 /** Puts on the timeline, and tells people, all that differs between two versions of a transport. */

@@ -11,7 +11,7 @@ import { openNotification } from './open-notification';
 import { createLocalPushChannel, POLL_MS } from './push-channel';
 
 /** What other people, and the clock, change without this user being told. */
-const REFRESHED_AT_EACH_POLL: Tag[] = ['Transport', 'Home', 'Activity', 'Me'];
+const REFRESHED_AT_EACH_POLL: Tag[] = ['Transport', 'Home', 'Activity', 'Me', 'User', 'Connection'];
 const REFRESHED_BY_A_MESSAGE: Tag[] = [
   'Notification',
   'Vehicle',

@@ -141,7 +141,12 @@ export function DeclineSheet({
 
 export function CancelSheet(props: ActionSheetProps): ReactNode {
   const [edit] = useEditTransportMutation();
-  const { id, number, carrier_name } = props.transport;
+  const { id, number, status, carrier_name } = props.transport;
+  const consequences = [
+    status === 'in_transit' && 'The vehicle is on the road, and will show as if it had never been loaded.',
+    'This cannot be undone.',
+    carrier_name && `${carrier_name} is told.`,
+  ];
   return (
     <NoteSheet
       {...props}
@@ -153,7 +158,7 @@ export function CancelSheet(props: ActionSheetProps): ReactNode {
       field={{
         name: 'reason',
         label: 'Reason (optional)',
-        hint: `This cannot be undone.${carrier_name ? ` ${carrier_name} is told.` : ''}`,
+        hint: consequences.filter(Boolean).join(' '),
       }}
       send={(patch) => edit({ ...patch, id }).unwrap()}
       done={`${number} cancelled`}

@@ -28,7 +28,7 @@ P118ZK,VF1RJA00966100005,Renault,Clio,56000,North Yard,
 S640HV,YV1XZEDVEM2100006,Volvo,XC40,34000,North Yard,`;
 const PLATES = ['GH905L', 'KX482P', 'R771TD', 'T230BN', 'P118ZK', 'S640HV'] as const;
 const [DAMAGED, CLEAN, DECLINED, LATE, CANCELLED] = PLATES;
-const JOB = 'Repair the left front door';
+const JOB = 'Repair damage';
 
 const inHours = (hours: number) =>
   DateTime.now().setZone('Europe/Amsterdam').plus({ hours }).toFormat("yyyy-MM-dd'T'HH:mm");
@@ -72,7 +72,7 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
     });
     await press(admin, 'Create account');
     await expect(shown(admin, 'Transports today')).toBeVisible();
-    await goTo(admin, 'More', 'Locations');
+    await press(admin, 'Name your yards');
     await press(admin, 'Edit: Main Yard');
     await fill(admin, { Name: 'North Yard', Address: 'Dijk 3, Zwolle' });
     await press(admin, 'Save');
@@ -94,6 +94,8 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
       if (page === employee) await admin.getByRole('checkbox', { name: 'North Yard' }).click();
       await join(admin, page, role);
     }
+    await pollNow(admin);
+    await expect(button(admin, 'Edit: Employee')).toBeVisible();
     await goTo(admin, 'More', 'Network');
     for (const [page, name, type] of [
       [carrier, 'Delta Haul', 'Contractor'],
@@ -106,6 +108,8 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
       await radio(admin, type).click();
       await join(admin, page, `${name} office`);
     }
+    await pollNow(admin);
+    await expect(shown(admin, 'Active')).toHaveCount(4);
   });
 
   await test.step('the admin imports the fleet', async () => {
@@ -196,10 +200,10 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
     await rate(employee, 'Exterior', 'Damage');
     await markDamage(employee, 'left_front_door', 'Dent', 'Large');
     await finishInspection(employee, 41_300);
+    await expect(employee.getByRole('img', { name: 'Photo of the vehicle' }).first()).toBeVisible();
     await shown(employee, 'New damage').click();
     await expect(shown(employee, '1 new damage')).toBeVisible();
     await press(employee, 'New order');
-    await fill(employee, { Title: JOB });
     await press(employee, 'Save');
     await expect(shown(employee, 'Nobody yet')).toBeVisible();
   });
@@ -238,7 +242,7 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
     await openCard(supplier, 'Assigned');
     await pressAndConfirm(supplier, 'Start work');
     await pressAndConfirm(supplier, 'Mark done');
-    await press(supplier, 'New invoice: Invoices');
+    await press(supplier, 'New invoice');
     await fill(supplier, { 'Invoice number': 'BW-42' });
     await press(supplier, 'Save draft');
     await pressAndConfirm(supplier, 'Share with Yard Co', 'Send');

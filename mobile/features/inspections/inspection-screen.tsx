@@ -83,7 +83,10 @@ function InspectionDetail({ inspection }: InspectionProps): ReactNode {
     downloadAndShare(`/inspections/${id}/report`, `${kind}-${vehicle.vin}.pdf`, 'application/pdf'),
   );
   const order = (): void =>
-    router.push({ pathname: '/work-orders/new', params: { vehicle: vehicle_id, description } });
+    router.push({
+      pathname: '/work-orders/new',
+      params: { vehicle: vehicle_id, title: 'Repair damage', description },
+    });
   return (
     <Screen
       title={`${INSPECTION_DONE_LABELS[kind]} ${callSign(vehicle)}`}

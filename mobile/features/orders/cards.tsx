@@ -60,12 +60,19 @@ export function OrderCard({ order, brief }: { order: Order; brief?: boolean }): 
   );
 }
 
-export function SubmitQuoteButton({ orderId, small }: { orderId: string; small?: boolean }): ReactNode {
+interface SubmitQuoteProps {
+  orderId: string;
+  small?: boolean;
+  outlined?: boolean;
+}
+
+export function SubmitQuoteButton({ orderId, small, outlined }: SubmitQuoteProps): ReactNode {
   return (
     <Button
       needsConnection
       grow={!small}
       size={small ? 'small' : 'regular'}
+      variant={outlined ? 'outlined' : 'filled'}
       label="Submit quote"
       onPress={() => router.push(`/quotes/new?order=${orderId}`)}
     />

@@ -66,11 +66,15 @@ function Fields({ control, order }: FieldsProps): ReactNode {
 }
 
 export function NewOrderScreen(): ReactNode {
-  const { vehicle, description = '' } = useLocalSearchParams<{ vehicle?: string; description?: string }>();
+  const {
+    vehicle,
+    title = '',
+    description = '',
+  } = useLocalSearchParams<{ vehicle?: string; title?: string; description?: string }>();
   const [id] = useState(newId);
   const [addOrder] = useAddOrderMutation();
   const form = useSchemaForm(orderFields, {
-    title: '',
+    title,
     description,
     vehicle_id: vehicle || null,
     assignee_user_id: null,

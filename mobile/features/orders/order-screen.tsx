@@ -13,12 +13,13 @@ import { ActivityList } from '@/features/activity/activity-list';
 import { SubscribeToggle } from '@/features/notifications/subscribe-toggle';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { itemsOf } from '@/store/api';
 import { useMay, useProfile } from '@/store/hooks';
-import { useEditOrderMutation, useOrderQuery } from './api';
+import { useEditOrderMutation, useInvoicesInfiniteQuery, useOrderQuery } from './api';
 import { SubmitQuoteButton } from './cards';
 import { DeleteRecordButton, RecordHeading } from './record-parts';
 import { RequestQuotesSheet } from './request-quotes';
-import { OrderPapers } from './sections';
+import { draftInvoice, OrderPapers } from './sections';
 import { Sharing } from './sharing';
 
 const PINNED: OrderAction[] = ['request_quote', 'submit_quote', 'start', 'finish'];
@@ -48,6 +49,9 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const [requesting, setRequesting] = useState(false);
   const mayReadQuotes = useMay('readQuotes');
   const can = (action: OrderAction): boolean => order.actions.includes(action);
+  const awaitsInvoice = useProfile().role === 'external' && order.status === 'done' && can('invoice');
+  const invoices = useInvoicesInfiniteQuery({ order_id: id }, { skip: !awaitsInvoice }).currentData;
+  const isUninvoiced = awaitsInvoice && invoices !== undefined && itemsOf(invoices).length === 0;
   const take = (step: OrderStep) => () => editOrder({ id, status: ORDER_STEPS[step].to }).unwrap();
 
   const actions = (
@@ -61,11 +65,10 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
           onPress={() => setRequesting(true)}
         />
       )}
-      {can('submit_quote') && <SubmitQuoteButton orderId={id} />}
+      {can('submit_quote') && <SubmitQuoteButton orderId={id} outlined={can('start')} />}
       {can('start') && (
         <WriteButton
           grow
-          variant={can('submit_quote') ? 'outlined' : 'filled'}
           label="Start work"
           question={
             mayReadQuotes
@@ -86,6 +89,9 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
           write={take('finish')}
         />
       )}
+      {isUninvoiced && (
+        <Button needsConnection grow label="New invoice" onPress={() => draftInvoice(order)} />
+      )}
     </>
   );
 
@@ -95,7 +101,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       backTo="/orders"
       onRefresh={useRefreshAll()}
       tools={can('edit') && <EditButton href={`/work-orders/${id}/edit`} />}
-      actions={PINNED.some(can) && actions}
+      actions={(PINNED.some(can) || isUninvoiced) && actions}
     >
       <RecordHeading title={title} record={order} />
       {description !== '' && (

@@ -39,7 +39,7 @@ function PartnerCards(): ReactNode {
   const limit = 3;
   const quotes = useQuotesInfiniteQuery({ limit, status: isCustomer ? undefined : 'requested' });
   const orders = useOrdersInfiniteQuery({ limit, open: isCustomer ? undefined : true });
-  const invoices = useInvoicesInfiniteQuery({ limit, status: 'sent' });
+  const invoices = useInvoicesInfiniteQuery({ limit, status: isCustomer ? undefined : 'sent' });
   return (
     <>
       <HomeCards
@@ -56,7 +56,11 @@ function PartnerCards(): ReactNode {
       >
         {(order) => <OrderCard order={order} />}
       </HomeCards>
-      <HomeCards title="Unpaid invoices" query={invoices} all="/orders?segment=invoices&filter=sent">
+      <HomeCards
+        title={isCustomer ? 'Shared invoices' : 'Unpaid invoices'}
+        query={invoices}
+        all={`/orders?segment=invoices&filter=${isCustomer ? '' : 'sent'}`}
+      >
         {(invoice) => <InvoiceCard invoice={invoice} />}
       </HomeCards>
     </>

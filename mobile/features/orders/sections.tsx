@@ -15,10 +15,14 @@ export function VehicleOrders({ vehicleId }: { vehicleId: string }): ReactNode {
   );
 }
 
+export function draftInvoice({ id }: Order): void {
+  router.push(`/invoices/new?order=${id}`);
+}
+
 export function OrderPapers({ order }: { order: Order }): ReactNode {
   const quotes = useQuotesInfiniteQuery({ order_id: order.id });
   const invoices = useInvoicesInfiniteQuery({ order_id: order.id });
-  const draft = { label: 'New invoice', onPress: () => router.push(`/invoices/new?order=${order.id}`) };
+  const draft = { label: 'New invoice', onPress: () => draftInvoice(order) };
   // A partner is shown a part of them, so its screen must not claim that there are none.
   const forYou = useProfile().role === 'external' ? 'for you to see' : 'yet';
   return (

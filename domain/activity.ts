@@ -32,7 +32,9 @@ export type Activity = z.infer<typeof activitySchema>;
 
 export const activityQuery = pageQuery.extend({
   target_type: z.enum(TARGET_TYPES).optional(),
-  target_id: idField.optional(),
+  target_id: idField
+    .optional()
+    .describe('Without it, a search covers the last 7 days, and so does the list of anyone but an admin'),
 });
 
 /** The fields whose values differ, as changes. */

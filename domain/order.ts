@@ -45,6 +45,7 @@ export const isUnfinished = (status: OrderStatus): boolean => status !== 'done' 
 
 /** Until work starts, an order takes quotes and may change its vehicle. */
 export const isUnstarted = (status: OrderStatus): boolean => status === 'open' || status === 'assigned';
+export const isOpenOrder = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
 
 const ORDER_ACTIONS = [
   ...STEP_NAMES,

@@ -5,6 +5,7 @@ import multipart from '@fastify/multipart';
 import { LIMITS } from '@yardline/domain/limits';
 import fastify, { LogController, type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import pino from 'pino';
 import type * as z from 'zod';
 import { Accounts } from './auth/accounts';
 import { Tokens } from './auth/tokens';
@@ -18,6 +19,10 @@ import type { Services } from './http/routes';
 import { serveWebApp } from './http/web-app';
 import type { MediaStore } from './media/store';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes';
+
+/** Lines leave together, within a fifth of a second and at exit, since a write for each slows every request. */
+const LOG_BUFFER = { sync: false, minLength: 8192, periodicFlush: 200 };
+const SMALL_ANSWER_BYTES = 128 * 1024;
 
 export interface Store {
   database: Database;
@@ -41,7 +46,7 @@ export async function startApp(
   options: AppOptions,
 ): Promise<RunningApp> {
   const app = fastify({
-    logger: { level: options.logLevel },
+    logger: { level: options.logLevel, stream: pino.destination(LOG_BUFFER) },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy,
     bodyLimit: LIMITS.jsonBytes,
@@ -87,6 +92,8 @@ export async function startApp(
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
+    // A page is packed sooner than it is handed to the thread pool, where photos may be ahead of it.
+    syncThreshold: SMALL_ANSWER_BYTES,
     globalDecompression: false,
   });
   await app.register(multipart);

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 import {
   Kysely,
@@ -33,6 +34,17 @@ async function afterItsCause(error: unknown): Promise<never> {
   throw error;
 }
 
+/**
+ * Holds a client's statements until this turn of the event loop ends. A write to a socket costs more than a small
+ * query does, and so one request's `commit` shares its write with the next one's `begin` and session check.
+ */
+export function gatherWrites(client: pg.ClientBase): void {
+  const { stream } = (client as pg.Client).connection;
+  if (!(stream instanceof Socket) || stream.writableCorked) return;
+  stream.cork();
+  void setImmediate().then(() => stream.uncork());
+}
+
 const nothing = (): Promise<void> => Promise.resolve();
 const alreadyOpen = (): Promise<void> => Promise.reject(new Error('The transaction is already open'));
 
@@ -65,6 +77,7 @@ export class TransactionConnection implements DatabaseConnection {
 
   async query<Row>(text: string, values: readonly unknown[]): Promise<QueryResult<Row>> {
     if (!this.client) throw new Error('The transaction has ended');
+    gatherWrites(this.client);
     const result = await this.client
       .query({
         name: statementName(this.role, text),

@@ -16,6 +16,16 @@ export function mentions(column: string, phrase: string): RawBuilder<boolean> {
   return sql`strpos(fold(${sql.ref(column)}), (select nullif(fold(${phrase}), ''))) > 0`;
 }
 
+/** Hides a condition from the planner, which would guess that few rows meet it, and gather and sort them all. */
+export function oftenTrue(condition: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`coalesce(${condition}, false)`;
+}
+
+/** For a list that a role's policies leave empty: PostgreSQL 15 would try every row to find that out. */
+export function onlyIf(isAllowed: boolean): RawBuilder<boolean> {
+  return sql.lit(isAllowed);
+}
+
 /** Counts a query's rows up to one past the limit, so that a large fleet costs no more than a small one. */
 export function cappedCount<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,

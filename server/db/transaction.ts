@@ -3,7 +3,7 @@ import type { Role } from '@yardline/domain/permissions';
 import type { Kysely } from 'kysely';
 import type pg from 'pg';
 import { signedOut } from '../problem';
-import { TransactionConnection } from './connection';
+import { gatherWrites, TransactionConnection } from './connection';
 import type { DatabaseRole } from './roles';
 import type { DB } from './tables';
 
@@ -99,12 +99,14 @@ async function inTransaction<Result>(
   const client = await pool.connect();
   const connection = new TransactionConnection(client);
   try {
+    gatherWrites(client);
     // The client pipelines, so the first statement shares a round trip with `begin`.
     const [, result] = await Promise.all([
       client.query(mode === 'read' ? 'begin read only' : 'begin'),
       work(connection),
     ]);
     connection.end();
+    gatherWrites(client);
     const committed = client.query('commit');
     // A read has nothing to lose, and the client's next user queues behind its commit.
     if (mode === 'read') committed.catch(() => undefined);

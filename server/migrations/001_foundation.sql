@@ -31,13 +31,24 @@ create function search_candidates(source text, phrase text) returns uuid[]
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   needle text := fold(phrase);
+  pattern text := '%' || regexp_replace(needle, '[\\%_]', '\\\&', 'g') || '%';
+  is_common boolean;
   found_ids uuid[];
 begin
   if source not in ('vehicle', 'transport', 'work_order', 'quote', 'invoice') or length(needle) < 3 then
     return null;
   end if;
+  -- The index gathers every match before it gives the first, so a sample rules out the commonest phrases.
+  execute format(
+    'select count(*) filter (where search_key like $2) >= 8 from (select search_key from %I
+      where org_id = ($1)[1] and deleted_at is null order by %I desc limit 200) latest',
+    source, case source when 'transport' then 'window_start' else 'created_at' end
+  ) into is_common using my_owners(), pattern;
+  if is_common then
+    return null;
+  end if;
   execute format('select array(select id from %I where org_id = any($1) and search_key like $2 limit 501)', source)
-    into found_ids using my_owners(), '%' || regexp_replace(needle, '[\\%_]', '\\\&', 'g') || '%';
+    into found_ids using my_owners(), pattern;
   return case when cardinality(found_ids) <= 500 then found_ids end;
 end $$;
 revoke all on function search_candidates from public;

@@ -10,7 +10,7 @@ import {
 import type { Page } from '@yardline/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
-import { mentions } from '../db/expressions';
+import { mentions, onlyIf } from '../db/expressions';
 import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -33,7 +33,7 @@ export function listAppointments(
   tx: Tx,
   { from, to, q, ...filters }: AppointmentQuery,
 ): Promise<Page<Appointment>> {
-  let query = appointments(tx);
+  let query = appointments(tx).where(onlyIf(tx.actor.role !== 'external'));
   for (const field of ['kind', 'user_id', 'location_id', 'vehicle_id'] as const) {
     const value = filters[field];
     if (value) query = query.where(field, '=', value);

@@ -4,7 +4,7 @@ import type { Inspection, InspectionQuery, PreviousInspection } from '@yardline/
 import { LIMITS } from '@yardline/domain/limits';
 import type { Photo } from '@yardline/domain/photo';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { isAnyOf } from '../db/expressions';
+import { isAnyOf, onlyIf } from '../db/expressions';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -101,7 +101,7 @@ async function fewVehiclesInCare({ db, actor }: Tx, filters: InspectionQuery): P
 
 /** Latest first. `q` searches the vehicle's plate, VIN, make and model. */
 export async function listInspections(tx: Tx, filters: InspectionQuery): Promise<Page<Inspection>> {
-  let query = inspections(tx);
+  let query = inspections(tx).where(onlyIf(tx.actor.role !== 'external'));
   for (const field of EXACT_FILTERS) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);

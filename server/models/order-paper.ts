@@ -4,7 +4,7 @@ import { totalsOf, type Line } from '@yardline/domain/pricing';
 import type { ShareableType } from '@yardline/domain/share';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql, type RawBuilder } from 'kysely';
-import { isAnyOf, jsonb } from '../db/expressions';
+import { isAnyOf, jsonb, onlyIf } from '../db/expressions';
 import type { Tx } from '../db/transaction';
 
 /** What quotes and invoices both answer with. */
@@ -53,7 +53,7 @@ export async function candidatePapers(
   type: ShareableType,
   partnerColumn: string,
 ): Promise<RawBuilder<boolean>> {
-  if (actor.role !== 'external') return sql.lit(may(actor.role, 'readQuotes'));
+  if (actor.role !== 'external') return onlyIf(may(actor.role, 'readQuotes'));
   const shares = await db
     .selectFrom('share')
     .select('target_id')

@@ -1,5 +1,6 @@
 import type { Page } from '@yardline/domain/fields';
 import {
+  isOpenOrder,
   orderActions,
   type Order,
   type OrderQuery,
@@ -117,6 +118,8 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
+  // Names the index of open orders, which are few.
+  if (filters.status && isOpenOrder(filters.status)) query = query.where('is_open', '=', sql.lit(true));
   if (open !== undefined) query = query.where('is_open', '=', sql.lit(open));
   if (filters.number) query = query.where(await numberCondition(tx, 'work_order', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'work_order', q));

@@ -83,7 +83,7 @@ export function asRows(transports: TransportSelection): TransportSelection<Trans
 
 export function withActions(tx: Tx, row: TransportRow): Transport {
   const { proven, booked_by, ...transport } = row;
-  return { ...transport, actions: actionsFor(row, tx.actor.role) };
+  return Object.assign(transport, { actions: actionsFor(row, tx.actor.role) });
 }
 
 export function findRow(tx: Tx, id: string): Promise<TransportRow | undefined> {

@@ -2,6 +2,7 @@ import type { Page } from '@yardline/domain/fields';
 import { may } from '@yardline/domain/permissions';
 import type { Vehicle, VehicleQuery } from '@yardline/domain/vehicle';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { oftenTrue, onlyIf } from '../db/expressions';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -60,14 +61,15 @@ export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Pr
 export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<Vehicle>> {
   const { make, model, year_from, year_to, deleted, q } = filters;
   let query = vehicles(tx).where('deleted_at', deleted ? 'is not' : 'is', null);
+  query = query.where(onlyIf(tx.actor.role !== 'external'));
   for (const field of EXACT_FILTERS) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
   if (make) query = query.where('make_key', '=', sql<string>`(select fold(${make}))`);
-  if (model) query = query.where(sql<boolean>`fold(model) = (select fold(${model}))`);
-  if (year_from !== undefined) query = query.where('year', '>=', year_from);
-  if (year_to !== undefined) query = query.where('year', '<=', year_to);
+  if (model) query = query.where(oftenTrue(sql`fold(model) = (select fold(${model}))`));
+  if (year_from !== undefined) query = query.where(oftenTrue(sql`year >= ${year_from}`));
+  if (year_to !== undefined) query = query.where(oftenTrue(sql`year <= ${year_to}`));
   for (const phrase of [q, filters.plate, model]) {
     if (phrase) query = query.where(await searchCondition(tx, 'vehicle', phrase));
   }
@@ -75,14 +77,15 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
 }
 
 /** Hops along the index from one make to the next, rather than reading every vehicle. */
-export async function listMakes({ db }: Tx): Promise<string[]> {
+export async function listMakes({ db, actor }: Tx): Promise<string[]> {
   const { rows } = await sql<{ make: string }>`
     with recursive makes (key, make) as (
       select '', null::text
       union all
       select following.* from makes, lateral (
         select make_key, make from vehicle
-        where make_key > makes.key and deleted_at is null order by make_key limit 1
+        where ${onlyIf(actor.role !== 'external')} and make_key > makes.key and deleted_at is null
+        order by make_key limit 1
       ) following
     )
     select make from makes where make is not null limit ${sql.lit(MOST_MAKES)}`.execute(db);

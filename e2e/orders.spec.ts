@@ -124,6 +124,7 @@ test('a customer sees a shared order until it is unshared, and none of its quote
   await expect(shown(page, 'Shared with Lease Client')).toBeVisible();
 
   const theirs = await open(company.customer);
+  await expect(theirs.getByRole('tab', { name: 'Planning' })).toBeHidden();
   await cardOf(theirs, order).getByRole('button').click();
   await expect(shown(theirs, 'No quotes for you to see.')).toBeVisible();
   await screenshot(theirs, 'order-customer');

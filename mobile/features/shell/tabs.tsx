@@ -1,4 +1,4 @@
-import type { Role } from '@yardline/domain/permissions';
+import type { Profile } from '@yardline/domain/account';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,27 +14,25 @@ interface Tab {
   name: string;
   title: string;
   icon: IconName;
-  shownTo?: (role: Role) => boolean;
+  shownTo?: (profile: Profile) => boolean;
 }
 
-const isPartner = (role: Role): boolean => role === 'external';
-const isStaff = (role: Role): boolean => !isPartner(role);
+const isPartner = ({ role }: Profile): boolean => role === 'external';
+const isStaff = (profile: Profile): boolean => !isPartner(profile);
+const hasTransports = ({ organisation }: Profile): boolean => organisation.type !== 'customer';
 
 const TABS: Tab[] = [
   // Staff reach Home from the header, which leaves the bar to their five tabs.
   { name: 'index', title: 'Home', icon: 'home', shownTo: isPartner },
   { name: 'fleet', title: 'Fleet', icon: 'car-sport', shownTo: isStaff },
   { name: 'pipeline', title: 'Pipeline', icon: 'albums', shownTo: isStaff },
-
   { name: 'orders', title: 'Orders', icon: 'construct' },
-
-  { name: 'planning', title: 'Planning', icon: 'calendar' },
-
+  { name: 'planning', title: 'Planning', icon: 'calendar', shownTo: hasTransports },
   { name: 'more', title: 'More', icon: 'ellipsis-horizontal' },
 ];
 
 export function AppTabs(): ReactNode {
-  const { role } = useProfile();
+  const profile = useProfile();
   const { bottom } = useSafeAreaInsets();
   return (
     <TabTools value={<HeaderTools />}>
@@ -57,7 +55,7 @@ export function AppTabs(): ReactNode {
               title,
               tabBarAccessibilityLabel: title,
               tabBarIcon: ({ color: tint }) => <Icon name={icon} size={24} tint={tint} />,
-              ...(shownTo?.(role) === false && { href: null }),
+              ...(shownTo?.(profile) === false && { href: null }),
             }}
           />
         ))}

@@ -1,10 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@yardline/domain/limits';
 import fastify, { LogController, type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import pino from 'pino';
 import type * as z from 'zod';
 import { Accounts } from './auth/accounts';
@@ -78,7 +78,8 @@ export async function startApp(
     });
     done();
   });
-  await app.register(helmet, {
+  // Helmet itself, because its Fastify plugin builds the whole policy anew for each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'blob:', 'data:'],
@@ -89,6 +90,7 @@ export async function startApp(
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

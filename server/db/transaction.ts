@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { OrganisationType } from '@yardline/domain/organisation';
 import type { Role } from '@yardline/domain/permissions';
 import type { Kysely } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import { signedOut } from '../problem';
 import { gatherWrites, TransactionConnection } from './connection';
@@ -123,19 +125,50 @@ async function inTransaction<Result>(
   }
 }
 
-export function transactAsUser<Result>(
+type Entered = Actor & { database_role: DatabaseRole };
+
+/** Who each session was at its last request. Only ever a guess, which the database has to confirm. */
+const lastEntered = new LRUCache<string, Entered>({ max: 10_000 });
+
+class WrongGuess extends Error {}
+
+async function enter(connection: TransactionConnection, sessionId: string): Promise<Entered> {
+  const [actor] = (await connection.query<Entered>(ENTER, [sessionId])).rows;
+  lastEntered.set(sessionId, actor);
+  if (!actor) throw signedOut();
+  return actor;
+}
+
+export async function transactAsUser<Result>(
   pool: pg.Pool,
   sessionId: string,
   mode: Mode,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(pool, mode, async (connection) => {
-    const { rows } = await connection.query<Actor & { database_role: DatabaseRole }>(ENTER, [sessionId]);
-    const [actor] = rows;
-    if (!actor) throw signedOut();
+  function workAs(connection: TransactionConnection, actor: Entered): Promise<Result> {
     connection.role = actor.database_role;
     return work(new Tx(connection, actor));
-  });
+  }
+
+  // A read follows the session check without waiting for its answer, which saves a round trip. If the user has
+  // changed, whatever was read is dropped and read again.
+  const guess = mode === 'read' && lastEntered.get(sessionId);
+  if (guess) {
+    try {
+      return await inTransaction(pool, mode, async (connection) => {
+        const entering = enter(connection, sessionId);
+        const working = (async () => workAs(connection, guess))();
+        await Promise.allSettled([entering, working]);
+        if (!isDeepStrictEqual(await entering, guess)) throw new WrongGuess();
+        return working;
+      });
+    } catch (error) {
+      if (!(error instanceof WrongGuess)) throw error;
+    }
+  }
+  return inTransaction(pool, mode, async (connection) =>
+    workAs(connection, await enter(connection, sessionId)),
+  );
 }
 
 export function transactAsAccounts<Result>(

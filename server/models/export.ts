@@ -26,7 +26,7 @@ import { listTransports } from './transport-board';
 import { listVehicles } from './vehicle';
 
 /** Small enough that a page keeps other requests waiting for milliseconds only. */
-const PAGE_ROWS = 250;
+const PAGE_ROWS = 100;
 
 interface ExportPage {
   headers: string[];

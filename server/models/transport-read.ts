@@ -1,6 +1,7 @@
 import type { Handover, Proof, Transport, TransportDetail } from '@yardline/domain/transport';
 import { actionsFor } from '@yardline/domain/transport-steps';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { finderById } from '../db/by-id';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
@@ -86,9 +87,7 @@ export function withActions(tx: Tx, row: TransportRow): Transport {
   return Object.assign(transport, { actions: actionsFor(row, tx.actor.role) });
 }
 
-export function findRow(tx: Tx, id: string): Promise<TransportRow | undefined> {
-  return asRows(liveTransports(tx)).where('id', '=', id).executeTakeFirst();
-}
+export const findRow = finderById<TransportRow>((tx, id) => asRows(liveTransports(tx)).where('id', '=', id));
 
 export async function readRow(tx: Tx, id: string): Promise<TransportRow> {
   return found(await findRow(tx, id), 'Transport');

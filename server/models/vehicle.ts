@@ -3,6 +3,7 @@ import { may } from '@yardline/domain/permissions';
 import type { Vehicle, VehicleQuery } from '@yardline/domain/vehicle';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { oftenTrue, onlyIf } from '../db/expressions';
+import { finderById } from '../db/by-id';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -48,9 +49,11 @@ function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', Vehicle>
     .select(['purchase_price', 'sale_price']) as SelectQueryBuilder<DB, 'vehicle', Vehicle>;
 }
 
+const findVehicle = finderById<Vehicle>((tx, id) => vehicles(tx).where('vehicle.id', '=', id));
+
 /** For an admin, this includes a deleted vehicle. */
 export async function readVehicle(tx: Tx, id: string): Promise<Vehicle> {
-  return found(await vehicles(tx).where('vehicle.id', '=', id).executeTakeFirst(), 'Vehicle');
+  return found(await findVehicle(tx, id), 'Vehicle');
 }
 
 export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Promise<Vehicle> {

@@ -171,3 +171,15 @@ test('a reset link dies when its user changes the password or is deactivated', a
     await expect(acceptLink(url, link, {})).rejects.toThrow('withdrawn');
   }
 });
+
+test('the first read after a change of role already answers for the new role', async () => {
+  const { id } = await admin.post('/vehicles', { vin: 'WVWZZZ1KZAW000001', purchase_price: 100 });
+  const [location] = await admin.list('/locations');
+  const user = await addColleague(admin, 'Moved', 'planner', [location.id]);
+  const prices = [];
+  for (const role of ['planner', 'employee', 'planner']) {
+    await admin.patch(`/users/${user.user.id}`, { role });
+    prices.push((await user.get(`/vehicles/${id}`)).purchase_price);
+  }
+  expect(prices).toEqual(['100.00', undefined, '100.00']);
+});

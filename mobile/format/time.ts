@@ -2,6 +2,9 @@ import { DateTime } from 'luxon';
 
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** Luxon's own `diff` asks the system for the zone's offset many times, which a list of cards feels. */
+const dayNumber = ({ year, month, day }: DateTime): number => Date.UTC(year, month - 1, day) / 86_400_000;
+
 /** Times in one zone, which is named wherever the phone's own clock would read differently. */
 export interface TimeFormat {
   zone: string;
@@ -36,9 +39,8 @@ export function timeFormat(zone: string, now: () => Date): TimeFormat {
   }
 
   function day(moment: string): string {
-    const then = read(moment).startOf('day');
-    const today = read(now().toISOString()).startOf('day');
-    const nearby = NEARBY_DAYS[Math.round(then.diff(today, 'days').days)];
+    const [then, today] = [read(moment), read(now().toISOString())];
+    const nearby = NEARBY_DAYS[dayNumber(then) - dayNumber(today)];
     return nearby ?? (then.year === today.year ? then.toFormat('ccc d MMM') : date(moment));
   }
 

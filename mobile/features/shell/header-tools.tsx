@@ -6,7 +6,11 @@ import { QueuedBadge } from '@/features/sync/queued-badge';
 
 /** The right of every tab's header. */
 export function HeaderTools(): ReactNode {
-  const unread = notificationsApi.useUnreadNotificationsQuery().data?.unread_count ?? 0;
+  // The poll keeps it current.
+  const { data } = notificationsApi.useUnreadNotificationsQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
+  const unread = data?.unread_count ?? 0;
   return (
     <>
       <QueuedBadge />

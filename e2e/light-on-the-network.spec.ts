@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+import { addPhoto } from '../server/testing/inspections';
+import { shown } from './support/controls';
+import { expect, test } from './support/test';
+
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+test('screens that were seen before show while the server has not answered', async ({ open, company }) => {
+  const { id } = await company.addVehicle({ plate: 'CACHED1' });
+  const { number } = await company.planner.post('/transports', {
+    type: 'pickup',
+    vehicle_id: id,
+    from_address: 'Havenkade 1, Breda',
+    to_location_id: company.north.id,
+    window_start: new Date().toISOString(),
+    window_end: new Date(Date.now() + 3_600_000).toISOString(),
+  });
+  const page = await open(company.planner);
+  async function visit() {
+    await openTab(page, 'Fleet');
+    await expect(shown(page, 'CACHED1')).toBeVisible();
+    await openTab(page, 'Planning');
+    await expect(page.getByTestId(number)).toBeVisible();
+  }
+  await visit();
+  await page.waitForFunction((text) => localStorage.getItem('yardline.cache')?.includes(text), number);
+
+  const unanswered: string[] = [];
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => void unanswered.push(new URL(route.request().url()).pathname),
+  );
+  await page.goto('/app/');
+  await visit();
+  expect(unanswered).toEqual(expect.arrayContaining(['/vehicles', '/transports']));
+});
+
+test('lists load thumbnails only', async ({ open, company }) => {
+  const { id } = await company.addVehicle({ plate: 'PHOTO1' });
+  await addPhoto(company.admin, id);
+  const page = await open(company.admin);
+  const images: string[] = [];
+  page.on('request', (request) => images.push(...(/\/photos\/.+/.exec(request.url()) ?? [])));
+  await openTab(page, 'Fleet');
+  await expect(page.getByRole('button', { name: /PHOTO1/ }).locator('img')).toBeVisible();
+  for (const name of ['Pipeline', 'Orders', 'Planning']) await openTab(page, name);
+  await page.goto('/app/search?q=PHOTO1');
+  await expect(page.getByRole('button', { name: /^PHOTO1/ })).toBeVisible();
+
+  expect(images).not.toEqual([]);
+  expect(images.filter((path) => !path.endsWith('/thumbnail'))).toEqual([]);
+});

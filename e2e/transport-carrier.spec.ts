@@ -77,6 +77,26 @@ test('a carrier marks loaded, and then delivered, from Home in at most 3 taps ea
   expect((await company.planner.get(`/transports/${id}`)).status).toBe('delivered');
 });
 
+test('an earlier time reaches a proof that was begun before it was chosen', async ({ company, open }) => {
+  const { id, number } = await transportsOf(company).book();
+  await company.carrier.post(`/transports/${id}/confirm`);
+  const page = await open(company.carrier);
+  await button(page, `Mark loaded ${number}`).click();
+  await button(page, 'Add signature or photos').click();
+  await fill(page, { 'Note (optional)': 'Keys in the glovebox' });
+  await button(page, 'Back').click();
+
+  await button(page, `Mark loaded ${number}`).click();
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await button(page, '2 h ago').click();
+  await button(page, 'Add signature or photos').click();
+  await expect(field(page, 'Note (optional)')).toHaveValue('Keys in the glovebox');
+  await button(page, 'Mark loaded').click();
+  await expect(shown(page, `${number} loaded`)).toBeVisible();
+  const { loaded_at } = await company.planner.get(`/transports/${id}`);
+  expect(Math.round((Date.now() - Date.parse(loaded_at)) / 3_600_000)).toBe(2);
+});
+
 test('a declined job leaves the carrier, and the planner gives it to another', async ({ company, open }) => {
   const { id, number } = await transportsOf(company).book({ status: 'scheduled' });
   const carrier = await open(company.carrier);

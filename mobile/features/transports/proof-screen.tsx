@@ -2,8 +2,8 @@ import type { SignOff } from '@yardline/domain/sign-off';
 import { HANDOVERS, type Handover, type TransportDetail } from '@yardline/domain/transport';
 import { proofInput } from '@yardline/domain/transport-input';
 import { TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/button';
 import { confirm } from '@/components/dialog';
 import { NumberBox, TextBox } from '@/components/form/text-box';
@@ -52,12 +52,19 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
       href: proofHref(transport, handover),
       transport_id: id,
     },
-    { occurred_at: time, signature: null, odometer_km: null, note: '' },
+    { occurred_at: null, signature: null, odometer_km: null, note: '' },
   );
   const [edit] = useEditTransportMutation();
   const [report] = useReportOnTransportMutation();
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [failure, setFailure] = useState<string>();
+
+  // A time just picked in the handover sheet outranks that of a draft begun earlier, once.
+  useEffect(() => {
+    if (!time || !draft.ready) return;
+    if (!draft.exists || draft.form.occurred_at !== time) draft.change({ occurred_at: time });
+    else router.setParams({ at: undefined });
+  });
 
   function change(values: Partial<ProofValues>): void {
     draft.change(values);

@@ -24,6 +24,11 @@ test('Home’s count opens today, and each flag gives its reason', async ({ comp
 
   await page.getByRole('searchbox').filter({ visible: true }).fill(late.number);
   await expect(listed(page)).toHaveCount(1);
+
+  await button(page, 'Home').click();
+  await page.getByRole('button', { name: /Transports today/ }).click();
+  await expect(page.getByTestId(moving.number)).toBeVisible();
+  await expect(page.getByPlaceholder('Plate, number, address')).toHaveValue('');
 });
 
 test('the filter sheet narrows the board', async ({ company, open }) => {

@@ -16,6 +16,8 @@ export interface BoardView {
   scope: Scope;
   filters: BoardFilters;
   q: string;
+  /** Counts arrivals by a link, each of which empties the search box. */
+  visit: number;
 }
 
 export function scopeOf(param: string | undefined): Scope {

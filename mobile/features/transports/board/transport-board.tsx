@@ -28,11 +28,11 @@ const dayOf = ({ timezone, window_start }: Transport): string => dayIn(timezone,
 /** The scope is in the address, where Home's count can set it. Arriving by such a link drops what would hide rows. */
 function useBoardView(): [BoardView, (change: Partial<BoardView>) => void] {
   const scope = scopeOf(useLocalSearchParams<{ filter?: string }>().filter);
-  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '' });
+  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '', visit: 0 });
   const [linkedScope, setLinkedScope] = useState(scope);
   if (linkedScope !== scope) {
     setLinkedScope(scope);
-    if (view.scope !== scope) setView({ ...view, scope, filters: {} });
+    if (view.scope !== scope) setView({ scope, filters: {}, q: '', visit: view.visit + 1 });
   }
   function change(update: Partial<BoardView>): void {
     setView((before) => ({ ...before, ...update }));
@@ -95,7 +95,7 @@ export function TransportBoard(): ReactNode {
         query={transports}
         gap={wide ? space.xs : space.md}
         header={
-          <BoardControls view={view} counts={counts.data?.pills} onChange={changeView}>
+          <BoardControls key={view.visit} view={view} counts={counts.data?.pills} onChange={changeView}>
             {!wide && (
               <IconButton
                 icon="checkbox-outline"

@@ -16,7 +16,7 @@ export const activitySchema = z.object({
   id: z.string(),
   target_type: z.enum(TARGET_TYPES),
   target_id: z.string(),
-  actor_id: z.string(),
+  actor_id: z.string().describe('All zeros when the server acted by itself, as when a quote expires'),
   actor_name: z.string(),
   /** A stable key for programs, such as `stage_changed`. */
   action: z.string(),

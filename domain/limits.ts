@@ -3,6 +3,8 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   importRows: 5000,
   importBytes: 20 * MEGABYTE,
+  /** A preview that nobody commits is deleted after this. */
+  importPreviewHours: 24,
   photosPerRecord: 30,
   photoBytes: 25 * MEGABYTE,
   photoPixels: 64_000_000,

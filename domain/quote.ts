@@ -6,8 +6,6 @@ import { linesField, pricedSchema, vatField } from './pricing';
 
 export const QUOTE_STATUSES = ['requested', 'submitted', 'approved', 'rejected', 'expired'] as const;
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
-/** Expiry is worked out on reading, from the owner's calendar. */
-export type StoredQuoteStatus = Exclude<QuoteStatus, 'expired'>;
 
 export const QUOTE_STATUS_LABELS: Record<QuoteStatus, string> = {
   requested: 'Requested',

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { startApp } from '../app';
 import type { Config } from '../config';
 import { seedDemo } from '../demo/seed';
-import { keepClearingOrphans } from '../media/orphans';
+import { startHousekeeping } from '../housekeeping';
 import { openStore, openThrowawayStore } from '../store';
 
 const GRACE_MS = 5000;
@@ -25,13 +25,11 @@ export async function serve(config: Config, isDemo: boolean): Promise<void> {
     throw new Error(`Port ${config.port} is in use. Stop what listens there, or set PORT to another.`);
   });
   const { app, services, url } = running;
-  const stopClearing = keepClearingOrphans(store.database, store.media, (error) =>
-    app.log.error(String(error)),
-  );
+  const stopHousekeeping = startHousekeeping(store, (error) => app.log.error(String(error)));
 
   async function shutDown(): Promise<void> {
     await stopListening(app);
-    await stopClearing();
+    await stopHousekeeping();
     await store.database.close();
   }
   let closing: Promise<void> | undefined;

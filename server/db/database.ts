@@ -1,7 +1,14 @@
 import pg from 'pg';
 import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
-import { transactAsAccounts, transactAsUser, type Db, type Mode, type Tx } from './transaction';
+import {
+  transactAsAccounts,
+  transactAsServer,
+  transactAsUser,
+  type Db,
+  type Mode,
+  type Tx,
+} from './transaction';
 import { startUpkeep } from './upkeep';
 
 /** PostgreSQL at `url`, else the embedded engine in `directory`, else the same in memory. */
@@ -14,6 +21,8 @@ export interface DatabasePlace {
 export interface Database {
   asUser<Result>(sessionId: string, mode: Mode, work: (tx: Tx) => Promise<Result>): Promise<Result>;
   asAccounts<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** With the effects role of one owner, for a change that no user makes. */
+  asServer<Result>(ownerId: string, work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** Past every policy. For upkeep and backup, never for a request. */
   asOwner<Result>(work: (client: pg.ClientBase) => Promise<Result>): Promise<Result>;
   ping(): Promise<void>;
@@ -108,6 +117,7 @@ export async function openDatabase(
   return {
     asUser: (sessionId, mode, work) => transactAsUser(pool, sessionId, mode, work),
     asAccounts: (work) => transactAsAccounts(pool, work),
+    asServer: (ownerId, work) => transactAsServer(pool, ownerId, work),
     async asOwner(work) {
       const client = await pool.connect();
       try {

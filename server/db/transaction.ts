@@ -4,6 +4,7 @@ import type { Role } from '@yardline/domain/permissions';
 import type { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
+import { NIL } from 'uuid';
 import { signedOut } from '../problem';
 import { gatherWrites, TransactionConnection } from './connection';
 import type { DatabaseRole } from './roles';
@@ -179,5 +180,29 @@ export function transactAsAccounts<Result>(
     await connection.query('set local role yardline_accounts', []);
     connection.role = 'yardline_accounts';
     return work(connection.db);
+  });
+}
+
+/** Credited with what happens by the clock. It belongs to no organisation, and has no rights until `asEffects`. */
+const THE_SERVER: Actor = {
+  id: NIL,
+  name: 'Yardline',
+  role: 'employee',
+  manages_users: false,
+  location_ids: [],
+  org_id: NIL,
+  org_name: 'Yardline',
+  org_type: 'owner',
+  timezone: 'UTC',
+};
+
+export function transactAsServer<Result>(
+  pool: pg.Pool,
+  ownerId: string,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(pool, 'write', (connection) => {
+    const tx = new Tx(connection, THE_SERVER);
+    return tx.asEffects(ownerId, () => work(tx));
   });
 }

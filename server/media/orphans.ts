@@ -2,8 +2,6 @@ import type { Database } from '../db/database';
 import { removePhotoFiles } from './photo-files';
 import type { MediaStore } from './store';
 
-const EVERY_MS = 10 * 60_000;
-
 /** Marking comes first, so that an upload which is still running can no longer commit. */
 const ABANDON = `
   update photo_upload set abandoned = true
@@ -19,22 +17,4 @@ export async function clearOrphans(database: Database, media: MediaStore): Promi
   await database.asOwner((client) =>
     client.query('delete from photo_upload where storage_key = any($1)', [keys]),
   );
-}
-
-/** Clears now and every ten minutes. The answer stops it. */
-export function keepClearingOrphans(
-  database: Database,
-  media: MediaStore,
-  onError: (error: unknown) => void,
-): () => Promise<void> {
-  let running = Promise.resolve();
-  const clear = (): void => {
-    running = running.then(() => clearOrphans(database, media)).catch(onError);
-  };
-  const timer = setInterval(clear, EVERY_MS).unref();
-  clear();
-  return () => {
-    clearInterval(timer);
-    return running;
-  };
 }

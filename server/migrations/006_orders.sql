@@ -81,8 +81,8 @@ create table quote (
   total numeric(20, 2) not null default 0,
   valid_until date,
   notes text not null default '',
-  -- A submitted quote reads as expired once valid_until has passed.
-  status text not null check (status in ('requested', 'submitted', 'approved', 'rejected')),
+  -- A submitted quote reads as expired once valid_until has passed, also before housekeeping has stored that.
+  status text not null check (status in ('requested', 'submitted', 'approved', 'rejected', 'expired')),
   is_undecided boolean not null generated always as (status in ('requested', 'submitted')) stored,
   created_at timestamptz(3) not null default now(),
   updated_at timestamptz(3) not null default now(),
@@ -98,7 +98,9 @@ create unique index quote_one_approved on quote (order_id) where status = 'appro
 create index on quote (vehicle_id);
 create index on quote (org_id, created_at, id) where deleted_at is null;
 create index on quote (org_id, created_at, id) where deleted_at is null and is_undecided;
+create index on quote (org_id, created_at, id) where deleted_at is null and status in ('submitted', 'expired');
 create index on quote (org_id, status, created_at, id) where deleted_at is null;
+create index on quote (org_id, valid_until) where deleted_at is null and status = 'submitted';
 create index on quote (supplier_org_id, created_at, id) where deleted_at is null;
 create index on quote using gin (search_key gin_trgm_ops);
 
@@ -176,6 +178,15 @@ end $$;
 revoke all on function is_about_my_vehicle from public;
 grant execute on function is_about_my_vehicle to yardline_external;
 
+-- A partner may not read who an order is assigned to, only ask whether it is the one.
+create function is_assigned_to_me(job uuid) returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return coalesce((select assignee_org_id = my_org() from work_order where id = job), false);
+end $$;
+revoke all on function is_assigned_to_me from public;
+grant execute on function is_assigned_to_me to yardline_external;
+
 -- Insert checks that look the other way. As functions, they are not expanded into the policy that calls them.
 create function i_read_order(job uuid) returns boolean language plpgsql stable as $$
 begin
@@ -234,8 +245,12 @@ create policy supplier_answers on quote for update to yardline_external
 create policy effects on quote to yardline_effects using (org_id = (select effects_org()));
 
 alter table work_order enable row level security;
-grant select on work_order to yardline_user;
-grant insert on work_order to yardline_staff, yardline_employee;
+grant select, insert on work_order to yardline_staff, yardline_employee;
+-- Neither the assignee, who may be a rival, nor where the vehicle is.
+grant select (
+  id, org_id, serial, number, vehicle_id, vehicle, title, description, due_date, status, is_open, version,
+  created_at, updated_at, deleted_at, search_key
+) on work_order to yardline_external;
 grant update (status, version, updated_at) on work_order to yardline_user;
 grant update (vehicle_id, vehicle, location_id, title, description, assignee_user_id, assignee_org_id, due_date)
   on work_order to yardline_staff, yardline_employee;

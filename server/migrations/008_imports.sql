@@ -15,6 +15,7 @@ create table import_job (
   created_at timestamptz(3) not null default now()
 );
 create index on import_job (org_id, created_at, id);
+create index on import_job (created_at) where status = 'preview';
 
 alter table import_job enable row level security;
 grant insert, update (status, valid_count, inserted_count, error_rows, valid_rows)

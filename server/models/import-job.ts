@@ -7,9 +7,11 @@ import {
   type ImportSummary,
 } from '@yardline/domain/import';
 import type { CheckedSheet, ImportChoices, ValidRow } from '@yardline/domain/import-rows';
+import { LIMITS } from '@yardline/domain/limits';
 import { DUPLICATE_VIN } from '@yardline/domain/vehicle';
 import type { SelectQueryBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
+import type { Database } from '../db/database';
 import { isAnyOf, jsonb, mentions } from '../db/expressions';
 import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
@@ -160,4 +162,14 @@ export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
     .where('id', '=', id)
     .execute();
   return { ...job, ...outcome, error_rows };
+}
+
+/** A preview that is being committed is locked, and so is left alone. */
+const DELETE_STALE_PREVIEWS = `
+  delete from import_job where id = any (array(
+    select id from import_job where status = 'preview' and created_at < now() - make_interval(hours => $1)
+    order by created_at limit 100 for update skip locked))`;
+
+export async function clearStalePreviews(database: Database): Promise<void> {
+  await database.asOwner((client) => client.query(DELETE_STALE_PREVIEWS, [LIMITS.importPreviewHours]));
 }

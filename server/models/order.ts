@@ -27,23 +27,17 @@ export interface SeenOrder {
   standing: OrderStanding;
 }
 
+const IS_MINE = sql<boolean>`is_assigned_to_me(work_order.id)`;
+
 function orders({ db, actor }: Tx): Rows {
   const query = db
     .selectFrom('work_order')
-    .select([
-      'work_order.id',
-      'work_order.org_id',
-      'number',
-      'vehicle_id',
-      'vehicle',
-      'location_id',
-      'title',
-      'description',
-    ])
+    .select(['work_order.id', 'work_order.org_id', 'number', 'vehicle_id', 'vehicle', 'title', 'description'])
     .select(['due_date', 'status', 'version', 'work_order.created_at', 'updated_at'])
     .where('deleted_at', 'is', null);
   if (actor.role !== 'external') {
     return query.select([
+      'location_id',
       'assignee_user_id',
       'assignee_org_id',
       sql<string | null>`coalesce(
@@ -52,11 +46,11 @@ function orders({ db, actor }: Tx): Rows {
       sql.lit(false).as('is_asked'),
     ]);
   }
-  const isMine = sql`assignee_org_id = (select my_org())`;
   return query.select([
+    sql<null>`null`.as('location_id'),
     sql<null>`null`.as('assignee_user_id'),
-    sql<string | null>`case when ${isMine} then assignee_org_id end`.as('assignee_org_id'),
-    sql<string | null>`case when ${isMine} then ${actor.org_name} end`.as('assignee_name'),
+    sql<string | null>`case when ${IS_MINE} then (select my_org()) end`.as('assignee_org_id'),
+    sql<null>`null`.as('assignee_name'),
     // A supplier that was turned down may try again, until the order is given to someone.
     sql<boolean>`exists (
       select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
@@ -71,8 +65,9 @@ function present({ actor }: Tx, owners: Owned[], { location_id, is_asked, ...row
     isAtOwnYard: actor.location_ids.some((id) => id === location_id),
     isAskedToQuote: is_asked,
   };
+  const assignee_name = row.assignee_org_id === actor.org_id ? actor.org_name : row.assignee_name;
   return {
-    order: { ...row, ...ownerOf(owners, row), actions: orderActions(row.status, standing) },
+    order: { ...row, assignee_name, ...ownerOf(owners, row), actions: orderActions(row.status, standing) },
     standing,
   };
 }
@@ -114,9 +109,12 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
     return { items: [], next_cursor: null };
   }
   let query = listed(tx);
-  for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'assignee_org_id', 'due_date'] as const) {
+  for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'due_date'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
+  }
+  if (filters.assignee_org_id) {
+    query = role === 'external' ? query.where(IS_MINE) : query.where('assignee_org_id', '=', assignee_org_id);
   }
   // Names the index of open orders, which are few.
   if (filters.status && isOpenOrder(filters.status)) query = query.where('is_open', '=', sql.lit(true));

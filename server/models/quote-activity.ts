@@ -3,7 +3,7 @@ import { QUOTE_STATUS_LABELS, type Quote } from '@yardline/domain/quote';
 import { sql } from 'kysely';
 import type { Tx } from '../db/transaction';
 import { applyConsequences, type Happening } from './consequences';
-import { hasExpired } from './quote';
+import { hasLapsed } from './quote';
 
 type Named = Pick<Quote, 'id' | 'org_id' | 'number' | 'order_title' | 'supplier_org_id'>;
 
@@ -51,13 +51,15 @@ export function rejectQuotes(
   { winner, note }: { winner?: Quote; note?: string },
 ): Promise<void> {
   return tx.asEffects(order.org_id, async () => {
-    const isBeaten = winner ? sql`id <> ${winner.id} and status <> 'rejected'` : sql`is_undecided`;
+    const isBeaten = winner
+      ? sql`id <> ${winner.id} and (is_undecided or status = 'approved')`
+      : sql`is_undecided`;
     const rejected = await tx.db
       .updateTable('quote')
       .set({ status: 'rejected', updated_at: sql`now()` })
       .where('order_id', '=', order.id)
       .where('deleted_at', 'is', null)
-      .where(sql<boolean>`${isBeaten} and not ${hasExpired([order])}`)
+      .where(sql<boolean>`${isBeaten} and not ${hasLapsed([order])}`)
       .returning(['id', 'org_id', 'number', 'order_title', 'supplier_org_id'])
       .execute();
     if (winner) await recordDecision(tx, winner, 'approved');

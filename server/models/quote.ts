@@ -15,20 +15,24 @@ import { candidatePapers, PAPER_COLUMNS, vatRate } from './order-paper';
 type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & { order_status: OrderStatus | null };
 type Rows = SelectQueryBuilder<DB, 'quote', Row>;
 
-/** A quote is valid through the end of its last day, by its owner's calendar. */
-export function hasExpired(owners: readonly Owned[]): RawBuilder<boolean> {
+/** Past the end of its last day by its owner's calendar, though still stored as submitted. */
+export function hasLapsed(owners: readonly Pick<Owned, 'org_id' | 'timezone'>[]): RawBuilder<boolean> {
   const todays = Object.fromEntries(owners.map(({ org_id, timezone }) => [org_id, dayIn(timezone)]));
   return sql`(status = 'submitted' and valid_until < (${jsonb(todays)} ->> org_id::text)::date)`;
 }
 
-const isPending = (owners: Owned[]): RawBuilder<boolean> => sql`(is_undecided and not ${hasExpired(owners)})`;
+/** Its first half names an index. */
+const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
+  sql`(status in ('submitted', 'expired') and (status = 'expired' or ${hasLapsed(owners)}))`;
+
+const isPending = (owners: Owned[]): RawBuilder<boolean> => sql`(is_undecided and not ${hasLapsed(owners)})`;
 
 function quotes({ db }: Tx, owners: Owned[]): Rows {
   return db
     .selectFrom('quote')
     .select([...PAPER_COLUMNS, vatRate, 'supplier_org_id', 'supplier_name', 'valid_until', 'notes'])
     .select([
-      sql<QuoteStatus>`case when ${hasExpired(owners)} then 'expired' else status end`.as('status'),
+      sql<QuoteStatus>`case when ${hasLapsed(owners)} then 'expired' else status end`.as('status'),
       sql<OrderStatus | null>`(select status from work_order where id = order_id)`.as('order_status'),
     ])
     .where('deleted_at', 'is', null);
@@ -52,8 +56,8 @@ export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quot
   const { status, pending, order_id, supplier_org_id, q } = filters;
   const owners = await readOwners(tx);
   let query = quotes(tx, owners).where(await candidates(tx));
-  if (status === 'expired') query = query.where(hasExpired(owners));
-  else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasExpired(owners)));
+  if (status === 'expired') query = query.where(isExpired(owners));
+  else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasLapsed(owners)));
   if (pending !== undefined)
     query = query.where((eb) => (pending ? isPending(owners) : eb.not(isPending(owners))));
   if (filters.vehicle_id) query = query.where('vehicle_id', '=', filters.vehicle_id);

@@ -72,11 +72,15 @@ async function sendPhoto(
     : NOT_OUR_SERVER;
 }
 
-/** Never rejects. Only the server's receipt for this very id counts as stored. */
+/**
+ * Never rejects. Only the server's receipt for this very id counts as stored. `onSent` says that the last byte
+ * has been handed to the network.
+ */
 export async function send(
   ports: OutboxPorts,
   { item, photo }: Step,
   request: AbortController,
+  onSent: () => void,
 ): Promise<Outcome> {
   const watch = (): (() => void) => ports.clock.after(SILENCE_MS, () => request.abort());
   let stopWatching = watch();
@@ -84,9 +88,11 @@ export async function send(
   const config: AxiosRequestConfig = {
     signal: request.signal,
     timeout: 0,
-    onUploadProgress: () => {
+    onUploadProgress: ({ loaded, total }) => {
+      if (isSettled) return;
       stopWatching();
-      if (!isSettled) stopWatching = watch();
+      stopWatching = watch();
+      if (loaded === total) onSent();
     },
   };
   try {

@@ -8,6 +8,12 @@ import type { Step } from './steps';
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 60_000;
 
+/**
+ * Requests overlap only while photos are stored quicker than this. A slower link has nothing to gain, and two
+ * photos in the system's buffers could stay silent for long enough to be cut.
+ */
+const QUICK_PHOTO_MS = 20_000;
+
 interface SenderHost {
   /** What the signed-in user may send, oldest first. */
   queue(): QueueItem[];
@@ -15,11 +21,22 @@ interface SenderHost {
   onStored(item: QueueItem): void;
 }
 
-/** Works through the queue one request at a time. An item that meets trouble pauses while the others go on. */
+interface Request {
+  step: Step;
+  controller: AbortController;
+  /** It has left the phone, and only its answer is awaited. */
+  isSent: boolean;
+  isInterrupted: boolean;
+}
+
+/**
+ * Works through the queue. The next request may start while the server is still storing a photo, so that the
+ * link does not idle. An item that meets trouble pauses while the others go on.
+ */
 export class Sender {
-  sendingId: string | null = null;
-  private request: AbortController | null = null;
-  private draining: Promise<void> | null = null;
+  /** At most two, each with the promise of its end. */
+  private readonly underWay = new Map<Request, Promise<void>>();
+  private isLinkQuick = false;
   private readonly setbacks = new Map<string, number>();
   private readonly pauses = new Map<string, () => void>();
 
@@ -29,10 +46,15 @@ export class Sender {
     private readonly host: SenderHost,
   ) {}
 
+  get sendingId(): string | null {
+    const [oldest] = this.underWay.keys();
+    return oldest?.step.item.id ?? null;
+  }
+
   /** Resolves when nothing more can be sent for now. */
-  drain(): Promise<void> {
-    if (!this.draining && this.next()) this.draining = this.sendAll();
-    return this.draining ?? Promise.resolve();
+  async drain(): Promise<void> {
+    this.startNext();
+    while (this.underWay.size > 0) await Promise.all(this.underWay.values());
   }
 
   endPauses(): void {
@@ -41,40 +63,49 @@ export class Sender {
     this.setbacks.clear();
   }
 
-  /** Drops the request under way, so that it cannot go out again with the next user's token. */
+  /** Drops the requests under way, so that they cannot go out again with the next user's token. */
   interrupt(): void {
-    this.request?.abort();
-    this.request = null;
+    for (const request of this.underWay.keys()) {
+      request.isInterrupted = true;
+      request.controller.abort();
+    }
     this.endPauses();
   }
 
-  private next(): Step | null {
-    return nextStep(this.host.queue().filter(({ id }) => !this.pauses.has(id)));
-  }
+  private startNext(): void {
+    const [first, second] = this.underWay.keys();
+    if (second || (first && !(first.isSent && this.isLinkQuick))) return;
+    const unpaused = this.host.queue().filter(({ id }) => !this.pauses.has(id));
+    const step = nextStep(unpaused, first?.step);
+    if (!step) return;
 
-  private async sendAll(): Promise<void> {
-    for (let step = this.next(); step; step = this.next()) {
-      const { id } = step.item;
-      this.sendingId = id;
-      this.host.onChange();
+    const request = { step, controller: new AbortController(), isSent: false, isInterrupted: false };
+    const ended = this.take(request)
       // Only the phone's own storage can fail here, and the step is safe to repeat.
-      await this.take(step).catch(() => this.pause(id));
-    }
-    this.sendingId = null;
-    this.draining = null;
+      .catch(() => this.pause(step.item.id))
+      .then(() => {
+        this.underWay.delete(request);
+        this.startNext();
+        this.host.onChange();
+      });
+    this.underWay.set(request, ended);
     this.host.onChange();
   }
 
-  private async take(step: Step): Promise<void> {
+  private async take(request: Request): Promise<void> {
+    const { step } = request;
     const { id } = step.item;
-    const request = new AbortController();
-    this.request = request;
     // Another browser tab may have sent or discarded it.
     if (!(await this.ledger.inTurn(() => this.ledger.read(id)))) return;
-    const outcome = await send(this.ports, step, request);
-    const wasInterrupted = this.request !== request;
-    if (wasInterrupted && outcome.result !== 'stored') return;
+    const startedAt = this.ports.clock.now().getTime();
+    const outcome = await send(this.ports, step, request.controller, () => {
+      request.isSent = true;
+      this.startNext();
+    });
+    if (request.isInterrupted && outcome.result !== 'stored') return;
 
+    const tookMs = this.ports.clock.now().getTime() - startedAt;
+    if (step.photo) this.isLinkQuick = outcome.result === 'stored' && tookMs < QUICK_PHOTO_MS;
     if (outcome.result === 'stored') this.setbacks.delete(id);
     else this.pause(id);
 
@@ -88,9 +119,10 @@ export class Sender {
   }
 
   private pause(id: string): void {
+    // Two requests that fail together are one setback.
+    if (this.pauses.has(id)) return;
     const setbacks = this.setbacks.get(id) ?? 0;
     this.setbacks.set(id, setbacks + 1);
-    this.pauses.get(id)?.();
     const cancel = this.ports.clock.after(Math.min(FIRST_PAUSE_MS * 2 ** setbacks, LONGEST_PAUSE_MS), () => {
       this.pauses.delete(id);
       void this.drain();

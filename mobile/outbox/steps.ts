@@ -30,23 +30,27 @@ export function isDelivered(item: QueueItem): boolean {
 }
 
 /** The least tried photo goes first, so that one bad file holds up nothing else. */
-function nextPhoto(item: QueueItem): Step | null {
+function nextPhoto(item: QueueItem, busyPhotoId?: string): Step | null {
   const [photo] = item.photos
-    .filter(({ progress }) => isOpen(progress))
+    .filter(({ id, progress }) => isOpen(progress) && id !== busyPhotoId)
     .sort((a, b) => a.progress.attempts - b.progress.attempts);
   return photo ? { item, photo } : null;
 }
 
 /** With damage, photos until one is stored; then the inspection; then the other photos. */
-function nextStepOf(item: QueueItem): Step | null {
-  if (!item.inspection || item.inspection_progress.stored) return nextPhoto(item);
+function nextStepOf(item: QueueItem, busyPhotoId?: string): Step | null {
+  if (!item.inspection || item.inspection_progress.stored) return nextPhoto(item, busyPhotoId);
   if (needsPhoto(item.inspection.items) && storedPhotoCount(item) === 0) return nextPhoto(item);
   return isOpen(item.inspection_progress) ? { item, photo: null } : null;
 }
 
-/** Every waiting inspection goes before any remaining photo, since it tells the office where a car is. */
-export function nextStep(oldestFirst: QueueItem[]): Step | null {
-  const steps = oldestFirst.flatMap((item) => nextStepOf(item) ?? []);
+/**
+ * Every waiting inspection goes before any remaining photo, since it tells the office where a car is. For the
+ * same reason nothing starts while an inspection, or the photo that it needs, is under way.
+ */
+export function nextStep(oldestFirst: QueueItem[], underWay?: Step): Step | null {
+  if (underWay && awaitsInspection(underWay.item)) return null;
+  const steps = oldestFirst.flatMap((item) => nextStepOf(item, underWay?.photo?.id) ?? []);
   return steps.find(({ item }) => awaitsInspection(item)) ?? steps[0] ?? null;
 }
 

@@ -51,6 +51,10 @@ export class FakeClock implements Clock {
     return new Date(this.time++);
   }
 
+  pass(ms: number): void {
+    this.time += ms;
+  }
+
   after(delayMs: number, run: () => void): () => void {
     const timer = { delayMs, run };
     this.timers.add(timer);

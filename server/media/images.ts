@@ -52,7 +52,8 @@ export function preparePhoto(readUpload: () => Promise<Buffer>): Promise<Prepare
     const upload = await readUpload();
     await checkHeader(upload);
     const { data, info } = await fitted(upload, STORED_EDGE)
-      .jpeg({ quality: 85 })
+      // Optimised coding saves 3% of the file, but holds the whole image in memory to do it.
+      .jpeg({ quality: 85, optimiseCoding: false })
       .toBuffer({ resolveWithObject: true })
       .catch(() => {
         throw invalid('file', 'The image is cut short or damaged');

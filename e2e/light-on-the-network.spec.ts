@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { addPhoto } from '../server/testing/inspections';
+import { transportsOf } from '../server/testing/transports';
 import { shown } from './support/controls';
+import { pollNow } from './support/poll';
 import { expect, test } from './support/test';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
@@ -49,4 +51,22 @@ test('lists load thumbnails only', async ({ open, company }) => {
 
   expect(images).not.toEqual([]);
   expect(images.filter((path) => !path.endsWith('/thumbnail'))).toEqual([]);
+});
+
+test('a poll leaves hidden screens alone, and they catch up on return', async ({ open, company }) => {
+  const transports = transportsOf(company);
+  const first = await transports.book();
+  const page = await open(company.planner);
+  await openTab(page, 'Planning');
+  await page.getByTestId(first.number).click({ position: { x: 20, y: 20 } });
+  await expect(page.getByTestId('timeline').getByText(company.planner.user.name).first()).toBeVisible();
+  const second = await transports.book();
+
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await Promise.all([page.waitForResponse(`**/transports/${first.id}`), pollNow(page)]);
+  expect(asked.filter((path) => ['/home', '/transports', '/transports/counts'].includes(path))).toEqual([]);
+
+  await page.goBack();
+  await expect(page.getByTestId(second.number)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { failureOf } from '@/store/failure';
 import type { HeaderProps } from './header';
 import { Screen } from './screen';
@@ -36,7 +36,7 @@ interface LoadedProps<Data> {
 }
 
 export function Loaded<Data>({ query, screen, children }: LoadedProps<Data>): ReactNode {
-  useRefetchOnReturn(query);
+  useKeptFresh(query);
   const data = readableData(query);
   if (data !== undefined) return children(data);
   const pending = <Pending query={query} />;

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { color, size, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
-import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { itemsOf } from '@/store/api';
 import { failureOf } from '@/store/failure';
 import { Button } from './button';
@@ -39,7 +39,7 @@ export function PagedList<Item extends { id: string }>({
   gap = space.md,
   gutter = space.gutter,
 }: PagedListProps<Item>): ReactNode {
-  useRefetchOnReturn(query);
+  useKeptFresh(query);
   const data = readableData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const [refresh, refreshing] = useAction(async () => query.refetch());

@@ -30,6 +30,7 @@ export const TAGS = [
   'Transport',
   'User',
   'Vehicle',
+  'Yard',
 ] as const;
 export type Tag = (typeof TAGS)[number];
 

@@ -1,5 +1,6 @@
 import type { User } from '@yardline/domain/account';
 import type { Location, Organisation } from '@yardline/domain/organisation';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { api, wholeList } from '@/store/api';
 import { useProfile } from '@/store/hooks';
 
@@ -25,5 +26,7 @@ export function usePartners(): Organisation[] {
 
 /** The active users of the user's own organisation. */
 export function useColleagues(): User[] {
-  return directoryApi.useAllUsersQuery().data?.filter(({ active }) => active) ?? [];
+  const users = directoryApi.useAllUsersQuery();
+  useKeptFresh(users);
+  return users.data?.filter(({ active }) => active) ?? [];
 }

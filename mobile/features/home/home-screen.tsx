@@ -9,7 +9,7 @@ import { searchFrame } from '@/components/search-box';
 import { Touchable } from '@/components/touchable';
 import { color, space, text } from '@/constants/theme';
 import { RecentNotifications } from '@/features/notifications/recent-notifications';
-import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useMay } from '@/store/hooks';
 import { useHomeCountsQuery } from './api';
@@ -23,7 +23,7 @@ const COUNTS = [
 
 function Hero(): ReactNode {
   const counts = useHomeCountsQuery();
-  useRefetchOnReturn(counts);
+  useKeptFresh(counts);
   const figures = COUNTS.filter(({ key }) => counts.data?.[key] !== null).map(({ key, label, href }) => ({
     label,
     count: counts.data?.[key] ?? undefined,

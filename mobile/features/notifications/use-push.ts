@@ -4,14 +4,13 @@ import { AppState } from 'react-native';
 import { systemNotices } from '@/platform/system-notices';
 import { api, type Tag } from '@/store/api';
 import { useProfile } from '@/store/hooks';
+import { poll } from '@/store/poll';
 import { store } from '@/store/store';
 import { toast } from '@/store/toast';
 import { notificationsApi } from './api';
 import { openNotification } from './open-notification';
 import { createLocalPushChannel, POLL_MS } from './push-channel';
 
-/** What other people, and the clock, change without this user being told. */
-const REFRESHED_AT_EACH_POLL: Tag[] = ['Transport', 'Home', 'Activity', 'Me', 'User', 'Connection'];
 const REFRESHED_BY_A_MESSAGE: Tag[] = [
   'Notification',
   'Vehicle',
@@ -54,9 +53,7 @@ async function announce(message: Notification): Promise<void> {
 }
 
 function refreshVisible(): void {
-  if (AppState.currentState !== 'background' && store.getState().serverLink.online) {
-    store.dispatch(api.util.invalidateTags(REFRESHED_AT_EACH_POLL));
-  }
+  if (AppState.currentState !== 'background' && store.getState().serverLink.online) poll();
 }
 
 async function askOnce(): Promise<void> {

@@ -16,7 +16,7 @@ const { useYardRefreshQuery } = api.injectEndpoints({
         void yardSnapshot.refresh();
         return { data: null };
       },
-      providesTags: ['Vehicle', 'Transport', 'Inspection', 'Location'],
+      providesTags: ['Yard', 'Vehicle', 'Transport', 'Inspection', 'Location'],
     }),
   }),
 });

@@ -3,6 +3,7 @@ import { isOpen } from '@yardline/domain/transport';
 import { pickupToLink } from '@yardline/domain/yard';
 import { useTransportQuery } from '@/features/transports/api';
 import { useYard } from '@/features/yard/use-yard';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useProfile } from '@/store/hooks';
 import { serverNow } from '@/store/store';
 import type { Pickup } from './answers';
@@ -16,7 +17,9 @@ export function usePickup(
   const { role, location_ids, organisation } = useProfile();
   const arrivals = (useYard().yard?.arrivals ?? []).filter(({ vehicle_id }) => vehicle_id === vehicleId);
   const listed = arrivals.find(({ transport_id }) => transport_id === askedId);
-  const asked = useTransportQuery(askedId && !listed ? askedId : skipToken).currentData;
+  const query = useTransportQuery(askedId && !listed ? askedId : skipToken);
+  useKeptFresh(query);
+  const asked = query.currentData;
   if (listed) return listed;
   if (
     asked?.type === 'pickup' &&

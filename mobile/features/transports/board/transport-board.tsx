@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton, RingButton } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
 import { color, layout, space } from '@/constants/theme';
-import { useRefetchOnReturn } from '@/hooks/use-refetch-on-return';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useWide } from '@/hooks/use-wide';
 import { itemsOf } from '@/store/api';
 import { useMay } from '@/store/hooks';
@@ -46,7 +46,7 @@ export function TransportBoard(): ReactNode {
   const query = queryOf(view);
   const transports = useTransportsInfiniteQuery(query);
   const counts = useTransportCountsQuery(query);
-  useRefetchOnReturn(counts);
+  useKeptFresh(counts);
   const listed = itemsOf(transports.currentData);
   const selection = useSelection(listed);
   const actions = useTransportActions();

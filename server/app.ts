@@ -16,6 +16,7 @@ import { answerError } from './http/errors';
 import { acceptEmptyJson } from './http/json-body';
 import { describeApi } from './http/openapi';
 import type { Services } from './http/routes';
+import { serializeAnswer } from './http/serialize';
 import { serveWebApp } from './http/web-app';
 import type { MediaStore } from './media/store';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes';
@@ -32,7 +33,7 @@ export interface Store {
 
 export interface AppOptions extends Pick<Config, 'host' | 'port' | 'publicUrl' | 'trustProxy' | 'logLevel'> {
   /** The compiler holds answers to their schemas, so only tests pay for checking them again. */
-  serializer?: FastifySerializerCompiler<z.ZodType>;
+  serializer?: (route: { schema: z.ZodType }) => typeof serializeAnswer;
 }
 
 export interface RunningApp {
@@ -65,7 +66,10 @@ export async function startApp(
 
   acceptEmptyJson(app);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(options.serializer ?? (() => JSON.stringify));
+  // Fastify also takes bytes, though its types name only text.
+  app.setSerializerCompiler(
+    (options.serializer ?? (() => serializeAnswer)) as FastifySerializerCompiler<z.ZodType>,
+  );
   app.setErrorHandler(answerError);
   app.addHook('onResponse', (request, reply, done) => {
     // Without the query string, which holds what people searched for.

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 import { startApp, type AppOptions } from '../app';
+import { serializeAnswer } from '../http/serialize';
 import { inviteOwner } from '../models/invite';
 import { openThrowawayStore } from '../store';
 import { acceptLink, Client } from './client';
@@ -12,10 +13,10 @@ import { scratchDatabase } from './scratch-database';
 const checkingSerializer: AppOptions['serializer'] =
   ({ schema }) =>
   (answer) => {
-    const text = JSON.stringify(answer);
-    const sent = text === undefined ? undefined : JSON.parse(text);
+    const json = serializeAnswer(answer);
+    const sent = json === undefined ? undefined : JSON.parse(json.toString());
     assert.deepStrictEqual(sent, schema.parse(sent));
-    return text;
+    return json;
   };
 
 /** The real server on a loopback port, with an empty database and media in memory. */

@@ -1,0 +1,19 @@
+import type { Page } from '@yardline/domain/fields';
+
+const isPage = (answer: unknown): answer is Page<unknown> =>
+  answer instanceof Object && 'next_cursor' in answer;
+
+/**
+ * An answer as JSON. A page is encoded item by item: as one string, a single `Š` doubles its size in memory, and it
+ * takes more than twice as long to send.
+ */
+export function serializeAnswer(answer: unknown): string | Buffer {
+  if (!isPage(answer)) return JSON.stringify(answer);
+  const { items, ...rest } = answer;
+  const parts = [
+    '{"items":[',
+    ...items.map((item, index) => (index > 0 ? ',' : '') + JSON.stringify(item)),
+    `],${JSON.stringify(rest).slice(1)}`,
+  ];
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
+}

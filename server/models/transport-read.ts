@@ -1,6 +1,6 @@
 import type { Handover, Proof, Transport, TransportDetail } from '@yardline/domain/transport';
 import { actionsFor } from '@yardline/domain/transport-steps';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { finderById } from '../db/by-id';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -60,7 +60,11 @@ export function liveTransports(tx: Tx): TransportSelection {
   return tx.db.selectFrom('transport').where('transport.deleted_at', 'is', null);
 }
 
-const ownerZone = sql<string>`(select timezone from organisation where id = transport.org_id)`;
+// With a limit these stay lookups of their own, which PostgreSQL remembers from one row to the next.
+const owner = sql<Pick<Transport, 'org_name' | 'timezone'>>`(
+  select name as org_name, timezone from organisation where id = transport.org_id limit 1)`;
+const carrier = sql<Pick<Transport, 'carrier_name'>>`(
+  select name as carrier_name from organisation where id = transport.carrier_org_id limit 1)`;
 
 const latestSnag = sql<Transport['problem']>`case when transport.has_snag then (
   select json_build_object('kind', kind, 'note', note,
@@ -70,21 +74,19 @@ const latestSnag = sql<Transport['problem']>`case when transport.has_snag then (
 
 export function asRows(transports: TransportSelection): TransportSelection<TransportRow> {
   return transports
+    .leftJoinLateral(owner.as('owner'), (join) => join.onTrue())
+    .leftJoinLateral(carrier.as('carrier'), (join) => join.onTrue())
     .select(STORED_COLUMNS)
-    .select([
-      sql<string>`(select name from organisation where id = transport.org_id)`.as('org_name'),
-      ownerZone.as('timezone'),
-      sql<string | null>`(select name from organisation where id = transport.carrier_org_id)`.as(
-        'carrier_name',
-      ),
-      latestSnag.as('problem'),
-      flagsColumn().as('flags'),
-    ]);
+    .select(['org_name', 'timezone', 'carrier_name', latestSnag.as('problem'), flagsColumn().as('flags')])
+    .$narrowType<{ org_name: NotNull; timezone: NotNull }>();
 }
 
+/** Turns the row itself into the answer, since copying its forty fields costs as much as reading them. */
 export function withActions(tx: Tx, row: TransportRow): Transport {
-  const { proven, booked_by, ...transport } = row;
-  return Object.assign(transport, { actions: actionsFor(row, tx.actor.role) });
+  const transport: Transport & Partial<TransportRow> = row as TransportRow & Transport;
+  transport.actions = actionsFor(row, tx.actor.role);
+  transport.proven = transport.booked_by = undefined;
+  return transport;
 }
 
 export const findRow = finderById<TransportRow>((tx, id) => asRows(liveTransports(tx)).where('id', '=', id));
@@ -108,5 +110,6 @@ function readProofs(tx: Tx, id: string): Promise<Proof[]> {
 
 export async function getTransport(tx: Tx, id: string): Promise<TransportDetail> {
   const row = await readRow(tx, id);
-  return { ...withActions(tx, row), proofs: row.proven.length > 0 ? await readProofs(tx, id) : [] };
+  const proofs = row.proven.length > 0 ? await readProofs(tx, id) : [];
+  return Object.assign(withActions(tx, row), { proofs });
 }

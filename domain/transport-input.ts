@@ -138,11 +138,11 @@ export type TransportPatch = z.output<typeof transportPatch>;
 export const bulkInput = transportPatch
   .pick({ status: true, carrier_org_id: true, occurred_at: true, reason: true })
   .extend({
-    ids: z
-      .array(idField)
+    transports: z
+      .array(z.object({ id: idField, version: versionField.optional() }))
       .min(1, 'Select a transport')
       .max(LIMITS.pageItems, `Select at most ${LIMITS.pageItems} transports`)
-      .refine(isDistinct, 'A transport is listed twice'),
+      .refine((all) => isDistinct(all.map(({ id }) => id)), 'A transport is listed twice'),
   })
   .refine(({ status, carrier_org_id }) => status !== undefined || carrier_org_id !== undefined, {
     path: ['status'],
@@ -150,10 +150,16 @@ export const bulkInput = transportPatch
   });
 export type BulkInput = z.output<typeof bulkInput>;
 
-/** In the order of `ids`. Each result has either a transport or an error. */
+/** In the order of `transports`. Each result has either a transport or an error. */
 export const bulkOutcomeSchema = z.object({
   results: z.array(
-    z.object({ id: z.string(), transport: transportSchema.nullable(), error: problemSchema.nullable() }),
+    z.object({
+      id: z.string(),
+      transport: transportSchema.nullable(),
+      error: problemSchema.nullable(),
+      /** With a `stale_version` error: the transport as someone else has left it. */
+      latest: transportSchema.nullable(),
+    }),
   ),
 });
 export type BulkOutcome = z.infer<typeof bulkOutcomeSchema>;

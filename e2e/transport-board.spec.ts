@@ -60,6 +60,35 @@ test('several are loaded at once, with a result for each', async ({ company, ope
   await expect(page.getByRole('checkbox', { name: `Select ${unscheduled.number}` })).toBeChecked();
 });
 
+test('a change to several spares the one that a colleague has just edited', async ({ company, open }) => {
+  const { book } = transportsOf(company);
+  const [confirmed, edited] = [await book({ status: 'scheduled' }), await book()];
+  const page = await open(company.planner, '/planning', DESKTOP);
+  async function reassign(count: string, meanwhile = async () => {}) {
+    await button(page, 'Reassign selected').click();
+    await field(page, 'Carrier').selectOption({ label: 'Own driver' });
+    await meanwhile();
+    await button(page, `Reassign ${count}`).click();
+  }
+  for (const { number } of [confirmed, edited])
+    await page.getByRole('checkbox', { name: `Select ${number}` }).click();
+  await reassign('2 transports', async () => {
+    await company.carrier.post(`/transports/${confirmed.id}/confirm`);
+    await company.admin.patch(`/transports/${edited.id}`, {
+      carrier_org_id: company.rivalCarrier.user.org_id,
+    });
+    await pollNow(page);
+    await expect(page.getByTestId(edited.number)).toContainText('Rival Freight');
+  });
+
+  await expect(page.getByRole('heading', { name: 'Reassigned 1 of 2' })).toBeVisible();
+  await expect(page.getByTestId(`result-${edited.number}`)).toContainText('Delta Haul → Rival Freight');
+  expect((await company.planner.get(`/transports/${edited.id}`)).carrier_name).toBe('Rival Freight');
+  await button(page, 'Done').click();
+  await reassign('1 transport');
+  await expect(page.getByRole('heading', { name: 'Reassigned 1 of 1' })).toBeVisible();
+});
+
 test('a planner reschedules and cancels, and an admin deletes what has ended', async ({ company, open }) => {
   const { id, number } = await transportsOf(company).book({ status: 'scheduled' });
   const page = await open(company.admin, `/transports/${id}`);

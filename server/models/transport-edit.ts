@@ -2,6 +2,7 @@ import type { TransportDetail } from '@yardline/domain/transport';
 import {
   DRIVER_FIELDS,
   PLAN_FIELDS,
+  type BulkOutcome,
   type DriverInput,
   type TransportPatch,
 } from '@yardline/domain/transport-input';
@@ -109,4 +110,20 @@ export async function editTransport(tx: Tx, id: string, patch: TransportPatch): 
   }
   if (proof && handover) await storeProof(tx, after, handover, proof);
   return getTransport(tx, id);
+}
+
+/** A stale version is refused before anything is written, so that refusal can carry the transport as it is now. */
+export async function editOneOfMany(
+  tx: Tx,
+  id: string,
+  patch: TransportPatch,
+): Promise<BulkOutcome['results'][number]> {
+  try {
+    const { proofs, ...transport } = await editTransport(tx, id, patch);
+    return { id, transport, error: null, latest: null };
+  } catch (error) {
+    if (!(error instanceof Problem) || error.body.code !== 'stale_version') throw error;
+    const { proofs, ...latest } = await getTransport(tx, id);
+    return { id, transport: null, error: error.body, latest };
+  }
 }

@@ -229,7 +229,7 @@ describe('editing', () => {
 test('a bulk step gives a result for each transport, and one failure stops no other', async () => {
   const ids = [(await book()).id, (await book({ status: 'delivered' })).id, randomUUID(), (await book()).id];
   const { results } = await planner.post('/transports/bulk', {
-    ids,
+    transports: ids.map((id) => ({ id })),
     status: 'scheduled',
     carrier_org_id: null,
   });
@@ -241,6 +241,21 @@ test('a bulk step gives a result for each transport, and one failure stops no ot
     { error: { code: 'not_found' } },
     done,
   ]);
+});
+
+test('a bulk change leaves alone a transport that a colleague has changed, and says how it stands', async () => {
+  const [untouched, edited] = [await book(), await book()];
+  await admin.patch(`/transports/${edited.id}`, { notes: 'Needs the low loader' });
+  const { results } = await planner.post('/transports/bulk', {
+    transports: [untouched, edited].map(({ id, version }) => ({ id, version })),
+    carrier_org_id: null,
+  });
+  const kept = { carrier_org_id: carrier.user.org_id, version: edited.version + 1 };
+  expect(results).toMatchObject([
+    { transport: { carrier_org_id: null }, error: null, latest: null },
+    { transport: null, error: { code: 'stale_version' }, latest: { ...kept, notes: 'Needs the low loader' } },
+  ]);
+  expect(await planner.get(`/transports/${edited.id}`)).toMatchObject(kept);
 });
 
 test('recent places are the latest first, each once, with its last known contact', async () => {

@@ -32,7 +32,7 @@ import {
   reportSnag,
   resolveSnags,
 } from '../models/transport-dispatch';
-import { editTransport } from '../models/transport-edit';
+import { editOneOfMany, editTransport } from '../models/transport-edit';
 import { addProof, readTransportNote } from '../models/transport-proof';
 import { getTransport } from '../models/transport-read';
 import { Problem } from '../problem';
@@ -74,15 +74,14 @@ export const transportRoutes: Routes = async (app, { media }) => {
     '/transports/bulk',
     { schema: { body: bulkInput, response: { 200: bulkOutcomeSchema } } },
     async (request) => {
-      const { ids, ...change } = request.body;
+      const { transports, ...change } = request.body;
       const results: BulkOutcome['results'] = [];
-      for (const id of ids) {
+      for (const { id, version } of transports) {
         try {
-          const { proofs, ...transport } = await request.transact((tx) => editTransport(tx, id, change));
-          results.push({ id, transport, error: null });
+          results.push(await request.transact((tx) => editOneOfMany(tx, id, { ...change, version })));
         } catch (error) {
           if (!(error instanceof Problem) || error.body.code === 'unauthenticated') throw error;
-          results.push({ id, transport: null, error: error.body });
+          results.push({ id, transport: null, error: error.body, latest: null });
         }
       }
       return { results };

@@ -35,11 +35,16 @@ export function transportWrites(company: Company) {
     aboutVehicle('POST /transports/batch', AT_NORTH, ({ id }) =>
       route({ vehicles: [{ vehicle_id: id }], carrier_org_id: null }),
     ),
-    aboutTransport('POST /transports/bulk', hands, ({ id }) => ({ ids: [id], status: 'in_transit' }), 'load'),
+    aboutTransport(
+      'POST /transports/bulk',
+      hands,
+      ({ id }) => ({ transports: [{ id }], status: 'in_transit' }),
+      'load',
+    ),
     aboutTransport(
       'POST /transports/bulk',
       STAFF,
-      ({ id }) => ({ ids: [id], status: 'cancelled' }),
+      ({ id }) => ({ transports: [{ id }], status: 'cancelled' }),
       'cancel',
     ),
     requested(patch, STAFF, { status: 'scheduled' }, 'schedule'),

@@ -10,8 +10,8 @@ import { BULK_DEEDS, BulkSheet, type BulkDeed } from './bulk-sheet';
 
 interface BulkBarProps {
   transports: Transport[];
-  /** With the ids that stay selected: those that a change failed for. */
-  onFinish: (failedIds: string[]) => void;
+  /** With the transports that stay selected: those that a change failed for. */
+  onFinish: (refused: Transport[]) => void;
 }
 
 export function BulkBar({ transports, onFinish }: BulkBarProps): ReactNode {
@@ -43,9 +43,9 @@ export function BulkBar({ transports, onFinish }: BulkBarProps): ReactNode {
         <BulkSheet
           deed={deed}
           transports={transports}
-          onClose={(failedIds) => {
+          onClose={(refused) => {
             setDeed(undefined);
-            if (failedIds) onFinish(failedIds);
+            if (refused) onFinish(refused);
           }}
         />
       )}

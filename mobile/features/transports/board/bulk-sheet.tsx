@@ -1,5 +1,4 @@
 import type { Transport, TransportAction, TransportStatus } from '@yardline/domain/transport';
-import type { BulkInput, BulkOutcome } from '@yardline/domain/transport-input';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -12,9 +11,9 @@ import { plural } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { ActualTimeField, actualTimeField, type ActualTime } from '../actions/actual-time';
-import { useEditTransportsMutation } from '../api';
 import { useCarriers } from '../plan/carrier-field';
 import { OWN_DRIVER } from '../wording';
+import { useBulkEdit, type BulkChange, type Outcome } from './use-bulk-edit';
 
 export interface BulkDeed {
   label: string;
@@ -35,23 +34,36 @@ const OWN = 'own';
 interface BulkSheetProps {
   deed: BulkDeed;
   transports: Transport[];
-  /** With the ids that were refused, once the change has been sent. */
-  onClose: (failedIds?: string[]) => void;
+  /** With those that were refused, once the change has been sent. */
+  onClose: (refused?: Transport[]) => void;
+}
+
+function Line({ transport, children }: { transport: Transport; children?: ReactNode }): ReactNode {
+  return (
+    <View testID={`result-${transport.number}`} style={styles.result}>
+      <VehicleTitle vehicle={transport.vehicle}>
+        <Text style={text.muted}>{transport.number}</Text>
+      </VehicleTitle>
+      {children}
+    </View>
+  );
 }
 
 /** Asks for what a change to several transports needs, then shows how each of them fared. */
 export function BulkSheet({
   deed: { label, done, needs, status },
-  transports,
+  transports: selected,
   onClose,
 }: BulkSheetProps): ReactNode {
-  const [editAll] = useEditTransportsMutation();
+  // As the user saw them. The board behind the sheet goes on refreshing, unseen.
+  const [transports] = useState(selected);
+  const editAll = useBulkEdit();
   const carriers = useCarriers();
   const [carrier, setCarrier] = useState<string | null>(null);
   const [time, setTime] = useState<ActualTime>(null);
   const [error, setError] = useState<string>();
   const [failure, setFailure] = useState<string>();
-  const [results, setResults] = useState<BulkOutcome['results']>();
+  const [outcomes, setOutcomes] = useState<Outcome[]>();
   const isHandover = needs === 'load' || needs === 'deliver';
 
   const [send, sending] = useAction(
@@ -62,30 +74,29 @@ export function BulkSheet({
       setError(gap);
       setFailure(undefined);
       if (gap) return;
-      const body: BulkInput = { ids: transports.map(({ id }) => id), status, occurred_at: moment.data };
-      if (carrier) body.carrier_org_id = carrier === OWN ? null : carrier;
-      setResults((await editAll(body).unwrap()).results);
+      const change: BulkChange = { status, occurred_at: moment.data };
+      if (carrier) change.carrier_org_id = carrier === OWN ? null : carrier;
+      setOutcomes(await editAll(transports, change));
     },
     (refusal) => setFailure(failureOf(refusal).message),
   );
 
-  const failedIds = results?.filter((result) => result.error).map(({ id }) => id);
-  const close = (): void => onClose(failedIds);
+  const refused = outcomes?.filter(({ refusal }) => refusal) ?? [];
+  const close = (): void => onClose(outcomes && refused.map(({ transport }) => transport));
   const count = plural(transports.length, 'transport');
-  const hasFailed = ({ id }: Transport): number => Number(failedIds?.includes(id) ?? false);
 
   return (
     <Sheet
       title={
-        failedIds
-          ? `${done} ${transports.length - failedIds.length} of ${transports.length}`
+        outcomes
+          ? `${done} ${transports.length - refused.length} of ${transports.length}`
           : `${label} ${count}`
       }
       onClose={close}
       footer={
         <>
           {failure && <Notice tone="danger" message={failure} />}
-          {results ? (
+          {outcomes ? (
             <Button label="Done" onPress={close} />
           ) : (
             <Button needsConnection label={`${label} ${count}`} busy={sending} onPress={send} />
@@ -93,7 +104,7 @@ export function BulkSheet({
         </>
       }
     >
-      {!results &&
+      {!outcomes &&
         (isHandover ? (
           <ActualTimeField value={time} onChange={setTime} zone={transports[0]?.timezone} error={error} />
         ) : (
@@ -107,20 +118,17 @@ export function BulkSheet({
             error={error}
           />
         ))}
-      {[...transports]
-        .sort((one, other) => hasFailed(other) - hasFailed(one))
-        .map((transport) => {
-          const result = results?.find(({ id }) => id === transport.id);
-          return (
-            <View key={transport.id} testID={`result-${transport.number}`} style={styles.result}>
-              <VehicleTitle vehicle={transport.vehicle}>
-                <Text style={text.muted}>{transport.number}</Text>
-              </VehicleTitle>
-              {result?.error && <Notice tone="danger" message={result.error.message} />}
-              {result?.transport && <Notice tone="success" icon="checkmark-circle" message={done} />}
-            </View>
-          );
-        })}
+      {outcomes
+        ? [...refused, ...outcomes.filter(({ refusal }) => !refusal)].map(({ transport, refusal }) => (
+            <Line key={transport.id} transport={transport}>
+              {refusal ? (
+                <Notice tone="danger" message={refusal} />
+              ) : (
+                <Notice tone="success" icon="checkmark-circle" message={done} />
+              )}
+            </Line>
+          ))
+        : transports.map((transport) => <Line key={transport.id} transport={transport} />)}
     </Sheet>
   );
 }

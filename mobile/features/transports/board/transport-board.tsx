@@ -84,8 +84,8 @@ export function TransportBoard(): ReactNode {
     );
   }
 
-  function finishSelecting(failedIds: string[]): void {
-    selection.keepOnly(failedIds);
+  function finishSelecting(refused: Transport[]): void {
+    selection.replace(refused);
     setAskedToSelect(false);
   }
 

@@ -7,7 +7,7 @@ interface Selection {
   has: (transport: Transport) => boolean;
   /** Selects them all, or unselects them if they all were. */
   toggle: (transports: Transport[]) => void;
-  keepOnly: (ids: string[]) => void;
+  replace: (transports: Transport[]) => void;
 }
 
 export function useSelection(listed: Transport[]): Selection {
@@ -22,6 +22,6 @@ export function useSelection(listed: Transport[]): Selection {
           ? chosen.filter((kept) => !group.some(({ id }) => id === kept.id))
           : [...chosen, ...group.filter((transport) => !has(transport))],
       ),
-    keepOnly: (ids) => setChosen(chosen.filter(({ id }) => ids.includes(id))),
+    replace: setChosen,
   };
 }

@@ -1,5 +1,15 @@
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { create } from 'tar';
 import { expect, test } from 'vitest';
 import { readArchive, writeArchive } from '../server/backup/archive';
@@ -72,6 +82,45 @@ test('a bad file or a used store is refused and nothing changes; the good file t
   expect(incomplete.code).toBe(1);
   expect(incomplete.output).toContain('lacks 1 photo files');
   expect(readdirSync(folder).sort()).toEqual(['backup.tar', 'bad', 'incomplete.tar', 'other.tar']);
+  expect(await yardline(await emptyStore(), 'restore', join(folder, 'incomplete.tar'))).toMatchObject({
+    code: 1,
+    output: expect.stringMatching(/^Restored .*lacks 1 photo files/s),
+  });
+});
+
+test('a table that was added by hand does not keep a backup from being restored', async () => {
+  const [source, target, folder] = [await emptyStore(), await emptyStore(), scratchFolder()];
+  await yardline(source, 'add-org', '--name', 'Yard Co', '--email', 'admin@example.com');
+  const before = await contentsOf(source);
+  await sqlOn(source, "create table scratch (id serial, note text); insert into scratch (note) values ('x')");
+  await backUp(placeOfStore(source), join(folder, 'backup.tar'));
+  expect(await yardline(target, 'restore', join(folder, 'backup.tar'))).toMatchObject({
+    code: 0,
+    output: expect.stringContaining("not Yardline's: scratch"),
+  });
+  expect(await contentsOf(target)).toEqual(before);
+});
+
+test('a backup takes the place of an empty file, but not of a link to one', async () => {
+  const [source, folder] = [await emptyStore(), scratchFolder()];
+  await withDatabaseAsItIs(placeOfStore(source).database, migrate);
+  writeFileSync(join(folder, 'empty'), '');
+  symlinkSync(join(folder, 'empty'), join(folder, 'link'));
+  await expect(backUp(placeOfStore(source), join(folder, 'link'))).rejects.toThrow('exists already');
+  await backUp(placeOfStore(source), join(folder, 'empty'));
+  expect(statSync(join(folder, 'link')).size).toBeGreaterThan(0);
+});
+
+test('an interrupted restore leaves nothing in the way of the next', async () => {
+  const [target, file] = [await emptyStore(), join(scratchFolder(), 'backup.tar')];
+  await backUpDemo(await emptyStore(), file);
+  const controller = new AbortController();
+  const restoring = restoreBackup(placeOfStore(target), file, controller.signal).catch(String);
+  while (!existsSync(placeOfStore(target).mediaDirectory)) await setImmediate();
+  controller.abort(new Error('Interrupted'));
+  expect(await restoring).toContain('Interrupted');
+  expect(filesOf(target)).toEqual({});
+  expect(await yardline(target, 'restore', file)).toMatchObject({ code: 0 });
 });
 
 test("an older release's store is backed up as it is, and migrates when it is restored", async () => {

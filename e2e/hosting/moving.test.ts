@@ -1,12 +1,23 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { withDatabaseAsItIs } from '../../server/db/database';
 import { Client } from '../../server/testing/client';
 import { nextVin } from '../../server/testing/company';
 import { csvBody } from '../../server/testing/imports';
 import { contentsOf } from '../processes/contents';
 import { backUpDemo } from '../processes/demo-backup';
 import { expectWhole, Workload } from '../processes/workload';
-import { embeddedStore, postgresStore, scratchFolder, serve, sqlOn, yardline } from '../processes/yardline';
+import {
+  embeddedStore,
+  launch,
+  placeOfStore,
+  postgresStore,
+  scratchFolder,
+  serve,
+  sqlOn,
+  yardline,
+} from '../processes/yardline';
 
 const AWKWARD = String.raw`O'Brien "Škoda" \N \\ {a,b} NULL 🚗 $1`;
 
@@ -55,4 +66,33 @@ test('a backup of a busy server is one moment, and disturbs nobody', async () =>
   expect(await yardline(copy, 'restore', file)).toMatchObject({ code: 0 });
   await expectWhole(copy);
   expect((await sqlOn(copy, 'select from inspection')).length).toBeGreaterThan(1);
+});
+
+/** Starts a backup while a migration is rewriting a table, and runs `meanwhile` before that commits. */
+async function backUpDuringMigration(meanwhile: (backup: ReturnType<typeof launch>) => void = () => {}) {
+  const [live, folder] = [await postgresStore(), scratchFolder()];
+  await yardline(live, 'add-org', '--name', 'Yard Co', '--email', 'admin@example.com');
+  await sqlOn(live, "insert into sign_in_attempt values ('kept', 1)");
+  const { ended } = await withDatabaseAsItIs(placeOfStore(live).database, async (client) => {
+    await client.query('begin; alter table sign_in_attempt alter count type bigint');
+    const backup = launch(live, ['backup', join(folder, 'live.tar')]);
+    const waiting = "select from pg_locks where relation = 'sign_in_attempt'::regclass and not granted";
+    await expect.poll(() => sqlOn(live, waiting), { timeout: 60_000 }).toHaveLength(1);
+    meanwhile(backup);
+    await client.query('commit');
+    return backup;
+  });
+  return { folder, ...(await ended) };
+}
+
+test('a backup that meets a migration loses no table to it', async () => {
+  const [{ folder }, copy] = [await backUpDuringMigration(), await postgresStore()];
+  expect(await yardline(copy, 'restore', join(folder, 'live.tar'))).toMatchObject({ code: 0 });
+  expect(await sqlOn(copy, 'select key from sign_in_attempt')).toEqual([{ key: 'kept' }]);
+});
+
+test('a backup that is told to stop leaves no partial file', async () => {
+  const { folder, code, output } = await backUpDuringMigration((backup) => void backup.stop());
+  expect({ code, output }).toEqual({ code: 1, output: 'Interrupted. Nothing was kept.\n' });
+  expect(readdirSync(folder)).toEqual([]);
 });

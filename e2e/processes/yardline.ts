@@ -50,7 +50,7 @@ export const placeOfStore = ({ DATA_DIR, DATABASE_URL }: Settings) =>
 export const sqlOn = (store: Settings, text: string) =>
   withDatabaseAsItIs(placeOfStore(store).database, async (client) => (await client.query(text)).rows);
 
-function launch({ PROGRAM, ...settings }: Settings, args: string[]) {
+export function launch({ PROGRAM, ...settings }: Settings, args: string[]) {
   // No setting of the developer's own may reach the process.
   const env = { PATH: process.env.PATH, HOST: '127.0.0.1', PORT: '0', ...settings };
   const [program, ...first] = PROGRAM ? [PROGRAM] : FROM_SOURCE;

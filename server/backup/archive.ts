@@ -23,12 +23,17 @@ function encode({ path, bytes }: Entry): Buffer {
 }
 
 /** Writes a tar file that only its owner may read. It appears under its name once it is whole and flushed. */
-export async function writeArchive(file: string, entries: AsyncIterable<Entry>): Promise<void> {
+export async function writeArchive(
+  file: string,
+  entries: AsyncIterable<Entry>,
+  signal?: AbortSignal,
+): Promise<void> {
   const draft = `${file}.${randomUUID().slice(0, 8)}.part`;
   const handle = await open(draft, 'wx', 0o600);
   try {
     const hash = createHash('sha256');
     for await (const entry of entries) {
+      signal?.throwIfAborted();
       hash.update(entry.path).update(entry.bytes);
       await handle.appendFile(encode(entry));
     }
@@ -66,12 +71,17 @@ function decode(block: Buffer): Header | undefined {
 }
 
 /** Yields each entry, the first of which must be `firstPath`. Only an iteration that ends has proved the file whole. */
-export async function* readArchive(file: string, firstPath: string): AsyncGenerator<Entry, void> {
+export async function* readArchive(
+  file: string,
+  firstPath: string,
+  signal?: AbortSignal,
+): AsyncGenerator<Entry, void> {
   const handle = await open(file, 'r');
   try {
     const end = (await handle.stat()).size;
     const hash = createHash('sha256');
     for (let position = 0; ;) {
+      signal?.throwIfAborted();
       const { path, size = 0 } = decode(await readAt(handle, position, BLOCK)) ?? {};
       if (position === 0 && path !== firstPath) throw foreign(file);
       position += BLOCK;

@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, lstatSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import pg from 'pg';
 import { withDatabaseAsItIs } from '../db/database';
@@ -19,11 +19,6 @@ import {
 } from './format';
 
 const PART_BYTES = 2 ** 21;
-
-export interface BackupTally extends Tally {
-  /** Files that a photo names and the media folder lacks. */
-  missing: number;
-}
 
 async function* fetchAll(client: pg.ClientBase, cursor: string, count: number): AsyncGenerator<string[]> {
   for (;;) {
@@ -56,13 +51,12 @@ async function* rowEntries(
   }
 }
 
-async function* entriesOf(
-  client: pg.ClientBase,
-  media: MediaStore,
-  tally: BackupTally,
-): AsyncGenerator<Entry> {
+async function* entriesOf(client: pg.ClientBase, media: MediaStore, tally: Tally): AsyncGenerator<Entry> {
   await client.query(SESSION_SETTINGS);
+  const names = ['migration', ...(await listTables(client)).map(({ name }) => name)];
   await client.query('begin isolation level repeatable read read only');
+  // Before the snapshot, to which a table that a migration rewrote afterwards would look empty.
+  await client.query(`lock table ${names.map(pg.escapeIdentifier).join()} in access share mode`);
   const migrations = await appliedMigrations(client);
   const tables = await listTables(client);
   const manifest: Manifest = {
@@ -88,8 +82,14 @@ async function* entriesOf(
 }
 
 /** Writes one moment of the store to `file`. It migrates nothing, so it is safe to run before an upgrade. */
-export async function backUp({ database, mediaDirectory }: StorePlace, file: string): Promise<BackupTally> {
-  if (statSync(file, { throwIfNoEntry: false })?.size)
+export async function backUp(
+  { database, mediaDirectory }: StorePlace,
+  file: string,
+  signal?: AbortSignal,
+): Promise<Tally> {
+  // An empty file may be replaced, but not a link, pipe or device, though those have no size either.
+  const inTheWay = lstatSync(file, { throwIfNoEntry: false });
+  if (inTheWay && (inTheWay.size || !inTheWay.isFile()))
     throw new Error(`${file} exists already. Give a new name.`);
   const nothingThere = new Error(
     'There is no Yardline database to back up. Check DATA_DIR and DATABASE_URL.',
@@ -100,7 +100,7 @@ export async function backUp({ database, mediaDirectory }: StorePlace, file: str
   await withDatabaseAsItIs(database, async (client) => {
     if (!(await client.query("select where to_regclass('migration') is not null")).rowCount)
       throw nothingThere;
-    await writeArchive(file, entriesOf(client, diskMedia(mediaDirectory), tally));
+    await writeArchive(file, entriesOf(client, diskMedia(mediaDirectory), tally), signal);
   });
   return tally;
 }

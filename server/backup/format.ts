@@ -35,4 +35,6 @@ export const SESSION_SETTINGS = `
 export interface Tally {
   rows: number;
   files: number;
+  /** Files that a photo names and that are not there. */
+  missing: number;
 }

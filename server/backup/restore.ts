@@ -21,6 +21,11 @@ import {
 const DISPOSABLE_TABLES = ['invite', 'sign_in_attempt'];
 const USE_AN_EMPTY_STORE = 'Restore into a new DATA_DIR and, on PostgreSQL, a new database.';
 
+export interface RestoreTally extends Tally {
+  /** Tables that someone added to the database by hand. No migration makes them, so their rows stay in the file. */
+  skipped: string[];
+}
+
 interface Backup {
   file: string;
   manifest: Manifest;
@@ -62,28 +67,37 @@ async function demandEmpty(
     throw new Error(`The database was set up by a later release than the backup's. ${USE_AN_EMPTY_STORE}`);
 }
 
-/** For each table of the backup, the statement that stores one part of its rows. */
+/** For each of our tables in the backup, the statement that stores one part of its rows. */
 async function insertsFor(client: pg.ClientBase, { file, manifest }: Backup): Promise<Map<string, string>> {
   const tables = await listTables(client);
-  const inserts = Object.entries(manifest.tables).map(([table, columns]): [string, string] => {
-    const types = tables.find(({ name }) => name === table)?.columns ?? {};
+  const inserts = Object.entries(manifest.tables).flatMap(([table, columns]): [string, string][] => {
+    const types = tables.find(({ name }) => name === table)?.columns;
+    if (!types) return [];
     const values = columns.map((column, index) => {
       if (!Object.hasOwn(types, column))
         throw new Error(`${file} holds ${table}.${column}, which Yardline does not know.`);
       return `(line ->> ${index})::${types[column]}`;
     });
     return [
-      table,
-      `insert into ${pg.escapeIdentifier(table)} (${columns.map(pg.escapeIdentifier).join()}) overriding system value
+      [
+        table,
+        `insert into ${pg.escapeIdentifier(table)} (${columns.map(pg.escapeIdentifier).join()}) overriding system value
        select ${values.join()} from jsonb_array_elements($1::jsonb) line`,
+      ],
     ];
   });
   return new Map(inserts);
 }
 
-async function load(client: pg.ClientBase, media: MediaStore, backup: Backup, tally: Tally): Promise<void> {
+async function load(
+  client: pg.ClientBase,
+  media: MediaStore,
+  backup: Backup,
+  tally: RestoreTally,
+): Promise<void> {
   const { file, manifest, entries } = backup;
   const inserts = await insertsFor(client, backup);
+  tally.skipped = Object.keys(manifest.tables).filter((table) => !inserts.has(table));
   await withoutForeignKeys(client, async () => {
     for (const table of inserts.keys()) await client.query(`delete from ${pg.escapeIdentifier(table)}`);
     for await (const { path, bytes } of entries) {
@@ -92,6 +106,7 @@ async function load(client: pg.ClientBase, media: MediaStore, backup: Backup, ta
         tally.files++;
         continue;
       }
+      if (tally.skipped.includes(tableOfPath(path))) continue;
       const insert = inserts.get(tableOfPath(path));
       if (!insert) throw damaged(file);
       const rows = decoded(() => gunzipSync(bytes).toString(), damaged(file));
@@ -99,15 +114,21 @@ async function load(client: pg.ClientBase, media: MediaStore, backup: Backup, ta
     }
   });
   for (const [name, value] of Object.entries(manifest.sequences))
-    await client.query('select setval($1, $2)', [pg.escapeIdentifier(name), value]);
+    await client.query('select setval(to_regclass($1), $2)', [pg.escapeIdentifier(name), value]);
+  const { rows } = await client.query<{ files: number }>('select 2 * count(*)::integer as files from photo');
+  tally.missing = (rows[0]?.files ?? 0) - tally.files;
 }
 
 /** Builds the schema of the backup's own release, fills it, and migrates it, all in one transaction. */
-export async function restoreBackup({ database, mediaDirectory }: StorePlace, file: string): Promise<Tally> {
+export async function restoreBackup(
+  { database, mediaDirectory }: StorePlace,
+  file: string,
+  signal?: AbortSignal,
+): Promise<RestoreTally> {
   const known = await migrationNames();
   const media = diskMedia(mediaDirectory);
-  const tally = { rows: 0, files: 0 };
-  const entries = readArchive(file, MANIFEST_PATH);
+  const tally: RestoreTally = { rows: 0, files: 0, missing: 0, skipped: [] };
+  const entries = readArchive(file, MANIFEST_PATH, signal);
   try {
     const manifest = parseManifest(file, (await entries.next()).value?.bytes, known);
     await withDatabaseAsItIs(database, async (client) => {

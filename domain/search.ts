@@ -19,3 +19,34 @@ export const searchResultsSchema = z.object({
   transports: z.array(transportSchema),
 });
 export type SearchResults = z.infer<typeof searchResultsSchema>;
+
+/** What Unicode does not write as a plain letter and an accent. */
+const SPELLED_OUT: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ĳ: 'ij',
+  ĸ: 'q',
+  ŀ: 'l',
+  ł: 'l',
+  ŉ: "'n",
+  ŋ: 'n',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ſ: 's',
+  ŧ: 't',
+  þ: 'th',
+  '’': "'",
+};
+
+/** The database's `fold`, for searching with no connection: no case, accents, spaces, dashes or full stops. */
+export function fold(words: string): string {
+  return words
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\u2010-\u2015\s.-]/g, '')
+    .replace(/[^ -~]/g, (letter) => SPELLED_OUT[letter] ?? letter);
+}

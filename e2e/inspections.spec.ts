@@ -1,4 +1,5 @@
-import { addPhoto, hoursAgo, inspectionOf, JPEG, pickupOf, rated } from '../server/testing/inspections';
+import { addPhoto, inspectionOf, JPEG, pickupOf, rated } from '../server/testing/inspections';
+import { hoursFromNow } from '../server/testing/transports';
 import { answer, button, field, shown } from './support/controls';
 import {
   enterReadings,
@@ -89,7 +90,11 @@ test('new damage stands out from known, up to the report, an order and a delete'
   ];
   await admin.post(
     '/inspections',
-    inspectionOf(vehicle.id, { items: rated({ exterior: 'damage' }), damages, performed_at: hoursAgo(48) }),
+    inspectionOf(vehicle.id, {
+      items: rated({ exterior: 'damage' }),
+      damages,
+      performed_at: hoursFromNow(-48),
+    }),
   );
   const page = await open(admin, `/vehicles/${vehicle.id}`);
 
@@ -186,9 +191,9 @@ test('with the camera denied, damage is saved only with a chosen photo', async (
 for (const hours of [-2, 2]) {
   test(`a phone clock ${hours} hours off does not change when it was done`, async ({ company, open }) => {
     const vehicle = await company.addVehicle(CAR);
-    await company.admin.post('/inspections', inspectionOf(vehicle.id, { performed_at: hoursAgo(1) }));
+    await company.admin.post('/inspections', inspectionOf(vehicle.id, { performed_at: hoursFromNow(-1) }));
     const page = await open(company.employee);
-    await page.clock.setSystemTime(hoursAgo(-hours));
+    await page.clock.setSystemTime(hoursFromNow(hours));
     await page.goto(`/app/vehicles/${vehicle.id}`);
     await expect(shown(page, 'In stock')).toBeVisible();
     await loseSignal(page);

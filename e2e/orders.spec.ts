@@ -1,5 +1,6 @@
 import { ordersOf } from '../server/testing/orders';
-import { cardOf, fillLine, press, pressAndConfirm, shown, totalOn } from './support/orders';
+import { shown } from './support/controls';
+import { cardOf, fillLine, press, pressAndConfirm, totalOn } from './support/orders';
 import { screenshot } from './support/screens';
 import { expect, test } from './support/test';
 

@@ -1,4 +1,5 @@
-import { cardOf, press, shown } from '../support/orders';
+import { shown } from '../support/controls';
+import { cardOf, press } from '../support/orders';
 import { pollNow } from '../support/poll';
 import { expect, test } from '../support/test';
 

@@ -1,5 +1,6 @@
 import { ordersOf } from '../../server/testing/orders';
-import { fillLine, press, shown, totalOn } from '../support/orders';
+import { shown } from '../support/controls';
+import { fillLine, press, totalOn } from '../support/orders';
 import { expect, test } from '../support/test';
 
 test('a quote of 2 × 100 and 1 × 50 at 21% VAT totals 302.50', async ({ company, open }) => {

@@ -1,5 +1,6 @@
 import { ordersOf } from '../../server/testing/orders';
-import { cardOf, press, pressAndConfirm, shown } from '../support/orders';
+import { shown } from '../support/controls';
+import { cardOf, press, pressAndConfirm } from '../support/orders';
 import { expect, test } from '../support/test';
 
 test('approving one of two quotes rejects the other and assigns the order', async ({ company, open }) => {

@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
-
-/** Screens that lie under the top one stay in the page, hidden. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+import { answer, button } from './controls';
 
 export const cardOf = (page: Page, { number }: { number: string }) =>
   page.getByTestId(number).filter({ visible: true });
 
-export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+export const press = (page: Page, name: string) => button(page, name).click();
 
 /** Presses a button, and then the one of the question that it asks. */
 export async function pressAndConfirm(page: Page, name: string, confirmation = name) {
   await press(page, name);
-  await page.getByRole('dialog').getByRole('button', { name: confirmation, exact: true }).click();
+  await answer(page, confirmation);
 }
 
 export async function fillLine(page: Page, position: number, desc: string, qty: string, price: string) {

@@ -1,7 +1,8 @@
+import { STATUS_AFTER_INSPECTION } from '@yardline/domain/inspection';
 import type { VehicleIdentity, VehicleStatus } from '@yardline/domain/vehicle';
 import { vehicleState, type VehicleEvent } from '@yardline/domain/vehicle-state';
 import { sql } from 'kysely';
-import { isAnyOf } from '../db/expressions';
+import { isAnyOf, jsonb } from '../db/expressions';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 
@@ -44,7 +45,7 @@ export async function vehicleEvents({ db }: Tx, id: string): Promise<VehicleEven
     select 'edit', id, edited_at, status, location_id, mileage_km, true, null
     from vehicle_edit where vehicle_id = ${id}
     union all
-    select 'inspection', id, performed_at, case kind when 'receive' then 'in_stock' else 'returned' end,
+    select 'inspection', id, performed_at, ${jsonb(STATUS_AFTER_INSPECTION)} ->> kind,
       location_id, odometer_km, odometer_confirmed, transport_id
     from inspection where vehicle_id = ${id} and deleted_at is null
     union all

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { addPhoto, hoursAgo, inspectionOf, pickupOf, rated, tryPhoto } from '../testing/inspections';
+import { addPhoto, inspectionOf, pickupOf, rated, tryPhoto } from '../testing/inspections';
+import { hoursFromNow } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -20,7 +21,7 @@ describe('an inspection that arrives late', () => {
     'is stored with its photos after the vehicle has %s, and answered with a receipt',
     async (_name, change) => {
       const car = await addVehicle();
-      const [id, first, second, at] = [randomUUID(), randomUUID(), randomUUID(), hoursAgo(1)];
+      const [id, first, second, at] = [randomUUID(), randomUUID(), randomUUID(), hoursFromNow(-1)];
       await change(car);
       const before = await stateOf(car);
 
@@ -44,8 +45,8 @@ describe('an inspection that arrives late', () => {
 
   it('is refused when the vehicle was elsewhere at the time', async () => {
     const car = await addVehicle();
-    await inspect(car, { performed_at: hoursAgo(3), location_id: south.id }, admin);
-    const performed_at = hoursAgo(2);
+    await inspect(car, { performed_at: hoursFromNow(-3), location_id: south.id }, admin);
+    const performed_at = hoursFromNow(-2);
     expect((await employee.try('POST', '/inspections', inspectionOf(car.id, { performed_at }))).status).toBe(
       404,
     );
@@ -54,7 +55,7 @@ describe('an inspection that arrives late', () => {
 
   it('from a clock that runs ahead does not outrank what happens next', async () => {
     const car = await addVehicle();
-    const ahead = await inspect(car, { performed_at: hoursAgo(-2) });
+    const ahead = await inspect(car, { performed_at: hoursFromNow(2) });
     expect(Date.parse(ahead.performed_at)).toBeLessThanOrEqual(Date.now());
     await inspect(car, { kind: 'return' });
     expect((await stateOf(car)).status).toBe('returned');
@@ -69,7 +70,7 @@ describe('an inspection that arrives late', () => {
     });
     const histories = fc
       .array(event, { minLength: 2, maxLength: 5 })
-      .map((events) => events.map((fields, index) => ({ ...fields, performed_at: hoursAgo(24 - index) })))
+      .map((events) => events.map((fields, index) => ({ ...fields, performed_at: hoursFromNow(index - 24) })))
       .chain((events) =>
         fc.tuple(fc.constant(events), fc.shuffledSubarray(events, { minLength: events.length })),
       );
@@ -95,7 +96,7 @@ describe('an inspection that arrives late', () => {
 describe('an inspection linked to a pickup', () => {
   it('completes it, recording the skipped steps, and tells its booker of new damage once', async () => {
     const car = await addVehicle({ location_id: south.id });
-    await inspect(car, { performed_at: hoursAgo(90) }, southEmployee);
+    await inspect(car, { performed_at: hoursFromNow(-90) }, southEmployee);
     const pickup = await book(car, { carrier_org_id: carrier.user.org_id });
     const saved = await inspect(car, {
       kind: 'return',
@@ -122,7 +123,7 @@ describe('an inspection linked to a pickup', () => {
     const pickup = await book(car);
     for (const status of ['in_transit', 'delivered'])
       await planner.patch(`/transports/${pickup.id}`, { status });
-    await inspect(car, { kind: 'return', transport_id: pickup.id, performed_at: hoursAgo(0.5) });
+    await inspect(car, { kind: 'return', transport_id: pickup.id, performed_at: hoursFromNow(-0.5) });
     expect((await stateOf(car)).status).toBe('returned');
   });
 
@@ -133,7 +134,7 @@ describe('an inspection linked to a pickup', () => {
     const car = await addVehicle({ location_id: south.id });
     const pickup = await book(car);
     await planner.patch(`/transports/${pickup.id}`, patch);
-    await inspect(car, { transport_id: pickup.id, location_id: north.id, performed_at: hoursAgo(0.5) });
+    await inspect(car, { transport_id: pickup.id, location_id: north.id, performed_at: hoursFromNow(-0.5) });
     expect(await stateOf(car)).toMatchObject({ status: 'in_stock', location_id: north.id });
     expect((await planner.get(`/transports/${pickup.id}`)).status).toBe(status);
   });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
-import { addPhoto, hoursAgo, inspectionOf, rated } from '../testing/inspections';
+import { addPhoto, inspectionOf, rated } from '../testing/inspections';
+import { hoursFromNow } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -102,13 +103,17 @@ describe('the comparison', () => {
       items: rated({ keys: 'missing' }),
     });
     const comparison = async () => (await employee.get(`/inspections/${latest.id}`)).comparison;
-    await inspect(car, { performed_at: hoursAgo(9) });
+    await inspect(car, { performed_at: hoursFromNow(-9) });
     expect(await comparison()).toMatchObject({
       distance_km: 800,
       new_damages: [dent],
       newly_missing: ['keys'],
     });
-    const between = await inspect(car, { performed_at: hoursAgo(5), odometer_km: 1700, damages: [dent] });
+    const between = await inspect(car, {
+      performed_at: hoursFromNow(-5),
+      odometer_km: 1700,
+      damages: [dent],
+    });
     expect(await comparison()).toMatchObject({ distance_km: 100, new_damages: [], known_damages: [dent] });
     await admin.delete(`/inspections/${between.id}`);
     expect(await comparison()).toMatchObject({ distance_km: 800, new_damages: [dent] });

@@ -1,3 +1,4 @@
+import { fold } from '@yardline/domain/search';
 import { RESULTS_PER_TYPE } from '@yardline/domain/search';
 import { expect, test } from 'vitest';
 import { offerOf, ordersOf } from '../testing/orders';
@@ -82,4 +83,26 @@ test('nothing to search for finds nothing, in every group', async () => {
 test('a group is bounded', async () => {
   for (let count = 0; count <= RESULTS_PER_TYPE; count++) await addVehicle({ make: 'Lancia' });
   expect((await search(admin, 'lancia')).vehicles).toHaveLength(RESULTS_PER_TYPE);
+});
+
+test('the app, searching offline, folds text as the database does', async () => {
+  const latin = Array.from({ length: 0x180 - 0xc0 }, (_, index) => String.fromCodePoint(0xc0 + index));
+  const phrases = [
+    ...latin.filter((character) => /\p{L}/u.test(character)),
+    ...[
+      'Škoda Octavia',
+      'Citroe\u0308n ë-C4',
+      'VW ID.4',
+      'KX-482 p',
+      'B–MW—12',
+      'Cee’d',
+      'Brașov',
+      'T-Roc 1.5/R',
+      ' \t',
+    ],
+  ];
+  const folded = await server.sql('select phrase, fold(phrase) as key from unnest($1::text[]) phrase', [
+    phrases,
+  ]);
+  expect(phrases.map((phrase) => ({ phrase, key: fold(phrase) }))).toEqual(folded);
 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { hoursAgo, inspectionOf, pickupOf, rated } from '../testing/inspections';
+import { inspectionOf, pickupOf, rated } from '../testing/inspections';
+import { hoursFromNow } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -15,7 +16,10 @@ describe('the yard snapshot', () => {
       '/inspections',
       inspectionOf(car.id, { items: rated({ keys: 'missing' }), damages }),
     );
-    const earlier = await employee.post('/inspections', inspectionOf(car.id, { performed_at: hoursAgo(4) }));
+    const earlier = await employee.post(
+      '/inspections',
+      inspectionOf(car.id, { performed_at: hoursFromNow(-4) }),
+    );
 
     expect((await entryOf(employee, car)).last_inspection).toMatchObject({
       id: last.id,
@@ -49,12 +53,12 @@ describe('the yard snapshot', () => {
     const book = (car, fields) => planner.post('/transports', pickupOf(car.id, north.id, fields));
     const moving = await book(leased, {
       carrier_org_id: carrier.user.org_id,
-      window_start: hoursAgo(70),
-      window_end: hoursAgo(60),
+      window_start: hoursFromNow(-70),
+      window_end: hoursFromNow(-60),
     });
     await carrier.patch(`/transports/${moving.id}`, { status: 'in_transit' });
     await book(bought, {});
-    await book(later, { window_start: hoursAgo(-48), window_end: hoursAgo(-50) });
+    await book(later, { window_start: hoursFromNow(48), window_end: hoursFromNow(50) });
 
     expect((await employee.get('/yard')).arrivals).toMatchObject([
       { vehicle_id: leased.id, number: moving.number, carrier_name: 'Delta Haul', suggested_kind: 'return' },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AREAS } from '@yardline/domain/findings';
 import sharp from 'sharp';
 import type { Client } from './client';
+import { hoursFromNow } from './transports';
 
 export const picture = (width = 64, height = 48, background = '#88a') =>
   sharp({ create: { width, height, channels: 3, background } });
@@ -43,8 +44,6 @@ export const inspectionOf = (vehicleId: string, fields: object = {}) => ({
   ...fields,
 });
 
-export const hoursAgo = (hours: number) => new Date(Date.now() - hours * 3_600_000).toISOString();
-
 /** A scheduled pickup whose window is open now. */
 export const pickupOf = (vehicleId: string, to_location_id: string, fields: object = {}) => ({
   vehicle_id: vehicleId,
@@ -52,8 +51,8 @@ export const pickupOf = (vehicleId: string, to_location_id: string, fields: obje
   status: 'scheduled',
   from_address: 'Markt 1, Delft',
   to_location_id,
-  window_start: hoursAgo(1),
-  window_end: hoursAgo(-2),
+  window_start: hoursFromNow(-1),
+  window_end: hoursFromNow(2),
   confirm: true,
   ...fields,
 });

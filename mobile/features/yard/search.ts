@@ -1,17 +1,8 @@
+import { fold } from '@yardline/domain/search';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import type { PagedResult } from '@/components/paged-list';
 
 const keys = new WeakMap<VehicleIdentity, string>();
-
-/** Letters whose stroke is no accent to Unicode. */
-const STROKED: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss' };
-
-const fold = (words: string): string =>
-  words
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s.-]/g, '')
-    .toLowerCase()
-    .replace(/[łøđß]/g, (letter) => STROKED[letter] ?? letter);
 
 function keyOf(vehicle: VehicleIdentity): string {
   const prepared = keys.get(vehicle);

@@ -40,6 +40,14 @@ describe('preview and commit', () => {
     expect(await owner.list('/imports?q=fleet&status=committed')).toMatchObject([{ id: job.id }]);
   });
 
+  test.each([
+    ['Fleet%20M%C3%A4rz.csv', 'Fleet März.csv'],
+    ['März 100% done.csv', 'März 100% done.csv'],
+    ['a%00b.csv', 'a b.csv'],
+  ])('a file sent as %s is called %s', async (sent, file_name) => {
+    expect(await admin.post('/imports', multipart(`vin\n${nextVin()}`, sent))).toMatchObject({ file_name });
+  });
+
   test('stores every field, with activity, and the values outlive an edit', async () => {
     const [full, bare] = vins(2);
     await importCsv(

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { idParams, pageOf } from '@yardline/domain/fields';
 import {
   excerpt,
@@ -24,7 +25,8 @@ async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name:
     const part = request.isMultipart() ? await request.file({ limits }) : undefined;
     if (part) {
       failAtLimit(part, new Problem('too_large', FILE_TOO_LARGE));
-      return { bytes: await part.toBuffer(), name: excerpt(part.filename ?? '') || null };
+      // React Native percent-encodes the name. One that merely holds a % is left as it is.
+      return { bytes: await part.toBuffer(), name: excerpt(unescape(part.filename ?? '')) || null };
     }
   } catch (error) {
     // The multipart parser's own errors carry no status.

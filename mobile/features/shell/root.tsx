@@ -11,8 +11,8 @@ import { color } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { persistor, selectProfile, store } from '@/store/store';
 import { watchSurroundings } from '@/store/watch';
+import { LinkAfterSignIn } from './link-after-sign-in';
 import { SessionWork } from './session-work';
-import { useLinkAfterSignIn } from './use-link-after-sign-in';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -29,7 +29,6 @@ const NAVIGATION_THEME: Theme = {
 function Routes(): ReactNode {
   const userId = useAppSelector((state) => selectProfile(state)?.id);
   useEffect(watchSurroundings, []);
-  useLinkAfterSignIn(userId !== undefined);
   return (
     <>
       <Stack screenOptions={{ headerShown: false, title: 'Yardline' }}>
@@ -41,6 +40,7 @@ function Routes(): ReactNode {
           <Stack.Screen name="(auth)/sign-in" />
         </Stack.Protected>
       </Stack>
+      <LinkAfterSignIn userId={userId} />
       {userId && <SessionWork key={userId} />}
     </>
   );

@@ -37,6 +37,8 @@ export const arrivalSchema = z.object({
   window_end: z.string(),
   eta: z.string().nullable(),
   carrier_name: z.string().nullable(),
+  scheduled_at: z.string().nullable(),
+  declined_at: z.string().nullable(),
   suggested_kind: z.enum(INSPECTION_KINDS),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;

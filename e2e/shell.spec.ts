@@ -20,6 +20,24 @@ test('a link opened while signed out leads to its record, once', async ({ compan
   await expect(shown(page, 'Transports today')).toBeVisible();
 });
 
+test('a link opened with a session that has run out leads to its record too', async ({
+  company,
+  open,
+  server,
+}) => {
+  const { id } = await company.addVehicle({ plate: 'LINKED2' });
+  const { user } = company.planner;
+  const page = await open(company.planner);
+  await page.goto('about:blank');
+  await server.sql('delete from session where user_id = $1', [user.id]);
+  await page.goto(`/app/transports/new?vehicle=${id}`);
+  await expect(shown(page, /You were signed out/)).toBeVisible();
+  await fill(page, { 'E-mail': user.email, Password: PASSWORD });
+  await button(page, 'Sign in').click();
+  await expect(shown(page, 'LINKED2').first()).toBeVisible();
+  await expect(page).toHaveURL(`/app/transports/new?vehicle=${id}`);
+});
+
 test('a toast stands over an open sheet, and outlasts it', async ({ open, company }) => {
   const { id } = await company.addVehicle();
   await company.planner.post('/subscriptions', { target_type: 'vehicle', target_id: id });
@@ -32,6 +50,19 @@ test('a toast stands over an open sheet, and outlasts it', async ({ open, compan
   await answer(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('alert')).toBeVisible();
+});
+
+test('a toast covers neither the content nor the way back', async ({ open, company }) => {
+  const { id } = await company.addVehicle();
+  await company.planner.post('/subscriptions', { target_type: 'vehicle', target_id: id });
+  const page = await open(company.planner, '/fleet');
+  const search = (await page.getByRole('searchbox').boundingBox())!;
+  const home = (await button(page, 'Home').boundingBox())!;
+  await company.admin.patch(`/vehicles/${id}`, { status: 'in_stock' });
+  await pollNow(page);
+  const toast = (await page.getByRole('alert').boundingBox())!;
+  expect(toast.y + toast.height).toBeLessThanOrEqual(search.y + 2);
+  expect(toast.x).toBeGreaterThanOrEqual(home.x + home.width);
 });
 
 test("tabs, selects and dates use the text's font", async ({ open, company }) => {

@@ -89,6 +89,20 @@ test('a change to several spares the one that a colleague has just edited', asyn
   await expect(page.getByRole('heading', { name: 'Reassigned 1 of 1' })).toBeVisible();
 });
 
+test('at a desk, nothing floats over the rows, and a mouse reaches the recent places', async ({
+  company,
+  open,
+}) => {
+  const { book } = transportsOf(company);
+  for (const street of ['Stationsplein 3, Arnhem', 'Industrieweg 77, Deventer', 'Kerkstraat 5, Apeldoorn'])
+    await book({ from_address: street });
+  const page = await open(company.planner, '/planning', DESKTOP);
+  const row = (await listed(page).first().boundingBox())!;
+  expect((await button(page, 'Book a transport').boundingBox())!.y).toBeLessThan(row.y);
+  await button(page, 'Book a transport').click();
+  await expect(page.getByRole('button', { name: /Stationsplein/ }).first()).toBeInViewport({ ratio: 1 });
+});
+
 test('a planner reschedules and cancels, and an admin deletes what has ended', async ({ company, open }) => {
   const { id, number } = await transportsOf(company).book({ status: 'scheduled' });
   const page = await open(company.admin, `/transports/${id}`);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text } from 'react-native';
-import { color, radius, size, space, toneColor, type Tone } from '@/constants/theme';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { color, layout, radius, size, space, toneColor, type Tone } from '@/constants/theme';
+import { useWide } from '@/hooks/use-wide';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
@@ -8,7 +9,7 @@ interface PillProps {
   label: string;
   onPress: () => unknown;
   selected?: boolean;
-  /** The fill when selected. */
+  /** The fill when selected. Any but the accent also colours the icon. */
   tone?: Tone;
   icon?: IconName;
   /** An applied filter, which a tap takes off. */
@@ -36,7 +37,7 @@ export function Pill({
       accessibilityState={{ selected }}
       style={[styles.pill, filled && { backgroundColor: toneColor[tone] }]}
     >
-      {icon && <Icon name={icon} size={16} tint={ink} />}
+      {icon && <Icon name={icon} size={16} tint={filled || tone === 'accent' ? ink : toneColor[tone]} />}
       <Text style={[styles.label, { color: ink }]} numberOfLines={1}>
         {label}
       </Text>
@@ -45,8 +46,9 @@ export function Pill({
   );
 }
 
-/** One line of pills that scrolls sideways, out to the edges of the gutter that it stands in. */
+/** One line of pills that scrolls sideways, out to the edges of its gutter. For a mouse, which cannot, it wraps. */
 export function PillRow({ children }: { children: ReactNode }): ReactNode {
+  if (useWide()) return <View style={layout.wrap}>{children}</View>;
   return (
     <ScrollView
       horizontal

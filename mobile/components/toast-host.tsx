@@ -15,10 +15,12 @@ function toastView(icon: IconName, tint: string): ToastConfig[string] {
   }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
     if (!isVisible) return null;
     return (
-      <View role="alert" pointerEvents={props.action ? 'auto' : 'none'} style={styles.toast}>
-        <Icon name={icon} tint={tint} />
-        <Text style={[text.body, layout.fill]}>{text1}</Text>
-        {props.action && <Button size="small" {...props.action} />}
+      <View pointerEvents="box-none" style={[styles.place, props.action && styles.underHeader]}>
+        <View role="alert" pointerEvents={props.action ? 'auto' : 'none'} style={styles.toast}>
+          <Icon name={icon} tint={tint} />
+          <Text style={[text.body, layout.fill]}>{text1}</Text>
+          {props.action && <Button size="small" {...props.action} />}
+        </View>
       </View>
     );
   };
@@ -30,19 +32,19 @@ const VIEWS: ToastConfig = {
   info: toastView('information-circle', color.moving),
 };
 
-/** Toasts stand under the header, clear of its buttons and of the pinned actions. */
+/** A toast covers the header's title, and so no content. One that waits for a tap stands clear of the header. */
 export function ToastHost(): ReactNode {
   useEffect(() => toast.resume(), []);
-  return <Toast config={VIEWS} topOffset={useSafeAreaInsets().top + size.ring + space.sm} />;
+  return <Toast config={VIEWS} topOffset={useSafeAreaInsets().top + space.xs} />;
 }
 
 const styles = StyleSheet.create({
+  place: { width: '100%', maxWidth: 540, paddingLeft: size.ring, paddingRight: space.sm },
+  underHeader: { marginTop: size.ring, paddingLeft: space.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    width: '90%',
-    maxWidth: 480,
     padding: space.md,
     borderRadius: radius.card,
     borderWidth: 1,

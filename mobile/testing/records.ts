@@ -59,3 +59,38 @@ export function vehicleOf(more = {}) {
     ...more,
   };
 }
+
+/** A scheduled pickup to North Yard, as a planner gets it. */
+export function transportOf(serial, more = {}) {
+  const { id: vehicle_id, plate, vin, make, model } = vehicleOf();
+  const unset = `from_location_id from_location_name from_contact_name from_contact_phone to_contact_name
+    to_contact_phone notes confirmed_at declined_at decline_reason driver_name driver_phone truck eta loaded_at
+    delivered_at cancelled_at cancel_reason problem`.split(/\s+/);
+  return {
+    ...Object.fromEntries(unset.map((field) => [field, null])),
+    id: idOf(serial),
+    number: `TR-${serial}`,
+    org_id: idOf(1),
+    org_name: 'Test Fleet',
+    timezone: 'Europe/Amsterdam',
+    vehicle_id,
+    vehicle: { plate, vin, make, model },
+    type: 'pickup',
+    status: 'scheduled',
+    from_address: 'Dam 1, Amsterdam',
+    to_address: northYard.address,
+    to_location_id: northYard.id,
+    to_location_name: northYard.name,
+    window_start: '2026-03-02T08:00:00.000Z',
+    window_end: '2026-03-02T11:00:00.000Z',
+    carrier_org_id: idOf(2),
+    carrier_name: 'Delta Haul',
+    scheduled_at: '2026-03-01T08:00:00.000Z',
+    flags: [],
+    actions: ['load', 'edit', 'cancel'],
+    version: 1,
+    created_at: '2026-03-01T08:00:00.000Z',
+    updated_at: '2026-03-01T08:00:00.000Z',
+    ...more,
+  };
+}

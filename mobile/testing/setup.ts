@@ -37,12 +37,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
-// Nothing has a size here, so lists are told one and sheets open without sliding.
+// Nothing has a size here, so lists are told one and sheets and toasts appear without sliding.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 100 }),
+}));
+jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
+  AnimatedContainer: ({ children }) => children,
 }));
 jest.mock('react-native-actions-sheet', () => ({ __esModule: true, default: ({ children }) => children }));
 

@@ -42,7 +42,7 @@ async function duePickups({ db, actor }: Tx): Promise<Pickup[]> {
   const { rows } = await sql<Pickup>`
     select * from (
       select id as transport_id, number, vehicle_id, status, from_address, to_location_id, window_start, window_end,
-        eta, (select name from organisation where id = carrier_org_id) as carrier_name
+        eta, scheduled_at, declined_at, (select name from organisation where id = carrier_org_id) as carrier_name
       from transport
       where type = 'pickup' and is_open and deleted_at is null
         and ${actor.role === 'admin' ? sql`to_location_id is not null` : isAnyOf('to_location_id', actor.location_ids)}

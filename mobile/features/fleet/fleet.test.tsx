@@ -1,4 +1,5 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { choose, press } from '@/testing/controls';
 import { api } from '@/store/api';
 import { store } from '@/store/store';
 import { northYard, vehicleOf } from '@/testing/records';
@@ -7,7 +8,6 @@ import { page, refusal, standIn } from '@/testing/stand-in';
 
 const vehicle = vehicleOf({ purchase_price: '18500.00', sale_price: null });
 const path = `/vehicles/${vehicle.id}`;
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const refresh = () => act(async () => store.dispatch(api.util.invalidateTags(['Vehicle'])));
 
@@ -82,9 +82,7 @@ test('a cached vehicle goes once its reader has lost access', async () => {
 test('the filter sheet narrows the list through the picker', async () => {
   await openApp('/fleet');
   await press('Filter');
-  const wheel = screen.queryByLabelText('Status: Any status');
-  if (wheel) fireEvent.press(wheel);
-  fireEvent(screen.getByLabelText('Status'), 'valueChange', 'returned');
+  await choose('Status', 'returned');
   await press('Apply');
 
   expect(await screen.findByText('No vehicle matches')).toBeOnTheScreen();

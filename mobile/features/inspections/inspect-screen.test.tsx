@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@/testing/controls';
 import { vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { standIn } from '@/testing/stand-in';
@@ -20,11 +21,6 @@ const last_inspection = {
   damages: [chip],
 };
 const vehicle = vehicleOf({ last_inspection });
-
-async function press(name: string, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 test('asks for every answer, carries known damage over and sends the inspection', async () => {
   standIn.on('GET /yard', { vehicles: [vehicle], arrivals: [], truncated: false });

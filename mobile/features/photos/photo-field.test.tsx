@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState, Linking } from 'react-native';
 import { Provider } from 'react-redux';
@@ -8,6 +8,7 @@ import { useDraft } from '@/features/sync/use-draft';
 import { STORAGE_FULL } from '@/outbox/errors';
 import { subject } from '@/outbox/testing/bench';
 import { store } from '@/store/store';
+import { press } from '@/testing/controls';
 import { cameraPermission, photoDisk } from '@/testing/photo-device';
 import { signInAs } from '@/testing/render';
 import { PhotoField } from './photo-field';
@@ -18,11 +19,6 @@ function Form() {
   useOutboxRunner();
   const draft = useDraft(subject, {});
   return draft.ready && <PhotoField draft={draft} />;
-}
-
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
 }
 
 const thumbnails = () => screen.queryAllByRole('button', { name: /Enlarge photo/ });

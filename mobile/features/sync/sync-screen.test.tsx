@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { subject } from '@/outbox/testing/bench';
 import { answersWith } from '@/outbox/testing/fake-phone';
 import { setOnline } from '@/store/store';
+import { press } from '@/testing/controls';
 import { photoDisk } from '@/testing/photo-device';
 import { idOf, profileOf, vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
@@ -11,11 +12,6 @@ import { page, refusal, standIn } from '@/testing/stand-in';
 import { outbox } from './outbox';
 
 const receipt = ({ body }) => ({ id: body.id, missing_photo_ids: [] });
-
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function saveInspection(about = subject) {
   await act(() => outbox.draft(about).queueInspection(answersWith('ok')));
@@ -90,7 +86,7 @@ test('Discard says what would be lost, and deletes only when confirmed', async (
 
   await press('Discard Return GH905L');
   await screen.findByRole('button', { name: 'Keep' });
-  fireEvent.press(screen.getByLabelText('Discard'));
+  await fireEventAsync.press(screen.getByLabelText('Discard'));
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   expect(photoDisk.photos.size).toBe(0);

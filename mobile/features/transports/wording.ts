@@ -6,7 +6,11 @@ import type { TimeFormat } from '@/format/time';
 export const OWN_DRIVER = 'Own driver';
 
 /** Who drives it. Having no carrier is a choice only once it has been scheduled without one. */
-export function driverOf({ carrier_name, scheduled_at, declined_at }: Transport): string | null {
+export function driverOf({
+  carrier_name,
+  scheduled_at,
+  declined_at,
+}: Pick<Transport, 'carrier_name' | 'scheduled_at' | 'declined_at'>): string | null {
   return carrier_name ?? (scheduled_at && !declined_at ? OWN_DRIVER : null);
 }
 

@@ -12,6 +12,7 @@ import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
 import { TransportStatusTag } from '@/features/transports/transport-parts';
+import { driverOf } from '@/features/transports/wording';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay } from '@/store/hooks';
 import { useYard } from './use-yard';
@@ -39,7 +40,7 @@ function ArrivalCard({ arrival, vehicle, destination }: ArrivalCardProps): React
             label={format.day(eta ?? window_start)}
             value={eta ? `ETA ${format.clock(eta)}` : hours}
           />
-          <CardFact grow label="Carrier" value={arrival.carrier_name ?? '—'} />
+          <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
           <Button
             label={INSPECTION_KIND_LABELS[kind]}
             accessibilityLabel={`${INSPECTION_KIND_LABELS[kind]} ${callSign(vehicle)}`}

@@ -1,4 +1,9 @@
-import type { Transport, TransportAction, TransportStatus } from '@yardline/domain/transport';
+import {
+  TRANSPORT_STATUS_LABELS,
+  type Transport,
+  type TransportAction,
+  type TransportStatus,
+} from '@yardline/domain/transport';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -8,11 +13,12 @@ import { Sheet } from '@/components/sheet';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { space, text } from '@/constants/theme';
 import { plural } from '@/format/numbers';
+import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { ActualTimeField, actualTimeField, type ActualTime } from '../actions/actual-time';
 import { useCarriers } from '../plan/carrier-field';
-import { OWN_DRIVER } from '../wording';
+import { driverOf, OWN_DRIVER } from '../wording';
 import { useBulkEdit, type BulkChange, type Outcome } from './use-bulk-edit';
 
 export interface BulkDeed {
@@ -81,6 +87,10 @@ export function BulkSheet({
     (refusal) => setFailure(failureOf(refusal).message),
   );
 
+  const onTheRoad = transports.filter(
+    (transport) =>
+      !status && transport.status === 'in_transit' && (transport.carrier_org_id ?? OWN) !== carrier,
+  );
   const refused = outcomes?.filter(({ refusal }) => refusal) ?? [];
   const close = (): void => onClose(outcomes && refused.map(({ transport }) => transport));
   const count = plural(transports.length, 'transport');
@@ -118,6 +128,11 @@ export function BulkSheet({
             error={error}
           />
         ))}
+      {!outcomes && carrier && onTheRoad.length > 0 && (
+        <Notice
+          message={`This also takes ${plural(onTheRoad.length, 'loaded vehicle')} from the present driver.`}
+        />
+      )}
       {outcomes
         ? [...refused, ...outcomes.filter(({ refusal }) => !refusal)].map(({ transport, refusal }) => (
             <Line key={transport.id} transport={transport}>
@@ -128,7 +143,13 @@ export function BulkSheet({
               )}
             </Line>
           ))
-        : transports.map((transport) => <Line key={transport.id} transport={transport} />)}
+        : transports.map((transport) => (
+            <Line key={transport.id} transport={transport}>
+              <Text style={text.muted}>
+                {joined(TRANSPORT_STATUS_LABELS[transport.status], driverOf(transport))}
+              </Text>
+            </Line>
+          ))}
     </Sheet>
   );
 }

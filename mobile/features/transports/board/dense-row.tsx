@@ -1,8 +1,9 @@
 import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
+import { makeAndModel } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
-import { VehicleTitle } from '@/components/vehicle-title';
+import { Plate } from '@/components/vehicle-title';
 import { color, layout, radius, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -37,7 +38,10 @@ export function DenseRow({ transport, tick, action }: DenseRowProps): ReactNode 
           <Text style={text.caption}>{TRANSPORT_TYPE_LABELS[type]}</Text>
         </View>
         <View style={styles.vehicle}>
-          <VehicleTitle vehicle={vehicle} />
+          <Plate vehicle={vehicle} />
+          <Text style={text.caption} numberOfLines={1}>
+            {makeAndModel(vehicle)}
+          </Text>
         </View>
         <View style={styles.route}>
           <Route transport={transport} />
@@ -76,7 +80,7 @@ const styles = StyleSheet.create({
   cells: { ...layout.row, flex: 1, gap: space.md, minHeight: 50, paddingVertical: space.xs },
   window: { width: 104 },
   number: { width: 76 },
-  vehicle: { flex: 3 },
+  vehicle: { flex: 2.4, alignItems: 'flex-start', gap: 2 },
   route: { flex: 5 },
   carrier: { flex: 2 },
   status: { width: 84, alignItems: 'flex-start' },

@@ -2,14 +2,14 @@ import { dayIn } from '@yardline/domain/time';
 import type { Transport } from '@yardline/domain/transport';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { IconButton, RingButton } from '@/components/button';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, RingButton } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
 import { color, layout, space } from '@/constants/theme';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useWide } from '@/hooks/use-wide';
 import { itemsOf } from '@/store/api';
-import { useMay } from '@/store/hooks';
+import { useMay, useOnline } from '@/store/hooks';
 import { StepButton } from '../actions/step-button';
 import { useTransportActions } from '../actions/use-transport-actions';
 import { useTransportCountsQuery, useTransportsInfiniteQuery } from '../api';
@@ -22,6 +22,8 @@ import { DenseRow } from './dense-row';
 import { EmptyBoard } from './empty-board';
 import { Tick } from './tick';
 import { useSelection } from './use-selection';
+
+const BOOK = { label: 'Book a transport', onPress: () => router.push('/transports/new') };
 
 const dayOf = ({ timezone, window_start }: Transport): string => dayIn(timezone, window_start);
 
@@ -50,7 +52,7 @@ export function TransportBoard(): ReactNode {
   const listed = itemsOf(transports.currentData);
   const selection = useSelection(listed);
   const actions = useTransportActions();
-  const wide = useWide();
+  const [online, wide] = [useOnline(), useWide()];
   const mayBook = useMay('requestTransports');
   const [askedToSelect, setAskedToSelect] = useState(false);
   const selecting = askedToSelect || selection.transports.length > 0;
@@ -96,6 +98,8 @@ export function TransportBoard(): ReactNode {
         gap={wide ? space.xs : space.md}
         header={
           <BoardControls key={view.visit} view={view} counts={counts.data?.pills} onChange={changeView}>
+            {/* The ring would float over the table's column of buttons. */}
+            {wide && mayBook && <Button {...BOOK} icon="add" disabled={!online} style={styles.book} />}
             {!wide && (
               <IconButton
                 icon="checkbox-outline"
@@ -117,9 +121,11 @@ export function TransportBoard(): ReactNode {
       {selecting ? (
         <BulkBar transports={selection.transports} onFinish={finishSelecting} />
       ) : (
-        mayBook && <RingButton label="Book a transport" onPress={() => router.push('/transports/new')} />
+        !wide && mayBook && <RingButton {...BOOK} />
       )}
       {actions.sheet}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ book: { marginHorizontal: space.sm } });

@@ -9,12 +9,16 @@ import { TextBox } from '@/components/form/text-box';
 import { Icon } from '@/components/icon';
 import { Pill, PillRow } from '@/components/pill';
 import { color, layout, space, text } from '@/constants/theme';
+import { useWide } from '@/hooks/use-wide';
 import { placeAt, usePlan } from './plan-form';
 
 const WORDS = {
   from: { label: 'From', handover: 'loading' },
   to: { label: 'To', handover: 'delivery' },
 } as const;
+
+/** Where pills wrap, more would push the form down. Typing finds the others. */
+const MOST_WRAPPED = 6;
 
 type Suggestion = RecentPlace & { name: string };
 
@@ -49,6 +53,7 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
   const contactWasTyped = useRef(false);
   const error = errorOf(`${end}_location_id`) ?? errorOf(`${end}_address`);
 
+  const mostOffered = useWide() ? Math.max(MOST_WRAPPED, locations.length) : undefined;
   const typed = address.trim().toLowerCase();
   const otherEnd = plan[end === 'from' ? 'to_location_id' : 'from_location_id'];
   const offered = suggestionsFor(locations, recent).filter(
@@ -101,7 +106,7 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
           />
           {offered.length > 0 && (
             <PillRow>
-              {offered.map((place) => (
+              {offered.slice(0, mostOffered).map((place) => (
                 <Pill
                   key={place.location_id ?? place.address}
                   icon={place.location_id ? 'business-outline' : 'time-outline'}

@@ -36,7 +36,7 @@ export function WindowField(): ReactNode {
   return (
     <View style={layout.stack}>
       <FieldFrame label="Window">
-        {wide ? <View style={layout.wrap}>{presets}</View> : <PillRow>{presets}</PillRow>}
+        <PillRow>{presets}</PillRow>
       </FieldFrame>
       <View style={[layout.stack, wide && { flexDirection: 'row' }]}>
         {box('window_start', 'Earliest')}

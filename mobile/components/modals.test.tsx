@@ -1,13 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import gestures from 'react-native-gesture-handler/lib/commonjs/RNGestureHandlerModule';
+import { press } from '@/testing/controls';
 import { vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { refusal, standIn } from '@/testing/stand-in';
 
 jest.unmock('react-native-actions-sheet');
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const openModals = () => screen.UNSAFE_queryAllByType(Modal).length;
 
 async function startInvite() {
@@ -45,7 +45,7 @@ test("a sheet switches off the library's drag, which would stop its content from
 
 describe('in an inspection', () => {
   const vehicle = vehicleOf();
-  const choose = async (name) => fireEvent.press((await screen.findAllByRole('radio', { name }))[0]);
+  const choose = async (name) => fireEventAsync.press((await screen.findAllByRole('radio', { name }))[0]);
 
   beforeEach(() => standIn.on(`GET /vehicles/${vehicle.id}`, vehicle));
 

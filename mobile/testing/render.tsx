@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import path from 'node:path';
@@ -22,11 +22,11 @@ export async function signInAs(user) {
 export const routes = () => getMockContext(path.join(__dirname, '../app'));
 
 /** The whole app, with its real routes and store, opened at an address by whoever is signed in. */
-export function renderApp(location) {
-  render(<ExpoRoot context={routes()} location={location} />);
+export async function renderApp(location) {
+  await renderAsync(<ExpoRoot context={routes()} location={location} />);
 }
 
 export async function openApp(location, user = 'admin') {
   await signInAs(user);
-  renderApp(location);
+  await renderApp(location);
 }

@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import axios from 'axios';
 import { standIn } from './stand-in';
 
@@ -94,6 +94,8 @@ jest.mock('@/platform/share', () => ({ shareFile: jest.fn(), forgetSharedFiles: 
 axios.defaults.adapter = standIn.adapter;
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => standIn.reset());
+// Ahead of the library's own clean-up, which waits a turn first and so lets timers update the screen outside `act`.
+afterEach(cleanupAsync);
 
 // The cache's and the toasts' timers would otherwise fire after the test file has been taken down.
 const timers = new Set();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '@/testing/controls';
 import { idOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { refusal, standIn } from '@/testing/stand-in';
@@ -24,10 +25,10 @@ test('the total follows what is typed, and a refused quote keeps its lines and i
   fireEvent.changeText(screen.getByLabelText('VAT rate (%)'), '0');
   expect(screen.getByTestId('total')).toHaveTextContent('€1.01');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Submit quote' }));
+  await press('Submit quote');
   expect(await screen.findByText('WO-10001 is cancelled')).toBeOnTheScreen();
   standIn.on('POST /quotes', refusal('conflict', 'Still cancelled'));
-  fireEvent.press(screen.getByRole('button', { name: 'Submit quote' }));
+  await press('Submit quote');
   await screen.findByText('Still cancelled');
 
   const [first, second] = standIn.callsTo('POST /quotes').map(({ body }) => body);

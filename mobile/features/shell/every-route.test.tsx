@@ -101,7 +101,7 @@ describe.each([...EVERYONE, 'nobody'])('%s', (user) => {
     async ({ address, shown, find }) => {
       await signInAs(null);
       if (signIn) store.dispatch(signedIn(signIn));
-      renderApp(address.replace('[id]', (await find?.())?.id));
+      await renderApp(address.replace('[id]', (await find?.())?.id));
 
       await screen.findAllByText(shown);
       await waitFor(() => expect(store.dispatch(api.util.getRunningQueriesThunk())).toEqual([]));

@@ -98,7 +98,7 @@ test('an admin sends what a colleague left behind', async () => {
   await screen.findByText('Everything is synced');
   standIn.reachable = false;
   await saveInspection();
-  screen.unmount();
+  await screen.unmountAsync();
 
   standIn.reachable = true;
   standIn.on('POST /inspections', receipt);

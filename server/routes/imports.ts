@@ -1,4 +1,3 @@
-import { unescape } from 'node:querystring';
 import { idParams, pageOf } from '@yardline/domain/fields';
 import {
   excerpt,
@@ -18,6 +17,15 @@ import { invalid, Problem } from '../problem';
 
 const TOO_LARGE_CODES = ['FST_ERR_CTP_BODY_TOO_LARGE', 'FST_REQ_FILE_TOO_LARGE'];
 
+/** React Native percent-encodes a file's name. One that merely holds a % is left as it is. */
+function decodedName(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
 async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name: string | null }> {
   if (Buffer.isBuffer(request.body)) return { bytes: request.body, name: null };
   const limits = { fileSize: LIMITS.importBytes, files: 1, fields: 10 };
@@ -25,8 +33,7 @@ async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name:
     const part = request.isMultipart() ? await request.file({ limits }) : undefined;
     if (part) {
       failAtLimit(part, new Problem('too_large', FILE_TOO_LARGE));
-      // React Native percent-encodes the name. One that merely holds a % is left as it is.
-      return { bytes: await part.toBuffer(), name: excerpt(unescape(part.filename ?? '')) || null };
+      return { bytes: await part.toBuffer(), name: excerpt(decodedName(part.filename ?? '')) || null };
     }
   } catch (error) {
     // The multipart parser's own errors carry no status.

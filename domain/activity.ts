@@ -34,7 +34,7 @@ export const activityQuery = pageQuery.extend({
   target_type: z.enum(TARGET_TYPES).optional(),
   target_id: idField
     .optional()
-    .describe('Without it, a search covers the last 7 days, and so does the list of anyone but an admin'),
+    .describe('Without it, a page may cover just one week, and be empty though older pages follow'),
 });
 
 /** The fields whose values differ, as changes. */

@@ -13,7 +13,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Database } from '../db/database';
 import { isAnyOf, jsonb, mentions } from '../db/expressions';
-import { paginate } from '../db/paging';
+import { NEWEST_FIRST, paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
@@ -52,7 +52,7 @@ export function listImports(tx: Tx, { status, q, ...page }: ImportQuery): Promis
   let query = summaries(tx);
   if (status) query = query.where('status', '=', status);
   if (q) query = query.where(mentions('file_name', q));
-  return paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, page);
+  return paginate(query, NEWEST_FIRST, page);
 }
 
 export async function importChoices(tx: Tx): Promise<ImportChoices> {

@@ -2,7 +2,7 @@ import type { Page } from '@yardline/domain/fields';
 import { invoiceActions, type Invoice, type InvoiceQuery } from '@yardline/domain/invoice';
 import type { Owned } from '@yardline/domain/order';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { paginate } from '../db/paging';
+import { NEWEST_FIRST, paginate } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -47,9 +47,6 @@ export async function listInvoices(tx: Tx, filters: InvoiceQuery): Promise<Page<
   }
   if (filters.number) query = query.where(await numberCondition(tx, 'invoice', filters.number));
   if (filters.q) query = query.where(await searchCondition(tx, 'invoice', filters.q));
-  const [page, owners] = await Promise.all([
-    paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters),
-    readOwners(tx),
-  ]);
+  const [page, owners] = await Promise.all([paginate(query, NEWEST_FIRST, filters), readOwners(tx)]);
   return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
 }

@@ -4,7 +4,7 @@ import { quoteActions, type Quote, type QuoteQuery, type QuoteStatus } from '@ya
 import { dayIn } from '@yardline/domain/time';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { cappedCount, jsonb } from '../db/expressions';
-import { paginate } from '../db/paging';
+import { NEWEST_FIRST, paginate } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -65,7 +65,7 @@ export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quot
   if (supplier_org_id) query = query.where('supplier_org_id', '=', supplier_org_id);
   if (filters.number) query = query.where(await numberCondition(tx, 'quote', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'quote', q));
-  const page = await paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters);
+  const page = await paginate(query, NEWEST_FIRST, filters);
   return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
 }
 

@@ -5,7 +5,7 @@ import type { Tx } from './transaction';
 type SearchedTable = 'vehicle' | 'transport' | 'work_order' | 'quote' | 'invoice';
 
 /**
- * The condition that a table's `search_key` holds a phrase. A rare phrase is looked up in the trigram index
+ * The condition that a table's `search_key` holds a phrase. A rare phrase is looked up in an index
  * first; a common one fills a page soon enough in the list's own order.
  */
 export async function searchCondition(

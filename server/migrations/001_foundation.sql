@@ -25,6 +25,10 @@ create function effects_org() returns uuid language sql stable
 create function fold(phrase text) returns text language sql immutable parallel safe
   return regexp_replace(lower(unaccent('unaccent'::regdictionary, coalesce(phrase, ''))), '[\s.-]', '', 'g');
 
+-- A text's characters, alone and in pairs: what an index needs for a phrase that is too short for a trigram.
+create function short_grams(key text) returns text[] language sql immutable strict parallel safe
+  return string_to_array(key, null) || array(select substr(key, i, 2) from generate_series(1, length(key) - 1) i);
+
 -- Row policies keep LIKE from using an index, so this finds candidates with the owner's rights. The
 -- caller then reads them under the policies. Null means that the phrase is too common to be worth it.
 create function search_candidates(source text, phrase text) returns uuid[]
@@ -35,7 +39,7 @@ declare
   is_common boolean;
   found_ids uuid[];
 begin
-  if source not in ('vehicle', 'transport', 'work_order', 'quote', 'invoice') or length(needle) < 3 then
+  if source not in ('vehicle', 'transport', 'work_order', 'quote', 'invoice') or needle = '' then
     return null;
   end if;
   -- The index gathers every match before it gives the first, so a sample rules out the commonest phrases.
@@ -47,8 +51,11 @@ begin
   if is_common then
     return null;
   end if;
-  execute format('select array(select id from %I where org_id = any($1) and search_key like $2 limit 501)', source)
-    into found_ids using my_owners(), pattern;
+  execute format(
+    'select array(select id from %I where org_id = any($1) and %s limit 501)',
+    source, case when needle ~ '[[:alnum:]]{3}' then 'search_key like $2'
+      else 'short_grams(search_key) collate "C" @> $3 and strpos(search_key, $4) > 0' end
+  ) into found_ids using my_owners(), pattern, short_grams(needle), needle;
   return case when cardinality(found_ids) <= 500 then found_ids end;
 end $$;
 revoke all on function search_candidates from public;

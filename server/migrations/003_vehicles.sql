@@ -79,9 +79,10 @@ create index on vehicle (org_id, status, created_at, id) where deleted_at is nul
 create index on vehicle (org_id, make_key, created_at, id) where deleted_at is null;
 create index on vehicle (org_id, year, created_at, id) where deleted_at is null;
 create index on vehicle (location_id, created_at, id) where deleted_at is null;
-create index on vehicle (stage_id, created_at, id) where deleted_at is null;
+create index on vehicle (stage_id, created_at, id) include (org_id, location_id) where deleted_at is null;
 create index on vehicle (customer_org_id, created_at, id) where customer_org_id is not null;
 create index on vehicle using gin (search_key gin_trgm_ops);
+create index on vehicle using gin (short_grams(search_key) collate "C");
 
 alter table vehicle enable row level security;
 grant select on vehicle to yardline_user;

@@ -69,6 +69,7 @@ create index on transport (carrier_org_id, window_start, id) where deleted_at is
 create index on transport (from_location_id, window_start, id) where deleted_at is null;
 create index on transport (to_location_id, window_start, id) where deleted_at is null;
 create index on transport using gin (search_key gin_trgm_ops);
+create index on transport using gin (short_grams(search_key) collate "C");
 
 alter table transport enable row level security;
 grant select on transport to yardline_user;

@@ -40,6 +40,7 @@ create index on work_order (location_id) where deleted_at is null;
 create index on work_order (assignee_user_id, created_at, id) where deleted_at is null;
 create index on work_order (assignee_org_id, created_at, id) where deleted_at is null;
 create index on work_order using gin (search_key gin_trgm_ops);
+create index on work_order using gin (short_grams(search_key) collate "C");
 
 -- Every order that a partner has ever had to do with, in the order of its list. It grants nothing: it lets that
 -- list start from the partner's own orders, rather than try the policy on all of the owner's.
@@ -103,6 +104,7 @@ create index on quote (org_id, status, created_at, id) where deleted_at is null;
 create index on quote (org_id, valid_until) where deleted_at is null and status = 'submitted';
 create index on quote (supplier_org_id, created_at, id) where deleted_at is null;
 create index on quote using gin (search_key gin_trgm_ops);
+create index on quote using gin (short_grams(search_key) collate "C");
 
 create sequence invoice_serial start with 10001;
 grant usage on sequence invoice_serial to yardline_staff, yardline_external;
@@ -147,6 +149,7 @@ create index on invoice (org_id, created_at, id) where deleted_at is null;
 create index on invoice (org_id, status, created_at, id) where deleted_at is null;
 create index on invoice (partner_org_id, created_at, id) where deleted_at is null;
 create index on invoice using gin (search_key gin_trgm_ops);
+create index on invoice using gin (short_grams(search_key) collate "C");
 
 create table share (
   id uuid primary key,
@@ -159,12 +162,14 @@ create table share (
   with_customer boolean not null,
   shared_by uuid not null references app_user,
   shared_by_org_id uuid not null references organisation,
+  partner_org_id uuid not null
+    generated always as (case org_id when owner_org_id then shared_by_org_id else org_id end) stored,
   created_at timestamptz(3) not null default now(),
   unique (target_id, org_id),
   foreign key (order_id, owner_org_id) references work_order (id, org_id)
 );
 create index on share (org_id, target_type);
-create index on share (shared_by_org_id);
+create index on share (partner_org_id, created_at, id);
 create index on share (owner_org_id, created_at, id);
 
 -- A customer may not read vehicles, so this asks with the owner's rights, and only about the caller.
@@ -198,6 +203,7 @@ begin
 end $$;
 
 -- The partners' policies ask one way only, or they would recurse: an order asks its quotes, and all ask share.
+-- With `offset 0` they ask for the one share. Without, PostgreSQL may first try every share that a customer has.
 alter table share enable row level security;
 grant select on share to yardline_user;
 grant insert on share to yardline_staff, yardline_external;
@@ -234,7 +240,7 @@ create policy own_or_shared on quote for select to yardline_external
     org_id = any ((select my_owners())::uuid[]) and deleted_at is null
     and (
       supplier_org_id = (select my_org())
-      or exists (select from share where target_id = quote.id and share.org_id = (select my_org()))
+      or exists (select from share where target_id = quote.id and share.org_id = (select my_org()) offset 0)
     )
   );
 create policy supplier_offers on quote for insert to yardline_external
@@ -269,7 +275,7 @@ create policy own_asked_or_shared on work_order for select to yardline_external
     and (
       assignee_org_id = (select my_org())
       or exists (select from quote where order_id = work_order.id and supplier_org_id = (select my_org()))
-      or exists (select from share where target_id = work_order.id and share.org_id = (select my_org()))
+      or exists (select from share where target_id = work_order.id and share.org_id = (select my_org()) offset 0)
     )
   );
 create policy assignee_works on work_order for update to yardline_external
@@ -291,7 +297,7 @@ create policy own_addressed_or_shared on invoice for select to yardline_external
       issuer_org_id = (select my_org())
       or (status <> 'draft' and (
         recipient_org_id = (select my_org())
-        or exists (select from share where target_id = invoice.id and share.org_id = (select my_org()))
+        or exists (select from share where target_id = invoice.id and share.org_id = (select my_org()) offset 0)
       ))
     )
   );

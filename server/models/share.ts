@@ -5,7 +5,7 @@ import type { Quote } from '@yardline/domain/quote';
 import type { Share, ShareInput, ShareQuery } from '@yardline/domain/share';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
-import { paginate } from '../db/paging';
+import { NEWEST_FIRST, paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found, invalid, Problem } from '../problem';
@@ -36,11 +36,12 @@ export async function readShare(tx: Tx, id: string): Promise<Share> {
 
 export function listShares(tx: Tx, filters: ShareQuery): Promise<Page<Share>> {
   let query = shares(tx);
+  if (tx.actor.role === 'external') query = query.where('partner_org_id', '=', tx.actor.org_id);
   for (const field of ['target_type', 'target_id', 'org_id'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
-  return paginate(query, { by: ['created_at', 'id'], direction: 'desc' }, filters);
+  return paginate(query, NEWEST_FIRST, filters);
 }
 
 /** Refuses an organisation that may not get this record, and says whether it is a customer. */

@@ -1,5 +1,4 @@
-import { fold } from '@yardline/domain/search';
-import { RESULTS_PER_TYPE } from '@yardline/domain/search';
+import { fold, RESULTS_PER_TYPE } from '@yardline/domain/search';
 import { expect, test } from 'vitest';
 import { offerOf, ordersOf } from '../testing/orders';
 import { transportsOf } from '../testing/transports';
@@ -105,4 +104,14 @@ test('the app, searching offline, folds text as the database does', async () => 
     phrases,
   ]);
   expect(phrases.map((phrase) => ({ phrase, key: fold(phrase) }))).toEqual(folded);
+});
+
+test('a phrase too short for a trigram finds what holds it, in any script', async () => {
+  const owner = await server.addOwner();
+  const add = (vin: string, model: string) => owner.post('/vehicles', { vin, model });
+  const [leaf, niva] = [await add('JN1AZ0CP0BT000001', '日産 e+/*'), await add('XTA21214000000002', 'нива')];
+  for (const q of ['日産', '産', '+/*', 'E+', 'Z0'])
+    expect(await search(owner, q)).toEqual({ vehicles: [leaf.id] });
+  for (const q of ['ни', 'ва', 'x']) expect(await search(owner, q)).toEqual({ vehicles: [niva.id] });
+  for (const q of ['産日', '/+', 'qz', '-']) expect(await search(owner, q)).toEqual({});
 });

@@ -15,6 +15,8 @@ create table appointment (
   foreign key (vehicle_id, org_id) references vehicle (id, org_id)
 );
 create index on appointment (org_id, start, id) where deleted_at is null;
+create index on appointment (location_id, start, id) where deleted_at is null;
+create index on appointment (user_id, start, id) where deleted_at is null;
 create index on appointment (vehicle_id) where vehicle_id is not null;
 
 alter table appointment enable row level security;

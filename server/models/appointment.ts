@@ -11,6 +11,7 @@ import type { Page } from '@yardline/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
 import { mentions, onlyIf } from '../db/expressions';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -29,11 +30,12 @@ export async function readAppointment(tx: Tx, id: string): Promise<Appointment> 
   return found(await appointments(tx).where('id', '=', id).executeTakeFirst(), 'Appointment');
 }
 
-export function listAppointments(
+export async function listAppointments(
   tx: Tx,
   { from, to, q, ...filters }: AppointmentQuery,
 ): Promise<Page<Appointment>> {
   let query = appointments(tx).where(onlyIf(tx.actor.role !== 'external'));
+  query = query.where(await gatheredIfFew(tx, 'appointment', filters.location_id));
   for (const field of ['kind', 'user_id', 'location_id', 'vehicle_id'] as const) {
     const value = filters[field];
     if (value) query = query.where(field, '=', value);

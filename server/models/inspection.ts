@@ -5,6 +5,7 @@ import { LIMITS } from '@yardline/domain/limits';
 import type { Photo } from '@yardline/domain/photo';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf, onlyIf } from '../db/expressions';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -87,12 +88,13 @@ export async function readInspection(tx: Tx, id: string): Promise<Inspection> {
 }
 
 /** The vehicles of an employee who has so few that walking the whole organisation's inspections would be slow. */
-async function fewVehiclesInCare({ db, actor }: Tx, filters: InspectionQuery): Promise<string[] | undefined> {
+async function fewVehiclesInCare(tx: Tx, filters: InspectionQuery): Promise<string[] | undefined> {
+  const { db, actor } = tx;
   if (actor.role !== 'employee' || filters.vehicle_id) return undefined;
   // Of another yard's or person's inspections, hardly any may be theirs to read.
   const few = filters.location_id || filters.inspector_id ? LIMITS.yardVehicles : FEW_VEHICLES;
   const { rows } = await sql<{ id: string }>`
-    select id from vehicle
+    select id from vehicle where ${await gatheredIfFew(tx, 'vehicle')}
     union all
     select vehicle_id from transport where is_open and to_location_id = any(${actor.location_ids})
     limit ${sql.lit(few + 1)}`.execute(db);

@@ -3,6 +3,7 @@ import type { Location, LocationInput, LocationPatch } from '@yardline/domain/or
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
 import { isAnyOf, mentions } from '../db/expressions';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -97,6 +98,7 @@ export async function deleteLocation(tx: Tx, id: string): Promise<void> {
   const parked = db
     .selectFrom('vehicle')
     .select('id')
+    .where(await gatheredIfFew(tx, 'vehicle', id))
     .where('location_id', '=', id)
     .where('deleted_at', 'is', null);
   if (await parked.limit(1).executeTakeFirst()) {
@@ -106,7 +108,8 @@ export async function deleteLocation(tx: Tx, id: string): Promise<void> {
     .selectFrom('transport')
     .select('id')
     .where('to_location_id', '=', id)
-    .where('status', 'not in', ['delivered', 'cancelled']);
+    .where('deleted_at', 'is', null)
+    .where('is_open', '=', sql.lit(true));
   if (await expected.limit(1).executeTakeFirst()) {
     throw new Problem('conflict', `A transport is still bound for ${name}. Finish or cancel it first.`);
   }

@@ -9,6 +9,7 @@ import {
 } from '@yardline/domain/order';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { cappedCount } from '../db/expressions';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -108,7 +109,7 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
   if (role === 'external' && (assignee_user_id || assignee_org_id !== org_id)) {
     return { items: [], next_cursor: null };
   }
-  let query = listed(tx);
+  let query = listed(tx).where(await gatheredIfFew(tx, 'work_order'));
   for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'due_date'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);

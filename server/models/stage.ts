@@ -3,6 +3,7 @@ import { MOST_STAGES, type Stage, type StageInput, type StagePatch } from '@yard
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
 import { cappedCount, isAnyOf, mentions } from '../db/expressions';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -13,22 +14,25 @@ function liveStages({ db }: Tx): SelectQueryBuilder<DB, 'stage', Pick<Stage, 'id
   return db.selectFrom('stage').select(['id', 'name']).where('stage.deleted_at', 'is', null);
 }
 
-function stages(tx: Tx): SelectQueryBuilder<DB, 'stage', Stage> {
+async function stages(tx: Tx): Promise<SelectQueryBuilder<DB, 'stage', Stage>> {
+  const isInReach = await gatheredIfFew(tx, 'vehicle');
   return liveStages(tx).select((eb) => {
     const held = eb
       .selectFrom('vehicle')
       .whereRef('stage_id', '=', 'stage.id')
-      .where('vehicle.deleted_at', 'is', null);
+      .where('vehicle.deleted_at', 'is', null)
+      .where(isInReach);
     return ['org_id', 'position', cappedCount(held).as('vehicle_count')];
   });
 }
 
 export async function readStage(tx: Tx, id: string): Promise<Stage> {
-  return found(await stages(tx).where('id', '=', id).executeTakeFirst(), 'Stage');
+  return found(await (await stages(tx)).where('id', '=', id).executeTakeFirst(), 'Stage');
 }
 
-export function listStages(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Stage>> {
-  const query = q ? stages(tx).where(mentions('name', q)) : stages(tx);
+export async function listStages(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Stage>> {
+  const all = await stages(tx);
+  const query = q ? all.where(mentions('name', q)) : all;
   return paginate(query, { by: ['position'], direction: 'asc' }, page);
 }
 

@@ -6,6 +6,7 @@ import type { BoardCounts, BoardQuery, RecentPlace, TransportQuery } from '@yard
 import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
 import { cappedCount } from '../db/expressions';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate, type PageOrder } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { Tx } from '../db/transaction';
@@ -48,7 +49,8 @@ type Scope = Pick<BoardQuery, 'q' | 'number' | 'location_id' | (typeof EXACT_FIL
 type Pill = Omit<BoardQuery, keyof Scope>;
 
 async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
-  let transports = liveTransports(tx);
+  const yard = scope.location_id ?? scope.from_location_id ?? scope.to_location_id;
+  let transports = liveTransports(tx).where(await gatheredIfFew(tx, 'transport', yard));
   for (const column of EXACT_FILTERS) {
     const value = scope[column];
     if (value) transports = transports.where(column, '=', value);
@@ -151,7 +153,9 @@ export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts
 }
 
 export async function recentPlaces(tx: Tx): Promise<RecentPlace[]> {
-  const bookings = await liveTransports(tx)
+  const bookings = await (
+    await inScope(tx, {})
+  )
     .select(TRANSPORT_ENDS.flatMap((end) => PLACE_PARTS.map((part) => `${end}_${part}` as const)))
     .orderBy('serial', 'desc')
     .limit(sql.lit(BOOKINGS_REMEMBERED))

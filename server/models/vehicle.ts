@@ -4,6 +4,7 @@ import type { Vehicle, VehicleQuery } from '@yardline/domain/vehicle';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { oftenTrue, onlyIf } from '../db/expressions';
 import { finderById } from '../db/by-id';
+import { gatheredIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -65,6 +66,7 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
   const { make, model, year_from, year_to, deleted, q } = filters;
   let query = vehicles(tx).where('deleted_at', deleted ? 'is not' : 'is', null);
   query = query.where(onlyIf(tx.actor.role !== 'external'));
+  if (!deleted) query = query.where(await gatheredIfFew(tx, 'vehicle', filters.location_id));
   for (const field of EXACT_FILTERS) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
@@ -80,14 +82,16 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
 }
 
 /** Hops along the index from one make to the next, rather than reading every vehicle. */
-export async function listMakes({ db, actor }: Tx): Promise<string[]> {
+export async function listMakes(tx: Tx): Promise<string[]> {
+  const { db, actor } = tx;
   const { rows } = await sql<{ make: string }>`
     with recursive makes (key, make) as (
       select '', null::text
       union all
       select following.* from makes, lateral (
         select make_key, make from vehicle
-        where ${onlyIf(actor.role !== 'external')} and make_key > makes.key and deleted_at is null
+        where ${onlyIf(actor.role !== 'external')} and ${await gatheredIfFew(tx, 'vehicle')}
+          and make_key > makes.key and deleted_at is null
         order by make_key limit 1
       ) following
     )

@@ -8,7 +8,10 @@ const admin = await server.addOwner();
 const write = (work) => server.database.asUser(decodeJwt(admin.session.access_token).sub, 'write', work);
 
 /** A connection sends a statement by itself the first time, and in a batch from then on. */
-const TWICE = [1, 2];
+async function twice(work) {
+  await work();
+  await work();
+}
 
 test('a statement answers the same in a batch as by itself', async () => {
   const query = sql`select ${'Škoda'} as make, '' as note, null as plate, 0 as mileage, 7::int8 as count,
@@ -26,14 +29,16 @@ test('a statement answers the same in a batch as by itself', async () => {
     moment: '2027-01-06T07:00:00.500Z',
     day: '2027-01-06',
   };
-  await write(async ({ db }) => {
-    for (const _ of TWICE) expect(await query.execute(db)).toEqual({ rows: [row, row], numAffectedRows: 2n });
-  });
+  await write(({ db }) =>
+    twice(async () => {
+      expect(await query.execute(db)).toEqual({ rows: [row, row], numAffectedRows: 2n });
+    }),
+  );
 });
 
 test('each statement of a batch gets its own rows and its own count', async () => {
-  await write(async ({ db }) => {
-    for (const _ of TWICE) {
+  await write(({ db }) =>
+    twice(async () => {
       const answers = await Promise.all([
         sql`select generate_series(1, ${2}::int) as n`.execute(db),
         sql`update stage set name = name`.execute(db),
@@ -42,8 +47,8 @@ test('each statement of a batch gets its own rows and its own count', async () =
       ]);
       expect(answers.map(({ rows }) => rows)).toEqual([[{ n: 1 }, { n: 2 }], [], [], [{ n: 1 }]]);
       expect(answers[1].numAffectedRows).toBe(5n);
-    }
-  });
+    }),
+  );
 });
 
 test('a failure in a batch is reported, skips what follows and undoes what came before', async () => {

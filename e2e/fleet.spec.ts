@@ -1,5 +1,6 @@
 import { nextVin } from '../server/testing/company';
 import { answer, button, field, fill, shown } from './support/controls';
+import { loseSignal } from './support/inspections';
 import { pollNow } from './support/poll';
 import { expect, test } from './support/test';
 
@@ -90,6 +91,20 @@ test('the list pages, searches and filters', async ({ open, company }) => {
   await expect(shown(page, 'No vehicle matches')).toBeVisible();
   await button(page, 'Remove To 2014').click();
   await expect(shown(page, /^(OLD|NEW)-/)).toHaveText(['OLD-1']);
+});
+
+test('a yard of more than a page scrolls to its end offline', async ({ open, company }) => {
+  await company.addVehicle({ plate: 'OLDEST1' });
+  for (let added = 0; added < 120; added++) await company.addVehicle();
+  const page = await open(company.employee);
+  await loseSignal(page);
+  await button(page, 'Return').click();
+  await page.mouse.move(200, 600);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(shown(page, 'OLDEST1')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
 });
 
 test('an admin deletes a vehicle, and restores it when its VIN comes back', async ({ open, company }) => {

@@ -16,6 +16,8 @@ export interface PagedResult<Item> extends QueryResult<{ pages: Page<Item>[] }> 
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
+  /** Its further pages need no connection. */
+  isOnDevice?: boolean;
 }
 
 interface PagedListProps<Item> {
@@ -90,7 +92,7 @@ export function ShowMore({ query }: { query: PagedResult<unknown> }): ReactNode 
       variant="plain"
       size="small"
       label="Show more"
-      needsConnection
+      needsConnection={!query.isOnDevice}
       busy={query.isFetchingNextPage}
       onPress={query.fetchNextPage}
     />

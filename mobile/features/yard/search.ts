@@ -1,40 +1,32 @@
 import { fold } from '@yardline/domain/search';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
-import type { PagedResult } from '@/components/paged-list';
 
-const keys = new WeakMap<VehicleIdentity, string>();
+const preparedKeys = new WeakMap<VehicleIdentity[], string[]>();
 
-function keyOf(vehicle: VehicleIdentity): string {
-  const prepared = keys.get(vehicle);
+/** Folded as one text, which is far quicker than thousands of short ones. No stored text holds a NUL. */
+function keysOf(vehicles: VehicleIdentity[]): string[] {
+  const prepared = preparedKeys.get(vehicles);
   if (prepared) return prepared;
-  const { plate, vin, make, model } = vehicle;
-  const key = fold(`${plate ?? ''}|${vin}|${make ?? ''}${model ?? ''}`);
-  keys.set(vehicle, key);
-  return key;
+  const texts = vehicles.map(
+    ({ plate, vin, make, model }) => `${plate ?? ''}|${vin}|${make ?? ''}${model ?? ''}`,
+  );
+  const keys = fold(texts.join('\0')).split('\0');
+  preparedKeys.set(vehicles, keys);
+  return keys;
 }
 
 /** Ignores case, accents, spaces, hyphens and full stops. Plates that start with the text come first. */
 export function searchVehicles<Found extends VehicleIdentity>(vehicles: Found[], query: string): Found[] {
+  if (query === '') return vehicles;
   const whole = fold(query);
   const words = query.split(/\s+/).map(fold);
   const first: Found[] = [];
   const rest: Found[] = [];
-  for (const vehicle of vehicles) {
-    const key = keyOf(vehicle);
+  const keys = keysOf(vehicles);
+  for (const [index, vehicle] of vehicles.entries()) {
+    const key = keys[index] ?? '';
     if (key.startsWith(whole)) first.push(vehicle);
     else if (words.every((word) => key.includes(word))) rest.push(vehicle);
   }
   return first.concat(rest);
-}
-
-/** Items at hand, in the shape that a `PagedList` shows. */
-export function asLoadedList<Item>(items: Item[], refetch: () => unknown): PagedResult<Item> {
-  return {
-    currentData: { pages: [{ items, next_cursor: null }] },
-    isFetching: false,
-    hasNextPage: false,
-    isFetchingNextPage: false,
-    fetchNextPage: () => undefined,
-    refetch,
-  };
 }

@@ -1,5 +1,6 @@
 import type { InspectionInput } from '@yardline/domain/inspection';
-import { yardSchema, type Yard } from '@yardline/domain/yard';
+import { yardSchema, type Yard, type YardVehicle } from '@yardline/domain/yard';
+import * as z from 'zod';
 import { yardFile } from '@/platform/yard-file';
 import { http, selectProfile, store } from '@/store/store';
 import { yardAfter } from './with-inspection';
@@ -7,6 +8,9 @@ import { yardAfter } from './with-inspection';
 /** Raise it when the snapshot's shape changes: a stored one is then fetched anew. */
 const FORMAT = 1;
 const NOT_MODIFIED = 304;
+
+/** Enough to tell the server's own answer. Checking thousands of vehicles too would stall the screen. */
+const answerSchema = yardSchema.extend({ vehicles: z.custom<YardVehicle[]>(Array.isArray) });
 
 interface Stored {
   format: number;
@@ -72,7 +76,7 @@ async function download(user: Owner): Promise<void> {
   if (!isCurrent(user)) return;
   // An answer from before this phone's last inspection arrived would undo it.
   if (edits !== user.edits) user.asked = true;
-  else if (status !== NOT_MODIFIED) await keep(user, yardSchema.parse(data), headers.etag ?? null);
+  else if (status !== NOT_MODIFIED) await keep(user, answerSchema.parse(data), headers.etag ?? null);
   else if (state.unsaved && state.yard) await keep(user, state.yard, etag);
 }
 

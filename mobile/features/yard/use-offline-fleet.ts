@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import type { PagedResult } from '@/components/paged-list';
 import type { VehicleFilters } from '@/features/fleet/api';
 import { useOnline } from '@/store/hooks';
-import { asLoadedList, searchVehicles } from './search';
-import { yardSnapshot } from './snapshot';
+import { searchVehicles } from './search';
+import { useHeldList } from './use-held-list';
 import { useYard } from './use-yard';
 
 const KNOWN_FILTERS = ['status', 'location_id', 'make'] as const;
@@ -13,13 +13,14 @@ const KNOWN_FILTERS = ['status', 'location_id', 'make'] as const;
 export function useOfflineFleet(q: string, filters: VehicleFilters): PagedResult<YardVehicle> | null {
   const online = useOnline();
   const { yard } = useYard();
-  return useMemo(() => {
+  const found = useMemo(() => {
     const applied = KNOWN_FILTERS.filter((name) => filters[name] !== undefined);
     const asked = Object.values(filters).filter((value) => value !== undefined);
     if (online || !yard || asked.length > applied.length) return null;
-    const found = searchVehicles(yard.vehicles, q).filter((vehicle) =>
+    return searchVehicles(yard.vehicles, q).filter((vehicle) =>
       applied.every((name) => vehicle[name] === filters[name]),
     );
-    return asLoadedList(found, yardSnapshot.refresh);
   }, [online, yard, q, filters]);
+  const list = useHeldList(found ?? []);
+  return found && list;
 }

@@ -12,8 +12,8 @@ import { useVehiclesInfiniteQuery } from '@/features/fleet/api';
 import { FoundVehicle } from '@/features/fleet/found-vehicle';
 import { itemsOf } from '@/store/api';
 import { useOnline } from '@/store/hooks';
-import { asLoadedList, searchVehicles } from './search';
-import { yardSnapshot } from './snapshot';
+import { searchVehicles } from './search';
+import { useHeldList } from './use-held-list';
 import { useYard } from './use-yard';
 import { YardNotices } from './yard-notices';
 
@@ -48,10 +48,11 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
   const held = useMemo(() => searchVehicles(yard?.vehicles ?? [], q), [yard, q]);
   const asksServer = online && (!yard || (q !== '' && (yard.truncated || held.length === 0)));
   const { currentData, isFetching } = useVehiclesInfiniteQuery(asksServer ? { q } : skipToken);
-  const list = useMemo(() => {
+  const found = useMemo((): Listed[] => {
     const more = itemsOf(currentData).filter(({ id }) => !held.some((vehicle) => vehicle.id === id));
-    return asLoadedList<Listed>([...held, ...more], yardSnapshot.refresh);
+    return [...held, ...more];
   }, [held, currentData]);
+  const list = useHeldList(found);
 
   return (
     <Screen

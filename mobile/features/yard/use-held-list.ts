@@ -1,0 +1,22 @@
+import { useMemo, useState } from 'react';
+import type { PagedResult } from '@/components/paged-list';
+import { yardSnapshot } from './snapshot';
+
+const PAGE_ITEMS = 100;
+
+/** Items from the yard on the device, a page at a time: a list lays out all that it is given, seen or not. */
+export function useHeldList<Item>(items: Item[]): PagedResult<Item> {
+  const [shown, setShown] = useState(PAGE_ITEMS);
+  return useMemo(
+    () => ({
+      currentData: { pages: [{ items: items.slice(0, shown), next_cursor: null }] },
+      isOnDevice: true,
+      isFetching: false,
+      hasNextPage: shown < items.length,
+      isFetchingNextPage: false,
+      fetchNextPage: () => setShown(shown + PAGE_ITEMS),
+      refetch: yardSnapshot.refresh,
+    }),
+    [items, shown],
+  );
+}

@@ -26,8 +26,10 @@ create function fold(phrase text) returns text language sql immutable parallel s
   return regexp_replace(lower(unaccent('unaccent'::regdictionary, coalesce(phrase, ''))), '[\s.-]', '', 'g');
 
 -- A text's characters, alone and in pairs: what an index needs for a phrase that is too short for a trigram.
+-- Not a substr() for each pair, which counts its way through the whole of a long text every time.
 create function short_grams(key text) returns text[] language sql immutable strict parallel safe
-  return string_to_array(key, null) || array(select substr(key, i, 2) from generate_series(1, length(key) - 1) i);
+  return string_to_array(key, null)
+    || array(select unnest(string_to_array(left(key, -1), null)) || unnest(string_to_array(substr(key, 2), null)));
 
 -- Row policies keep LIKE from using an index, so this finds candidates with the owner's rights. The
 -- caller then reads them under the policies. Null means that the phrase is too common to be worth it.

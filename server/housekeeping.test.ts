@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { dayBounds } from '@yardline/domain/time';
 import { describe, expect, test } from 'vitest';
 import { startHousekeeping } from './housekeeping';
@@ -63,6 +64,20 @@ describe('a quote whose last day has passed', () => {
 
     await admin.patch(`/quotes/${rivalQuote.id}`, { status: 'approved' });
     expect((await admin.get(`/quotes/${quote.id}`)).status).toBe('expired');
+  });
+
+  test('lets other work have its turn before the next one', async () => {
+    const { order, quote, rivalQuote } = await ordersOf(company).contest();
+    for (const lapsed of [quote, rivalQuote]) await endOn(lapsed, dayFromNow(-2));
+    const expired = "select id from quote where order_id = $1 and status = 'expired'";
+    const counts = new Set<number>();
+    const ended = round();
+    while (!counts.has(2)) {
+      await setImmediate();
+      counts.add((await server.sql(expired, [order.id])).length);
+    }
+    await ended;
+    expect(counts).toContain(1);
   });
 
   test('stays as it is once approved or rejected', async () => {

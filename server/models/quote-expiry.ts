@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { QUOTE_STATUS_LABELS } from '@yardline/domain/quote';
 import { dayBounds, dayIn } from '@yardline/domain/time';
 import { sql } from 'kysely';
@@ -70,6 +71,8 @@ export async function expireQuotes(database: Database): Promise<void> {
   const { rows: owners } = await database.asOwner((client) => client.query<Owner>(OWNERS_TO_VISIT));
   for (const owner of owners) {
     for (const quote of await database.asServer(owner.id, (tx) => lapsedQuotes(tx, owner))) {
+      // The embedded engine never waits for anything, so no request would be heard until the last quote.
+      await setImmediate();
       await database.asServer(owner.id, (tx) => expire(tx, owner, quote));
     }
   }

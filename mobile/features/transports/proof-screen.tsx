@@ -1,5 +1,5 @@
 import type { SignOff } from '@yardline/domain/sign-off';
-import { HANDOVERS, type Handover, type TransportDetail } from '@yardline/domain/transport';
+import { HANDOVERS, type Handover, type Transport, type TransportDetail } from '@yardline/domain/transport';
 import { proofInput } from '@yardline/domain/transport-input';
 import { TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,7 +22,8 @@ import { toast } from '@/store/toast';
 import { ActualTimeField, actualTimeField, type ActualTime } from './actions/actual-time';
 import { HANDOVER_STEPS, proofHref, proofSlot } from './actions/handover';
 import { Subject } from './actions/subject';
-import { useEditTransportMutation, useReportOnTransportMutation, useTransportQuery } from './api';
+import { useHandover } from './actions/use-handover';
+import { useReportOnTransportMutation, useTransportQuery } from './api';
 
 interface ProofValues {
   occurred_at: ActualTime;
@@ -41,7 +42,7 @@ interface ProofFormProps {
 
 function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
   const { id, number, vehicle, vehicle_id, timezone } = transport;
-  const { step, status, at, done } = HANDOVER_STEPS[handover];
+  const { step, at, done } = HANDOVER_STEPS[handover];
   const hasHappened = transport[at] !== null;
   const detail = hrefOf('transport', id);
   const draft = useDraft<ProofValues>(
@@ -54,7 +55,9 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
     },
     { occurred_at: null, signature: null, odometer_km: null, note: '' },
   );
-  const [edit] = useEditTransportMutation();
+  // A change counts from when the form opened: a poll may bring one in while the camera hides it.
+  const [seen, setSeen] = useState<Transport>(transport);
+  const record = useHandover(handover, setSeen);
   const [report] = useReportOnTransportMutation();
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [failure, setFailure] = useState<string>();
@@ -93,7 +96,7 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
       const isEmpty = !proof.signature && proof.odometer_km === null && !proof.note && photo_ids.length === 0;
       if (hasHappened && isEmpty) return refuse('Add a signature, a photo, a reading or a note first.');
       if (hasHappened) await report({ id, path: 'proofs', body: { ...proof, handover } }).unwrap();
-      else await edit({ id, status, occurred_at, proof }).unwrap();
+      else await record(seen, { occurred_at, proof });
       await (draft.exists ? draft.queueProof() : undefined);
       toast.success(hasHappened ? 'Proof saved' : `${number} ${done}`);
       goBack(detail);

@@ -12,6 +12,8 @@ export const transportQuery = pageQuery.extend({
   today: flagParam.optional(),
   /** It has any flag. */
   attention: flagParam.optional(),
+  /** Its carrier has yet to confirm it, however far off its window is. */
+  to_confirm: flagParam.optional(),
   flag: z.enum(TRANSPORT_FLAGS).optional(),
   /** The window overlaps this day in the owner's zone. */
   day: dayField.optional(),

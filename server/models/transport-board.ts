@@ -10,7 +10,7 @@ import { gatheredIfFew } from '../db/few-records';
 import { paginate, type PageOrder } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { Tx } from '../db/transaction';
-import { hasAnyFlag } from './transport-flags';
+import { awaitsConfirmation, hasAnyFlag } from './transport-flags';
 import { asRows, liveTransports, withActions, type TransportSelection } from './transport-read';
 
 const EXACT_FILTERS = ['type', 'from_location_id', 'to_location_id', 'carrier_org_id', 'vehicle_id'] as const;
@@ -66,7 +66,7 @@ async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
 }
 
 function underPill(scoped: TransportSelection, owners: Owner[], pill: Pill): TransportSelection {
-  const { status, open, today, attention, flag, day } = pill;
+  const { status, open, today, attention, to_confirm, flag, day } = pill;
   const conditions: RawBuilder<boolean>[] = [];
   const demand = (wanted: boolean | undefined, condition: RawBuilder<boolean>): void => {
     if (wanted !== undefined) conditions.push(wanted ? condition : sql`not ${condition}`);
@@ -80,15 +80,28 @@ function underPill(scoped: TransportSelection, owners: Owner[], pill: Pill): Tra
   demand(status && isOpen(status) ? true : undefined, sql`transport.is_open`);
   demand(open, sql`transport.is_open`);
   if (attention !== undefined) demand(attention, hasAnyFlag());
+  // A job without a carrier would otherwise be neither true nor false.
+  demand(to_confirm, sql`(transport.carrier_org_id is not null and ${awaitsConfirmation})`);
   if (flag) conditions.push(hasAnyFlag([flag]));
   if (day) conditions.push(among(idsOverlapping(owners, day)));
   if (today !== undefined) demand(today, among(sql`${idsOverlapping(owners)} union all ${IDS_IN_TRANSIT}`));
   return conditions.reduce((transports, condition) => transports.where(condition), scoped);
 }
 
-function directionOf({ sort, status, open, today, attention, flag, day }: Pill): PageOrder['direction'] {
+function directionOf({
+  sort,
+  status,
+  open,
+  today,
+  attention,
+  to_confirm,
+  flag,
+  day,
+}: Pill): PageOrder['direction'] {
   if (sort) return sort === 'earliest' ? 'asc' : 'desc';
-  return open || today || attention || flag || day || (status && isOpen(status)) ? 'asc' : 'desc';
+  return open || today || attention || to_confirm || flag || day || (status && isOpen(status))
+    ? 'asc'
+    : 'desc';
 }
 
 export async function listTransports(tx: Tx, query: TransportQuery): Promise<Page<Transport>> {

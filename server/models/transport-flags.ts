@@ -4,6 +4,11 @@ import { sql, type RawBuilder } from 'kysely';
 
 const HOUR_MS = 3_600_000;
 
+const carrierIsConnected = sql`transport.carrier_org_id in (select org_b from connection where status = 'active')`;
+
+export const awaitsConfirmation = sql<boolean>`(transport.is_open and transport.loaded_at is null
+  and transport.confirmed_at is null and ${carrierIsConnected})`;
+
 /** The driver reads the clock as it sends the query, so a query that was built earlier still means now. */
 function hoursAhead(hours: number): { toPostgres(): string } {
   return { toPostgres: () => new Date(Date.now() + hours * HOUR_MS).toISOString() };
@@ -11,7 +16,6 @@ function hoursAhead(hours: number): { toPostgres(): string } {
 
 /** The one place where flags are derived. It is SQL, so that a list can both show them and filter by them. */
 function flagConditions(): Record<TransportFlag, RawBuilder<boolean>> {
-  const carrierIsConnected = sql`transport.carrier_org_id in (select org_b from connection where status = 'active')`;
   return {
     problem: sql`(transport.has_snag and (
       select true from transport_snag where transport_id = transport.id and resolved_at is null limit 1) is true)`,
@@ -19,8 +23,7 @@ function flagConditions(): Record<TransportFlag, RawBuilder<boolean>> {
     no_carrier: sql`(transport.is_open and case when transport.carrier_org_id is null
       then transport.status = 'requested' or transport.declined_at is not null
       else not ${carrierIsConnected} end)`,
-    unconfirmed: sql`(transport.is_open and transport.loaded_at is null and transport.confirmed_at is null
-      and transport.window_start <= ${hoursAhead(CONFIRM_WITHIN_HOURS)} and ${carrierIsConnected})`,
+    unconfirmed: sql`(transport.window_start <= ${hoursAhead(CONFIRM_WITHIN_HOURS)} and ${awaitsConfirmation})`,
   };
 }
 

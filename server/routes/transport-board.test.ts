@@ -60,6 +60,8 @@ describe('the board', async () => {
     ['status, latest first', 'status=scheduled&sort=latest', 'ownDriver farOff unconfirmed'],
     ['having ended', 'open=false', 'dropped done'],
     ['flag', 'flag=late', 'overdue slow'],
+    ['waiting for the carrier', 'to_confirm=true', 'unconfirmed farOff slow'],
+    ['not waiting for one', 'to_confirm=false', 'dropped ownDriver unassigned overdue done'],
     ['type', 'type=delivery', 'slow'],
     ['either end', `location_id=${south.id}`, 'slow ownDriver'],
     ['two things', `location_id=${north.id}&status=requested`, 'unassigned'],
@@ -79,6 +81,7 @@ describe('the board', async () => {
     expect(await names('', southEmployee)).toBe('slow ownDriver');
     expect(await names('', employee)).toBe('dropped ownDriver unassigned farOff unconfirmed overdue done');
     expect(await names('', carrier)).toBe('dropped farOff unconfirmed overdue done');
+    expect(await names('to_confirm=true', carrier)).toBe('unconfirmed farOff');
     const unplaced = await addColleague(admin, 'No yard', 'employee');
     for (const user of [customer, unplaced, await server.addOwner()]) expect(await names('', user)).toBe('');
     expect((await customer.get('/home')).transports_today).toBeNull();

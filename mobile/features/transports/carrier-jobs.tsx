@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { placeName, type Transport, type TransportEnd } from '@yardline/domain/transport';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -94,11 +95,14 @@ function Jobs(): ReactNode {
   // Asked for apart, so that a car on the truck is on top however many jobs are due before it.
   const onTheRoad = useTransportsInfiniteQuery({ status: 'in_transit', sort: 'earliest' });
   const open = useTransportsInfiniteQuery({ open: true, limit: 10 });
+  // Likewise, so that no job that waits for an answer hides behind Show more.
+  const toConfirm = useTransportsInfiniteQuery(open.hasNextPage ? { to_confirm: true } : skipToken);
   const actions = useTransportActions();
   useKeptFresh(onTheRoad);
   useKeptFresh(open);
-  const loaded = itemsOf(onTheRoad.data);
-  const jobs = [...loaded, ...itemsOf(open.data).filter((job) => !loaded.some(({ id }) => id === job.id))];
+  useKeptFresh(toConfirm);
+  const all = [onTheRoad.data, open.data, toConfirm.currentData].flatMap(itemsOf);
+  const jobs = all.filter((job, index) => all.findIndex(({ id }) => id === job.id) === index);
   const failure = open.error && !open.data ? failureOf(open.error) : undefined;
   if (failure) return <Notice message={`Your transports could not be loaded. ${failure.message}`} />;
   return (

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { choose, press } from '@/testing/controls';
-import { northYard, transportOf, vehicleOf } from '@/testing/records';
+import { photoDisk } from '@/testing/photo-device';
+import { idOf, northYard, transportOf, vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { page, refusal, standIn } from '@/testing/stand-in';
 
@@ -94,6 +95,75 @@ describe('marking one as loaded', () => {
     await screen.findByText('KX482P is in transit on TR-10000');
     expect(screen.getByRole('button', { name: 'Yes, loaded' })).toBeEnabled();
   });
+});
+
+describe('marking one as loaded with a proof', () => {
+  const seen = transportOf(10001);
+
+  async function photograph() {
+    holding(seen);
+    await openApp(`/transports/${seen.id}/proof?handover=loading`, 'external');
+    await screen.findByText('Add photos');
+    for (const label of ['Add photos', 'Take photo', 'Done']) await press(label);
+    await screen.findByRole('button', { name: 'Enlarge photo 1' });
+  }
+
+  function takingPhotosOf({ vehicle_id }) {
+    const route = `POST /vehicles/${vehicle_id}/photos`;
+    const [id] = photoDisk.photos.keys();
+    standIn.on(route, { id, storage_key: id });
+    return { id, uploads: () => standIn.callsTo(route) };
+  }
+
+  test('asks again when the vehicle has been swapped, and keeps the photo for that', async () => {
+    await photograph();
+    const latest = {
+      ...seen,
+      vehicle_id: idOf(77),
+      vehicle: { ...seen.vehicle, plate: 'ZT900B' },
+      version: 2,
+    };
+    holding(latest);
+    const photo = takingPhotosOf(latest);
+    await press('Mark loaded');
+    await screen.findByText(/Vehicle: KX482P → ZT900B/);
+    expect(screen.getByRole('button', { name: 'Enlarge photo 1' })).toBeOnTheScreen();
+    expect(photo.uploads()).toHaveLength(0);
+
+    await press('Mark loaded');
+    await waitFor(() => expect(photoDisk.photos.size).toBe(0));
+    expect(photo.uploads()).toHaveLength(1);
+    expect(bodiesOf(`PATCH /transports/${seen.id}`)).toMatchObject([
+      { version: 1 },
+      { version: 2, status: 'in_transit', proof: { photo_ids: [photo.id] } },
+    ]);
+  });
+
+  test('sends the same proof again past a new ETA', async () => {
+    await photograph();
+    holding({ ...seen, eta: seen.window_end, version: 2 });
+    const photo = takingPhotosOf(seen);
+    await press('Mark loaded');
+    await waitFor(() => expect(photoDisk.photos.size).toBe(0));
+    expect(bodiesOf(`PATCH /transports/${seen.id}`)).toMatchObject(
+      [1, 2].map((version) => ({ version, proof: { photo_ids: [photo.id] } })),
+    );
+  });
+});
+
+test("a busy carrier's Home shows each job to confirm, once, though it is due after the first page", async () => {
+  const confirmed = transportOf(10001);
+  const [soon, farOff] = [10002, 10040].map((serial) =>
+    transportOf(serial, { actions: ['confirm', 'decline'] }),
+  );
+  standIn.on('GET /transports', ({ params }) => {
+    if (params.to_confirm) return page([soon, farOff]);
+    return params.open ? page([confirmed, soon], { next_cursor: 'more' }) : page([]);
+  });
+  await openApp('/', 'external');
+  await screen.findByRole('button', { name: 'Decline TR-10040' });
+  const numbers = screen.getAllByTestId(/^TR-\d+$/).map(({ props }) => props.testID);
+  expect(numbers).toEqual(['TR-10001', 'TR-10002', 'TR-10040']);
 });
 
 test.each([

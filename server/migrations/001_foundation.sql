@@ -47,7 +47,7 @@ begin
   -- The index gathers every match before it gives the first, so a sample rules out the commonest phrases.
   execute format(
     'select count(*) filter (where search_key like $2) >= 8 from (select search_key from %I
-      where org_id = ($1)[1] and deleted_at is null order by %I desc limit 200) latest',
+      where org_id = ($1)[1] and deleted_at is null order by %I desc limit 400) latest',
     source, case source when 'transport' then 'window_start' else 'created_at' end
   ) into is_common using my_owners(), pattern;
   if is_common then

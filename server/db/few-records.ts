@@ -39,13 +39,24 @@ function idsWithin(table: TiedTable, reach: Reach): RawBuilder<unknown> {
   return sql.join(lookups, sql` union all `);
 }
 
-async function isFew({ db, actor }: Tx, table: TiedTable, reach: Reach): Promise<boolean> {
-  const key = [actor.id, table, reach].join();
+async function isFew({ db, actor }: Tx, table: TiedTable, reach: Reach, most: number): Promise<boolean> {
+  if (reach.length === 0) return false;
+  const key = [actor.id, table, reach, most].join();
   const hint = holdsFew.get(key);
   if (hint !== undefined) return hint;
-  const { rows } = await sql`${idsWithin(table, reach)} offset ${sql.lit(FEW_RECORDS)} limit 1`.execute(db);
+  const { rows } = await sql`${idsWithin(table, reach)} offset ${sql.lit(most)} limit 1`.execute(db);
   holdsFew.set(key, rows.length === 0);
   return rows.length === 0;
+}
+
+/** A query for the ids of the live records that this user can read, unless there are more than `most`. */
+export async function ownIdsIfFew(
+  tx: Tx,
+  table: TiedTable,
+  most: number = FEW_RECORDS,
+): Promise<RawBuilder<unknown> | undefined> {
+  const reach = ownReach(tx.actor, TIES[table]);
+  return (await isFew(tx, table, reach, most)) ? idsWithin(table, reach) : undefined;
 }
 
 /**
@@ -56,7 +67,7 @@ async function isFew({ db, actor }: Tx, table: TiedTable, reach: Reach): Promise
 export async function gatheredIfFew(tx: Tx, table: TiedTable, yardId?: string): Promise<RawBuilder<boolean>> {
   const ties = TIES[table];
   for (const reach of [ownReach(tx.actor, ties), yardId ? tie(ties.yard, [yardId]) : []]) {
-    if (reach.length > 0 && (await isFew(tx, table, reach))) {
+    if (await isFew(tx, table, reach, FEW_RECORDS)) {
       return sql`${sql.ref(`${table}.id`)} = any (array(${idsWithin(table, reach)}))`;
     }
   }

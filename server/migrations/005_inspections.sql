@@ -1,13 +1,12 @@
--- Whether the vehicle is one that the caller can read, or is on an open pickup to one of their locations.
--- It runs under the caller's own policies.
-create function is_in_my_care(car uuid) returns boolean language plpgsql stable as $$
+-- A vehicle is in the caller's care if they can read it, or if it is on an open pickup to one of their locations.
+-- The function runs under the caller's own policies.
+create function vehicles_due_at_my_yards() returns setof uuid language plpgsql stable rows 50 as $$
 begin
-  return exists (select from vehicle where id = car) or exists (
-    select from transport
-    where vehicle_id = car and type = 'pickup' and status in ('requested', 'scheduled', 'in_transit')
-      and to_location_id = any (my_locations()) and my_role() = 'employee'
-  );
+  return query select vehicle_id from transport
+    where type = 'pickup' and is_open and deleted_at is null
+      and to_location_id = any (my_locations()) and my_role() = 'employee';
 end $$;
+create index on transport (to_location_id) where type = 'pickup' and is_open and deleted_at is null;
 
 create table inspection (
   id uuid primary key,
@@ -49,8 +48,14 @@ alter table inspection enable row level security;
 grant select on inspection to yardline_user;
 grant update (deleted_at) on inspection to yardline_staff;
 grant select, insert, update (odometer_doubted) on inspection to yardline_effects;
+-- `offset 0` has each row ask for its own vehicle, where the planner would gather the whole fleet first.
 create policy in_care on inspection for select to yardline_staff, yardline_employee
-  using (org_id = (select my_org()) and ((select i_am_admin()) or (deleted_at is null and is_in_my_care(vehicle_id))));
+  using (
+    org_id = (select my_org()) and ((select i_am_admin()) or (deleted_at is null and (
+      exists (select from vehicle where vehicle.id = inspection.vehicle_id offset 0)
+      or vehicle_id in (select vehicles_due_at_my_yards())
+    )))
+  );
 create policy admin_deletes on inspection for update to yardline_staff
   using (org_id = (select my_org()) and (select i_am_admin()));
 create policy effects on inspection to yardline_effects using (org_id = (select effects_org()));
@@ -98,7 +103,10 @@ grant select, insert, update (inspection_id, deleted_at) on photo to yardline_ef
 create policy in_care on photo for select to yardline_staff, yardline_employee
   using (
     org_id = (select my_org()) and deleted_at is null
-    and case when transport_id is null then is_in_my_care(vehicle_id) else can_read_transport(transport_id) end
+    and case when transport_id is not null then can_read_transport(transport_id) else
+      exists (select from vehicle where vehicle.id = photo.vehicle_id offset 0)
+      or vehicle_id in (select vehicles_due_at_my_yards())
+    end
   );
 create policy own_proofs on photo for select to yardline_external
   using (

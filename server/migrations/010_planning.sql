@@ -14,6 +14,7 @@ alter table appointment alter org_id set (n_distinct = 1);
 -- Likewise, a yard holds a fair share of its own organisation's records, however many yards there are in all.
 alter table vehicle alter location_id set (n_distinct = 4);
 alter table transport alter from_location_id set (n_distinct = 4), alter to_location_id set (n_distinct = 4);
+alter table inspection alter location_id set (n_distinct = 4), alter inspector_id set (n_distinct = 10);
 alter table work_order alter location_id set (n_distinct = 4), alter assignee_user_id set (n_distinct = 10);
 alter table appointment alter location_id set (n_distinct = 4);
 

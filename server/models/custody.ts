@@ -6,8 +6,10 @@ import { vehicleEvents } from './vehicle-state';
 
 /** Whether the caller may read this vehicle's inspections and photos now. */
 export async function isInCare({ db }: Tx, vehicleId: string): Promise<boolean> {
-  const { rows } = await sql<{ in_care: boolean }>`select is_in_my_care(${vehicleId}) as in_care`.execute(db);
-  return rows[0]?.in_care === true;
+  const { rows } = await sql`
+    select from (select id from vehicle union all select vehicles_due_at_my_yards()) as in_care
+    where id = ${vehicleId} limit 1`.execute(db);
+  return rows.length > 0;
 }
 
 /** Null for a vehicle of another organisation. Needs the effects role. */

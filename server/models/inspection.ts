@@ -3,9 +3,9 @@ import type { Page } from '@yardline/domain/fields';
 import type { Inspection, InspectionQuery, PreviousInspection } from '@yardline/domain/inspection';
 import { LIMITS } from '@yardline/domain/limits';
 import type { Photo } from '@yardline/domain/photo';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf, onlyIf } from '../db/expressions';
-import { gatheredIfFew } from '../db/few-records';
+import { ownIdsIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
@@ -87,18 +87,15 @@ export async function readInspection(tx: Tx, id: string): Promise<Inspection> {
   return found(await findInspection(tx, id), 'Inspection');
 }
 
-/** The vehicles of an employee who has so few that walking the whole organisation's inspections would be slow. */
-async function fewVehiclesInCare(tx: Tx, filters: InspectionQuery): Promise<string[] | undefined> {
-  const { db, actor } = tx;
-  if (actor.role !== 'employee' || filters.vehicle_id) return undefined;
+/** Gathers the vehicles of an employee who has so few that walking the organisation's inspections would be slow. */
+async function gatheredByVehicle(tx: Tx, filters: InspectionQuery): Promise<RawBuilder<boolean>> {
+  if (filters.vehicle_id || filters.transport_id) return sql.lit(true);
   // Of another yard's or person's inspections, hardly any may be theirs to read.
-  const few = filters.location_id || filters.inspector_id ? LIMITS.yardVehicles : FEW_VEHICLES;
-  const { rows } = await sql<{ id: string }>`
-    select id from vehicle where ${await gatheredIfFew(tx, 'vehicle')}
-    union all
-    select vehicle_id from transport where is_open and to_location_id = any(${actor.location_ids})
-    limit ${sql.lit(few + 1)}`.execute(db);
-  return rows.length > few ? undefined : rows.map(({ id }) => id);
+  const most = filters.location_id || filters.inspector_id ? LIMITS.yardVehicles : FEW_VEHICLES;
+  const ids = await ownIdsIfFew(tx, 'vehicle', most);
+  return ids
+    ? sql`vehicle_id = any (array(${ids} union all select vehicles_due_at_my_yards()))`
+    : sql.lit(true);
 }
 
 /** Latest first. `q` searches the vehicle's plate, VIN, make and model. */
@@ -108,8 +105,7 @@ export async function listInspections(tx: Tx, filters: InspectionQuery): Promise
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
-  const few = await fewVehiclesInCare(tx, filters);
-  if (few) query = query.where(isAnyOf('vehicle_id', few));
+  query = query.where(await gatheredByVehicle(tx, filters));
   if (filters.q) {
     const matching = tx.db.selectFrom('vehicle').select('vehicle.id');
     query = query.where('vehicle_id', 'in', matching.where(await searchCondition(tx, 'vehicle', filters.q)));

@@ -2,8 +2,8 @@ import type { Page, PageQuery } from '@yardline/domain/fields';
 import { MOST_STAGES, type Stage, type StageInput, type StagePatch } from '@yardline/domain/stage';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../db/create-once';
-import { cappedCount, isAnyOf, mentions } from '../db/expressions';
-import { gatheredIfFew } from '../db/few-records';
+import { cappedCount, isAnyOf, mentions, oftenTrue } from '../db/expressions';
+import { ownIdsIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
@@ -15,13 +15,11 @@ function liveStages({ db }: Tx): SelectQueryBuilder<DB, 'stage', Pick<Stage, 'id
 }
 
 async function stages(tx: Tx): Promise<SelectQueryBuilder<DB, 'stage', Stage>> {
-  const isInReach = await gatheredIfFew(tx, 'vehicle');
+  const isAtStage = sql<boolean>`stage_id = stage.id`;
+  const few = await ownIdsIfFew(tx, 'vehicle');
+  const isHeld = few ? sql<boolean>`vehicle.id = any (array(${few})) and ${oftenTrue(isAtStage)}` : isAtStage;
   return liveStages(tx).select((eb) => {
-    const held = eb
-      .selectFrom('vehicle')
-      .whereRef('stage_id', '=', 'stage.id')
-      .where('vehicle.deleted_at', 'is', null)
-      .where(isInReach);
+    const held = eb.selectFrom('vehicle').where('vehicle.deleted_at', 'is', null).where(isHeld);
     return ['org_id', 'position', cappedCount(held).as('vehicle_count')];
   });
 }

@@ -11,10 +11,8 @@ import {
   type QueryResult,
 } from 'kysely';
 import type pg from 'pg';
-import { Batch, type Outcome } from './batch';
 import { isDatabaseError } from './database-error';
 import type { DatabaseRole } from './roles';
-import { rowReader, type RowReader } from './rows';
 import type { DB } from './tables';
 
 /** Each connection keeps a plan for every named statement, so their number is bounded. */
@@ -29,9 +27,6 @@ function statementName(role: DatabaseRole, text: string): string | undefined {
   // A plan has its role's policies built in, and would be made anew at each change of role.
   return number === undefined ? undefined : `${role}_${number}`;
 }
-
-/** By name, the statements that each client has run before. */
-const knownStatements = new WeakMap<pg.ClientBase, Map<string | undefined, RowReader>>();
 
 /** A statement that was sent behind a failing one fails too, and must not be the error that gets reported. */
 async function afterItsCause(error: unknown): Promise<never> {
@@ -57,13 +52,10 @@ const alreadyOpen = (): Promise<void> => Promise.reject(new Error('The transacti
 export class TransactionConnection implements DatabaseConnection {
   readonly db: Kysely<DB>;
   role: DatabaseRole = 'yardline_rest';
-  private readonly known: Map<string | undefined, RowReader>;
-  private batch: Batch | undefined;
-  private hasEnded = false;
+  private client: pg.ClientBase | undefined;
 
-  constructor(private readonly client: pg.ClientBase) {
-    this.known = knownStatements.get(client) ?? new Map();
-    knownStatements.set(client, this.known);
+  constructor(client: pg.ClientBase) {
+    this.client = client;
     const driver: Driver = {
       init: nothing,
       acquireConnection: () => Promise.resolve(this),
@@ -83,38 +75,17 @@ export class TransactionConnection implements DatabaseConnection {
     });
   }
 
-  async query<Row>(text: string, values: readonly unknown[] = []): Promise<QueryResult<Row>> {
-    if (this.hasEnded) throw new Error('The transaction has ended');
-    const name = statementName(this.role, text);
-    const readRow = this.known.get(name);
-    const sent =
-      name && readRow ? this.openBatch().add(name, values, readRow) : this.prepare(name, text, values);
-    const { rows, rowCount } = await sent.catch(afterItsCause);
-    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
-  }
-
-  private async prepare(
-    name: string | undefined,
-    text: string,
-    values: readonly unknown[],
-  ): Promise<Outcome> {
-    this.sendBatch();
-    const result = await this.client.query({ name, text, values: [...values] });
-    if (name) this.known.set(name, rowReader(result.fields));
-    return result;
-  }
-
-  /** A batch leaves once all the code that can go on without an answer has had its turn. */
-  private openBatch(): Batch {
-    if (!this.batch) process.nextTick(() => this.sendBatch());
-    return (this.batch ??= new Batch());
-  }
-
-  private sendBatch(): void {
-    if (!this.batch) return;
+  async query<Row>(text: string, values: readonly unknown[]): Promise<QueryResult<Row>> {
+    if (!this.client) throw new Error('The transaction has ended');
     gatherWrites(this.client);
-    this.client.query(this.batch);
-    this.batch = undefined;
+    const result = await this.client
+      .query({
+        name: statementName(this.role, text),
+        text,
+        values: [...values],
+      })
+      .catch(afterItsCause);
+    return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
 
   executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
@@ -127,7 +98,6 @@ export class TransactionConnection implements DatabaseConnection {
 
   /** The client goes to someone else next, so a query that comes late must not reach it. */
   end(): void {
-    this.sendBatch();
-    this.hasEnded = true;
+    this.client = undefined;
   }
 }

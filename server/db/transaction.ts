@@ -102,9 +102,10 @@ async function inTransaction<Result>(
   const client = await pool.connect();
   const connection = new TransactionConnection(client);
   try {
-    // The first statement shares a round trip with `begin`.
+    gatherWrites(client);
+    // The client pipelines, so the first statement shares a round trip with `begin`.
     const [, result] = await Promise.all([
-      connection.query(mode === 'read' ? 'begin read only' : 'begin'),
+      client.query(mode === 'read' ? 'begin read only' : 'begin'),
       work(connection),
     ]);
     connection.end();
@@ -176,7 +177,7 @@ export function transactAsAccounts<Result>(
   work: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(pool, 'write', async (connection) => {
-    await connection.query('set local role yardline_accounts');
+    await connection.query('set local role yardline_accounts', []);
     connection.role = 'yardline_accounts';
     return work(connection.db);
   });

@@ -44,21 +44,26 @@ begin
   if source not in ('vehicle', 'transport', 'work_order', 'quote', 'invoice') or needle = '' then
     return null;
   end if;
-  -- The index gathers every match before it gives the first, so a sample rules out the commonest phrases.
+  -- The index gathers every match before it gives the first, so a sample of some 1,000 records rules out a phrase
+  -- that 1% of them hold. It spans all history: the start of today's numbers is common only among the latest.
+  -- A phrase that is common for others alone still takes the index, unless the caller has fewer records than that.
   execute format(
-    'select count(*) filter (where search_key like $2) >= 8 from (select search_key from %I
-      where org_id = ($1)[1] and deleted_at is null order by %I desc limit 400) latest',
-    source, case source when 'transport' then 'window_start' else 'created_at' end
-  ) into is_common using my_owners(), pattern;
+    'select hits >= 10 and (own_hits > 0 or hits > own) from (
+      select count(*) filter (where is_hit) as hits, count(*) filter (where is_own) as own,
+        count(*) filter (where is_hit and is_own) as own_hits
+      from (select strpos(search_key, $2) > 0 as is_hit, org_id = any($1) as is_own
+        from %I tablesample system ($3) repeatable (0) offset 0) sample) counts', source
+  ) into is_common
+  using my_owners(), needle, (select 100 * 1000 / greatest(reltuples, 1000) from pg_class where oid = source::regclass);
   if is_common then
     return null;
   end if;
   execute format(
-    'select array(select id from %I where org_id = any($1) and %s limit 501)',
+    'select array(select id from %I where org_id = any($1) and %s limit 1001)',
     source, case when needle ~ '[[:alnum:]]{3}' then 'search_key like $2'
       else 'short_grams(search_key) collate "C" @> $3 and strpos(search_key, $4) > 0' end
   ) into found_ids using my_owners(), pattern, short_grams(needle), needle;
-  return case when cardinality(found_ids) <= 500 then found_ids end;
+  return case when cardinality(found_ids) <= 1000 then found_ids end;
 end $$;
 revoke all on function search_candidates from public;
 grant execute on function search_candidates to yardline_user;

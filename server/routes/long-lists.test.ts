@@ -35,6 +35,21 @@ test('a yard lists all of its vehicles and no others, whether it was last seen s
   expect(await vinsOf(southEmployee, `&location_id=${north.id}`)).toEqual([]);
 });
 
+test('a search finds every match, whether its phrase is rare, common or common only for others', async () => {
+  const [large, small] = [await server.addOwner(), await server.addOwner()];
+  const plates = Array.from({ length: 1300 }, (_, index) => `QK${1000 + index}`);
+  for (const [owner, own] of [
+    [large, plates],
+    [small, plates.slice(-2)],
+  ] as const) {
+    await importCsv(owner, ['vin,plate', ...own.map((plate) => `${nextVin()},${plate}`)].join('\n'));
+    for (const q of ['qk', 'k2', 'qk1', 'qk22', 'qk229', 'qk2299', 'qk3']) {
+      const found = (await pagesOf(owner, `/vehicles?limit=200&q=${q}`)).flat().map(({ plate }) => plate);
+      expect(found.sort(), q).toEqual(own.filter((plate) => plate.toLowerCase().includes(q)));
+    }
+  }
+});
+
 describe('a history of several weeks', async () => {
   const { admin, planner, employee, orgId, addVehicle } = await server.addCompany();
   const ids = [];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, pageQuery } from './fields';
+import { idField, instantSchema, pageQuery } from './fields';
 
 export const TARGET_TYPES = ['vehicle', 'transport', 'order', 'quote', 'invoice'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
@@ -25,8 +25,8 @@ export const activitySchema = z.object({
   changes: z.array(changeSchema),
   note: z.string().nullable(),
   /** When it happened, which is earlier than `created_at` for a late tap or an offline inspection. */
-  occurred_at: z.string(),
-  created_at: z.string(),
+  occurred_at: instantSchema,
+  created_at: instantSchema,
 });
 export type Activity = z.infer<typeof activitySchema>;
 

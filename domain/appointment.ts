@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, instantField, pageQuery, requiredText } from './fields';
+import { idField, instantField, instantSchema, pageQuery, requiredText } from './fields';
 
 export const APPOINTMENT_KINDS = ['appointment', 'task'] as const;
 export type AppointmentKind = (typeof APPOINTMENT_KINDS)[number];
@@ -17,8 +17,8 @@ export const appointmentSchema = z.object({
   org_id: z.string(),
   title: z.string(),
   kind: z.enum(APPOINTMENT_KINDS),
-  start: z.string(),
-  end: z.string(),
+  start: instantSchema,
+  end: instantSchema,
   user_id: z.string().nullable(),
   location_id: z.string().nullable(),
   vehicle_id: z.string().nullable(),

@@ -45,6 +45,9 @@ export const instantField = z.iso
   .refine(isThisEra, { error: OUT_OF_ERA, abort: true })
   .overwrite((iso) => new Date(iso).toISOString());
 
+/** A moment in an answer: in UTC, to the millisecond. */
+export const instantSchema = z.string().meta({ format: 'date-time' });
+
 export const dayField = z.iso.date('Enter a date as YYYY-MM-DD').refine(isThisEra, OUT_OF_ERA);
 
 export const emailField = z

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { pageQuery } from './fields';
+import { instantSchema, pageQuery } from './fields';
 import { LIMITS } from './limits';
 
 export const IMPORT_FIELD_LABELS = {
@@ -54,7 +54,7 @@ export const importSummarySchema = z.object({
   row_count: z.number(),
   valid_count: z.number(),
   inserted_count: z.number(),
-  created_at: z.string(),
+  created_at: instantSchema,
 });
 export type ImportSummary = z.infer<typeof importSummarySchema>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { comparisonSchema } from './comparison';
-import { idField, instantField, pageQuery, wholeNumber } from './fields';
+import { idField, instantField, instantSchema, pageQuery, wholeNumber } from './fields';
 import { damageField, findingsSchema, itemsField } from './findings';
 import type { Rating } from './findings';
 import { LIMITS } from './limits';
@@ -78,7 +78,7 @@ export type InspectionReceipt = z.infer<typeof inspectionReceiptSchema>;
 export const previousInspectionSchema = findingsSchema.extend({
   id: z.string(),
   kind: z.enum(INSPECTION_KINDS),
-  performed_at: z.string(),
+  performed_at: instantSchema,
   photo_ids: z.array(z.string()),
 });
 export type PreviousInspection = z.infer<typeof previousInspectionSchema>;
@@ -103,7 +103,7 @@ export const inspectionSchema = previousInspectionSchema.extend({
   previous: previousInspectionSchema.nullable(),
   comparison: comparisonSchema.nullable(),
   /** When the server received it. */
-  created_at: z.string(),
+  created_at: instantSchema,
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, numberParam, pageQuery, requiredText } from './fields';
+import { idField, instantSchema, numberParam, pageQuery, requiredText } from './fields';
 import { orderPaperSchema } from './order';
 import { may, type Role } from './permissions';
 import { linesField, pricedSchema, vatField } from './pricing';
@@ -47,8 +47,8 @@ export const invoiceSchema = orderPaperSchema.extend({
   recipient_org_id: z.string(),
   recipient_name: z.string(),
   status: z.enum(INVOICE_STATUSES),
-  sent_at: z.string().nullable(),
-  paid_at: z.string().nullable(),
+  sent_at: instantSchema.nullable(),
+  paid_at: instantSchema.nullable(),
   actions: z.array(z.enum(INVOICE_ACTIONS)),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;

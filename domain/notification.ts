@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { TARGET_TYPES } from './activity';
-import { flagParam, idField, pageOf, pageQuery } from './fields';
+import { flagParam, idField, instantSchema, pageOf, pageQuery } from './fields';
 
 /** What a user can mute. New orders and quotes notify regardless. */
 export const NOTICE_TOPICS = ['vehicles', 'transports', 'orders', 'invoices'] as const;
@@ -12,8 +12,8 @@ export const notificationSchema = z.object({
   /** Null when the record is no longer the user's to open. */
   target_type: z.enum(TARGET_TYPES).nullable(),
   target_id: z.string().nullable(),
-  read_at: z.string().nullable(),
-  created_at: z.string(),
+  read_at: instantSchema.nullable(),
+  created_at: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
 

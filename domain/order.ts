@@ -3,6 +3,7 @@ import {
   dayField,
   flagParam,
   idField,
+  instantSchema,
   numberParam,
   pageQuery,
   requiredText,
@@ -121,8 +122,8 @@ const orderRecord = ownedSchema.extend({
   number: z.string(),
   vehicle_id: z.string().nullable(),
   vehicle: vehicleIdentitySchema.nullable(),
-  created_at: z.string(),
-  updated_at: z.string(),
+  created_at: instantSchema,
+  updated_at: instantSchema,
 });
 
 /** A quote or an invoice names its order, also to a reader who may not open that order. */

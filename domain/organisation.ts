@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { emailField, idField, pageQuery, requiredText, textField } from './fields';
+import { emailField, idField, instantSchema, pageQuery, requiredText, textField } from './fields';
 import { zoneField } from './time';
 
 export const PARTNER_TYPES = ['supplier', 'contractor', 'customer'] as const;
@@ -20,7 +20,7 @@ export const organisationSchema = z.object({
   type: z.enum(ORGANISATION_TYPES),
   timezone: z.string(),
   currency: z.string(),
-  created_at: z.string(),
+  created_at: instantSchema,
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 
@@ -46,7 +46,7 @@ export const connectionSchema = z.object({
   name: z.string(),
   type: z.enum(ORGANISATION_TYPES),
   email: z.string(),
-  created_at: z.string(),
+  created_at: instantSchema,
 });
 export type Connection = z.infer<typeof connectionSchema>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, instantField, pageQuery } from './fields';
+import { idField, instantField, instantSchema, pageQuery } from './fields';
 import { LIMITS } from './limits';
 
 export const TOO_MANY_PHOTOS = `An inspection or a proof holds at most ${LIMITS.photosPerRecord} photos`;
@@ -32,8 +32,8 @@ export const photoSchema = photoReceiptSchema.extend({
   height: z.number(),
   /** Of the bytes that `GET /photos/:id` answers. */
   sha256: z.string(),
-  taken_at: z.string(),
-  created_at: z.string(),
+  taken_at: instantSchema,
+  created_at: instantSchema,
 });
 export type Photo = z.infer<typeof photoSchema>;
 

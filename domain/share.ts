@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, pageQuery } from './fields';
+import { idField, instantSchema, pageQuery } from './fields';
 
 const SHAREABLE_TYPES = ['order', 'quote', 'invoice'] as const;
 export type ShareableType = (typeof SHAREABLE_TYPES)[number];
@@ -12,7 +12,7 @@ export const shareSchema = z.object({
   org_id: z.string(),
   org_name: z.string(),
   shared_by: z.string(),
-  created_at: z.string(),
+  created_at: instantSchema,
 });
 export type Share = z.infer<typeof shareSchema>;
 

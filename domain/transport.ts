@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { instantSchema } from './fields';
 import { signOffSchema } from './sign-off';
 import { vehicleIdentitySchema } from './vehicle';
 
@@ -58,7 +59,7 @@ export const SNAG_LABELS: Record<SnagKind, string> = {
 const snagSchema = z.object({
   kind: z.enum(SNAG_KINDS),
   note: z.string().nullable(),
-  reported_at: z.string(),
+  reported_at: instantSchema,
 });
 
 export const HANDOVERS = ['loading', 'delivery'] as const;
@@ -74,7 +75,7 @@ const proofSchema = z.object({
   /** Those of `photo_ids` that are still on a phone. */
   missing_photo_ids: z.array(z.string()),
   recorded_by_name: z.string(),
-  created_at: z.string(),
+  created_at: instantSchema,
 });
 export type Proof = z.infer<typeof proofSchema>;
 
@@ -101,24 +102,24 @@ export const transportSchema = z.object({
   to_location_name: z.string().nullable(),
   to_contact_name: z.string().nullable(),
   to_contact_phone: z.string().nullable(),
-  window_start: z.string(),
-  window_end: z.string(),
+  window_start: instantSchema,
+  window_end: instantSchema,
   notes: z.string().nullable(),
   /** Null on a scheduled transport means the owner's own driver. */
   carrier_org_id: z.string().nullable(),
   carrier_name: z.string().nullable(),
-  confirmed_at: z.string().nullable(),
+  confirmed_at: instantSchema.nullable(),
   /** Set from a carrier's refusal until someone else is given the job. */
-  declined_at: z.string().nullable(),
+  declined_at: instantSchema.nullable(),
   decline_reason: z.string().nullable(),
   driver_name: z.string().nullable(),
   driver_phone: z.string().nullable(),
   truck: z.string().nullable(),
-  eta: z.string().nullable(),
-  scheduled_at: z.string().nullable(),
-  loaded_at: z.string().nullable(),
-  delivered_at: z.string().nullable(),
-  cancelled_at: z.string().nullable(),
+  eta: instantSchema.nullable(),
+  scheduled_at: instantSchema.nullable(),
+  loaded_at: instantSchema.nullable(),
+  delivered_at: instantSchema.nullable(),
+  cancelled_at: instantSchema.nullable(),
   cancel_reason: z.string().nullable(),
   /** The latest problem that is not resolved. */
   problem: snagSchema.nullable(),
@@ -126,8 +127,8 @@ export const transportSchema = z.object({
   /** What the caller may do next. */
   actions: z.array(z.enum(TRANSPORT_ACTIONS)),
   version: z.number(),
-  created_at: z.string(),
-  updated_at: z.string(),
+  created_at: instantSchema,
+  updated_at: instantSchema,
 });
 export type Transport = z.infer<typeof transportSchema>;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { instantSchema } from './fields';
 import { findingsSchema } from './findings';
 import { INSPECTION_KINDS } from './inspection';
 import type { InspectionKind } from './inspection';
@@ -21,7 +22,7 @@ export const yardVehicleSchema = vehicleSchema
   })
   .extend({
     /** Its `items` are only those that were not OK. */
-    last_inspection: findingsSchema.extend({ id: z.string(), performed_at: z.string() }).nullable(),
+    last_inspection: findingsSchema.extend({ id: z.string(), performed_at: instantSchema }).nullable(),
   });
 export type YardVehicle = z.infer<typeof yardVehicleSchema>;
 
@@ -33,12 +34,12 @@ export const arrivalSchema = z.object({
   status: z.enum(['requested', 'scheduled', 'in_transit']),
   from_address: z.string(),
   to_location_id: z.string(),
-  window_start: z.string(),
-  window_end: z.string(),
-  eta: z.string().nullable(),
+  window_start: instantSchema,
+  window_end: instantSchema,
+  eta: instantSchema.nullable(),
   carrier_name: z.string().nullable(),
-  scheduled_at: z.string().nullable(),
-  declined_at: z.string().nullable(),
+  scheduled_at: instantSchema.nullable(),
+  declined_at: instantSchema.nullable(),
   suggested_kind: z.enum(INSPECTION_KINDS),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;

@@ -6,6 +6,11 @@ export function jsonb<Value>(value: Value): RawBuilder<Value> {
   return sql`${JSON.stringify(value)}::jsonb`;
 }
 
+/** A moment as the API writes it, for JSON that PostgreSQL builds. Every session's zone is UTC. */
+export function isoMoment(column: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 /** Like `in`, but one statement however many values there are, none included. */
 export function isAnyOf(column: string, values: readonly string[]): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = any(${values})`;

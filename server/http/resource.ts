@@ -2,12 +2,13 @@ import { idParams, pageOf, type Page } from '@yardline/domain/fields';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { Created } from '../db/create-once';
+import type { Listed } from '../db/json-record';
 import type { Tx } from '../db/transaction';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT } from './routes';
 
 interface Resource<Item, Query, Input, Patch> {
   record: z.ZodType<Item>;
-  list: [z.ZodType<Query>, (tx: Tx, query: Query) => Promise<Page<Item>>];
+  list: [z.ZodType<Query>, (tx: Tx, query: Query) => Promise<Page<Listed<Item>>>];
   read?: (tx: Tx, id: string) => Promise<Item>;
   create?: [z.ZodType<Input>, (tx: Tx, input: Input) => Promise<Created<Item>>];
   edit?: [z.ZodType<Patch>, (tx: Tx, id: string, patch: Patch) => Promise<Item>];

@@ -1,7 +1,10 @@
 import type { Page } from '@yardline/domain/fields';
+import { JsonRecord } from '../db/json-record';
 
 const isPage = (answer: unknown): answer is Page<unknown> =>
   answer instanceof Object && 'next_cursor' in answer;
+
+const jsonOf = (item: unknown): string => (item instanceof JsonRecord ? item.json : JSON.stringify(item));
 
 /**
  * An answer as JSON. A page is encoded item by item: as one string, a single `Š` doubles its size in memory, and it
@@ -12,7 +15,7 @@ export function serializeAnswer(answer: unknown): string | Buffer {
   const { items, ...rest } = answer;
   const parts = [
     '{"items":[',
-    ...items.map((item, index) => (index > 0 ? ',' : '') + JSON.stringify(item)),
+    ...items.map((item, index) => (index > 0 ? ',' : '') + jsonOf(item)),
     `],${JSON.stringify(rest).slice(1)}`,
   ];
   return Buffer.concat(parts.map((part) => Buffer.from(part)));

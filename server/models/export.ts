@@ -15,6 +15,7 @@ import {
 import { timeWriter } from '../csv/times';
 import type { Cell } from '../csv/write';
 import { isAnyOf } from '../db/expressions';
+import { decoded, type Listed } from '../db/json-record';
 import type { Tx } from '../db/transaction';
 import { listAppointments } from './appointment';
 import { listInspections } from './inspection';
@@ -42,13 +43,13 @@ export interface Export {
 type Source = (tx: Tx, wording: Wording, cursor?: string) => Promise<ExportPage>;
 
 function source<Item>(
-  list: (tx: Tx, query: PageQuery) => Promise<Page<Item>>,
+  list: (tx: Tx, query: PageQuery) => Promise<Page<Listed<Item>>>,
   columns: Columns<Item>,
 ): Source {
   const cells = Object.values(columns);
   return async (tx, wording, cursor) => {
     const { items, next_cursor } = await list(tx, { limit: PAGE_ROWS, cursor });
-    const rows = items.map((item) => cells.map((cell) => cell(item, wording)));
+    const rows = items.map(decoded).map((item) => cells.map((cell) => cell(item, wording)));
     return { headers: Object.keys(columns), rows, next_cursor };
   };
 }

@@ -4,7 +4,7 @@ import type { Inspection, InspectionQuery, PreviousInspection } from '@yardline/
 import { LIMITS } from '@yardline/domain/limits';
 import type { Photo } from '@yardline/domain/photo';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { isAnyOf, onlyIf } from '../db/expressions';
+import { isAnyOf, isoMoment, onlyIf } from '../db/expressions';
 import { ownIdsIfFew } from '../db/few-records';
 import { paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
@@ -22,7 +22,7 @@ const FEW_VEHICLES = 500;
 const PREVIOUS = sql<PreviousInspection | null>`(
   select json_build_object(
     'id', id, 'kind', kind, 'odometer_km', odometer_km, 'items', items, 'damages', damages, 'photo_ids', photo_ids,
-    'performed_at', to_char(performed_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'performed_at', ${isoMoment('performed_at')}
   )
   from inspection earlier
   where vehicle_id = inspection.vehicle_id and deleted_at is null

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@yardline/domain/fields';
 import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
+import { decoded, type Listed } from '../db/json-record';
 import type { Tx } from '../db/transaction';
 import { listInvoices } from './invoice';
 import { listOrders } from './order';
@@ -9,8 +10,9 @@ import { listVehicles } from './vehicle';
 
 /** Asks each type's own list, so that a search shows exactly what the user would find there. */
 export async function searchEverything(tx: Tx, q: string): Promise<SearchResults> {
-  const found = async <Item>(list: (tx: Tx, query: PageQuery) => Promise<Page<Item>>): Promise<Item[]> =>
-    q ? (await list(tx, { q, limit: RESULTS_PER_TYPE })).items : [];
+  const found = async <Item>(
+    list: (tx: Tx, query: PageQuery) => Promise<Page<Listed<Item>>>,
+  ): Promise<Item[]> => (q ? (await list(tx, { q, limit: RESULTS_PER_TYPE })).items.map(decoded) : []);
   return {
     vehicles: await found(listVehicles),
     orders: await found(listOrders),

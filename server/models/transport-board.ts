@@ -7,11 +7,12 @@ import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
 import { cappedCount } from '../db/expressions';
 import { gatheredIfFew } from '../db/few-records';
+import type { JsonRecord } from '../db/json-record';
 import { paginate, type PageOrder } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { Tx } from '../db/transaction';
 import { awaitsConfirmation, hasAnyFlag } from './transport-flags';
-import { asRows, liveTransports, withActions, type TransportSelection } from './transport-read';
+import { listItem, liveTransports, withFacts, type TransportSelection } from './transport-read';
 
 const EXACT_FILTERS = ['type', 'from_location_id', 'to_location_id', 'carrier_org_id', 'vehicle_id'] as const;
 const PLACE_PARTS = ['address', 'location_id', 'contact_name', 'contact_phone'] as const;
@@ -104,12 +105,19 @@ function directionOf({
     : 'desc';
 }
 
-export async function listTransports(tx: Tx, query: TransportQuery): Promise<Page<Transport>> {
+export async function listTransports(tx: Tx, query: TransportQuery): Promise<Page<JsonRecord<Transport>>> {
   const owners = query.day || query.today !== undefined ? await ownersOf(tx) : [];
   const transports = underPill(await inScope(tx, query), owners, query);
   const order = { by: ['window_start', 'id'], direction: directionOf(query) };
-  const page = await paginate(asRows(transports), order, query);
-  return { ...page, items: page.items.map((row) => withActions(tx, row)) };
+  const rows = withFacts(transports).select([
+    'window_start',
+    'id',
+    'status',
+    'carrier_org_id',
+    'confirmed_at',
+  ]);
+  const page = await paginate(rows, order, query);
+  return { ...page, items: page.items.map((row) => listItem(tx, row)) };
 }
 
 /** Null for a customer, who is never given a transport. */

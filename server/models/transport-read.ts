@@ -1,52 +1,19 @@
-import type { Handover, Proof, Transport, TransportDetail } from '@yardline/domain/transport';
-import { actionsFor } from '@yardline/domain/transport-steps';
-import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import {
+  transportSchema,
+  type Handover,
+  type Proof,
+  type Transport,
+  type TransportDetail,
+} from '@yardline/domain/transport';
+import { actionsFor, type Standing } from '@yardline/domain/transport-steps';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { finderById } from '../db/by-id';
+import { isoMoment } from '../db/expressions';
+import { jsonColumn, JsonRecord } from '../db/json-record';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 import { flagsColumn } from './transport-flags';
-
-const STORED_COLUMNS = [
-  'id',
-  'number',
-  'org_id',
-  'vehicle_id',
-  'vehicle',
-  'type',
-  'status',
-  'from_address',
-  'from_location_id',
-  'from_location_name',
-  'from_contact_name',
-  'from_contact_phone',
-  'to_address',
-  'to_location_id',
-  'to_location_name',
-  'to_contact_name',
-  'to_contact_phone',
-  'window_start',
-  'window_end',
-  'notes',
-  'carrier_org_id',
-  'confirmed_at',
-  'declined_at',
-  'decline_reason',
-  'driver_name',
-  'driver_phone',
-  'truck',
-  'eta',
-  'scheduled_at',
-  'loaded_at',
-  'delivered_at',
-  'cancelled_at',
-  'cancel_reason',
-  'proven',
-  'booked_by',
-  'version',
-  'created_at',
-  'updated_at',
-] as const;
 
 /** A transport as the models work with it. */
 export interface TransportRow extends Omit<Transport, 'actions'> {
@@ -61,35 +28,52 @@ export function liveTransports(tx: Tx): TransportSelection {
 }
 
 // With a limit these stay lookups of their own, which PostgreSQL remembers from one row to the next.
-const owner = sql<Pick<Transport, 'org_name' | 'timezone'>>`(
+const owner = sql`(
   select name as org_name, timezone from organisation where id = transport.org_id limit 1)`;
-const carrier = sql<Pick<Transport, 'carrier_name'>>`(
+const carrier = sql`(
   select name as carrier_name from organisation where id = transport.carrier_org_id limit 1)`;
 
 const latestSnag = sql<Transport['problem']>`case when transport.has_snag then (
-  select json_build_object('kind', kind, 'note', note,
-    'reported_at', to_char(reported_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+  select json_build_object('kind', kind, 'note', note, 'reported_at', ${isoMoment('reported_at')})
   from transport_snag where transport_id = transport.id and resolved_at is null
   order by reported_at desc limit 1) end`;
 
-export function asRows(transports: TransportSelection): TransportSelection<TransportRow> {
+/** All of a transport that is the same at any hour, and whatever its reader may do. */
+const factsSchema = transportSchema.omit({ flags: true, actions: true });
+type Facts = Omit<Transport, 'flags' | 'actions'>;
+
+const FACTS = jsonColumn('transport', factsSchema, {
+  org_name: sql.ref('org_name'),
+  timezone: sql.ref('timezone'),
+  carrier_name: sql.ref('carrier_name'),
+  problem: latestSnag,
+});
+
+interface Selected extends Pick<TransportRow, 'flags' | 'proven'> {
+  json: string;
+}
+
+export function withFacts(transports: TransportSelection): TransportSelection<Selected> {
   return transports
     .leftJoinLateral(owner.as('owner'), (join) => join.onTrue())
     .leftJoinLateral(carrier.as('carrier'), (join) => join.onTrue())
-    .select(STORED_COLUMNS)
-    .select(['org_name', 'timezone', 'carrier_name', latestSnag.as('problem'), flagsColumn().as('flags')])
-    .$narrowType<{ org_name: NotNull; timezone: NotNull }>();
+    .select([FACTS, flagsColumn().as('flags'), 'transport.proven']);
 }
 
-/** Turns the row itself into the answer, since copying its forty fields costs as much as reading them. */
-export function withActions(tx: Tx, row: TransportRow): Transport {
-  const transport: Transport & Partial<TransportRow> = row as TransportRow & Transport;
-  transport.actions = actionsFor(row, tx.actor.role);
-  transport.proven = transport.booked_by = undefined;
-  return transport;
+export function listItem({ actor }: Tx, row: Selected & Standing): JsonRecord<Transport> {
+  return new JsonRecord<Facts>(row.json).with({ flags: row.flags, actions: actionsFor(row, actor.role) });
 }
 
-export const findRow = finderById<TransportRow>((tx, id) => asRows(liveTransports(tx)).where('id', '=', id));
+const findSelected = finderById((tx, id) =>
+  withFacts(liveTransports(tx)).select('booked_by').where('id', '=', id),
+);
+
+export async function findRow(tx: Tx, id: string): Promise<TransportRow | undefined> {
+  const selected = await findSelected(tx, id);
+  if (!selected) return undefined;
+  const { json, ...rest } = selected;
+  return Object.assign(JSON.parse(json) as Facts, rest);
+}
 
 export async function readRow(tx: Tx, id: string): Promise<TransportRow> {
   return found(await findRow(tx, id), 'Transport');
@@ -111,5 +95,7 @@ function readProofs(tx: Tx, id: string): Promise<Proof[]> {
 export async function getTransport(tx: Tx, id: string): Promise<TransportDetail> {
   const row = await readRow(tx, id);
   const proofs = row.proven.length > 0 ? await readProofs(tx, id) : [];
-  return Object.assign(withActions(tx, row), { proofs });
+  // The row itself becomes the answer, since copying its forty fields costs as much as reading them.
+  const actions = actionsFor(row, tx.actor.role);
+  return Object.assign(row, { actions, proofs, proven: undefined, booked_by: undefined });
 }

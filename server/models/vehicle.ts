@@ -1,35 +1,26 @@
 import type { Page } from '@yardline/domain/fields';
 import { may } from '@yardline/domain/permissions';
-import type { Vehicle, VehicleQuery } from '@yardline/domain/vehicle';
+import { vehicleSchema, type Vehicle, type VehicleQuery } from '@yardline/domain/vehicle';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { oftenTrue, onlyIf } from '../db/expressions';
 import { finderById } from '../db/by-id';
 import { gatheredIfFew } from '../db/few-records';
-import { paginate } from '../db/paging';
+import { jsonColumn, JsonRecord } from '../db/json-record';
+import { NEWEST_FIRST, paginate } from '../db/paging';
 import { searchCondition } from '../db/search';
 import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 
-const COLUMNS = [
-  'vehicle.id',
-  'vehicle.org_id',
-  'plate',
-  'vin',
-  'make',
-  'model',
-  'year',
-  'mileage_km',
-  'location_id',
-  'stage_id',
-  'customer_org_id',
-  'status',
-  'cover_photo_id',
-  'version',
-  'created_at',
-  'updated_at',
-  'deleted_at',
-] as const;
+const WITHOUT_PRICES = jsonColumn(
+  'vehicle',
+  vehicleSchema.omit({ purchase_price: true, sale_price: true }),
+  {},
+);
+const WITH_PRICES = jsonColumn('vehicle', vehicleSchema, {
+  purchase_price: sql`purchase_price::text`,
+  sale_price: sql`sale_price::text`,
+});
 
 const EXACT_FILTERS = [
   'status',
@@ -42,19 +33,18 @@ const EXACT_FILTERS = [
 ] as const;
 const MOST_MAKES = 500;
 
-function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', Vehicle> {
-  const query = db.selectFrom('vehicle').select(COLUMNS);
-  if (!may(actor.role, 'readPrices')) return query;
-  return query
-    .leftJoin('vehicle_price', 'vehicle_price.vehicle_id', 'vehicle.id')
-    .select(['purchase_price', 'sale_price']) as SelectQueryBuilder<DB, 'vehicle', Vehicle>;
+function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', { json: string }> {
+  const query = db.selectFrom('vehicle');
+  if (!may(actor.role, 'readPrices')) return query.select(WITHOUT_PRICES);
+  const priced = query.leftJoin('vehicle_price', 'vehicle_price.vehicle_id', 'vehicle.id') as typeof query;
+  return priced.select(WITH_PRICES);
 }
 
-const findVehicle = finderById<Vehicle>((tx, id) => vehicles(tx).where('vehicle.id', '=', id));
+const findVehicle = finderById((tx, id) => vehicles(tx).where('vehicle.id', '=', id));
 
 /** For an admin, this includes a deleted vehicle. */
 export async function readVehicle(tx: Tx, id: string): Promise<Vehicle> {
-  return found(await findVehicle(tx, id), 'Vehicle');
+  return JSON.parse(found(await findVehicle(tx, id), 'Vehicle').json) as Vehicle;
 }
 
 export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Promise<Vehicle> {
@@ -62,7 +52,7 @@ export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Pr
   return found(vehicle.deleted_at && !evenIfDeleted ? null : vehicle, 'Vehicle');
 }
 
-export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<Vehicle>> {
+export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<JsonRecord<Vehicle>>> {
   const { make, model, year_from, year_to, deleted, q } = filters;
   let query = vehicles(tx).where('deleted_at', deleted ? 'is not' : 'is', null);
   query = query.where(onlyIf(tx.actor.role !== 'external'));
@@ -78,7 +68,8 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
   for (const phrase of [q, filters.plate, model]) {
     if (phrase) query = query.where(await searchCondition(tx, 'vehicle', phrase));
   }
-  return paginate(query, { by: ['vehicle.created_at', 'vehicle.id'], direction: 'desc' }, filters);
+  const page = await paginate(query.select(['created_at', 'id']), NEWEST_FIRST, filters);
+  return { ...page, items: page.items.map(({ json }) => new JsonRecord(json)) };
 }
 
 /** Hops along the index from one make to the next, rather than reading every vehicle. */

@@ -73,6 +73,28 @@ test('a list that is filtered by a field holds only the records with that value'
   }
 });
 
+test('a listed record reads as it does alone, whatever its text holds', async () => {
+  const text = 'Š "a" \\ {b}, \u2028 🚗';
+  const window_start = new Date(Math.round(Date.now() / 1000) * 1000 + 3_600_000).toISOString();
+  const vehicle = await addVehicle({ model: text, purchase_price: '1200.5' });
+  const { proofs, ...transport } = await transportsOf(company).book({
+    vehicle_id: vehicle.id,
+    notes: `${text}\n}`,
+    window_start,
+  });
+  expect(vehicle).toMatchObject({ model: text, purchase_price: '1200.50', sale_price: null });
+  expect({ ...transport, proofs }).toMatchObject({
+    notes: `${text}\n}`,
+    window_start,
+    eta: null,
+    proofs: [],
+  });
+  expect(await admin.list(`/vehicles?vin=${vehicle.vin}`)).toEqual([
+    await admin.get(`/vehicles/${vehicle.id}`),
+  ]);
+  expect(await company.planner.list(`/transports?vehicle_id=${vehicle.id}`)).toEqual([transport]);
+});
+
 test('a user reads back their own push token', async () => {
   await supplier.patch('/me', { push_token: 'device-1' });
   expect((await supplier.get('/me')).push_token).toBe('device-1');

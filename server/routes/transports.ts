@@ -1,4 +1,4 @@
-import { idParams, pageOf } from '@yardline/domain/fields';
+import { idParams } from '@yardline/domain/fields';
 import { transportDetailSchema, transportSchema } from '@yardline/domain/transport';
 import {
   boardCountsSchema,
@@ -21,6 +21,7 @@ import {
   transportPatch,
   type BulkOutcome,
 } from '@yardline/domain/transport-input';
+import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { countBoard, listTransports, recentPlaces } from '../models/transport-board';
 import { bookTransport, bookTransports } from '../models/transport-booking';
@@ -43,11 +44,7 @@ const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
 
 export const transportRoutes: Routes = async (app, { media }) => {
-  app.get(
-    '/transports',
-    { schema: { querystring: transportQuery, response: { 200: pageOf(transportSchema) } } },
-    (request) => request.transact((tx) => listTransports(tx, request.query)),
-  );
+  serveResource(app, '/transports', { record: transportSchema, list: [transportQuery, listTransports] });
   app.get(
     '/transports/counts',
     { schema: { querystring: boardQuery, response: { 200: boardCountsSchema } } },

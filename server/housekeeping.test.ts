@@ -4,12 +4,12 @@ import { startHousekeeping } from './housekeeping';
 import { expireQuotes } from './models/quote-expiry';
 import { nextVin } from './testing/company';
 import { csvBody } from './testing/imports';
-import { dayFromNow, noticesAbout, ordersOf } from './testing/orders';
+import { dayFromNow, noticesAbout, offerOf, ordersOf } from './testing/orders';
 import { useServer } from './testing/use-server';
 
 const server = await useServer();
 const company = await server.addCompany();
-const { admin, supplier, rivalSupplier } = company;
+const { admin, employee, supplier, rivalSupplier } = company;
 
 async function round() {
   const errors: unknown[] = [];
@@ -64,6 +64,28 @@ describe('a quote whose last day has passed', () => {
 
     await admin.patch(`/quotes/${rivalQuote.id}`, { status: 'approved' });
     expect((await admin.get(`/quotes/${quote.id}`)).status).toBe('expired');
+  });
+
+  test('can be followed by a new one, though the order has an assignee', async () => {
+    const { order, quote } = await ordersOf(company).contest({ assignee_user_id: employee.user.id });
+    await endOn(quote, dayFromNow(-2));
+    const actions = async () => (await supplier.get(`/work-orders/${order.id}`)).actions;
+    expect(await actions()).toEqual(['submit_quote']);
+    await round();
+    expect(await actions()).toEqual(['submit_quote']);
+    expect((await supplier.post('/quotes', offerOf(order))).status).toBe('submitted');
+  });
+
+  test('cannot be followed by a new one once a rival has won, until its supplier is asked again', async () => {
+    const { contest, ask } = ordersOf(company);
+    const { order, quote, rivalQuote } = await contest();
+    await endOn(quote, dayFromNow(-2));
+    await round();
+    await admin.patch(`/quotes/${rivalQuote.id}`, { status: 'approved' });
+    expect((await supplier.get(`/work-orders/${order.id}`)).actions).toEqual([]);
+    expect((await supplier.try('POST', '/quotes', offerOf(order))).status).toBe(403);
+    await ask(order, supplier);
+    expect((await supplier.post('/quotes', offerOf(order))).status).toBe('submitted');
   });
 
   test('lets the event loop turn before the next one', async () => {

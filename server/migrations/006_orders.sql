@@ -192,6 +192,17 @@ end $$;
 revoke all on function is_assigned_to_me from public;
 grant execute on function is_assigned_to_me to yardline_external;
 
+-- A supplier may not read its rivals' quotes, only ask whether any has won.
+create function is_awarded(job uuid) returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return exists (
+    select from quote where order_id = job and status = 'approved' and deleted_at is null and org_id = any (my_owners())
+  );
+end $$;
+revoke all on function is_awarded from public;
+grant execute on function is_awarded to yardline_external;
+
 -- Insert checks that look the other way. As functions, they are not expanded into the policy that calls them.
 create function i_read_order(job uuid) returns boolean language plpgsql stable as $$
 begin

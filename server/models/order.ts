@@ -53,9 +53,11 @@ function orders({ db, actor }: Tx): Rows {
     sql<string | null>`case when ${IS_MINE} then (select my_org()) end`.as('assignee_org_id'),
     sql<null>`null`.as('assignee_name'),
     // A supplier that was turned down may try again, until the order is given to someone.
+    // One whose quote expired may, until another is approved.
     sql<boolean>`exists (
       select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
-        and (quote.is_undecided or work_order.status = 'open'))`.as('is_asked'),
+        and (quote.is_undecided or work_order.status = 'open'
+          or (quote.status = 'expired' and not is_awarded(order_id))))`.as('is_asked'),
   ]);
 }
 

@@ -80,9 +80,9 @@ describe('a quote whose last day has passed', () => {
     const { contest, ask } = ordersOf(company);
     const { order, quote, rivalQuote } = await contest();
     await endOn(quote, dayFromNow(-2));
-    await round();
     await admin.patch(`/quotes/${rivalQuote.id}`, { status: 'approved' });
     expect((await supplier.get(`/work-orders/${order.id}`)).actions).toEqual([]);
+    await round();
     expect((await supplier.try('POST', '/quotes', offerOf(order))).status).toBe(403);
     await ask(order, supplier);
     expect((await supplier.post('/quotes', offerOf(order))).status).toBe('submitted');

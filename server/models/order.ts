@@ -16,6 +16,7 @@ import type { DB } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { found } from '../problem';
 import { ownerOf, readOwners } from './order-owner';
+import { isExpired, isPending } from './quote';
 
 type Row = Omit<Order, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
   location_id: string | null;
@@ -30,7 +31,7 @@ export interface SeenOrder {
 
 const IS_MINE = sql<boolean>`is_assigned_to_me(work_order.id)`;
 
-function orders({ db, actor }: Tx): Rows {
+function orders({ db, actor }: Tx, owners: Owned[]): Rows {
   const query = db
     .selectFrom('work_order')
     .select(['work_order.id', 'work_order.org_id', 'number', 'vehicle_id', 'vehicle', 'title', 'description'])
@@ -56,8 +57,8 @@ function orders({ db, actor }: Tx): Rows {
     // One whose quote expired may, until another is approved.
     sql<boolean>`exists (
       select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
-        and (quote.is_undecided or work_order.status = 'open'
-          or (quote.status = 'expired' and not is_awarded(order_id))))`.as('is_asked'),
+        and (${isPending(owners)} or work_order.status = 'open'
+          or (${isExpired(owners)} and not is_awarded(order_id))))`.as('is_asked'),
   ]);
 }
 
@@ -76,10 +77,8 @@ function present({ actor }: Tx, owners: Owned[], { location_id, is_asked, ...row
 }
 
 export async function seeOrder(tx: Tx, id: string): Promise<SeenOrder> {
-  const [row, owners] = await Promise.all([
-    orders(tx).where('id', '=', id).executeTakeFirst(),
-    readOwners(tx),
-  ]);
+  const owners = await readOwners(tx);
+  const row = await orders(tx, owners).where('id', '=', id).executeTakeFirst();
   return present(tx, owners, found(row, 'Order'));
 }
 
@@ -99,9 +98,9 @@ export async function involvePartner(tx: Tx, order: Order, partner_org_id: strin
   );
 }
 
-function listed(tx: Tx): Rows {
-  if (tx.actor.role !== 'external') return orders(tx);
-  return orders(tx).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;
+function listed(tx: Tx, owners: Owned[]): Rows {
+  if (tx.actor.role !== 'external') return orders(tx, owners);
+  return orders(tx, owners).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;
 }
 
 export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Order>> {
@@ -111,7 +110,8 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
   if (role === 'external' && (assignee_user_id || assignee_org_id !== org_id)) {
     return { items: [], next_cursor: null };
   }
-  let query = listed(tx).where(await gatheredIfFew(tx, 'work_order'));
+  const owners = await readOwners(tx);
+  let query = listed(tx, owners).where(await gatheredIfFew(tx, 'work_order'));
   for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'due_date'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
@@ -125,14 +125,16 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
   if (filters.number) query = query.where(await numberCondition(tx, 'work_order', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'work_order', q));
   const sorted = role === 'external' ? 'order_partner' : 'work_order';
-  const [page, owners] = await Promise.all([
-    paginate(query, { by: [`${sorted}.created_at`, `${sorted}.id`], direction: 'desc' }, filters),
-    readOwners(tx),
-  ]);
+  const page = await paginate(
+    query,
+    { by: [`${sorted}.created_at`, `${sorted}.id`], direction: 'desc' },
+    filters,
+  );
   return { ...page, items: page.items.map((row) => present(tx, owners, row).order) };
 }
 
 export async function countOpenOrders(tx: Tx): Promise<number> {
-  const count = cappedCount(listed(tx).where('is_open', '=', sql.lit(true)));
+  // Only the columns need the owners, and a count selects none.
+  const count = cappedCount(listed(tx, []).where('is_open', '=', sql.lit(true)));
   return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
 }

@@ -22,10 +22,11 @@ export function hasLapsed(owners: readonly Pick<Owned, 'org_id' | 'timezone'>[])
 }
 
 /** Its first half names an index. */
-const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
+export const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
   sql`(status in ('submitted', 'expired') and (status = 'expired' or ${hasLapsed(owners)}))`;
 
-const isPending = (owners: Owned[]): RawBuilder<boolean> => sql`(is_undecided and not ${hasLapsed(owners)})`;
+export const isPending = (owners: Owned[]): RawBuilder<boolean> =>
+  sql`(is_undecided and not ${hasLapsed(owners)})`;
 
 function quotes({ db }: Tx, owners: Owned[]): Rows {
   return db

@@ -89,6 +89,30 @@ test('a change to several spares the one that a colleague has just edited', asyn
   await expect(page.getByRole('heading', { name: 'Reassigned 1 of 1' })).toBeVisible();
 });
 
+test('a change to several counts as made when it is sent again after its answer was lost', async ({
+  company,
+  open,
+}) => {
+  const { book } = transportsOf(company);
+  const both = [await book({ status: 'scheduled' }), await book({ status: 'scheduled' })];
+  const page = await open(company.planner, '/planning', DESKTOP);
+  async function sendTwice(deed: string, choose = async (): Promise<unknown> => undefined) {
+    for (const { number } of both) await page.getByRole('checkbox', { name: `Select ${number}` }).click();
+    await button(page, `${deed} selected`).click();
+    await choose();
+    await page.route('**/transports/bulk', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, `${deed} 2 transports`).click();
+    await expect(shown(page, /cannot be reached/)).toBeVisible();
+    await button(page, `${deed} 2 transports`).click();
+  }
+
+  await sendTwice('Reassign', () => field(page, 'Carrier').selectOption({ label: 'Rival Freight' }));
+  await expect(page.getByRole('heading', { name: 'Reassigned 2 of 2' })).toBeVisible();
+  await button(page, 'Done').click();
+  await sendTwice('Load');
+  await expect(page.getByRole('heading', { name: 'Loaded 2 of 2' })).toBeVisible();
+});
+
 test('at a desk, nothing floats over the rows, and a mouse reaches the recent places', async ({
   company,
   open,

@@ -13,6 +13,14 @@ export interface Outcome {
   refusal?: string;
 }
 
+/** As after a first try whose answer was lost. The server takes a repeat as no change. */
+function isMade({ status, carrier_org_id }: BulkChange, transport: Transport): boolean {
+  return (
+    (status === undefined || status === transport.status) &&
+    (carrier_org_id === undefined || carrier_org_id === transport.carrier_org_id)
+  );
+}
+
 /** Makes one change to several transports, sparing those that are no longer as the user saw them. */
 export function useBulkEdit(): (seen: Transport[], change: BulkChange) => Promise<Outcome[]> {
   const [edit] = useEditTransportsMutation();
@@ -27,7 +35,7 @@ export function useBulkEdit(): (seen: Transport[], change: BulkChange) => Promis
       const theirs = latest ? transportChanges(before, latest).map(changeInWords) : [];
       if (!latest) outcomes.push({ transport: transport ?? before, refusal: error?.message });
       // A confirmation makes a new version too, but alters nothing that the user's choice rests on.
-      else if (theirs.length === 0) again.push(latest);
+      else if (theirs.length === 0 || isMade(change, latest)) again.push(latest);
       else
         outcomes.push({
           transport: latest,

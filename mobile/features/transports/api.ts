@@ -40,6 +40,7 @@ export const {
   useEditTransportsMutation,
   useReportOnTransportMutation,
   useDeleteTransportMutation,
+  util: transportCache,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     transports: pagedQuery<Transport, Partial<TransportQuery>>(build, '/transports', ['Transport']),

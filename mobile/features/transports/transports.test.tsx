@@ -139,6 +139,23 @@ describe('marking one as loaded with a proof', () => {
     ]);
   });
 
+  test('does not ask about a change that the sheet before it has shown', async () => {
+    holding(seen);
+    await openBoard([seen], 'external');
+    for (const label of ['Mark loaded TR-10001', 'Add signature or photos']) await press(label);
+    await screen.findByText('Add photos');
+    const latest = { ...seen, from_address: 'Kade 22, Rotterdam', version: 2 };
+    holding(latest);
+    standIn.on('GET /transports', page([latest]));
+    await press('Back');
+    await screen.findByText(/Kade 22, Rotterdam/);
+
+    for (const label of ['Mark loaded TR-10001', 'Add signature or photos', 'Mark loaded'])
+      await press(label);
+    expect(bodiesOf(`PATCH /transports/${seen.id}`)).toMatchObject([{ version: 2 }]);
+    await waitFor(() => expect(screen.queryByText('Proof of loading')).toBeNull());
+  });
+
   test('sends the same proof again past a new ETA', async () => {
     await photograph();
     holding({ ...seen, eta: seen.window_end, version: 2 });

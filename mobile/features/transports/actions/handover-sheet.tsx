@@ -7,7 +7,9 @@ import { Button } from '@/components/button';
 import { useSchemaForm, useSubmit } from '@/components/form/use-form';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
+import { useAppDispatch } from '@/store/hooks';
 import { toast } from '@/store/toast';
+import { transportCache } from '../api';
 import { ActualTimeField, actualTimeField } from './actual-time';
 import { HANDOVER_STEPS, proofHref } from './handover';
 import { Subject, type ActionSheetProps } from './subject';
@@ -24,6 +26,7 @@ export function HandoverSheet({
   const { done } = HANDOVER_STEPS[handover];
   const [transport, setTransport] = useState(opened);
   const record = useHandover(handover, setTransport);
+  const dispatch = useAppDispatch();
   const form = useSchemaForm(schema, { occurred_at: null });
   const { field, fieldState } = useController({ control: form.control, name: 'occurred_at' });
 
@@ -35,6 +38,12 @@ export function HandoverSheet({
 
   function addProof(): void {
     onClose();
+    // The proof opens on the cached record, which may be older than what this sheet has shown.
+    dispatch(
+      transportCache.updateQueryData('transport', transport.id, (cached) => {
+        if (cached.version < transport.version) Object.assign(cached, transport);
+      }),
+    );
     const time = field.value ? `&at=${encodeURIComponent(field.value)}` : '';
     router.push(`${proofHref(transport, handover)}${time}` as ReturnType<typeof proofHref>);
   }

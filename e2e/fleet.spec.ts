@@ -93,18 +93,31 @@ test('the list pages, searches and filters', async ({ open, company }) => {
   await expect(shown(page, /^(OLD|NEW)-/)).toHaveText(['OLD-1']);
 });
 
-test('a yard of more than a page scrolls to its end offline', async ({ open, company }) => {
+test('a yard of more than a page scrolls to its end offline, and a search starts at its best match', async ({
+  open,
+  company,
+}) => {
   await company.addVehicle({ plate: 'OLDEST1' });
   for (let added = 0; added < 120; added++) await company.addVehicle();
+  await company.addVehicle({ plate: 'KI100A' });
   const page = await open(company.employee);
   await loseSignal(page);
-  await button(page, 'Return').click();
-  await page.mouse.move(200, 600);
+  async function scrollThenSearch() {
+    await page.mouse.move(200, 600);
+    await expect(async () => {
+      await page.mouse.wheel(0, 4000);
+      await expect(shown(page, 'OLDEST1')).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [100], timeout: 30_000 });
+    // All the others match too, as Kias.
+    await page.getByRole('searchbox').fill('ki');
+    await expect(shown(page, 'KI100A')).toBeInViewport();
+  }
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(shown(page, 'OLDEST1')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [100], timeout: 30_000 });
+  await button(page, 'Return').click();
+  await scrollThenSearch();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await scrollThenSearch();
 });
 
 test('an admin deletes a vehicle, and restores it when its VIN comes back', async ({ open, company }) => {

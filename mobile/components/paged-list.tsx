@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Page } from '@yardline/domain/fields';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { color, size, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
@@ -27,6 +27,8 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** The text of a search box that stays in view. Another one brings the list back to its top. */
+  search?: string;
   columns?: number;
   gap?: number;
   gutter?: number;
@@ -37,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  search,
   columns = 1,
   gap = space.md,
   gutter = space.gutter,
@@ -45,6 +48,8 @@ export function PagedList<Item extends { id: string }>({
   const data = readableData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const [refresh, refreshing] = useAction(async () => query.refetch());
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [search]);
   const cell = { padding: gap / 2 };
   // Being offline has its own banner.
   const failure = data && query.error ? failureOf(query.error) : undefined;
@@ -52,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       key={columns}
+      ref={list}
       data={items}
       numColumns={columns}
       keyExtractor={(item) => item.id}

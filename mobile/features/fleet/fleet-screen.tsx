@@ -69,6 +69,7 @@ export function FleetScreen(): ReactNode {
     >
       <PagedList<TileVehicle>
         query={held && (q !== '' || !vehicles.currentData) ? held : vehicles}
+        search={q}
         columns={Math.max(2, Math.floor(width / TILE_WIDTH))}
         renderItem={(vehicle) => <VehicleTile vehicle={vehicle} />}
         empty={

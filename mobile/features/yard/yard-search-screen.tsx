@@ -68,6 +68,7 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
     >
       <PagedList
         query={list}
+        search={q}
         renderItem={(vehicle) => (
           <FoundVehicle
             vehicle={vehicle}

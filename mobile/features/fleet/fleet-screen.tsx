@@ -21,6 +21,8 @@ const addVehicle = (): void => router.push('/vehicles/new');
 function EmptyFleet(): ReactNode {
   const { role, location_ids } = useProfile();
   const mayImport = useMay('administer');
+  if (role === 'external')
+    return <EmptyState icon="lock-closed-outline" title="Only its owner sees a fleet" />;
   if (role === 'employee' && location_ids.length === 0) {
     return (
       <EmptyState

@@ -88,3 +88,10 @@ test('the filter sheet narrows the list through the picker', async () => {
   expect(await screen.findByText('No vehicle matches')).toBeOnTheScreen();
   expect(standIn.callsTo('GET /vehicles').at(-1).params).toMatchObject({ status: 'returned' });
 });
+
+test('a partner who opens the fleet by its address is not asked to add a vehicle', async () => {
+  standIn.on('GET /vehicles', page([]));
+  await openApp('/fleet', 'external');
+  await screen.findByText('Only its owner sees a fleet');
+  expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+});

@@ -71,7 +71,9 @@ export class DraftEditor {
   /** The proof itself went to the server with its step; only its photos queue. */
   async queueProof(): Promise<void> {
     await this.edit((draft) =>
-      draft.photos.length > 0 ? this.ledger.write(queueItemOf(draft, null)) : this.ledger.remove(draft),
+      draft.photos.length > 0
+        ? this.ledger.write(queueItemOf({ ...draft, vehicle: this.presentVehicle() }, null))
+        : this.ledger.remove(draft),
     );
     this.onQueued();
   }
@@ -80,19 +82,27 @@ export class DraftEditor {
     return this.ledger.inTurn(async () => work(await this.current())).catch(failAsStorageFull);
   }
 
+  /** A draft keeps the vehicle that it was begun for, though its transport may have been given another. */
+  private presentVehicle(): Draft['vehicle'] {
+    const { id, plate, vin } = this.subject.vehicle;
+    return { id, plate, vin };
+  }
+
   /** The stored draft, or a blank one if there is none or another tab has finished it. */
   private async current(): Promise<Draft> {
-    const { slot, title, href, vehicle, transport_id = null } = this.subject;
+    const { slot, title, href, transport_id = null } = this.subject;
     const known = draftsOf(this.ledger, this.author.id).find((draft) => draft.slot === slot);
     const stored = known && (await this.ledger.read(known.id));
-    const { id, form, photos } =
-      stored?.stage === 'draft' ? stored : { id: this.ports.newId(), form: null, photos: [] };
+    const { id, vehicle, form, photos } =
+      stored?.stage === 'draft'
+        ? stored
+        : { id: this.ports.newId(), vehicle: this.presentVehicle(), form: null, photos: [] };
     return {
       format: FORMAT,
       stage: 'draft',
       id,
       author: this.author,
-      vehicle: { id: vehicle.id, plate: vehicle.plate, vin: vehicle.vin },
+      vehicle,
       title,
       transport_id,
       slot,

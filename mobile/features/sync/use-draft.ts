@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { DraftEditor, DraftSubject, InspectionAnswers } from '@/outbox/draft-editor';
-import type { DraftPhoto } from '@/outbox/entry';
+import type { Draft, DraftPhoto } from '@/outbox/entry';
 import { failureOf } from '@/store/failure';
 import { useAppSelector } from '@/store/hooks';
 import { outbox } from './outbox';
@@ -17,6 +17,8 @@ export interface DraftHandle<Form> extends DraftPhotos {
   ready: boolean;
   /** Nothing is stored before the first change or photo. */
   exists: boolean;
+  /** The vehicle that it was begun for, if its subject has another by now. */
+  formerVehicle: Draft['vehicle'] | undefined;
   form: Form;
   change: (change: Partial<Form> | ((form: Form) => Form)) => void;
   /** Why the last change is not in storage. */
@@ -76,6 +78,7 @@ export function useDraft<Form extends object>(subject: DraftSubject, initial: Fo
   return {
     ready,
     exists: stored !== undefined,
+    formerVehicle: stored?.vehicle.id === subject.vehicle.id ? undefined : stored?.vehicle,
     form,
     change,
     error,

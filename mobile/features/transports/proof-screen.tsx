@@ -22,7 +22,7 @@ import { toast } from '@/store/toast';
 import { ActualTimeField, actualTimeField, type ActualTime } from './actions/actual-time';
 import { HANDOVER_STEPS, proofHref, proofSlot } from './actions/handover';
 import { Subject } from './actions/subject';
-import { useHandover } from './actions/use-handover';
+import { demandAsSeen, useHandover } from './actions/use-handover';
 import { useReportOnTransportMutation, useTransportQuery } from './api';
 
 interface ProofValues {
@@ -55,9 +55,11 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
     },
     { occurred_at: null, signature: null, odometer_km: null, note: '' },
   );
-  // A change counts from when the form opened: a poll may bring one in while the camera hides it.
-  const [seen, setSeen] = useState<Transport>(transport);
-  const record = useHandover(handover, setSeen);
+  // A change counts from when the form or its draft was begun: a poll may bring one in while the camera hides it.
+  const [opened] = useState(transport);
+  const [told, setTold] = useState<Transport>();
+  const seen = told ?? { ...opened, vehicle: { ...opened.vehicle, ...draft.formerVehicle } };
+  const record = useHandover(handover, setTold);
   const [report] = useReportOnTransportMutation();
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [failure, setFailure] = useState<string>();
@@ -95,8 +97,10 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
       const { occurred_at, ...proof } = data;
       const isEmpty = !proof.signature && proof.odometer_km === null && !proof.note && photo_ids.length === 0;
       if (hasHappened && isEmpty) return refuse('Add a signature, a photo, a reading or a note first.');
+      setTold(transport);
+      demandAsSeen(seen, transport);
       if (hasHappened) await report({ id, path: 'proofs', body: { ...proof, handover } }).unwrap();
-      else await record(seen, { occurred_at, proof });
+      else await record(transport, { occurred_at, proof });
       await (draft.exists ? draft.queueProof() : undefined);
       toast.success(hasHappened ? 'Proof saved' : `${number} ${done}`);
       goBack(detail);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { choose, press } from '@/testing/controls';
 import { photoDisk } from '@/testing/photo-device';
 import { idOf, northYard, transportOf, vehicleOf } from '@/testing/records';
@@ -6,6 +6,7 @@ import { openApp } from '@/testing/render';
 import { page, refusal, standIn } from '@/testing/stand-in';
 
 const STALE = refusal('stale_version', 'Someone else has changed this transport since you opened it');
+const LOADED = { status: 'in_transit', loaded_at: '2026-03-01T09:00:00.000Z' };
 const bodiesOf = (route) => standIn.callsTo(route).map(({ body }) => body);
 
 async function openBoard(transports, role = 'planner') {
@@ -87,6 +88,15 @@ describe('marking one as loaded', () => {
     expect(await screen.findByText('TR-10001 loaded')).toBeOnTheScreen();
   });
 
+  test('says so when a colleague’s time stands instead of the one given', async () => {
+    holding(seen);
+    await openApp(`/transports/${seen.id}/proof?handover=loading&at=2026-03-01T08:00:00.000Z`, 'external');
+    await screen.findByRole('button', { name: 'Discard proof' });
+    holding({ ...seen, ...LOADED, version: 2 });
+    await press('Mark loaded');
+    expect(await screen.findByText(/already marked loaded on Sun 1 Mar/)).toBeOnTheScreen();
+  });
+
   test('shows a refusal in the sheet, which stays open', async () => {
     standIn.on(`PATCH /transports/${seen.id}`, refusal('conflict', 'KX482P is in transit on TR-10000'));
     await openBoard([seen], 'employee');
@@ -115,16 +125,38 @@ describe('marking one as loaded with a proof', () => {
     return { id, uploads: () => standIn.callsTo(route) };
   }
 
+  const swapped = {
+    ...seen,
+    vehicle_id: idOf(77),
+    vehicle: { ...seen.vehicle, plate: 'ZT900B' },
+    version: 2,
+  };
+
+  test.each([
+    ['Mark loaded', swapped],
+    ['Save proof', { ...swapped, ...LOADED }],
+  ])('"%s" asks first when the draft was begun for another vehicle', async (save, latest) => {
+    await photograph();
+    await screen.unmountAsync();
+    holding(latest);
+    standIn.on(`POST /transports/${seen.id}/proofs`, latest);
+    const photo = takingPhotosOf(latest);
+    await openApp(`/transports/${seen.id}/proof?handover=loading`, 'external');
+    await screen.findByRole('button', { name: 'Enlarge photo 1' });
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Two keys');
+    await press(save);
+    await screen.findByText(/Vehicle: KX482P → ZT900B/);
+    expect(photo.uploads()).toHaveLength(0);
+
+    await press(save);
+    await waitFor(() => expect(photoDisk.photos.size).toBe(0));
+    expect(photo.uploads()).toHaveLength(1);
+  });
+
   test('asks again when the vehicle has been swapped, and keeps the photo for that', async () => {
     await photograph();
-    const latest = {
-      ...seen,
-      vehicle_id: idOf(77),
-      vehicle: { ...seen.vehicle, plate: 'ZT900B' },
-      version: 2,
-    };
-    holding(latest);
-    const photo = takingPhotosOf(latest);
+    holding(swapped);
+    const photo = takingPhotosOf(swapped);
     await press('Mark loaded');
     await screen.findByText(/Vehicle: KX482P → ZT900B/);
     expect(screen.getByRole('button', { name: 'Enlarge photo 1' })).toBeOnTheScreen();

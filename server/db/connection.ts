@@ -35,14 +35,14 @@ async function afterItsCause(error: unknown): Promise<never> {
 }
 
 /**
- * Holds a client's statements until this turn of the event loop ends. A write to a socket costs more than a small
- * query does, and so one request's `commit` shares its write with the next one's `begin` and session check.
+ * Holds a client's statements until the soonest `until` of any call, by default the end of this turn of the event
+ * loop. A write to a socket costs more than a small query does.
  */
-export function gatherWrites(client: pg.ClientBase): void {
+export function gatherWrites(client: pg.ClientBase, until: Promise<unknown> = setImmediate()): void {
   const { stream } = (client as pg.Client).connection;
-  if (!(stream instanceof Socket) || stream.writableCorked) return;
-  stream.cork();
-  void setImmediate().then(() => stream.uncork());
+  if (!(stream instanceof Socket)) return;
+  if (!stream.writableCorked) stream.cork();
+  void until.then(() => stream.uncork());
 }
 
 const nothing = (): Promise<void> => Promise.resolve();

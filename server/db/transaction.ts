@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import { setTimeout } from 'node:timers/promises';
 import type { OrganisationType } from '@yardline/domain/organisation';
 import type { Role } from '@yardline/domain/permissions';
 import type { Kysely } from 'kysely';
@@ -78,21 +78,27 @@ export class Tx {
   }
 }
 
+/** It answers one JSON text, since the driver pays for each column at every request. */
 const ENTER = `
-  select a.id, a.name, a.role, a.manages_users, a.location_ids, a.org_id, a.org_name, a.org_type, a.timezone,
-    set_config('role', case a.role when 'employee' then 'yardline_employee'
-      when 'external' then 'yardline_external' else 'yardline_staff' end, true) as database_role
-  from session_actor($1) a
-  where concat(
-    set_config('yardline.user', a.id::text, true),
-    set_config('yardline.org', a.org_id::text, true),
-    set_config('yardline.role', a.role, true),
-    set_config('yardline.manages_users', a.manages_users::text, true),
-    set_config('yardline.locations', a.location_ids::text, true),
-    set_config('yardline.owners', a.owner_ids::text, true)
-  ) <> ''`;
+  select to_json(entered)::text as json from (
+    select a.id, a.name, a.role, a.manages_users, a.location_ids, a.org_id, a.org_name, a.org_type, a.timezone,
+      set_config('role', case a.role when 'employee' then 'yardline_employee'
+        when 'external' then 'yardline_external' else 'yardline_staff' end, true) as database_role
+    from session_actor($1) a
+    where concat(
+      set_config('yardline.user', a.id::text, true),
+      set_config('yardline.org', a.org_id::text, true),
+      set_config('yardline.role', a.role, true),
+      set_config('yardline.manages_users', a.manages_users::text, true),
+      set_config('yardline.locations', a.location_ids::text, true),
+      set_config('yardline.owners', a.owner_ids::text, true)
+    ) <> ''
+  ) entered`;
 
 export type Mode = 'read' | 'write';
+
+/** A read's `commit` waits this long to share a write with the next request's `begin`. */
+const READ_COMMIT_WAIT_MS = 5;
 
 async function inTransaction<Result>(
   pool: pg.Pool,
@@ -109,7 +115,7 @@ async function inTransaction<Result>(
       work(connection),
     ]);
     connection.end();
-    gatherWrites(client);
+    gatherWrites(client, mode === 'read' ? setTimeout(READ_COMMIT_WAIT_MS) : undefined);
     const committed = client.query('commit');
     // A read has nothing to lose, and the client's next user queues behind its commit.
     if (mode === 'read') committed.catch(() => undefined);
@@ -129,15 +135,15 @@ async function inTransaction<Result>(
 type Entered = Actor & { database_role: DatabaseRole };
 
 /** Who each session was at its last request. Only ever a guess, which the database has to confirm. */
-const lastEntered = new LRUCache<string, Entered>({ max: 10_000 });
+const lastEntered = new LRUCache<string, string>({ max: 10_000 });
 
 class WrongGuess extends Error {}
 
-async function enter(connection: TransactionConnection, sessionId: string): Promise<Entered> {
-  const [actor] = (await connection.query<Entered>(ENTER, [sessionId])).rows;
-  lastEntered.set(sessionId, actor);
-  if (!actor) throw signedOut();
-  return actor;
+async function enter(connection: TransactionConnection, sessionId: string): Promise<string> {
+  const [entered] = (await connection.query<{ json: string }>(ENTER, [sessionId])).rows;
+  lastEntered.set(sessionId, entered?.json);
+  if (!entered) throw signedOut();
+  return entered.json;
 }
 
 export async function transactAsUser<Result>(
@@ -146,7 +152,8 @@ export async function transactAsUser<Result>(
   mode: Mode,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  function workAs(connection: TransactionConnection, actor: Entered): Promise<Result> {
+  function workAs(connection: TransactionConnection, entered: string): Promise<Result> {
+    const actor = JSON.parse(entered) as Entered;
     connection.role = actor.database_role;
     return work(new Tx(connection, actor));
   }
@@ -160,7 +167,7 @@ export async function transactAsUser<Result>(
         const entering = enter(connection, sessionId);
         const working = (async () => workAs(connection, guess))();
         await Promise.allSettled([entering, working]);
-        if (!isDeepStrictEqual(await entering, guess)) throw new WrongGuess();
+        if ((await entering) !== guess) throw new WrongGuess();
         return working;
       });
     } catch (error) {

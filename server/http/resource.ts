@@ -8,8 +8,10 @@ import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT } from './r
 
 interface Resource<Item, Query, Input, Patch> {
   record: z.ZodType<Item>;
+  /** What one record is answered with, where that is more than a list gives of it. */
+  detail?: z.ZodType<Item>;
   list: [z.ZodType<Query>, (tx: Tx, query: Query) => Promise<Page<Listed<Item>>>];
-  read?: (tx: Tx, id: string) => Promise<Item>;
+  read?: (tx: Tx, id: string) => Promise<Listed<Item>>;
   create?: [z.ZodType<Input>, (tx: Tx, input: Input) => Promise<Created<Item>>];
   edit?: [z.ZodType<Patch>, (tx: Tx, id: string, patch: Patch) => Promise<Item>];
   remove?: (tx: Tx, id: string) => Promise<unknown>;
@@ -23,10 +25,10 @@ interface ById {
 export function serveResource<Item, Query, Input, Patch>(
   app: FastifyInstance,
   path: string,
-  { record, list, read, create, edit, remove }: Resource<Item, Query, Input, Patch>,
+  { record, detail = record, list, read, create, edit, remove }: Resource<Item, Query, Input, Patch>,
 ): void {
   const one = `${path}/:id`;
-  const answersOne = { params: idParams, response: { 200: record } };
+  const answersOne = { params: idParams, response: { 200: detail } };
 
   app.get(path, { schema: { querystring: list[0], response: { 200: pageOf(record) } } }, (request) =>
     request.transact((tx) => list[1](tx, request.query as Query)),

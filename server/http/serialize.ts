@@ -11,7 +11,7 @@ const jsonOf = (item: unknown): string => (item instanceof JsonRecord ? item.jso
  * takes more than twice as long to send.
  */
 export function serializeAnswer(answer: unknown): string | Buffer {
-  if (!isPage(answer)) return JSON.stringify(answer);
+  if (!isPage(answer)) return jsonOf(answer);
   const { items, ...rest } = answer;
   const parts = [
     '{"items":[',

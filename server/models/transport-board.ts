@@ -12,7 +12,7 @@ import { paginate, type PageOrder } from '../db/paging';
 import { numberCondition, searchCondition } from '../db/search';
 import type { Tx } from '../db/transaction';
 import { awaitsConfirmation, hasAnyFlag } from './transport-flags';
-import { listItem, liveTransports, withFacts, type TransportSelection } from './transport-read';
+import { asAnswer, liveTransports, withFacts, type TransportSelection } from './transport-read';
 
 const EXACT_FILTERS = ['type', 'from_location_id', 'to_location_id', 'carrier_org_id', 'vehicle_id'] as const;
 const PLACE_PARTS = ['address', 'location_id', 'contact_name', 'contact_phone'] as const;
@@ -109,15 +109,9 @@ export async function listTransports(tx: Tx, query: TransportQuery): Promise<Pag
   const owners = query.day || query.today !== undefined ? await ownersOf(tx) : [];
   const transports = underPill(await inScope(tx, query), owners, query);
   const order = { by: ['window_start', 'id'], direction: directionOf(query) };
-  const rows = withFacts(transports).select([
-    'window_start',
-    'id',
-    'status',
-    'carrier_org_id',
-    'confirmed_at',
-  ]);
+  const rows = withFacts(transports).select(['window_start', 'id']);
   const page = await paginate(rows, order, query);
-  return { ...page, items: page.items.map((row) => listItem(tx, row)) };
+  return { ...page, items: page.items.map((row) => asAnswer(tx, row)) };
 }
 
 /** Null for a customer, who is never given a transport. */

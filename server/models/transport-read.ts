@@ -49,7 +49,7 @@ const FACTS = jsonColumn('transport', factsSchema, {
   problem: latestSnag,
 });
 
-interface Selected extends Pick<TransportRow, 'flags' | 'proven'> {
+interface Selected extends Pick<TransportRow, keyof Standing | 'flags'> {
   json: string;
 }
 
@@ -57,10 +57,11 @@ export function withFacts(transports: TransportSelection): TransportSelection<Se
   return transports
     .leftJoinLateral(owner.as('owner'), (join) => join.onTrue())
     .leftJoinLateral(carrier.as('carrier'), (join) => join.onTrue())
-    .select([FACTS, flagsColumn().as('flags'), 'transport.proven']);
+    .select([FACTS, flagsColumn().as('flags'), 'transport.proven'])
+    .select(['status', 'carrier_org_id', 'confirmed_at']);
 }
 
-export function listItem({ actor }: Tx, row: Selected & Standing): JsonRecord<Transport> {
+export function asAnswer({ actor }: Tx, row: Selected): JsonRecord<Transport> {
   return new JsonRecord<Facts>(row.json).with({ flags: row.flags, actions: actionsFor(row, actor.role) });
 }
 
@@ -92,10 +93,11 @@ function readProofs(tx: Tx, id: string): Promise<Proof[]> {
     .execute();
 }
 
+export async function getTransportJson(tx: Tx, id: string): Promise<JsonRecord<TransportDetail>> {
+  const row = found(await findSelected(tx, id), 'Transport');
+  return asAnswer(tx, row).with({ proofs: row.proven.length > 0 ? await readProofs(tx, id) : [] });
+}
+
 export async function getTransport(tx: Tx, id: string): Promise<TransportDetail> {
-  const row = await readRow(tx, id);
-  const proofs = row.proven.length > 0 ? await readProofs(tx, id) : [];
-  // The row itself becomes the answer, since copying its forty fields costs as much as reading them.
-  const actions = actionsFor(row, tx.actor.role);
-  return Object.assign(row, { actions, proofs, proven: undefined, booked_by: undefined });
+  return (await getTransportJson(tx, id)).toJSON();
 }

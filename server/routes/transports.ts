@@ -35,7 +35,7 @@ import {
 } from '../models/transport-dispatch';
 import { editOneOfMany, editTransport } from '../models/transport-edit';
 import { addProof, readTransportNote } from '../models/transport-proof';
-import { getTransport } from '../models/transport-read';
+import { getTransportJson } from '../models/transport-read';
 import { Problem } from '../problem';
 import { sendPdf } from '../reports/send';
 import { transportNote } from '../reports/transport-note';
@@ -44,7 +44,12 @@ const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
 
 export const transportRoutes: Routes = async (app, { media }) => {
-  serveResource(app, '/transports', { record: transportSchema, list: [transportQuery, listTransports] });
+  serveResource(app, '/transports', {
+    record: transportSchema,
+    detail: transportDetailSchema,
+    list: [transportQuery, listTransports],
+    read: getTransportJson,
+  });
   app.get(
     '/transports/counts',
     { schema: { querystring: boardQuery, response: { 200: boardCountsSchema } } },
@@ -85,9 +90,6 @@ export const transportRoutes: Routes = async (app, { media }) => {
     },
   );
 
-  app.get('/transports/:id', { schema: ONE }, (request) =>
-    request.transact((tx) => getTransport(tx, request.params.id)),
-  );
   app.patch('/transports/:id', { schema: { ...ONE, body: transportPatch } }, (request) =>
     request.transact((tx) => editTransport(tx, request.params.id, request.body)),
   );

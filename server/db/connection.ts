@@ -1,5 +1,6 @@
 import { Socket } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import {
   Kysely,
   PostgresAdapter,
@@ -29,8 +30,10 @@ function statementName(role: DatabaseRole, text: string): string | undefined {
 }
 
 /** A statement that was sent behind a failing one fails too, and must not be the error that gets reported. */
-async function afterItsCause(error: unknown): Promise<never> {
+async function afterItsCause(error: Error): Promise<never> {
   if (isDatabaseError(error) && error.code === '25P02') await setImmediate();
+  // The driver's stack leads to the socket, and this one to the model that asked.
+  Error.captureStackTrace(error);
   throw error;
 }
 
@@ -44,6 +47,11 @@ export function gatherWrites(client: pg.ClientBase, until: Promise<unknown> = se
   if (!stream.writableCorked) stream.cork();
   void until.then(() => stream.uncork());
 }
+
+/** By callback: V8 puts the closure behind pg's own promise in its old space, and so every row would follow it there. */
+const send = promisify<pg.ClientBase, pg.QueryConfig, pg.QueryResult>((client, statement, done) => {
+  client.query(statement, done);
+});
 
 const nothing = (): Promise<void> => Promise.resolve();
 const alreadyOpen = (): Promise<void> => Promise.reject(new Error('The transaction is already open'));
@@ -78,13 +86,8 @@ export class TransactionConnection implements DatabaseConnection {
   async query<Row>(text: string, values: readonly unknown[]): Promise<QueryResult<Row>> {
     if (!this.client) throw new Error('The transaction has ended');
     gatherWrites(this.client);
-    const result = await this.client
-      .query({
-        name: statementName(this.role, text),
-        text,
-        values: [...values],
-      })
-      .catch(afterItsCause);
+    const statement = { name: statementName(this.role, text), text, values: [...values] };
+    const result = await send(this.client, statement).catch(afterItsCause);
     return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
 

@@ -1,12 +1,13 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { exportFileName, exportParams } from '@yardline/domain/export';
 import { dayIn } from '@yardline/domain/time';
 import { BYTE_ORDER_MARK, csvLines } from '../csv/write';
+import { givingWay } from '../http/give-way';
 import type { Routes } from '../http/routes';
 import { startExport } from '../models/export';
 
 export const exportRoutes: Routes = async (app) => {
+  const step = givingWay(app.server);
   const schema = { params: exportParams, description: 'Answers with CSV, in UTF-8 with a byte-order mark.' };
 
   app.get('/export/:entity', { schema }, async (request, reply) => {
@@ -20,10 +21,8 @@ export const exportRoutes: Routes = async (app) => {
     async function* lines(): AsyncGenerator<string> {
       yield BYTE_ORDER_MARK + csvLines([first.headers, ...first.rows]);
       for (let cursor = first.next_cursor; cursor;) {
-        // The embedded database answers without yielding, which would starve other requests.
-        await setImmediate();
         const after: string = cursor;
-        const page = await request.transact((tx) => readPage(tx, after));
+        const page = await step(() => request.transact((tx) => readPage(tx, after)));
         yield csvLines(page.rows);
         cursor = page.next_cursor;
       }

@@ -1,0 +1,61 @@
+import type { Recorder } from './recorder';
+
+const CARRIERS = ['carrier', 'secondCarrier'];
+export const READERS = [
+  'admin',
+  'planner',
+  'north',
+  'south',
+  ...CARRIERS,
+  'formerCarrier',
+  'supplier',
+  'customer',
+  'otherOwner',
+];
+
+const FOR_EVERYONE = [
+  ...['/me', '/home', '/yard', '/activity', '/notifications', '/users', '/organisations', '/connections'],
+  ...['/locations', '/vehicles', '/inspections', '/transports', '/transports/counts', '/appointments'],
+  ...['/work-orders', '/quotes', '/invoices', '/shares', '/subscriptions'],
+];
+
+const FOR_THE_ADMIN = [
+  ...['/stages', '/imports', '/vehicles?deleted=true', '/vehicles/makes', '/transports/places'],
+  ...['open', 'today', 'attention', 'to_confirm'].map((filter) => `/transports?${filter}=true`),
+  ...['skoda', 'proven', 'renamed', 'windscreen'].map((words) => `/search?q=${words}`),
+  ...['vehicles', 'inspections', 'transports', 'orders', 'quotes', 'invoices', 'appointments'].map(
+    (entity) => `/export/${entity}`,
+  ),
+];
+
+/** Who reads what: every list as every user, and each record as those who may see it and some who may not. */
+export function questionsAbout(recorder: Recorder) {
+  const ask = (users: string[], paths: string[]) =>
+    paths.flatMap((path) => users.map((user) => ({ user, path })));
+  const each = (ids: string[], ...paths: string[]) =>
+    ids.flatMap((id) => paths.map((path) => path.replace(':id', id)));
+  const batched = recorder.sent.flatMap(({ body }) => body.vehicles ?? []).map(({ id }) => id);
+  const transports = [...recorder.idsFrom(/^\/transports$/), ...batched];
+  const vehicles = recorder.idsFrom(/^\/vehicles$/);
+  const inspections = recorder.idsFrom(/^\/inspections$/);
+  const photos = recorder.idsFrom(/\/photos$/);
+  const papers = ['work-orders', 'quotes', 'invoices'].flatMap((name) =>
+    each(recorder.idsFrom(new RegExp(`^/${name}$`)), `/${name}/:id`),
+  );
+  return [
+    ...ask(READERS, FOR_EVERYONE),
+    ...ask(['admin'], FOR_THE_ADMIN),
+    ...ask(['admin', 'north'], each(vehicles, '/vehicles/:id', '/vehicles/:id/photos')),
+    ...ask(['admin'], each(vehicles, '/activity?target_type=vehicle&target_id=:id')),
+    ...ask(['admin', 'north', ...CARRIERS], each(transports, '/transports/:id')),
+    ...ask(
+      ['admin', ...CARRIERS],
+      each(transports, '/transports/:id/report', '/activity?target_type=transport&target_id=:id'),
+    ),
+    ...ask(['admin', 'south', 'carrier'], each(inspections, '/inspections/:id')),
+    ...ask(['admin'], each(inspections, '/inspections/:id/report')),
+    ...ask(['admin', ...CARRIERS], each(photos, '/photos/:id')),
+    ...ask(['admin'], each(photos, '/photos/:id/thumbnail')),
+    ...ask(['admin', 'supplier', 'secondCarrier', 'customer'], papers),
+  ];
+}

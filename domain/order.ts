@@ -42,11 +42,10 @@ export function stepBetween(from: OrderStatus, to: OrderStatus): OrderStep | und
   );
 }
 
-export const isUnfinished = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
+export const isOpenOrder = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
 
 /** Until work starts, an order takes quotes and may change its vehicle. */
 export const isUnstarted = (status: OrderStatus): boolean => status === 'open' || status === 'assigned';
-export const isOpenOrder = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
 
 const ORDER_ACTIONS = [
   ...STEP_NAMES,
@@ -91,7 +90,7 @@ export function hasOrderRight(action: OrderAction, standing: OrderStanding): boo
 function statusAllows(action: OrderAction, status: OrderStatus): boolean {
   switch (action) {
     case 'edit':
-      return isUnfinished(status);
+      return isOpenOrder(status);
     case 'request_quote':
     case 'submit_quote':
       return isUnstarted(status);

@@ -1,4 +1,4 @@
-import { SNAG_LABELS, type Transport, type TransportFlag } from './transport';
+import { TRANSPORT_PROBLEM_LABELS, type Transport, type TransportFlag } from './transport';
 import { gapInWords } from './transport-window';
 
 /** A carrier that has not confirmed this long before the window opens needs a call. */
@@ -11,7 +11,7 @@ export function flagReason(flag: TransportFlag, transport: Transport, now: Date 
   const { window_start, window_end, eta, problem } = transport;
   switch (flag) {
     case 'problem':
-      return withNote(SNAG_LABELS[problem?.kind ?? 'other'], problem?.note);
+      return withNote(TRANSPORT_PROBLEM_LABELS[problem?.kind ?? 'other'], problem?.note);
     case 'late': {
       if (eta && eta > window_end && new Date(window_end) > now) {
         return `Late: expected ${gapInWords(eta, window_end)} after the window`;

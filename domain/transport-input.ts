@@ -2,11 +2,11 @@ import * as z from 'zod';
 import { idField, instantField, requiredText, textField, wholeNumber } from './fields';
 import { LIMITS } from './limits';
 import { photoIdsField } from './photo';
-import { problemSchema } from './problem';
+import { apiErrorSchema } from './api-error';
 import { signOffSchema } from './sign-off';
 import {
   HANDOVERS,
-  SNAG_KINDS,
+  TRANSPORT_PROBLEM_KINDS,
   TRANSPORT_ENDS,
   TRANSPORT_STATUSES,
   TRANSPORT_TYPES,
@@ -156,7 +156,7 @@ export const bulkOutcomeSchema = z.object({
     z.object({
       id: z.string(),
       transport: transportSchema.nullable(),
-      error: problemSchema.nullable(),
+      error: apiErrorSchema.nullable(),
       /** With a `stale_version` error: the transport as someone else has left it. */
       latest: transportSchema.nullable(),
     }),
@@ -177,14 +177,14 @@ export const commentInput = z.object({ id: idField.optional(), note: requiredTex
 export type CommentInput = z.output<typeof commentInput>;
 
 /** `POST /transports/:id/problems`. */
-export const snagInput = z
+export const transportProblemInput = z
   .object({
     id: idField.optional(),
-    kind: z.enum(SNAG_KINDS, 'Choose what is wrong'),
+    kind: z.enum(TRANSPORT_PROBLEM_KINDS, 'Choose what is wrong'),
     note: noteField.optional(),
   })
   .refine(({ kind, note }) => kind !== 'other' || note, { path: ['note'], error: 'Say what is wrong' });
-export type SnagInput = z.output<typeof snagInput>;
+export type TransportProblemInput = z.output<typeof transportProblemInput>;
 
 /** `POST /transports/:id/resolve`: ends its open problems. */
 export const resolutionInput = z.object({ note: noteField.optional() });

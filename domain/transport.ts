@@ -46,18 +46,17 @@ export const TRANSPORT_ACTIONS = [
 ] as const;
 export type TransportAction = (typeof TRANSPORT_ACTIONS)[number];
 
-export const SNAG_KINDS = ['not_ready', 'wont_start', 'nobody_there', 'other'] as const;
-export type SnagKind = (typeof SNAG_KINDS)[number];
-export const SNAG_LABELS: Record<SnagKind, string> = {
+export const TRANSPORT_PROBLEM_KINDS = ['not_ready', 'wont_start', 'nobody_there', 'other'] as const;
+export type TransportProblemKind = (typeof TRANSPORT_PROBLEM_KINDS)[number];
+export const TRANSPORT_PROBLEM_LABELS: Record<TransportProblemKind, string> = {
   not_ready: 'Vehicle not ready',
   wont_start: "Won't start",
   nobody_there: 'Nobody there',
   other: 'Other problem',
 };
 
-/** A problem on the road. `Problem` is taken by the API's errors. */
-const snagSchema = z.object({
-  kind: z.enum(SNAG_KINDS),
+const transportProblemSchema = z.object({
+  kind: z.enum(TRANSPORT_PROBLEM_KINDS),
   note: z.string().nullable(),
   reported_at: instantSchema,
 });
@@ -122,7 +121,7 @@ export const transportSchema = z.object({
   cancelled_at: instantSchema.nullable(),
   cancel_reason: z.string().nullable(),
   /** The latest problem that is not resolved. */
-  problem: snagSchema.nullable(),
+  problem: transportProblemSchema.nullable(),
   flags: z.array(z.enum(TRANSPORT_FLAGS)),
   /** What the caller may do next. */
   actions: z.array(z.enum(TRANSPORT_ACTIONS)),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
-import { issueSetupInvite } from '../server/models/invite';
+import { issueSetupInvite } from '../server/models/accounts/invite';
 import { PASSWORD } from '../server/testing/client';
 import { answer, button, field, fill, shown } from './support/controls';
 import { card, goTo, join, openCard, openVehicle } from './support/day';

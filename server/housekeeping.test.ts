@@ -1,7 +1,7 @@
 import { dayBounds } from '@yardline/domain/time';
 import { describe, expect, test } from 'vitest';
 import { startHousekeeping } from './housekeeping';
-import { expireQuotes } from './models/quote-expiry';
+import { expireQuotes } from './models/orders/quote-expiry';
 import { nextVin } from './testing/company';
 import { csvBody } from './testing/imports';
 import { dayFromNow, noticesAbout, offerOf, ordersOf } from './testing/orders';

@@ -1,7 +1,7 @@
 import type { Store } from './app';
 import { clearOrphans } from './media/orphans';
-import { clearStalePreviews } from './models/import-job';
-import { expireQuotes } from './models/quote-expiry';
+import { clearStalePreviews } from './models/overview/import-job';
+import { expireQuotes } from './models/orders/quote-expiry';
 
 const EVERY_MS = 10 * 60_000;
 

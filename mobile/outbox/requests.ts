@@ -1,6 +1,6 @@
 import { inspectionReceiptSchema } from '@yardline/domain/inspection';
 import { photoReceiptSchema } from '@yardline/domain/photo';
-import { problemSchema } from '@yardline/domain/problem';
+import { apiErrorSchema } from '@yardline/domain/api-error';
 import { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import type { QueueItem } from './entry';
@@ -26,13 +26,13 @@ const FILE_GONE: Outcome = { result: 'refused', reason: 'A photo is no longer on
 function outcomeOfError(error: unknown): Outcome {
   if (!isAxiosError(error) || !error.response) return NO_ANSWER;
   const { status, data } = error.response;
-  const problem = problemSchema.safeParse(data).data;
+  const apiError = apiErrorSchema.safeParse(data).data;
   if (status >= 500 || PASSING_STATUSES.includes(status)) {
-    return { result: 'postponed', reason: problem?.message ?? 'The server is not available.' };
+    return { result: 'postponed', reason: apiError?.message ?? 'The server is not available.' };
   }
-  if (!problem) return NOT_OUR_SERVER;
-  if (problem.code === 'not_found') return OUT_OF_REACH;
-  return { result: 'refused', reason: Object.values(problem.fields ?? {})[0] ?? problem.message };
+  if (!apiError) return NOT_OUR_SERVER;
+  if (apiError.code === 'not_found') return OUT_OF_REACH;
+  return { result: 'refused', reason: Object.values(apiError.fields ?? {})[0] ?? apiError.message };
 }
 
 async function sendInspection(

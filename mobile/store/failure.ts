@@ -1,9 +1,9 @@
-import { problemSchema, type ProblemBody, type ProblemCode } from '@yardline/domain/problem';
+import { apiErrorSchema, type ApiErrorBody, type ApiErrorCode } from '@yardline/domain/api-error';
 import { isAxiosError } from 'axios';
 
 /** Why a call failed. `unreachable` is no answer, or one that is not our server's. */
-export interface Failure extends Omit<ProblemBody, 'code'> {
-  code: ProblemCode | 'unreachable' | 'unexpected';
+export interface Failure extends Omit<ApiErrorBody, 'code'> {
+  code: ApiErrorCode | 'unreachable' | 'unexpected';
   status: number | null;
 }
 
@@ -23,8 +23,8 @@ function isFailure(error: unknown): error is Failure {
 export function failureOf(error: unknown): Failure {
   if (isAxiosError(error)) {
     const status = error.response?.status ?? null;
-    const problem = problemSchema.safeParse(error.response?.data);
-    if (problem.success) return { ...problem.data, status };
+    const apiError = apiErrorSchema.safeParse(error.response?.data);
+    if (apiError.success) return { ...apiError.data, status };
     // A proxy in front of the server may refuse an upload by itself.
     return status === 413
       ? { code: 'too_large', status, message: 'This is too large to send.' }

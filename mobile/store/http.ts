@@ -26,7 +26,7 @@ const hasType = (response: AxiosResponse, type: string): boolean =>
   String(response.headers['content-type']).includes(type);
 
 /** A download's refusal arrives as bytes, like the file would have. */
-async function readProblem(response: AxiosResponse): Promise<void> {
+async function readApiError(response: AxiosResponse): Promise<void> {
   const { responseType } = response.config;
   if (!hasType(response, 'json')) return;
   if (responseType === 'arraybuffer') response.data = JSON.parse(new TextDecoder().decode(response.data));
@@ -51,7 +51,7 @@ function createTransport({ baseUrl, onReachable, onServerTime }: HttpOptions): A
       return response;
     },
     async (error: unknown) => {
-      if (isAxiosError(error) && error.response) await readProblem(error.response);
+      if (isAxiosError(error) && error.response) await readApiError(error.response);
       if (!isCancel(error)) onReachable?.(failureOf(error).code !== 'unreachable');
       throw error;
     },

@@ -1,4 +1,4 @@
-import { PROBLEM_STATUS } from '@yardline/domain/problem';
+import { API_ERROR_STATUS } from '@yardline/domain/api-error';
 import { AxiosError, CanceledError } from 'axios';
 
 class Refusal {
@@ -59,7 +59,7 @@ export const standIn = {
     if (!(data instanceof Refusal)) return response;
     throw new AxiosError('Refused', undefined, config, null, {
       ...response,
-      status: PROBLEM_STATUS[data.body.code],
+      status: API_ERROR_STATUS[data.body.code],
       data: data.body,
     });
   },

@@ -1,10 +1,10 @@
 import type { AcceptInviteInput, InviteSummary, LoginInput, Profile, SignIn } from '@yardline/domain/account';
 import type { Database } from '../db/database';
-import { acceptInvite, describeInvite, issueSetupInvite } from '../models/invite';
-import * as sessions from '../models/session';
-import { clearAttempts, countAttempt } from '../models/sign-in-attempt';
-import { readProfile } from '../models/user';
-import { invalid, Problem } from '../problem';
+import { acceptInvite, describeInvite, issueSetupInvite } from '../models/accounts/invite';
+import * as sessions from '../models/accounts/session';
+import { clearAttempts, countAttempt } from '../models/accounts/sign-in-attempt';
+import { readProfile } from '../models/accounts/user';
+import { invalid, ApiError } from '../api-error';
 import { hashPassword, passwordMatches } from './passwords';
 import { newSecret } from './secrets';
 import type { Tokens } from './tokens';
@@ -18,7 +18,7 @@ export class Accounts {
 
   async signIn({ email, password }: LoginInput, address: string): Promise<SignIn> {
     const userId = await this.userWithPassword(email, password, address);
-    if (!userId) throw new Problem('unauthenticated', 'Wrong e-mail address or password');
+    if (!userId) throw new ApiError('unauthenticated', 'Wrong e-mail address or password');
     const refreshToken = newSecret();
     const sessionId = await this.database.asAccounts((db) => sessions.startSession(db, userId, refreshToken));
     return this.answer(sessionId, refreshToken);

@@ -4,7 +4,7 @@ import { zoneField } from '@yardline/domain/time';
 import * as z from 'zod';
 import { inviteUrl, publicUrlOf, type Config } from '../config';
 import type { Db } from '../db/transaction';
-import { inviteOwner, issueResetInvite } from '../models/invite';
+import { inviteOwner, issueResetInvite } from '../models/accounts/invite';
 import { openStore } from '../store';
 
 const addOrgOptions = z.object({

@@ -5,7 +5,7 @@ import { fieldOfHeader } from '@yardline/domain/import-columns';
 import type { Sheet, SheetRow } from '@yardline/domain/import-rows';
 import { LIMITS } from '@yardline/domain/limits';
 import Papa from 'papaparse';
-import { invalid, Problem } from '../problem';
+import { invalid, ApiError } from '../api-error';
 import { readCell } from './cells';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -17,9 +17,9 @@ const LONGEST_LINE = 256 * 1024;
 /** The first bytes of .xlsx, .ods and .numbers files, and of .xls files. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
-function tooManyRows(): Problem {
+function tooManyRows(): ApiError {
   const limit = LIMITS.importRows.toLocaleString('en');
-  return new Problem(
+  return new ApiError(
     'too_large',
     `An import takes at most ${limit} rows. Split the file and import each part`,
   );

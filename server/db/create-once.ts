@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { Problem } from '../problem';
+import { ApiError } from '../api-error';
 import type { Tx } from './transaction';
 
 export interface Created<Item> {
@@ -22,7 +22,7 @@ async function claim(tx: Tx, id: string, content: unknown): Promise<boolean> {
   const { rows } = await sql<{ outcome: string }>`select claim_id(${id}, ${digest}) as outcome`.execute(
     tx.db,
   );
-  if (rows[0]?.outcome === 'taken') throw new Problem('conflict', 'This id is in use for other content');
+  if (rows[0]?.outcome === 'taken') throw new ApiError('conflict', 'This id is in use for other content');
   return rows[0]?.outcome === 'new';
 }
 

@@ -24,7 +24,7 @@ export interface Database {
   /** With the effects role of one owner, for a change that no user makes. */
   asServer<Result>(ownerId: string, work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** Past every policy. For upkeep and backup, never for a request. */
-  asOwner<Result>(work: (client: pg.ClientBase) => Promise<Result>): Promise<Result>;
+  asDatabaseAdmin<Result>(work: (client: pg.ClientBase) => Promise<Result>): Promise<Result>;
   ping(): Promise<void>;
   /** The embedded engine gathers no statistics by itself. */
   afterBulkWrite(): Promise<void>;
@@ -118,7 +118,7 @@ export async function openDatabase(
     asUser: (sessionId, mode, work) => transactAsUser(pool, sessionId, mode, work),
     asAccounts: (work) => transactAsAccounts(pool, work),
     asServer: (ownerId, work) => transactAsServer(pool, ownerId, work),
-    async asOwner(work) {
+    async asDatabaseAdmin(work) {
       const client = await pool.connect();
       try {
         await client.query('reset role; set statement_timeout = 0');

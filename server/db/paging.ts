@@ -3,7 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { DateTime } from 'luxon';
 import { NIL } from 'uuid';
 import * as z from 'zod';
-import { invalid, type Problem } from '../problem';
+import { invalid, type ApiError } from '../api-error';
 import { isDatabaseError } from './database-error';
 import type { Tx } from './transaction';
 
@@ -14,7 +14,7 @@ export interface PageOrder {
 }
 
 const cursorValues = z.array(z.union([z.string(), z.number()]));
-const badCursor = (): Problem => invalid('cursor', 'This cursor did not come from this list');
+const badCursor = (): ApiError => invalid('cursor', 'This cursor did not come from this list');
 
 function readCursor(cursor: string, length: number): (string | number)[] {
   try {

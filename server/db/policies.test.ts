@@ -43,7 +43,7 @@ const everyRow = (kind: Kind, table: string): Promise<any[]> =>
 const SIDE_TABLES: Record<string, Kinds> = {
   vehicle_price: STAFF,
   transport_proof: [...AT_NORTH, 'carrier'],
-  transport_snag: AT_NORTH,
+  transport_problem: AT_NORTH,
   order_partner: ['supplier', 'rivalSupplier', 'customer'],
 };
 /** Each row is as visible as the record that it is about. */
@@ -145,7 +145,7 @@ test.each(['yardline_rest', 'yardline_staff', 'yardline_employee', 'yardline_ext
   '%s reads nothing while no user is named',
   async (role) => {
     for (const table of tables) {
-      const rows = await server.database.asOwner(async (client) => {
+      const rows = await server.database.asDatabaseAdmin(async (client) => {
         await client.query(`set role ${role}`);
         return client.query(`select from ${table}`).then(({ rows }) => rows, noRowsIfDenied);
       });
@@ -156,7 +156,7 @@ test.each(['yardline_rest', 'yardline_staff', 'yardline_employee', 'yardline_ext
 
 test('the effects role stays inside the one owner that it is given', async () => {
   for (const table of ['vehicle', 'transport', 'inspection', 'photo', 'work_order', 'quote', 'invoice']) {
-    const owners = await server.database.asOwner(async (client) => {
+    const owners = await server.database.asDatabaseAdmin(async (client) => {
       await client.query(
         `begin; set local role yardline_effects; set local yardline.effects_org = '${other.orgId}'`,
       );

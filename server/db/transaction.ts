@@ -5,7 +5,7 @@ import type { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import { NIL } from 'uuid';
-import { signedOut } from '../problem';
+import { signedOut } from '../api-error';
 import { gatherWrites, TransactionConnection } from './connection';
 import type { DatabaseRole } from './roles';
 import type { DB } from './tables';

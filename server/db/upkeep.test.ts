@@ -13,17 +13,19 @@ beforeAll(async () => {
 afterEach(() => vi.useRealTimers());
 afterAll(() => pool.end().then(embedded.close));
 
-async function asOwner(statement) {
+async function asDatabaseAdmin(statement) {
   const results = await pool.query(`reset role; ${statement}; set role yardline_rest`);
   return results[1].rows[0];
 }
 
 const fill = (table) =>
-  asOwner(`create table ${table} as select id, repeat('x', 200) as note from generate_series(1, 2000) id`);
+  asDatabaseAdmin(
+    `create table ${table} as select id, repeat('x', 200) as note from generate_series(1, 2000) id`,
+  );
 const statsOf = (table) =>
-  asOwner(`select vacuum_count::int as vacuums, analyze_count::int as analyses, pg_table_size(relid)::int as size
+  asDatabaseAdmin(`select vacuum_count::int as vacuums, analyze_count::int as analyses, pg_table_size(relid)::int as size
     from pg_stat_user_tables where relname = '${table}'`);
-const lastCheckpoint = () => asOwner('select checkpoint_lsn from pg_control_checkpoint()');
+const lastCheckpoint = () => asDatabaseAdmin('select checkpoint_lsn from pg_control_checkpoint()');
 
 function start() {
   const errors = [];
@@ -40,7 +42,7 @@ it('keeps a table that is rewritten again and again from growing', async () => {
   await fill('busy');
   const { size } = await statsOf('busy');
   for (let round = 0; round < 10; round++) {
-    await asOwner('update busy set id = id + 1');
+    await asDatabaseAdmin('update busy set id = id + 1');
     await upkeep.now();
   }
   const after = await statsOf('busy');

@@ -16,7 +16,10 @@ export interface Upkeep {
 }
 
 /** Holds the one connection for a single statement, so that requests get their turn between tables. */
-async function runAsOwner<Row extends pg.QueryResultRow>(pool: pg.Pool, statement: string): Promise<Row[]> {
+async function runAsDatabaseAdmin<Row extends pg.QueryResultRow>(
+  pool: pg.Pool,
+  statement: string,
+): Promise<Row[]> {
   await setImmediate();
   const client = await pool.connect();
   let resting = false;
@@ -35,11 +38,11 @@ async function runAsOwner<Row extends pg.QueryResultRow>(pool: pg.Pool, statemen
 }
 
 async function runRound(pool: pg.Pool): Promise<void> {
-  await runAsOwner(pool, 'select pg_stat_force_next_flush()');
-  for (const { name } of await runAsOwner<{ name: string }>(pool, TABLES_DUE)) {
-    await runAsOwner(pool, `vacuum (analyze) ${name}`);
+  await runAsDatabaseAdmin(pool, 'select pg_stat_force_next_flush()');
+  for (const { name } of await runAsDatabaseAdmin<{ name: string }>(pool, TABLES_DUE)) {
+    await runAsDatabaseAdmin(pool, `vacuum (analyze) ${name}`);
   }
-  await runAsOwner(pool, 'checkpoint');
+  await runAsDatabaseAdmin(pool, 'checkpoint');
 }
 
 /** The embedded database has no background workers: without this, its tables and its log only ever grow. */

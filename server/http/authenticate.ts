@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Tokens } from '../auth/tokens';
 import type { Database } from '../db/database';
 import type { Tx } from '../db/transaction';
-import { signedOut } from '../problem';
+import { signedOut } from '../api-error';
 
 declare module 'fastify' {
   interface FastifyRequest {

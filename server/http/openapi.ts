@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { problemSchema } from '@yardline/domain/problem';
+import { apiErrorSchema } from '@yardline/domain/api-error';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../package.json' with { type: 'json' };
@@ -13,7 +13,7 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
       security: [{ bearer: [] }],
     },
     transform: (route) => {
-      const response = { ...(route.schema?.response as object), default: problemSchema };
+      const response = { ...(route.schema?.response as object), default: apiErrorSchema };
       return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
     },
   });

@@ -2,7 +2,7 @@ import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_DIRECTORY } from '../paths';
-import { Problem } from '../problem';
+import { ApiError } from '../api-error';
 
 /** The build puts a hash of their content in these files' names. */
 const HASHED = /[\\/](_expo[\\/]static|assets)[\\/]/;
@@ -25,6 +25,6 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     const [path = ''] = request.url.split('?');
     const isScreen = request.method === 'GET' && path.startsWith('/app/') && !extname(path);
     if (isScreen) return reply.sendFile('index.html');
-    throw new Problem('not_found', `There is nothing at ${request.method} ${path}`);
+    throw new ApiError('not_found', `There is nothing at ${request.method} ${path}`);
   });
 }

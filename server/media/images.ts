@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { Sharp } from 'sharp';
 import { LIMITS } from '@yardline/domain/limits';
-import { invalid, Problem } from '../problem';
+import { invalid, ApiError } from '../api-error';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const STORED_EDGE = 4096;
@@ -39,7 +39,7 @@ async function checkHeader(upload: Buffer): Promise<void> {
     throw invalid('file', 'The file is not a JPEG, PNG or WebP image');
   }
   if (header.width * header.height > LIMITS.photoPixels) {
-    throw new Problem('too_large', `A photo has at most ${LIMITS.photoPixels / 1e6} megapixels`);
+    throw new ApiError('too_large', `A photo has at most ${LIMITS.photoPixels / 1e6} megapixels`);
   }
 }
 

@@ -10,11 +10,11 @@ const ABANDON = `
 
 /** Removes the files of uploads that a crash or a refusal kept from becoming photos. */
 export async function clearOrphans(database: Database, media: MediaStore): Promise<void> {
-  const { rows } = await database.asOwner((client) => client.query<{ storage_key: string }>(ABANDON));
+  const { rows } = await database.asDatabaseAdmin((client) => client.query<{ storage_key: string }>(ABANDON));
   const keys = rows.map(({ storage_key }) => storage_key);
   if (keys.length === 0) return;
   for (const key of keys) await removePhotoFiles(media, key);
-  await database.asOwner((client) =>
+  await database.asDatabaseAdmin((client) =>
     client.query('delete from photo_upload where storage_key = any($1)', [keys]),
   );
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { LIMITS } from '@yardline/domain/limits';
 import type { FastifyRequest } from 'fastify';
 import { failAtLimit } from '../http/file-part';
-import { invalid, Problem } from '../problem';
+import { invalid, ApiError } from '../api-error';
 
 export interface Upload {
   fields: Record<string, unknown>;
@@ -16,8 +16,8 @@ export interface Upload {
 const ENVELOPE_BYTES = 64 * 1024;
 const PART_LIMITS = { fileSize: LIMITS.photoBytes, fields: 10, fieldSize: 200 };
 
-const tooLarge = (): Problem =>
-  new Problem('too_large', `A photo may be at most ${LIMITS.photoBytes / 1024 / 1024} MB`);
+const tooLarge = (): ApiError =>
+  new ApiError('too_large', `A photo may be at most ${LIMITS.photoBytes / 1024 / 1024} MB`);
 
 /** Unlinked while open, so that not even a crash leaves it behind. */
 async function openSpool(): Promise<FileHandle> {
@@ -56,8 +56,8 @@ async function receive(request: FastifyRequest, spool: FileHandle): Promise<Uplo
 
 /** The parser reports a broken body with a bare Error. The disk's errors name their system call. */
 function blameSender(error: NodeJS.ErrnoException & { statusCode?: number }): never {
-  if (error instanceof Problem || error.syscall || error.statusCode === 413) throw error;
-  throw new Problem('bad_request', `The upload could not be read: ${error.message}`);
+  if (error instanceof ApiError || error.syscall || error.statusCode === 413) throw error;
+  throw new ApiError('bad_request', `The upload could not be read: ${error.message}`);
 }
 
 /** Holds a multipart photo on disk while `use` runs, so that slow or many senders take no memory. */
@@ -65,7 +65,7 @@ export async function withUpload<Result>(
   request: FastifyRequest,
   use: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
-  if (!request.isMultipart()) throw new Problem('unsupported_type', 'Send the photo as multipart/form-data');
+  if (!request.isMultipart()) throw new ApiError('unsupported_type', 'Send the photo as multipart/form-data');
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + ENVELOPE_BYTES) throw tooLarge();
   const spool = await openSpool();
   try {

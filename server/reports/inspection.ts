@@ -6,7 +6,7 @@ import { INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
 import type { Inspection } from '@yardline/domain/inspection';
 import { callSign, makeAndModel } from '@yardline/domain/vehicle';
 import type { MediaStore } from '../media/store';
-import type { InspectionReportData } from '../models/inspection';
+import type { InspectionReportData } from '../models/handovers/inspection';
 import { drawDamageMap, MAP_SIZE } from './damage-map';
 import { drawPhotos, notePhotosToCome, PHOTO_ROW_HEIGHT } from './photo-grid';
 import type { PhotoCell } from './photo-grid';

@@ -1,7 +1,7 @@
 import { activityQuery, activitySchema } from '@yardline/domain/activity';
 import { pageOf } from '@yardline/domain/fields';
 import type { Routes } from '../http/routes';
-import { listActivity } from '../models/activity';
+import { listActivity } from '../models/activity/activity';
 
 export const activityRoutes: Routes = async (app) => {
   app.get(

@@ -12,7 +12,7 @@ import {
   editAppointment,
   listAppointments,
   readAppointment,
-} from '../models/appointment';
+} from '../models/calendar/appointment';
 
 export const appointmentRoutes: Routes = async (app) => {
   serveResource(app, '/appointments', {

@@ -14,7 +14,7 @@ import {
   listConnections,
   readConnection,
   revokeConnection,
-} from '../models/connection';
+} from '../models/accounts/connection';
 
 export const connectionRoutes: Routes = async (app, { linkTo }) => {
   serveResource(app, '/connections', {

@@ -4,7 +4,7 @@ import { dayIn } from '@yardline/domain/time';
 import { BYTE_ORDER_MARK, csvLines } from '../csv/write';
 import { givingWay } from '../http/give-way';
 import type { Routes } from '../http/routes';
-import { startExport } from '../models/export';
+import { startExport } from '../models/overview/export';
 
 export const exportRoutes: Routes = async (app) => {
   const step = givingWay(app.server);

@@ -12,8 +12,14 @@ import type { FastifyRequest } from 'fastify';
 import { readSheet } from '../csv/read';
 import { failAtLimit } from '../http/file-part';
 import type { Routes } from '../http/routes';
-import { commitImport, importChoices, listImports, readImport, storePreview } from '../models/import-job';
-import { invalid, Problem } from '../problem';
+import {
+  commitImport,
+  importChoices,
+  listImports,
+  readImport,
+  storePreview,
+} from '../models/overview/import-job';
+import { invalid, ApiError } from '../api-error';
 
 const TOO_LARGE_CODES = ['FST_ERR_CTP_BODY_TOO_LARGE', 'FST_REQ_FILE_TOO_LARGE'];
 
@@ -32,12 +38,12 @@ async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name:
   try {
     const part = request.isMultipart() ? await request.file({ limits }) : undefined;
     if (part) {
-      failAtLimit(part, new Problem('too_large', FILE_TOO_LARGE));
+      failAtLimit(part, new ApiError('too_large', FILE_TOO_LARGE));
       return { bytes: await part.toBuffer(), name: excerpt(decodedName(part.filename ?? '')) || null };
     }
   } catch (error) {
     // The multipart parser's own errors carry no status.
-    throw error instanceof Problem || (error instanceof Error && 'statusCode' in error)
+    throw error instanceof ApiError || (error instanceof Error && 'statusCode' in error)
       ? error
       : invalid('file', 'The upload broke off. Send it again');
   }
@@ -62,7 +68,7 @@ export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
         response: { 201: importJobSchema },
       },
       errorHandler(error) {
-        throw TOO_LARGE_CODES.includes(error.code) ? new Problem('too_large', FILE_TOO_LARGE) : error;
+        throw TOO_LARGE_CODES.includes(error.code) ? new ApiError('too_large', FILE_TOO_LARGE) : error;
       },
     },
     async (request, reply) => {

@@ -10,8 +10,8 @@ import { callSign } from '@yardline/domain/vehicle';
 import * as z from 'zod';
 import { serveResource } from '../http/resource';
 import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
-import { listInspections, readInspection, readInspectionReport } from '../models/inspection';
-import { addInspection, deleteInspection } from '../models/inspection-write';
+import { listInspections, readInspection, readInspectionReport } from '../models/handovers/inspection';
+import { addInspection, deleteInspection } from '../models/handovers/inspection-write';
 import { inspectionReport } from '../reports/inspection';
 import { sendPdf } from '../reports/send';
 

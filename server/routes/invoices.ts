@@ -1,8 +1,8 @@
 import { invoiceInput, invoicePatch, invoiceQuery, invoiceSchema } from '@yardline/domain/invoice';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { listInvoices, readInvoice } from '../models/invoice';
-import { addInvoice, deleteInvoice, editInvoice } from '../models/invoice-write';
+import { listInvoices, readInvoice } from '../models/orders/invoice';
+import { addInvoice, deleteInvoice, editInvoice } from '../models/orders/invoice-write';
 
 export const invoiceRoutes: Routes = async (app) => {
   serveResource(app, '/invoices', {

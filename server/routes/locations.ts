@@ -2,7 +2,13 @@ import { pageQuery } from '@yardline/domain/fields';
 import { locationInput, locationPatch, locationSchema } from '@yardline/domain/organisation';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { addLocation, deleteLocation, editLocation, listLocations, readLocation } from '../models/location';
+import {
+  addLocation,
+  deleteLocation,
+  editLocation,
+  listLocations,
+  readLocation,
+} from '../models/accounts/location';
 
 export const locationRoutes: Routes = async (app) => {
   serveResource(app, '/locations', {

@@ -1,6 +1,6 @@
 import { markReadInput, notificationPageSchema, notificationQuery } from '@yardline/domain/notification';
 import { answerNothing, NO_CONTENT, type Routes } from '../http/routes';
-import { listNotifications, markRead } from '../models/notification';
+import { listNotifications, markRead } from '../models/activity/notification';
 
 export const notificationRoutes: Routes = async (app) => {
   app.get(

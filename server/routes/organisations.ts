@@ -1,7 +1,7 @@
 import { organisationPatch, organisationQuery, organisationSchema } from '@yardline/domain/organisation';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { editOrganisation, listOrganisations, readOrganisation } from '../models/organisation';
+import { editOrganisation, listOrganisations, readOrganisation } from '../models/accounts/organisation';
 
 export const organisationRoutes: Routes = async (app) => {
   serveResource(app, '/organisations', {

@@ -12,9 +12,9 @@ import * as z from 'zod';
 import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
 import { thumbnailKey } from '../media/photo-files';
 import { withUpload } from '../media/upload';
-import { listPhotos, readPhoto } from '../models/photo';
-import { addPhoto } from '../models/photo-write';
-import { found, invalid } from '../problem';
+import { listPhotos, readPhoto } from '../models/handovers/photo';
+import { addPhoto } from '../models/handovers/photo-write';
+import { found, invalid } from '../api-error';
 
 const IMAGES = {
   '/photos/:id': (key: string): string => key,

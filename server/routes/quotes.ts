@@ -1,8 +1,8 @@
 import { quoteInput, quotePatch, quoteQuery, quoteSchema } from '@yardline/domain/quote';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { listQuotes, readQuote } from '../models/quote';
-import { addQuote, decideQuote, deleteQuote } from '../models/quote-write';
+import { listQuotes, readQuote } from '../models/orders/quote';
+import { addQuote, decideQuote, deleteQuote } from '../models/orders/quote-write';
 
 export const quoteRoutes: Routes = async (app) => {
   serveResource(app, '/quotes', {

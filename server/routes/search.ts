@@ -1,6 +1,6 @@
 import { searchQuery, searchResultsSchema } from '@yardline/domain/search';
 import type { Routes } from '../http/routes';
-import { searchEverything } from '../models/search';
+import { searchEverything } from '../models/overview/search';
 
 export const searchRoutes: Routes = async (app) => {
   app.get(

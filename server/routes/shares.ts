@@ -1,7 +1,7 @@
 import { shareInput, shareQuery, shareSchema } from '@yardline/domain/share';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { addShare, listShares, readShare, removeShare } from '../models/share';
+import { addShare, listShares, readShare, removeShare } from '../models/orders/share';
 
 export const shareRoutes: Routes = async (app) => {
   serveResource(app, '/shares', {

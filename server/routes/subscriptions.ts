@@ -1,7 +1,7 @@
 import { subscriptionInput, subscriptionQuery, subscriptionSchema } from '@yardline/domain/notification';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { listSubscriptions, readSubscription, subscribe, unsubscribe } from '../models/subscription';
+import { listSubscriptions, readSubscription, subscribe, unsubscribe } from '../models/activity/subscription';
 
 export const subscriptionRoutes: Routes = async (app) => {
   serveResource(app, '/subscriptions', {

@@ -127,7 +127,7 @@ describe('after a reassignment', () => {
     const tables = [
       'transport',
       'transport_proof',
-      'transport_snag',
+      'transport_problem',
       'activity',
       'notification',
       'organisation',

@@ -16,27 +16,27 @@ import {
   declineInput,
   lateProofInput,
   resolutionInput,
-  snagInput,
+  transportProblemInput,
   transportInput,
   transportPatch,
   type BulkOutcome,
 } from '@yardline/domain/transport-input';
 import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
-import { countBoard, listTransports, recentPlaces } from '../models/transport-board';
-import { bookTransport, bookTransports } from '../models/transport-booking';
+import { countBoard, listTransports, recentPlaces } from '../models/transports/board';
+import { bookTransport, bookTransports } from '../models/transports/booking';
 import {
   addComment,
   confirmTransport,
   declineTransport,
   deleteTransport,
-  reportSnag,
-  resolveSnags,
-} from '../models/transport-dispatch';
-import { editOneOfMany, editTransport } from '../models/transport-edit';
-import { addProof, readTransportNote } from '../models/transport-proof';
-import { getTransportJson } from '../models/transport-read';
-import { Problem } from '../problem';
+  reportProblem,
+  resolveProblems,
+} from '../models/transports/dispatch';
+import { editOneOfMany, editTransport } from '../models/transports/edit';
+import { addProof, readTransportNote } from '../models/handovers/proof';
+import { getTransportJson } from '../models/transports/read';
+import { ApiError } from '../api-error';
 import { sendPdf } from '../reports/send';
 import { transportNote } from '../reports/transport-note';
 
@@ -82,7 +82,7 @@ export const transportRoutes: Routes = async (app, { media }) => {
         try {
           results.push(await request.transact((tx) => editOneOfMany(tx, id, { ...change, version })));
         } catch (error) {
-          if (!(error instanceof Problem) || error.body.code === 'unauthenticated') throw error;
+          if (!(error instanceof ApiError) || error.body.code === 'unauthenticated') throw error;
           results.push({ id, transport: null, error: error.body, latest: null });
         }
       }
@@ -120,12 +120,15 @@ export const transportRoutes: Routes = async (app, { media }) => {
   );
   app.post(
     '/transports/:id/problems',
-    { schema: { ...ADDED_TO_ONE, body: snagInput } },
+    { schema: { ...ADDED_TO_ONE, body: transportProblemInput } },
     async (request, reply) =>
-      answerCreated(reply, await request.transact((tx) => reportSnag(tx, request.params.id, request.body))),
+      answerCreated(
+        reply,
+        await request.transact((tx) => reportProblem(tx, request.params.id, request.body)),
+      ),
   );
   app.post('/transports/:id/resolve', { schema: { ...ONE, body: resolutionInput.nullish() } }, (request) =>
-    request.transact((tx) => resolveSnags(tx, request.params.id, request.body ?? {})),
+    request.transact((tx) => resolveProblems(tx, request.params.id, request.body ?? {})),
   );
   app.post('/transports/:id/proofs', { schema: { ...ONE, body: lateProofInput } }, (request) =>
     request.transact((tx) => addProof(tx, request.params.id, request.body)),

@@ -11,8 +11,8 @@ import {
 import { idParams } from '@yardline/domain/fields';
 import { serveResource } from '../http/resource';
 import { answerNothing, NO_CONTENT, type Routes } from '../http/routes';
-import { inviteColleague, resetColleague } from '../models/invite';
-import { editProfile, editUser, listUsers, readProfile, readUser } from '../models/user';
+import { inviteColleague, resetColleague } from '../models/accounts/invite';
+import { editProfile, editUser, listUsers, readProfile, readUser } from '../models/accounts/user';
 
 export const userRoutes: Routes = async (app, { accounts, linkTo }) => {
   serveResource(app, '/users', {

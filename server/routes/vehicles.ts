@@ -9,8 +9,8 @@ import {
 } from '@yardline/domain/vehicle';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
-import { listMakes, listVehicles, openVehicle } from '../models/vehicle';
-import { addVehicle, deleteVehicle, editVehicle, restoreVehicle } from '../models/vehicle-write';
+import { listMakes, listVehicles, openVehicle } from '../models/vehicles/vehicle';
+import { addVehicle, deleteVehicle, editVehicle, restoreVehicle } from '../models/vehicles/vehicle-write';
 
 export const vehicleRoutes: Routes = async (app) => {
   serveResource(app, '/vehicles', {

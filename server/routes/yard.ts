@@ -1,7 +1,7 @@
 import { yardSchema } from '@yardline/domain/yard';
 import * as z from 'zod';
 import type { Routes } from '../http/routes';
-import { readYard } from '../models/yard';
+import { readYard } from '../models/handovers/yard';
 
 export const yardRoutes: Routes = async (app) => {
   app.get('/yard', { schema: { response: { 200: yardSchema, 304: z.void() } } }, async (request, reply) => {

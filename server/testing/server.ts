@@ -3,7 +3,7 @@ import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 import { startApp, type AppOptions } from '../app';
 import { serializeAnswer } from '../http/serialize';
-import { inviteOwner } from '../models/invite';
+import { inviteOwner } from '../models/accounts/invite';
 import { openThrowawayStore } from '../store';
 import { acceptLink, Client } from './client';
 import { staffCompany, uniqueEmail } from './company';
@@ -49,7 +49,7 @@ export async function startTestServer(options: Partial<AppOptions> = {}) {
       }),
     /** Raw SQL past every policy, to prove that a hidden row exists or to move a clock. */
     sql: (text: string, values: unknown[] = []) =>
-      store.database.asOwner(async (client) => (await client.query(text, values)).rows),
+      store.database.asDatabaseAdmin(async (client) => (await client.query(text, values)).rows),
     async close() {
       const closed = app.close();
       app.server.closeAllConnections();

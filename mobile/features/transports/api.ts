@@ -10,7 +10,7 @@ import type {
   DeclineInput,
   LateProofInput,
   ResolutionInput,
-  SnagInput,
+  TransportProblemInput,
   TransportPatch,
 } from '@yardline/domain/transport-input';
 import { api, pagedQuery, type Tag } from '@/store/api';
@@ -20,7 +20,7 @@ interface Reports {
   confirm: ConfirmInput;
   decline: DeclineInput;
   comments: CommentInput;
-  problems: SnagInput;
+  problems: TransportProblemInput;
   resolve: ResolutionInput;
   proofs: LateProofInput;
 }

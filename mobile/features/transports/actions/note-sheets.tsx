@@ -1,9 +1,9 @@
-import { SNAG_LABELS } from '@yardline/domain/transport';
+import { TRANSPORT_PROBLEM_LABELS } from '@yardline/domain/transport';
 import {
   commentInput,
   declineInput,
   resolutionInput,
-  snagInput,
+  transportProblemInput,
   transportPatch,
 } from '@yardline/domain/transport-input';
 import type { ReactNode } from 'react';
@@ -89,14 +89,19 @@ export function ProblemSheet(props: ActionSheetProps): ReactNode {
       {...props}
       title="Report a problem"
       submitLabel="Report"
-      schema={snagInput}
+      schema={transportProblemInput}
       initial={{ id: newId(), note: '' }}
       field={{ name: 'note', label: 'Details' }}
       send={(body) => report({ id: props.transport.id, path: 'problems', body }).unwrap()}
       done="Problem reported"
     >
       {({ control }) => (
-        <OptionsField control={control} name="kind" label="What is wrong?" choices={choicesOf(SNAG_LABELS)} />
+        <OptionsField
+          control={control}
+          name="kind"
+          label="What is wrong?"
+          choices={choicesOf(TRANSPORT_PROBLEM_LABELS)}
+        />
       )}
     </NoteSheet>
   );

@@ -1,0 +1,130 @@
+import type { Page, PageQuery } from '@yardline/domain/fields';
+import type { Location, LocationInput, LocationPatch } from '@yardline/domain/organisation';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { createOnce, type Created } from '../../db/create-once';
+import { isAnyOf, mentions } from '../../db/expressions';
+import { gatheredIfFew } from '../../db/few-records';
+import { paginate } from '../../db/paging';
+import type { DB } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import { found, invalid, ApiError } from '../../api-error';
+import { demand } from './permission';
+
+function locations({ db }: Tx): SelectQueryBuilder<DB, 'location', Location> {
+  return db
+    .selectFrom('location')
+    .select(['id', 'org_id', 'name', 'address'])
+    .where('deleted_at', 'is', null);
+}
+
+export async function readLocation(tx: Tx, id: string): Promise<Location> {
+  return found(await locations(tx).where('id', '=', id).executeTakeFirst(), 'Location');
+}
+
+export function listLocations(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Location>> {
+  const query = q ? locations(tx).where(mentions('name', q)) : locations(tx);
+  return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
+}
+
+/** No location can be deleted until the transaction ends. An employee could not lock their rows. */
+export async function holdLocations({ db }: Tx): Promise<void> {
+  await sql`select pg_advisory_xact_lock_shared(hashtext('locations ' || my_org()))`.execute(db);
+}
+
+/** Holds the organisation's locations with these ids, else gives an error on `field`. */
+export async function demandLocations(tx: Tx, ids: readonly string[], field: string): Promise<Location[]> {
+  if (ids.length === 0) return [];
+  await holdLocations(tx);
+  const rows = await locations(tx).where(isAnyOf('id', ids)).execute();
+  if (rows.length < new Set(ids).size) throw invalid(field, 'Choose one of your locations');
+  return rows;
+}
+
+/** Where a new vehicle stands unless told: the user's first location, else the organisation's. */
+export async function defaultLocationId(tx: Tx): Promise<string> {
+  const { id } = await locations(tx)
+    .orderBy(sql`array_position(my_locations(), id)`)
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Also of a deleted location, which old events may still name. */
+export async function locationName({ db }: Tx, id: string): Promise<string> {
+  return (await db.selectFrom('location').select('name').where('id', '=', id).executeTakeFirstOrThrow()).name;
+}
+
+async function demandFreeName(tx: Tx, name: string, id: string): Promise<void> {
+  const twin = locations(tx).where(sql<boolean>`fold(name) = fold(${name})`);
+  if (await twin.where('id', '<>', id).executeTakeFirst())
+    throw invalid('name', 'A location has this name already');
+}
+
+export function addLocation(tx: Tx, input: LocationInput): Promise<Created<Location>> {
+  demand(tx, 'administer', 'add locations');
+  return createOnce(tx, {
+    kind: 'location',
+    input,
+    read: (id) => readLocation(tx, id),
+    async insert(id) {
+      await demandFreeName(tx, input.name, id);
+      await tx.db
+        .insertInto('location')
+        .values({ ...input, id, org_id: tx.actor.org_id })
+        .execute();
+    },
+  });
+}
+
+export async function editLocation(tx: Tx, id: string, patch: LocationPatch): Promise<Location> {
+  await readLocation(tx, id);
+  demand(tx, 'administer', 'change locations');
+  if (patch.name) await demandFreeName(tx, patch.name, id);
+  if (Object.keys(patch).length)
+    await tx.db.updateTable('location').set(patch).where('id', '=', id).execute();
+  return readLocation(tx, id);
+}
+
+export async function deleteLocation(tx: Tx, id: string): Promise<void> {
+  const { db } = tx;
+  const { name } = await readLocation(tx, id);
+  demand(tx, 'administer', 'delete locations');
+  await sql`select pg_advisory_xact_lock(hashtext('locations ' || my_org()))`.execute(db);
+  if (!(await locations(tx).where('id', '<>', id).limit(1).executeTakeFirst())) {
+    throw new ApiError('conflict', 'The last location cannot be deleted');
+  }
+  const parked = db
+    .selectFrom('vehicle')
+    .select('id')
+    .where(await gatheredIfFew(tx, 'vehicle', id))
+    .where('location_id', '=', id)
+    .where('deleted_at', 'is', null);
+  if (await parked.limit(1).executeTakeFirst()) {
+    throw new ApiError('conflict', `${name} still has vehicles. Move them first.`);
+  }
+  const expected = db
+    .selectFrom('transport')
+    .select('id')
+    .where('to_location_id', '=', id)
+    .where('deleted_at', 'is', null)
+    .where('is_open', '=', sql.lit(true));
+  if (await expected.limit(1).executeTakeFirst()) {
+    throw new ApiError('conflict', `A transport is still bound for ${name}. Finish or cancel it first.`);
+  }
+  await db
+    .updateTable('location')
+    .set({ deleted_at: sql`now()` })
+    .where('id', '=', id)
+    .execute();
+  const unassign = (table: 'app_user' | 'invite'): Promise<unknown> =>
+    db
+      .updateTable(table)
+      .set({ location_ids: sql`array_remove(location_ids, ${id})` })
+      .where(sql<boolean>`${id} = any(location_ids)`)
+      .execute();
+  // Invites first, so that one being accepted now has become a user by the second statement.
+  await tx.asAccounts(() => unassign('invite'));
+  await unassign('app_user');
+}

@@ -1,0 +1,61 @@
+import type { Page } from '@yardline/domain/fields';
+import type { Organisation, OrganisationPatch, organisationQuery } from '@yardline/domain/organisation';
+import { v7 as newId } from 'uuid';
+import type * as z from 'zod';
+import { mentions } from '../../db/expressions';
+import { paginate } from '../../db/paging';
+import type { Db, Tx } from '../../db/transaction';
+import { found, ApiError } from '../../api-error';
+import { demand } from './permission';
+
+const FIRST_STAGES = ['Arrival', 'Inspection', 'Preparation', 'Ready', 'Delivery'];
+const COLUMNS = ['id', 'name', 'type', 'timezone', 'currency', 'created_at'] as const;
+
+export interface NewOwner {
+  name: string;
+  timezone?: string;
+  currency?: string;
+}
+
+export async function createOwner(
+  db: Db,
+  { name, timezone = 'UTC', currency = 'EUR' }: NewOwner,
+): Promise<string> {
+  const id = newId();
+  await db.insertInto('organisation').values({ id, name, type: 'owner', timezone, currency }).execute();
+  await db.insertInto('location').values({ id: newId(), org_id: id, name: 'Main Yard' }).execute();
+  await db
+    .insertInto('stage')
+    .values(FIRST_STAGES.map((stage, position) => ({ id: newId(), org_id: id, name: stage, position })))
+    .execute();
+  return id;
+}
+
+export async function readOrganisation({ db }: Pick<Tx, 'db'>, id: string): Promise<Organisation> {
+  const row = await db.selectFrom('organisation').select(COLUMNS).where('id', '=', id).executeTakeFirst();
+  return found(row, 'Organisation');
+}
+
+export function listOrganisations(
+  { db, actor }: Tx,
+  { type, q, ...page }: z.output<typeof organisationQuery>,
+): Promise<Page<Organisation>> {
+  // A former partner stays readable, so that old records keep its name, but is no longer offered.
+  const connected = db.selectFrom('connection').select('org_b').where('status', '=', 'active');
+  let query = db
+    .selectFrom('organisation')
+    .select(COLUMNS)
+    .where((eb) => eb.or([eb('id', '=', actor.org_id), eb('type', '=', 'owner'), eb('id', 'in', connected)]));
+  if (type) query = query.where('type', '=', type);
+  if (q) query = query.where(mentions('name', q));
+  return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
+}
+
+export async function editOrganisation(tx: Tx, id: string, patch: OrganisationPatch): Promise<Organisation> {
+  await readOrganisation(tx, id);
+  demand(tx, 'administer', 'change the organisation');
+  if (id !== tx.actor.org_id) throw new ApiError('forbidden', 'You can only change your own organisation');
+  if (Object.keys(patch).length)
+    await tx.db.updateTable('organisation').set(patch).where('id', '=', id).execute();
+  return readOrganisation(tx, id);
+}

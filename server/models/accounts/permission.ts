@@ -1,0 +1,16 @@
+import { may, ROLE_LABELS, type Permission } from '@yardline/domain/permissions';
+import type { Tx } from '../../db/transaction';
+import { ApiError } from '../../api-error';
+
+/** Call it after the record has been found, so that a hidden record is a 404 and not a 403. */
+export function demand({ actor }: Tx, permission: Permission, deed: string): void {
+  if (!may(actor.role, permission)) {
+    throw new ApiError('forbidden', `${ROLE_LABELS[actor.role]}s may not ${deed}`);
+  }
+}
+
+export function demandVersion(stored: number, named: number | undefined, noun: string): void {
+  if (named !== undefined && named !== stored) {
+    throw new ApiError('stale_version', `Someone else has changed this ${noun} since you opened it`);
+  }
+}

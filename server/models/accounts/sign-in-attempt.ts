@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { digestOf } from '../../auth/secrets';
+import type { Db } from '../../db/transaction';
+import { ApiError } from '../../api-error';
+
+const WINDOW_MINUTES = 15;
+
+/** Never by network address alone, because a whole yard signs in from one. */
+function allowances(email: string, address: string): { key: string; most: number }[] {
+  return [
+    { key: digestOf(`${email} ${address}`), most: 10 },
+    { key: digestOf(email), most: 100 },
+  ];
+}
+
+/** Counted before the password is checked, so that parallel guesses gain nothing. */
+export async function countAttempt(db: Db, email: string, address: string): Promise<void> {
+  const lapsed = db
+    .selectFrom('sign_in_attempt')
+    .select('key')
+    .where('since', '<', sql<string>`now() - make_interval(mins => ${WINDOW_MINUTES})`)
+    .forUpdate()
+    .skipLocked();
+  await db.deleteFrom('sign_in_attempt').where('key', 'in', lapsed).execute();
+  for (const { key, most } of allowances(email, address)) {
+    const { count } = await db
+      .insertInto('sign_in_attempt')
+      .values({ key, count: 1 })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet({ count: sql`sign_in_attempt.count + 1` }))
+      .returning('count')
+      .executeTakeFirstOrThrow();
+    if (count > most) {
+      throw new ApiError('too_often', `Too many failed sign-ins. Try again in ${WINDOW_MINUTES} minutes.`);
+    }
+  }
+}
+
+export async function clearAttempts(db: Db, email: string, address: string): Promise<void> {
+  for (const { key } of allowances(email, address)) {
+    await db.deleteFrom('sign_in_attempt').where('key', '=', key).execute();
+  }
+}

@@ -1,0 +1,183 @@
+import { LIMITS } from '@yardline/domain/limits';
+import { TOO_MANY_PHOTOS, type PhotoInput, type PhotoReceipt } from '@yardline/domain/photo';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Created } from '../../db/create-once';
+import type { Tx } from '../../db/transaction';
+import { preparePhoto, type PreparedPhoto } from '../../media/images';
+import { newStorageKey, removePhotoFiles, writePhotoFiles } from '../../media/photo-files';
+import type { MediaStore } from '../../media/store';
+import { invalid, ApiError } from '../../api-error';
+import { demandCustody, noLaterThanNow } from './custody';
+import { demand } from '../accounts/permission';
+import { proofPhotoTarget } from './proof';
+import { lockVehicle } from '../vehicles/vehicle-state';
+import { refreshVehicleSummary } from './vehicle-summary';
+
+export interface SentPhoto extends PhotoInput {
+  vehicle_id: string;
+  upload_sha256: string;
+  read(): Promise<Buffer>;
+}
+
+type Arriving = SentPhoto & { id: string; taken_at: string; storage_key: string };
+type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+interface PhotoInspection {
+  id: string;
+  vehicle_id: string;
+  inspector_id: string;
+  photo_ids: string[];
+  deleted_at: string | null;
+}
+
+const idInUse = (): ApiError => new ApiError('conflict', 'This id is in use for another photo');
+
+/** The stored inspection that the photo names, or that names the photo. Needs the effects role. */
+async function inspectionOf({ db }: Tx, photo: Arriving): Promise<PhotoInspection | undefined> {
+  const query = db
+    .selectFrom('inspection')
+    .select(['id', 'vehicle_id', 'inspector_id', 'photo_ids', 'deleted_at']);
+  return (
+    photo.inspection_id
+      ? query.where('id', '=', photo.inspection_id)
+      : query.where('vehicle_id', '=', photo.vehicle_id).where(sql<boolean>`${photo.id} = any(photo_ids)`)
+  ).executeTakeFirst();
+}
+
+/** The organisation that will own the photo, if the caller may add it. */
+async function admit(tx: Tx, photo: Arriving): Promise<string> {
+  const { id: photoId, vehicle_id: vehicleId, transport_id: transportId } = photo;
+  if (transportId) return (await proofPhotoTarget(tx, { transportId, vehicleId, photoId })).org_id;
+
+  const { actor } = tx;
+  const inspection = await tx.asEffects(actor.org_id, () => inspectionOf(tx, photo));
+  const isAwaited =
+    inspection?.inspector_id === actor.id &&
+    inspection.vehicle_id === vehicleId &&
+    inspection.photo_ids.includes(photoId);
+  if (isAwaited) return actor.org_id;
+  await demandCustody(tx, vehicleId, photo.taken_at);
+  if (photo.inspection_id) demand(tx, 'inspect', 'add photos to an inspection');
+  if (inspection && inspection.vehicle_id !== vehicleId) {
+    throw invalid('inspection_id', 'This inspection is of another vehicle');
+  }
+  if (inspection && inspection.inspector_id !== actor.id)
+    demand(tx, 'administer', "add to a colleague's inspection");
+  return actor.org_id;
+}
+
+/** Needs the effects role. */
+async function storedBefore({ db }: Tx, photo: Arriving): Promise<PhotoReceipt | undefined> {
+  const stored = await db.selectFrom('photo').selectAll().where('id', '=', photo.id).executeTakeFirst();
+  if (!stored) return undefined;
+  const isRepeat =
+    stored.upload_sha256 === photo.upload_sha256 &&
+    stored.vehicle_id === photo.vehicle_id &&
+    stored.transport_id === (photo.transport_id ?? null) &&
+    (!photo.inspection_id || stored.inspection_id === photo.inspection_id);
+  if (!isRepeat) throw idInUse();
+  return { id: stored.id, storage_key: stored.storage_key };
+}
+
+/** A photo that its inspection or proof names always has room. Needs the effects role. */
+async function demandRoom(
+  { db }: Tx,
+  photo: Arriving,
+  inspection: PhotoInspection | undefined,
+): Promise<void> {
+  const { transport_id } = photo;
+  const ownerId = transport_id ?? photo.inspection_id;
+  if (!ownerId) return;
+  const proofs = transport_id
+    ? await db
+        .selectFrom('transport_proof')
+        .select('photo_ids')
+        .where('transport_id', '=', transport_id)
+        .execute()
+    : [];
+  const named = inspection?.photo_ids ?? proofs.flatMap(({ photo_ids }) => photo_ids);
+  if (named.includes(photo.id)) return;
+  const stored = await db
+    .selectFrom('photo')
+    .select('id')
+    .where('vehicle_id', '=', photo.vehicle_id)
+    .where(transport_id ? 'transport_id' : 'inspection_id', '=', ownerId)
+    .execute();
+  // A transport's unnamed photos are those of its next proof.
+  const taken = stored.filter(({ id }) => !named.includes(id)).length + (inspection ? named.length : 0);
+  if (taken >= LIMITS.photosPerRecord) throw invalid('file', TOO_MANY_PHOTOS);
+}
+
+async function announce(tx: Tx, photo: Arriving): Promise<PhotoReceipt | undefined> {
+  const org_id = await admit(tx, photo);
+  return tx.asEffects(org_id, async () => {
+    const repeat = await storedBefore(tx, photo);
+    if (!repeat)
+      await tx.db.insertInto('photo_upload').values({ storage_key: photo.storage_key, org_id }).execute();
+    return repeat;
+  });
+}
+
+async function record(tx: Tx, photo: Arriving, image: PreparedPhoto): Promise<Created<PhotoReceipt>> {
+  const { db, actor } = tx;
+  const { id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at } = photo;
+  const org_id = await admit(tx, photo);
+  return tx.asEffects(org_id, async () => {
+    await lockVehicle(tx, org_id, vehicle_id);
+    const repeat = await storedBefore(tx, photo);
+    if (repeat) return { isNew: false, record: repeat };
+    const inspection = transport_id ? undefined : await inspectionOf(tx, photo);
+    await demandRoom(tx, photo, inspection);
+
+    const struckOff = await db
+      .deleteFrom('photo_upload')
+      .where((eb) => eb.and({ storage_key, abandoned: false }))
+      .executeTakeFirstOrThrow();
+    if (!struckOff.numDeletedRows)
+      throw new ApiError('unavailable', 'The upload took too long. Send it again.');
+    const inserted = await db
+      .insertInto('photo')
+      .values({
+        ...{ id, org_id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at },
+        inspection_id: inspection?.id ?? photo.inspection_id,
+        deleted_at: inspection?.deleted_at,
+        sha256: image.sha256,
+        width: image.width,
+        height: image.height,
+        uploader_org_id: actor.org_id,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirstOrThrow();
+    if (!inserted.numInsertedOrUpdatedRows) throw idInUse();
+    if (!transport_id) await refreshVehicleSummary(tx, vehicle_id);
+    return { isNew: true, record: { id, storage_key } };
+  });
+}
+
+/** Two short transactions with the image work between them. The files are flushed before the row commits. */
+export async function addPhoto(
+  transact: Transact,
+  media: MediaStore,
+  sent: SentPhoto,
+): Promise<Created<PhotoReceipt>> {
+  const key = newStorageKey();
+  const photo = {
+    ...sent,
+    id: sent.id ?? newId(),
+    taken_at: noLaterThanNow(sent.taken_at),
+    storage_key: key,
+  };
+  const repeat = await transact((tx) => announce(tx, photo));
+  if (repeat) return { isNew: false, record: repeat };
+
+  const image = await preparePhoto(sent.read);
+  await writePhotoFiles(media, key, image);
+  const created = await transact((tx) => record(tx, photo, image)).catch(async (error: unknown) => {
+    // After any other error the row may have committed, so the files are left to the clearing of orphans.
+    if (error instanceof ApiError) await removePhotoFiles(media, key);
+    throw error;
+  });
+  if (!created.isNew) await removePhotoFiles(media, key);
+  return created;
+}

@@ -1,0 +1,27 @@
+import type { Page } from '@yardline/domain/fields';
+import type { Photo, PhotoQuery } from '@yardline/domain/photo';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { paginate } from '../../db/paging';
+import type { DB } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import { found } from '../../api-error';
+import { isInCare } from './custody';
+
+export function photos({ db }: Tx): SelectQueryBuilder<DB, 'photo', Photo> {
+  return db
+    .selectFrom('photo')
+    .select(['id', 'vehicle_id', 'inspection_id', 'transport_id', 'storage_key', 'sha256', 'width', 'height'])
+    .select(['taken_at', 'created_at', sql.lit('uploaded' as const).as('upload_state')]);
+}
+
+export async function readPhoto(tx: Tx, id: string): Promise<Photo> {
+  return found(await photos(tx).where('id', '=', id).executeTakeFirst(), 'Photo');
+}
+
+export async function listPhotos(tx: Tx, vehicleId: string, filters: PhotoQuery): Promise<Page<Photo>> {
+  found((await isInCare(tx, vehicleId)) || null, 'Vehicle');
+  let query = photos(tx).where('vehicle_id', '=', vehicleId);
+  if (filters.inspection_id) query = query.where('inspection_id', '=', filters.inspection_id);
+  if (filters.transport_id) query = query.where('transport_id', '=', filters.transport_id);
+  return paginate(query, { by: ['taken_at', 'id'], direction: 'desc' }, filters);
+}

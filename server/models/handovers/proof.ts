@@ -1,0 +1,115 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Photo } from '@yardline/domain/photo';
+import { describeSignOff } from '@yardline/domain/sign-off';
+import type { Handover, TransportDetail } from '@yardline/domain/transport';
+import type { LateProofInput, ProofInput } from '@yardline/domain/transport-input';
+import { handoverAt } from '@yardline/domain/transport-steps';
+import { sql } from 'kysely';
+import { isAnyOf, jsonb } from '../../db/expressions';
+import type { Tx } from '../../db/transaction';
+import { found, ApiError } from '../../api-error';
+import { photos } from './photo';
+import { lockTransport } from '../transports/lock';
+import { record } from '../transports/news';
+import { getTransport, liveTransports, type TransportRow } from '../transports/read';
+
+/** A stored proof never changes. Sending the same one again is harmless; another is refused, not dropped. */
+export async function storeProof(
+  tx: Tx,
+  transport: TransportRow,
+  handover: Handover,
+  input: ProofInput,
+): Promise<void> {
+  const { db, actor } = tx;
+  const { id, org_id, carrier_org_id, number, proven } = transport;
+  const { signature = null, odometer_km = null, note = null, photo_ids = [] } = input;
+  const content = { signature, odometer_km, note, photo_ids };
+  if (!signature && odometer_km === null && !note && photo_ids.length === 0) return;
+
+  if (proven.includes(handover)) {
+    const stored = await db
+      .selectFrom('transport_proof')
+      .select(['signature', 'odometer_km', 'note', 'photo_ids'])
+      .where((eb) => eb.and({ transport_id: id, handover }))
+      .executeTakeFirst();
+    if (isDeepStrictEqual(stored, content)) return;
+    throw new ApiError('conflict', `${number} already has a proof of ${handover}`);
+  }
+  if (handoverAt(transport.status) !== handover) {
+    throw new ApiError(
+      'conflict',
+      `A proof of ${handover} can be added only after the ${handover}, until the next step`,
+    );
+  }
+  await db
+    .insertInto('transport_proof')
+    .values({
+      ...content,
+      signature: signature && jsonb(signature),
+      transport_id: id,
+      handover,
+      org_id,
+      carrier_org_id,
+      recorded_by: actor.id,
+      recorded_by_name: actor.name,
+    })
+    .execute();
+  await db
+    .updateTable('transport')
+    .set({ proven: [...proven, handover] })
+    .where('id', '=', id)
+    .execute();
+  const photoCount = photo_ids.length > 0 && `${photo_ids.length} photo${photo_ids.length === 1 ? '' : 's'}`;
+  await record(tx, transport, {
+    action: 'proof_added',
+    summary: [`Proof of ${handover}`, signature && describeSignOff(signature), photoCount]
+      .filter(Boolean)
+      .join(' · '),
+    note,
+  });
+}
+
+export async function addProof(
+  tx: Tx,
+  id: string,
+  { handover, ...proof }: LateProofInput,
+): Promise<TransportDetail> {
+  await storeProof(tx, await lockTransport(tx, id), handover, proof);
+  return getTransport(tx, id);
+}
+
+export async function readTransportNote(
+  tx: Tx,
+  id: string,
+): Promise<{ transport: TransportDetail; photos: Photo[] }> {
+  const transport = await getTransport(tx, id);
+  const named = transport.proofs.flatMap(({ photo_ids }) => photo_ids);
+  return {
+    transport,
+    photos: await photos(tx).where('transport_id', '=', id).where(isAnyOf('id', named)).execute(),
+  };
+}
+
+interface ProofPhoto {
+  transportId: string;
+  vehicleId: string;
+  photoId: string;
+}
+
+/** Whose photo this would be. Any reader of the transport may send one, and so may whoever still owes its proof one. */
+export async function proofPhotoTarget(
+  tx: Tx,
+  { transportId, vehicleId, photoId }: ProofPhoto,
+): Promise<{ org_id: string }> {
+  const readable = liveTransports(tx)
+    .select('org_id')
+    .where((eb) => eb.and({ id: transportId, vehicle_id: vehicleId }));
+  const { org_id } = await tx.db
+    .selectNoFrom(
+      sql<
+        string | null
+      >`coalesce(${readable}, owner_awaiting_photo(${transportId}, ${vehicleId}, ${photoId}))`.as('org_id'),
+    )
+    .executeTakeFirstOrThrow();
+  return { org_id: found(org_id, 'Transport') };
+}

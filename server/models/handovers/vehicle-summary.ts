@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import type { Tx } from '../../db/transaction';
+
+/**
+ * Points a vehicle at its latest inspection and at its cover: the first photo of the latest set, a close-up of
+ * damage only when there is nothing else. Needs the effects role and the vehicle's lock.
+ */
+export async function refreshVehicleSummary({ db }: Tx, id: string): Promise<void> {
+  await sql`
+    update vehicle set
+      last_inspection_id = (
+        select id from inspection where vehicle_id = ${id} and deleted_at is null
+        order by performed_at desc, id desc limit 1
+      ),
+      cover_photo_id = (
+        select photo.id from photo left join inspection on inspection.id = photo.inspection_id
+        where photo.vehicle_id = ${id} and photo.transport_id is null and photo.deleted_at is null
+        order by
+          coalesce(damages @> jsonb_build_array(jsonb_build_object('photo_ids', array[photo.id])), false),
+          coalesce(performed_at, taken_at) desc, taken_at, photo.id
+        limit 1
+      )
+    where id = ${id}`.execute(db);
+}

@@ -1,0 +1,174 @@
+import type { Invoice, InvoiceAction, InvoiceInput, InvoicePatch } from '@yardline/domain/invoice';
+import type { Order } from '@yardline/domain/order';
+import { sql } from 'kysely';
+import { createOnce, type Created } from '../../db/create-once';
+import { isDatabaseError } from '../../db/database-error';
+import type { Tx } from '../../db/transaction';
+import { invalid, ApiError } from '../../api-error';
+import { demandPartner } from '../accounts/connection';
+import { applyConsequences } from '../activity/consequences';
+import { readInvoice } from './invoice';
+import { demandOrderAction, lockOrder, lockOrderRow } from './order-lock';
+import { headingOf, pricedColumns } from './order-paper';
+import { listQuotes } from './quote';
+
+type Recipient = Pick<Invoice, 'recipient_org_id' | 'recipient_name'>;
+
+/** `news` is told to the other side. */
+function record(tx: Tx, invoice: Invoice, action: string, summary: string, news?: string): Promise<void> {
+  const { id, org_id, issuer_org_id, recipient_org_id } = invoice;
+  const partner = issuer_org_id === org_id ? recipient_org_id : issuer_org_id;
+  const target = { type: 'invoice', id } as const;
+  const otherSide = tx.actor.org_id === org_id ? { organisations: [partner] } : { admins: true };
+  return applyConsequences(tx, {
+    ownerId: org_id,
+    target,
+    action,
+    summary,
+    partner,
+    notices: news ? [{ text: news, topic: 'invoices', target, ...otherSide }] : [],
+  });
+}
+
+export async function customerOf({ db }: Tx, vehicleId: string | null): Promise<string | undefined> {
+  const vehicle = db.selectFrom('vehicle').select('customer_org_id').where('id', '=', vehicleId);
+  return (await vehicle.executeTakeFirst())?.customer_org_id ?? undefined;
+}
+
+/** A supplier invoices the owner, and the owner a customer. */
+async function recipientOf(tx: Tx, subject: Order | Invoice, named: string | undefined): Promise<Recipient> {
+  const { org_id, org_name, vehicle_id } = subject;
+  if (tx.actor.role === 'external') {
+    if (named && named !== org_id) throw invalid('recipient_org_id', `This order is invoiced to ${org_name}`);
+    return { recipient_org_id: org_id, recipient_name: org_name };
+  }
+  const id = named ?? (await customerOf(tx, vehicle_id));
+  if (!id) throw invalid('recipient_org_id', 'Choose the customer to invoice');
+  return {
+    recipient_org_id: id,
+    recipient_name: await demandPartner(tx, id, ['customer'], 'recipient_org_id'),
+  };
+}
+
+function explainTakenNumber(error: unknown): never {
+  const isTaken = isDatabaseError(error) && error.constraint === 'invoice_number';
+  throw isTaken ? invalid('number', 'You have used this invoice number before') : error;
+}
+
+export function addInvoice(tx: Tx, input: InvoiceInput): Promise<Created<Invoice>> {
+  const { db, actor } = tx;
+  const { order_id, number } = input;
+  return createOnce(tx, {
+    kind: 'invoice',
+    input,
+    read: (id) => readInvoice(tx, id),
+    async insert(id) {
+      const seen = await lockOrder(tx, order_id);
+      demandOrderAction(seen, 'invoice', 'invoice this order');
+      const { order } = seen;
+      const [quote] = (await listQuotes(tx, { order_id, status: 'approved', limit: 1 })).items;
+      const { lines = quote?.lines ?? [], vat_pct = quote?.vat_pct ?? 0 } = input;
+      await db
+        .insertInto('invoice')
+        .values({
+          ...headingOf(order),
+          ...pricedColumns(lines, vat_pct),
+          ...(await recipientOf(tx, order, input.recipient_org_id)),
+          id,
+          org_id: order.org_id,
+          order_id,
+          number,
+          issuer_org_id: actor.org_id,
+          issuer_name: actor.org_name,
+          status: 'draft',
+        })
+        .execute()
+        .catch(explainTakenNumber);
+      await record(tx, await readInvoice(tx, id), 'created', 'Drafted');
+    },
+  });
+}
+
+async function lockInvoice(tx: Tx, id: string): Promise<Invoice> {
+  const { org_id, order_id } = await readInvoice(tx, id);
+  await lockOrderRow(tx, org_id, order_id);
+  return readInvoice(tx, id);
+}
+
+function isParty({ actor }: Tx, { issuer_org_id, recipient_org_id }: Invoice): boolean {
+  return actor.role !== 'planner' && [issuer_org_id, recipient_org_id].includes(actor.org_id);
+}
+
+function demandAction(tx: Tx, invoice: Invoice, action: InvoiceAction, deed: string): void {
+  const { number, status, issuer_org_id, actions } = invoice;
+  if (actions.includes(action)) return;
+  const mayChangeInvoice =
+    isParty(tx, invoice) && (action === 'mark_paid' || issuer_org_id === tx.actor.org_id);
+  if (!mayChangeInvoice || action === 'delete') throw new ApiError('forbidden', `You may not ${deed}`);
+  throw new ApiError(
+    'conflict',
+    `${number} is ${status === 'draft' ? 'a draft' : status}, so you cannot ${deed}`,
+  );
+}
+
+export async function sendInvoice(tx: Tx, invoice: Invoice): Promise<void> {
+  const { id, number, issuer_name, order_number, order_title, recipient_org_id, recipient_name } = invoice;
+  demandAction(tx, invoice, 'send', 'send this invoice');
+  if (!invoice.lines.length) throw invalid('lines', 'Add at least one line before you send this invoice');
+  await recipientOf(tx, invoice, recipient_org_id);
+  await tx.db
+    .updateTable('invoice')
+    .set({ status: 'sent', sent_at: new Date().toISOString(), updated_at: sql`now()` })
+    .where('id', '=', id)
+    .execute();
+  const news = `Invoice ${number} from ${issuer_name} for ${order_number}: ${order_title}`;
+  await record(tx, invoice, 'status_changed', `Sent to ${recipient_name}`, news);
+}
+
+async function markPaid(tx: Tx, invoice: Invoice): Promise<void> {
+  demandAction(tx, invoice, 'mark_paid', 'mark this invoice paid');
+  await tx.asEffects(invoice.org_id, () =>
+    tx.db
+      .updateTable('invoice')
+      .set({ status: 'paid', paid_at: new Date().toISOString(), updated_at: sql`now()` })
+      .where('id', '=', invoice.id)
+      .execute(),
+  );
+  await record(tx, invoice, 'status_changed', 'Marked paid', `Invoice ${invoice.number} was marked paid`);
+}
+
+async function editDraft(tx: Tx, invoice: Invoice, fields: Omit<InvoicePatch, 'status'>): Promise<Invoice> {
+  demandAction(tx, invoice, 'edit', 'edit this invoice');
+  const { id, number, lines, vat_pct, recipient_org_id } = { ...invoice, ...fields };
+  const recipient = await recipientOf(tx, invoice, recipient_org_id);
+  await tx.db
+    .updateTable('invoice')
+    .set({ ...pricedColumns(lines, vat_pct), ...recipient, number, updated_at: sql`now()` })
+    .where('id', '=', id)
+    .execute()
+    .catch(explainTakenNumber);
+  return readInvoice(tx, id);
+}
+
+export async function editInvoice(tx: Tx, id: string, { status, ...fields }: InvoicePatch): Promise<Invoice> {
+  let invoice = await lockInvoice(tx, id);
+  if (!isParty(tx, invoice)) throw new ApiError('forbidden', 'You may read this invoice, but not change it');
+  if (Object.keys(fields).length) invoice = await editDraft(tx, invoice, fields);
+  if (!status || status === invoice.status) return invoice;
+  if (status === 'draft') throw new ApiError('conflict', `${invoice.number} was sent, and stays locked`);
+  await (status === 'sent' ? sendInvoice : markPaid)(tx, invoice);
+  return readInvoice(tx, id);
+}
+
+export async function deleteInvoice(tx: Tx, id: string): Promise<void> {
+  const invoice = await lockInvoice(tx, id);
+  demandAction(tx, invoice, 'delete', 'delete this invoice');
+  await tx.asEffects(invoice.org_id, () =>
+    tx.db
+      .updateTable('invoice')
+      .set({ deleted_at: sql`now()` })
+      .where('id', '=', id)
+      .execute(),
+  );
+  await record(tx, invoice, 'deleted', 'Deleted');
+}

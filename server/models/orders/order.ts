@@ -1,0 +1,140 @@
+import type { Page } from '@yardline/domain/fields';
+import {
+  isOpenOrder,
+  orderActions,
+  type Order,
+  type OrderQuery,
+  type OrderStanding,
+  type Owned,
+} from '@yardline/domain/order';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { cappedCount } from '../../db/expressions';
+import { gatheredIfFew } from '../../db/few-records';
+import { paginate } from '../../db/paging';
+import { numberCondition, searchCondition } from '../../db/search';
+import type { DB } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import { found } from '../../api-error';
+import { ownerOf, readOwners } from './order-owner';
+import { isExpired, isPending } from './quote';
+
+type Row = Omit<Order, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
+  location_id: string | null;
+  is_asked: boolean;
+};
+type Rows = SelectQueryBuilder<DB, 'work_order', Row>;
+
+export interface SeenOrder {
+  order: Order;
+  standing: OrderStanding;
+}
+
+const IS_MINE = sql<boolean>`is_assigned_to_me(work_order.id)`;
+
+function orders({ db, actor }: Tx, owners: Owned[]): Rows {
+  const query = db
+    .selectFrom('work_order')
+    .select(['work_order.id', 'work_order.org_id', 'number', 'vehicle_id', 'vehicle', 'title', 'description'])
+    .select(['due_date', 'status', 'version', 'work_order.created_at', 'updated_at'])
+    .where('deleted_at', 'is', null);
+  if (actor.role !== 'external') {
+    return query.select([
+      'location_id',
+      'assignee_user_id',
+      'assignee_org_id',
+      sql<string | null>`coalesce(
+        (select name from app_user where id = assignee_user_id),
+        (select name from organisation where id = assignee_org_id))`.as('assignee_name'),
+      sql.lit(false).as('is_asked'),
+    ]);
+  }
+  return query.select([
+    sql<null>`null`.as('location_id'),
+    sql<null>`null`.as('assignee_user_id'),
+    sql<string | null>`case when ${IS_MINE} then (select my_org()) end`.as('assignee_org_id'),
+    sql<null>`null`.as('assignee_name'),
+    // A supplier that was turned down may try again, until the order is given to someone.
+    // One whose quote expired may, until another is approved.
+    sql<boolean>`exists (
+      select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
+        and (${isPending(owners)} or work_order.status = 'open'
+          or (${isExpired(owners)} and not is_awarded(order_id))))`.as('is_asked'),
+  ]);
+}
+
+function present({ actor }: Tx, owners: Owned[], { location_id, is_asked, ...row }: Row): SeenOrder {
+  const standing: OrderStanding = {
+    role: actor.role,
+    isAssignee: row.assignee_user_id === actor.id || row.assignee_org_id === actor.org_id,
+    isAtOwnYard: actor.location_ids.some((id) => id === location_id),
+    isAskedToQuote: is_asked,
+  };
+  const assignee_name = row.assignee_org_id === actor.org_id ? actor.org_name : row.assignee_name;
+  return {
+    order: { ...row, assignee_name, ...ownerOf(owners, row), actions: orderActions(row.status, standing) },
+    standing,
+  };
+}
+
+export async function seeOrder(tx: Tx, id: string): Promise<SeenOrder> {
+  const owners = await readOwners(tx);
+  const row = await orders(tx, owners).where('id', '=', id).executeTakeFirst();
+  return present(tx, owners, found(row, 'Order'));
+}
+
+export async function readOrder(tx: Tx, id: string): Promise<Order> {
+  return (await seeOrder(tx, id)).order;
+}
+
+/** Puts an order on a partner's list, where it shows for as long as the policies let the partner read it. */
+export async function involvePartner(tx: Tx, order: Order, partner_org_id: string): Promise<void> {
+  const { id, org_id, created_at } = order;
+  await tx.asEffects(org_id, () =>
+    tx.db
+      .insertInto('order_partner')
+      .values({ id, org_id, created_at, partner_org_id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+}
+
+function listed(tx: Tx, owners: Owned[]): Rows {
+  if (tx.actor.role !== 'external') return orders(tx, owners);
+  return orders(tx, owners).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;
+}
+
+export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Order>> {
+  const { role, org_id } = tx.actor;
+  const { open, assignee_user_id, assignee_org_id = org_id, q } = filters;
+  // A filter must not tell a partner what the answer hides.
+  if (role === 'external' && (assignee_user_id || assignee_org_id !== org_id)) {
+    return { items: [], next_cursor: null };
+  }
+  const owners = await readOwners(tx);
+  let query = listed(tx, owners).where(await gatheredIfFew(tx, 'work_order'));
+  for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'due_date'] as const) {
+    const value = filters[field];
+    if (value !== undefined) query = query.where(field, '=', value);
+  }
+  if (filters.assignee_org_id) {
+    query = role === 'external' ? query.where(IS_MINE) : query.where('assignee_org_id', '=', assignee_org_id);
+  }
+  // Names the index of open orders, which are few.
+  if (filters.status && isOpenOrder(filters.status)) query = query.where('is_open', '=', sql.lit(true));
+  if (open !== undefined) query = query.where('is_open', '=', sql.lit(open));
+  if (filters.number) query = query.where(await numberCondition(tx, 'work_order', filters.number));
+  if (q) query = query.where(await searchCondition(tx, 'work_order', q));
+  const sorted = role === 'external' ? 'order_partner' : 'work_order';
+  const page = await paginate(
+    query,
+    { by: [`${sorted}.created_at`, `${sorted}.id`], direction: 'desc' },
+    filters,
+  );
+  return { ...page, items: page.items.map((row) => present(tx, owners, row).order) };
+}
+
+export async function countOpenOrders(tx: Tx): Promise<number> {
+  // Only the columns need the owners, and a count selects none.
+  const count = cappedCount(listed(tx, []).where('is_open', '=', sql.lit(true)));
+  return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
+}

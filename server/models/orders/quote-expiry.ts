@@ -1,0 +1,79 @@
+import { setImmediate } from 'node:timers/promises';
+import { QUOTE_STATUS_LABELS } from '@yardline/domain/quote';
+import { dayBounds, dayIn } from '@yardline/domain/time';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Tx } from '../../db/transaction';
+import { lockOrderRow } from './order-lock';
+import { recordOnQuote } from './quote-activity';
+
+interface Owner {
+  id: string;
+  timezone: string;
+}
+
+interface Lapsed {
+  id: string;
+  order_id: string;
+}
+
+/** For each owner. The rest read as expired all the same, and are stored in the next round. */
+const MOST_A_ROUND = 500;
+
+/** No calendar is more than a day ahead of UTC's. */
+const OWNERS_TO_VISIT = `
+  select id, timezone from organisation
+  where type = 'owner' and (
+    select min(valid_until) from quote where org_id = organisation.id and status = 'submitted' and deleted_at is null
+  ) <= current_date`;
+
+function lapsedQuotes({ db }: Tx, { timezone }: Owner): Promise<Lapsed[]> {
+  return db
+    .selectFrom('quote')
+    .select(['id', 'order_id'])
+    .where('status', '=', sql.lit('submitted'))
+    .where('deleted_at', 'is', null)
+    .where('valid_until', '<', dayIn(timezone))
+    .orderBy('valid_until')
+    .limit(sql.lit(MOST_A_ROUND))
+    .execute();
+}
+
+async function expire(tx: Tx, owner: Owner, { id, order_id }: Lapsed): Promise<void> {
+  await lockOrderRow(tx, owner.id, order_id);
+  const quote = await tx.db
+    .updateTable('quote')
+    .set({ status: 'expired', updated_at: sql`now()` })
+    .where((eb) => eb.and({ id, status: 'submitted' }))
+    .where('deleted_at', 'is', null)
+    .returning(['id', 'org_id', 'number', 'order_title', 'supplier_org_id', 'valid_until'])
+    .executeTakeFirst();
+  // Another server, or an admin just before midnight, had the lock first.
+  if (!quote?.valid_until) return;
+  await recordOnQuote(tx, quote, {
+    action: 'status_changed',
+    summary: QUOTE_STATUS_LABELS.expired,
+    occurredAt: dayBounds(owner.timezone, quote.valid_until).end,
+    notices: [
+      {
+        text: `${quote.number} has expired: ${quote.order_title}`,
+        topic: 'orders',
+        target: { type: 'quote', id },
+        organisations: [quote.supplier_org_id],
+        admins: true,
+      },
+    ],
+  });
+}
+
+/** Stores the expiry of quotes whose last day has passed, each with its Activity and notices, and each once. */
+export async function expireQuotes(database: Database): Promise<void> {
+  const { rows: owners } = await database.asDatabaseAdmin((client) => client.query<Owner>(OWNERS_TO_VISIT));
+  for (const owner of owners) {
+    for (const quote of await database.asServer(owner.id, (tx) => lapsedQuotes(tx, owner))) {
+      // The embedded engine never waits for anything, so no request would be heard until the last quote.
+      await setImmediate();
+      await database.asServer(owner.id, (tx) => expire(tx, owner, quote));
+    }
+  }
+}

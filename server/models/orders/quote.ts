@@ -1,0 +1,82 @@
+import type { Page } from '@yardline/domain/fields';
+import type { OrderStatus, Owned } from '@yardline/domain/order';
+import { quoteActions, type Quote, type QuoteQuery, type QuoteStatus } from '@yardline/domain/quote';
+import { dayIn } from '@yardline/domain/time';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { cappedCount, jsonb } from '../../db/expressions';
+import { NEWEST_FIRST, paginate } from '../../db/paging';
+import { numberCondition, searchCondition } from '../../db/search';
+import type { DB } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import { found } from '../../api-error';
+import { ownerOf, readOwners } from './order-owner';
+import { ownOrSharedPapers, PAPER_COLUMNS, vatRate } from './order-paper';
+
+type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & { order_status: OrderStatus | null };
+type Rows = SelectQueryBuilder<DB, 'quote', Row>;
+
+/** Past the end of its last day by its owner's calendar, though still stored as submitted. */
+export function hasLapsed(owners: readonly Pick<Owned, 'org_id' | 'timezone'>[]): RawBuilder<boolean> {
+  const todays = Object.fromEntries(owners.map(({ org_id, timezone }) => [org_id, dayIn(timezone)]));
+  return sql`(status = 'submitted' and valid_until < (${jsonb(todays)} ->> org_id::text)::date)`;
+}
+
+/** Its first half names an index. */
+export const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
+  sql`(status in ('submitted', 'expired') and (status = 'expired' or ${hasLapsed(owners)}))`;
+
+export const isPending = (owners: Owned[]): RawBuilder<boolean> =>
+  sql`(is_undecided and not ${hasLapsed(owners)})`;
+
+function quotes({ db }: Tx, owners: Owned[]): Rows {
+  return db
+    .selectFrom('quote')
+    .select([...PAPER_COLUMNS, vatRate, 'supplier_org_id', 'supplier_name', 'valid_until', 'notes'])
+    .select([
+      sql<QuoteStatus>`case when ${hasLapsed(owners)} then 'expired' else status end`.as('status'),
+      sql<OrderStatus | null>`(select status from work_order where id = order_id)`.as('order_status'),
+    ])
+    .where('deleted_at', 'is', null);
+}
+
+function present({ actor }: Tx, owners: Owned[], { order_status, ...row }: Row): Quote {
+  const isSupplier = row.supplier_org_id === actor.org_id;
+  const actions = quoteActions(row.status, { role: actor.role, isSupplier, orderStatus: order_status });
+  return { ...row, ...ownerOf(owners, row), actions };
+}
+
+export async function readQuote(tx: Tx, id: string, column: 'id' | 'offer_id' = 'id'): Promise<Quote> {
+  const owners = await readOwners(tx);
+  const row = await quotes(tx, owners).where(column, '=', id).executeTakeFirst();
+  return present(tx, owners, found(row, 'Quote'));
+}
+
+const candidates = (tx: Tx): Promise<RawBuilder<boolean>> =>
+  ownOrSharedPapers(tx, 'quote', 'supplier_org_id');
+
+export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quote>> {
+  const { status, pending, order_id, supplier_org_id, q } = filters;
+  const owners = await readOwners(tx);
+  let query = quotes(tx, owners).where(await candidates(tx));
+  if (status === 'expired') query = query.where(isExpired(owners));
+  else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasLapsed(owners)));
+  if (pending !== undefined)
+    query = query.where((eb) => (pending ? isPending(owners) : eb.not(isPending(owners))));
+  if (filters.vehicle_id) query = query.where('vehicle_id', '=', filters.vehicle_id);
+  if (order_id) query = query.where('order_id', '=', order_id);
+  if (supplier_org_id) query = query.where('supplier_org_id', '=', supplier_org_id);
+  if (filters.number) query = query.where(await numberCondition(tx, 'quote', filters.number));
+  if (q) query = query.where(await searchCondition(tx, 'quote', q));
+  const page = await paginate(query, NEWEST_FIRST, filters);
+  return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
+}
+
+export async function countPendingQuotes(tx: Tx): Promise<number> {
+  const owners = await readOwners(tx);
+  const count = cappedCount(
+    quotes(tx, owners)
+      .where(await candidates(tx))
+      .where(isPending(owners)),
+  );
+  return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
+}

@@ -1,0 +1,177 @@
+import type { Page } from '@yardline/domain/fields';
+import {
+  fieldError,
+  type ErrorRow,
+  type ImportJob,
+  type ImportQuery,
+  type ImportSummary,
+} from '@yardline/domain/import';
+import type { CheckedSheet, ImportChoices, ValidRow } from '@yardline/domain/import-rows';
+import { LIMITS } from '@yardline/domain/limits';
+import { DUPLICATE_VIN } from '@yardline/domain/vehicle';
+import type { SelectQueryBuilder } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Database } from '../../db/database';
+import { isAnyOf, jsonb, mentions } from '../../db/expressions';
+import { NEWEST_FIRST, paginate } from '../../db/paging';
+import type { DB } from '../../db/tables';
+import type { Tx } from '../../db/transaction';
+import { found } from '../../api-error';
+import { defaultLocationId, holdLocations } from '../accounts/location';
+import { demand } from '../accounts/permission';
+import { holdStage } from '../vehicles/stage';
+import { addVehiclesInBulk } from '../vehicles/vehicle-bulk';
+
+const REFERENCES = ['location_id', 'stage_id', 'customer_org_id'] as const;
+
+function summaries({ db }: Tx): SelectQueryBuilder<DB, 'import_job', ImportSummary> {
+  return db
+    .selectFrom('import_job')
+    .select([
+      'id',
+      'entity',
+      'status',
+      'file_name',
+      'row_count',
+      'valid_count',
+      'inserted_count',
+      'created_at',
+    ]);
+}
+
+function jobWithId(tx: Tx, id: string): SelectQueryBuilder<DB, 'import_job', ImportJob> {
+  return summaries(tx).select(['columns', 'mileage_unit', 'error_rows']).where('id', '=', id);
+}
+
+export async function readImport(tx: Tx, id: string): Promise<ImportJob> {
+  return found(await jobWithId(tx, id).executeTakeFirst(), 'Import');
+}
+
+export function listImports(tx: Tx, { status, q, ...page }: ImportQuery): Promise<Page<ImportSummary>> {
+  demand(tx, 'administer', 'import');
+  let query = summaries(tx);
+  if (status) query = query.where('status', '=', status);
+  if (q) query = query.where(mentions('file_name', q));
+  return paginate(query, NEWEST_FIRST, page);
+}
+
+export async function importChoices(tx: Tx): Promise<ImportChoices> {
+  demand(tx, 'administer', 'import');
+  const live = (table: 'location' | 'stage'): Promise<ImportChoices['stage_id']> =>
+    tx.db.selectFrom(table).select(['id', 'name']).where('deleted_at', 'is', null).execute();
+  const customers = tx.db
+    .selectFrom('connection')
+    .select(['org_b as id', 'name'])
+    .where((eb) => eb.and({ type: 'customer', status: 'active' }))
+    .$narrowType<{ id: string }>();
+  return {
+    location_id: await live('location'),
+    stage_id: await live('stage'),
+    customer_org_id: await customers.execute(),
+  };
+}
+
+/** `reasonFor` names what now stands against a row, if anything. */
+function withRefusals(
+  { valid_rows, error_rows }: Pick<CheckedSheet, 'valid_rows' | 'error_rows'>,
+  reasonFor: (row: ValidRow) => string | undefined,
+): Pick<CheckedSheet, 'valid_rows' | 'error_rows'> {
+  const kept: ValidRow[] = [];
+  const refused: ErrorRow[] = [];
+  for (const valid of valid_rows) {
+    const reason = reasonFor(valid);
+    if (reason) refused.push({ row: valid.row, vin: valid.vin, errors: [reason] });
+    else kept.push(valid);
+  }
+  return { valid_rows: kept, error_rows: [...error_rows, ...refused].sort((a, b) => a.row - b.row) };
+}
+
+export async function storePreview(
+  tx: Tx,
+  sheet: CheckedSheet,
+  file_name: string | null,
+): Promise<ImportJob> {
+  demand(tx, 'administer', 'import');
+  const vins = sheet.valid_rows.map(({ vin }) => vin);
+  const twins = await tx.db
+    .selectFrom('vehicle')
+    .select(['vin', 'deleted_at'])
+    .where(isAnyOf('vin', vins))
+    .execute();
+  const reasons = new Map(
+    twins.map(({ vin, deleted_at }) => [
+      vin,
+      fieldError('vin', deleted_at ? `${DUPLICATE_VIN}. It is deleted, and can be restored` : DUPLICATE_VIN),
+    ]),
+  );
+  const { valid_rows, error_rows } = withRefusals(sheet, ({ vin }) => reasons.get(vin));
+  const id = newId();
+  await tx.db
+    .insertInto('import_job')
+    .values({
+      id,
+      org_id: tx.actor.org_id,
+      entity: 'vehicles',
+      status: 'preview',
+      file_name,
+      row_count: valid_rows.length + error_rows.length,
+      valid_count: valid_rows.length,
+      columns: jsonb(sheet.columns),
+      mileage_unit: sheet.mileage_unit,
+      error_rows: jsonb(error_rows),
+      valid_rows: JSON.stringify(valid_rows),
+    })
+    .execute();
+  return readImport(tx, id);
+}
+
+/** Adds the rows that are still valid. Sent again, it answers with the job as the first commit left it. */
+export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
+  // Looked up before it is locked: most roles may not lock, and are owed a 404.
+  found(await summaries(tx).where('id', '=', id).executeTakeFirst(), 'Import');
+  const locked = jobWithId(tx, id).select('valid_rows').forUpdate();
+  const { valid_rows: stored, ...job } = found(await locked.executeTakeFirst(), 'Import');
+  if (job.status !== 'preview') return job;
+
+  // Neither a stage nor a location can be deleted from here until the vehicles stand in it.
+  const firstStage = await holdStage(tx);
+  await holdLocations(tx);
+  const choices = await importChoices(tx);
+  const known = new Set(REFERENCES.flatMap((field) => choices[field].map((choice) => choice.id)));
+  const placed = withRefusals(
+    { valid_rows: JSON.parse(stored) as ValidRow[], error_rows: job.error_rows },
+    (row) => {
+      const gone = REFERENCES.find((field) => row[field] && !known.has(row[field]));
+      return gone && fieldError(gone, 'Removed since the preview');
+    },
+  );
+
+  const defaults = { location_id: await defaultLocationId(tx), stage_id: firstStage.id };
+  const added = await addVehiclesInBulk(tx, placed.valid_rows, defaults);
+  const { error_rows } = withRefusals(placed, ({ vin }) =>
+    added.has(vin) ? undefined : fieldError('vin', DUPLICATE_VIN),
+  );
+  const outcome = {
+    status: added.size > 0 ? 'committed' : 'failed',
+    valid_count: added.size,
+    inserted_count: added.size,
+  } as const;
+  await tx.db
+    .updateTable('import_job')
+    .set({ ...outcome, error_rows: jsonb(error_rows), valid_rows: '[]' })
+    .where('id', '=', id)
+    .execute();
+  return { ...job, ...outcome, error_rows };
+}
+
+/** A preview that is being committed is locked, and so is left alone. */
+const DELETE_STALE_PREVIEWS = `
+  delete from import_job where id = any (array(
+    select id from import_job where status = 'preview' and created_at < now() - make_interval(hours => $1)
+    order by created_at limit 100 for update skip locked))`;
+
+export async function clearStalePreviews(database: Database): Promise<void> {
+  await database.asDatabaseAdmin((client) =>
+    client.query(DELETE_STALE_PREVIEWS, [LIMITS.importPreviewHours]),
+  );
+}

@@ -1,0 +1,23 @@
+import type { Page, PageQuery } from '@yardline/domain/fields';
+import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
+import { decoded, type Listed } from '../../db/json-record';
+import type { Tx } from '../../db/transaction';
+import { listInvoices } from '../orders/invoice';
+import { listOrders } from '../orders/order';
+import { listQuotes } from '../orders/quote';
+import { listTransports } from '../transports/board';
+import { listVehicles } from '../vehicles/vehicle';
+
+/** Asks each type's own list, so that a search shows exactly what the user would find there. */
+export async function searchEverything(tx: Tx, q: string): Promise<SearchResults> {
+  const found = async <Item>(
+    list: (tx: Tx, query: PageQuery) => Promise<Page<Listed<Item>>>,
+  ): Promise<Item[]> => (q ? (await list(tx, { q, limit: RESULTS_PER_TYPE })).items.map(decoded) : []);
+  return {
+    vehicles: await found(listVehicles),
+    orders: await found(listOrders),
+    quotes: await found(listQuotes),
+    invoices: await found(listInvoices),
+    transports: await found(listTransports),
+  };
+}

@@ -1,0 +1,270 @@
+import { changesBetween, type Change } from '@yardline/domain/activity';
+import {
+  callSign,
+  DUPLICATE_VIN,
+  type Vehicle,
+  type VehicleIdentity,
+  type VehicleInput,
+  type VehiclePatch,
+} from '@yardline/domain/vehicle';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { isDatabaseError } from '../../db/database-error';
+import { createOnce, type Created } from '../../db/create-once';
+import { jsonb } from '../../db/expressions';
+import type { Tx } from '../../db/transaction';
+import { invalid, ApiError } from '../../api-error';
+import { demandPartner } from '../accounts/connection';
+import { applyConsequences, type Happening } from '../activity/consequences';
+import { defaultLocationId, demandLocations, holdLocations } from '../accounts/location';
+import { demand, demandVersion } from '../accounts/permission';
+import { holdStage } from './stage';
+import { readVehicle } from './vehicle';
+import { identityOf, lockVehicle } from './vehicle-state';
+
+type Details = VehicleIdentity & Pick<Vehicle, 'year'>;
+
+function detailsOf({ vin, plate, make, model, year }: Partial<Details> & { vin: string }): Details {
+  return { vin, plate: plate || null, make: make || null, model: model || null, year: year ?? null };
+}
+
+function duplicate(existing?: Pick<Vehicle, 'id' | 'deleted_at'>): ApiError {
+  return new ApiError('invalid', DUPLICATE_VIN, {
+    fields: { vin: DUPLICATE_VIN },
+    existing: existing && { id: existing.id, deleted: existing.deleted_at !== null },
+  });
+}
+
+/** Runs a write that sets a VIN. The constraint catches twins that the caller cannot see. */
+async function withFreeVin(
+  { db }: Tx,
+  id: string,
+  vin: string,
+  write: () => Promise<unknown>,
+): Promise<void> {
+  const twin = db
+    .selectFrom('vehicle')
+    .select(['id', 'deleted_at'])
+    .where('vin', '=', vin)
+    .where('id', '<>', id);
+  const existing = await twin.executeTakeFirst();
+  if (existing) throw duplicate(existing);
+  await write().catch((error: unknown) => {
+    throw isDatabaseError(error) && error.constraint === 'vehicle_vin' ? duplicate() : error;
+  });
+}
+
+async function setPrices(tx: Tx, id: string, patch: VehiclePatch, before?: Vehicle): Promise<boolean> {
+  const { purchase_price = before?.purchase_price ?? null, sale_price = before?.sale_price ?? null } = patch;
+  if (purchase_price === (before?.purchase_price ?? null) && sale_price === (before?.sale_price ?? null))
+    return false;
+  demand(tx, 'administer', 'set prices');
+  await tx.db
+    .insertInto('vehicle_price')
+    .values({ vehicle_id: id, org_id: tx.actor.org_id, purchase_price, sale_price })
+    .onConflict((conflict) => conflict.column('vehicle_id').doUpdateSet({ purchase_price, sale_price }))
+    .execute();
+  return true;
+}
+
+function record(tx: Tx, id: string, happening: Omit<Happening, 'ownerId' | 'target'>): Promise<void> {
+  return applyConsequences(tx, { ownerId: tx.actor.org_id, target: { type: 'vehicle', id }, ...happening });
+}
+
+export function addVehicle(tx: Tx, input: VehicleInput): Promise<Created<Vehicle>> {
+  const { db, actor } = tx;
+  demand(tx, 'editVehicles', 'add vehicles');
+  return createOnce(tx, {
+    kind: 'vehicle',
+    input,
+    read: (id) => readVehicle(tx, id),
+    async insert(id) {
+      const { location_id = await defaultLocationId(tx), mileage_km = null, customer_org_id = null } = input;
+      await demandLocations(tx, [location_id], 'location_id');
+      if (actor.role === 'employee' && !actor.location_ids.includes(location_id)) {
+        throw invalid('location_id', 'You can only add vehicles at your own locations');
+      }
+      if (customer_org_id) await demandPartner(tx, customer_org_id, ['customer'], 'customer_org_id');
+      const insert = db.insertInto('vehicle').values({
+        ...detailsOf(input),
+        id,
+        org_id: actor.org_id,
+        stage_id: (await holdStage(tx, input.stage_id)).id,
+        customer_org_id,
+        status: 'incoming',
+        location_id,
+        mileage_km,
+        first_status: 'incoming',
+        first_location_id: location_id,
+        first_mileage_km: mileage_km,
+      });
+      await withFreeVin(tx, id, input.vin, () => insert.execute());
+      await setPrices(tx, id, input);
+      await record(tx, id, { action: 'created', summary: 'Added to the fleet' });
+    },
+  });
+}
+
+async function lockAndRead(tx: Tx, id: string): Promise<Vehicle> {
+  await lockVehicle(tx, (await readVehicle(tx, id)).org_id, id);
+  return readVehicle(tx, id);
+}
+
+/** Stores the part of an edit that is an event, and says whether there was any. */
+async function editState(tx: Tx, before: Vehicle, patch: VehiclePatch): Promise<boolean> {
+  const changed = <Field extends 'status' | 'location_id' | 'mileage_km'>(
+    field: Field,
+  ): VehiclePatch[Field] => (patch[field] === before[field] ? undefined : patch[field]);
+  const event = {
+    status: changed('status'),
+    location_id: changed('location_id'),
+    mileage_km: changed('mileage_km'),
+  };
+  if (Object.values(event).every((value) => value === undefined)) return false;
+
+  if (event.status) demand(tx, 'administer', 'correct a status');
+  if (event.location_id) await demandLocations(tx, [event.location_id], 'location_id');
+  if (event.mileage_km === null)
+    throw invalid('mileage_km', 'A recorded mileage can be corrected, not cleared');
+  if (event.mileage_km !== undefined && event.mileage_km < (before.mileage_km ?? 0) && !patch.confirm) {
+    const message = `This is lower than the last recorded mileage, ${before.mileage_km?.toLocaleString('en')} km`;
+    throw new ApiError('confirmation_required', message, { fields: { mileage_km: message } });
+  }
+  await tx.db
+    .insertInto('vehicle_edit')
+    .values({
+      ...event,
+      id: newId(),
+      org_id: before.org_id,
+      vehicle_id: before.id,
+      edited_at: new Date().toISOString(),
+    })
+    .execute();
+  return true;
+}
+
+async function customerChange(tx: Tx, from: string | null, to: string | null): Promise<Change[]> {
+  if (from === to) return [];
+  const former = await tx.db
+    .selectFrom('organisation')
+    .select('name')
+    .where('id', '=', from)
+    .executeTakeFirst();
+  const name = to && (await demandPartner(tx, to, ['customer'], 'customer_org_id'));
+  return [{ field: 'customer', from: former?.name ?? null, to: name }];
+}
+
+/** Transports and orders keep a copy of the identity, for readers who may not see the vehicle. */
+function copyIdentity(tx: Tx, id: string, identity: VehicleIdentity): Promise<void> {
+  return tx.asEffects(tx.actor.org_id, async () => {
+    for (const table of ['transport', 'work_order', 'quote', 'invoice'] as const) {
+      await tx.db
+        .updateTable(table)
+        .set({ vehicle: jsonb(identity) })
+        .where('vehicle_id', '=', id)
+        .execute();
+    }
+  });
+}
+
+async function recordStageMove(tx: Tx, vehicle: Vehicle, stageId: string): Promise<void> {
+  const { id } = vehicle;
+  const [from, to] = [await holdStage(tx, vehicle.stage_id), await holdStage(tx, stageId)];
+  const text = `${callSign(vehicle)} moved to ${to.name}`;
+  await record(tx, id, {
+    action: 'stage_changed',
+    summary: `Moved to ${to.name}`,
+    changes: [{ field: 'stage', from: from.name, to: to.name }],
+    notices: [{ text, topic: 'vehicles', target: { type: 'vehicle', id }, subscribersOf: [id] }],
+  });
+}
+
+export async function editVehicle(tx: Tx, id: string, patch: VehiclePatch): Promise<Vehicle> {
+  const before = await lockAndRead(tx, id);
+  if (before.deleted_at) throw new ApiError('conflict', 'This vehicle is deleted. Restore it first.');
+  demandVersion(before.version, patch.version, 'vehicle');
+  const { stage_id, customer_org_id, ...merged } = { ...before, ...patch };
+  const details = detailsOf(merged);
+  const detailChanges = changesBetween(detailsOf(before), details);
+  const changes = [...detailChanges, ...(await customerChange(tx, before.customer_org_id, customer_org_id))];
+  // Prices stay out of the changes, because employees read the activity.
+  const isEdited = [
+    changes.length > 0,
+    await setPrices(tx, id, patch, before),
+    await editState(tx, before, patch),
+  ];
+  const isMoved = stage_id !== before.stage_id;
+  if (!isMoved && !isEdited.includes(true)) return before;
+
+  if (isMoved) await holdStage(tx, stage_id);
+  const update = tx.db
+    .updateTable('vehicle')
+    .set({ ...details, stage_id, customer_org_id, version: sql`version + 1`, updated_at: sql`now()` })
+    .where('id', '=', id);
+  await withFreeVin(tx, id, details.vin, () => update.execute());
+  if (detailChanges.length) await copyIdentity(tx, id, identityOf(details));
+  if (isEdited.includes(true)) {
+    const isCorrection = merged.status !== before.status;
+    const [action, summary] = isCorrection
+      ? ['status_changed', 'Status corrected']
+      : ['edited', 'Details changed'];
+    await record(tx, id, { action, summary, changes, vehicle: { id } });
+  }
+  if (isMoved) await recordStageMove(tx, before, stage_id);
+
+  // An employee who sent the car to another yard can no longer see it, but is owed the answer.
+  return tx.actor.role === 'employee'
+    ? tx.asEffects(before.org_id, () => readVehicle(tx, id))
+    : readVehicle(tx, id);
+}
+
+export async function deleteVehicle(tx: Tx, id: string): Promise<void> {
+  const { db } = tx;
+  const vehicle = await lockAndRead(tx, id);
+  demand(tx, 'administer', 'delete vehicles');
+  if (vehicle.deleted_at) return;
+  const { rows: open } = await sql<{ number: string }>`
+    select number from work_order
+    where vehicle_id = ${id} and status not in ('done', 'cancelled') and deleted_at is null
+    union all
+    select number from transport where vehicle_id = ${id} and status not in ('delivered', 'cancelled')
+    limit 5`.execute(db);
+  if (open.length) {
+    const numbers = open.map(({ number }) => number).join(', ');
+    throw new ApiError(
+      'conflict',
+      `This vehicle has open orders or transports. Finish or cancel ${numbers} first.`,
+    );
+  }
+  await db
+    .updateTable('vehicle')
+    .set({ deleted_at: sql`now()`, version: sql`version + 1` })
+    .where('id', '=', id)
+    .execute();
+  await record(tx, id, { action: 'deleted', summary: 'Deleted' });
+}
+
+export async function restoreVehicle(tx: Tx, id: string): Promise<Vehicle> {
+  const vehicle = await lockAndRead(tx, id);
+  demand(tx, 'administer', 'restore vehicles');
+  if (!vehicle.deleted_at) return vehicle;
+  // Its stage and location may have been deleted in the meantime.
+  await holdLocations(tx);
+  const { db } = tx;
+  const isGone = async (table: 'stage' | 'location', rowId: string): Promise<boolean> =>
+    Boolean(
+      (await db.selectFrom(table).select('deleted_at').where('id', '=', rowId).executeTakeFirst())
+        ?.deleted_at,
+    );
+  const stage = await holdStage(tx, (await isGone('stage', vehicle.stage_id)) ? undefined : vehicle.stage_id);
+  await db
+    .updateTable('vehicle')
+    .set({ deleted_at: null, stage_id: stage.id, version: sql`version + 1` })
+    .where('id', '=', id)
+    .execute();
+  if (await isGone('location', vehicle.location_id)) {
+    await editState(tx, vehicle, { location_id: await defaultLocationId(tx) });
+  }
+  await record(tx, id, { action: 'restored', summary: 'Restored', vehicle: { id } });
+  return readVehicle(tx, id);
+}

@@ -4,7 +4,7 @@ import { callSign } from '@yardline/domain/vehicle';
 import type { Tx } from '../../db/transaction';
 import { applyConsequences, type Happening } from '../activity/consequences';
 import type { Notice } from '../activity/notice';
-import { involvePartner } from './order';
+import { involvePartner } from './order-partner';
 
 export function recordOnOrder(
   tx: Tx,

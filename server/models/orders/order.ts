@@ -86,18 +86,6 @@ export async function readOrder(tx: Tx, id: string): Promise<Order> {
   return (await seeOrder(tx, id)).order;
 }
 
-/** Puts an order on a partner's list, where it shows for as long as the policies let the partner read it. */
-export async function involvePartner(tx: Tx, order: Order, partner_org_id: string): Promise<void> {
-  const { id, org_id, created_at } = order;
-  await tx.asEffects(org_id, () =>
-    tx.db
-      .insertInto('order_partner')
-      .values({ id, org_id, created_at, partner_org_id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute(),
-  );
-}
-
 function listed(tx: Tx, owners: Owned[]): Rows {
   if (tx.actor.role !== 'external') return orders(tx, owners);
   return orders(tx, owners).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;

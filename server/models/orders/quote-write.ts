@@ -7,7 +7,7 @@ import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
 import type { Notice } from '../activity/notice';
-import { involvePartner } from './order';
+import { involvePartner } from './order-partner';
 import { recordAssignment } from './order-activity';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';

@@ -7,7 +7,6 @@ import {
 } from '@yardline/domain/transport';
 import { actionsFor, type Standing } from '@yardline/domain/transport-steps';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { finderById } from '../../db/by-id';
 import { isoMoment } from '../../db/expressions';
 import { jsonColumn, JsonRecord } from '../../db/json-record';
 import type { DB } from '../../db/tables';
@@ -65,9 +64,8 @@ export function asAnswer({ actor }: Tx, row: Selected): JsonRecord<Transport> {
   return new JsonRecord<Facts>(row.json).with({ flags: row.flags, actions: actionsFor(row, actor.role) });
 }
 
-const findSelected = finderById((tx, id) =>
-  withFacts(liveTransports(tx)).select('booked_by').where('id', '=', id),
-);
+const findSelected = (tx: Tx, id: string): Promise<(Selected & { booked_by: string }) | undefined> =>
+  withFacts(liveTransports(tx)).select('booked_by').where('id', '=', id).executeTakeFirst();
 
 export async function findRow(tx: Tx, id: string): Promise<TransportRow | undefined> {
   const selected = await findSelected(tx, id);

@@ -3,7 +3,6 @@ import { may } from '@yardline/domain/permissions';
 import { vehicleSchema, type Vehicle, type VehicleQuery } from '@yardline/domain/vehicle';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { oftenTrue, onlyIf } from '../../db/expressions';
-import { finderById } from '../../db/by-id';
 import { gatheredIfFew } from '../../db/few-records';
 import { jsonColumn, JsonRecord } from '../../db/json-record';
 import { NEWEST_FIRST, paginate } from '../../db/paging';
@@ -40,11 +39,10 @@ function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', { json: 
   return priced.select(WITH_PRICES);
 }
 
-const findVehicle = finderById((tx, id) => vehicles(tx).where('vehicle.id', '=', id));
-
 /** For an admin, this includes a deleted vehicle. */
 export async function readVehicle(tx: Tx, id: string): Promise<Vehicle> {
-  return JSON.parse(found(await findVehicle(tx, id), 'Vehicle').json) as Vehicle;
+  const row = await vehicles(tx).where('vehicle.id', '=', id).executeTakeFirst();
+  return JSON.parse(found(row, 'Vehicle').json) as Vehicle;
 }
 
 export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Promise<Vehicle> {

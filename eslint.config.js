@@ -2,6 +2,51 @@ import { builtinModules } from 'node:module';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { folderOrderRule } from './scripts/folder-order-rule.js';
+
+// In both lists a folder may import only the folders before it.
+const MODEL_ORDER = [
+  'activity',
+  'accounts',
+  'vehicles',
+  'transports',
+  'handovers',
+  'orders',
+  'calendar',
+  'overview',
+];
+const FEATURE_ORDER = [
+  // Parts that several subjects use
+  'directory',
+  'activity',
+  'outbox',
+  'photos',
+  'sign-off',
+  'condition',
+  'notifications',
+  'account',
+  // Subjects
+  'vehicles',
+  'yard',
+  'transports',
+  'inspections',
+  'orders',
+  'calendar',
+  'pipeline',
+  'locations',
+  'users',
+  'network',
+  'data',
+  'sync',
+  'settings',
+  // Screens that join subjects
+  'fleet',
+  'planning',
+  'search',
+  'more',
+  'home',
+  'shell',
+];
 
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', '**/__mocks__/**', 'e2e/**'];
 
@@ -20,6 +65,10 @@ const NO_REACT = ban(
   '^(react|react-dom|react-native|react-redux)(/|$)',
   'The outbox runs without React. Its hooks and screens belong in features/.',
 );
+const NO_FEATURES = ban(
+  '^(@/|(\\.\\./)+)(features|app)/',
+  'Features use the shared folders, never the other way round.',
+);
 const ONE_ICON_FONT = ban('^@expo/vector-icons$', 'This ships 19 fonts. Import @expo/vector-icons/Ionicons.');
 
 const SERVER = [NO_APP, DOMAIN_BY_NAME];
@@ -29,6 +78,14 @@ const boundary = (folder, patterns) => ({
   files: [`${folder}/**/*.{ts,tsx}`],
   ignores: TESTS,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const local = { rules: { 'folder-order': folderOrderRule } };
+const foldersInOrder = (root, order) => ({
+  files: [`${root}/**/*.{ts,tsx}`],
+  ignores: TESTS,
+  plugins: { local },
+  rules: { 'local/folder-order': ['error', { root, order }] },
 });
 
 // Import cycles and unused code are knip's to find: it reads the whole graph once.
@@ -78,8 +135,11 @@ export default defineConfig(
     },
   },
   boundary('server/models', [...SERVER, NO_HTTP]),
-  boundary('mobile', APP),
-  boundary('mobile/outbox', [...APP, NO_REACT]),
+  foldersInOrder('server/models', MODEL_ORDER),
+  boundary('mobile', [...APP, NO_FEATURES]),
+  boundary('mobile/{app,features}', APP),
+  boundary('mobile/outbox', [...APP, NO_FEATURES, NO_REACT]),
+  foldersInOrder('mobile/features', FEATURE_ORDER),
   {
     files: TESTS,
     rules: {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/dialog';
-import { useUnsentCount } from '@/features/sync/hooks';
+import { useUnsentCount } from '@/features/outbox/hooks';
 import { plural } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/store/hooks';

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useUnsentCount } from '@/features/sync/hooks';
+import { useUnsentCount } from '@/features/outbox/hooks';
 import { openApp } from '@/testing/render';
 import { standIn } from '@/testing/stand-in';
 
-jest.mock('@/features/sync/hooks', () => ({
-  ...jest.requireActual('@/features/sync/hooks'),
+jest.mock('@/features/outbox/hooks', () => ({
+  ...jest.requireActual('@/features/outbox/hooks'),
   useUnsentCount: jest.fn(),
 }));
 

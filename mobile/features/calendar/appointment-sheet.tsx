@@ -15,7 +15,7 @@ import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { DetailRow, Rows } from '@/components/rows';
 import { Sheet } from '@/components/sheet';
 import { useColleagues, useLocations } from '@/features/directory/api';
-import { VehiclePicker } from '@/features/fleet/vehicle-picker';
+import { VehiclePicker } from '@/features/vehicles/vehicle-picker';
 import { useAction } from '@/hooks/use-action';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { newId } from '@/platform/new-id';

@@ -9,8 +9,8 @@ import { Pill, PillRow } from '@/components/pill';
 import { FilterSheet } from '@/components/sheet';
 import { layout, space } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
+import { useVehicleMakesQuery, type VehicleFilters } from '@/features/vehicles/api';
 import { useMay } from '@/store/hooks';
-import { useVehicleMakesQuery, type VehicleFilters } from './api';
 
 const STATUSES = choicesOf(VEHICLE_STATUS_LABELS);
 

@@ -7,11 +7,11 @@ import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { EmptyState } from '@/components/states';
 import { layout, size } from '@/constants/theme';
-import { useOfflineFleet } from '@/features/yard/use-offline-fleet';
+import { useVehiclesInfiniteQuery, type VehicleFilters } from '@/features/vehicles/api';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { useMay, useProfile } from '@/store/hooks';
-import { useVehiclesInfiniteQuery, type VehicleFilters } from './api';
 import { FleetFilters } from './fleet-filters';
+import { useOfflineFleet } from './use-offline-fleet';
 import { VehicleTile, type TileVehicle } from './vehicle-tile';
 
 const TILE_WIDTH = 220;

@@ -1,7 +1,7 @@
 import type { Vehicle } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { ActivityList } from '@/features/activity/activity-list';
-import { VehicleInspections } from '@/features/inspections/sections';
+import { VehicleInspections } from '@/features/inspections/vehicle-inspections';
 import { VehicleOrders } from '@/features/orders/sections';
 import { VehicleTransports } from '@/features/transports/vehicle-transports';
 

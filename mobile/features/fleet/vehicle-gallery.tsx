@@ -5,8 +5,8 @@ import { Photo } from '@/components/photo';
 import { Touchable } from '@/components/touchable';
 import { color, radius, space } from '@/constants/theme';
 import { PhotoViewer } from '@/features/photos/photo-viewer';
+import { useVehiclePhotosInfiniteQuery } from '@/features/vehicles/api';
 import { itemsOf } from '@/store/api';
-import { useVehiclePhotosInfiniteQuery } from './api';
 
 export function VehicleGallery({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const query = useVehiclePhotosInfiniteQuery({ vehicleId: vehicle.id });

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { Plate, VehicleStatusTag } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { color, radius, space, text } from '@/constants/theme';
-import { VehicleQueuedTag } from '@/features/sync/queued-badge';
+import { VehicleQueuedTag } from '@/features/outbox/queued-badge';
 import { formatKm } from '@/format/numbers';
 import { joined } from '@/format/words';
 

@@ -6,16 +6,16 @@ import type { ReactNode } from 'react';
 import { Pending, readableData } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
-import { useVehicleQuery } from '@/features/fleet/api';
-import { useDrafts } from '@/features/sync/hooks';
+import { useDrafts } from '@/features/outbox/hooks';
+import { useVehicleQuery } from '@/features/vehicles/api';
 import { useQueuedInspections, useYard } from '@/features/yard/use-yard';
-import { vehicleAfter } from '@/features/yard/with-inspection';
-import { YardSearchScreen } from '@/features/yard/yard-search-screen';
 import { itemsOf } from '@/store/api';
 import { useAppSelector, useMay } from '@/store/hooks';
+import { vehicleAfter } from '@yardline/domain/yard-after-inspection';
 import { useInspectionsInfiniteQuery } from './api';
 import { slotOf, type Answers } from './form/answers';
 import { InspectionForm } from './form/inspection-form';
+import { YardSearchScreen } from './yard-search-screen';
 
 interface VehicleFormProps {
   id: string;

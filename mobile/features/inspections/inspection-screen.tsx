@@ -12,6 +12,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
+import { Changes, Checklist, Damages, PhotoPair } from '@/features/condition/findings-view';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { formatKm, plural } from '@/format/numbers';
@@ -21,7 +22,6 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import { downloadAndShare } from '@/store/download';
 import { useMay } from '@/store/hooks';
 import { useDeleteInspectionMutation, useInspectionQuery } from './api';
-import { Changes, Checklist, Damages, PhotoPair } from './findings-view';
 
 interface InspectionProps {
   inspection: Inspection;

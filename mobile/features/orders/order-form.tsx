@@ -9,7 +9,7 @@ import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
 import { hrefOf } from '@/constants/links';
-import { VehiclePicker } from '@/features/fleet/vehicle-picker';
+import { VehiclePicker } from '@/features/vehicles/vehicle-picker';
 import { newId } from '@/platform/new-id';
 import { useAddOrderMutation, useEditOrderMutation, useOrderQuery } from './api';
 import { useAssignees } from './assignees';

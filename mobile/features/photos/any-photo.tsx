@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/photo';
-import { useIsPhotoOnDevice } from '@/features/sync/hooks';
+import { useIsPhotoOnDevice } from '@/features/outbox/hooks';
 import { localPhotoUri } from '@/platform/photo-files';
 
 type AnyPhotoProps = ComponentProps<typeof Photo> & { id: string };

@@ -9,7 +9,7 @@ import { Notice } from '@/components/notice';
 import { Spinner } from '@/components/states';
 import { Touchable } from '@/components/touchable';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
-import type { DraftPhotos } from '@/features/sync/use-draft';
+import type { DraftPhotos } from '@/features/outbox/use-draft';
 import { useAction } from '@/hooks/use-action';
 import { previewReady } from '@/platform/camera-access';
 import { AnyPhoto } from './any-photo';

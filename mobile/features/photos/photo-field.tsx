@@ -5,7 +5,7 @@ import { FieldFrame, inputStyles } from '@/components/form/field-frame';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { color, radius, space, text } from '@/constants/theme';
-import type { DraftPhotos } from '@/features/sync/use-draft';
+import type { DraftPhotos } from '@/features/outbox/use-draft';
 import { CameraSheet } from './camera-sheet';
 import { PhotoStrip } from './photo-strip';
 

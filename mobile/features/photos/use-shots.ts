@@ -2,7 +2,7 @@ import { LIMITS } from '@yardline/domain/limits';
 import { TOO_MANY_PHOTOS } from '@yardline/domain/photo';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
-import type { DraftPhotos } from '@/features/sync/use-draft';
+import type { DraftPhotos } from '@/features/outbox/use-draft';
 import { failureOf } from '@/store/failure';
 
 interface Shots {

@@ -5,9 +5,9 @@ import { Text } from 'react-native';
 import { Section } from '@/components/section';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
-import { FoundVehicle } from '@/features/fleet/found-vehicle';
 import { InvoiceCard, OrderCard, QuoteCard } from '@/features/orders/cards';
 import { TransportCard } from '@/features/transports/transport-card';
+import { FoundVehicle } from '@/features/vehicles/found-vehicle';
 
 interface GroupProps<Item> {
   title: string;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/button';
 import { notificationsApi } from '@/features/notifications/api';
-import { QueuedBadge } from '@/features/sync/queued-badge';
+import { QueuedBadge } from '@/features/outbox/queued-badge';
 
 /** The right of every tab's header. */
 export function HeaderTools(): ReactNode {

@@ -5,6 +5,8 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { layout, text, type Tone } from '@/constants/theme';
+import { DiscardButton, EntryTitle, nameOf } from '@/features/outbox/entry-parts';
+import { outbox } from '@/features/outbox/outbox';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { plural } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
@@ -12,8 +14,6 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import type { QueueItem } from '@/outbox/entry';
 import { awaitsInspection, hasFailed, holdUpReason, storedPhotoCount } from '@/outbox/steps';
 import { useAppSelector, useOnline } from '@/store/hooks';
-import { DiscardButton, EntryTitle, nameOf } from './entry-parts';
-import { outbox } from './outbox';
 
 const STATES = {
   queued: { label: 'Queued', tone: 'warning' },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { outbox } from '@/features/outbox/outbox';
 import { subject } from '@/outbox/testing/bench';
 import { answersWith } from '@/outbox/testing/fake-phone';
 import { setOnline } from '@/store/store';
@@ -9,7 +10,6 @@ import { photoDisk } from '@/testing/photo-device';
 import { idOf, profileOf, vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { page, refusal, standIn } from '@/testing/stand-in';
-import { outbox } from './outbox';
 
 const receipt = ({ body }) => ({ id: body.id, missing_photo_ids: [] });
 

@@ -4,9 +4,9 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { EmptyState, Spinner } from '@/components/states';
 import { text } from '@/constants/theme';
+import { DraftCard } from '@/features/outbox/draft-card';
+import { outbox } from '@/features/outbox/outbox';
 import { useAppSelector } from '@/store/hooks';
-import { DraftCard } from './draft-card';
-import { outbox } from './outbox';
 import { ColleagueCard, QueueCard } from './queue-card';
 
 export function SyncScreen(): ReactNode {

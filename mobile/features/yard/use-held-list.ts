@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { PagedResult } from '@/components/paged-list';
-import { yardSnapshot } from './snapshot';
+import { yardSnapshot } from '@/store/yard-snapshot';
 
 const PAGE_ITEMS = 100;
 

@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { InspectionInput } from '@yardline/domain/inspection';
+import { yardAfter } from '@yardline/domain/yard-after-inspection';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { useQueue } from '@/features/sync/hooks';
+import { useQueue } from '@/features/outbox/hooks';
 import { awaitsInspection } from '@/outbox/steps';
 import { api } from '@/store/api';
 import { useMay, useProfile } from '@/store/hooks';
-import { yardSnapshot, type YardState } from './snapshot';
-import { yardAfter } from './with-inspection';
+import { yardSnapshot, type YardState } from '@/store/yard-snapshot';
 
 // It holds no data: it lends the snapshot the cache's reasons to refetch (foreground, reconnect, tags).
 const { useYardRefreshQuery } = api.injectEndpoints({

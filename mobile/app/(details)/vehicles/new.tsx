@@ -1,1 +1,1 @@
-export { AddVehicleScreen as default } from '@/features/fleet/add-vehicle-screen';
+export { AddVehicleScreen as default } from '@/features/vehicles/add-vehicle-screen';

@@ -10,7 +10,7 @@ import {
 import type { InspectionKind } from '@yardline/domain/inspection';
 import type { SignOff } from '@yardline/domain/sign-off';
 import type { Arrival, YardVehicle } from '@yardline/domain/yard';
-import type { DraftHandle } from '@/features/sync/use-draft';
+import type { DraftHandle } from '@/features/outbox/use-draft';
 import type { DraftPhoto } from '@/outbox/entry';
 
 /** `key` tags the photos of this damage. */

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Checkbox } from '@/components/form/options';
+import { DamageTitle } from '@/features/condition/damage-title';
 import { PhotoStrip } from '@/features/photos/photo-strip';
-import { DamageTitle } from '../damage-title';
 import { knownDamages, presentDamages, type ListedDamage, type StepProps } from './answers';
 
 interface AreaDamagesProps extends Pick<StepProps, 'draft' | 'vehicle'> {

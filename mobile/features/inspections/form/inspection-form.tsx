@@ -19,7 +19,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { useLocations } from '@/features/directory/api';
-import { useDraft } from '@/features/sync/use-draft';
+import { useDraft } from '@/features/outbox/use-draft';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { useOnline, useProfile } from '@/store/hooks';

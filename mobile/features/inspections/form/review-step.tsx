@@ -1,10 +1,10 @@
 import { signOffSchema } from '@yardline/domain/sign-off';
 import type { ReactNode } from 'react';
 import { DetailRow, Rows } from '@/components/rows';
+import { Changes, Checklist, Damages } from '@/features/condition/findings-view';
 import { PhotoField } from '@/features/photos/photo-field';
 import { SignOffField } from '@/features/sign-off/sign-off-field';
 import { formatKm } from '@/format/numbers';
-import { Changes, Checklist, Damages } from '../findings-view';
 import { changedSinceSigning, findingsOf, withSignOff, type Answers, type StepProps } from './answers';
 import { lacksPhoto } from './readings-step';
 

@@ -11,7 +11,7 @@ import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { hrefOf } from '@/constants/links';
-import { useVehicleQuery } from '@/features/fleet/api';
+import { useVehicleQuery } from '@/features/vehicles/api';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useMay } from '@/store/hooks';
 import { serverNow } from '@/store/store';

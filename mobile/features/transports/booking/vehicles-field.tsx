@@ -1,5 +1,4 @@
-import type { Vehicle } from '@yardline/domain/vehicle';
-import { callSign } from '@yardline/domain/vehicle';
+import { callSign, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
@@ -10,7 +9,7 @@ import { Rows } from '@/components/rows';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, size, space, text } from '@/constants/theme';
-import { VehicleSheet } from '@/features/fleet/vehicle-picker';
+import { VehicleSheet } from '@/features/vehicles/vehicle-picker';
 import { usePlan } from '../plan/plan-form';
 import { booked, likelyRoute, type BookingValues } from './booking-values';
 

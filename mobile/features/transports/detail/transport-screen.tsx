@@ -11,7 +11,7 @@ import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { color, size, space } from '@/constants/theme';
-import { QueuedBadge } from '@/features/sync/queued-badge';
+import { QueuedBadge } from '@/features/outbox/queued-badge';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';

@@ -1,1 +1,1 @@
-export { EditVehicleScreen as default } from '@/features/fleet/edit-vehicle-screen';
+export { EditVehicleScreen as default } from '@/features/vehicles/edit-vehicle-screen';

@@ -8,14 +8,14 @@ import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { EmptyState, Spinner } from '@/components/states';
-import { useVehiclesInfiniteQuery } from '@/features/fleet/api';
-import { FoundVehicle } from '@/features/fleet/found-vehicle';
+import { useVehiclesInfiniteQuery } from '@/features/vehicles/api';
+import { FoundVehicle } from '@/features/vehicles/found-vehicle';
+import { searchVehicles } from '@/features/yard/search';
+import { useHeldList } from '@/features/yard/use-held-list';
+import { useYard } from '@/features/yard/use-yard';
+import { YardNotices } from '@/features/yard/yard-notices';
 import { itemsOf } from '@/store/api';
 import { useOnline } from '@/store/hooks';
-import { searchVehicles } from './search';
-import { useHeldList } from './use-held-list';
-import { useYard } from './use-yard';
-import { YardNotices } from './yard-notices';
 
 type Listed = Omit<YardVehicle, 'last_inspection'>;
 

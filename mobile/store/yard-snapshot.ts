@@ -1,9 +1,9 @@
 import type { InspectionInput } from '@yardline/domain/inspection';
 import { yardSchema, type Yard, type YardVehicle } from '@yardline/domain/yard';
+import { yardAfter } from '@yardline/domain/yard-after-inspection';
 import * as z from 'zod';
 import { yardFile } from '@/platform/yard-file';
-import { http, selectProfile, store } from '@/store/store';
-import { yardAfter } from './with-inspection';
+import { http, selectProfile, store } from './store';
 
 /** Raise it when the snapshot's shape changes: a stored one is then fetched anew. */
 const FORMAT = 1;

@@ -1,11 +1,11 @@
 import type { YardVehicle } from '@yardline/domain/yard';
 import { useMemo } from 'react';
 import type { PagedResult } from '@/components/paged-list';
-import type { VehicleFilters } from '@/features/fleet/api';
+import type { VehicleFilters } from '@/features/vehicles/api';
+import { searchVehicles } from '@/features/yard/search';
+import { useHeldList } from '@/features/yard/use-held-list';
+import { useYard } from '@/features/yard/use-yard';
 import { useOnline } from '@/store/hooks';
-import { searchVehicles } from './search';
-import { useHeldList } from './use-held-list';
-import { useYard } from './use-yard';
 
 const KNOWN_FILTERS = ['status', 'location_id', 'make'] as const;
 

@@ -1,5 +1,5 @@
-import { STATUS_AFTER_INSPECTION, type InspectionInput } from '@yardline/domain/inspection';
-import type { Yard, YardVehicle } from '@yardline/domain/yard';
+import { STATUS_AFTER_INSPECTION, type InspectionInput } from './inspection';
+import type { Yard, YardVehicle } from './yard';
 
 /** The vehicle as this phone's own inspection left it, unless a later one is known. */
 export function vehicleAfter(vehicle: YardVehicle, inspection: InspectionInput): YardVehicle {

@@ -13,10 +13,10 @@ import { text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
 import { TransportStatusTag } from '@/features/transports/transport-parts';
 import { driverOf } from '@/features/transports/wording';
+import { useYard } from '@/features/yard/use-yard';
+import { YardNotices } from '@/features/yard/yard-notices';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay } from '@/store/hooks';
-import { useYard } from './use-yard';
-import { YardNotices } from './yard-notices';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_MORE = 20;

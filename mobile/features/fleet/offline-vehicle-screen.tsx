@@ -7,8 +7,8 @@ import { Screen } from '@/components/screen';
 import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
 import { text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
-import { InspectButtons } from '@/features/inspections/sections';
-import { VehicleQueuedTag } from '@/features/sync/queued-badge';
+import { InspectButtons } from '@/features/inspections/inspect-buttons';
+import { VehicleQueuedTag } from '@/features/outbox/queued-badge';
 import { formatKm } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
 

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { yardSnapshot } from '@/features/yard/snapshot';
 import { Outbox } from '@/outbox/outbox';
 import type { Clock } from '@/outbox/ports';
 import { newId } from '@/platform/new-id';
@@ -10,6 +9,7 @@ import { api, type Tag } from '@/store/api';
 import { outboxChanged } from '@/store/outbox';
 import { http, selectProfile, serverNow, store } from '@/store/store';
 import { toast } from '@/store/toast';
+import { yardSnapshot } from '@/store/yard-snapshot';
 
 const CHANGED_BY_SYNC: Tag[] = ['Activity', 'Home', 'Inspection', 'Photo', 'Search', 'Transport', 'Vehicle'];
 

@@ -1,0 +1,25 @@
+import { INSPECTION_KIND_LABELS, INSPECTION_KINDS } from '@yardline/domain/inspection';
+import type { Vehicle } from '@yardline/domain/vehicle';
+import { suggestedKind } from '@yardline/domain/yard';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { useYard } from '@/features/yard/use-yard';
+
+export function InspectButtons({
+  vehicle: { id, status },
+}: {
+  vehicle: Pick<Vehicle, 'id' | 'status'>;
+}): ReactNode {
+  const arrival = useYard().yard?.arrivals.find(({ vehicle_id }) => vehicle_id === id);
+  const likely = arrival?.suggested_kind ?? suggestedKind(status);
+  return INSPECTION_KINDS.map((kind) => (
+    <Button
+      key={kind}
+      grow
+      label={INSPECTION_KIND_LABELS[kind]}
+      variant={kind === likely ? 'filled' : 'outlined'}
+      onPress={() => router.push(`/inspect?vehicle=${id}&kind=${kind}`)}
+    />
+  ));
+}

@@ -22,7 +22,7 @@ import { toast } from '@/store/toast';
 import { ActualTimeField, actualTimeField, type ActualTime } from './actions/actual-time';
 import { HANDOVER_STEPS, proofHref, proofSlot } from './actions/handover';
 import { Subject } from './actions/subject';
-import { demandAsSeen, useHandover } from './actions/use-handover';
+import { vehicleOrRouteConflict, useHandover } from './actions/use-handover';
 import { useReportOnTransportMutation, useTransportQuery } from './api';
 
 interface ProofValues {
@@ -98,7 +98,8 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
       const isEmpty = !proof.signature && proof.odometer_km === null && !proof.note && photo_ids.length === 0;
       if (hasHappened && isEmpty) return refuse('Add a signature, a photo, a reading or a note first.');
       setTold(transport);
-      demandAsSeen(seen, transport);
+      const conflict = vehicleOrRouteConflict(seen, transport);
+      if (conflict) throw conflict;
       if (hasHappened) await report({ id, path: 'proofs', body: { ...proof, handover } }).unwrap();
       else await record(transport, { occurred_at, proof });
       await (draft.exists ? draft.queueProof() : undefined);

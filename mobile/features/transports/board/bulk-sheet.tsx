@@ -18,8 +18,9 @@ import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { ActualTimeField, actualTimeField, type ActualTime } from '../actions/actual-time';
 import { useCarriers } from '../plan/carrier-field';
+import type { SaveResult } from '../save-unless-conflict';
 import { driverOf, OWN_DRIVER } from '../wording';
-import { useBulkEdit, type BulkChange, type Outcome } from './use-bulk-edit';
+import { useBulkEdit, type BulkChange } from './use-bulk-edit';
 
 export interface BulkDeed {
   label: string;
@@ -69,7 +70,7 @@ export function BulkSheet({
   const [time, setTime] = useState<ActualTime>(null);
   const [error, setError] = useState<string>();
   const [failure, setFailure] = useState<string>();
-  const [outcomes, setOutcomes] = useState<Outcome[]>();
+  const [results, setResults] = useState<SaveResult[]>();
   const isHandover = needs === 'load' || needs === 'deliver';
 
   const [send, sending] = useAction(
@@ -82,7 +83,7 @@ export function BulkSheet({
       if (gap) return;
       const change: BulkChange = { status, occurred_at: moment.data };
       if (carrier) change.carrier_org_id = carrier === OWN ? null : carrier;
-      setOutcomes(await editAll(transports, change));
+      setResults(await editAll(transports, change));
     },
     (refusal) => setFailure(failureOf(refusal).message),
   );
@@ -91,14 +92,14 @@ export function BulkSheet({
     (transport) =>
       !status && transport.status === 'in_transit' && (transport.carrier_org_id ?? OWN) !== carrier,
   );
-  const refused = outcomes?.filter(({ refusal }) => refusal) ?? [];
-  const close = (): void => onClose(outcomes && refused.map(({ transport }) => transport));
+  const refused = results?.filter((result) => result.error) ?? [];
+  const close = (): void => onClose(results && refused.map(({ transport }) => transport));
   const count = plural(transports.length, 'transport');
 
   return (
     <Sheet
       title={
-        outcomes
+        results
           ? `${done} ${transports.length - refused.length} of ${transports.length}`
           : `${label} ${count}`
       }
@@ -106,7 +107,7 @@ export function BulkSheet({
       footer={
         <>
           {failure && <Notice tone="danger" message={failure} />}
-          {outcomes ? (
+          {results ? (
             <Button label="Done" onPress={close} />
           ) : (
             <Button needsConnection label={`${label} ${count}`} busy={sending} onPress={send} />
@@ -114,7 +115,7 @@ export function BulkSheet({
         </>
       }
     >
-      {!outcomes &&
+      {!results &&
         (isHandover ? (
           <ActualTimeField value={time} onChange={setTime} zone={transports[0]?.timezone} error={error} />
         ) : (
@@ -128,16 +129,16 @@ export function BulkSheet({
             error={error}
           />
         ))}
-      {!outcomes && carrier && onTheRoad.length > 0 && (
+      {!results && carrier && onTheRoad.length > 0 && (
         <Notice
           message={`This also takes ${plural(onTheRoad.length, 'loaded vehicle')} from the present driver.`}
         />
       )}
-      {outcomes
-        ? [...refused, ...outcomes.filter(({ refusal }) => !refusal)].map(({ transport, refusal }) => (
+      {results
+        ? [...refused, ...results.filter((result) => !result.error)].map(({ transport, error: refusal }) => (
             <Line key={transport.id} transport={transport}>
               {refusal ? (
-                <Notice tone="danger" message={refusal} />
+                <Notice tone="danger" message={failureOf(refusal).message} />
               ) : (
                 <Notice tone="success" icon="checkmark-circle" message={done} />
               )}

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { withConfirmation } from '@/components/dialog';
 import { changedValues, useSchemaForm, type Form } from '@/components/form/use-form';
 import { Notice } from '@/components/notice';
-import { failureOf } from '@/store/failure';
-import { useEditTransportMutation, useLazyTransportQuery } from '../api';
+import { useEditTransportMutation } from '../api';
+import { useSaveUnlessConflict } from '../save-unless-conflict';
 import { changeInWords } from '../wording';
 import { planFormSchema, planOf, type PlanValues } from './plan-form';
 
@@ -47,30 +47,30 @@ export function useTransportEdit(transport: Transport): TransportEdit {
   const form = useSchemaForm(schema, valuesOf(transport));
   const [theirs, setTheirs] = useState<Change[]>([]);
   const [edit] = useEditTransportMutation();
-  const [read] = useLazyTransportQuery();
+  const saveUnlessConflict = useSaveUnlessConflict();
 
-  async function save(values: TransportPatch, extra?: TransportPatch): Promise<void> {
-    const before = base.current;
-    const { id, version } = before;
-    const patch = { ...changedValues(valuesOf(before), values), ...extra, id, version };
-    try {
-      await withConfirmation((confirm) => edit({ ...patch, confirm }).unwrap());
-    } catch (error) {
-      if (failureOf(error).code !== 'stale_version') throw error;
-      const latest = await read(id).unwrap();
-      if (latest.version === version) throw error;
-      base.current = latest;
-      const changes = transportChanges(before, latest);
-      // A confirmation or a reported problem makes a new version too, but alters nothing that an edit rests on.
-      if (changes.length === 0) return save(values, extra);
-      const entered = enteredSince(before, form.getValues());
-      form.reset(valuesOf(latest));
-      form.reset({ ...valuesOf(latest), ...entered }, { keepDefaultValues: true });
-      setTheirs(changes);
-      throw new Error(
-        'Not saved: someone else changed this transport. Your input is kept; check it and save again.',
-      );
+  /** Moves the form on to the newest version, and keeps what the user has entered. */
+  function findConflict(before: Transport, latest: Transport): Error | null {
+    base.current = latest;
+    const changes = transportChanges(before, latest);
+    // A confirmation or a reported problem also makes a new version, but changes none of the form's fields.
+    if (changes.length === 0) return null;
+    const entered = enteredSince(before, form.getValues());
+    form.reset(valuesOf(latest));
+    form.reset({ ...valuesOf(latest), ...entered }, { keepDefaultValues: true });
+    setTheirs(changes);
+    return new Error(
+      'Not saved: someone else changed this transport. Your input is kept; check it and save again.',
+    );
+  }
+
+  function save(values: TransportPatch, extra?: TransportPatch): Promise<void> {
+    function send(before: Transport): Promise<unknown> {
+      const { id, version } = before;
+      const patch = { ...changedValues(valuesOf(before), values), ...extra, id, version };
+      return withConfirmation((confirm) => edit({ ...patch, confirm }).unwrap());
     }
+    return saveUnlessConflict(base.current, send, findConflict);
   }
 
   const meanwhile = theirs.length > 0 && (

@@ -1,21 +1,47 @@
 import { STATUS_AFTER_INSPECTION, type InspectionInput } from './inspection';
+import { vehicleState, type VehicleEvent } from './vehicle-state';
 import type { Yard, YardVehicle } from './yard';
 
-/** The vehicle as this phone's own inspection left it, unless a later one is known. */
+/** The vehicle with an inspection from this phone applied, unless a later inspection is known. */
 export function vehicleAfter(vehicle: YardVehicle, inspection: InspectionInput): YardVehicle {
   const { id, performed_at, odometer_km, items, damages } = inspection;
   if (inspection.vehicle_id !== vehicle.id || !id || !performed_at) return vehicle;
   const last = vehicle.last_inspection;
   if (last && Date.parse(last.performed_at) >= Date.parse(performed_at)) return vehicle;
+
+  // A phone does not hold the vehicle's history, so the state that it knows is the first event.
+  const known: VehicleEvent = {
+    kind: 'creation',
+    source_id: vehicle.id,
+    at: performed_at,
+    status: vehicle.status,
+    location_id: vehicle.location_id,
+    mileage_km: vehicle.mileage_km,
+    confirmed: true,
+    transport_id: null,
+  };
+  const inspected: VehicleEvent = {
+    kind: 'inspection',
+    source_id: id,
+    at: performed_at,
+    status: STATUS_AFTER_INSPECTION[inspection.kind],
+    location_id: inspection.location_id ?? null,
+    mileage_km: odometer_km,
+    confirmed: inspection.confirm,
+    transport_id: inspection.transport_id ?? null,
+  };
+  // A phone holds no orders either. "In work" comes back with the server's next answer.
+  const { status, location_id, mileage_km } = vehicleState([known, inspected], false);
   return {
     ...vehicle,
-    status: STATUS_AFTER_INSPECTION[inspection.kind],
-    mileage_km: odometer_km,
-    location_id: inspection.location_id ?? vehicle.location_id,
+    status,
+    location_id: location_id ?? vehicle.location_id,
+    mileage_km,
     last_inspection: { id, performed_at, odometer_km, items, damages },
   };
 }
 
+/** The yard with the vehicle updated, and without the pickup that the inspection completes. */
 export function yardAfter(yard: Yard, inspection: InspectionInput): Yard {
   return {
     ...yard,

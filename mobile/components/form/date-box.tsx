@@ -2,14 +2,12 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { dayIn } from '@yardline/domain/time';
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
-import { Platform, Text, View } from 'react-native';
-import { color, layout, text } from '@/constants/theme';
+import { Platform, Text } from 'react-native';
+import { color, text } from '@/constants/theme';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { serverNow } from '@/store/store';
-import { IconButton } from '../button';
-import { Icon } from '../icon';
-import { Touchable } from '../touchable';
 import { FieldFrame, inputStyles, type FieldProps } from './field-frame';
+import { PickerButton } from './picker-button';
 
 export interface DateBoxProps extends FieldProps {
   /** A `date` is YYYY-MM-DD; a `datetime` is an ISO moment. */
@@ -66,19 +64,15 @@ export function DateBox({
 
   return (
     <FieldFrame {...field}>
-      <View style={layout.row}>
-        <Touchable
-          aria-label={`${field.label}: ${shown}`}
-          onPress={open}
-          style={[inputStyles.box, inputStyles.button, layout.fill, field.error ? inputStyles.invalid : null]}
-        >
-          <Text style={[text.body, layout.fill, !value && inputStyles.placeholder]}>{shown}</Text>
-          <Icon name="calendar-outline" size={18} />
-        </Touchable>
-        {clearable && value ? (
-          <IconButton icon="close-circle" label={`Clear ${field.label}`} onPress={() => onChange(null)} />
-        ) : null}
-      </View>
+      <PickerButton
+        field={field}
+        valueText={shown}
+        icon="calendar-outline"
+        onPress={open}
+        onClear={clearable && value ? () => onChange(null) : undefined}
+      >
+        <Text style={[text.body, !value && inputStyles.placeholder]}>{shown}</Text>
+      </PickerButton>
       {calendarOpen && value ? (
         <DateTimePicker
           mode={mode}

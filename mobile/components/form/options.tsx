@@ -55,48 +55,44 @@ interface ToggleProps {
   disabled?: boolean;
 }
 
-export function Checkbox({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
+/** The whole row takes the tap, so that it is easy to hit with gloves on. */
+function ToggleRow({
+  role,
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+}: ToggleProps & { role: 'checkbox' | 'switch' }): ReactNode {
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={value}
       aria-label={label}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.toggle}
     >
-      <TickBox checked={value} />
-      <ToggleWords label={label} hint={hint} />
-    </Touchable>
-  );
-}
-
-/** The whole row is the switch, which a gloved thumb can hit. */
-export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
-  return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.toggle}
-    >
-      <ToggleWords label={label} hint={hint} />
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+      {role === 'checkbox' && <TickBox checked={value} />}
+      <View style={layout.fill}>
+        <Text style={text.body}>{label}</Text>
+        {hint ? <Text style={text.muted}>{hint}</Text> : null}
       </View>
+      {role === 'switch' && (
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
-function ToggleWords({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode {
-  return (
-    <View style={layout.fill}>
-      <Text style={text.body}>{label}</Text>
-      {hint ? <Text style={text.muted}>{hint}</Text> : null}
-    </View>
-  );
+export function Checkbox(props: ToggleProps): ReactNode {
+  return <ToggleRow {...props} role="checkbox" />;
+}
+
+export function Toggle(props: ToggleProps): ReactNode {
+  return <ToggleRow {...props} role="switch" />;
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { callSign, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button, IconButton } from '@/components/button';
+import { Button } from '@/components/button';
 import { FieldFrame, inputStyles, type FieldProps } from '@/components/form/field-frame';
-import { Icon, TickBox } from '@/components/icon';
+import { PickerButton } from '@/components/form/picker-button';
+import { TickBox } from '@/components/icon';
 import { PagedList } from '@/components/paged-list';
 import { SearchBox } from '@/components/search-box';
 import { Sheet } from '@/components/sheet';
@@ -73,25 +74,19 @@ export function VehiclePicker({ value, onChange, clearable, ...field }: VehicleP
   const name = vehicle && `${callSign(vehicle)} ${makeAndModel(vehicle)}`;
   return (
     <FieldFrame {...field}>
-      <View style={layout.row}>
-        <Touchable
-          aria-label={`${field.label}: ${name ?? 'choose a vehicle'}`}
-          onPress={() => setChoosing(true)}
-          style={[inputStyles.box, inputStyles.button, layout.fill, field.error ? inputStyles.invalid : null]}
-        >
-          <View style={layout.fill}>
-            {vehicle ? (
-              <VehicleTitle vehicle={vehicle} />
-            ) : (
-              <Text style={[text.body, inputStyles.placeholder]}>{value ? '…' : 'Choose a vehicle'}</Text>
-            )}
-          </View>
-          <Icon name="search" size={18} />
-        </Touchable>
-        {clearable && value ? (
-          <IconButton icon="close-circle" label={`Clear ${field.label}`} onPress={() => onChange(null)} />
-        ) : null}
-      </View>
+      <PickerButton
+        field={field}
+        valueText={name ?? 'choose a vehicle'}
+        icon="search"
+        onPress={() => setChoosing(true)}
+        onClear={clearable && value ? () => onChange(null) : undefined}
+      >
+        {vehicle ? (
+          <VehicleTitle vehicle={vehicle} />
+        ) : (
+          <Text style={[text.body, inputStyles.placeholder]}>{value ? '…' : 'Choose a vehicle'}</Text>
+        )}
+      </PickerButton>
       {choosing && (
         <VehicleSheet
           onClose={() => setChoosing(false)}

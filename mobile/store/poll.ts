@@ -1,5 +1,8 @@
+import { AppState } from 'react-native';
 import { api, type Tag } from './api';
 import { store } from './store';
+
+const POLL_MS = 30_000;
 
 /** What other people, and the clock, change without this user being told. */
 const POLLED_ON_SCREEN: Tag[] = ['Transport', 'Home', 'Activity', 'User', 'Connection'];
@@ -14,9 +17,16 @@ export function onPoll(listener: (endpointNames: string[]) => void): () => void 
 }
 
 /** Invalidating a screen's tags would also refetch every screen hidden underneath, so each screen is asked. */
-export function poll(): void {
+function poll(): void {
+  if (AppState.currentState === 'background' || !store.getState().serverLink.online) return;
   store.dispatch(api.util.invalidateTags(POLLED_ALWAYS));
   const due = api.util.selectInvalidatedBy(store.getState(), POLLED_ON_SCREEN);
   const endpointNames = due.map(({ endpointName }) => endpointName);
   listeners.forEach((listener) => listener(endpointNames));
+}
+
+/** Keeps what is on screen current, until the result is called. */
+export function startPolling(): () => void {
+  const timer = setInterval(poll, POLL_MS);
+  return () => clearInterval(timer);
 }

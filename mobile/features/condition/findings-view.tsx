@@ -7,20 +7,18 @@ import {
   type Findings,
   type Rating,
 } from '@yardline/domain/findings';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { ListRow, Rows } from '@/components/rows';
 import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
-import { Touchable } from '@/components/touchable';
-import { color, layout, radius, space, text, type Tone } from '@/constants/theme';
-import { AnyPhoto } from '@/features/photos/any-photo';
-import { PhotoViewer } from '@/features/photos/photo-viewer';
+import { text, type Tone } from '@/constants/theme';
 import { formatKm, plural } from '@/format/numbers';
 import { DamageMap } from './damage-map';
 import { DamageTitle } from './damage-title';
+import { PhotoPair } from './photo-pair';
 
 export const RATING_TONES: Record<Rating, Tone> = { ok: 'success', damage: 'warning', missing: 'danger' };
 
@@ -54,37 +52,6 @@ export function Changes({ findings, previous }: FindingsProps): ReactNode {
         }
       />
     </Card>
-  );
-}
-
-function PhotoSide({ label, ids }: { label: string; ids: string[] }): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  const [first] = ids;
-  return (
-    <View style={styles.side}>
-      <Text style={text.label}>{ids.length > 1 ? `${label} (${ids.length})` : label}</Text>
-      {first ? (
-        <Touchable aria-label={`${label}: enlarge`} onPress={() => setOpen(true)}>
-          <AnyPhoto id={first} style={styles.photo} />
-        </Touchable>
-      ) : (
-        <View style={[styles.photo, styles.blank]}>
-          <Text style={text.label}>No photo</Text>
-        </View>
-      )}
-      {isOpen && <PhotoViewer ids={ids} index={0} onClose={() => setOpen(false)} />}
-    </View>
-  );
-}
-
-/** Earlier and present photos, side by side. */
-export function PhotoPair({ earlier, present }: { earlier: string[] | null; present: string[] }): ReactNode {
-  if (!earlier?.length && present.length === 0) return null;
-  return (
-    <View style={styles.pair}>
-      {earlier && <PhotoSide label="Before" ids={earlier} />}
-      <PhotoSide label="Now" ids={present} />
-    </View>
   );
 }
 
@@ -128,10 +95,3 @@ export function Checklist({ items }: Pick<Findings, 'items'>): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm },
-  side: { ...layout.fill, gap: space.xs, maxWidth: '50%' },
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.small, backgroundColor: color.raised },
-  blank: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -22,7 +22,7 @@ import { StepButton } from './actions/step-button';
 import { useTransportActions, type TransportActions } from './actions/use-transport-actions';
 import { useTransportsInfiniteQuery } from './api';
 import { call } from './call';
-import { openTransport } from './transport-card';
+import { openTransport } from './open-transport';
 import { Flags, TransportStatusTag } from './transport-parts';
 import { arrival, streetOf } from './wording';
 

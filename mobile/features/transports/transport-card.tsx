@@ -1,27 +1,15 @@
 import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card, CardFact } from '@/components/card';
 import { VehicleTitle } from '@/components/vehicle-title';
-import { hrefOf } from '@/constants/links';
 import { layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { useProfile } from '@/store/hooks';
+import { openTransport } from './open-transport';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
-import { arrival, driverOf, windowHours } from './wording';
-
-export function openTransport({ id }: Pick<Transport, 'id'>): void {
-  router.push(hrefOf('transport', id));
-}
-
-/** The other party: the carrier to an owner, and the owner to a carrier. */
-export function useCounterpart(transport: Transport): { label: string; value: string } {
-  return useProfile().role === 'external'
-    ? { label: 'For', value: transport.org_name }
-    : { label: 'Carrier', value: driverOf(transport) ?? '—' };
-}
+import { useCounterpart } from './use-other-party';
+import { arrival, windowHours } from './wording';
 
 interface TransportCardProps {
   transport: Transport;

@@ -5,7 +5,7 @@ import { Touchable } from '@/components/touchable';
 import { layout, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { openTransport } from './transport-card';
+import { openTransport } from './open-transport';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
 import { driverOf } from './wording';
 

@@ -5,7 +5,8 @@ import { Card } from '@/components/card';
 import { Checkbox } from '@/components/form/options';
 import { DamageTitle } from '@/features/condition/damage-title';
 import { PhotoStrip } from '@/features/photos/photo-strip';
-import { knownDamages, presentDamages, type ListedDamage, type StepProps } from './answers';
+import { type ListedDamage, type StepProps } from './answers';
+import { knownDamages, presentDamages } from './findings';
 
 interface AreaDamagesProps extends Pick<StepProps, 'draft' | 'vehicle'> {
   area: Area;

@@ -20,9 +20,10 @@ import { DamageMap } from '@/features/condition/damage-map';
 import { RATING_TONES } from '@/features/condition/findings-view';
 import { plural } from '@/format/numbers';
 import { newId } from '@/platform/new-id';
-import { presentDamages, type StepProps } from './answers';
+import { type StepProps } from './answers';
 import { AreaDamages } from './area-damages';
 import { DamageSheet, type DamageStart } from './damage-sheet';
+import { presentDamages } from './findings';
 
 const CHOICES = RATINGS.map((value) => ({ value, label: RATING_LABELS[value], tone: RATING_TONES[value] }));
 

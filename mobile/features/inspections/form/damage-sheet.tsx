@@ -18,7 +18,8 @@ import { Sheet } from '@/components/sheet';
 import { layout, text } from '@/constants/theme';
 import { CameraSheet } from '@/features/photos/camera-sheet';
 import { PhotoField } from '@/features/photos/photo-field';
-import { withDamage, type ListedDamage, type StepProps } from './answers';
+import { type ListedDamage, type StepProps } from './answers';
+import { withDamage } from './findings';
 
 export type DamageStart = Pick<ListedDamage, 'key' | 'area' | 'panel'> & Partial<Damage>;
 

@@ -1,6 +1,4 @@
-import { AREAS } from '@yardline/domain/findings';
 import {
-  DAMAGE_NEEDS_PHOTO,
   INSPECTION_DONE_LABELS,
   INSPECTION_KIND_LABELS,
   type InspectionKind,
@@ -24,11 +22,13 @@ import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import { BLANK, findingsOf, slotOf, withRestOk, type Answers, type StepProps } from './answers';
+import { BLANK, slotOf, type Answers } from './answers';
 import { ConditionStep } from './condition-step';
 import { confirmReading } from './confirm-reading';
-import { lacksPhoto, readingErrors, ReadingsStep } from './readings-step';
-import { ReviewStep, signOffError } from './review-step';
+import { findingsOf, withRestOk } from './findings';
+import { ReadingsStep } from './readings-step';
+import { ReviewStep } from './review-step';
+import { obstacleOf } from './step-errors';
 import { usePickup } from './use-pickup';
 
 interface InspectionFormProps {
@@ -36,15 +36,6 @@ interface InspectionFormProps {
   askedKind: InspectionKind | undefined;
   begunKind: InspectionKind | undefined;
   transportId: string | undefined;
-}
-
-/** What keeps the inspector on the present step. */
-function obstacleOf(draft: StepProps['draft']): string | undefined {
-  const { form } = draft;
-  if (form.step === 1)
-    return AREAS.every((area) => form.ratings[area]) ? undefined : 'Rate every area, or tap “Rest is OK”';
-  if (form.step === 2) return Object.values(readingErrors(form)).find(Boolean);
-  return lacksPhoto(draft) ? DAMAGE_NEEDS_PHOTO : signOffError(form);
 }
 
 export function InspectionForm({

@@ -1,27 +1,13 @@
-import { DAMAGE_NEEDS_PHOTO, needsPhoto } from '@yardline/domain/inspection';
-import { mileageField } from '@yardline/domain/vehicle';
+import { DAMAGE_NEEDS_PHOTO } from '@yardline/domain/inspection';
 import type { ReactNode } from 'react';
 import { Options } from '@/components/form/options';
 import { NumberBox } from '@/components/form/text-box';
 import { PhotoField } from '@/features/photos/photo-field';
 import { formatKm } from '@/format/numbers';
-import type { Answers, StepProps } from './answers';
+import type { StepProps } from './answers';
+import { lacksPhoto, readingErrors } from './step-errors';
 
 const FUEL_LEVELS = [0, 10, 25, 50, 75, 100].map((level) => ({ value: String(level), label: `${level}%` }));
-
-export function readingErrors({ odometer_km, fuel_pct }: Answers): { odometer?: string; fuel?: string } {
-  return {
-    odometer:
-      odometer_km === null
-        ? 'Enter the odometer reading'
-        : mileageField.safeParse(odometer_km).error?.issues[0]?.message,
-    fuel: fuel_pct === null ? 'Choose the fuel or charge level' : undefined,
-  };
-}
-
-export function lacksPhoto({ form, photos }: StepProps['draft']): boolean {
-  return photos.length === 0 && needsPhoto(Object.values(form.ratings).map((rating) => ({ rating })));
-}
 
 export function ReadingsStep({ draft, vehicle, showErrors }: StepProps): ReactNode {
   const { form, change } = draft;

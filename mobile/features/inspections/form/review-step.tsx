@@ -1,19 +1,13 @@
-import { signOffSchema } from '@yardline/domain/sign-off';
 import type { ReactNode } from 'react';
 import { DetailRow, Rows } from '@/components/rows';
 import { Changes, Checklist, Damages } from '@/features/condition/findings-view';
 import { PhotoField } from '@/features/photos/photo-field';
 import { SignOffField } from '@/features/sign-off/sign-off-field';
 import { formatKm } from '@/format/numbers';
-import { changedSinceSigning, findingsOf, withSignOff, type Answers, type StepProps } from './answers';
-import { lacksPhoto } from './readings-step';
-
-const CHANGED = 'The findings changed after signing. Clear the pad and have it signed again.';
-
-export function signOffError(form: Answers): string | undefined {
-  const gap = signOffSchema.nullable().safeParse(form.signature).error?.issues[0]?.message;
-  return gap ?? (changedSinceSigning(form) ? CHANGED : undefined);
-}
+import type { StepProps } from './answers';
+import { findingsOf } from './findings';
+import { withSignOff } from './signing';
+import { lacksPhoto, signOffError } from './step-errors';
 
 /** All that the other party signs for stands above the signature. */
 export function ReviewStep({

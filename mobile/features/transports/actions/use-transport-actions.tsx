@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
 import { useEditTransportMutation, useReportOnTransportMutation } from '../api';
+import { HandoverSheet } from '../handover/handover-sheet';
 import { DriverSheet, ReassignSheet, RescheduleSheet, ScheduleSheet } from './edit-sheets';
-import { HandoverSheet } from './handover-sheet';
 import { CancelSheet, CommentSheet, DeclineSheet, ProblemSheet, ResolveSheet } from './note-sheets';
 import type { ActionSheetProps } from './subject';
 

@@ -7,8 +7,9 @@ import { Plate } from '@/components/vehicle-title';
 import { color, layout, radius, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { openTransport, useCounterpart } from '../transport-card';
+import { openTransport } from '../open-transport';
 import { Flags, Route, TransportStatusTag } from '../transport-parts';
+import { useCounterpart } from '../use-other-party';
 import { arrival, windowHours } from '../wording';
 import { Tick, type TickProps } from './tick';
 

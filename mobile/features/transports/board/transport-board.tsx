@@ -1,6 +1,6 @@
 import { dayIn } from '@yardline/domain/time';
 import type { Transport } from '@yardline/domain/transport';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, RingButton } from '@/components/button';
@@ -14,34 +14,19 @@ import { StepButton } from '../actions/step-button';
 import { useTransportActions } from '../actions/use-transport-actions';
 import { useTransportCountsQuery, useTransportsInfiniteQuery } from '../api';
 import { TransportCard } from '../transport-card';
-import { BoardControls } from './board-filters';
-import { queryOf, scopeOf, type BoardView } from './board-view';
+import { BoardControls } from './board-controls';
+import { queryOf } from './board-view';
 import { BulkBar } from './bulk-bar';
 import { DayHeading } from './day-heading';
 import { DenseRow } from './dense-row';
 import { EmptyBoard } from './empty-board';
 import { Tick } from './tick';
+import { useBoardView } from './use-board-view';
 import { useSelection } from './use-selection';
 
 const BOOK = { label: 'Book a transport', onPress: () => router.push('/transports/new') };
 
 const dayOf = ({ timezone, window_start }: Transport): string => dayIn(timezone, window_start);
-
-/** The scope is in the address, where Home's count can set it. Arriving by such a link drops what would hide rows. */
-function useBoardView(): [BoardView, (change: Partial<BoardView>) => void] {
-  const scope = scopeOf(useLocalSearchParams<{ filter?: string }>().filter);
-  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '', visit: 0 });
-  const [linkedScope, setLinkedScope] = useState(scope);
-  if (linkedScope !== scope) {
-    setLinkedScope(scope);
-    if (view.scope !== scope) setView({ scope, filters: {}, q: '', visit: view.visit + 1 });
-  }
-  function change(update: Partial<BoardView>): void {
-    setView((before) => ({ ...before, ...update }));
-    if (update.scope) router.setParams({ filter: update.scope });
-  }
-  return [view, change];
-}
 
 export function TransportBoard(): ReactNode {
   const [view, changeView] = useBoardView();

@@ -10,7 +10,7 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline } from '@/store/hooks';
 import type { Deed } from '../actions/use-transport-actions';
 import { call } from '../call';
-import { useCounterpart } from '../transport-card';
+import { useCounterpart } from '../use-other-party';
 import { streetOf } from '../wording';
 
 function CallLink({ name, phone }: { name: string | null; phone: string }): ReactNode {

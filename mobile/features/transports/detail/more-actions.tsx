@@ -12,9 +12,9 @@ import { useAction } from '@/hooks/use-action';
 import { downloadAndShare } from '@/store/download';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import { proofHref } from '../actions/handover';
 import type { Deed } from '../actions/use-transport-actions';
 import { useDeleteTransportMutation } from '../api';
+import { proofHref } from '../handover/handover';
 
 /** All that can be done besides the next step. */
 export function MoreActions({

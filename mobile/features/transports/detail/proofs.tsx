@@ -12,7 +12,7 @@ import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { formatKm, plural } from '@/format/numbers';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { proofSlot } from '../actions/handover';
+import { proofSlot } from '../handover/handover';
 
 function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
   const { signature, odometer_km, note, photo_ids, missing_photo_ids } = proof;

@@ -1,17 +1,8 @@
 import type { ReactNode } from 'react';
-import { choicesByName, type Choice } from '@/components/choice';
 import { Select } from '@/components/form/select';
-import { usePartners } from '@/features/directory/api';
 import { OWN_DRIVER } from '../wording';
 import { usePlan } from './plan-form';
-
-/** Haulage firms are usually contractors, so those come first. */
-export function useCarriers(): Choice[] {
-  const partners = usePartners();
-  return choicesByName(
-    ['contractor', 'supplier'].flatMap((kind) => partners.filter(({ type }) => type === kind)),
-  );
-}
+import { useCarriers } from './use-carriers';
 
 export function CarrierField({ none = OWN_DRIVER, hint }: { none?: string; hint?: string }): ReactNode {
   const { plan, change, errorOf } = usePlan();

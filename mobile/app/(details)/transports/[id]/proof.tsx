@@ -1,1 +1,1 @@
-export { ProofScreen as default } from '@/features/transports/proof-screen';
+export { ProofScreen as default } from '@/features/transports/handover/proof-screen';

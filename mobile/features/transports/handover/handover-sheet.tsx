@@ -9,10 +9,10 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useAppDispatch } from '@/store/hooks';
 import { toast } from '@/store/toast';
+import { Subject, type ActionSheetProps } from '../actions/subject';
 import { transportCache } from '../api';
 import { ActualTimeField, actualTimeField } from './actual-time';
 import { HANDOVER_STEPS, proofHref } from './handover';
-import { Subject, type ActionSheetProps } from './subject';
 import { useHandover } from './use-handover';
 
 const schema = z.object({ occurred_at: actualTimeField });

@@ -1,74 +1,15 @@
-import {
-  OPEN_TRANSPORT_STATUSES,
-  TRANSPORT_STATUS_LABELS,
-  TRANSPORT_TYPE_LABELS,
-} from '@yardline/domain/transport';
+import { OPEN_TRANSPORT_STATUSES, TRANSPORT_STATUS_LABELS } from '@yardline/domain/transport';
 import type { BoardCounts } from '@yardline/domain/transport-board';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/button';
-import { choicesByName, choicesOf, type Choice } from '@/components/choice';
-import { DateBox } from '@/components/form/date-box';
-import { Select } from '@/components/form/select';
 import { Pill, PillRow } from '@/components/pill';
 import { SearchBox } from '@/components/search-box';
-import { FilterSheet } from '@/components/sheet';
 import { color, layout, space } from '@/constants/theme';
-import { useLocations } from '@/features/directory/api';
 import { formatCount } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { useProfile } from '@/store/hooks';
-import { useCarriers } from '../plan/carrier-field';
+import { BoardSheet, useSelectors } from './board-filter-sheet';
 import { SCOPE_LABELS, scopeFor, type BoardFilters, type BoardView, type Scope } from './board-view';
-
-interface Selector {
-  name: Exclude<keyof BoardFilters, 'day'>;
-  label: string;
-  choices: Choice[];
-}
-
-function useSelectors(): Selector[] {
-  const locations = choicesByName(useLocations());
-  const carriers = useCarriers();
-  const selectors: Selector[] = [
-    { name: 'status', label: 'Status', choices: choicesOf(TRANSPORT_STATUS_LABELS) },
-    { name: 'type', label: 'Type', choices: choicesOf(TRANSPORT_TYPE_LABELS) },
-  ];
-  if (useProfile().role === 'external') return selectors;
-  return [
-    ...selectors,
-    { name: 'location_id', label: 'Location', choices: locations },
-    { name: 'carrier_org_id', label: 'Carrier', choices: carriers },
-  ];
-}
-
-interface BoardSheetProps {
-  filters: BoardFilters;
-  selectors: Selector[];
-  onApply: (filters: BoardFilters) => void;
-  onClose: () => void;
-}
-
-function BoardSheet({ filters, selectors, onApply, onClose }: BoardSheetProps): ReactNode {
-  const [draft, setDraft] = useState(filters);
-  const set = (name: keyof BoardFilters) => (value: string | null) =>
-    setDraft({ ...draft, [name]: value ?? undefined });
-  return (
-    <FilterSheet onClose={onClose} onClear={() => onApply({})} onApply={() => onApply(draft)}>
-      <DateBox clearable mode="date" label="Day" value={draft.day} onChange={set('day')} />
-      {selectors.map(({ name, label, choices }) => (
-        <Select
-          key={name}
-          label={label}
-          none={`Any ${label.toLowerCase()}`}
-          choices={choices}
-          value={draft[name]}
-          onChange={set(name)}
-        />
-      ))}
-    </FilterSheet>
-  );
-}
 
 interface BoardControlsProps {
   view: BoardView;

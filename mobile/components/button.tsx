@@ -32,16 +32,16 @@ export function Button({
   busy,
   ...props
 }: ButtonProps): ReactNode {
-  const cutOff = !useOnline() && props.needsConnection === true;
+  const isBlockedOffline = !useOnline() && props.needsConnection === true;
   const tone = props.danger ? color.danger : color.accent;
-  const ink = variant === 'filled' ? color.onFill : tone;
+  const textColor = variant === 'filled' ? color.onFill : tone;
   return (
     <Touchable
       onPress={props.onPress}
-      disabled={props.disabled || busy || cutOff}
+      disabled={props.disabled || busy || isBlockedOffline}
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}
-      accessibilityHint={cutOff ? OFFLINE_REASON : undefined}
+      accessibilityHint={isBlockedOffline ? OFFLINE_REASON : undefined}
       style={[
         styles.button,
         styles[scale],
@@ -52,13 +52,15 @@ export function Button({
       ]}
     >
       {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={textColor} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} tint={ink} />
+        icon && <Icon name={icon} size={20} tint={textColor} />
       )}
       <View style={styles.words}>
-        <Text style={[styles.label, scale === 'small' && styles.smallLabel, { color: ink }]}>{label}</Text>
-        {cutOff && <Text style={[styles.reason, { color: ink }]}>{OFFLINE_REASON}</Text>}
+        <Text style={[styles.label, scale === 'small' && styles.smallLabel, { color: textColor }]}>
+          {label}
+        </Text>
+        {isBlockedOffline && <Text style={[styles.reason, { color: textColor }]}>{OFFLINE_REASON}</Text>}
       </View>
     </Touchable>
   );
@@ -87,7 +89,7 @@ export function IconButton({ icon, label, tint, badge = 0, ...props }: IconButto
 }
 
 /** The "+" that floats over a list. It adds something, so it needs a connection. */
-export function RingButton({ label, onPress }: { label: string; onPress: () => unknown }): ReactNode {
+export function FloatingAddButton({ label, onPress }: { label: string; onPress: () => unknown }): ReactNode {
   const online = useOnline();
   return (
     <Touchable

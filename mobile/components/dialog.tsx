@@ -4,7 +4,7 @@ import { color, layout, radius, space, text } from '@/constants/theme';
 import { DialogLayer } from '@/platform/dialog-layer';
 import { failureOf } from '@/store/failure';
 import { Button } from './button';
-import { shared } from './shared';
+import { observable } from './observable';
 
 interface Question {
   title: string;
@@ -14,16 +14,16 @@ interface Question {
   danger?: boolean;
 }
 
-const asked = shared<(Question & { answer: (confirmed: boolean) => void }) | null>(null);
+const openQuestion = observable<(Question & { answer: (confirmed: boolean) => void }) | null>(null);
 
 export function confirm(question: Question): Promise<boolean> {
-  asked.get()?.answer(false);
+  openQuestion.get()?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
-      asked.set(null);
+      openQuestion.set(null);
       resolve(confirmed);
     };
-    asked.set({ ...question, answer });
+    openQuestion.set({ ...question, answer });
   });
 }
 
@@ -37,8 +37,8 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** The user said no. Forms and `useAction` stop on it without showing an error. */
-export class Declined extends Error {}
+/** The user answered no to a question. Forms and `useAction` then stop without showing an error. */
+export class CancelledByUser extends Error {}
 
 /** Sends a call; if the server answers with a warning, asks the user and sends it again, confirmed. */
 export async function withConfirmation<Answer>(
@@ -50,13 +50,13 @@ export async function withConfirmation<Answer>(
   } catch (error) {
     const { code, message } = failureOf(error);
     if (code !== 'confirmation_required') throw error;
-    if (!(await confirm({ title: 'Are you sure?', message, confirmLabel }))) throw new Declined();
+    if (!(await confirm({ title: 'Are you sure?', message, confirmLabel }))) throw new CancelledByUser();
     return call(true);
   }
 }
 
 export function DialogHost(): ReactNode {
-  const question = useSyncExternalStore(asked.subscribe, asked.get);
+  const question = useSyncExternalStore(openQuestion.subscribe, openQuestion.get);
   if (!question) return null;
   return (
     <DialogLayer label={question.title} onDismiss={() => question.answer(false)}>

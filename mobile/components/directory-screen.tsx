@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { layout, space, text } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
-import { Button, RingButton } from './button';
+import { Button, FloatingAddButton } from './button';
 import { Card } from './card';
 import { Screen } from './screen';
 import { SearchBox } from './search-box';
@@ -40,7 +40,7 @@ export function DirectoryScreen({
       }
     >
       {children}
-      {add && <RingButton {...add} />}
+      {add && <FloatingAddButton {...add} />}
     </Screen>
   );
 }
@@ -49,7 +49,7 @@ interface DirectoryCardProps {
   name: string;
   tag?: ReactNode;
   lines: (string | null | false)[];
-  /** `DirectoryAction`s, ruled off below. */
+  /** `DirectoryAction` buttons for the card's footer. */
   actions?: ReactNode;
 }
 

@@ -10,7 +10,7 @@ import { Section } from './section';
 interface ListSectionProps<Item> extends Omit<ComponentProps<typeof Section>, 'children'> {
   query: PagedResult<Item>;
   empty: string;
-  /** The items are cards of their own, not the ruled rows of one. */
+  /** Shows each item as its own card, and not as a row of one card. */
   cards?: boolean;
   children: (item: Item) => ReactNode;
 }

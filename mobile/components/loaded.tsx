@@ -5,7 +5,7 @@ import type { HeaderProps } from './header';
 import { Screen } from './screen';
 import { FailedState, Spinner } from './states';
 
-/** The part of a query hook's result that the kit reads. */
+/** The part of a query hook's result that the shared components read. */
 export interface QueryResult<Data> {
   currentData?: Data;
   error?: unknown;
@@ -14,10 +14,10 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
-/** What was last loaded stays readable through any failure but the loss of access to it. */
+/** The last loaded data. It stays on screen after a failed refresh, unless the user has lost access to it. */
 export function readableData<Data>({ currentData, error }: QueryResult<Data>): Data | undefined {
-  const withdrawn = error !== undefined && ['not_found', 'forbidden'].includes(failureOf(error).code);
-  return withdrawn ? undefined : currentData;
+  const isAccessLost = error !== undefined && ['not_found', 'forbidden'].includes(failureOf(error).code);
+  return isAccessLost ? undefined : currentData;
 }
 
 export function Pending({ query }: { query: QueryResult<unknown> }): ReactNode {

@@ -1,11 +1,11 @@
 import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
 import { DialogHost } from './dialog';
-import { shared } from './shared';
+import { observable } from './observable';
 import { ToastHost } from './toast-host';
 
-const layers = shared<string[]>([]);
+const layers = observable<string[]>([]);
 
-/** Questions and toasts. A modal covers the root's, so each holds its own, and only the topmost draws them. */
+/** Dialogs and toasts. A modal hides those of the screen below, so each has its own. Only the top one draws. */
 export function Overlays(): ReactNode {
   const id = useId();
   const isTopmost = useSyncExternalStore(layers.subscribe, () => layers.get().at(-1) === id);

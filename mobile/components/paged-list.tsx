@@ -16,7 +16,7 @@ export interface PagedResult<Item> extends QueryResult<{ pages: Page<Item>[] }> 
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
-  /** Its further pages need no connection. */
+  /** The items come from the device, so more pages need no connection. */
   isOnDevice?: boolean;
 }
 
@@ -27,7 +27,7 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
-  /** The text of a search box that stays in view. Another one brings the list back to its top. */
+  /** The current search text. The list scrolls to the top when it changes. */
   search?: string;
   columns?: number;
   gap?: number;
@@ -76,7 +76,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : <ShowMore query={query} />}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       onEndReachedThreshold={1}
-      // A new first row should come into view, not push in above it.
+      // Otherwise a new first row would be added above the visible part of the list.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={color.accent} />}
       keyboardShouldPersistTaps="handled"

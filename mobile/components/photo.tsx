@@ -27,13 +27,13 @@ export function Photo({ id, full, fit = 'cover', label = '', style }: PhotoProps
   const [hasFailed, setFailed] = useState(false);
   const source = original ?? thumbnail;
   return (
-    <View style={[styles.frame, fit === 'cover' && styles.ground, style]}>
+    <View style={[styles.frame, fit === 'cover' && styles.background, style]}>
       {(fit === 'cover' || !source) && (
         <Icon name={id ? 'image-outline' : 'car-sport'} size={id ? 28 : 64} tint={color.inputEdge} />
       )}
       {source && (
         <Image
-          // An image never tries again by itself, so one that failed is made anew when the signal returns.
+          // An image does not retry by itself. A new key loads a failed one again when the signal returns.
           key={String(hasFailed && access.online)}
           onError={() => setFailed(true)}
           source={source}
@@ -52,5 +52,5 @@ export function Photo({ id, full, fit = 'cover', label = '', style }: PhotoProps
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  ground: { backgroundColor: color.raised },
+  background: { backgroundColor: color.raised },
 });

@@ -28,7 +28,7 @@ export function Pill({
   ...props
 }: PillProps): ReactNode {
   const filled = selected || removable;
-  const ink = filled ? color.onFill : color.text;
+  const textColor = filled ? color.onFill : color.text;
   return (
     <Touchable
       {...props}
@@ -37,16 +37,18 @@ export function Pill({
       accessibilityState={{ selected }}
       style={[styles.pill, filled && { backgroundColor: toneColor[tone] }]}
     >
-      {icon && <Icon name={icon} size={16} tint={filled || tone === 'accent' ? ink : toneColor[tone]} />}
-      <Text style={[styles.label, { color: ink }]} numberOfLines={1}>
+      {icon && (
+        <Icon name={icon} size={16} tint={filled || tone === 'accent' ? textColor : toneColor[tone]} />
+      )}
+      <Text style={[styles.label, { color: textColor }]} numberOfLines={1}>
         {label}
       </Text>
-      {removable && <Icon name="close" size={16} tint={ink} />}
+      {removable && <Icon name="close" size={16} tint={textColor} />}
     </Touchable>
   );
 }
 
-/** One line of pills that scrolls sideways, out to the edges of its gutter. For a mouse, which cannot, it wraps. */
+/** A line of pills that scrolls sideways. On a wide screen it wraps, because a mouse cannot scroll sideways. */
 export function PillRow({ children }: { children: ReactNode }): ReactNode {
   if (useWide()) return <View style={layout.wrap}>{children}</View>;
   return (

@@ -4,7 +4,7 @@ import { color, layout, radius, size, space, text } from '@/constants/theme';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
-/** A card that rules a line between its children. */
+/** A card with a line between its children. */
 export function Rows({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.rows}>

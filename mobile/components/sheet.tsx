@@ -21,7 +21,7 @@ interface SheetProps {
 }
 
 /** On a phone the library takes every upward drag even with its gestures off, so nothing inside would scroll. */
-function LeaveDragsAlone(): ReactNode {
+function DisableSheetDrag(): ReactNode {
   const { ref } = usePanGestureContext();
   // At each render, since the library may set its ref only after the first.
   useEffect(() => void ref.current?.enabled(false));
@@ -44,7 +44,8 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
     latestOnClose.current = onClose;
   });
 
-  // It also finds its place only when its own size changes, so a new window size changes that by a pixel.
+  // The library moves the sheet only when the sheet's size changes. After the window is resized, a one-pixel
+  // change makes it do so.
   const [fit, setFit] = useState({ windowHeight, pixel: 0 });
   useEffect(() => {
     if (fit.windowHeight === windowHeight) return;
@@ -84,7 +85,7 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      <LeaveDragsAlone />
+      <DisableSheetDrag />
     </ActionSheet>
   );
 }

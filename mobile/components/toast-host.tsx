@@ -32,7 +32,7 @@ const VIEWS: ToastConfig = {
   info: toastView('information-circle', color.moving),
 };
 
-/** A toast covers the header's title, and so no content. One that waits for a tap stands clear of the header. */
+/** A toast covers the header's title, to hide no content. One with a button shows under the header. */
 export function ToastHost(): ReactNode {
   useEffect(() => toast.resume(), []);
   return <Toast config={VIEWS} topOffset={useSafeAreaInsets().top + space.xs} />;

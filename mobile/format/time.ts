@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-/** Luxon's own `diff` asks the system for the zone's offset many times, which a list of cards feels. */
+/** Luxon's `diff` looks up the zone's offset many times, which makes a long list slow. */
 const dayNumber = ({ year, month, day }: DateTime): number => Date.UTC(year, month - 1, day) / 86_400_000;
 
 /** Times in one zone, which is named wherever the phone's own clock would read differently. */

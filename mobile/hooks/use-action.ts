@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Declined } from '@/components/dialog';
+import { CancelledByUser } from '@/components/dialog';
 import { toast } from '@/store/toast';
 
 /** Runs a button's work once at a time, and shows its failure. Gives `[run, busy]`. */
@@ -17,7 +17,7 @@ export function useAction<Args extends unknown[]>(
     try {
       await work(...args);
     } catch (error) {
-      if (!(error instanceof Declined)) onFailure(error);
+      if (!(error instanceof CancelledByUser)) onFailure(error);
     } finally {
       running.current = false;
       setBusy(false);

@@ -9,8 +9,8 @@ interface Query {
 }
 
 /**
- * Refreshes a query at each poll while its screen is in view, and when the screen comes back into view: it stays
- * mounted under the next one, so it would otherwise load nothing.
+ * Refreshes a query at each poll while its screen is in view, and when the screen comes back into view. A
+ * screen stays mounted under the next one, so going back would otherwise load nothing.
  */
 export function useKeptFresh({ refetch, isUninitialized, endpointName }: Query): void {
   // Absent in an overlay, which is always in view.

@@ -58,7 +58,7 @@ export class DraftEditor {
     return this.edit((draft) => this.ledger.remove(draft));
   }
 
-  /** Answers the inspection's id. */
+  /** Resolves to the inspection's id. */
   async queueInspection(answers: InspectionAnswers): Promise<string> {
     const id = await this.edit(async (draft) => {
       await this.ledger.write(queueItemOf(draft, inspectionOf(draft, answers)));
@@ -68,11 +68,11 @@ export class DraftEditor {
     return id;
   }
 
-  /** The proof itself went to the server with its step; only its photos queue. */
+  /** Queues only the photos. The proof itself was sent with the loading or delivery. */
   async queueProof(): Promise<void> {
     await this.edit((draft) =>
       draft.photos.length > 0
-        ? this.ledger.write(queueItemOf({ ...draft, vehicle: this.presentVehicle() }, null))
+        ? this.ledger.write(queueItemOf({ ...draft, vehicle: this.currentVehicle() }, null))
         : this.ledger.remove(draft),
     );
     this.onQueued();
@@ -82,8 +82,8 @@ export class DraftEditor {
     return this.ledger.inTurn(async () => work(await this.current())).catch(failAsStorageFull);
   }
 
-  /** A draft keeps the vehicle that it was begun for, though its transport may have been given another. */
-  private presentVehicle(): Draft['vehicle'] {
+  /** The subject's vehicle. A stored draft keeps its first one, even if its transport now has another. */
+  private currentVehicle(): Draft['vehicle'] {
     const { id, plate, vin } = this.subject.vehicle;
     return { id, plate, vin };
   }
@@ -96,7 +96,7 @@ export class DraftEditor {
     const { id, vehicle, form, photos } =
       stored?.stage === 'draft'
         ? stored
-        : { id: this.ports.newId(), vehicle: this.presentVehicle(), form: null, photos: [] };
+        : { id: this.ports.newId(), vehicle: this.currentVehicle(), form: null, photos: [] };
     return {
       format: FORMAT,
       stage: 'draft',
@@ -126,7 +126,7 @@ function inspectionOf(draft: Draft, answers: InspectionAnswers): InspectionInput
   const photoIds = draft.photos.map(({ id }) => id);
   const parsed = inspectionInput.safeParse({
     ...answers,
-    // A photo that was removed would be waited for without end.
+    // Leaves out removed photos, which the server would otherwise wait for forever.
     damages: answers.damages?.map((damage) => ({
       ...damage,
       photo_ids: damage.photo_ids?.filter((id) => photoIds.includes(id)),

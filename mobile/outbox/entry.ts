@@ -44,7 +44,7 @@ export type Draft = z.infer<typeof draftSchema>;
 
 const queueItemSchema = entryFields.extend({
   stage: z.literal('queued'),
-  // It was checked when it was queued. From then on only the server judges it.
+  // It was validated when it was queued. After that only the server validates it.
   inspection: z.custom<InspectionInput>((body) => typeof body === 'object').nullable(),
   inspection_progress: progressSchema,
   photos: z.array(draftPhotoSchema.extend({ progress: progressSchema })),
@@ -54,7 +54,7 @@ const queueItemSchema = entryFields.extend({
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;
 
-/** A draft turns into a queue item under the same key, so that one write does it or nothing does. */
+/** A draft becomes a queue item under the same key, so a crash leaves one or the other, never both. */
 const entrySchema = z.discriminatedUnion('stage', [draftSchema, queueItemSchema]);
 export type Entry = z.infer<typeof entrySchema>;
 

@@ -5,7 +5,7 @@ import type { KeyValueStorage, PhotoFiles } from './ports';
 
 const KEY_PREFIX = 'yardline.outbox.';
 
-/** A file is stored just before the entry that names it, perhaps by another browser tab. */
+/** Newer files are kept: a file is stored just before the entry that names it, perhaps by another tab. */
 const STRAY_FILE_AGE_MS = 60 * 60 * 1000;
 
 /**
@@ -15,7 +15,7 @@ const STRAY_FILE_AGE_MS = 60 * 60 * 1000;
 export class Ledger {
   isLoaded = false;
   private known = new Map<string, Entry>();
-  /** Progress that a full disk refused. Sending has to go on, since that is what frees the disk. */
+  /** Progress that could not be written because the disk is full. Sending goes on, since that frees the disk. */
   private readonly unsaved = new Map<string, Entry>();
   private lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -29,7 +29,7 @@ export class Ledger {
     return [...this.known.values()];
   }
 
-  /** Runs one piece of work after another. `read`, `write` and `remove` belong inside one. */
+  /** Runs one piece of work at a time. Call `read`, `write` and `remove` only inside it. */
   inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     const turn = this.lastTurn.then(work).finally(this.onChange);
     this.lastTurn = turn.catch(() => undefined);
@@ -58,7 +58,7 @@ export class Ledger {
     this.known.set(entry.id, entry);
   }
 
-  /** For changes whose loss costs only a repeated request. */
+  /** Keeps the change in memory if the write fails. Use it where losing the change only repeats a request. */
   async writeOrRemember(entry: Entry): Promise<void> {
     await this.write(entry).catch(() => {
       this.unsaved.set(entry.id, entry);
@@ -74,7 +74,7 @@ export class Ledger {
     await this.removeFiles(entry.photos.map(({ id }) => id));
   }
 
-  /** A file that will not go now is a stray for the next clearing. */
+  /** A file that cannot be removed now is removed later by `clearStrayFiles`. */
   async removeFiles(ids: string[]): Promise<void> {
     await Promise.allSettled(ids.map((id) => this.files.remove(id)));
   }

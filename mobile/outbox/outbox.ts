@@ -6,7 +6,7 @@ import { OutboxError } from './errors';
 import { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
 import { Sender } from './sender';
-import { withFreshStart } from './steps';
+import { withTriesReset } from './steps';
 
 export type OutboxUser = Pick<User, 'id' | 'name' | 'org_id' | 'role'>;
 
@@ -84,11 +84,11 @@ export class Outbox {
     return new DraftEditor(this.ports, this.ledger, { id, name, org_id }, subject, sendSoon);
   }
 
-  /** Gives a failed item three new tries. An admin takes on a colleague's item the same way. */
+  /** Gives a failed item three new tries. An admin also calls it to send a colleague's item. */
   async retry(id: string): Promise<void> {
     await this.changeItem(id, (item, user) =>
       this.ledger.writeOrRemember({
-        ...withFreshStart(item),
+        ...withTriesReset(item),
         adopted_by: item.author.id === user.id ? item.adopted_by : user.id,
       }),
     );
@@ -96,7 +96,7 @@ export class Outbox {
     await this.sender.drain();
   }
 
-  /** The only way for something unsent to leave the phone. Ask the user first. */
+  /** Deletes an item that was not sent. Ask the user first. */
   discard(id: string): Promise<void> {
     return this.changeItem(id, (item) => this.ledger.remove(item));
   }

@@ -24,7 +24,7 @@ export interface PhotoFiles {
 export interface Clock {
   /** The server's time, as well as the phone knows it. */
   now(): Date;
-  /** Answers a function that cancels the timer. */
+  /** Returns a function that cancels the timer. */
   after(delayMs: number, run: () => void): () => void;
 }
 

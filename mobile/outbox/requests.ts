@@ -1,23 +1,23 @@
+import { apiErrorSchema } from '@yardline/domain/api-error';
 import { inspectionReceiptSchema } from '@yardline/domain/inspection';
 import { photoReceiptSchema } from '@yardline/domain/photo';
-import { apiErrorSchema } from '@yardline/domain/api-error';
 import { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import type { QueueItem } from './entry';
 import type { OutboxPorts } from './ports';
 import type { Outcome, Step } from './steps';
 
-/** A slow upload may take as long as it needs. Only one that has stopped moving is cut. */
-const SILENCE_MS = 120_000;
+/** An upload has no time limit. It is aborted only after this long without progress. */
+const STALLED_MS = 120_000;
 
-const PASSING_STATUSES = [401, 408, 429];
+const TEMPORARY_STATUSES = [401, 408, 429];
 
 const NO_ANSWER: Outcome = { result: 'postponed', reason: 'No connection to the server.' };
 const NOT_OUR_SERVER: Outcome = {
   result: 'postponed',
   reason: 'Something other than the server answered. This network may need a sign-in.',
 };
-const OUT_OF_REACH: Outcome = {
+const NO_ACCESS: Outcome = {
   result: 'refused',
   reason: 'You no longer have access to this vehicle or transport. Ask an admin, then retry.',
 };
@@ -27,11 +27,11 @@ function outcomeOfError(error: unknown): Outcome {
   if (!isAxiosError(error) || !error.response) return NO_ANSWER;
   const { status, data } = error.response;
   const apiError = apiErrorSchema.safeParse(data).data;
-  if (status >= 500 || PASSING_STATUSES.includes(status)) {
+  if (status >= 500 || TEMPORARY_STATUSES.includes(status)) {
     return { result: 'postponed', reason: apiError?.message ?? 'The server is not available.' };
   }
   if (!apiError) return NOT_OUR_SERVER;
-  if (apiError.code === 'not_found') return OUT_OF_REACH;
+  if (apiError.code === 'not_found') return NO_ACCESS;
   return { result: 'refused', reason: Object.values(apiError.fields ?? {})[0] ?? apiError.message };
 }
 
@@ -82,7 +82,7 @@ export async function send(
   request: AbortController,
   onSent: () => void,
 ): Promise<Outcome> {
-  const watch = (): (() => void) => ports.clock.after(SILENCE_MS, () => request.abort());
+  const watch = (): (() => void) => ports.clock.after(STALLED_MS, () => request.abort());
   let stopWatching = watch();
   let isSettled = false;
   const config: AxiosRequestConfig = {

@@ -2,15 +2,15 @@ import type { QueueItem } from './entry';
 import type { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
 import { send } from './requests';
-import { isDelivered, nextStep, withOutcome } from './steps';
+import { isFullyStored, nextStep, withOutcome } from './steps';
 import type { Step } from './steps';
 
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 60_000;
 
 /**
- * Requests overlap only while photos are stored quicker than this. A slower link has nothing to gain, and two
- * photos in the system's buffers could stay silent for long enough to be cut.
+ * Two requests overlap only while photos upload faster than this. On a slower link it gains nothing, and the
+ * second upload could show no progress for so long that it is aborted.
  */
 const QUICK_PHOTO_MS = 20_000;
 
@@ -37,7 +37,7 @@ export class Sender {
   /** At most two, each with the promise of its end. */
   private readonly underWay = new Map<Request, Promise<void>>();
   private isLinkQuick = false;
-  private readonly setbacks = new Map<string, number>();
+  private readonly failuresInARow = new Map<string, number>();
   private readonly pauses = new Map<string, () => void>();
 
   constructor(
@@ -60,7 +60,7 @@ export class Sender {
   endPauses(): void {
     this.pauses.forEach((cancel) => cancel());
     this.pauses.clear();
-    this.setbacks.clear();
+    this.failuresInARow.clear();
   }
 
   /** Drops the requests under way, so that they cannot go out again with the next user's token. */
@@ -80,7 +80,7 @@ export class Sender {
     if (!step) return;
 
     const request = { step, controller: new AbortController(), isSent: false, isInterrupted: false };
-    const ended = this.take(request)
+    const ended = this.perform(request)
       // Only the phone's own storage can fail here, and the step is safe to repeat.
       .catch(() => this.pause(step.item.id))
       .then(() => {
@@ -92,7 +92,7 @@ export class Sender {
     this.host.onChange();
   }
 
-  private async take(request: Request): Promise<void> {
+  private async perform(request: Request): Promise<void> {
     const { step } = request;
     const { id } = step.item;
     // Another browser tab may have sent or discarded it.
@@ -106,27 +106,30 @@ export class Sender {
 
     const tookMs = this.ports.clock.now().getTime() - startedAt;
     if (step.photo) this.isLinkQuick = outcome.result === 'stored' && tookMs < QUICK_PHOTO_MS;
-    if (outcome.result === 'stored') this.setbacks.delete(id);
+    if (outcome.result === 'stored') this.failuresInARow.delete(id);
     else this.pause(id);
 
     await this.ledger.inTurn(async () => {
       const before = await this.ledger.read(id);
       if (before?.stage !== 'queued') return;
       const item = withOutcome(before, step, outcome);
-      await (isDelivered(item) ? this.ledger.remove(item) : this.ledger.writeOrRemember(item));
-      if (isDelivered(item) || (outcome.result === 'stored' && !step.photo)) this.host.onStored(item);
+      await (isFullyStored(item) ? this.ledger.remove(item) : this.ledger.writeOrRemember(item));
+      if (isFullyStored(item) || (outcome.result === 'stored' && !step.photo)) this.host.onStored(item);
     });
   }
 
   private pause(id: string): void {
-    // Two requests that fail together are one setback.
+    // Two requests that fail together count as one failure.
     if (this.pauses.has(id)) return;
-    const setbacks = this.setbacks.get(id) ?? 0;
-    this.setbacks.set(id, setbacks + 1);
-    const cancel = this.ports.clock.after(Math.min(FIRST_PAUSE_MS * 2 ** setbacks, LONGEST_PAUSE_MS), () => {
-      this.pauses.delete(id);
-      void this.drain();
-    });
+    const failuresInARow = this.failuresInARow.get(id) ?? 0;
+    this.failuresInARow.set(id, failuresInARow + 1);
+    const cancel = this.ports.clock.after(
+      Math.min(FIRST_PAUSE_MS * 2 ** failuresInARow, LONGEST_PAUSE_MS),
+      () => {
+        this.pauses.delete(id);
+        void this.drain();
+      },
+    );
     this.pauses.set(id, cancel);
   }
 }

@@ -15,7 +15,7 @@ export type Outcome =
   { result: 'stored'; missingPhotoIds?: string[] } | { result: 'refused' | 'postponed'; reason: string };
 
 const isGivenUp = ({ refusals }: Progress): boolean => refusals >= MAX_REFUSALS;
-const isOpen = (progress: Progress): boolean => !progress.stored && !isGivenUp(progress);
+const needsSending = (progress: Progress): boolean => !progress.stored && !isGivenUp(progress);
 
 export function awaitsInspection(item: QueueItem): boolean {
   return item.inspection !== null && !item.inspection_progress.stored;
@@ -25,14 +25,14 @@ export function storedPhotoCount(item: QueueItem): number {
   return item.photos.filter(({ progress }) => progress.stored).length;
 }
 
-export function isDelivered(item: QueueItem): boolean {
+export function isFullyStored(item: QueueItem): boolean {
   return !awaitsInspection(item) && storedPhotoCount(item) === item.photos.length;
 }
 
 /** The least tried photo goes first, so that one bad file holds up nothing else. */
 function nextPhoto(item: QueueItem, busyPhotoId?: string): Step | null {
   const [photo] = item.photos
-    .filter(({ id, progress }) => isOpen(progress) && id !== busyPhotoId)
+    .filter(({ id, progress }) => needsSending(progress) && id !== busyPhotoId)
     .sort((a, b) => a.progress.attempts - b.progress.attempts);
   return photo ? { item, photo } : null;
 }
@@ -41,7 +41,7 @@ function nextPhoto(item: QueueItem, busyPhotoId?: string): Step | null {
 function nextStepOf(item: QueueItem, busyPhotoId?: string): Step | null {
   if (!item.inspection || item.inspection_progress.stored) return nextPhoto(item, busyPhotoId);
   if (needsPhoto(item.inspection.items) && storedPhotoCount(item) === 0) return nextPhoto(item);
-  return isOpen(item.inspection_progress) ? { item, photo: null } : null;
+  return needsSending(item.inspection_progress) ? { item, photo: null } : null;
 }
 
 /**
@@ -55,7 +55,7 @@ export function nextStep(oldestFirst: QueueItem[], underWay?: Step): Step | null
 }
 
 export function hasFailed(item: QueueItem): boolean {
-  return !isDelivered(item) && nextStepOf(item) === null;
+  return !isFullyStored(item) && nextStepOf(item) === null;
 }
 
 /** Why the item is still here, if anything went wrong. */
@@ -75,7 +75,7 @@ function mapProgress(item: QueueItem, change: (progress: Progress, photoId?: str
 export function withOutcome(item: QueueItem, { photo }: Step, outcome: Outcome): QueueItem {
   return mapProgress(item, (progress, photoId) => {
     if (photoId !== photo?.id) {
-      // The server's word wins over ours: it may have been restored from a backup.
+      // Send the photo again if the server says that it is missing: it may have been restored from a backup.
       const isMissing = outcome.result === 'stored' && outcome.missingPhotoIds?.some((id) => id === photoId);
       return isMissing && progress.stored ? UNTRIED : progress;
     }
@@ -89,7 +89,7 @@ export function withOutcome(item: QueueItem, { photo }: Step, outcome: Outcome):
   });
 }
 
-/** Until the inspection is stored its first photo goes again too, in case the server has lost it. */
-export function withFreshStart(item: QueueItem): QueueItem {
+/** Resets the tries. While the inspection is unsent, stored photos go again too: the server may have lost them. */
+export function withTriesReset(item: QueueItem): QueueItem {
   return mapProgress(item, (progress) => (progress.stored && !awaitsInspection(item) ? progress : UNTRIED));
 }

@@ -1,4 +1,4 @@
-/** A phone app gets no say in being closed. */
+/** A phone app cannot ask before it is closed. */
 export function warnBeforePageExit(): () => void {
   return () => undefined;
 }

@@ -10,10 +10,10 @@ const EXTENSION = '.jpg';
 const folder = (): Directory => new Directory(Paths.document, 'outbox-photos');
 const fileOf = (id: string): File => new File(folder(), id + EXTENSION);
 
-/** Answers the uri of a JPEG in the cache. */
+/** Resizes the picture, and returns the uri of a JPEG in the cache. */
 async function fit(sourceUri: string): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
-  // Bitmaps are released by hand: thirty of 12 megapixels would not wait for the garbage collector.
+  // Bitmaps are released by hand: thirty of 12 megapixels would fill the memory before garbage collection.
   const held: { release(): void }[] = [context];
   try {
     const original = await context.renderAsync().catch(failAsUnreadable);

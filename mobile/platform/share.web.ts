@@ -6,5 +6,5 @@ export async function shareFile(bytes: ArrayBuffer, name: string, mimeType: stri
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
 
-/** A browser's downloads belong to its user. */
+/** A page cannot delete the browser's downloads. */
 export function forgetSharedFiles(): void {}

@@ -24,7 +24,7 @@ export const authReducer = createReducer<SessionState>({ session: null, expired:
     .addCase(signedOut, (_, { payload }) => ({ session: null, expired: payload.expired })),
 );
 
-/** Apart from the tokens, because a profile can outgrow the keychain's 2 KB. */
+/** Stored apart from the tokens, because a profile can exceed the keychain's limit of 2 KB. */
 export const accountReducer = createReducer<{ profile: Profile | null }>({ profile: null }, (on) =>
   on
     .addCase(signedIn, (_, { payload }) => ({ profile: payload.user }))

@@ -25,7 +25,7 @@ const notOurServer = (): AxiosError => new AxiosError('Not our server', AxiosErr
 const hasType = (response: AxiosResponse, type: string): boolean =>
   String(response.headers['content-type']).includes(type);
 
-/** A download's refusal arrives as bytes, like the file would have. */
+/** A download's error body arrives as bytes, so it has to be parsed here. */
 async function readApiError(response: AxiosResponse): Promise<void> {
   const { responseType } = response.config;
   if (!hasType(response, 'json')) return;
@@ -33,15 +33,15 @@ async function readApiError(response: AxiosResponse): Promise<void> {
   if (responseType === 'blob') response.data = JSON.parse(await (response.data as Blob).text());
 }
 
-/** Sends a request as it is, and reports what the answer says of the server. */
-function createTransport({ baseUrl, onReachable, onServerTime }: HttpOptions): AxiosInstance {
-  const transport = create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
-  transport.interceptors.response.use((response) => {
+/** A client without the token. It reports whether the server is reachable, and the server's time. */
+function createBaseClient({ baseUrl, onReachable, onServerTime }: HttpOptions): AxiosInstance {
+  const baseClient = create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
+  baseClient.interceptors.response.use((response) => {
     // The API never answers with a page; a captive portal does.
     if (hasType(response, 'text/html')) throw notOurServer();
     return response;
   });
-  transport.interceptors.response.use(
+  baseClient.interceptors.response.use(
     (response) => {
       // An image may come from the browser's cache, which says nothing about now.
       if (!hasType(response, 'json')) return response;
@@ -56,19 +56,19 @@ function createTransport({ baseUrl, onReachable, onServerTime }: HttpOptions): A
       throw error;
     },
   );
-  return transport;
+  return baseClient;
 }
 
 /** The API client: adds the token, and answers a 401 with one refresh that parallel calls share. */
 export function createHttp(options: HttpOptions): AxiosInstance {
   const { getSession, onRefreshed, onExpired } = options;
-  const transport = createTransport(options);
+  const baseClient = createBaseClient(options);
   let refreshing: Promise<void> | undefined;
 
   async function refresh({ refresh_token }: Session): Promise<void> {
     const isCurrent = (): boolean => getSession()?.refresh_token === refresh_token;
     try {
-      const { data } = await transport.post<unknown>('/auth/refresh', { refresh_token });
+      const { data } = await baseClient.post<unknown>('/auth/refresh', { refresh_token });
       const signIn = signInSchema.safeParse(data).data;
       if (!signIn) throw notOurServer();
       if (isCurrent()) onRefreshed(signIn);
@@ -78,7 +78,7 @@ export function createHttp(options: HttpOptions): AxiosInstance {
     }
   }
 
-  const http = createTransport(options);
+  const http = createBaseClient(options);
   const sentAs = new WeakMap<object, Session>();
 
   http.interceptors.request.use((config) => {
@@ -102,7 +102,7 @@ export function createHttp(options: HttpOptions): AxiosInstance {
     // One user's call is never sent again as the next user.
     if (renewed?.user_id !== session.user_id) throw error;
     config.headers.Authorization = `Bearer ${renewed.access_token}`;
-    return transport.request(config);
+    return baseClient.request(config);
   });
 
   return http;

@@ -4,7 +4,7 @@ import { store } from './store';
 
 const POLL_MS = 30_000;
 
-/** What other people, and the clock, change without this user being told. */
+/** Data that can change without a notification to this user. */
 const POLLED_ON_SCREEN: Tag[] = ['Transport', 'Home', 'Activity', 'User', 'Connection'];
 const POLLED_ALWAYS: Tag[] = ['Me', 'Yard'];
 

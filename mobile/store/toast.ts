@@ -34,7 +34,7 @@ export const toast = {
     latest = undefined;
     Toast.hide();
   },
-  /** Carries a toast on in a new host, as when the sheet that showed it closes. */
+  /** Shows the current toast again in a new host, as when the sheet that showed it closes. */
   resume(): void {
     if (latest && latest.until > Date.now()) show(latest, latest.until - Date.now());
   },

@@ -11,7 +11,7 @@ import { authStorage, endSession, http, persistor, setOnline, store } from './st
 
 const PROBE_MS = 3000;
 
-/** The client reports the outcome by itself, as it does for every call. */
+/** The result is not needed: the HTTP client sets the online state after every call. */
 function probe(): void {
   http.get('/health', { timeout: 10_000 }).catch(() => undefined);
 }
@@ -40,7 +40,7 @@ function watchForeground(): () => void {
   return () => subscription.remove();
 }
 
-/** Refresh tokens rotate, so a browser tab that kept its own would be signed out by its neighbour. */
+/** Takes over the tokens that another tab has refreshed. The old refresh token no longer works. */
 async function followOtherTab(): Promise<void> {
   const theirs = ((await getStoredState(authStorage)) as { session?: Session | null } | undefined)?.session;
   const ours = store.getState().auth.session;
@@ -53,7 +53,7 @@ async function followOtherTab(): Promise<void> {
 }
 
 /** Keeps the store in step with the network, the foreground and other tabs, until the result is called. */
-export function watchSurroundings(): () => void {
+export function watchDevice(): () => void {
   const stops = [
     watchConnection(),
     watchForeground(),

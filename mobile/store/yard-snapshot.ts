@@ -9,7 +9,7 @@ import { http, selectProfile, store } from './store';
 const FORMAT = 1;
 const NOT_MODIFIED = 304;
 
-/** Enough to tell the server's own answer. Checking thousands of vehicles too would stall the screen. */
+/** Checks only that this is our server's answer. Checking thousands of vehicles would freeze the screen. */
 const answerSchema = yardSchema.extend({ vehicles: z.custom<YardVehicle[]>(Array.isArray) });
 
 interface Stored {
@@ -20,64 +20,65 @@ interface Stored {
 }
 
 /** A new object for each sign-in, so that a late answer can tell that it belongs to an earlier one. */
-interface Owner {
-  id: string;
+interface OpenSession {
+  userId: string;
   read: Promise<void>;
   fetching: boolean;
-  asked: boolean;
-  edits: number;
+  refreshWanted: boolean;
+  localChanges: number;
 }
 
 export interface YardState {
   yard: Yard | null;
   /** False until storage or the server has given a yard, or both have failed to. */
-  settled: boolean;
+  ready: boolean;
   /** The device refused to store it, so it will be gone after a restart. */
   unsaved: boolean;
 }
 
-const UNREAD: YardState = { yard: null, settled: false, unsaved: false };
+const UNREAD: YardState = { yard: null, ready: false, unsaved: false };
 let state = UNREAD;
 let etag: string | null = null;
-let owner: Owner | null = null;
+let current: OpenSession | null = null;
 const listeners = new Set<() => void>();
 
-const isCurrent = (user: Owner): boolean => owner === user && selectProfile(store.getState())?.id === user.id;
+const isCurrent = (session: OpenSession): boolean =>
+  current === session && selectProfile(store.getState())?.id === session.userId;
 
 function publish(change: Partial<YardState>): void {
   state = { ...state, ...change };
   listeners.forEach((listener) => listener());
 }
 
-async function keep(user: Owner, yard: Yard, tag: string | null): Promise<void> {
+async function save(session: OpenSession, yard: Yard, tag: string | null): Promise<void> {
   etag = tag;
-  publish({ yard, settled: true });
-  const stored: Stored = { format: FORMAT, user_id: user.id, etag, yard };
+  publish({ yard, ready: true });
+  const stored: Stored = { format: FORMAT, user_id: session.userId, etag, yard };
   const unsaved = await yardFile.write(stored).then(
     () => false,
     () => true,
   );
-  if (isCurrent(user) && unsaved !== state.unsaved) publish({ unsaved });
+  if (isCurrent(session) && unsaved !== state.unsaved) publish({ unsaved });
 }
 
-async function read(user: Owner): Promise<void> {
+async function read(session: OpenSession): Promise<void> {
   const stored = (await yardFile.read().catch(() => undefined)) as Stored | undefined;
-  if (!isCurrent(user) || stored?.format !== FORMAT || stored.user_id !== user.id) return;
+  if (!isCurrent(session) || stored?.format !== FORMAT || stored.user_id !== session.userId) return;
   etag = stored.etag;
-  publish({ yard: stored.yard, settled: true });
+  publish({ yard: stored.yard, ready: true });
 }
 
-async function download(user: Owner): Promise<void> {
-  const { edits } = user;
+async function download(session: OpenSession): Promise<void> {
+  const { localChanges } = session;
   const { status, data, headers } = await http.get<unknown>('/yard', {
     headers: etag ? { 'If-None-Match': etag } : {},
     validateStatus: (code) => code === 200 || code === NOT_MODIFIED,
   });
-  if (!isCurrent(user)) return;
-  // An answer from before this phone's last inspection arrived would undo it.
-  if (edits !== user.edits) user.asked = true;
-  else if (status !== NOT_MODIFIED) await keep(user, answerSchema.parse(data), headers.etag ?? null);
-  else if (state.unsaved && state.yard) await keep(user, state.yard, etag);
+  if (!isCurrent(session)) return;
+  // This answer may be older than an inspection that was sent meanwhile, and would undo it. Fetch again.
+  if (localChanges !== session.localChanges) session.refreshWanted = true;
+  else if (status !== NOT_MODIFIED) await save(session, answerSchema.parse(data), headers.etag ?? null);
+  else if (state.unsaved && state.yard) await save(session, state.yard, etag);
 }
 
 /** The signed-in user's yard, kept on the device. */
@@ -91,37 +92,43 @@ export const yardSnapshot = {
 
   /** Holds this user's yard until the result is called. */
   open(userId: string): () => void {
-    const user = { id: userId, read: Promise.resolve(), fetching: false, asked: false, edits: 0 };
-    owner = user;
-    user.read = read(user);
+    const session = {
+      userId,
+      read: Promise.resolve(),
+      fetching: false,
+      refreshWanted: false,
+      localChanges: 0,
+    };
+    current = session;
+    session.read = read(session);
     void yardSnapshot.refresh();
     return () => {
-      owner = null;
+      current = null;
       etag = null;
       publish(UNREAD);
     };
   },
 
-  /** One fetch at a time; what is asked meanwhile gets one more. A failure leaves the yard as it was. */
+  /** Runs one fetch at a time. Calls during a fetch cause one more. A failure leaves the yard as it was. */
   async refresh(): Promise<void> {
-    const user = owner;
-    if (!user) return;
-    user.asked = true;
-    if (user.fetching) return;
-    user.fetching = true;
-    await user.read;
-    while (user.asked && isCurrent(user)) {
-      user.asked = false;
-      await download(user).catch(() => undefined);
+    const session = current;
+    if (!session) return;
+    session.refreshWanted = true;
+    if (session.fetching) return;
+    session.fetching = true;
+    await session.read;
+    while (session.refreshWanted && isCurrent(session)) {
+      session.refreshWanted = false;
+      await download(session).catch(() => undefined);
     }
-    user.fetching = false;
-    if (isCurrent(user) && !state.settled) publish({ settled: true });
+    session.fetching = false;
+    if (isCurrent(session) && !state.ready) publish({ ready: true });
   },
 
-  /** The signal may be gone again before the next fetch, so an inspection that was sent is kept here too. */
-  record(inspection: InspectionInput): void {
-    if (!owner || !isCurrent(owner)) return;
-    owner.edits++;
-    if (state.yard) void keep(owner, yardAfter(state.yard, inspection), null);
+  /** Applies an inspection that was just sent, because the signal may be gone before the next fetch. */
+  applyInspection(inspection: InspectionInput): void {
+    if (!current || !isCurrent(current)) return;
+    current.localChanges++;
+    if (state.yard) void save(current, yardAfter(state.yard, inspection), null);
   },
 };

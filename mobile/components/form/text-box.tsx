@@ -45,7 +45,7 @@ export interface NumberBoxProps extends Omit<TextBoxProps, 'value' | 'onChange'>
   onChange: (value: number | null) => void;
 }
 
-/** Takes digits, grouped in threes or not: "41.200" is never forty-one and a bit. */
+/** Reads digits, with or without thousands separators: "41.200" is 41200. */
 function readWholeNumber(typed: string): number | null {
   const trimmed = typed.trim();
   if (trimmed === '') return null;

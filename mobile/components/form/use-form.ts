@@ -27,9 +27,9 @@ export function useSchemaForm<Values extends FieldValues, Output extends FieldVa
 interface Submission {
   submit: () => Promise<void>;
   busy: boolean;
-  /** Why the last try failed, as far as no field says so. */
+  /** Why the last save failed, when no field shows the reason. */
   failure: string | undefined;
-  /** Something was entered that leaving would lose. */
+  /** The form has input that is not saved. */
   unsaved: boolean;
 }
 
@@ -50,7 +50,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     return () => void (isShown.current = false);
   }, []);
 
-  function showRefusal(error: unknown): void {
+  function showSaveError(error: unknown): void {
     // The user may have left the form during a slow save.
     if (!isShown.current) return toast.error(`Not saved. ${failureOf(error).message}`);
     const { message, fields = {} } = failureOf(error);
@@ -69,7 +69,7 @@ export function useSubmit<Values extends FieldValues, Output>(
       await save(values);
       setSaved(true);
     })();
-  }, showRefusal);
+  }, showSaveError);
 
   return {
     submit,

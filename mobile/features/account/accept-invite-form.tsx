@@ -9,8 +9,8 @@ import { accountApi } from './api';
 import { startSession } from './session';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './sign-in-form';
 
-/** A field that starts as empty text must be filled; one that starts absent is not asked for. */
-const ASKED = {
+/** The fields that each kind of invite asks for, with their first values. */
+const FIELDS_BY_KIND = {
   setup: { org_name: '', name: '', email: '' },
   user: { name: '' },
   connection: { name: '' },
@@ -20,7 +20,12 @@ const ASKED = {
 export function AcceptInviteForm({ token, kind }: { token: string; kind: InviteKind }): ReactNode {
   const [accept] = accountApi.useAcceptInviteMutation();
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const form = useSchemaForm(acceptInviteInput, { token, password: '', timezone: timeZone, ...ASKED[kind] });
+  const form = useSchemaForm(acceptInviteInput, {
+    token,
+    password: '',
+    timezone: timeZone,
+    ...FIELDS_BY_KIND[kind],
+  });
   const { control } = form;
   const { submit, busy, failure } = useSubmit(form, async (values) => {
     await startSession(await accept(values).unwrap());

@@ -56,7 +56,7 @@ function Invite({ token, invite }: { token: string; invite: InviteSummary }): Re
   );
 }
 
-/** Where every link from an admin or the command line lands. Its token is in the fragment, out of all logs. */
+/** Opens invite and password links. The token is in the URL's fragment, which no server log records. */
 export function InviteScreen(): ReactNode {
   const fragment = useLocalSearchParams<{ '#': string }>()['#'];
   const token = new URLSearchParams(fragment).get('token') ?? '';

@@ -21,18 +21,18 @@ export function LinkSheet({
   onClose: () => void;
 }): ReactNode {
   const [copied, setCopied] = useState(false);
-  const [trouble, setTrouble] = useState<string>();
+  const [error, setError] = useState<string>();
   const body = `Open this link within seven days:\n\n${url}`;
   const mailto = `mailto:${encodeURIComponent(email).replace('%40', '@')}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
 
   async function copy(): Promise<void> {
     const done = await Clipboard.setStringAsync(url);
     setCopied(done);
-    setTrouble(done ? undefined : 'Copying failed. Select the link and copy it by hand.');
+    setError(done ? undefined : 'Copying failed. Select the link and copy it by hand.');
   }
 
   const mail = (): Promise<unknown> =>
-    Linking.openURL(mailto).catch(() => setTrouble('No mail app was found. Copy the link instead.'));
+    Linking.openURL(mailto).catch(() => setError('No mail app was found. Copy the link instead.'));
 
   return (
     <Sheet
@@ -57,7 +57,7 @@ export function LinkSheet({
       <Text selectable style={[text.label, styles.link]}>
         {url}
       </Text>
-      {trouble && <Notice tone="danger" message={trouble} />}
+      {error && <Notice tone="danger" message={error} />}
     </Sheet>
   );
 }

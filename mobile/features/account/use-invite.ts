@@ -8,17 +8,17 @@ interface Outcome {
   error?: unknown;
 }
 
-/** What a link is for. This goes around the cache, which would store the token and is wiped at sign-in. */
+/** Reads an invite. It avoids the cache, which would store the token and is cleared at sign-in. */
 export function useInvite(token: string): Outcome & { retry: () => void } {
   const [answered, setAnswered] = useState<Outcome & { token: string }>();
   const outcome = answered?.token === token ? answered : undefined;
-  const isOpen = token !== '' && !outcome;
+  const isUnanswered = token !== '' && !outcome;
   useEffect(() => {
-    if (!isOpen) return;
+    if (!isUnanswered) return;
     send<InviteSummary>(http, { url: '/auth/inspect-invite', method: 'POST', body: { token } }).then(
       (invite) => setAnswered({ token, invite }),
       (error: unknown) => setAnswered({ token, error }),
     );
-  }, [token, isOpen]);
+  }, [token, isUnanswered]);
   return { ...outcome, retry: () => setAnswered(undefined) };
 }

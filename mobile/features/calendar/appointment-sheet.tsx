@@ -49,7 +49,7 @@ function EditSheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
   const profile = useProfile();
   const people = useColleagues().filter((colleague) => mayPlanFor(profile, colleague.id));
   const locations = useLocations();
-  const [freshId] = useState(newId);
+  const [newAppointmentId] = useState(newId);
   const form = useSchemaForm(appointmentInput, appointment);
   const { control } = form;
   const [add] = useAddAppointmentMutation();
@@ -72,7 +72,7 @@ function EditSheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
       onClose={onClose}
       onSubmit={async (values) => {
         await (
-          id ? edit({ ...changedValues(appointment, values), id }) : add({ ...values, id: freshId })
+          id ? edit({ ...changedValues(appointment, values), id }) : add({ ...values, id: newAppointmentId })
         ).unwrap();
         onClose();
       }}

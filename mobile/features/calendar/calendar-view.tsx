@@ -2,7 +2,7 @@ import { mayPlanFor, type Appointment } from '@yardline/domain/appointment';
 import { dayBounds, dayIn } from '@yardline/domain/time';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { IconButton, RingButton } from '@/components/button';
+import { IconButton, FloatingAddButton } from '@/components/button';
 import { Loaded } from '@/components/loaded';
 import { Pill, PillRow } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
@@ -25,7 +25,7 @@ interface Group {
   name: string;
 }
 
-/** The employees or locations that get a column: an employee's own, and whichever others have something on. */
+/** The columns. An employee sees their own, and any other that has an appointment. */
 function useGroups(grouping: Grouping, appointments: Appointment[]): Group[] {
   const profile = useProfile();
   const [people, locations] = [useColleagues(), useLocations()];
@@ -49,7 +49,7 @@ export function CalendarView(): ReactNode {
   const [pickingDay, setPickingDay] = useState(false);
   const [open, setOpen] = useState<OpenAppointment>();
 
-  // The whole week is loaded for a day too, so that stepping through it waits for nothing.
+  // The day view loads the whole week too, so that the next day shows at once.
   const week = weekOf(day);
   const [monday = day, sunday = day] = [week[0], week.at(-1)];
   const query = useAppointmentsQuery({
@@ -69,8 +69,8 @@ export function CalendarView(): ReactNode {
   };
 
   function columnProps({ id, name }: Group): Omit<ComponentProps<typeof WeekCell>, 'day'> {
-    const fresh = { ...blank, [grouping]: id };
-    // What belongs to someone who has left still shows, in the last column.
+    const newAppointment = { ...blank, [grouping]: id };
+    // Appointments of a user or location that has no column show in the last column.
     const groupOf = (appointment: Appointment): string | null =>
       groups.find((group) => group.id === appointment[grouping])?.id ?? null;
     return {
@@ -78,8 +78,8 @@ export function CalendarView(): ReactNode {
       appointments: shown.filter((appointment) => groupOf(appointment) === id),
       onOpen: setOpen,
       onNew:
-        online && mayPlanFor(profile, fresh.user_id)
-          ? (slot: Span) => setOpen({ ...fresh, ...slot })
+        online && mayPlanFor(profile, newAppointment.user_id)
+          ? (slot: Span) => setOpen({ ...newAppointment, ...slot })
           : undefined,
     };
   }
@@ -127,7 +127,7 @@ export function CalendarView(): ReactNode {
         </View>
       </View>
       <Loaded query={query}>{() => <Grid columns={groups} rows={rows} />}</Loaded>
-      <RingButton
+      <FloatingAddButton
         label="New appointment"
         onPress={() => setOpen({ ...blank, ...hourSlot(zone, day, USUAL_START) })}
       />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-// The package's index would bring its agenda and timeline along.
+// Importing the package's index would also bundle its agenda and timeline.
 import Calendar from 'react-native-calendars/src/calendar';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';

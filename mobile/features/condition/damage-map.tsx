@@ -19,7 +19,7 @@ const MARKER = 22;
 interface DamageMapProps {
   damages: readonly Damage[];
   previous: Findings | null;
-  /** With it the car stands upright, large enough for a glove. Without it, it lies on its side. */
+  /** Makes the panels tappable, and draws the car upright and large. Without it the car is drawn sideways. */
   onPanel?: (panel: Panel) => void;
 }
 

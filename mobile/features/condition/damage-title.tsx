@@ -17,7 +17,7 @@ interface DamageTitleProps {
 export function DamageTitle({ damage, number, previous }: DamageTitleProps): ReactNode {
   const photos = damage.photo_ids.length;
   const facts = joined(DAMAGE_KIND_LABELS[damage.kind], damage.size, photos > 0 && plural(photos, 'photo'));
-  const standing = (): ReactNode => {
+  const statusTag = (): ReactNode => {
     if (!number) return <Tag label="Repaired" tone="success" />;
     if (!previous) return null;
     return isKnownDamage(damage, previous) ? <Tag label="Known" /> : <Tag label="New" tone="warning" />;
@@ -29,7 +29,7 @@ export function DamageTitle({ damage, number, previous }: DamageTitleProps): Rea
         <Text style={text.muted}>{facts}</Text>
         {damage.note !== '' && <Text style={text.body}>{damage.note}</Text>}
       </View>
-      {standing()}
+      {statusTag()}
     </View>
   );
 }

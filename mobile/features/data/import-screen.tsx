@@ -75,8 +75,8 @@ function BadRow({ row, vin, errors }: ErrorRow): ReactNode {
 }
 
 function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
-  const [commit, commitment] = useCommitImportMutation();
-  const job = commitment.data ?? loaded;
+  const [commit, commitState] = useCommitImportMutation();
+  const job = commitState.data ?? loaded;
   const vehicles = plural(job.valid_count, 'vehicle');
   const canCommit = job.status === 'preview' && job.valid_count > 0;
 
@@ -87,8 +87,8 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
     return (
       <Button
         grow
-        label={commitment.isLoading ? `Adding ${vehicles}…` : `Add ${vehicles}`}
-        busy={commitment.isLoading}
+        label={commitState.isLoading ? `Adding ${vehicles}…` : `Add ${vehicles}`}
+        busy={commitState.isLoading}
         needsConnection
         onPress={() => commit(job.id)}
       />
@@ -102,7 +102,7 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
       actions={mainAction()}
       actionsNote={
         canCommit &&
-        commitment.error && <Notice tone="danger" message={failureOf(commitment.error).message} />
+        commitState.error && <Notice tone="danger" message={failureOf(commitState.error).message} />
       }
     >
       <FlashList

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, RingButton } from '@/components/button';
+import { Button, FloatingAddButton } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
@@ -54,9 +54,9 @@ export function FleetScreen(): ReactNode {
   const [q, setQ] = useState('');
   const [filters, setFilters] = useState<VehicleFilters>({});
   const vehicles = useVehiclesInfiniteQuery({ ...filters, q });
-  const held = useOfflineFleet(q, filters);
+  const onDevice = useOfflineFleet(q, filters);
   const width = Math.min(useWindowDimensions().width, size.page);
-  const narrowed = q !== '' || Object.values(filters).some((value) => value !== undefined);
+  const isFiltered = q !== '' || Object.values(filters).some((value) => value !== undefined);
   return (
     <Screen
       title="Fleet"
@@ -65,17 +65,17 @@ export function FleetScreen(): ReactNode {
         <>
           <SearchBox placeholder="Plate, VIN, make or model" onSearch={setQ} />
           <FleetFilters filters={filters} onChange={setFilters} />
-          {held && <YardNotices />}
+          {onDevice && <YardNotices />}
         </>
       }
     >
       <PagedList<TileVehicle>
-        query={held && (q !== '' || !vehicles.currentData) ? held : vehicles}
+        query={onDevice && (q !== '' || !vehicles.currentData) ? onDevice : vehicles}
         search={q}
         columns={Math.max(2, Math.floor(width / TILE_WIDTH))}
         renderItem={(vehicle) => <VehicleTile vehicle={vehicle} />}
         empty={
-          narrowed ? (
+          isFiltered ? (
             <EmptyState
               icon="search"
               title="No vehicle matches"
@@ -86,7 +86,7 @@ export function FleetScreen(): ReactNode {
           )
         }
       />
-      {useMay('editVehicles') && <RingButton label="Add vehicle" onPress={addVehicle} />}
+      {useMay('editVehicles') && <FloatingAddButton label="Add vehicle" onPress={addVehicle} />}
     </Screen>
   );
 }

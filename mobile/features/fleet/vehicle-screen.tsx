@@ -113,8 +113,8 @@ export function VehicleScreen(): ReactNode {
   const query = useVehicleQuery(id);
   const online = useOnline();
   const { yard } = useYard();
-  const held = !online && !query.currentData && yard?.vehicles.find((vehicle) => vehicle.id === id);
-  if (held) return <OfflineVehicleScreen vehicle={held} />;
+  const onDevice = !online && !query.currentData && yard?.vehicles.find((vehicle) => vehicle.id === id);
+  if (onDevice) return <OfflineVehicleScreen vehicle={onDevice} />;
   return (
     <Loaded query={query} screen={{ title: 'Vehicle', backTo: '/fleet' }}>
       {(vehicle) => <VehicleDetail vehicle={vehicle} />}

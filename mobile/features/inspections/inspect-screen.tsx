@@ -13,7 +13,7 @@ import { itemsOf } from '@/store/api';
 import { useAppSelector, useMay } from '@/store/hooks';
 import { vehicleAfter } from '@yardline/domain/yard-after-inspection';
 import { useInspectionsInfiniteQuery } from './api';
-import { slotOf, type Answers } from './form/answers';
+import { inspectionSlot, type Answers } from './form/answers';
 import { InspectionForm } from './form/inspection-form';
 import { YardSearchScreen } from './yard-search-screen';
 
@@ -25,12 +25,13 @@ interface VehicleFormProps {
 
 /** The vehicle comes from the snapshot, else from the server, else from the draft that was begun on it. */
 function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
-  const { yard, settled } = useYard();
+  const { yard, ready } = useYard();
   const draftsRead = useAppSelector((state) => state.outbox.ready);
-  const begun = useDrafts().find(({ slot }) => slot === slotOf(id))?.form as Answers | null | undefined;
-  const held = yard?.vehicles.find((vehicle) => vehicle.id === id);
-  const record = useVehicleQuery(held ? skipToken : id);
-  const history = useInspectionsInfiniteQuery(held ? skipToken : { vehicle_id: id, limit: 1 });
+  const draftAnswers = useDrafts().find(({ slot }) => slot === inspectionSlot(id))?.form as
+    Answers | null | undefined;
+  const onDevice = yard?.vehicles.find((vehicle) => vehicle.id === id);
+  const record = useVehicleQuery(onDevice ? skipToken : id);
+  const history = useInspectionsInfiniteQuery(onDevice ? skipToken : { vehicle_id: id, limit: 1 });
   const queued = useQueuedInspections();
 
   function loaded(): YardVehicle | undefined {
@@ -42,14 +43,19 @@ function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
     );
   }
 
-  const vehicle = held ?? loaded() ?? begun?.vehicle;
+  const vehicle = onDevice ?? loaded() ?? draftAnswers?.vehicle;
   if (vehicle && draftsRead)
     return (
-      <InspectionForm vehicle={vehicle} askedKind={kind} begunKind={begun?.kind} transportId={transportId} />
+      <InspectionForm
+        vehicle={vehicle}
+        urlKind={kind}
+        draftKind={draftAnswers?.kind}
+        transportId={transportId}
+      />
     );
   return (
     <Screen title="Inspection">
-      {settled && draftsRead ? <Pending query={readableData(record) ? history : record} /> : <Spinner />}
+      {ready && draftsRead ? <Pending query={readableData(record) ? history : record} /> : <Spinner />}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ interface InspectionProps {
   inspection: Inspection;
 }
 
-/** A line for each damage, and for each area rated damaged that describes none. */
+/** A repair order's description: a line for each damage, and for each damaged area without a marked damage. */
 function repairsOf({ items, damages }: Findings): string {
   const undescribed = items.filter(
     ({ area, rating }) => rating === 'damage' && !damages.some((damage) => damage.area === area),

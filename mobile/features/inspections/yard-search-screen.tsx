@@ -11,7 +11,7 @@ import { EmptyState, Spinner } from '@/components/states';
 import { useVehiclesInfiniteQuery } from '@/features/vehicles/api';
 import { FoundVehicle } from '@/features/vehicles/found-vehicle';
 import { searchVehicles } from '@/features/yard/search';
-import { useHeldList } from '@/features/yard/use-held-list';
+import { useDeviceList } from '@/features/yard/use-device-list';
 import { useYard } from '@/features/yard/use-yard';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { itemsOf } from '@/store/api';
@@ -43,16 +43,16 @@ function NothingFound({ hasYard, isSearch }: { hasYard: boolean; isSearch: boole
 /** Finds the vehicle to inspect: on the device, and on the server when the device may not have it. */
 export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined }): ReactNode {
   const [q, setQ] = useState('');
-  const { yard, settled } = useYard();
+  const { yard, ready } = useYard();
   const online = useOnline();
-  const held = useMemo(() => searchVehicles(yard?.vehicles ?? [], q), [yard, q]);
-  const asksServer = online && (!yard || (q !== '' && (yard.truncated || held.length === 0)));
+  const onDevice = useMemo(() => searchVehicles(yard?.vehicles ?? [], q), [yard, q]);
+  const asksServer = online && (!yard || (q !== '' && (yard.truncated || onDevice.length === 0)));
   const { currentData, isFetching } = useVehiclesInfiniteQuery(asksServer ? { q } : skipToken);
   const found = useMemo((): Listed[] => {
-    const more = itemsOf(currentData).filter(({ id }) => !held.some((vehicle) => vehicle.id === id));
-    return [...held, ...more];
-  }, [held, currentData]);
-  const list = useHeldList(found);
+    const more = itemsOf(currentData).filter(({ id }) => !onDevice.some((vehicle) => vehicle.id === id));
+    return [...onDevice, ...more];
+  }, [onDevice, currentData]);
+  const list = useDeviceList(found);
 
   return (
     <Screen
@@ -75,7 +75,7 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
             onPress={() => router.replace({ pathname: '/inspect', params: { vehicle: vehicle.id, kind } })}
           />
         )}
-        empty={isFetching || !settled ? <Spinner /> : <NothingFound hasYard={!!yard} isSearch={q !== ''} />}
+        empty={isFetching || !ready ? <Spinner /> : <NothingFound hasYard={!!yard} isSearch={q !== ''} />}
       />
     </Screen>
   );

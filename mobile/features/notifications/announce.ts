@@ -16,7 +16,7 @@ const REFRESHED_BY_A_MESSAGE: Tag[] = [
   'Invoice',
   'Activity',
 ];
-/** A burst, as from a booking of fifty vehicles, gets a few notices; the list has them all. */
+/** Many notifications at once, as from booking fifty vehicles, show only this many system notices. */
 const NOTICES_PER_BURST = 3;
 
 const burst: Notification[] = [];

@@ -21,27 +21,27 @@ interface LocalChannelOptions {
 export const POLL_MS = 30_000;
 
 /**
- * Reads the server's feed on a timer and on foreground. It knows a new message by its id, and never asks for
- * "those since the last one", which would skip a row that commits after a later one.
+ * Reads the server's feed on a timer and on foreground. New messages are recognised by id. Asking only for
+ * newer ones would miss a row that is committed after a later one.
  */
 export function createLocalPushChannel({ readFeed, permission }: LocalChannelOptions): PushChannel {
   const handlers = new Set<(message: Notification) => void>();
 
   function register(token: string): () => void {
     const seen = new Set<string>();
-    /** Set by the first answer, which is the backlog and no news. Older rows were beyond its page. */
-    let backlogEdge: string | undefined;
+    /** Set by the first answer, whose messages are not announced. Nor are older ones that were not on its page. */
+    let oldestKnownAt: string | undefined;
     let registered = true;
 
     async function poll(): Promise<void> {
-      // A failed poll needs no word: the next one makes up for it.
+      // A failed poll is ignored: the next one finds the same messages.
       const page = await readFeed(token).catch(() => undefined);
       if (!page || !registered) return;
-      const edge = backlogEdge;
+      const cutoff = oldestKnownAt;
       const fresh = page.items.filter(
-        ({ id, created_at }) => edge !== undefined && !seen.has(id) && created_at > edge,
+        ({ id, created_at }) => cutoff !== undefined && !seen.has(id) && created_at > cutoff,
       );
-      backlogEdge ??= (page.next_cursor && page.items.at(-1)?.created_at) ?? '';
+      oldestKnownAt ??= (page.next_cursor && page.items.at(-1)?.created_at) ?? '';
       page.items.forEach(({ id }) => seen.add(id));
       fresh.reverse().forEach((message) => handlers.forEach((handler) => handler(message)));
     }

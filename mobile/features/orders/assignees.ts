@@ -9,7 +9,7 @@ export function useSuppliers(): Organisation[] {
   return usePartners().filter((partner) => SUPPLIER_TYPES.some((type) => type === partner.type));
 }
 
-/** Colleagues and suppliers as one list of choices, and the two fields that a choice stands for. */
+/** Colleagues and suppliers as one list of choices. `fieldsOf` turns a choice into the order's two fields. */
 export function useAssignees(): { choices: Choice[]; fieldsOf: (id: string | null) => Assignee } {
   const colleagues = useColleagues();
   const suppliers = useSuppliers();

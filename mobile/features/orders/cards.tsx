@@ -79,7 +79,7 @@ export function SubmitQuoteButton({ orderId, small, outlined }: SubmitQuoteProps
   );
 }
 
-/** With `brief` it stands under its order, and is titled by its supplier. */
+/** `brief` is for the order's own screen: the card is then titled with the supplier's name. */
 export function QuoteCard({ quote, brief }: { quote: Quote; brief?: boolean }): ReactNode {
   const { order_id, order_title, supplier_name, valid_until, total, currency } = quote;
   const isOwn = useProfile().org_id === quote.supplier_org_id;

@@ -61,13 +61,13 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
         />
       )}
       <Rows>
-        <OrderRow paper={invoice} authorId={invoice.issuer_org_id} />
+        <OrderRow record={invoice} authorId={invoice.issuer_org_id} />
         <DetailRow label="From" value={invoice.issuer_name} />
         <DetailRow label="To" value={recipient_name} />
         {sent_at && <DetailRow label="Sent on" value={format.date(sent_at)} />}
         {paid_at && <DetailRow label="Paid on" value={format.date(paid_at)} />}
       </Rows>
-      <PriceTable paper={invoice} />
+      <PriceTable record={invoice} />
       {can('share') && <Sharing type="invoice" id={id} recipientId={recipient_org_id} />}
       <ActivityList type="invoice" id={id} zone={timezone} />
       <DeleteRecordButton type="invoice" record={invoice} />

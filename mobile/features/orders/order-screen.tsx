@@ -19,10 +19,10 @@ import { useEditOrderMutation, useInvoicesInfiniteQuery, useOrderQuery } from '.
 import { SubmitQuoteButton } from './cards';
 import { DeleteRecordButton, RecordHeading } from './record-parts';
 import { RequestQuotesSheet } from './request-quotes';
-import { draftInvoice, OrderPapers } from './sections';
+import { openNewInvoice, OrderQuotesAndInvoices } from './sections';
 import { Sharing } from './sharing';
 
-const PINNED: OrderAction[] = ['request_quote', 'submit_quote', 'start', 'finish'];
+const PINNED_ACTIONS: OrderAction[] = ['request_quote', 'submit_quote', 'start', 'finish'];
 
 function OrderFacts({ order }: { order: Order }): ReactNode {
   const { role } = useProfile();
@@ -90,7 +90,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         />
       )}
       {isUninvoiced && (
-        <Button needsConnection grow label="New invoice" onPress={() => draftInvoice(order)} />
+        <Button needsConnection grow label="New invoice" onPress={() => openNewInvoice(order)} />
       )}
     </>
   );
@@ -101,7 +101,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       backTo="/orders"
       onRefresh={useRefreshAll()}
       tools={can('edit') && <EditButton href={`/work-orders/${id}/edit`} />}
-      actions={(PINNED.some(can) || isUninvoiced) && actions}
+      actions={(PINNED_ACTIONS.some(can) || isUninvoiced) && actions}
     >
       <RecordHeading title={title} record={order} />
       {description !== '' && (
@@ -111,7 +111,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       )}
       <OrderFacts order={order} />
       <SubscribeToggle type="order" id={id} />
-      {mayReadQuotes && <OrderPapers order={order} />}
+      {mayReadQuotes && <OrderQuotesAndInvoices order={order} />}
       {can('share') && <Sharing type="order" id={id} />}
       <ActivityList type="order" id={id} zone={timezone} />
       {can('cancel') && (

@@ -3,7 +3,7 @@ import { ORDER_STATUS_LABELS, ORDER_STATUSES } from '@yardline/domain/order';
 import { QUOTE_STATUS_LABELS, QUOTE_STATUSES } from '@yardline/domain/quote';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { RingButton } from '@/components/button';
+import { FloatingAddButton } from '@/components/button';
 import { choicesOf } from '@/components/choice';
 import { Select } from '@/components/form/select';
 import { PagedList, type PagedResult } from '@/components/paged-list';
@@ -26,7 +26,7 @@ interface ListProps {
 
 interface CardListProps<Item> {
   query: PagedResult<Item>;
-  narrowed: boolean;
+  isFiltered: boolean;
   noun: string;
   /** Where the first one comes from. */
   hint: string;
@@ -35,13 +35,13 @@ interface CardListProps<Item> {
 
 function CardList<Item extends { id: string }>({
   query,
-  narrowed,
+  isFiltered,
   noun,
   hint,
   children,
 }: CardListProps<Item>): ReactNode {
   const isPartner = useProfile().role === 'external';
-  const empty = narrowed
+  const empty = isFiltered
     ? { title: `No ${noun} match`, message: 'Take a filter off to see more.' }
     : {
         title: `No ${noun} yet`,
@@ -57,7 +57,7 @@ function CardList<Item extends { id: string }>({
   );
 }
 
-/** The filter `open` is Home's count: every order that has not ended. The status of that name is `unassigned`. */
+/** The filter `open` means every order that has not ended, so the status `open` is filtered as `unassigned`. */
 const { open: _, ...LATER_STATUSES } = ORDER_STATUS_LABELS;
 const ORDER_FILTERS = { open: 'Active', unassigned: ORDER_STATUS_LABELS.open, ...LATER_STATUSES };
 
@@ -72,7 +72,7 @@ function OrderList({ filter, assignee }: ListProps): ReactNode {
   return (
     <CardList
       query={orders}
-      narrowed={Boolean(filter || assignee)}
+      isFiltered={Boolean(filter || assignee)}
       noun="work orders"
       hint="Add one with the + button."
     >
@@ -90,7 +90,7 @@ function QuoteList({ filter, assignee }: ListProps): ReactNode {
   return (
     <CardList
       query={quotes}
-      narrowed={Boolean(filter || assignee)}
+      isFiltered={Boolean(filter || assignee)}
       noun="quotes"
       hint="Open a work order to request one."
     >
@@ -104,7 +104,7 @@ function InvoiceList({ filter }: ListProps): ReactNode {
   return (
     <CardList
       query={invoices}
-      narrowed={filter !== ''}
+      isFiltered={filter !== ''}
       noun="invoices"
       hint="Invoices start from a work order."
     >
@@ -202,7 +202,7 @@ export function OrdersScreen(): ReactNode {
     <Screen title="Orders" scroll={false} top={top}>
       <List filter={filter} assignee={assignee} />
       {isStaff && value === 'orders' && (
-        <RingButton label="New order" onPress={() => router.push('/work-orders/new')} />
+        <FloatingAddButton label="New order" onPress={() => router.push('/work-orders/new')} />
       )}
     </Screen>
   );

@@ -18,7 +18,7 @@ export const BLANK_LINE: LineEntry = { desc: '', qty: '1', unit_price: '' };
 
 const amounts = lineInput.omit({ desc: true });
 
-/** A line counts as soon as its two numbers can be read. */
+/** A line is added to the total as soon as its quantity and price are valid. */
 function LiveTotal({ currency }: { currency: string }): ReactNode {
   const [entries, vat] = useWatch<PriceEntry, ['lines', 'vat_pct']>({ name: ['lines', 'vat_pct'] });
   const lines = entries.flatMap((entry) => amounts.safeParse(entry).data ?? []);

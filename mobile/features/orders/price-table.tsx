@@ -26,8 +26,8 @@ export function TotalRows({ lines, vat_pct, currency }: TotalProps): ReactNode {
   );
 }
 
-export function PriceTable({ paper }: { paper: Priced & { currency: string } }): ReactNode {
-  const { lines, vat_pct, currency } = paper;
+export function PriceTable({ record }: { record: Priced & { currency: string } }): ReactNode {
+  const { lines, vat_pct, currency } = record;
   if (lines.length === 0) return null;
   return (
     <>

@@ -18,7 +18,7 @@ import { PriceTable } from './price-table';
 import { DeleteRecordButton, OrderRow, RecordHeading } from './record-parts';
 import { Sharing } from './sharing';
 
-const PINNED: QuoteAction[] = ['submit', 'reject', 'approve'];
+const PINNED_ACTIONS: QuoteAction[] = ['submit', 'reject', 'approve'];
 
 function QuoteDetail({ quote }: { quote: Quote }): ReactNode {
   const { id, number, supplier_name, valid_until, notes, timezone } = quote;
@@ -62,16 +62,16 @@ function QuoteDetail({ quote }: { quote: Quote }): ReactNode {
       title={number}
       backTo="/orders?segment=quotes"
       onRefresh={useRefreshAll()}
-      actions={PINNED.some(can) && actions}
+      actions={PINNED_ACTIONS.some(can) && actions}
     >
       <RecordHeading title={quote.order_title} record={quote} />
       <Rows>
-        <OrderRow paper={quote} authorId={quote.supplier_org_id} />
+        <OrderRow record={quote} authorId={quote.supplier_org_id} />
         <DetailRow label="Supplier" value={supplier_name} />
         <DetailRow label="For" value={quote.org_name} />
         {valid_until && <DetailRow label="Valid until" value={format.date(valid_until)} />}
       </Rows>
-      <PriceTable paper={quote} />
+      <PriceTable record={quote} />
       {notes !== '' && (
         <Section title="Notes">
           <Text selectable style={text.body}>

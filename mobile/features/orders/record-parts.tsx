@@ -30,12 +30,12 @@ export function RecordHeading({ title, record }: { title: string; record: AnyRec
   );
 }
 
-/** A link, except for a partner who holds nothing but a share of the quote or invoice. */
-export function OrderRow({ paper, authorId }: { paper: Quote | Invoice; authorId: string }): ReactNode {
+/** Links to the order, unless the user is a partner with whom only the quote or invoice was shared. */
+export function OrderRow({ record, authorId }: { record: Quote | Invoice; authorId: string }): ReactNode {
   const { role, org_id } = useProfile();
-  const open = (): void => router.navigate(hrefOf('order', paper.order_id));
+  const open = (): void => router.navigate(hrefOf('order', record.order_id));
   const mayOpen = role !== 'external' || org_id === authorId;
-  return <DetailRow label="Order" value={paper.order_number} onPress={mayOpen ? open : undefined} />;
+  return <DetailRow label="Order" value={record.order_number} onPress={mayOpen ? open : undefined} />;
 }
 
 export function DeleteRecordButton({ type, record }: { type: ShareableType; record: AnyRecord }): ReactNode {

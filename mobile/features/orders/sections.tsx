@@ -15,15 +15,15 @@ export function VehicleOrders({ vehicleId }: { vehicleId: string }): ReactNode {
   );
 }
 
-export function draftInvoice({ id }: Order): void {
+export function openNewInvoice({ id }: Order): void {
   router.push(`/invoices/new?order=${id}`);
 }
 
-export function OrderPapers({ order }: { order: Order }): ReactNode {
+export function OrderQuotesAndInvoices({ order }: { order: Order }): ReactNode {
   const quotes = useQuotesInfiniteQuery({ order_id: order.id });
   const invoices = useInvoicesInfiniteQuery({ order_id: order.id });
-  const draft = { label: 'New invoice', onPress: () => draftInvoice(order) };
-  // A partner is shown a part of them, so its screen must not claim that there are none.
+  const draft = { label: 'New invoice', onPress: () => openNewInvoice(order) };
+  // A partner sees only some of them, so its screen must not say that there are none.
   const forYou = useProfile().role === 'external' ? 'for you to see' : 'yet';
   return (
     <>

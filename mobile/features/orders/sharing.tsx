@@ -31,7 +31,7 @@ function ShareSheet({
 }: SharingProps & { taken: unknown[]; onClose: () => void }): ReactNode {
   const form = useSchemaForm(shareInput, { target_type: type, target_id: id, org_id: '' });
   const [addShare] = useAddShareMutation();
-  // Any supplier but its author would be a rival.
+  // Quotes and invoices are shared only with customers: another supplier must not see the prices.
   const partners = usePartners().filter(
     (partner) => !taken.includes(partner.id) && (type === 'order' || partner.type === 'customer'),
   );

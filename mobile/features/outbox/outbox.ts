@@ -23,7 +23,7 @@ export const outbox = new Outbox(
   {
     onChange: (view) => store.dispatch(outboxChanged(view)),
     onStored: ({ inspection }) => {
-      if (inspection) yardSnapshot.record(inspection);
+      if (inspection) yardSnapshot.applyInspection(inspection);
       store.dispatch(api.util.invalidateTags(CHANGED_BY_SYNC));
     },
   },

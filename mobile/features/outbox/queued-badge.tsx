@@ -30,7 +30,7 @@ export function QueuedBadge(): ReactNode {
   );
 }
 
-/** Warns that the server's picture of this vehicle is behind the phone's. */
+/** Shows that this device has changes to the vehicle that the server does not have yet. */
 export function VehicleQueuedTag({ vehicleId }: { vehicleId: string }): ReactNode {
   const items = useQueue().filter(({ vehicle }) => vehicle.id === vehicleId);
   if (items.length === 0) return null;

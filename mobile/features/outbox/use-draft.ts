@@ -17,7 +17,7 @@ export interface DraftHandle<Form> extends DraftPhotos {
   ready: boolean;
   /** Nothing is stored before the first change or photo. */
   exists: boolean;
-  /** The vehicle that it was begun for, if its subject has another by now. */
+  /** The vehicle that the draft was started for, if the transport now has another. */
   formerVehicle: Draft['vehicle'] | undefined;
   form: Form;
   change: (change: Partial<Form> | ((form: Form) => Form)) => void;
@@ -26,7 +26,7 @@ export interface DraftHandle<Form> extends DraftPhotos {
   discard: () => Promise<void>;
   /** Resolves to the inspection's id once it is safely queued, and rejects with a message for the user. */
   queueInspection: (answers: InspectionAnswers) => Promise<string>;
-  /** For after the server has taken the proof that names the photos. */
+  /** Queues a proof's photos. Call it after the server has accepted the proof. */
   queueProof: () => Promise<void>;
 }
 
@@ -38,7 +38,7 @@ export function useDraft<Form extends object>(subject: DraftSubject, initial: Fo
   const ready = useAppSelector((state) => state.outbox.ready);
   const stored = useAppSelector((state) => state.outbox.drafts.find((draft) => draft.slot === slot));
   const [error, setError] = useState<string | null>(null);
-  // Typing cannot wait for storage, so from the first change on the form lives here.
+  // Storage is too slow for typing, so after the first change the form is read from this state.
   const [edited, setEdited] = useState<Record<string, Form>>({});
   const latest = useRef(edited);
   const queueing = useRef(new Map<string, Promise<unknown>>());
@@ -64,7 +64,7 @@ export function useDraft<Form extends object>(subject: DraftSubject, initial: Fo
     void report(edit((editor) => editor.saveForm(next)));
   }
 
-  /** A second tap joins the first. */
+  /** A second tap gets the first tap's promise, and queues nothing more. */
   function queueOnce<Result>(work: (editor: DraftEditor) => Promise<Result>): Promise<Result> {
     const underWay = queueing.current.get(slot) as Promise<Result> | undefined;
     if (underWay) return underWay;

@@ -8,7 +8,7 @@ function run(work: Promise<void>): void {
   work.catch(() => toast.error('What is waiting to sync could not be read. Restart the app.'));
 }
 
-/** Follows the store directly: a render later, a request could already have left with the next user's token. */
+/** Listens to the store, not to React: one render later, a request could go out with the next user's token. */
 function followStore(): () => void {
   let before = store.getState();
   return store.subscribe(() => {

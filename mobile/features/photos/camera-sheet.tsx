@@ -17,7 +17,7 @@ import { FullScreen, RoundButton } from './full-screen';
 import { NoCamera } from './no-camera';
 import { PhotoViewer } from './photo-viewer';
 import { useCameraAccess } from './use-camera-access';
-import { useShots } from './use-shots';
+import { useTakePhotos } from './use-take-photos';
 
 interface CameraSheetProps {
   draft: DraftPhotos;
@@ -31,16 +31,16 @@ interface CameraSheetProps {
 /** The full-screen camera. Mount it to open it; it stays open from one photo to the next. */
 export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraSheetProps): ReactNode {
   const camera = useRef<CameraView>(null);
-  const { access, askAgain, giveUp } = useCameraAccess();
-  const shots = useShots(draft, tag);
+  const { access, askAgain, markAbsent } = useCameraAccess();
+  const capture = useTakePhotos(draft, tag);
   const [isReady, setReady] = useState(false);
-  const [isLit, setLit] = useState(false);
+  const [isTorchOn, setTorchOn] = useState(false);
   const [isReviewing, setReviewing] = useState(false);
   const ids = draft.photos.map(({ id }) => id);
   const lastId = ids.at(-1);
 
   const [shoot, isShooting] = useAction(() =>
-    shots.take(async () => {
+    capture.take(async () => {
       void impactAsync().catch(() => undefined);
       const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.92 });
       if (!picture) throw new Error('The camera has closed');
@@ -51,14 +51,14 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
   async function choose(): Promise<void> {
     const { assets } = await launchImageLibraryAsync({
       allowsMultipleSelection: true,
-      selectionLimit: shots.room,
+      selectionLimit: capture.freePlaces,
     });
-    await shots.take(async () => assets?.map(({ uri }) => uri) ?? []);
+    await capture.take(async () => assets?.map(({ uri }) => uri) ?? []);
   }
   const [chooseOnce] = useAction(choose);
 
   // A picture that could not be stored keeps the camera open, so that its message is read.
-  const [close, isClosing] = useAction(async () => (await shots.finish()) && onClose());
+  const [close, isClosing] = useAction(async () => (await capture.finish()) && onClose());
 
   return (
     <FullScreen
@@ -74,10 +74,10 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
           >{`${ids.length}/${LIMITS.photosPerRecord}`}</Text>
           {access === 'granted' && (
             <RoundButton
-              icon={isLit ? 'flash' : 'flash-off'}
-              tint={isLit ? color.warning : color.text}
-              label={isLit ? 'Turn the light off' : 'Turn the light on'}
-              onPress={() => setLit(!isLit)}
+              icon={isTorchOn ? 'flash' : 'flash-off'}
+              tint={isTorchOn ? color.warning : color.text}
+              label={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
+              onPress={() => setTorchOn(!isTorchOn)}
             />
           )}
         </>
@@ -90,12 +90,12 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
                 <AnyPhoto id={lastId} style={styles.last} />
               </Touchable>
             )}
-            {shots.isStoring && <ActivityIndicator color={color.accent} aria-label="Storing photos" />}
+            {capture.isStoring && <ActivityIndicator color={color.accent} aria-label="Storing photos" />}
           </View>
           {access === 'granted' && (
             <Touchable
               aria-label="Take photo"
-              disabled={!isReady || isShooting || isClosing || shots.room <= 0}
+              disabled={!isReady || isShooting || isClosing || capture.freePlaces <= 0}
               onPress={shoot}
               style={styles.shutter}
             >
@@ -113,20 +113,25 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
         <CameraView
           ref={camera}
           facing="back"
-          enableTorch={isLit}
+          enableTorch={isTorchOn}
           style={layout.fill}
           onCameraReady={() => void previewReady().then(() => setReady(true))}
-          onMountError={giveUp}
+          onMountError={markAbsent}
         />
       )}
       {(access === 'denied' || access === 'absent') && (
-        <NoCamera access={access} isFull={shots.room <= 0} onAskAgain={askAgain} onChoose={chooseOnce} />
+        <NoCamera
+          access={access}
+          isFull={capture.freePlaces <= 0}
+          onAskAgain={askAgain}
+          onChoose={chooseOnce}
+        />
       )}
-      {(shots.problem || ids.length >= LIMITS.photosPerRecord) && (
+      {(capture.error || ids.length >= LIMITS.photosPerRecord) && (
         <View style={styles.note}>
           <Notice
-            tone={shots.problem ? 'danger' : 'warning'}
-            message={shots.problem ?? 'That is the most photos that fit. Remove one to take another.'}
+            tone={capture.error ? 'danger' : 'warning'}
+            message={capture.error ?? 'That is the most photos that fit. Remove one to take another.'}
           />
         </View>
       )}

@@ -34,7 +34,7 @@ export function FullScreen({
   return (
     <Modal
       visible={hasTurn}
-      // An opaque one flashes white, and on iOS takes the camera below it out of the window.
+      // An opaque modal flashes white, and on iOS it unmounts the camera below it.
       transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -66,7 +66,7 @@ interface RoundButtonProps {
   disabled?: boolean;
 }
 
-/** An icon button for a gloved thumb. */
+/** A large icon button, easy to hit with gloves on. */
 export function RoundButton({ icon, label, tint = color.text, ...props }: RoundButtonProps): ReactNode {
   return (
     <Touchable {...props} aria-label={label} style={styles.round}>

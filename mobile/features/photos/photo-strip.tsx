@@ -5,13 +5,13 @@ import { color, radius, space } from '@/constants/theme';
 import { AnyPhoto } from './any-photo';
 import { PhotoViewer } from './photo-viewer';
 
-/** Four and a bit fit a phone, which shows that there are more. */
+/** At this size a phone shows part of a fifth thumbnail, so the user sees that there are more. */
 const THUMBNAIL = 74;
 
 interface PhotoStripProps {
   /** Of photos on the device or on the server. */
   ids: string[];
-  /** Offered on the enlarged photo, where a glove cannot hit it by accident. */
+  /** Remove is offered only on the enlarged photo, so that it is not tapped by accident. */
   onRemove?: (id: string) => unknown;
 }
 

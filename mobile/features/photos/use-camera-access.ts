@@ -7,13 +7,13 @@ interface CameraAccessState {
   access: CameraAccess | null;
   askAgain: () => void;
   /** The camera is allowed but would not start. */
-  giveUp: () => void;
+  markAbsent: () => void;
 }
 
 export function useCameraAccess(): CameraAccessState {
   const [access, setAccess] = useState<CameraAccess | null>(null);
-  const giveUp = useCallback(() => setAccess('absent'), []);
-  const askAgain = useCallback(() => void askForCamera().then(setAccess, giveUp), [giveUp]);
+  const markAbsent = useCallback(() => setAccess('absent'), []);
+  const askAgain = useCallback(() => void askForCamera().then(setAccess, markAbsent), [markAbsent]);
   useEffect(askAgain, [askAgain]);
 
   useEffect(() => {
@@ -24,5 +24,5 @@ export function useCameraAccess(): CameraAccessState {
     return () => backFromSettings.remove();
   }, [access]);
 
-  return { access, askAgain, giveUp };
+  return { access, askAgain, markAbsent };
 }

@@ -59,7 +59,7 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
         ))}
       </ScrollView>
       {held && (
-        <Animated.View aria-hidden style={[styles.inHand, { transform: position.getTranslateTransform() }]}>
+        <Animated.View aria-hidden style={[styles.dragged, { transform: position.getTranslateTransform() }]}>
           <CardFace vehicle={held.vehicle} />
         </Animated.View>
       )}
@@ -87,16 +87,16 @@ export function PipelineScreen(): ReactNode {
   );
 }
 
-const IN_HAND_WIDTH = COLUMN_WIDTH - 2 * space.xl;
+const DRAGGED_WIDTH = COLUMN_WIDTH - 2 * space.xl;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   columns: { paddingHorizontal: BOARD_INSET, paddingTop: space.xs },
-  inHand: {
+  dragged: {
     position: 'absolute',
-    left: -IN_HAND_WIDTH / 2,
+    left: -DRAGGED_WIDTH / 2,
     top: -2 * space.xl,
-    width: IN_HAND_WIDTH,
+    width: DRAGGED_WIDTH,
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: color.accent,

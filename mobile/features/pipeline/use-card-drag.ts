@@ -29,7 +29,7 @@ export interface CardDrag {
 
 interface BoardDrag {
   drag: CardDrag;
-  /** The card in hand, and the index of the column under it. */
+  /** The card being dragged, and the index of the column under it. */
   held?: { vehicle: Vehicle; column: number };
   /** The pointer, measured from the board's corner. */
   position: Animated.ValueXY;
@@ -44,7 +44,7 @@ export function useCardDrag(columns: number, onDrop: (vehicle: Vehicle, column: 
   const frameRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const board = useRef({ left: 0, top: 0, width: 0, scrolled: 0, pointer: 0, hasLeftEdge: false });
-  const inHand = useRef<Vehicle>(undefined);
+  const dragged = useRef<Vehicle>(undefined);
   const [held, setHeld] = useState<BoardDrag['held']>();
   const [position] = useState(() => new Animated.ValueXY());
 
@@ -64,7 +64,7 @@ export function useCardDrag(columns: number, onDrop: (vehicle: Vehicle, column: 
     const timer = setInterval(() => {
       const { pointer, width, scrolled, hasLeftEdge } = board.current;
       const direction = Number(pointer > width - EDGE) - Number(pointer < EDGE);
-      // A card picked up at the edge must not set the board off before it has been moved.
+      // A card that is picked up at the edge must not scroll the board until it has left the edge once.
       if (!direction) board.current.hasLeftEdge = true;
       else if (hasLeftEdge)
         scrollRef.current?.scrollTo({ x: scrolled + direction * SCROLL_STEP, animated: false });
@@ -79,15 +79,15 @@ export function useCardDrag(columns: number, onDrop: (vehicle: Vehicle, column: 
   }
 
   function start(vehicle: Vehicle, point: Point): void {
-    inHand.current = vehicle;
+    dragged.current = vehicle;
     board.current.hasLeftEdge = false;
     move(point);
     setHeld({ vehicle, column: columnUnderPointer() });
   }
 
   function end(dropped: boolean): void {
-    if (dropped && inHand.current) onDrop(inHand.current, columnUnderPointer());
-    inHand.current = undefined;
+    if (dropped && dragged.current) onDrop(dragged.current, columnUnderPointer());
+    dragged.current = undefined;
     setHeld(undefined);
   }
 

@@ -10,9 +10,9 @@ import { Overlays } from '@/components/overlays';
 import { color } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { persistor, selectProfile, store } from '@/store/store';
-import { watchSurroundings } from '@/store/watch';
+import { watchDevice } from '@/store/watch';
+import { BackgroundTasks } from './background-tasks';
 import { LinkAfterSignIn } from './link-after-sign-in';
-import { SessionWork } from './session-work';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -28,7 +28,7 @@ const NAVIGATION_THEME: Theme = {
 
 function Routes(): ReactNode {
   const userId = useAppSelector((state) => selectProfile(state)?.id);
-  useEffect(watchSurroundings, []);
+  useEffect(watchDevice, []);
   return (
     <>
       <Stack screenOptions={{ headerShown: false, title: 'Yardline' }}>
@@ -41,7 +41,7 @@ function Routes(): ReactNode {
         </Stack.Protected>
       </Stack>
       <LinkAfterSignIn userId={userId} />
-      {userId && <SessionWork key={userId} />}
+      {userId && <BackgroundTasks key={userId} />}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function SignOffField({
   label = 'Sign-off (optional)',
   error,
 }: SignOffFieldProps): ReactNode {
-  // The signer may have left by the time that a slip onto another choice is noticed.
+  // Keeps the name and signature if another choice is tapped by mistake: the signer may have left by then.
   const entered = useRef<Omit<Extract<SignOff, { outcome: 'signed' }>, 'outcome'>>({ name: '', strokes: [] });
 
   function choose(outcome: Outcome): void {

@@ -7,7 +7,7 @@ import { color, radius } from '@/constants/theme';
 const { width, height } = SIGNATURE_BOX;
 const BASELINE = height * 0.78;
 
-/** Ink on paper, in the shape that the report prints it. */
+/** A signature, in the same proportions as in the PDF report. */
 export function Signature({ strokes, label }: { strokes: Strokes; label: string }): ReactNode {
   return (
     <View accessible role="img" aria-label={label} style={styles.paper}>

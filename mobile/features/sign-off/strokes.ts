@@ -2,7 +2,7 @@ import { SIGNATURE_BOX, SIGNATURE_MAX_POINTS, type Strokes } from '@yardline/dom
 
 export type Stroke = Strokes[number];
 
-/** Closer points add size and no shape. */
+/** Points closer than this make the signature larger to store, and look no different. */
 const MIN_STEP = 3;
 
 const within = (value: number, max: number): number => Math.min(max, Math.max(0, Math.round(value)));

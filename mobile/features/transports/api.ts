@@ -16,7 +16,7 @@ import type {
 import { api, pagedQuery, type Tag } from '@/store/api';
 
 /** The calls under `/transports/:id/`, each with its body. */
-interface Reports {
+interface PostBodies {
   confirm: ConfirmInput;
   decline: DeclineInput;
   comments: CommentInput;
@@ -24,9 +24,11 @@ interface Reports {
   resolve: ResolutionInput;
   proofs: LateProofInput;
 }
-type Report = { [Path in keyof Reports]: { id: string; path: Path; body: Reports[Path] } }[keyof Reports];
+type TransportPost = {
+  [Path in keyof PostBodies]: { id: string; path: Path; body: PostBodies[Path] };
+}[keyof PostBodies];
 
-/** A step moves the vehicle too. */
+/** A step also changes the vehicle's status and location. */
 const AFFECTED: Tag[] = ['Transport', 'Activity', 'Vehicle', 'Search'];
 
 export const {
@@ -38,7 +40,7 @@ export const {
   useBookTransportsMutation,
   useEditTransportMutation,
   useEditTransportsMutation,
-  useReportOnTransportMutation,
+  usePostToTransportMutation,
   useDeleteTransportMutation,
   util: transportCache,
 } = api.injectEndpoints({
@@ -67,7 +69,7 @@ export const {
       query: (body) => ({ url: '/transports/bulk', method: 'POST', body }),
       invalidatesTags: AFFECTED,
     }),
-    reportOnTransport: build.mutation<unknown, Report>({
+    postToTransport: build.mutation<unknown, TransportPost>({
       query: ({ id, path, body }) => ({ url: `/transports/${id}/${path}`, method: 'POST', body }),
       invalidatesTags: AFFECTED,
     }),

@@ -24,7 +24,7 @@ import { useTransportsInfiniteQuery } from './api';
 import { call } from './call';
 import { openTransport } from './open-transport';
 import { Flags, TransportStatusTag } from './transport-parts';
-import { arrival, streetOf } from './wording';
+import { arrivalInWords, streetOf } from './wording';
 
 function Stop({ job, end, isNext }: { job: Transport; end: TransportEnd; isNext: boolean }): ReactNode {
   return (
@@ -46,7 +46,7 @@ function JobCard({ job, actions }: { job: Transport; actions: TransportActions }
   const isNew = job.actions.includes('confirm');
   const nextStop = job.status === 'in_transit' ? 'to' : 'from';
   const phone = job[`${nextStop}_contact_phone`];
-  const aside = isNew ? (
+  const secondButton = isNew ? (
     <Button
       needsConnection
       variant="outlined"
@@ -74,7 +74,7 @@ function JobCard({ job, actions }: { job: Transport; actions: TransportActions }
       onPress={() => openTransport(job)}
       footer={
         <View style={styles.buttons}>
-          {aside}
+          {secondButton}
           <StepButton large transport={job} actions={actions} />
         </View>
       }
@@ -85,17 +85,17 @@ function JobCard({ job, actions }: { job: Transport; actions: TransportActions }
       <Text style={text.strong}>{format.window(job.window_start, job.window_end)}</Text>
       <Stop job={job} end="from" isNext={nextStop === 'from'} />
       <Stop job={job} end="to" isNext={nextStop === 'to'} />
-      <Text style={text.caption}>{joined(job.number, job.org_name, arrival(job, format))}</Text>
+      <Text style={text.caption}>{joined(job.number, job.org_name, arrivalInWords(job, format))}</Text>
       <Flags transport={job} />
     </Card>
   );
 }
 
 function Jobs(): ReactNode {
-  // Asked for apart, so that a car on the truck is on top however many jobs are due before it.
+  // A separate query, so that a loaded car is on top however many jobs are due before it.
   const onTheRoad = useTransportsInfiniteQuery({ status: 'in_transit', sort: 'earliest' });
   const open = useTransportsInfiniteQuery({ open: true, limit: 10 });
-  // Likewise, so that no job that waits for an answer hides behind Show more.
+  // Also separate, so that no job that awaits confirmation is hidden behind Show more.
   const toConfirm = useTransportsInfiniteQuery(open.hasNextPage ? { to_confirm: true } : skipToken);
   const actions = useTransportActions();
   useKeptFresh(onTheRoad);

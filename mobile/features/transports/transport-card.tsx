@@ -8,8 +8,8 @@ import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { openTransport } from './open-transport';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
-import { useCounterpart } from './use-other-party';
-import { arrival, windowHours } from './wording';
+import { useOtherParty } from './use-other-party';
+import { arrivalInWords, windowHours } from './wording';
 
 interface TransportCardProps {
   transport: Transport;
@@ -24,7 +24,7 @@ interface TransportCardProps {
 export function TransportCard({ transport, action, onPress, ...card }: TransportCardProps): ReactNode {
   const { number, vehicle, type, status, window_start, timezone } = transport;
   const format = useTimeFormat(timezone);
-  const counterpart = useCounterpart(transport);
+  const otherParty = useOtherParty(transport);
   return (
     <Card
       {...card}
@@ -35,7 +35,7 @@ export function TransportCard({ transport, action, onPress, ...card }: Transport
           <View style={styles.window}>
             <CardFact label={format.day(window_start)} value={windowHours(transport, format)} />
           </View>
-          <CardFact grow {...counterpart} />
+          <CardFact grow {...otherParty} />
           {action}
         </View>
       }
@@ -46,7 +46,7 @@ export function TransportCard({ transport, action, onPress, ...card }: Transport
       <View style={styles.route}>
         <Route transport={transport} />
         <Text style={text.caption}>
-          {joined(number, TRANSPORT_TYPE_LABELS[type], arrival(transport, format))}
+          {joined(number, TRANSPORT_TYPE_LABELS[type], arrivalInWords(transport, format))}
           {format.zoneNote(window_start)}
         </Text>
       </View>

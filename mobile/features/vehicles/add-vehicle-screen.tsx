@@ -10,13 +10,13 @@ import { failureOf } from '@/store/failure';
 import { useMay, useProfile } from '@/store/hooks';
 import { useAddVehicleMutation } from './api';
 import { RestoreButton } from './restore-button';
-import { entryOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
+import { formValuesOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
 
 export function AddVehicleScreen(): ReactNode {
   const [id] = useState(newId);
   const isAdmin = useMay('administer');
   const [addVehicle, { error }] = useAddVehicleMutation();
-  const form = useSchemaForm(vehicleFormSchema, entryOf({}, isAdmin));
+  const form = useSchemaForm(vehicleFormSchema, formValuesOf({}, isAdmin));
 
   const firstLocation = useLocations()[0]?.id;
   const defaultLocation = useProfile().location_ids[0] ?? firstLocation;
@@ -29,15 +29,15 @@ export function AddVehicleScreen(): ReactNode {
     router.replace(hrefOf('vehicle', id));
   }
 
-  const twin = form.formState.errors.vin && error ? failureOf(error).existing : undefined;
-  const openTwin = (): void => twin && router.push(hrefOf('vehicle', twin.id));
-  const twinAction = twin?.deleted
-    ? isAdmin && <RestoreButton id={twin.id} onRestored={openTwin} />
-    : twin && <Button variant="outlined" size="small" label="Open that vehicle" onPress={openTwin} />;
+  const existing = form.formState.errors.vin && error ? failureOf(error).existing : undefined;
+  const openExisting = (): void => existing && router.push(hrefOf('vehicle', existing.id));
+  const existingAction = existing?.deleted
+    ? isAdmin && <RestoreButton id={existing.id} onRestored={openExisting} />
+    : existing && <Button variant="outlined" size="small" label="Open that vehicle" onPress={openExisting} />;
 
   return (
     <FormScreen title="Add vehicle" backTo="/fleet" form={form} onSubmit={save}>
-      <VehicleFields form={form} vinNote={twinAction} />
+      <VehicleFields form={form} vinNote={existingAction} />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { callSign, type Vehicle } from '@yardline/domain/vehicle';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { confirm, Declined, withConfirmation } from '@/components/dialog';
+import { confirm, CancelledByUser, withConfirmation } from '@/components/dialog';
 import { FormScreen } from '@/components/form/form-screen';
 import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { goBack } from '@/components/header';
@@ -11,7 +11,7 @@ import { inWords } from '@/format/words';
 import { failureOf } from '@/store/failure';
 import { useMay } from '@/store/hooks';
 import { useEditVehicleMutation, useVehicleQuery } from './api';
-import { entryOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
+import { formValuesOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
 
 function EditVehicleForm({
   vehicle,
@@ -22,16 +22,16 @@ function EditVehicleForm({
 }): ReactNode {
   const isAdmin = useMay('administer');
   const [editVehicle] = useEditVehicleMutation();
-  const form = useSchemaForm(vehicleFormSchema, entryOf(vehicle, isAdmin));
+  const form = useSchemaForm(vehicleFormSchema, formValuesOf(vehicle, isAdmin));
   const { isDirty, defaultValues: before = {} } = form.formState;
   const backTo = hrefOf('vehicle', vehicle.id);
 
   // The form may have opened on a cached copy.
   useEffect(() => {
-    if (!isDirty && vehicle.version !== form.getValues('version')) form.reset(entryOf(vehicle, isAdmin));
+    if (!isDirty && vehicle.version !== form.getValues('version')) form.reset(formValuesOf(vehicle, isAdmin));
   }, [form, isDirty, vehicle, isAdmin]);
 
-  /** Another user's edit stands in the way only where it touched the same fields. */
+  /** If another user has changed the same fields meanwhile, asks before replacing their change. */
   async function send(changes: Partial<VehicleValues>, version: number | undefined): Promise<unknown> {
     try {
       return await withConfirmation((confirmed) =>
@@ -39,8 +39,8 @@ function EditVehicleForm({
       );
     } catch (error) {
       if (failureOf(error).code !== 'stale_version') throw error;
-      const present = await reload();
-      const clashes = Object.keys(changedValues(before, entryOf(present, isAdmin))).filter(
+      const latest = await reload();
+      const clashes = Object.keys(changedValues(before, formValuesOf(latest, isAdmin))).filter(
         (name) => name in changes,
       );
       const message = `Someone else changed this while you were editing: ${clashes.map(inWords).join(', ')}.`;
@@ -48,8 +48,8 @@ function EditVehicleForm({
         clashes.length > 0 &&
         !(await confirm({ title: 'Replace their change?', message, confirmLabel: 'Replace' }))
       )
-        throw new Declined();
-      return send(changes, present.version);
+        throw new CancelledByUser();
+      return send(changes, latest.version);
     }
   }
 

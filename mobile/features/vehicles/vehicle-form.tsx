@@ -16,7 +16,7 @@ export type VehicleEntry = z.input<typeof vehicleFormSchema>;
 export type VehicleValues = z.output<typeof vehicleFormSchema>;
 
 /** What the form starts with. Prices and the status are there only for an admin, who alone may send them. */
-export function entryOf(vehicle: Partial<Vehicle>, isAdmin: boolean): VehicleEntry {
+export function formValuesOf(vehicle: Partial<Vehicle>, isAdmin: boolean): VehicleEntry {
   const {
     vin = '',
     plate = null,

@@ -3,7 +3,7 @@ import type { VehicleIdentity } from '@yardline/domain/vehicle';
 
 const preparedKeys = new WeakMap<VehicleIdentity[], string[]>();
 
-/** Folded as one text, which is far quicker than thousands of short ones. No stored text holds a NUL. */
+/** Normalises all texts as one string, which is much faster than one by one. No stored text holds a NUL. */
 function keysOf(vehicles: VehicleIdentity[]): string[] {
   const prepared = preparedKeys.get(vehicles);
   if (prepared) return prepared;

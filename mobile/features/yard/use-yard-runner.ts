@@ -4,7 +4,8 @@ import { api } from '@/store/api';
 import { useMay, useProfile } from '@/store/hooks';
 import { yardSnapshot } from '@/store/yard-snapshot';
 
-// It holds no data: it lends the snapshot the cache's reasons to refetch (foreground, reconnect, tags).
+// This query has no data. It makes the snapshot refresh when the cache would: on foreground, on a reconnect,
+// and when one of its tags is invalidated.
 const { useYardRefreshQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     yardRefresh: build.query<null, string>({
@@ -17,7 +18,7 @@ const { useYardRefreshQuery } = api.injectEndpoints({
   }),
 });
 
-/** Keeps the yard on the device of those who inspect. */
+/** Keeps the yard on the device, for users who may inspect. */
 export function useYardRunner(): void {
   const { id } = useProfile();
   const mayInspect = useMay('inspect');

@@ -3,7 +3,7 @@ import { Notice } from '@/components/notice';
 import { plural } from '@/format/numbers';
 import { useYard } from './use-yard';
 
-/** Says where the yard on this device falls short. */
+/** Warns when the yard on this device is incomplete or could not be stored. */
 export function YardNotices(): ReactNode {
   const { yard, unsaved } = useYard();
   return (

@@ -4,7 +4,7 @@ import type { SignOff } from '@yardline/domain/sign-off';
 import type { Arrival, YardVehicle } from '@yardline/domain/yard';
 import type { DraftHandle } from '@/features/outbox/use-draft';
 
-/** `key` tags the photos of this damage. */
+/** `key` is also the tag of this damage's photos in the draft. */
 export type ListedDamage = Damage & { key: string };
 export type Pickup = Pick<Arrival, 'transport_id' | 'number' | 'to_location_id'>;
 
@@ -19,19 +19,19 @@ export interface Answers {
   location_id: string | null;
   ratings: Partial<Record<Area, Rating>>;
   notes: Partial<Record<Area, string>>;
-  /** Only what was found now. Known damage follows the previous inspection, which may arrive later. */
+  /** Only new damage. Known damage is read from the previous inspection, which may load later. */
   found: ListedDamage[];
   repaired: string[];
   odometer_km: number | null;
-  /** The doubtful reading that the inspector vouched for. */
+  /** The unlikely odometer reading that the inspector has confirmed. */
   confirmed_km: number | null;
   fuel_pct: number | null;
   signature: SignOff | null;
-  /** The last strokes drawn, and what stood above them at that moment. */
+  /** The signature, and the findings as they were when it was drawn. */
   signed: { strokes: string; findings: string } | null;
 }
 
-export const BLANK: Answers = {
+export const BLANK_ANSWERS: Answers = {
   step: 1,
   pickup: null,
   unlinked: false,
@@ -54,4 +54,4 @@ export interface StepProps {
   showErrors: boolean;
 }
 
-export const slotOf = (vehicleId: string): string => `inspection:${vehicleId}`;
+export const inspectionSlot = (vehicleId: string): string => `inspection:${vehicleId}`;

@@ -86,13 +86,13 @@ export function ConditionStep(props: StepProps): ReactNode {
   const previous = vehicle.last_inspection;
   const damages = presentDamages(draft.form, draft.photos, previous);
   const start = (area: Area, panel: Panel | null): void => setEditing({ key: newId(), area, panel });
-  const markedUnder = (['exterior', 'tyres'] as const).find((area) => ratings[area] === 'damage');
+  const areaWithMap = (['exterior', 'tyres'] as const).find((area) => ratings[area] === 'damage');
 
   return (
     <>
       {AREAS.map((area) => (
         <AreaRating key={area} {...props} area={area}>
-          {area === markedUnder && (
+          {area === areaWithMap && (
             <>
               <Text style={text.muted}>Tap where the damage is.</Text>
               <DamageMap
@@ -102,7 +102,7 @@ export function ConditionStep(props: StepProps): ReactNode {
               />
             </>
           )}
-          {area === 'exterior' && !markedUnder && damages.some(({ panel }) => panel) && (
+          {area === 'exterior' && !areaWithMap && damages.some(({ panel }) => panel) && (
             <DamageMap damages={damages} previous={previous} />
           )}
           <AreaDamages draft={draft} vehicle={vehicle} area={area} onEdit={setEditing} />

@@ -4,7 +4,7 @@ import { confirm } from '@/components/dialog';
 import { formatKm } from '@/format/numbers';
 import { serverNow } from '@/store/store';
 
-/** Asks about a doubtful reading. Null when there was nothing to ask. */
+/** Asks the user to confirm an unlikely odometer reading. Null when the reading needs no question. */
 export async function confirmReading(
   reading: number,
   { mileage_km, last_inspection: last }: YardVehicle,

@@ -25,7 +25,7 @@ export type DamageStart = Pick<ListedDamage, 'key' | 'area' | 'panel'> & Partial
 
 interface DamageSheetProps {
   draft: StepProps['draft'];
-  /** A place alone starts a damage; a found damage is edited. */
+  /** A place, to add a damage there, or an existing damage, to edit it. */
   start: DamageStart;
   onClose: () => void;
 }
@@ -53,7 +53,7 @@ export function DamageSheet({ draft, start, onClose }: DamageSheetProps): ReactN
     onClose();
   }
 
-  // In the sheet's place, not inside it: iOS cannot close two modals at once.
+  // The camera replaces the sheet, because iOS cannot close two modals at once.
   if (isCameraOpen)
     return <CameraSheet draft={draft} tag={key} title={damagePlace(damage)} onClose={onClose} />;
   return (

@@ -12,7 +12,7 @@ export function knownDamages(previous: Findings | null): ListedDamage[] {
   });
 }
 
-/** All damage on the vehicle now, each with its photos: the known that is not repaired, then the found. */
+/** All damage on the vehicle now, with its photos: known damage that is not repaired, then new damage. */
 export function presentDamages(
   form: Answers,
   photos: DraftPhoto[],
@@ -40,7 +40,7 @@ export function withRestOk({ ratings }: Answers): Answers['ratings'] {
   return Object.fromEntries(AREAS.map((area) => [area, ratings[area] ?? 'ok']));
 }
 
-/** Adds or replaces a found damage, which rates its area. */
+/** Adds or replaces a new damage. Adding one rates its area as Damage. */
 export function withDamage(form: Answers, damage: ListedDamage): Answers {
   const isListed = form.found.some(({ key }) => key === damage.key);
   return {

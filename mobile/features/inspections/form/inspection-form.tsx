@@ -22,55 +22,50 @@ import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import { BLANK, slotOf, type Answers } from './answers';
+import { BLANK_ANSWERS, inspectionSlot, type Answers } from './answers';
 import { ConditionStep } from './condition-step';
 import { confirmReading } from './confirm-reading';
 import { findingsOf, withRestOk } from './findings';
 import { ReadingsStep } from './readings-step';
 import { ReviewStep } from './review-step';
-import { obstacleOf } from './step-errors';
+import { stepError } from './step-errors';
 import { usePickup } from './use-pickup';
 
 interface InspectionFormProps {
   vehicle: YardVehicle;
-  askedKind: InspectionKind | undefined;
-  begunKind: InspectionKind | undefined;
+  urlKind: InspectionKind | undefined;
+  draftKind: InspectionKind | undefined;
   transportId: string | undefined;
 }
 
-export function InspectionForm({
-  vehicle,
-  askedKind,
-  begunKind,
-  transportId,
-}: InspectionFormProps): ReactNode {
-  const [firstKind] = useState(begunKind ?? suggestedKind(vehicle.status));
-  const kind = askedKind ?? firstKind;
+export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: InspectionFormProps): ReactNode {
+  const [firstKind] = useState(draftKind ?? suggestedKind(vehicle.status));
+  const kind = urlKind ?? firstKind;
   const otherKind = kind === 'receive' ? 'return' : 'receive';
   const title = INSPECTION_KIND_LABELS[kind];
   const draft = useDraft<Answers>(
-    { slot: slotOf(vehicle.id), vehicle, title, href: `/inspect?vehicle=${vehicle.id}` },
-    BLANK,
+    { slot: inspectionSlot(vehicle.id), vehicle, title, href: `/inspect?vehicle=${vehicle.id}` },
+    BLANK_ANSWERS,
   );
   const { form, change, exists } = draft;
   const { step } = form;
   const pickup = usePickup(vehicle.id, transportId, form.pickup);
   const linked = form.unlinked ? null : pickup;
   const { role, location_ids } = useProfile();
-  const isMine = (id: string): boolean => role === 'admin' || location_ids.includes(id);
-  const locations = useLocations().filter(({ id }) => isMine(id));
+  const mayUseLocation = (id: string): boolean => role === 'admin' || location_ids.includes(id);
+  const locations = useLocations().filter(({ id }) => mayUseLocation(id));
   const locationId = [form.location_id, linked?.to_location_id, vehicle.location_id, ...location_ids].find(
-    (id) => id && isMine(id),
+    (id) => id && mayUseLocation(id),
   );
   const online = useOnline();
   const scroller = useRef<ScrollView>(null);
   const [showErrors, setShowErrors] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
 
-  // A resumed draft has no link's parameters, and perhaps no snapshot, to tell it these.
-  const isBehind = form.kind !== kind || form.pickup?.transport_id !== pickup?.transport_id;
+  // Stored in the draft, because a resumed draft has no URL parameters and may have no yard snapshot.
+  const isDraftOutdated = form.kind !== kind || form.pickup?.transport_id !== pickup?.transport_id;
   useEffect(() => {
-    if (exists && isBehind) change({ kind, pickup, vehicle });
+    if (exists && isDraftOutdated) change({ kind, pickup, vehicle });
   });
 
   function goTo(next: Answers['step'], more: Partial<Answers> = {}): void {
@@ -81,9 +76,9 @@ export function InspectionForm({
     scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
-  async function leaveReadings(reading: number): Promise<void> {
-    const vouched = form.confirmed_km === reading || (await confirmReading(reading, vehicle));
-    if (vouched !== false) goTo(3, { confirmed_km: vouched ? reading : null });
+  async function confirmOdometer(reading: number): Promise<void> {
+    const confirmed = form.confirmed_km === reading || (await confirmReading(reading, vehicle));
+    if (confirmed !== false) goTo(3, { confirmed_km: confirmed ? reading : null });
   }
 
   async function save(fuel_pct: number): Promise<void> {
@@ -104,15 +99,15 @@ export function InspectionForm({
   const [proceed, busy] = useAction(
     async () => {
       setRefusal(null);
-      if (obstacleOf(draft)) setShowErrors(true);
+      if (stepError(draft)) setShowErrors(true);
       else if (step === 1) goTo(2);
-      else if (step === 2) await leaveReadings(form.odometer_km ?? NaN);
+      else if (step === 2) await confirmOdometer(form.odometer_km ?? NaN);
       else await save(form.fuel_pct ?? NaN);
     },
     (error) => setRefusal(failureOf(error).message),
   );
 
-  const problem = draft.error ?? refusal ?? (showErrors && step !== 2 ? obstacleOf(draft) : undefined);
+  const message = draft.error ?? refusal ?? (showErrors && step !== 2 ? stepError(draft) : undefined);
   const stepProps = { draft, vehicle, showErrors };
   const pickupLink = pickup && (
     <Checkbox
@@ -127,7 +122,7 @@ export function InspectionForm({
       title={`${title} ${callSign(vehicle)} (${step}/3)`}
       onBack={step === 1 ? undefined : back}
       scrollRef={scroller}
-      actionsNote={problem ? <Notice tone="danger" message={problem} /> : null}
+      actionsNote={message ? <Notice tone="danger" message={message} /> : null}
       actions={
         <>
           {step === 1 ? (

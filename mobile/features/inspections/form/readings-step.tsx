@@ -5,7 +5,7 @@ import { NumberBox } from '@/components/form/text-box';
 import { PhotoField } from '@/features/photos/photo-field';
 import { formatKm } from '@/format/numbers';
 import type { StepProps } from './answers';
-import { lacksPhoto, readingErrors } from './step-errors';
+import { isPhotoMissing, readingErrors } from './step-errors';
 
 const FUEL_LEVELS = [0, 10, 25, 50, 75, 100].map((level) => ({ value: String(level), label: `${level}%` }));
 
@@ -28,7 +28,7 @@ export function ReadingsStep({ draft, vehicle, showErrors }: StepProps): ReactNo
         onChange={(level) => change({ fuel_pct: Number(level) })}
         error={errors.fuel}
       />
-      <PhotoField draft={draft} hint={lacksPhoto(draft) ? DAMAGE_NEEDS_PHOTO : undefined} />
+      <PhotoField draft={draft} hint={isPhotoMissing(draft) ? DAMAGE_NEEDS_PHOTO : undefined} />
     </>
   );
 }

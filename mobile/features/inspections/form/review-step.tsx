@@ -7,9 +7,9 @@ import { formatKm } from '@/format/numbers';
 import type { StepProps } from './answers';
 import { findingsOf } from './findings';
 import { withSignOff } from './signing';
-import { lacksPhoto, signOffError } from './step-errors';
+import { isPhotoMissing, signOffError } from './step-errors';
 
-/** All that the other party signs for stands above the signature. */
+/** Shows everything that the other party signs for, above the signature. */
 export function ReviewStep({
   draft,
   vehicle,
@@ -24,7 +24,7 @@ export function ReviewStep({
       <Changes findings={findings} previous={previous} />
       <PhotoField
         draft={draft}
-        error={showErrors && lacksPhoto(draft) ? 'Damage needs a photo' : undefined}
+        error={showErrors && isPhotoMissing(draft) ? 'Damage needs a photo' : undefined}
       />
       <Damages findings={findings} previous={previous} />
       <Checklist items={findings.items} />

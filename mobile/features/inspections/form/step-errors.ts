@@ -15,22 +15,22 @@ export function readingErrors({ odometer_km, fuel_pct }: Answers): { odometer?: 
   };
 }
 
-export function lacksPhoto({ form, photos }: StepProps['draft']): boolean {
+export function isPhotoMissing({ form, photos }: StepProps['draft']): boolean {
   return photos.length === 0 && needsPhoto(Object.values(form.ratings).map((rating) => ({ rating })));
 }
 
-const CHANGED = 'The findings changed after signing. Clear the pad and have it signed again.';
+const CHANGED_AFTER_SIGNING = 'The findings changed after signing. Clear the pad and have it signed again.';
 
 export function signOffError(form: Answers): string | undefined {
-  const gap = signOffSchema.nullable().safeParse(form.signature).error?.issues[0]?.message;
-  return gap ?? (changedSinceSigning(form) ? CHANGED : undefined);
+  const invalid = signOffSchema.nullable().safeParse(form.signature).error?.issues[0]?.message;
+  return invalid ?? (changedSinceSigning(form) ? CHANGED_AFTER_SIGNING : undefined);
 }
 
-/** What keeps the inspector on the present step. */
-export function obstacleOf(draft: StepProps['draft']): string | undefined {
+/** Why the inspector cannot go on from the current step. */
+export function stepError(draft: StepProps['draft']): string | undefined {
   const { form } = draft;
   if (form.step === 1)
     return AREAS.every((area) => form.ratings[area]) ? undefined : 'Rate every area, or tap “Rest is OK”';
   if (form.step === 2) return Object.values(readingErrors(form)).find(Boolean);
-  return lacksPhoto(draft) ? DAMAGE_NEEDS_PHOTO : signOffError(form);
+  return isPhotoMissing(draft) ? DAMAGE_NEEDS_PHOTO : signOffError(form);
 }

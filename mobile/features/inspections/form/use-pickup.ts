@@ -8,28 +8,29 @@ import { useProfile } from '@/store/hooks';
 import { serverNow } from '@/store/store';
 import type { Pickup } from './answers';
 
-/** The pickup that the inspection would complete: the one asked for, its draft's, or one that is due here. */
+/** The pickup that the inspection completes: the one in the URL, else the draft's, else one that is due here. */
 export function usePickup(
   vehicleId: string,
-  askedId: string | undefined,
-  drafted: Pickup | null,
+  urlTransportId: string | undefined,
+  fromDraft: Pickup | null,
 ): Pickup | null {
   const { role, location_ids, organisation } = useProfile();
   const arrivals = (useYard().yard?.arrivals ?? []).filter(({ vehicle_id }) => vehicle_id === vehicleId);
-  const listed = arrivals.find(({ transport_id }) => transport_id === askedId);
-  const query = useTransportQuery(askedId && !listed ? askedId : skipToken);
+  const listed = arrivals.find(({ transport_id }) => transport_id === urlTransportId);
+  const query = useTransportQuery(urlTransportId && !listed ? urlTransportId : skipToken);
   useKeptFresh(query);
-  const asked = query.currentData;
+  const fromUrl = query.currentData;
   if (listed) return listed;
   if (
-    asked?.type === 'pickup' &&
-    asked.vehicle_id === vehicleId &&
-    asked.to_location_id &&
-    isOpen(asked.status)
+    fromUrl?.type === 'pickup' &&
+    fromUrl.vehicle_id === vehicleId &&
+    fromUrl.to_location_id &&
+    isOpen(fromUrl.status)
   ) {
-    return { transport_id: asked.id, number: asked.number, to_location_id: asked.to_location_id };
+    return { transport_id: fromUrl.id, number: fromUrl.number, to_location_id: fromUrl.to_location_id };
   }
-  if (drafted) return arrivals.find(({ transport_id }) => transport_id === drafted.transport_id) ?? drafted;
+  if (fromDraft)
+    return arrivals.find(({ transport_id }) => transport_id === fromDraft.transport_id) ?? fromDraft;
   return pickupToLink(arrivals, {
     vehicleId,
     locationIds: role === 'admin' ? arrivals.map(({ to_location_id }) => to_location_id) : location_ids,

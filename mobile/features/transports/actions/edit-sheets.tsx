@@ -7,7 +7,7 @@ import { toast } from '@/store/toast';
 import { CarrierField } from '../plan/carrier-field';
 import { useTransportEdit } from '../plan/use-transport-edit';
 import { WindowField } from '../plan/window-field';
-import { Subject, type ActionSheetProps } from './subject';
+import { TransportSummary, type ActionSheetProps } from './transport-summary';
 
 interface EditSheetProps extends ActionSheetProps {
   title: string;
@@ -19,19 +19,19 @@ interface EditSheetProps extends ActionSheetProps {
 }
 
 function EditSheet({ transport, done, extra, children, ...sheet }: EditSheetProps): ReactNode {
-  const { form, save, meanwhile } = useTransportEdit(transport);
+  const { form, save, changesNotice } = useTransportEdit(transport);
   return (
     <FormSheet
       {...sheet}
       form={form}
-      note={meanwhile}
+      note={changesNotice}
       onSubmit={async (values) => {
         await save(values, extra?.(values));
         toast.success(`${transport.number} ${done}`);
         sheet.onClose();
       }}
     >
-      <Subject transport={transport} />
+      <TransportSummary transport={transport} />
       <FormProvider {...form}>{typeof children === 'function' ? children(form) : children}</FormProvider>
     </FormSheet>
   );
@@ -59,7 +59,7 @@ export function ReassignSheet(props: ActionSheetProps): ReactNode {
       title="Who drives it?"
       submitLabel="Assign"
       done="assigned"
-      // Sent even when unchanged: naming no carrier after a refusal chooses an own driver.
+      // Sent even when unchanged: after a carrier has declined, saving with no carrier chooses an own driver.
       extra={({ carrier_org_id }) => ({ carrier_org_id })}
     >
       <CarrierField

@@ -15,8 +15,8 @@ import { FormSheet } from '@/components/form/form-screen';
 import { useSchemaForm, type Form } from '@/components/form/use-form';
 import { newId } from '@/platform/new-id';
 import { toast } from '@/store/toast';
-import { useEditTransportMutation, useReportOnTransportMutation } from '../api';
-import { Subject, type ActionSheetProps } from './subject';
+import { useEditTransportMutation, usePostToTransportMutation } from '../api';
+import { TransportSummary, type ActionSheetProps } from './transport-summary';
 
 interface NoteSheetProps<Values extends FieldValues, Output> extends ActionSheetProps {
   title: string;
@@ -52,17 +52,17 @@ function NoteSheet<Values extends FieldValues, Output extends FieldValues>({
         sheet.onClose();
       }}
     >
-      <Subject transport={transport} />
+      <TransportSummary transport={transport} />
       {children?.(form)}
       <TextField multiline control={form.control} maxLength={2000} {...field} />
     </FormSheet>
   );
 }
 
-const toldTo = (name: string | null): string | undefined => (name ? `${name} can read this.` : undefined);
+const readerHint = (name: string | null): string | undefined => (name ? `${name} can read this.` : undefined);
 
 export function CommentSheet(props: ActionSheetProps): ReactNode {
-  const [report] = useReportOnTransportMutation();
+  const [post] = usePostToTransportMutation();
   const { id, carrier_name, org_name } = props.transport;
   return (
     <NoteSheet
@@ -74,16 +74,16 @@ export function CommentSheet(props: ActionSheetProps): ReactNode {
       field={{
         name: 'note',
         label: 'Your comment',
-        hint: toldTo(carrier_name && `${org_name} and ${carrier_name}`),
+        hint: readerHint(carrier_name && `${org_name} and ${carrier_name}`),
       }}
-      send={(body) => report({ id, path: 'comments', body }).unwrap()}
+      send={(body) => post({ id, path: 'comments', body }).unwrap()}
       done="Comment added"
     />
   );
 }
 
 export function ProblemSheet(props: ActionSheetProps): ReactNode {
-  const [report] = useReportOnTransportMutation();
+  const [post] = usePostToTransportMutation();
   return (
     <NoteSheet
       {...props}
@@ -92,7 +92,7 @@ export function ProblemSheet(props: ActionSheetProps): ReactNode {
       schema={transportProblemInput}
       initial={{ id: newId(), note: '' }}
       field={{ name: 'note', label: 'Details' }}
-      send={(body) => report({ id: props.transport.id, path: 'problems', body }).unwrap()}
+      send={(body) => post({ id: props.transport.id, path: 'problems', body }).unwrap()}
       done="Problem reported"
     >
       {({ control }) => (
@@ -108,7 +108,7 @@ export function ProblemSheet(props: ActionSheetProps): ReactNode {
 }
 
 export function ResolveSheet(props: ActionSheetProps): ReactNode {
-  const [report] = useReportOnTransportMutation();
+  const [post] = usePostToTransportMutation();
   return (
     <NoteSheet
       {...props}
@@ -117,7 +117,7 @@ export function ResolveSheet(props: ActionSheetProps): ReactNode {
       schema={resolutionInput}
       initial={{ note: '' }}
       field={{ name: 'note', label: 'What was done (optional)' }}
-      send={(body) => report({ id: props.transport.id, path: 'resolve', body }).unwrap()}
+      send={(body) => post({ id: props.transport.id, path: 'resolve', body }).unwrap()}
       done="Problem resolved"
     />
   );
@@ -127,7 +127,7 @@ export function DeclineSheet({
   onDeclined,
   ...props
 }: ActionSheetProps & { onDeclined?: () => void }): ReactNode {
-  const [report] = useReportOnTransportMutation();
+  const [post] = usePostToTransportMutation();
   const { id, number, org_name } = props.transport;
   return (
     <NoteSheet
@@ -137,8 +137,8 @@ export function DeclineSheet({
       submitLabel="Decline job"
       schema={declineInput}
       initial={{ reason: '' }}
-      field={{ name: 'reason', label: 'Reason', hint: toldTo(org_name) }}
-      send={(body) => report({ id, path: 'decline', body }).unwrap().then(onDeclined)}
+      field={{ name: 'reason', label: 'Reason', hint: readerHint(org_name) }}
+      send={(body) => post({ id, path: 'decline', body }).unwrap().then(onDeclined)}
       done={`${number} declined`}
     />
   );

@@ -11,33 +11,33 @@ const LABELS = { ...TRANSPORT_ACTION_LABELS, reassign: 'Assign' };
 const SHORT_LABELS = { ...LABELS, load: 'Loaded', deliver: 'Delivered' };
 
 /** A scheduled transport that has lost its carrier needs a new one before anyone can load it. */
-export function mainDeed(transport: Transport, role: Role): ReturnType<typeof nextStep> | 'reassign' {
+export function mainAction(transport: Transport, role: Role): ReturnType<typeof nextStep> | 'reassign' {
   const { status, flags, actions } = transport;
-  const isStranded = status === 'scheduled' && flags.includes('no_carrier') && actions.includes('edit');
-  return isStranded ? 'reassign' : nextStep(transport, role);
+  const needsCarrier = status === 'scheduled' && flags.includes('no_carrier') && actions.includes('edit');
+  return needsCarrier ? 'reassign' : nextStep(transport, role);
 }
 
 interface StepButtonProps {
   transport: Transport;
   actions: TransportActions;
-  /** Fills its row, for a gloved thumb. */
+  /** Fills its row, to be easy to hit with gloves on. */
   large?: boolean;
 }
 
 export function StepButton({ transport, actions, large }: StepButtonProps): ReactNode {
-  const deed = mainDeed(transport, useProfile().role);
+  const action = mainAction(transport, useProfile().role);
   const online = useOnline();
-  if (!deed) return null;
+  if (!action) return null;
   const button = {
-    accessibilityLabel: `${LABELS[deed]} ${transport.number}`,
+    accessibilityLabel: `${LABELS[action]} ${transport.number}`,
     busy: actions.busyIds.includes(transport.id),
-    onPress: () => actions.start(deed, transport),
+    onPress: () => actions.start(action, transport),
   };
   return large ? (
-    <Button {...button} grow needsConnection size="large" label={LABELS[deed]} />
+    <Button {...button} grow needsConnection size="large" label={LABELS[action]} />
   ) : (
-    // The banner gives the reason once, where forty cards have no room for it.
-    <Button {...button} disabled={!online} size="small" label={SHORT_LABELS[deed]} style={styles.small} />
+    // No "Needs a connection" here: a card has no room for it, and the offline banner says so.
+    <Button {...button} disabled={!online} size="small" label={SHORT_LABELS[action]} style={styles.small} />
   );
 }
 

@@ -2,11 +2,11 @@ import type { Transport } from '@yardline/domain/transport';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
-import { useEditTransportMutation, useReportOnTransportMutation } from '../api';
+import { useEditTransportMutation, usePostToTransportMutation } from '../api';
 import { HandoverSheet } from '../handover/handover-sheet';
 import { DriverSheet, ReassignSheet, RescheduleSheet, ScheduleSheet } from './edit-sheets';
 import { CancelSheet, CommentSheet, DeclineSheet, ProblemSheet, ResolveSheet } from './note-sheets';
-import type { ActionSheetProps } from './subject';
+import type { ActionSheetProps } from './transport-summary';
 
 const SHEETS = {
   schedule: ScheduleSheet,
@@ -23,10 +23,10 @@ const SHEETS = {
 };
 type SheetName = keyof typeof SHEETS;
 
-export type Deed = SheetName | 'confirm';
+export type ActionName = SheetName | 'confirm';
 
 export interface TransportActions {
-  start: (deed: Deed, transport: Transport) => Promise<void>;
+  start: (action: ActionName, transport: Transport) => Promise<void>;
   /** The transports with a one-tap step under way. */
   busyIds: string[];
   /** Render this once, outside any list: a recycled row would hand an open sheet to another transport. */
@@ -37,9 +37,13 @@ export function useTransportActions(onDeclined?: () => void): TransportActions {
   const [open, setOpen] = useState<{ name: SheetName; transport: Transport }>();
   const [busyIds, setBusyIds] = useState<string[]>([]);
   const [edit] = useEditTransportMutation();
-  const [report] = useReportOnTransportMutation();
+  const [post] = usePostToTransportMutation();
 
-  async function atOnce({ id, number }: Transport, done: string, call: Promise<unknown>): Promise<void> {
+  async function runWithoutSheet(
+    { id, number }: Transport,
+    done: string,
+    call: Promise<unknown>,
+  ): Promise<void> {
     setBusyIds((ids) => [...ids, id]);
     try {
       await call;
@@ -52,15 +56,19 @@ export function useTransportActions(onDeclined?: () => void): TransportActions {
     }
   }
 
-  async function start(deed: Deed, transport: Transport): Promise<void> {
+  async function start(action: ActionName, transport: Transport): Promise<void> {
     const { id, version, flags } = transport;
-    if (deed === 'confirm') {
-      return atOnce(transport, 'confirmed', report({ id, path: 'confirm', body: { version } }).unwrap());
+    if (action === 'confirm') {
+      return runWithoutSheet(
+        transport,
+        'confirmed',
+        post({ id, path: 'confirm', body: { version } }).unwrap(),
+      );
     }
-    if (deed === 'schedule' && !flags.includes('no_carrier')) {
-      return atOnce(transport, 'scheduled', edit({ id, version, status: 'scheduled' }).unwrap());
+    if (action === 'schedule' && !flags.includes('no_carrier')) {
+      return runWithoutSheet(transport, 'scheduled', edit({ id, version, status: 'scheduled' }).unwrap());
     }
-    setOpen({ name: deed, transport });
+    setOpen({ name: action, transport });
   }
 
   const OpenSheet = open && SHEETS[open.name];

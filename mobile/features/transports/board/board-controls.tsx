@@ -8,7 +8,7 @@ import { SearchBox } from '@/components/search-box';
 import { color, layout, space } from '@/constants/theme';
 import { formatCount } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { BoardSheet, useSelectors } from './board-filter-sheet';
+import { BoardFilterSheet, useFilterFields } from './board-filter-sheet';
 import { SCOPE_LABELS, scopeFor, type BoardFilters, type BoardView, type Scope } from './board-view';
 
 interface BoardControlsProps {
@@ -26,7 +26,7 @@ export function BoardControls({
   children,
 }: BoardControlsProps): ReactNode {
   const [sheetOpen, setSheetOpen] = useState(false);
-  const selectors = useSelectors();
+  const filterFields = useFilterFields();
   const format = useTimeFormat();
   const counted = (label: string, count?: number): string =>
     count === undefined ? label : `${label} ${formatCount(count)}`;
@@ -38,7 +38,7 @@ export function BoardControls({
       : undefined;
   const applied = [
     ...(filters.day ? [{ name: 'day', label: format.day(filters.day) }] : []),
-    ...selectors
+    ...filterFields
       .filter(({ name }) => filters[name] && !(name === 'status' && statusPill))
       .map(({ name, label, choices }) => ({
         name,
@@ -101,9 +101,9 @@ export function BoardControls({
         />
       </PillRow>
       {sheetOpen && (
-        <BoardSheet
+        <BoardFilterSheet
           filters={filters}
-          selectors={selectors}
+          filterFields={filterFields}
           onClose={() => setSheetOpen(false)}
           onApply={(chosen) => {
             setSheetOpen(false);

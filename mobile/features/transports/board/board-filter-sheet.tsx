@@ -9,42 +9,47 @@ import { useProfile } from '@/store/hooks';
 import { useCarriers } from '../plan/use-carriers';
 import type { BoardFilters } from './board-view';
 
-interface Selector {
+interface FilterField {
   name: Exclude<keyof BoardFilters, 'day'>;
   label: string;
   choices: Choice[];
 }
 
-export function useSelectors(): Selector[] {
+export function useFilterFields(): FilterField[] {
   const locations = choicesByName(useLocations());
   const carriers = useCarriers();
-  const selectors: Selector[] = [
+  const filterFields: FilterField[] = [
     { name: 'status', label: 'Status', choices: choicesOf(TRANSPORT_STATUS_LABELS) },
     { name: 'type', label: 'Type', choices: choicesOf(TRANSPORT_TYPE_LABELS) },
   ];
-  if (useProfile().role === 'external') return selectors;
+  if (useProfile().role === 'external') return filterFields;
   return [
-    ...selectors,
+    ...filterFields,
     { name: 'location_id', label: 'Location', choices: locations },
     { name: 'carrier_org_id', label: 'Carrier', choices: carriers },
   ];
 }
 
-interface BoardSheetProps {
+interface BoardFilterSheetProps {
   filters: BoardFilters;
-  selectors: Selector[];
+  filterFields: FilterField[];
   onApply: (filters: BoardFilters) => void;
   onClose: () => void;
 }
 
-export function BoardSheet({ filters, selectors, onApply, onClose }: BoardSheetProps): ReactNode {
+export function BoardFilterSheet({
+  filters,
+  filterFields,
+  onApply,
+  onClose,
+}: BoardFilterSheetProps): ReactNode {
   const [draft, setDraft] = useState(filters);
   const set = (name: keyof BoardFilters) => (value: string | null) =>
     setDraft({ ...draft, [name]: value ?? undefined });
   return (
     <FilterSheet onClose={onClose} onClear={() => onApply({})} onApply={() => onApply(draft)}>
       <DateBox clearable mode="date" label="Day" value={draft.day} onChange={set('day')} />
-      {selectors.map(({ name, label, choices }) => (
+      {filterFields.map(({ name, label, choices }) => (
         <Select
           key={name}
           label={label}

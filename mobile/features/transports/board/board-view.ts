@@ -16,8 +16,8 @@ export interface BoardView {
   scope: Scope;
   filters: BoardFilters;
   q: string;
-  /** Counts arrivals by a link, each of which empties the search box. */
-  visit: number;
+  /** Goes up when a link opens the board. It is the search box's key, so the box is emptied. */
+  resetCount: number;
 }
 
 export function scopeOf(param: string | undefined): Scope {
@@ -33,7 +33,7 @@ export function queryOf({ scope, filters, q }: BoardView): BoardQuery {
   };
 }
 
-/** A chosen status or day says what to show by itself, and would only clash with "open" or "today". */
+/** Filtering by status or day switches to All, because "Open" or "Today" could hide the rows asked for. */
 export function scopeFor(filters: BoardFilters, scope: Scope): Scope {
   if (filters.day || (filters.status && scope === 'open')) return 'all';
   return scope;

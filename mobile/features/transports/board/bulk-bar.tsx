@@ -6,18 +6,18 @@ import { Button, IconButton } from '@/components/button';
 import { color, layout, space, text } from '@/constants/theme';
 import { useWide } from '@/hooks/use-wide';
 import { useOnline, useProfile } from '@/store/hooks';
-import { BULK_DEEDS, BulkSheet, type BulkDeed } from './bulk-sheet';
+import { BULK_ACTIONS, BulkSheet, type BulkAction } from './bulk-sheet';
 
 interface BulkBarProps {
   transports: Transport[];
-  /** With the transports that stay selected: those that a change failed for. */
+  /** Gets the transports that the change failed for. They stay selected. */
   onFinish: (refused: Transport[]) => void;
 }
 
 export function BulkBar({ transports, onFinish }: BulkBarProps): ReactNode {
   const { role } = useProfile();
   const [online, wide] = [useOnline(), useWide()];
-  const [deed, setDeed] = useState<BulkDeed>();
+  const [action, setAction] = useState<BulkAction>();
   return (
     <View style={[styles.bar, wide && styles.wide]}>
       <View style={[layout.row, wide && layout.fill]}>
@@ -27,24 +27,24 @@ export function BulkBar({ transports, onFinish }: BulkBarProps): ReactNode {
         <IconButton icon="close" label="Stop selecting" onPress={() => onFinish([])} />
       </View>
       <View style={layout.row}>
-        {BULK_DEEDS.filter(({ needs }) => roleAllows(role, needs)).map((choice) => (
+        {BULK_ACTIONS.filter(({ needs }) => roleAllows(role, needs)).map((choice) => (
           <Button
             key={choice.label}
             size="small"
             label={choice.label}
             accessibilityLabel={`${choice.label} selected`}
             disabled={!online || !transports.some(({ actions }) => actions.includes(choice.needs))}
-            onPress={() => setDeed(choice)}
+            onPress={() => setAction(choice)}
             style={wide ? styles.wideButton : styles.button}
           />
         ))}
       </View>
-      {deed && (
+      {action && (
         <BulkSheet
-          deed={deed}
+          action={action}
           transports={transports}
           onClose={(refused) => {
-            setDeed(undefined);
+            setAction(undefined);
             if (refused) onFinish(refused);
           }}
         />

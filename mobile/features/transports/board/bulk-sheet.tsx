@@ -22,14 +22,14 @@ import type { SaveResult } from '../save-unless-conflict';
 import { driverOf, OWN_DRIVER } from '../wording';
 import { useBulkEdit, type BulkChange } from './use-bulk-edit';
 
-export interface BulkDeed {
+export interface BulkAction {
   label: string;
   done: string;
   needs: TransportAction;
   status?: TransportStatus;
 }
 
-export const BULK_DEEDS: BulkDeed[] = [
+export const BULK_ACTIONS: BulkAction[] = [
   { label: 'Schedule', done: 'Scheduled', needs: 'schedule', status: 'scheduled' },
   { label: 'Reassign', done: 'Reassigned', needs: 'edit' },
   { label: 'Load', done: 'Loaded', needs: 'load', status: 'in_transit' },
@@ -39,9 +39,9 @@ export const BULK_DEEDS: BulkDeed[] = [
 const OWN = 'own';
 
 interface BulkSheetProps {
-  deed: BulkDeed;
+  action: BulkAction;
   transports: Transport[];
-  /** With those that were refused, once the change has been sent. */
+  /** Gets the transports that were refused, or nothing if the change was never sent. */
   onClose: (refused?: Transport[]) => void;
 }
 
@@ -56,13 +56,13 @@ function Line({ transport, children }: { transport: Transport; children?: ReactN
   );
 }
 
-/** Asks for what a change to several transports needs, then shows how each of them fared. */
+/** Asks for the details of a change to several transports, then shows the result for each. */
 export function BulkSheet({
-  deed: { label, done, needs, status },
+  action: { label, done, needs, status },
   transports: selected,
   onClose,
 }: BulkSheetProps): ReactNode {
-  // As the user saw them. The board behind the sheet goes on refreshing, unseen.
+  // Keeps the versions that the user saw. The board behind the sheet goes on refreshing.
   const [transports] = useState(selected);
   const editAll = useBulkEdit();
   const carriers = useCarriers();
@@ -76,11 +76,11 @@ export function BulkSheet({
   const [send, sending] = useAction(
     async () => {
       const moment = actualTimeField.safeParse(time);
-      const gap =
+      const invalid =
         moment.error?.issues[0]?.message ?? (!status && !carrier ? 'Choose who drives them' : undefined);
-      setError(gap);
+      setError(invalid);
       setFailure(undefined);
-      if (gap) return;
+      if (invalid) return;
       const change: BulkChange = { status, occurred_at: moment.data };
       if (carrier) change.carrier_org_id = carrier === OWN ? null : carrier;
       setResults(await editAll(transports, change));

@@ -11,16 +11,16 @@ const TITLES: Record<Scope, string> = {
   all: 'No transports yet',
 };
 
-export function EmptyBoard({ view, onWiden }: { view: BoardView; onWiden: () => void }): ReactNode {
+export function EmptyBoard({ view, onShowAll }: { view: BoardView; onShowAll: () => void }): ReactNode {
   const mayBook = useMay('requestTransports');
   const { scope, filters, q } = view;
   const isFiltered = Object.values(filters).some(Boolean);
-  const widen = (scope !== 'all' || isFiltered) && (
+  const showAllButton = (scope !== 'all' || isFiltered) && (
     <Button
       size="small"
       variant="outlined"
       label={q ? 'Search all transports' : 'Show all transports'}
-      onPress={onWiden}
+      onPress={onShowAll}
     />
   );
   if (q || isFiltered) {
@@ -30,7 +30,7 @@ export function EmptyBoard({ view, onWiden }: { view: BoardView; onWiden: () => 
         title="No transport matches"
         message="Search finds a number, plate, VIN or address."
       >
-        {widen}
+        {showAllButton}
       </EmptyState>
     );
   }
@@ -43,7 +43,7 @@ export function EmptyBoard({ view, onWiden }: { view: BoardView; onWiden: () => 
     />
   ) : (
     <EmptyState icon="trail-sign-outline" title={TITLES[scope]} message={next}>
-      {widen}
+      {showAllButton}
     </EmptyState>
   );
 }

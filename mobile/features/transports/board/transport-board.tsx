@@ -3,7 +3,7 @@ import type { Transport } from '@yardline/domain/transport';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, RingButton } from '@/components/button';
+import { Button, IconButton, FloatingAddButton } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
 import { color, layout, space } from '@/constants/theme';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -18,8 +18,8 @@ import { BoardControls } from './board-controls';
 import { queryOf } from './board-view';
 import { BulkBar } from './bulk-bar';
 import { DayHeading } from './day-heading';
-import { DenseRow } from './dense-row';
 import { EmptyBoard } from './empty-board';
+import { TableRow } from './table-row';
 import { Tick } from './tick';
 import { useBoardView } from './use-board-view';
 import { useSelection } from './use-selection';
@@ -59,7 +59,7 @@ export function TransportBoard(): ReactNode {
     const toggle = (): void => selection.toggle([transport]);
     const tick = { label: `Select ${transport.number}`, checked: selection.has(transport), onPress: toggle };
     const step = <StepButton transport={transport} actions={actions} />;
-    if (wide) return <DenseRow transport={transport} tick={tick} action={step} />;
+    if (wide) return <TableRow transport={transport} tick={tick} action={step} />;
     return (
       <TransportCard
         transport={transport}
@@ -82,8 +82,8 @@ export function TransportBoard(): ReactNode {
         query={transports}
         gap={wide ? space.xs : space.md}
         header={
-          <BoardControls key={view.visit} view={view} counts={counts.data?.pills} onChange={changeView}>
-            {/* The ring would float over the table's column of buttons. */}
+          <BoardControls key={view.resetCount} view={view} counts={counts.data?.pills} onChange={changeView}>
+            {/* The floating "+" would cover the table's column of buttons. */}
             {wide && mayBook && <Button {...BOOK} icon="add" disabled={!online} style={styles.book} />}
             {!wide && (
               <IconButton
@@ -101,12 +101,12 @@ export function TransportBoard(): ReactNode {
             {entry(transport)}
           </>
         )}
-        empty={<EmptyBoard view={view} onWiden={() => changeView({ scope: 'all', filters: {} })} />}
+        empty={<EmptyBoard view={view} onShowAll={() => changeView({ scope: 'all', filters: {} })} />}
       />
       {selecting ? (
         <BulkBar transports={selection.transports} onFinish={finishSelecting} />
       ) : (
-        !wide && mayBook && <RingButton {...BOOK} />
+        !wide && mayBook && <FloatingAddButton {...BOOK} />
       )}
       {actions.sheet}
     </View>

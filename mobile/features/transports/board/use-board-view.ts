@@ -2,14 +2,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { scopeOf, type BoardView } from './board-view';
 
-/** The scope is in the address, where Home's count can set it. Arriving by such a link drops what would hide rows. */
+/** The scope is in the URL, so that Home can link to it. Such a link also clears the filters and the search. */
 export function useBoardView(): [BoardView, (change: Partial<BoardView>) => void] {
   const scope = scopeOf(useLocalSearchParams<{ filter?: string }>().filter);
-  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '', visit: 0 });
+  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '', resetCount: 0 });
   const [linkedScope, setLinkedScope] = useState(scope);
   if (linkedScope !== scope) {
     setLinkedScope(scope);
-    if (view.scope !== scope) setView({ scope, filters: {}, q: '', visit: view.visit + 1 });
+    if (view.scope !== scope) setView({ scope, filters: {}, q: '', resetCount: view.resetCount + 1 });
   }
   function change(update: Partial<BoardView>): void {
     setView((before) => ({ ...before, ...update }));

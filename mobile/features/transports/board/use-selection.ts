@@ -2,7 +2,7 @@ import type { Transport } from '@yardline/domain/transport';
 import { useState } from 'react';
 
 interface Selection {
-  /** As last seen. They stay selected through a search, so that a truck's load can be gathered plate by plate. */
+  /** They stay selected when the search changes, so that a truck's load can be picked plate by plate. */
   transports: Transport[];
   has: (transport: Transport) => boolean;
   /** Selects them all, or unselects them if they all were. */

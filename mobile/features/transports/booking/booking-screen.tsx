@@ -29,7 +29,7 @@ type BookedStatus = NonNullable<BookingInput['status']>;
 
 interface BookingFormProps {
   initial: BookingValues;
-  /** Going back would show the transport that this one was made from. */
+  /** Opens the new transport after saving. Going back would show the one that it was copied from. */
   opensResult?: boolean;
 }
 

@@ -29,11 +29,11 @@ export const BLANK_BOOKING: BookingValues = {
   notes: null,
 };
 
-export function booked(vehicle_id: string, vehicle: VehicleIdentity): BookedVehicle {
+export function bookedVehicle(vehicle_id: string, vehicle: VehicleIdentity): BookedVehicle {
   return { id: newId(), vehicle_id, vehicle };
 }
 
-/** A vehicle that stands in its yard is taken away from it; any other is brought to it. */
+/** Suggests a delivery from the yard for a vehicle that is there, and a pickup to the yard for any other. */
 export function likelyRoute(
   { status, location_id }: Vehicle,
   type: PlanValues['type'] = ['incoming', 'delivered'].includes(status) ? 'pickup' : 'delivery',
@@ -42,14 +42,14 @@ export function likelyRoute(
 }
 
 export function bookingFor(vehicle: Vehicle): BookingValues {
-  return { ...BLANK_BOOKING, ...likelyRoute(vehicle), vehicles: [booked(vehicle.id, vehicle)] };
+  return { ...BLANK_BOOKING, ...likelyRoute(vehicle), vehicles: [bookedVehicle(vehicle.id, vehicle)] };
 }
 
 export function copyOf(transport: Transport, now: Date): BookingValues {
   return {
     ...planOf(transport),
     ...(new Date(transport.window_end) < now && NO_WINDOW),
-    vehicles: [booked(transport.vehicle_id, transport.vehicle)],
+    vehicles: [bookedVehicle(transport.vehicle_id, transport.vehicle)],
   };
 }
 
@@ -61,6 +61,6 @@ export function returnOf(transport: Transport): BookingValues {
     ...NO_WINDOW,
     type: plan.type === 'pickup' ? 'delivery' : 'pickup',
     notes: null,
-    vehicles: [booked(transport.vehicle_id, transport.vehicle)],
+    vehicles: [bookedVehicle(transport.vehicle_id, transport.vehicle)],
   };
 }

@@ -14,7 +14,7 @@ import { useTransportEdit } from '../plan/use-transport-edit';
 import { driverOf } from '../wording';
 
 function EditForm({ transport }: { transport: Transport }): ReactNode {
-  const { form, save, meanwhile } = useTransportEdit(transport);
+  const { form, save, changesNotice } = useTransportEdit(transport);
   const detail = hrefOf('transport', transport.id);
   return (
     <FormProvider {...form}>
@@ -22,7 +22,7 @@ function EditForm({ transport }: { transport: Transport }): ReactNode {
         title={`Edit ${transport.number}`}
         backTo={detail}
         form={form}
-        note={meanwhile}
+        note={changesNotice}
         onSubmit={async (values) => {
           await save(values);
           toast.success(`${transport.number} saved`);

@@ -11,7 +11,7 @@ import { VehicleTitle } from '@/components/vehicle-title';
 import { color, size, space, text } from '@/constants/theme';
 import { VehicleSheet } from '@/features/vehicles/vehicle-picker';
 import { usePlan } from '../plan/plan-form';
-import { booked, likelyRoute, type BookingValues } from './booking-values';
+import { bookedVehicle, likelyRoute, type BookingValues } from './booking-values';
 
 export function VehiclesField(): ReactNode {
   const { control, getFieldState } = useFormContext<BookingValues>();
@@ -27,7 +27,7 @@ export function VehiclesField(): ReactNode {
 
   function pick(vehicle: Vehicle): void {
     if (pickedIds.includes(vehicle.id)) return remove(vehicle.id);
-    field.onChange([...field.value, booked(vehicle.id, vehicle)]);
+    field.onChange([...field.value, bookedVehicle(vehicle.id, vehicle)]);
     if (choosing !== 'first') return;
     setChoosing(undefined);
     const hasRoute = plan.from_location_id || plan.from_address || plan.to_location_id || plan.to_address;

@@ -8,9 +8,9 @@ import { color, layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline } from '@/store/hooks';
-import type { Deed } from '../actions/use-transport-actions';
+import type { ActionName } from '../actions/use-transport-actions';
 import { call } from '../call';
-import { useCounterpart } from '../use-other-party';
+import { useOtherParty } from '../use-other-party';
 import { streetOf } from '../wording';
 
 function CallLink({ name, phone }: { name: string | null; phone: string }): ReactNode {
@@ -24,16 +24,16 @@ function CallLink({ name, phone }: { name: string | null; phone: string }): Reac
 
 function Place({ transport, end }: { transport: Transport; end: TransportEnd }): ReactNode {
   const [name, phone] = [transport[`${end}_contact_name`], transport[`${end}_contact_phone`]];
-  const aside = joined(streetOf(transport, end), !phone && name);
+  const secondLine = joined(streetOf(transport, end), !phone && name);
   return (
     <DetailRow label={end === 'from' ? 'From' : 'To'}>
       <View style={styles.lines}>
         <Text selectable style={[text.strong, styles.right]}>
           {placeName(transport, end)}
         </Text>
-        {aside ? (
+        {secondLine ? (
           <Text selectable style={[text.muted, styles.right]}>
-            {aside}
+            {secondLine}
           </Text>
         ) : null}
         {phone && <CallLink name={name} phone={phone} />}
@@ -42,13 +42,13 @@ function Place({ transport, end }: { transport: Transport; end: TransportEnd }):
   );
 }
 
-interface ChangeableProps {
+interface ChangeableRowProps {
   label: string;
   value: string | null;
   onChange: (() => unknown) | false;
 }
 
-function Changeable({ label, value, onChange }: ChangeableProps): ReactNode {
+function ChangeableRow({ label, value, onChange }: ChangeableRowProps): ReactNode {
   const online = useOnline();
   if (!onChange || !online) return <DetailRow label={label} value={value} />;
   return (
@@ -66,37 +66,39 @@ export function Facts({
   start,
 }: {
   transport: Transport;
-  start: (deed: Deed) => unknown;
+  start: (action: ActionName) => unknown;
 }): ReactNode {
   const { status, actions, window_start, window_end, driver_name, driver_phone, truck, eta, notes } =
     transport;
   const format = useTimeFormat(transport.timezone);
-  const counterpart = useCounterpart(transport);
+  const otherParty = useOtherParty(transport);
   const mayEdit = actions.includes('edit');
   const setDriver = actions.includes('set_driver') && ((): unknown => start('set_driver'));
-  const crew = joined(driver_name, truck) || null;
+  const driverAndTruck = joined(driver_name, truck) || null;
   return (
     <Rows>
       <Place transport={transport} end="from" />
       <Place transport={transport} end="to" />
-      <Changeable
+      <ChangeableRow
         label="Window"
         value={format.window(window_start, window_end)}
         onChange={mayEdit && (() => start('reschedule'))}
       />
-      <Changeable
-        label={counterpart.label}
-        value={counterpart.value === '—' ? null : counterpart.value}
+      <ChangeableRow
+        label={otherParty.label}
+        value={otherParty.value === '—' ? null : otherParty.value}
         onChange={mayEdit && (() => start('reassign'))}
       />
-      {(crew || setDriver) && <Changeable label="Driver" value={crew} onChange={setDriver} />}
+      {(driverAndTruck || setDriver) && (
+        <ChangeableRow label="Driver" value={driverAndTruck} onChange={setDriver} />
+      )}
       {driver_phone && (
         <DetailRow label="Driver's phone">
           <CallLink name={null} phone={driver_phone} />
         </DetailRow>
       )}
       {isOpen(status) && (eta || setDriver) && (
-        <Changeable label="ETA" value={eta && format.dateTime(eta)} onChange={setDriver} />
+        <ChangeableRow label="ETA" value={eta && format.dateTime(eta)} onChange={setDriver} />
       )}
       <DetailRow label="VIN" value={transport.vehicle.vin} />
       {notes && (

@@ -12,7 +12,7 @@ import { useAction } from '@/hooks/use-action';
 import { downloadAndShare } from '@/store/download';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import type { Deed } from '../actions/use-transport-actions';
+import type { ActionName } from '../actions/use-transport-actions';
 import { useDeleteTransportMutation } from '../api';
 import { proofHref } from '../handover/handover';
 
@@ -22,7 +22,7 @@ export function MoreActions({
   start,
 }: {
   transport: Transport;
-  start: (deed: Deed) => unknown;
+  start: (action: ActionName) => unknown;
 }): ReactNode {
   const { id, number, type, status, actions, vehicle_id, carrier_name } = transport;
   const online = useOnline();

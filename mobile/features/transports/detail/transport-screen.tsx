@@ -15,8 +15,12 @@ import { QueuedBadge } from '@/features/outbox/queued-badge';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
-import { mainDeed, StepButton } from '../actions/step-button';
-import { useTransportActions, type Deed, type TransportActions } from '../actions/use-transport-actions';
+import { mainAction, StepButton } from '../actions/step-button';
+import {
+  useTransportActions,
+  type ActionName,
+  type TransportActions,
+} from '../actions/use-transport-actions';
 import { useTransportQuery } from '../api';
 import { Flags, TransportStatusTag } from '../transport-parts';
 import { Facts } from './facts';
@@ -34,8 +38,8 @@ function Detail({
 }): ReactNode {
   const { id, number, type, status, vehicle, flags } = transport;
   const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
-  const deed = mainDeed(transport, useProfile().role);
-  const start = (chosen: Deed): Promise<void> => actions.start(chosen, transport);
+  const action = mainAction(transport, useProfile().role);
+  const start = (chosen: ActionName): Promise<void> => actions.start(chosen, transport);
   const title = (
     <VehicleTitle large vehicle={vehicle}>
       <TransportStatusTag status={status} />
@@ -62,9 +66,9 @@ function Detail({
         </>
       }
       actions={
-        deed && (
+        action && (
           <>
-            {deed === 'confirm' && (
+            {action === 'confirm' && (
               <Button
                 needsConnection
                 size="large"

@@ -8,7 +8,7 @@ import { Pill, PillRow } from '@/components/pill';
 import { layout } from '@/constants/theme';
 import { serverNow } from '@/store/store';
 
-/** Null is "now", which the server dates by itself. Empty text is an earlier time that is yet to be entered. */
+/** Null means "now", by the server's clock. Empty text means "earlier", with no time entered yet. */
 export type ActualTime = string | null;
 
 export const actualTimeField = z

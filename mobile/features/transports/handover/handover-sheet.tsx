@@ -9,7 +9,7 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useAppDispatch } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import { Subject, type ActionSheetProps } from '../actions/subject';
+import { TransportSummary, type ActionSheetProps } from '../actions/transport-summary';
 import { transportCache } from '../api';
 import { ActualTimeField, actualTimeField } from './actual-time';
 import { HANDOVER_STEPS, proofHref } from './handover';
@@ -17,7 +17,7 @@ import { useHandover } from './use-handover';
 
 const schema = z.object({ occurred_at: actualTimeField });
 
-/** Loading and delivery cannot be taken back, so each takes this second tap. */
+/** Asks for confirmation, because loading and delivery cannot be undone. */
 export function HandoverSheet({
   transport: opened,
   handover,
@@ -25,13 +25,13 @@ export function HandoverSheet({
 }: ActionSheetProps & { handover: Handover }): ReactNode {
   const { done } = HANDOVER_STEPS[handover];
   const [transport, setTransport] = useState(opened);
-  const record = useHandover(handover, setTransport);
+  const saveHandover = useHandover(handover, setTransport);
   const dispatch = useAppDispatch();
   const form = useSchemaForm(schema, { occurred_at: null });
   const { field, fieldState } = useController({ control: form.control, name: 'occurred_at' });
 
   const { submit, busy, failure } = useSubmit(form, async ({ occurred_at }) => {
-    await record(transport, { occurred_at });
+    await saveHandover(transport, { occurred_at });
     toast.success(`${transport.number} ${done}`);
     onClose();
   });
@@ -59,7 +59,7 @@ export function HandoverSheet({
         </>
       }
     >
-      <Subject transport={transport} />
+      <TransportSummary transport={transport} />
       <ActualTimeField
         value={field.value}
         onChange={field.onChange}

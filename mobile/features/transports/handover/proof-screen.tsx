@@ -11,7 +11,7 @@ import { Spinner } from '@/components/states';
 import { hrefOf } from '@/constants/links';
 import { PhotoField } from '@/features/photos/photo-field';
 import { SignOffField } from '@/features/sign-off/sign-off-field';
-import { Subject } from '../actions/subject';
+import { TransportSummary } from '../actions/transport-summary';
 import { useTransportQuery } from '../api';
 import { ActualTimeField, actualTimeField, type ActualTime } from './actual-time';
 import { HANDOVER_STEPS } from './handover';
@@ -47,7 +47,7 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
         />
       }
     >
-      <Subject transport={transport} />
+      <TransportSummary transport={transport} />
       {draft.ready ? (
         <>
           <PhotoField draft={draft} label="Photos (optional)" error={errors.photo_ids} />

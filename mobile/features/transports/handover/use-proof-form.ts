@@ -10,7 +10,7 @@ import { useDraft, type DraftHandle } from '@/features/outbox/use-draft';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
-import { useReportOnTransportMutation } from '../api';
+import { usePostToTransportMutation } from '../api';
 import { actualTimeField, type ActualTime } from './actual-time';
 import { HANDOVER_STEPS, proofHref, proofSlot } from './handover';
 import { useHandover, vehicleOrRouteConflict } from './use-handover';
@@ -53,16 +53,17 @@ export function useProofForm(transport: TransportDetail, handover: Handover, tim
     },
     { occurred_at: null, signature: null, odometer_km: null, note: '' },
   );
-  // A change counts from when the form or its draft was begun: a poll may bring one in while the camera hides it.
+  // Changes are compared with the transport as it was when the form or its draft was started. A poll may
+  // update `transport` while the camera covers the screen.
   const [opened] = useState(transport);
-  const [told, setTold] = useState<Transport>();
-  const seen = told ?? { ...opened, vehicle: { ...opened.vehicle, ...draft.formerVehicle } };
-  const record = useHandover(handover, setTold);
-  const [report] = useReportOnTransportMutation();
+  const [lastShown, setLastShown] = useState<Transport>();
+  const seen = lastShown ?? { ...opened, vehicle: { ...opened.vehicle, ...draft.formerVehicle } };
+  const saveHandover = useHandover(handover, setLastShown);
+  const [post] = usePostToTransportMutation();
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [failure, setFailure] = useState<string>();
 
-  // A time just picked in the handover sheet outranks that of a draft begun earlier, once.
+  // A time chosen in the handover sheet replaces the draft's. It is then removed from the URL, to apply once.
   useEffect(() => {
     if (!time || !draft.ready) return;
     if (!draft.exists || draft.form.occurred_at !== time) draft.change({ occurred_at: time });
@@ -75,7 +76,7 @@ export function useProofForm(transport: TransportDetail, handover: Handover, tim
     setFailure(undefined);
   }
 
-  function refuse(message: string, fields = {}): void {
+  function showFailure(message: string, fields = {}): void {
     setFailure(message);
     setErrors(fields);
   }
@@ -90,21 +91,21 @@ export function useProofForm(transport: TransportDetail, handover: Handover, tim
       });
       if (error) {
         const fields = error.issues.map(({ path, message }) => [path[0], message]).reverse();
-        return refuse('Check the marked fields.', Object.fromEntries(fields));
+        return showFailure('Check the marked fields.', Object.fromEntries(fields));
       }
       const { occurred_at, ...proof } = data;
       const isEmpty = !proof.signature && proof.odometer_km === null && !proof.note && photo_ids.length === 0;
-      if (hasHappened && isEmpty) return refuse('Add a signature, a photo, a reading or a note first.');
-      setTold(transport);
+      if (hasHappened && isEmpty) return showFailure('Add a signature, a photo, a reading or a note first.');
+      setLastShown(transport);
       const conflict = vehicleOrRouteConflict(seen, transport);
       if (conflict) throw conflict;
-      if (hasHappened) await report({ id, path: 'proofs', body: { ...proof, handover } }).unwrap();
-      else await record(transport, { occurred_at, proof });
+      if (hasHappened) await post({ id, path: 'proofs', body: { ...proof, handover } }).unwrap();
+      else await saveHandover(transport, { occurred_at, proof });
       await (draft.exists ? draft.queueProof() : undefined);
       toast.success(hasHappened ? 'Proof saved' : `${number} ${done}`);
       goBack(detail);
     },
-    (error) => refuse(failureOf(error).message, failureOf(error).fields),
+    (error) => showFailure(failureOf(error).message, failureOf(error).fields),
   );
 
   const [discard] = useAction(async () => {

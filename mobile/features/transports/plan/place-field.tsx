@@ -17,8 +17,8 @@ const WORDS = {
   to: { label: 'To', handover: 'delivery' },
 } as const;
 
-/** Where pills wrap, more would push the form down. Typing finds the others. */
-const MOST_WRAPPED = 6;
+/** On a wide screen more suggestions would push the form down. Typing finds the others. */
+const MAX_SUGGESTIONS = 6;
 
 type Suggestion = RecentPlace & { name: string };
 
@@ -53,7 +53,7 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
   const contactWasTyped = useRef(false);
   const error = errorOf(`${end}_location_id`) ?? errorOf(`${end}_address`);
 
-  const mostOffered = useWide() ? Math.max(MOST_WRAPPED, locations.length) : undefined;
+  const maxSuggestions = useWide() ? Math.max(MAX_SUGGESTIONS, locations.length) : undefined;
   const typed = address.trim().toLowerCase();
   const otherEnd = plan[end === 'from' ? 'to_location_id' : 'from_location_id'];
   const offered = suggestionsFor(locations, recent).filter(
@@ -62,7 +62,7 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
       `${place.name} ${place.address}`.toLowerCase().includes(typed),
   );
 
-  /** One place's contact must not stay behind for the next, unless the user entered it. */
+  /** Choosing a place also replaces the contact, unless the user typed one. */
   function choose(place?: RecentPlace): void {
     const contact = { [nameField]: place?.contact_name ?? null, [phoneField]: place?.contact_phone ?? null };
     change({
@@ -106,7 +106,7 @@ export function PlaceField({ end, locations, recent }: PlaceFieldProps): ReactNo
           />
           {offered.length > 0 && (
             <PillRow>
-              {offered.slice(0, mostOffered).map((place) => (
+              {offered.slice(0, maxSuggestions).map((place) => (
                 <Pill
                   key={place.location_id ?? place.address}
                   icon={place.location_id ? 'business-outline' : 'time-outline'}

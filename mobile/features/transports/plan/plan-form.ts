@@ -28,19 +28,19 @@ export function reversedRoute(plan: PlanValues): Partial<PlanValues> {
   );
 }
 
-/** Checks with one of the domain's schemas, but names every gap at once where that would stop at the first. */
+/** Checks with one of the domain's schemas, and reports all missing fields at once, not only the first. */
 export function planFormSchema<Values extends PlanValues, Output>(
   schema: z.ZodType<Output>,
 ): z.ZodType<Output, Values> {
   return z.custom<Values>().transform((values, context) => {
     const { window_start, window_end } = values;
-    const gaps = {
+    const missing = {
       ...planErrors({ ...values, window_start: window_start ?? '', window_end: window_end ?? '' }),
       ...(!window_start && { window_start: 'Choose a window, or enter when it starts' }),
       ...(window_start && !window_end && { window_end: 'Enter when the window ends' }),
     };
     const parsed = schema.safeParse(values);
-    for (const [field, message] of Object.entries(gaps))
+    for (const [field, message] of Object.entries(missing))
       context.addIssue({ code: 'custom', path: [field], message });
     for (const { path, message } of parsed.error?.issues ?? []) {
       if (values[path[0] as keyof Values] !== null) context.addIssue({ code: 'custom', path, message });

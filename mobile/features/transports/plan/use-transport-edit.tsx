@@ -16,7 +16,7 @@ type EditValues = PlanValues & Pick<Transport, keyof DriverInput>;
 
 const schema = planFormSchema<EditValues, TransportPatch>(transportPatch);
 
-/** Half of the user's window or place with half of someone else's would be what neither of them meant. */
+/** These fields are kept together: the user's start with someone else's end is a window that nobody chose. */
 const PAIRS = [
   ['window_start', 'window_end'],
   ...TRANSPORT_ENDS.map((end) => [`${end}_location_id`, `${end}_address`] as const),
@@ -38,14 +38,14 @@ interface TransportEdit {
   /** Sends what the user changed, and `extra`. */
   save: (values: TransportPatch, extra?: TransportPatch) => Promise<void>;
   /** What someone else changed, once a save has been refused for it. */
-  meanwhile: ReactNode;
+  changesNotice: ReactNode;
 }
 
 /** An edit of the transport as it was when the form opened. */
 export function useTransportEdit(transport: Transport): TransportEdit {
   const base = useRef(transport);
   const form = useSchemaForm(schema, valuesOf(transport));
-  const [theirs, setTheirs] = useState<Change[]>([]);
+  const [otherChanges, setOtherChanges] = useState<Change[]>([]);
   const [edit] = useEditTransportMutation();
   const saveUnlessConflict = useSaveUnlessConflict();
 
@@ -58,7 +58,7 @@ export function useTransportEdit(transport: Transport): TransportEdit {
     const entered = enteredSince(before, form.getValues());
     form.reset(valuesOf(latest));
     form.reset({ ...valuesOf(latest), ...entered }, { keepDefaultValues: true });
-    setTheirs(changes);
+    setOtherChanges(changes);
     return new Error(
       'Not saved: someone else changed this transport. Your input is kept; check it and save again.',
     );
@@ -73,13 +73,13 @@ export function useTransportEdit(transport: Transport): TransportEdit {
     return saveUnlessConflict(base.current, send, findConflict);
   }
 
-  const meanwhile = theirs.length > 0 && (
+  const changesNotice = otherChanges.length > 0 && (
     <View role="status">
       <Notice
         icon="swap-horizontal"
-        message={['Changed meanwhile', ...theirs.map(changeInWords)].join('\n')}
+        message={['Changed meanwhile', ...otherChanges.map(changeInWords)].join('\n')}
       />
     </View>
   );
-  return { form, save, meanwhile };
+  return { form, save, changesNotice };
 }

@@ -11,9 +11,9 @@ export interface ActionSheetProps {
 }
 
 /** Says which transport a sheet is about, since it may have been opened from a list of forty. */
-export function Subject({ transport }: { transport: Transport }): ReactNode {
+export function TransportSummary({ transport }: { transport: Transport }): ReactNode {
   return (
-    <View style={styles.subject}>
+    <View style={styles.summary}>
       <VehicleTitle vehicle={transport.vehicle}>
         <Text style={text.muted}>{transport.number}</Text>
       </VehicleTitle>
@@ -22,4 +22,4 @@ export function Subject({ transport }: { transport: Transport }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ subject: { gap: space.sm } });
+const styles = StyleSheet.create({ summary: { gap: space.sm } });

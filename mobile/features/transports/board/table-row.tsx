@@ -9,23 +9,23 @@ import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { openTransport } from '../open-transport';
 import { Flags, Route, TransportStatusTag } from '../transport-parts';
-import { useCounterpart } from '../use-other-party';
-import { arrival, windowHours } from '../wording';
+import { useOtherParty } from '../use-other-party';
+import { arrivalInWords, windowHours } from '../wording';
 import { Tick, type TickProps } from './tick';
 
-interface DenseRowProps {
+interface TableRowProps {
   transport: Transport;
   tick: TickProps;
   action: ReactNode;
 }
 
-/** A transport as one line of a table, for a desk. */
-export function DenseRow({ transport, tick, action }: DenseRowProps): ReactNode {
+/** A transport as one row of a table, for wide screens. */
+export function TableRow({ transport, tick, action }: TableRowProps): ReactNode {
   const { number, type, status, vehicle, confirmed_at, driver_name, truck } = transport;
   const format = useTimeFormat(transport.timezone);
-  const counterpart = useCounterpart(transport);
-  const crew = joined(driver_name, truck) || (confirmed_at && 'Confirmed');
-  const eta = arrival(transport, format);
+  const otherParty = useOtherParty(transport);
+  const driverAndTruck = joined(driver_name, truck) || (confirmed_at && 'Confirmed');
+  const eta = arrivalInWords(transport, format);
   return (
     <View testID={number} style={[styles.row, tick.checked && styles.selected]}>
       <Tick {...tick} />
@@ -50,11 +50,11 @@ export function DenseRow({ transport, tick, action }: DenseRowProps): ReactNode 
         </View>
         <View style={styles.carrier}>
           <Text style={styles.plain} numberOfLines={1}>
-            {counterpart.value}
+            {otherParty.value}
           </Text>
-          {crew ? (
+          {driverAndTruck ? (
             <Text style={text.caption} numberOfLines={1}>
-              {crew}
+              {driverAndTruck}
             </Text>
           ) : null}
         </View>

@@ -1,11 +1,11 @@
-interface Shared<Value> {
+interface Observable<Value> {
   get: () => Value;
   set: (value: Value) => void;
   subscribe: (listener: () => void) => () => void;
 }
 
 /** A value outside React, for `useSyncExternalStore`. */
-export function shared<Value>(value: Value): Shared<Value> {
+export function observable<Value>(value: Value): Observable<Value> {
   const listeners = new Set<() => void>();
   return {
     get: () => value,

@@ -5,32 +5,32 @@ import { useRef, useState } from 'react';
 import type { DraftPhotos } from '@/features/outbox/use-draft';
 import { failureOf } from '@/store/failure';
 
-interface Shots {
+interface TakePhotos {
   /** How many more fit, counting those that are still being stored. */
-  room: number;
+  freePlaces: number;
   isStoring: boolean;
-  problem: string | null;
-  /** Stores the pictures behind the user's back. Resolves when the source has given them, not when they are stored. */
+  error: string | null;
+  /** Stores the pictures in the background. Resolves when they are taken, before they are stored. */
   take: (source: () => Promise<string[]>) => Promise<void>;
   /** Waits for the pictures under way, and tells whether all of those were stored. */
   finish: () => Promise<boolean>;
 }
 
-/** Keeps the shutter free while earlier pictures are fitted and stored. */
-export function useShots(draft: DraftPhotos, tag: string | undefined): Shots {
+/** Lets the user take the next photo while earlier ones are still being resized and stored. */
+export function useTakePhotos(draft: DraftPhotos, tag: string | undefined): TakePhotos {
   const underWay = useRef(new Set<Promise<boolean>>());
   const [storing, setStoring] = useState(0);
-  const [problem, setProblem] = useState<string | null>(null);
-  const room = LIMITS.photosPerRecord - draft.photos.length - storing;
+  const [error, setError] = useState<string | null>(null);
+  const freePlaces = LIMITS.photosPerRecord - draft.photos.length - storing;
 
   function fail(message: string): false {
-    setProblem(message);
+    setError(message);
     void notificationAsync(NotificationFeedbackType.Error).catch(() => undefined);
     return false;
   }
 
   async function store(uris: string[]): Promise<boolean> {
-    const fitting = uris.slice(0, room);
+    const fitting = uris.slice(0, freePlaces);
     setStoring((count) => count + fitting.length);
     const results = await Promise.all(
       fitting.map((uri) =>
@@ -44,7 +44,7 @@ export function useShots(draft: DraftPhotos, tag: string | undefined): Shots {
   }
 
   async function take(source: () => Promise<string[]>): Promise<void> {
-    setProblem(null);
+    setError(null);
     const pictures = source();
     const stored = pictures.then(store, () => fail('No photo was taken. Try again.'));
     underWay.current.add(stored);
@@ -54,5 +54,5 @@ export function useShots(draft: DraftPhotos, tag: string | undefined): Shots {
 
   const finish = async (): Promise<boolean> => (await Promise.all(underWay.current)).every(Boolean);
 
-  return { room, isStoring: storing > 0, problem, take, finish };
+  return { freePlaces, isStoring: storing > 0, error, take, finish };
 }

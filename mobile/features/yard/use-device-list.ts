@@ -4,8 +4,8 @@ import { yardSnapshot } from '@/store/yard-snapshot';
 
 const PAGE_ITEMS = 100;
 
-/** Items from the yard on the device, a page at a time: a list lays out all that it is given, seen or not. */
-export function useHeldList<Item>(items: Item[]): PagedResult<Item> {
+/** Shows items from the device a page at a time, because a list measures every item that it is given. */
+export function useDeviceList<Item>(items: Item[]): PagedResult<Item> {
   const [shown, setShown] = useState(PAGE_ITEMS);
   return useMemo(
     () => ({

@@ -6,7 +6,7 @@ import { useYardRunner } from '@/features/yard/use-yard-runner';
 import { startPolling } from '@/store/poll';
 
 /** What runs in the background while a user is signed in. It is mounted afresh for each user. */
-export function SessionWork(): ReactNode {
+export function BackgroundTasks(): ReactNode {
   useProfileRefresh();
   usePush();
   useEffect(startPolling, []);

@@ -11,6 +11,7 @@ jest.unmock('react-native-actions-sheet');
 const openModals = () => screen.UNSAFE_queryAllByType(Modal).length;
 
 async function startInvite() {
+  standIn.emptyLists('/users');
   await openApp('/users');
   await press('Invite a user');
   fireEvent.changeText(await screen.findByLabelText('E-mail'), 'planner@example.test');
@@ -47,7 +48,10 @@ describe('in an inspection', () => {
   const vehicle = vehicleOf();
   const choose = async (name) => fireEventAsync.press((await screen.findAllByRole('radio', { name }))[0]);
 
-  beforeEach(() => standIn.on(`GET /vehicles/${vehicle.id}`, vehicle));
+  beforeEach(() => {
+    standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
+    standIn.emptyLists('/inspections');
+  });
 
   test("a damage's camera takes the place of its sheet", async () => {
     await openApp(`/inspect?vehicle=${vehicle.id}`, 'employee');

@@ -75,6 +75,7 @@ test("a captive portal's page counts as no answer, and the next real one ends th
   expect(isOnline()).toBe(false);
 
   standIn.headers = {};
+  standIn.on('GET /health', {});
   await http.get('/health');
   expect(isOnline()).toBe(true);
 });
@@ -82,6 +83,12 @@ test("a captive portal's page counts as no answer, and the next real one ends th
 test("the server's clock is remembered", async () => {
   const anHourAhead = Date.now() + 3_600_000;
   standIn.headers = { date: new Date(anHourAhead).toUTCString() };
+  standIn.on('GET /health', {});
   await http.get('/health');
   expect(Math.abs(serverNow().getTime() - anHourAhead)).toBeLessThan(60_000);
+});
+
+test('the stand-in fails a test that makes a call it has no answer for', async () => {
+  await expect(http.get('/mistyped')).rejects.toThrow('no answer for GET /mistyped');
+  expect(() => standIn.failOnUnknownCalls()).toThrow('GET /mistyped');
 });

@@ -58,6 +58,7 @@ test('storage keeps the newest answers that fit', async () => {
 });
 
 test('lists that no screen shows stay readable after a change, up to a bound', async () => {
+  standIn.emptyLists('/things');
   for (let n = 0; n < 110; n++) await load(`query ${n}`);
   store.dispatch(api.util.invalidateTags(['Vehicle']));
   expect(cached('query 109')).toBeDefined();

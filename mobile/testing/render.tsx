@@ -4,8 +4,8 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import path from 'node:path';
 import { signedIn } from '@/store/auth';
 import { endSession, persistor, setOnline, store } from '@/store/store';
-import { northYard, profileOf, signInOf } from './records';
-import { page, standIn } from './stand-in';
+import { profileOf, signInOf } from './records';
+import { standIn } from './stand-in';
 
 /** Leaves the store as it is just after this user (a role, a profile, or null for nobody) has signed in. */
 export async function signInAs(user) {
@@ -15,7 +15,6 @@ export async function signInAs(user) {
   if (!user) return;
   const profile = typeof user === 'string' ? profileOf(user) : user;
   standIn.on('GET /me', profile);
-  if (!standIn.answers.has('GET /locations')) standIn.on('GET /locations', page([northYard]));
   store.dispatch(signedIn(signInOf(profile)));
 }
 

@@ -96,6 +96,7 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => standIn.reset());
 // Ahead of the library's own clean-up, which waits a turn first and so lets timers update the screen outside `act`.
 afterEach(cleanupAsync);
+afterEach(() => standIn.failOnUnknownCalls());
 
 // The cache's and the toasts' timers would otherwise fire after the test file has been taken down.
 const timers = new Set();

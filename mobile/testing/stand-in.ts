@@ -1,5 +1,6 @@
 import { API_ERROR_STATUS } from '@yardline/domain/api-error';
 import { AxiosError, CanceledError } from 'axios';
+import { northYard } from './records';
 
 class Refusal {
   constructor(public body) {}
@@ -12,10 +13,12 @@ export const page = (items, more = {}) => ({ items, next_cursor: null, ...more }
 /**
  * Answers the app's calls in place of the server. It shows what screens do with success, refusal and silence;
  * that the calls themselves are right is shown by the browser tests, on the real server.
+ * A call that the test has given no answer for fails the test.
  */
 export const standIn = {
   answers: new Map(),
   calls: [],
+  unknownRoutes: new Set(),
   reachable: true,
   headers: {},
 
@@ -23,12 +26,25 @@ export const standIn = {
     Object.assign(standIn, { answers: new Map(), calls: [], reachable: true, headers: {} });
     standIn.on('GET /home', { open_orders: 0, pending_quotes: 0, transports_today: 0 });
     standIn.on('GET /notifications', page([], { unread_count: 0 }));
+    standIn.on('GET /locations', page([northYard]));
     standIn.on('GET /yard', { vehicles: [], arrivals: [], truncated: false });
   },
 
   /** `route` is like "GET /vehicles"; `answer` is a body, or a function of `{body, params, token}`. */
   on(route, answer) {
     standIn.answers.set(route, answer);
+  },
+
+  /** Answers each of these paths with a list that has no items. */
+  emptyLists(...paths) {
+    paths.forEach((path) => standIn.on(`GET ${path}`, page([])));
+  },
+
+  /** Runs after each test. The app catches a failed call and shows it, so the call alone would fail no test. */
+  failOnUnknownCalls() {
+    const routes = [...standIn.unknownRoutes];
+    standIn.unknownRoutes.clear();
+    if (routes.length > 0) throw new Error(`The stand-in has no answer for: ${routes.join(', ')}`);
   },
 
   callsTo: (route) => standIn.calls.filter((call) => call.route === route),
@@ -42,10 +58,11 @@ export const standIn = {
       token: config.headers.Authorization?.replace('Bearer ', ''),
     };
     standIn.calls.push(call);
-    // Any list that a test says nothing about is empty.
-    const answer =
-      standIn.answers.get(call.route) ??
-      (config.method === 'get' ? page([]) : refusal('not_found', `No answer for ${call.route}`));
+    if (!standIn.answers.has(call.route)) {
+      standIn.unknownRoutes.add(call.route);
+      throw new Error(`The stand-in has no answer for ${call.route}`);
+    }
+    const answer = standIn.answers.get(call.route);
     const aborted = new Promise((_, reject) =>
       config.signal?.addEventListener('abort', () => reject(new CanceledError())),
     );
@@ -64,3 +81,10 @@ export const standIn = {
     });
   },
 };
+
+/** Answers all that a vehicle's page asks for. The vehicle has no history yet. */
+export function answerVehiclePage(vehicle) {
+  standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
+  standIn.emptyLists(`/vehicles/${vehicle.id}/photos`, '/organisations', '/subscriptions');
+  standIn.emptyLists('/inspections', '/transports', '/work-orders', '/activity');
+}

@@ -10,6 +10,7 @@ jest.mock('@/features/outbox/hooks', () => ({
 
 test('signing out warns of unsent items, then gives up the refresh token', async () => {
   useUnsentCount.mockReturnValue(2);
+  standIn.on('POST /auth/logout', {});
   await openApp('/settings', 'employee');
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
   expect(await screen.findByText(/2 items on this device have not reached the server/)).toBeOnTheScreen();

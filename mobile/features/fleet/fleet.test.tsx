@@ -1,17 +1,17 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { choose, press } from '@/testing/controls';
 import { api } from '@/store/api';
 import { store } from '@/store/store';
+import { choose, press } from '@/testing/controls';
 import { northYard, vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
-import { page, refusal, standIn } from '@/testing/stand-in';
+import { answerVehiclePage, page, refusal, standIn } from '@/testing/stand-in';
 
 const vehicle = vehicleOf({ purchase_price: '18500.00', sale_price: null });
 const path = `/vehicles/${vehicle.id}`;
 const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const refresh = () => act(async () => store.dispatch(api.util.invalidateTags(['Vehicle'])));
 
-beforeEach(() => standIn.on(`GET ${path}`, vehicle));
+beforeEach(() => answerVehiclePage(vehicle));
 
 test("the server's refusal shows beside its field, and a second try keeps the id", async () => {
   standIn.on(
@@ -80,6 +80,8 @@ test('a cached vehicle goes once its reader has lost access', async () => {
 });
 
 test('the filter sheet narrows the list through the picker', async () => {
+  standIn.emptyLists('/vehicles');
+  standIn.on('GET /vehicles/makes', { makes: [] });
   await openApp('/fleet');
   await press('Filter');
   await choose('Status', 'returned');

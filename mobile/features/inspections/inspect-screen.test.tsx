@@ -25,6 +25,7 @@ const vehicle = vehicleOf({ last_inspection });
 test('asks for every answer, carries known damage over and sends the inspection', async () => {
   standIn.on('GET /yard', { vehicles: [vehicle], arrivals: [], truncated: false });
   standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
+  standIn.emptyLists('/inspections');
   standIn.on('POST /inspections', ({ body }) => ({ id: body.id, missing_photo_ids: [] }));
   await openApp(`/inspect?vehicle=${vehicle.id}&kind=return`, 'employee');
   await screen.findByText('Known');
@@ -60,6 +61,7 @@ test('the search ignores accents and hyphens, and says when the yard is cut shor
     last_inspection: null,
   });
   standIn.on('GET /yard', { vehicles: [vehicle, skoda], arrivals: [], truncated: true });
+  standIn.emptyLists('/vehicles');
   await openApp('/inspect?kind=receive', 'employee');
   await screen.findByText(/This device holds 2 vehicles/);
   fireEvent.changeText(screen.getByLabelText('Plate, VIN, make or model'), 'skoda r-771');

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { INSPECTION_KINDS, type InspectionKind } from '@yardline/domain/inspection';
 import { yardVehicleSchema, type YardVehicle } from '@yardline/domain/yard';
+import { vehicleAfter } from '@yardline/domain/yard-after-inspection';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pending, readableData } from '@/components/loaded';
@@ -11,7 +12,6 @@ import { useVehicleQuery } from '@/features/vehicles/api';
 import { useQueuedInspections, useYard } from '@/features/yard/use-yard';
 import { itemsOf } from '@/store/api';
 import { useAppSelector, useMay } from '@/store/hooks';
-import { vehicleAfter } from '@yardline/domain/yard-after-inspection';
 import { useInspectionsInfiniteQuery } from './api';
 import { inspectionSlot, type Answers } from './form/answers';
 import { InspectionForm } from './form/inspection-form';

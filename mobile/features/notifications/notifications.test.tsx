@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import * as Notifications from '@/platform/local-notifications';
 import { vehicleOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
-import { page, standIn } from '@/testing/stand-in';
+import { answerVehiclePage, page, standIn } from '@/testing/stand-in';
 
 const vehicle = vehicleOf();
 const news = {
@@ -18,7 +18,8 @@ const news = {
 async function pushNews(permission) {
   Notifications.getPermissionsAsync.mockResolvedValue({ status: permission });
   jest.clearAllMocks();
-  standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
+  answerVehiclePage(vehicle);
+  standIn.on('POST /notifications/read', {});
   await openApp('/');
   await screen.findByText(/Nothing yet/);
   standIn.on('GET /notifications', page([news], { unread_count: 1 }));

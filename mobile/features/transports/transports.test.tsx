@@ -10,6 +10,7 @@ const LOADED = { status: 'in_transit', loaded_at: '2026-03-01T09:00:00.000Z' };
 const bodiesOf = (route) => standIn.callsTo(route).map(({ body }) => body);
 
 async function openBoard(transports, role = 'planner') {
+  standIn.emptyLists('/organisations');
   standIn.on('GET /transports', page(transports));
   standIn.on('GET /transports/counts', { pills: {}, days: [] });
   await openApp('/planning', role);
@@ -23,6 +24,7 @@ async function select(...transports) {
 
 /** The server holds `latest`, and takes a step only from who names its version. */
 function holding(latest) {
+  standIn.emptyLists('/activity');
   standIn.on(`GET /transports/${latest.id}`, { ...latest, proofs: [] });
   standIn.on(`PATCH /transports/${latest.id}`, ({ body }) =>
     body.version === latest.version ? latest : STALE,
@@ -209,6 +211,7 @@ test("a busy carrier's Home shows each job to confirm, once, though it is due af
     if (params.to_confirm) return page([soon, farOff]);
     return params.open ? page([confirmed, soon], { next_cursor: 'more' }) : page([]);
   });
+  standIn.emptyLists('/quotes', '/work-orders', '/invoices');
   await openApp('/', 'external');
   await screen.findByRole('button', { name: 'Decline TR-10040' });
   const numbers = screen.getAllByTestId(/^TR-\d+$/).map(({ props }) => props.testID);

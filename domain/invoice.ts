@@ -53,6 +53,11 @@ export const invoiceSchema = orderPaperSchema.extend({
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 
+/** An invoice is between the owner and one partner, who is either its issuer or its recipient. */
+export function invoicePartner({ org_id, issuer_org_id, recipient_org_id }: Invoice): string {
+  return issuer_org_id === org_id ? recipient_org_id : issuer_org_id;
+}
+
 export const invoiceFields = z.object({
   number: requiredText(40, 'Enter a number'),
   recipient_org_id: idField,

@@ -34,6 +34,11 @@ export const ORDER_STEPS = {
   cancel: { from: ['open', 'assigned', 'in_progress'], to: 'cancelled' },
 } as const satisfies Record<string, { from: readonly OrderStatus[]; to: OrderStatus }>;
 export type OrderStep = keyof typeof ORDER_STEPS;
+export const ORDER_STEP_DONE_LABELS: Record<OrderStep, string> = {
+  start: 'Work started',
+  finish: 'Work finished',
+  cancel: 'Order cancelled',
+};
 const STEP_NAMES = Object.keys(ORDER_STEPS) as OrderStep[];
 
 export function stepBetween(from: OrderStatus, to: OrderStatus): OrderStep | undefined {

@@ -30,7 +30,7 @@ const WHO: Record<TransportAction, readonly Role[]> = {
 };
 
 /** Every move of status that there is. */
-export const TRANSPORT_STEPS = {
+const TRANSPORT_STEPS = {
   schedule: { from: ['requested'], to: 'scheduled' },
   load: { from: ['scheduled'], to: 'in_transit' },
   deliver: { from: ['in_transit'], to: 'delivered' },
@@ -38,7 +38,6 @@ export const TRANSPORT_STEPS = {
 } as const satisfies Partial<
   Record<TransportAction, { from: readonly TransportStatus[]; to: TransportStatus }>
 >;
-export type TransportStep = keyof typeof TRANSPORT_STEPS;
 
 export const TRANSPORT_ACTION_LABELS: Record<TransportAction, string> = {
   schedule: 'Schedule',
@@ -56,20 +55,17 @@ export const TRANSPORT_ACTION_LABELS: Record<TransportAction, string> = {
   delete: 'Delete',
 };
 
-/** The step that leads to a status. None leads back to `requested`. */
-export function stepTo(status: TransportStatus): TransportStep | undefined {
-  return (Object.keys(TRANSPORT_STEPS) as TransportStep[]).find(
-    (step) => TRANSPORT_STEPS[step].to === status,
-  );
-}
-
 /** The handover that brought a transport to this status, and that `add_proof` is for. */
 export function handoverAt(status: TransportStatus): Handover | undefined {
   if (status === 'in_transit') return 'loading';
   return status === 'delivered' ? 'delivery' : undefined;
 }
 
-export interface Standing extends Pick<Transport, 'status' | 'carrier_org_id' | 'confirmed_at' | 'flags'> {
+/** The parts of a transport that decide what can be done with it. */
+export interface Standing extends Pick<
+  Transport,
+  'status' | 'carrier_org_id' | 'awaits_confirmation' | 'flags'
+> {
   /** The handovers that have a proof, whoever may read it. */
   proven: readonly Handover[];
 }
@@ -80,7 +76,6 @@ export function roleAllows(role: Role, action: TransportAction): boolean {
 
 export function stateAllows(standing: Standing, action: TransportAction): boolean {
   const { status, flags } = standing;
-  const waitsForCarrier = standing.carrier_org_id !== null && isOpen(status) && status !== 'in_transit';
   switch (action) {
     case 'schedule':
     case 'load':
@@ -88,9 +83,9 @@ export function stateAllows(standing: Standing, action: TransportAction): boolea
     case 'cancel':
       return (TRANSPORT_STEPS[action].from as readonly TransportStatus[]).includes(status);
     case 'confirm':
-      return waitsForCarrier && standing.confirmed_at === null && !flags.includes('no_carrier');
+      return standing.awaits_confirmation;
     case 'decline':
-      return waitsForCarrier;
+      return standing.carrier_org_id !== null && isOpen(status) && status !== 'in_transit';
     case 'edit':
     case 'set_driver':
     case 'report_problem':

@@ -108,6 +108,8 @@ export const transportSchema = z.object({
   carrier_org_id: z.string().nullable(),
   carrier_name: z.string().nullable(),
   confirmed_at: instantSchema.nullable(),
+  /** Its carrier has yet to confirm, and still can. */
+  awaits_confirmation: z.boolean(),
   /** Set from a carrier's refusal until someone else is given the job. */
   declined_at: instantSchema.nullable(),
   decline_reason: z.string().nullable(),

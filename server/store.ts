@@ -5,6 +5,7 @@ import { loadSigningKey, newSigningKey } from './auth/signing-key';
 import type { Config } from './config';
 import { openDatabase, type DatabasePlace } from './db/database';
 import { diskMedia, memoryMedia } from './media/store';
+import { publishEvents } from './models/activity/publish';
 
 function logDatabaseFault(error: unknown): void {
   const msg = error instanceof Error ? error.message : String(error);
@@ -31,11 +32,11 @@ export async function openStore(config: Config): Promise<Store> {
   await mkdir(config.dataDirectory, { recursive: true, mode: 0o700 });
   const signingKey = await loadSigningKey(config.dataDirectory);
   const place = placeOf(config);
-  const database = await openDatabase(place.database, logDatabaseFault);
+  const database = await openDatabase(place.database, publishEvents, logDatabaseFault);
   return { database, media: diskMedia(place.mediaDirectory), signingKey };
 }
 
 export async function openThrowawayStore(place: DatabasePlace = {}): Promise<Store> {
-  const database = await openDatabase(place, logDatabaseFault);
+  const database = await openDatabase(place, publishEvents, logDatabaseFault);
   return { database, media: memoryMedia(), signingKey: newSigningKey() };
 }

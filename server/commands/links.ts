@@ -3,7 +3,7 @@ import { currencyField, organisationName } from '@yardline/domain/organisation';
 import { zoneField } from '@yardline/domain/time';
 import * as z from 'zod';
 import { inviteUrl, publicUrlOf, type Config } from '../config';
-import type { Db } from '../db/transaction';
+import type { Db } from '../db/connection';
 import { inviteOwner, issueResetInvite } from '../models/accounts/invite';
 import { openStore } from '../store';
 

@@ -1,106 +1,82 @@
-import { Socket } from 'node:net';
-import { setImmediate } from 'node:timers/promises';
-import { promisify } from 'node:util';
-import {
-  Kysely,
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-  type CompiledQuery,
-  type DatabaseConnection,
-  type Driver,
-  type QueryResult,
-} from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import { isDatabaseError } from './database-error';
 import type { DatabaseRole } from './roles';
 import type { DB } from './tables';
 
-/** Each connection keeps a plan for every named statement, so their number is bounded. */
+export type Db = Kysely<DB>;
+
+const SET_ROLE = "select set_config('role', $1, true), set_config('yardline.effects_org', $2, true)";
+
+/** Each connection keeps a plan for every named statement, so their number is limited. */
 const MOST_NAMED_STATEMENTS = 1000;
 const statementNumbers = new Map<string, number>();
 
+/** A plan includes its role's policies, so each role has its own name for a statement. */
 function statementName(role: DatabaseRole, text: string): string | undefined {
   if (!statementNumbers.has(text) && statementNumbers.size < MOST_NAMED_STATEMENTS) {
     statementNumbers.set(text, statementNumbers.size);
   }
   const number = statementNumbers.get(text);
-  // A plan has its role's policies built in, and would be made anew at each change of role.
   return number === undefined ? undefined : `${role}_${number}`;
 }
 
-/** A statement that was sent behind a failing one fails too, and must not be the error that gets reported. */
-async function afterItsCause(error: Error): Promise<never> {
-  if (isDatabaseError(error) && error.code === '25P02') await setImmediate();
-  // The driver's stack leads to the socket, and this one to the model that asked.
-  Error.captureStackTrace(error);
-  throw error;
-}
-
-/**
- * Holds a client's statements until the soonest `until` of any call, by default the end of this turn of the event
- * loop. A write to a socket costs more than a small query does.
- */
-export function gatherWrites(client: pg.ClientBase, until: Promise<unknown> = setImmediate()): void {
-  const { stream } = (client as pg.Client).connection;
-  if (!(stream instanceof Socket)) return;
-  if (!stream.writableCorked) stream.cork();
-  void until.then(() => stream.uncork());
-}
-
-/** By callback: V8 puts the closure behind pg's own promise in its old space, and so every row would follow it there. */
-const send = promisify<pg.ClientBase, pg.QueryConfig, pg.QueryResult>((client, statement, done) => {
-  client.query(statement, done);
-});
-
-const nothing = (): Promise<void> => Promise.resolve();
-const alreadyOpen = (): Promise<void> => Promise.reject(new Error('The transaction is already open'));
-
-/** Kysely on a client whose transaction is open, sending prepared statements. */
-export class TransactionConnection implements DatabaseConnection {
-  readonly db: Kysely<DB>;
+/** A client with an open transaction. Each query runs in the role of the `Db` that sends it. */
+export class Connection {
   role: DatabaseRole = 'yardline_rest';
-  private client: pg.ClientBase | undefined;
+  private effectsOrg = '';
 
-  constructor(client: pg.ClientBase) {
-    this.client = client;
-    const driver: Driver = {
-      init: nothing,
-      acquireConnection: () => Promise.resolve(this),
-      releaseConnection: nothing,
-      destroy: nothing,
-      beginTransaction: alreadyOpen,
-      commitTransaction: alreadyOpen,
-      rollbackTransaction: alreadyOpen,
-    };
-    this.db = new Kysely<DB>({
-      dialect: {
-        createDriver: () => driver,
-        createAdapter: () => new PostgresAdapter(),
-        createQueryCompiler: () => new PostgresQueryCompiler(),
-        createIntrospector: (db) => new PostgresIntrospector(db),
-      },
-    });
-  }
+  constructor(private client: pg.ClientBase | undefined) {}
 
-  async query<Row>(text: string, values: readonly unknown[]): Promise<QueryResult<Row>> {
+  async query(role: DatabaseRole, text: string, values: unknown[], effectsOrg = ''): Promise<pg.QueryResult> {
     if (!this.client) throw new Error('The transaction has ended');
-    gatherWrites(this.client);
-    const statement = { name: statementName(this.role, text), text, values: [...values] };
-    const result = await send(this.client, statement).catch(afterItsCause);
-    return { rows: result.rows as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
+    const isOtherRole = role !== this.role || effectsOrg !== this.effectsOrg;
+    [this.role, this.effectsOrg] = [role, effectsOrg];
+    // Sent together, so that no query of another role can come between them.
+    const [, result] = await Promise.all([
+      isOtherRole && this.client.query(SET_ROLE, [role, effectsOrg]),
+      this.client.query({ name: statementName(role, text), text, values }),
+    ]);
+    return result;
   }
 
-  executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    return this.query(sql, parameters);
+  dbAs(role: DatabaseRole, effectsOrg?: string): Db {
+    const client = {
+      query: (text: string, values: unknown[]) => this.query(role, text, values, effectsOrg),
+      release: () => undefined,
+    } as unknown as PostgresPoolClient;
+    const pool = { connect: async () => client, end: async () => undefined };
+    return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
   }
 
-  streamQuery(): never {
-    throw new Error('Read a page a transaction instead of streaming');
-  }
-
-  /** The client goes to someone else next, so a query that comes late must not reach it. */
+  /** The client goes to another request next, so a query that comes late must not reach it. */
   end(): void {
     this.client = undefined;
+  }
+}
+
+export type Mode = 'read' | 'write';
+
+export async function inTransaction<Result>(
+  pool: pg.Pool,
+  mode: Mode,
+  work: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  const connection = new Connection(client);
+  try {
+    const [, result] = await Promise.all([
+      client.query(mode === 'read' ? 'begin read only' : 'begin'),
+      work(connection),
+    ]).finally(() => connection.end());
+    if ((await client.query('commit')).command !== 'COMMIT')
+      throw new Error('The transaction was rolled back');
+    client.release();
+    return result;
+  } catch (error) {
+    await client.query('rollback').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
   }
 }

@@ -1,14 +1,9 @@
 import pg from 'pg';
+import { enterSession, THE_SERVER } from './actor';
+import { inTransaction, type Db, type Mode } from './connection';
 import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
-import {
-  transactAsAccounts,
-  transactAsServer,
-  transactAsUser,
-  type Db,
-  type Mode,
-  type Tx,
-} from './transaction';
+import { actAs, type EffectsTx, type Publisher, type Tx } from './transaction';
 import { startUpkeep } from './upkeep';
 
 /** PostgreSQL at `url`, else the embedded engine in `directory`, else the same in memory. */
@@ -22,7 +17,7 @@ export interface Database {
   asUser<Result>(sessionId: string, mode: Mode, work: (tx: Tx) => Promise<Result>): Promise<Result>;
   asAccounts<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** With the effects role of one owner, for a change that no user makes. */
-  asServer<Result>(ownerId: string, work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  asServer<Result>(ownerId: string, work: (effects: EffectsTx) => Promise<Result>): Promise<Result>;
   /** Past every policy. For upkeep and backup, never for a request. */
   asDatabaseAdmin<Result>(work: (client: pg.ClientBase) => Promise<Result>): Promise<Result>;
   ping(): Promise<void>;
@@ -57,7 +52,7 @@ function explainRefusal({ connectionString }: pg.PoolConfig): (error: NodeJS.Err
   };
 }
 
-/** A connection of its own, with the owner's rights. */
+/** A connection of its own, with the database admin's rights. */
 export async function withClient<Result>(
   config: pg.PoolConfig,
   work: (client: pg.ClientBase) => Promise<Result>,
@@ -79,7 +74,7 @@ async function reach(place: DatabasePlace): Promise<{ embedded?: Embedded; confi
   return { embedded, config: embedded.poolConfig };
 }
 
-/** The owner's connection to a database as it is, unmigrated. */
+/** The database admin's connection to a database as it is, unmigrated. */
 export async function withDatabaseAsItIs<Result>(
   place: DatabasePlace,
   work: (client: pg.ClientBase) => Promise<Result>,
@@ -91,6 +86,7 @@ export async function withDatabaseAsItIs<Result>(
 /** Opens and migrates the database. `onError` hears of faults that belong to no request. */
 export async function openDatabase(
   place: DatabasePlace,
+  publish: Publisher,
   onError: (error: unknown) => void,
 ): Promise<Database> {
   const { embedded, config } = await reach(place);
@@ -115,9 +111,16 @@ export async function openDatabase(
   const upkeep = embedded && startUpkeep(pool, onError);
 
   return {
-    asUser: (sessionId, mode, work) => transactAsUser(pool, sessionId, mode, work),
-    asAccounts: (work) => transactAsAccounts(pool, work),
-    asServer: (ownerId, work) => transactAsServer(pool, ownerId, work),
+    asUser: (sessionId, mode, work) =>
+      inTransaction(pool, mode, async (connection) =>
+        actAs(connection, await enterSession(connection, sessionId), publish, work),
+      ),
+    asAccounts: (work) =>
+      inTransaction(pool, 'write', (connection) => work(connection.dbAs('yardline_accounts'))),
+    asServer: (ownerId, work) =>
+      inTransaction(pool, 'write', (connection) =>
+        actAs(connection, THE_SERVER, publish, (tx) => work(tx.asEffects(ownerId))),
+      ),
     async asDatabaseAdmin(work) {
       const client = await pool.connect();
       try {

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Actor, Tx } from './transaction';
+import type { Actor } from './actor';
+import type { Tx } from './transaction';
 
 /** The columns that tie a record to a yard, a person or a carrier. Each has an index of its own. */
 const TIES = {

@@ -25,20 +25,15 @@ import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { countBoard, listTransports, recentPlaces } from '../models/transports/board';
 import { bookTransport, bookTransports } from '../models/transports/booking';
-import {
-  addComment,
-  confirmTransport,
-  declineTransport,
-  deleteTransport,
-  reportProblem,
-  resolveProblems,
-} from '../models/transports/dispatch';
-import { editOneOfMany, editTransport } from '../models/transports/edit';
+import { confirmTransport, declineTransport } from '../models/transports/carrier';
+import { deleteTransport } from '../models/transports/delete';
+import { addComment, reportProblem, resolveProblems } from '../models/transports/notes';
 import { addProof, readTransportNote } from '../models/handovers/proof';
-import { getTransportJson } from '../models/transports/read';
+import { readTransport } from '../models/transports/read';
 import { ApiError } from '../api-error';
 import { sendPdf } from '../reports/send';
 import { transportNote } from '../reports/transport-note';
+import { patchOneOfMany, patchTransport } from './transport-patch';
 
 const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
@@ -48,7 +43,7 @@ export const transportRoutes: Routes = async (app, { media }) => {
     record: transportSchema,
     detail: transportDetailSchema,
     list: [transportQuery, listTransports],
-    read: getTransportJson,
+    read: readTransport,
   });
   app.get(
     '/transports/counts',
@@ -80,7 +75,7 @@ export const transportRoutes: Routes = async (app, { media }) => {
       const results: BulkOutcome['results'] = [];
       for (const { id, version } of transports) {
         try {
-          results.push(await request.transact((tx) => editOneOfMany(tx, id, { ...change, version })));
+          results.push(await request.transact((tx) => patchOneOfMany(tx, id, { ...change, version })));
         } catch (error) {
           if (!(error instanceof ApiError) || error.body.code === 'unauthenticated') throw error;
           results.push({ id, transport: null, error: error.body, latest: null });
@@ -91,7 +86,7 @@ export const transportRoutes: Routes = async (app, { media }) => {
   );
 
   app.patch('/transports/:id', { schema: { ...ONE, body: transportPatch } }, (request) =>
-    request.transact((tx) => editTransport(tx, request.params.id, request.body)),
+    request.transact((tx) => patchTransport(tx, request.params.id, request.body)),
   );
   app.delete('/transports/:id', { schema: { params: idParams, response: NO_CONTENT } }, (request, reply) =>
     answerNothing(

@@ -88,9 +88,7 @@ export async function invitePartner(
     },
   });
   const invite = { org_id: actor.org_id, email, connection_id: created.record.id, created_by: actor.id };
-  const token = await tx.asAccounts(() =>
-    issueInvite(db, { ...invite, kind: 'connection', role: 'external' }),
-  );
+  const token = await issueInvite(tx.asAccounts(), { ...invite, kind: 'connection', role: 'external' });
   return { ...created, token };
 }
 
@@ -98,11 +96,13 @@ export async function invitePartner(
 export async function acceptConnection(tx: Tx, token: string): Promise<Connection> {
   const { db, actor } = tx;
   const { email } = await readUser(tx, actor.id);
-  const { invite, wanted } = await tx.asAccounts(async () => {
-    const used = await useInvite(db, token);
-    const connection = db.selectFrom('connection').selectAll().where('id', '=', used.connection_id);
-    return { invite: used, wanted: await connection.executeTakeFirst() };
-  });
+  const accounts = tx.asAccounts();
+  const invite = await useInvite(accounts, token);
+  const wanted = await accounts
+    .selectFrom('connection')
+    .selectAll()
+    .where('id', '=', invite.connection_id)
+    .executeTakeFirst();
   if (!wanted || invite.email !== email) throw invalid('token', 'This link is for another e-mail address');
   // What a partner may see follows from its type, so a customer cannot pass for a supplier.
   if ((wanted.type === 'customer') !== (actor.org_type === 'customer')) {
@@ -111,7 +111,7 @@ export async function acceptConnection(tx: Tx, token: string): Promise<Connectio
   if (await connections(tx).where('org_a', '=', wanted.org_a).executeTakeFirst()) {
     throw new ApiError('conflict', 'You are already connected to this organisation');
   }
-  const id = await tx.asAccounts(() => activateConnection(db, invite, actor.org_id));
+  const id = await activateConnection(accounts, invite, actor.org_id);
   // The transaction began before the connection did, so it is told of the new owner.
   await sql`select set_config('yardline.owners', (my_owners() || ${wanted.org_a}::uuid)::text, true)`.execute(
     db,

@@ -3,7 +3,8 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { digestOf, newSecret } from '../../auth/secrets';
 import type { AppUser, Invite } from '../../db/tables';
-import type { Db, Tx } from '../../db/transaction';
+import type { Db } from '../../db/connection';
+import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandLocations } from './location';
 import { createOwner, readOrganisation, type NewOwner } from './organisation';
@@ -70,26 +71,25 @@ export async function inviteColleague(
   tx: Tx,
   { email, role, location_ids = [] }: InviteInput,
 ): Promise<string> {
-  const { db, actor } = tx;
+  const { actor } = tx;
   demandUserManager(tx, role);
   await demandLocations(tx, location_ids, 'location_ids');
-  return tx.asAccounts(async () => {
-    if (await findUser(db, email)) throw invalid('email', HAS_ACCOUNT);
-    return issueInvite(db, {
-      kind: 'user',
-      org_id: actor.org_id,
-      email,
-      role,
-      location_ids,
-      created_by: actor.id,
-    });
+  const accounts = tx.asAccounts();
+  if (await findUser(accounts, email)) throw invalid('email', HAS_ACCOUNT);
+  return issueInvite(accounts, {
+    kind: 'user',
+    org_id: actor.org_id,
+    email,
+    role,
+    location_ids,
+    created_by: actor.id,
   });
 }
 
 export async function resetColleague(tx: Tx, userId: string): Promise<string> {
   const { email, role } = await readUser(tx, userId);
   demandUserManager(tx, role);
-  return tx.asAccounts(() => issueResetInvite(tx.db, email, tx.actor.id));
+  return issueResetInvite(tx.asAccounts(), email, tx.actor.id);
 }
 
 async function findInvite(db: Db, token: string): Promise<Selectable<Invite>> {

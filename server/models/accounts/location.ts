@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@yardline/domain/fields';
 import type { Location, LocationInput, LocationPatch } from '@yardline/domain/organisation';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Db } from '../../db/connection';
 import { createOnce, type Created } from '../../db/create-once';
 import { isAnyOf, mentions } from '../../db/expressions';
 import { gatheredIfFew } from '../../db/few-records';
@@ -49,11 +50,6 @@ export async function defaultLocationId(tx: Tx): Promise<string> {
     .limit(1)
     .executeTakeFirstOrThrow();
   return id;
-}
-
-/** Also of a deleted location, which old events may still name. */
-export async function locationName({ db }: Tx, id: string): Promise<string> {
-  return (await db.selectFrom('location').select('name').where('id', '=', id).executeTakeFirstOrThrow()).name;
 }
 
 async function demandFreeName(tx: Tx, name: string, id: string): Promise<void> {
@@ -118,13 +114,13 @@ export async function deleteLocation(tx: Tx, id: string): Promise<void> {
     .set({ deleted_at: sql`now()` })
     .where('id', '=', id)
     .execute();
-  const unassign = (table: 'app_user' | 'invite'): Promise<unknown> =>
-    db
+  const unassign = (rights: Db, table: 'app_user' | 'invite'): Promise<unknown> =>
+    rights
       .updateTable(table)
       .set({ location_ids: sql`array_remove(location_ids, ${id})` })
       .where(sql<boolean>`${id} = any(location_ids)`)
       .execute();
   // Invites first, so that one being accepted now has become a user by the second statement.
-  await tx.asAccounts(() => unassign('invite'));
-  await unassign('app_user');
+  await unassign(tx.asAccounts(), 'invite');
+  await unassign(db, 'app_user');
 }

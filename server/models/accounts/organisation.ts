@@ -4,7 +4,8 @@ import { v7 as newId } from 'uuid';
 import type * as z from 'zod';
 import { mentions } from '../../db/expressions';
 import { paginate } from '../../db/paging';
-import type { Db, Tx } from '../../db/transaction';
+import type { Db } from '../../db/connection';
+import type { Tx } from '../../db/transaction';
 import { found, ApiError } from '../../api-error';
 import { demand } from './permission';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { digestOf } from '../../auth/secrets';
-import type { Db } from '../../db/transaction';
+import type { Db } from '../../db/connection';
 import { signedOut } from '../../api-error';
 
 const IDLE_LIMIT = sql<string>`now() + interval '90 days'`;

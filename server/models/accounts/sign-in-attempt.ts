@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { digestOf } from '../../auth/secrets';
-import type { Db } from '../../db/transaction';
+import type { Db } from '../../db/connection';
 import { ApiError } from '../../api-error';
 
 const WINDOW_MINUTES = 15;

@@ -92,6 +92,6 @@ export async function editUser(tx: Tx, id: string, patch: UserPatch): Promise<Us
   const changes = user.role === 'external' ? personal : patch;
   if (Object.keys(changes).length)
     await tx.db.updateTable('app_user').set(changes).where('id', '=', id).execute();
-  if (patch.active === false) await tx.asAccounts(() => endSessionsOf(tx.db, id));
+  if (patch.active === false) await endSessionsOf(tx.asAccounts(), id);
   return readUser(tx, id);
 }

@@ -1,61 +1,38 @@
-import type { TargetType } from '@yardline/domain/activity';
-import type { NoticeTopic } from '@yardline/domain/notification';
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx } from '../../db/transaction';
+import { lookUp, targetOf, type Event } from './events';
+import { WHO_HEARS } from './who-hears';
 
-export interface Target {
-  type: TargetType;
-  id: string;
-}
-
-type Ids = readonly (string | null | undefined)[];
-
-export interface Notice {
-  text: string;
-  /** `always` passes preferences by, and also tells people of their own action. */
-  topic: NoticeTopic | 'always';
-  /** What a tap opens. It hides the notice from whoever cannot read it. Null for a notice that stands alone. */
-  target: Target | null;
-  users?: Ids;
-  /** Every user of these partners. */
-  organisations?: Ids;
-  admins?: boolean;
-  /** Subscribers to these vehicles or orders. */
-  subscribersOf?: Ids;
-  employeesAt?: Ids;
-  /** Leaves out employees of other locations, so that a notice they could not read does not use up their one. */
-  readableAt?: Ids;
-}
-
-const present = (ids: Ids = []): string[] => ids.filter((id) => typeof id === 'string');
-
-/** Tells those who have not yet had a notice of this action. Needs the effects role. */
-export async function sendNotice(
-  { db, actor, notified }: Tx,
-  ownerId: string,
-  notice: Notice,
-): Promise<void> {
-  const { text, topic, target } = notice;
-  const { rows } = await sql<{ id: string }>`
-    select id from app_user
-    where active and (
-      id = any(${present(notice.users)})
-      or id = any(array(select user_id from subscription where target_id = any(${present(notice.subscribersOf)})))
-      or (org_id = any(${present(notice.organisations)}) and role = 'external')
-      or (${notice.admins ?? false} and role = 'admin')
-      or (role = 'employee' and location_ids && ${present(notice.employeesAt)})
+/**
+ * Sends the notices of one action. Each person gets one: the first that is meant for them, and a minor one only if
+ * there is no other.
+ */
+export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: Event[]): Promise<void> {
+  const notices = events
+    .flatMap((event) =>
+      lookUp(WHO_HEARS, event, actor).map((notice) => ({ opens: targetOf(event), ...notice })),
     )
-    and (role <> 'employee' or ${!notice.readableAt} or location_ids && ${present(notice.readableAt)})
-    and (${topic === 'always'} or (id <> ${actor.id} and ${topic} <> all(muted_topics)))`.execute(db);
-
-  const userIds = rows.map(({ id }) => id).filter((id) => !notified.has(id));
-  if (!userIds.length) return;
-  for (const id of userIds) notified.add(id);
+    .sort((a, b) => Number(a.isMinor ?? false) - Number(b.isMinor ?? false))
+    .map(({ to, ...notice }, rank) => ({ ...notice, ...to, rank }));
+  if (notices.length === 0) return;
   await sql`
+    with notice as materialized (
+      select *, array(select user_id from subscription where target_id = "subscribersOf") as subscribers
+      from json_to_recordset(${JSON.stringify(notices)}) as given (
+        rank integer, text text, topic text, opens json, "userId" uuid, "partnerId" uuid, admins boolean,
+        "subscribersOf" uuid, "employeesAt" uuid, "readableAt" uuid[]
+      )
+    )
     insert into notification (id, user_id, org_id, target_type, target_id, text)
-    select id, user_id, ${ownerId}, ${target?.type ?? null}, ${target?.id ?? null}, ${text}
-    from unnest(${userIds.map(() => newId())}::uuid[], ${userIds}::uuid[]) as fresh (id, user_id)`.execute(
-    db,
-  );
+    select distinct on (person.id)
+      gen_random_uuid(), person.id, ${ownerId}::uuid, opens ->> 'type', (opens ->> 'id')::uuid, text
+    from notice join app_user as person on person.active and (
+      person.id = "userId" or person.id = any(subscribers)
+      or (role = 'external' and org_id = "partnerId")
+      or (role = 'admin' and admins)
+      or (role = 'employee' and "employeesAt" = any(location_ids))
+    )
+    where (role <> 'employee' or "readableAt" is null or location_ids && "readableAt")
+      and (topic = 'always' or (person.id <> ${actor.id} and topic <> all(muted_topics)))
+    order by person.id, rank`.execute(db);
 }

@@ -1,8 +1,8 @@
 import { vehicleState } from '@yardline/domain/vehicle-state';
 import { sql } from 'kysely';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx, Tx } from '../../db/transaction';
 import { found } from '../../api-error';
-import { vehicleEvents } from '../vehicles/vehicle-state';
+import { readHistories } from '../vehicles/vehicle-history';
 
 /** Whether the caller may read this vehicle's inspections and photos now. */
 export async function isInCare({ db }: Tx, vehicleId: string): Promise<boolean> {
@@ -12,14 +12,18 @@ export async function isInCare({ db }: Tx, vehicleId: string): Promise<boolean> 
   return rows.length > 0;
 }
 
-/** Null for a vehicle of another organisation. Needs the effects role. */
-export async function locationAt(tx: Tx, vehicleId: string, moment: string): Promise<string | null> {
-  const events = await vehicleEvents(tx, vehicleId);
+/** Null for a vehicle of another organisation. */
+export async function locationAt(
+  effects: EffectsTx,
+  vehicleId: string,
+  moment: string,
+): Promise<string | null> {
+  const events = (await readHistories(effects, [vehicleId])).get(vehicleId) ?? [];
   const byThen = events.filter(({ kind, at }) => kind === 'creation' || at <= moment);
   return vehicleState(byThen, false).location_id;
 }
 
-async function wasDueHere({ db, actor }: Tx, vehicleId: string, moment: string): Promise<boolean> {
+async function wasDueHere({ db, actor }: EffectsTx, vehicleId: string, moment: string): Promise<boolean> {
   const { rows } = await sql`
     select from transport
     where vehicle_id = ${vehicleId} and type = 'pickup'
@@ -31,17 +35,20 @@ async function wasDueHere({ db, actor }: Tx, vehicleId: string, moment: string):
 }
 
 /**
- * Work done at a vehicle is taken however late it arrives, if the vehicle was at or due at one of the employee's
- * locations at that moment. Anything else is a 404.
+ * For a vehicle that is no longer in the caller's care. Work on it is still taken, however late it arrives, if it
+ * was at or due at one of the employee's locations at that moment. Anything else is a 404.
  */
-export async function demandCustody(tx: Tx, vehicleId: string, moment: string): Promise<void> {
-  const { role, org_id, location_ids } = tx.actor;
-  const wasInCare = async (): Promise<boolean> =>
-    location_ids.includes((await locationAt(tx, vehicleId, moment)) ?? '') ||
-    wasDueHere(tx, vehicleId, moment);
-  const hasCustody =
-    (await isInCare(tx, vehicleId)) || (role === 'employee' && (await tx.asEffects(org_id, wasInCare)));
-  found(hasCustody || null, 'Vehicle');
+export async function demandEarlierCare(
+  effects: EffectsTx,
+  vehicleId: string,
+  moment: string,
+): Promise<void> {
+  const { role, location_ids } = effects.actor;
+  const wasInCare =
+    role === 'employee' &&
+    (location_ids.includes((await locationAt(effects, vehicleId, moment)) ?? '') ||
+      (await wasDueHere(effects, vehicleId, moment)));
+  found(wasInCare || null, 'Vehicle');
 }
 
 /** A phone's clock can be wrong, but nothing has happened in the future. */

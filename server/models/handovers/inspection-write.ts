@@ -1,19 +1,11 @@
 import { countNewDamage } from '@yardline/domain/comparison';
-import {
-  INSPECTION_DONE_LABELS,
-  INSPECTION_KIND_LABELS,
-  type Inspection,
-  type InspectionInput,
-  type InspectionReceipt,
-} from '@yardline/domain/inspection';
-import { callSign } from '@yardline/domain/vehicle';
+import type { Inspection, InspectionInput, InspectionReceipt } from '@yardline/domain/inspection';
 import { sql } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
 import { isAnyOf, jsonb } from '../../db/expressions';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx, Tx } from '../../db/transaction';
 import { found } from '../../api-error';
-import { applyConsequences } from '../activity/consequences';
-import { demandCustody, noLaterThanNow } from './custody';
+import { demandEarlierCare, isInCare, noLaterThanNow } from './custody';
 import { findInspection, readInspection } from './inspection';
 import {
   claimPhotos,
@@ -21,34 +13,28 @@ import {
   findPickup,
   findPlace,
   type ArrivingInspection,
-  type LinkedPickup,
 } from './inspection-links';
-import type { Notice } from '../activity/notice';
 import { demand } from '../accounts/permission';
 import { completePickup } from '../transports/arrival';
-import { identityOf, lockVehicle } from '../vehicles/vehicle-state';
+import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
+import { lockVehicles } from '../vehicles/vehicle-lock';
+import { settleVehicle } from '../vehicles/vehicle-state';
 import { refreshVehicleSummary } from './vehicle-summary';
 
-function damageNotices(inspection: Inspection, pickup: LinkedPickup | null): Notice[] {
-  const { previous, vehicle, vehicle_id, location_id, location_name } = inspection;
-  if (countNewDamage(inspection, previous) === 0) return [];
-  const text = `${previous ? 'New damage' : 'Damage'} found on ${callSign(vehicle)} at ${location_name}`;
-  const target = { type: 'vehicle', id: vehicle_id } as const;
-  return [
-    { text, topic: 'vehicles', target, admins: true, users: [pickup?.booked_by], readableAt: [location_id] },
-  ];
-}
-
-/** Needs the effects role. */
-async function store(tx: Tx, arriving: ArrivingInspection): Promise<void> {
+async function storeInspection(effects: EffectsTx, arriving: ArrivingInspection): Promise<void> {
   const { id, vehicle_id, kind, odometer_km, fuel_pct, photo_ids, performed_at, signature } = arriving;
-  const ownerId = tx.actor.org_id;
-  const vehicle = await lockVehicle(tx, ownerId, vehicle_id);
-  const inspector = await findInspector(tx, arriving.inspector_id);
-  const pickup = await findPickup(tx, arriving);
-  const place = await findPlace(tx, arriving, pickup);
-  await claimPhotos(tx, arriving);
-  await tx.db
+  const { db, ownerId } = effects;
+  await lockVehicles(effects, ownerId, [vehicle_id]);
+  const vehicle = await db
+    .selectFrom('vehicle')
+    .select(['id', 'org_id', ...IDENTITY_COLUMNS])
+    .where('id', '=', vehicle_id)
+    .executeTakeFirstOrThrow();
+  const inspector = await findInspector(effects, arriving.inspector_id);
+  const pickup = await findPickup(effects, arriving);
+  const place = await findPlace(effects, arriving, pickup);
+  await claimPhotos(effects, arriving);
+  await db
     .insertInto('inspection')
     .values({
       ...{ id, vehicle_id, kind, odometer_km, fuel_pct, photo_ids, performed_at },
@@ -66,30 +52,39 @@ async function store(tx: Tx, arriving: ArrivingInspection): Promise<void> {
       transport_number: pickup?.number,
     })
     .execute();
-  await refreshVehicleSummary(tx, vehicle_id);
-  const notices = damageNotices(await readInspection(tx, id), pickup);
-  const arrival = { vehicleId: vehicle_id, ownerId, at: performed_at, author: inspector };
-  const completed = pickup && (await completePickup(tx, { ...arrival, transportId: pickup.id }));
-  await applyConsequences(tx, {
-    ownerId,
-    target: { type: 'vehicle', id: vehicle_id },
-    action: 'inspected',
-    summary: `${INSPECTION_DONE_LABELS[kind]} at ${place.name}`,
-    occurredAt: performed_at,
-    author: inspector,
-    vehicle: { id: vehicle_id },
-    notices: completed ? [...notices, completed.notice] : notices,
+  await refreshVehicleSummary(effects, vehicle_id);
+
+  const { previous, ...inspection } = await readInspection(effects, id);
+  if (countNewDamage(inspection, previous) > 0) {
+    const bookerId = pickup?.booked_by;
+    effects.emit({
+      type: 'vehicle.damage_found',
+      record: vehicle,
+      place,
+      isFirstInspection: !previous,
+      bookerId,
+    });
+  }
+  if (pickup?.is_open) await completePickup(effects, pickup.id, inspector, performed_at);
+  const { changes } = await settleVehicle(effects, vehicle_id);
+  effects.emit({
+    type: 'vehicle.inspected',
+    record: vehicle,
+    kind,
+    place,
+    inspector,
+    at: performed_at,
+    changes,
   });
 }
 
-function receipt(tx: Tx, id: string, photoIds: string[]): Promise<InspectionReceipt> {
-  return tx.asEffects(tx.actor.org_id, async () => {
-    const stored = await tx.db.selectFrom('photo').select('id').where(isAnyOf('id', photoIds)).execute();
-    return {
-      id,
-      missing_photo_ids: photoIds.filter((photoId) => !stored.some((photo) => photo.id === photoId)),
-    };
-  });
+/** The answer for an inspector who can no longer read the inspection. */
+async function receipt({ db }: EffectsTx, id: string, photoIds: string[]): Promise<InspectionReceipt> {
+  const stored = await db.selectFrom('photo').select('id').where(isAnyOf('id', photoIds)).execute();
+  return {
+    id,
+    missing_photo_ids: photoIds.filter((photoId) => !stored.some((photo) => photo.id === photoId)),
+  };
 }
 
 export function addInspection(
@@ -99,17 +94,19 @@ export function addInspection(
   // With its author filled in, an admin's copy of an inspection is the same content as the author's own.
   const { inspector_id = tx.actor.id, ...rest } = sent;
   const input = { ...rest, inspector_id };
+  const effects = tx.asEffects(tx.actor.org_id);
   return createOnce<Inspection | InspectionReceipt>(tx, {
     kind: 'inspection',
     input,
     async insert(id) {
       const performed_at = noLaterThanNow(input.performed_at);
-      await demandCustody(tx, input.vehicle_id, performed_at);
+      if (!(await isInCare(tx, input.vehicle_id)))
+        await demandEarlierCare(effects, input.vehicle_id, performed_at);
       demand(tx, 'inspect', 'inspect vehicles');
       if (inspector_id !== tx.actor.id) demand(tx, 'administer', "send someone else's inspection");
-      await tx.asEffects(tx.actor.org_id, () => store(tx, { ...input, id, performed_at }));
+      await storeInspection(effects, { ...input, id, performed_at });
     },
-    read: async (id) => (await findInspection(tx, id)) ?? receipt(tx, id, input.photo_ids),
+    read: async (id) => (await findInspection(tx, id)) ?? receipt(effects, id, input.photo_ids),
   });
 }
 
@@ -118,9 +115,9 @@ export async function deleteInspection(tx: Tx, id: string): Promise<void> {
   const { db } = tx;
   const query = db.selectFrom('inspection').select(['org_id', 'vehicle_id', 'kind', 'inspector_name']);
   const inspection = found(await query.where('id', '=', id).executeTakeFirst(), 'Inspection');
-  const { org_id: ownerId, vehicle_id } = inspection;
+  const { org_id: ownerId, vehicle_id, kind, inspector_name: inspector } = inspection;
   demand(tx, 'administer', 'delete inspections');
-  await lockVehicle(tx, ownerId, vehicle_id);
+  await lockVehicles(tx, ownerId, [vehicle_id]);
   const { numUpdatedRows } = await db
     .updateTable('inspection')
     .set({ deleted_at: sql`now()` })
@@ -128,19 +125,20 @@ export async function deleteInspection(tx: Tx, id: string): Promise<void> {
     .where('deleted_at', 'is', null)
     .executeTakeFirstOrThrow();
   if (!numUpdatedRows) return;
-  await tx.asEffects(ownerId, async () => {
-    await db
-      .updateTable('photo')
-      .set({ deleted_at: sql`now()` })
-      .where((eb) => eb.and({ vehicle_id, inspection_id: id }))
-      .execute();
-    await refreshVehicleSummary(tx, vehicle_id);
-    await applyConsequences(tx, {
-      ownerId,
-      target: { type: 'vehicle', id: vehicle_id },
-      action: 'inspection_deleted',
-      summary: `${INSPECTION_KIND_LABELS[inspection.kind]} inspection by ${inspection.inspector_name} deleted`,
-      vehicle: { id: vehicle_id },
-    });
+
+  const effects = tx.asEffects(ownerId);
+  await effects.db
+    .updateTable('photo')
+    .set({ deleted_at: sql`now()` })
+    .where((eb) => eb.and({ vehicle_id, inspection_id: id }))
+    .execute();
+  await refreshVehicleSummary(effects, vehicle_id);
+  const { changes } = await settleVehicle(effects, vehicle_id);
+  tx.emit({
+    type: 'vehicle.inspection_deleted',
+    record: { id: vehicle_id, org_id: ownerId },
+    kind,
+    inspector,
+    changes,
   });
 }

@@ -9,7 +9,7 @@ import { ownIdsIfFew } from '../../db/few-records';
 import { paginate } from '../../db/paging';
 import { searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
-import type { Tx } from '../../db/transaction';
+import type { AnyTx, Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { photos } from './photo';
 
@@ -30,7 +30,7 @@ const PREVIOUS = sql<PreviousInspection | null>`(
   order by performed_at desc, id desc limit 1
 )`;
 
-function inspections({ db }: Tx): SelectQueryBuilder<DB, 'inspection', StoredInspection> {
+function inspections({ db }: AnyTx): SelectQueryBuilder<DB, 'inspection', StoredInspection> {
   return db
     .selectFrom('inspection')
     .select(['id', 'vehicle_id', 'vehicle', 'kind', 'items', 'damages', 'photo_ids', 'signature'])
@@ -47,7 +47,7 @@ function inspections({ db }: Tx): SelectQueryBuilder<DB, 'inspection', StoredIns
     .where('deleted_at', 'is', null);
 }
 
-async function completed(tx: Tx, rows: StoredInspection[]): Promise<Inspection[]> {
+async function completed(tx: AnyTx, rows: StoredInspection[]): Promise<Inspection[]> {
   if (rows.length === 0) return [];
   const stored = await photos(tx)
     .where(
@@ -78,12 +78,12 @@ async function completed(tx: Tx, rows: StoredInspection[]): Promise<Inspection[]
   });
 }
 
-export async function findInspection(tx: Tx, id: string): Promise<Inspection | undefined> {
+export async function findInspection(tx: AnyTx, id: string): Promise<Inspection | undefined> {
   const [inspection] = await completed(tx, await inspections(tx).where('id', '=', id).execute());
   return inspection;
 }
 
-export async function readInspection(tx: Tx, id: string): Promise<Inspection> {
+export async function readInspection(tx: AnyTx, id: string): Promise<Inspection> {
   return found(await findInspection(tx, id), 'Inspection');
 }
 

@@ -3,15 +3,15 @@ import { TOO_MANY_PHOTOS, type PhotoInput, type PhotoReceipt } from '@yardline/d
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Created } from '../../db/create-once';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx, Tx } from '../../db/transaction';
 import { preparePhoto, type PreparedPhoto } from '../../media/images';
 import { newStorageKey, removePhotoFiles, writePhotoFiles } from '../../media/photo-files';
 import type { MediaStore } from '../../media/store';
 import { invalid, ApiError } from '../../api-error';
-import { demandCustody, noLaterThanNow } from './custody';
+import { demandEarlierCare, isInCare, noLaterThanNow } from './custody';
 import { demand } from '../accounts/permission';
-import { proofPhotoTarget } from './proof';
-import { lockVehicle } from '../vehicles/vehicle-state';
+import { ownerOfProofPhoto } from './proof';
+import { lockVehicles } from '../vehicles/vehicle-lock';
 import { refreshVehicleSummary } from './vehicle-summary';
 
 export interface SentPhoto extends PhotoInput {
@@ -33,8 +33,8 @@ interface PhotoInspection {
 
 const idInUse = (): ApiError => new ApiError('conflict', 'This id is in use for another photo');
 
-/** The stored inspection that the photo names, or that names the photo. Needs the effects role. */
-async function inspectionOf({ db }: Tx, photo: Arriving): Promise<PhotoInspection | undefined> {
+/** The stored inspection that the photo names, or that names the photo. */
+async function inspectionOf({ db }: EffectsTx, photo: Arriving): Promise<PhotoInspection | undefined> {
   const query = db
     .selectFrom('inspection')
     .select(['id', 'vehicle_id', 'inspector_id', 'photo_ids', 'deleted_at']);
@@ -45,30 +45,31 @@ async function inspectionOf({ db }: Tx, photo: Arriving): Promise<PhotoInspectio
   ).executeTakeFirst();
 }
 
-/** The organisation that will own the photo, if the caller may add it. */
-async function admit(tx: Tx, photo: Arriving): Promise<string> {
+/** Refuses a photo that the caller may not add. Answers the rights to store it with, which are its owner's. */
+async function admit(tx: Tx, photo: Arriving): Promise<EffectsTx> {
   const { id: photoId, vehicle_id: vehicleId, transport_id: transportId } = photo;
-  if (transportId) return (await proofPhotoTarget(tx, { transportId, vehicleId, photoId })).org_id;
+  if (transportId) return tx.asEffects(await ownerOfProofPhoto(tx, { transportId, vehicleId, photoId }));
 
   const { actor } = tx;
-  const inspection = await tx.asEffects(actor.org_id, () => inspectionOf(tx, photo));
+  const isInCareNow = await isInCare(tx, vehicleId);
+  const effects = tx.asEffects(actor.org_id);
+  const inspection = await inspectionOf(effects, photo);
   const isAwaited =
     inspection?.inspector_id === actor.id &&
     inspection.vehicle_id === vehicleId &&
     inspection.photo_ids.includes(photoId);
-  if (isAwaited) return actor.org_id;
-  await demandCustody(tx, vehicleId, photo.taken_at);
+  if (isAwaited) return effects;
+  if (!isInCareNow) await demandEarlierCare(effects, vehicleId, photo.taken_at);
   if (photo.inspection_id) demand(tx, 'inspect', 'add photos to an inspection');
   if (inspection && inspection.vehicle_id !== vehicleId) {
     throw invalid('inspection_id', 'This inspection is of another vehicle');
   }
   if (inspection && inspection.inspector_id !== actor.id)
     demand(tx, 'administer', "add to a colleague's inspection");
-  return actor.org_id;
+  return effects;
 }
 
-/** Needs the effects role. */
-async function storedBefore({ db }: Tx, photo: Arriving): Promise<PhotoReceipt | undefined> {
+async function storedBefore({ db }: EffectsTx, photo: Arriving): Promise<PhotoReceipt | undefined> {
   const stored = await db.selectFrom('photo').selectAll().where('id', '=', photo.id).executeTakeFirst();
   if (!stored) return undefined;
   const isRepeat =
@@ -80,9 +81,9 @@ async function storedBefore({ db }: Tx, photo: Arriving): Promise<PhotoReceipt |
   return { id: stored.id, storage_key: stored.storage_key };
 }
 
-/** A photo that its inspection or proof names always has room. Needs the effects role. */
+/** A photo that its inspection or proof names always has room. */
 async function demandRoom(
-  { db }: Tx,
+  { db }: EffectsTx,
   photo: Arriving,
   inspection: PhotoInspection | undefined,
 ): Promise<void> {
@@ -109,50 +110,50 @@ async function demandRoom(
   if (taken >= LIMITS.photosPerRecord) throw invalid('file', TOO_MANY_PHOTOS);
 }
 
-async function announce(tx: Tx, photo: Arriving): Promise<PhotoReceipt | undefined> {
-  const org_id = await admit(tx, photo);
-  return tx.asEffects(org_id, async () => {
-    const repeat = await storedBefore(tx, photo);
-    if (!repeat)
-      await tx.db.insertInto('photo_upload').values({ storage_key: photo.storage_key, org_id }).execute();
-    return repeat;
-  });
+/** Notes the file that is about to be written, so that it can be cleared if its photo is never stored. */
+async function announceUpload(tx: Tx, photo: Arriving): Promise<PhotoReceipt | undefined> {
+  const effects = await admit(tx, photo);
+  const repeat = await storedBefore(effects, photo);
+  if (repeat) return repeat;
+  await effects.db
+    .insertInto('photo_upload')
+    .values({ storage_key: photo.storage_key, org_id: effects.ownerId })
+    .execute();
+  return undefined;
 }
 
-async function record(tx: Tx, photo: Arriving, image: PreparedPhoto): Promise<Created<PhotoReceipt>> {
-  const { db, actor } = tx;
+async function storePhoto(tx: Tx, photo: Arriving, image: PreparedPhoto): Promise<Created<PhotoReceipt>> {
   const { id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at } = photo;
-  const org_id = await admit(tx, photo);
-  return tx.asEffects(org_id, async () => {
-    await lockVehicle(tx, org_id, vehicle_id);
-    const repeat = await storedBefore(tx, photo);
-    if (repeat) return { isNew: false, record: repeat };
-    const inspection = transport_id ? undefined : await inspectionOf(tx, photo);
-    await demandRoom(tx, photo, inspection);
+  const effects = await admit(tx, photo);
+  const { db, actor, ownerId: org_id } = effects;
+  await lockVehicles(effects, org_id, [vehicle_id]);
+  const repeat = await storedBefore(effects, photo);
+  if (repeat) return { isNew: false, record: repeat };
+  const inspection = transport_id ? undefined : await inspectionOf(effects, photo);
+  await demandRoom(effects, photo, inspection);
 
-    const struckOff = await db
-      .deleteFrom('photo_upload')
-      .where((eb) => eb.and({ storage_key, abandoned: false }))
-      .executeTakeFirstOrThrow();
-    if (!struckOff.numDeletedRows)
-      throw new ApiError('unavailable', 'The upload took too long. Send it again.');
-    const inserted = await db
-      .insertInto('photo')
-      .values({
-        ...{ id, org_id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at },
-        inspection_id: inspection?.id ?? photo.inspection_id,
-        deleted_at: inspection?.deleted_at,
-        sha256: image.sha256,
-        width: image.width,
-        height: image.height,
-        uploader_org_id: actor.org_id,
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirstOrThrow();
-    if (!inserted.numInsertedOrUpdatedRows) throw idInUse();
-    if (!transport_id) await refreshVehicleSummary(tx, vehicle_id);
-    return { isNew: true, record: { id, storage_key } };
-  });
+  const announced = await db
+    .deleteFrom('photo_upload')
+    .where((eb) => eb.and({ storage_key, abandoned: false }))
+    .executeTakeFirstOrThrow();
+  if (!announced.numDeletedRows)
+    throw new ApiError('unavailable', 'The upload took too long. Send it again.');
+  const inserted = await db
+    .insertInto('photo')
+    .values({
+      ...{ id, org_id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at },
+      inspection_id: inspection?.id ?? photo.inspection_id,
+      deleted_at: inspection?.deleted_at,
+      sha256: image.sha256,
+      width: image.width,
+      height: image.height,
+      uploader_org_id: actor.org_id,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  if (!inserted.numInsertedOrUpdatedRows) throw idInUse();
+  if (!transport_id) await refreshVehicleSummary(effects, vehicle_id);
+  return { isNew: true, record: { id, storage_key } };
 }
 
 /** Two short transactions with the image work between them. The files are flushed before the row commits. */
@@ -168,12 +169,12 @@ export async function addPhoto(
     taken_at: noLaterThanNow(sent.taken_at),
     storage_key: key,
   };
-  const repeat = await transact((tx) => announce(tx, photo));
+  const repeat = await transact((tx) => announceUpload(tx, photo));
   if (repeat) return { isNew: false, record: repeat };
 
   const image = await preparePhoto(sent.read);
   await writePhotoFiles(media, key, image);
-  const created = await transact((tx) => record(tx, photo, image)).catch(async (error: unknown) => {
+  const created = await transact((tx) => storePhoto(tx, photo, image)).catch(async (error: unknown) => {
     // After any other error the row may have committed, so the files are left to the clearing of orphans.
     if (error instanceof ApiError) await removePhotoFiles(media, key);
     throw error;

@@ -3,11 +3,11 @@ import type { Photo, PhotoQuery } from '@yardline/domain/photo';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
-import type { Tx } from '../../db/transaction';
+import type { AnyTx, Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { isInCare } from './custody';
 
-export function photos({ db }: Tx): SelectQueryBuilder<DB, 'photo', Photo> {
+export function photos({ db }: AnyTx): SelectQueryBuilder<DB, 'photo', Photo> {
   return db
     .selectFrom('photo')
     .select(['id', 'vehicle_id', 'inspection_id', 'transport_id', 'storage_key', 'sha256', 'width', 'height'])

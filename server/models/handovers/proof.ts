@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Photo } from '@yardline/domain/photo';
-import { describeSignOff } from '@yardline/domain/sign-off';
 import type { Handover, TransportDetail } from '@yardline/domain/transport';
 import type { LateProofInput, ProofInput } from '@yardline/domain/transport-input';
 import { handoverAt } from '@yardline/domain/transport-steps';
@@ -9,14 +8,13 @@ import { isAnyOf, jsonb } from '../../db/expressions';
 import type { Tx } from '../../db/transaction';
 import { found, ApiError } from '../../api-error';
 import { photos } from './photo';
-import { lockTransport } from '../transports/lock';
-import { record } from '../transports/news';
-import { getTransport, liveTransports, type TransportRow } from '../transports/read';
+import { lockTransport, type LockedTransport } from '../transports/lock';
+import { liveTransports, readTransport } from '../transports/read';
 
 /** A stored proof never changes. Sending the same one again is harmless; another is refused, not dropped. */
 export async function storeProof(
   tx: Tx,
-  transport: TransportRow,
+  { row: transport }: LockedTransport,
   handover: Handover,
   input: ProofInput,
 ): Promise<void> {
@@ -59,14 +57,7 @@ export async function storeProof(
     .set({ proven: [...proven, handover] })
     .where('id', '=', id)
     .execute();
-  const photoCount = photo_ids.length > 0 && `${photo_ids.length} photo${photo_ids.length === 1 ? '' : 's'}`;
-  await record(tx, transport, {
-    action: 'proof_added',
-    summary: [`Proof of ${handover}`, signature && describeSignOff(signature), photoCount]
-      .filter(Boolean)
-      .join(' · '),
-    note,
-  });
+  tx.emit({ type: 'transport.proof_added', record: transport, handover, proof: content });
 }
 
 export async function addProof(
@@ -75,14 +66,14 @@ export async function addProof(
   { handover, ...proof }: LateProofInput,
 ): Promise<TransportDetail> {
   await storeProof(tx, await lockTransport(tx, id), handover, proof);
-  return getTransport(tx, id);
+  return readTransport(tx, id);
 }
 
 export async function readTransportNote(
   tx: Tx,
   id: string,
 ): Promise<{ transport: TransportDetail; photos: Photo[] }> {
-  const transport = await getTransport(tx, id);
+  const transport = await readTransport(tx, id);
   const named = transport.proofs.flatMap(({ photo_ids }) => photo_ids);
   return {
     transport,
@@ -96,11 +87,11 @@ interface ProofPhoto {
   photoId: string;
 }
 
-/** Whose photo this would be. Any reader of the transport may send one, and so may whoever still owes its proof one. */
-export async function proofPhotoTarget(
+/** The owner of the transport, if the caller can read it, or made a proof that still waits for this photo. */
+export async function ownerOfProofPhoto(
   tx: Tx,
   { transportId, vehicleId, photoId }: ProofPhoto,
-): Promise<{ org_id: string }> {
+): Promise<string> {
   const readable = liveTransports(tx)
     .select('org_id')
     .where((eb) => eb.and({ id: transportId, vehicle_id: vehicleId }));
@@ -111,5 +102,5 @@ export async function proofPhotoTarget(
       >`coalesce(${readable}, owner_awaiting_photo(${transportId}, ${vehicleId}, ${photoId}))`.as('org_id'),
     )
     .executeTakeFirstOrThrow();
-  return { org_id: found(org_id, 'Transport') };
+  return found(org_id, 'Transport');
 }

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx } from '../../db/transaction';
 
 /**
  * Points a vehicle at its latest inspection and at its cover: the first photo of the latest set, a close-up of
- * damage only when there is nothing else. Needs the effects role and the vehicle's lock.
+ * damage only when there is nothing else. Lock the vehicle first.
  */
-export async function refreshVehicleSummary({ db }: Tx, id: string): Promise<void> {
+export async function refreshVehicleSummary({ db }: EffectsTx, id: string): Promise<void> {
   await sql`
     update vehicle set
       last_inspection_id = (

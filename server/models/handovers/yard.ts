@@ -2,21 +2,21 @@ import { createHash } from 'node:crypto';
 import type { Item } from '@yardline/domain/findings';
 import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
-import { vehicleState } from '@yardline/domain/vehicle-state';
+import { vehicleState, type VehicleEvent } from '@yardline/domain/vehicle-state';
 import { suggestedKind, type Arrival, type Yard, type YardVehicle } from '@yardline/domain/yard';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/tables';
-import type { Tx } from '../../db/transaction';
+import type { AnyTx, Tx } from '../../db/transaction';
 import { demand } from '../accounts/permission';
-import { vehicleEvents } from '../vehicles/vehicle-state';
+import { readHistories } from '../vehicles/vehicle-history';
 
 type VehicleRow = Omit<YardVehicle, 'last_inspection'> & { last_inspection_id: string | null };
 type Pickup = Omit<Arrival, 'suggested_kind'>;
 
 const MOST_ARRIVALS = 500;
 
-function vehicleRows({ db }: Tx): SelectQueryBuilder<DB, 'vehicle', VehicleRow> {
+function vehicleRows({ db }: AnyTx): SelectQueryBuilder<DB, 'vehicle', VehicleRow> {
   return db
     .selectFrom('vehicle')
     .select(['id', 'plate', 'vin', 'make', 'model', 'year', 'status', 'location_id', 'mileage_km'])
@@ -52,16 +52,14 @@ async function duePickups({ db, actor }: Tx): Promise<Pickup[]> {
   return rows;
 }
 
-/** Needs the effects role. */
-async function toArrival(tx: Tx, pickup: Pickup, vehicle: VehicleRow | undefined): Promise<Arrival> {
-  let status = vehicle?.status ?? 'incoming';
-  if (status === 'in_transport') {
-    const events = await vehicleEvents(tx, pickup.vehicle_id);
-    status = vehicleState(
-      events.filter(({ source_id }) => source_id !== pickup.transport_id),
-      false,
-    ).status;
-  }
+/** For a vehicle on the road, the suggestion follows the status that it had before this pickup. */
+function toArrival(
+  pickup: Pickup,
+  vehicle: VehicleRow | undefined,
+  history: VehicleEvent[] | undefined,
+): Arrival {
+  const before = history?.filter(({ source_id }) => source_id !== pickup.transport_id);
+  const status = before ? vehicleState(before, false).status : (vehicle?.status ?? 'incoming');
   return { ...pickup, suggested_kind: suggestedKind(status) };
 }
 
@@ -92,22 +90,18 @@ export async function readYard(
   demand(tx, 'inspect', 'keep a yard offline');
   const [parked, pickups] = await Promise.all([parkedVehicles(tx), duePickups(tx)]);
   // An employee cannot read a vehicle that is still elsewhere, but needs its last reading to inspect it.
-  const [arriving, arrivals] = await tx.asEffects(tx.actor.org_id, async () => {
-    const rows = await vehicleRows(tx)
-      .where(
-        isAnyOf(
-          'id',
-          pickups.map(({ vehicle_id }) => vehicle_id),
-        ),
-      )
-      .execute();
-    const vehicleOf = (pickup: Pickup): VehicleRow | undefined =>
-      rows.find(({ id }) => id === pickup.vehicle_id);
-    return [
-      rows,
-      await Promise.all(pickups.map((pickup) => toArrival(tx, pickup, vehicleOf(pickup)))),
-    ] as const;
-  });
+  const effects = tx.asEffects(tx.actor.org_id);
+  const dueIds = pickups.map(({ vehicle_id }) => vehicle_id);
+  const arriving = await vehicleRows(effects).where(isAnyOf('id', dueIds)).execute();
+  const movingIds = arriving.filter(({ status }) => status === 'in_transport').map(({ id }) => id);
+  const histories = await readHistories(effects, movingIds);
+  const arrivals = pickups.map((pickup) =>
+    toArrival(
+      pickup,
+      arriving.find(({ id }) => id === pickup.vehicle_id),
+      histories.get(pickup.vehicle_id),
+    ),
+  );
   const all = [...new Map([...arriving, ...parked].map((row) => [row.id, row])).values()];
   const rows = all.slice(0, LIMITS.yardVehicles);
   const truncated = all.length > rows.length;

@@ -6,29 +6,12 @@ import { isDatabaseError } from '../../db/database-error';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
-import { applyConsequences } from '../activity/consequences';
 import { readInvoice } from './invoice';
-import { demandOrderAction, lockOrder, lockOrderRow } from './order-lock';
+import { demandOrderAction, lockOrder, lockOrderAlone } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';
 import { listQuotes } from './quote';
 
 type Recipient = Pick<Invoice, 'recipient_org_id' | 'recipient_name'>;
-
-/** `news` is told to the other side. */
-function record(tx: Tx, invoice: Invoice, action: string, summary: string, news?: string): Promise<void> {
-  const { id, org_id, issuer_org_id, recipient_org_id } = invoice;
-  const partner = issuer_org_id === org_id ? recipient_org_id : issuer_org_id;
-  const target = { type: 'invoice', id } as const;
-  const otherSide = tx.actor.org_id === org_id ? { organisations: [partner] } : { admins: true };
-  return applyConsequences(tx, {
-    ownerId: org_id,
-    target,
-    action,
-    summary,
-    partner,
-    notices: news ? [{ text: news, topic: 'invoices', target, ...otherSide }] : [],
-  });
-}
 
 export async function customerOf({ db }: Tx, vehicleId: string | null): Promise<string | undefined> {
   const vehicle = db.selectFrom('vehicle').select('customer_org_id').where('id', '=', vehicleId);
@@ -84,14 +67,14 @@ export function addInvoice(tx: Tx, input: InvoiceInput): Promise<Created<Invoice
         })
         .execute()
         .catch(explainTakenNumber);
-      await record(tx, await readInvoice(tx, id), 'created', 'Drafted');
+      tx.emit({ type: 'invoice.drafted', record: await readInvoice(tx, id) });
     },
   });
 }
 
 async function lockInvoice(tx: Tx, id: string): Promise<Invoice> {
   const { org_id, order_id } = await readInvoice(tx, id);
-  await lockOrderRow(tx, org_id, order_id);
+  await lockOrderAlone(tx, org_id, order_id);
   return readInvoice(tx, id);
 }
 
@@ -112,7 +95,7 @@ function demandAction(tx: Tx, invoice: Invoice, action: InvoiceAction, deed: str
 }
 
 export async function sendInvoice(tx: Tx, invoice: Invoice): Promise<void> {
-  const { id, number, issuer_name, order_number, order_title, recipient_org_id, recipient_name } = invoice;
+  const { id, recipient_org_id } = invoice;
   demandAction(tx, invoice, 'send', 'send this invoice');
   if (!invoice.lines.length) throw invalid('lines', 'Add at least one line before you send this invoice');
   await recipientOf(tx, invoice, recipient_org_id);
@@ -121,20 +104,18 @@ export async function sendInvoice(tx: Tx, invoice: Invoice): Promise<void> {
     .set({ status: 'sent', sent_at: new Date().toISOString(), updated_at: sql`now()` })
     .where('id', '=', id)
     .execute();
-  const news = `Invoice ${number} from ${issuer_name} for ${order_number}: ${order_title}`;
-  await record(tx, invoice, 'status_changed', `Sent to ${recipient_name}`, news);
+  tx.emit({ type: 'invoice.sent', record: invoice });
 }
 
 async function markPaid(tx: Tx, invoice: Invoice): Promise<void> {
   demandAction(tx, invoice, 'mark_paid', 'mark this invoice paid');
-  await tx.asEffects(invoice.org_id, () =>
-    tx.db
-      .updateTable('invoice')
-      .set({ status: 'paid', paid_at: new Date().toISOString(), updated_at: sql`now()` })
-      .where('id', '=', invoice.id)
-      .execute(),
-  );
-  await record(tx, invoice, 'status_changed', 'Marked paid', `Invoice ${invoice.number} was marked paid`);
+  await tx
+    .asEffects(invoice.org_id)
+    .db.updateTable('invoice')
+    .set({ status: 'paid', paid_at: new Date().toISOString(), updated_at: sql`now()` })
+    .where('id', '=', invoice.id)
+    .execute();
+  tx.emit({ type: 'invoice.paid', record: invoice });
 }
 
 async function editDraft(tx: Tx, invoice: Invoice, fields: Omit<InvoicePatch, 'status'>): Promise<Invoice> {
@@ -163,12 +144,11 @@ export async function editInvoice(tx: Tx, id: string, { status, ...fields }: Inv
 export async function deleteInvoice(tx: Tx, id: string): Promise<void> {
   const invoice = await lockInvoice(tx, id);
   demandAction(tx, invoice, 'delete', 'delete this invoice');
-  await tx.asEffects(invoice.org_id, () =>
-    tx.db
-      .updateTable('invoice')
-      .set({ deleted_at: sql`now()` })
-      .where('id', '=', id)
-      .execute(),
-  );
-  await record(tx, invoice, 'deleted', 'Deleted');
+  await tx
+    .asEffects(invoice.org_id)
+    .db.updateTable('invoice')
+    .set({ deleted_at: sql`now()` })
+    .where('id', '=', id)
+    .execute();
+  tx.emit({ type: 'invoice.deleted', record: invoice });
 }

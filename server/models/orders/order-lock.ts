@@ -1,23 +1,20 @@
 import { hasOrderRight, ORDER_STATUS_LABELS, type Order, type OrderAction } from '@yardline/domain/order';
-import type { Tx } from '../../db/transaction';
+import { lockRecords } from '../../db/locks';
+import type { AnyTx, Tx } from '../../db/transaction';
 import { ApiError } from '../../api-error';
 import { readOrder, seeOrder, type SeenOrder } from './order';
-import { lockVehicle } from '../vehicles/vehicle-state';
+import { lockVehicles } from '../vehicles/vehicle-lock';
 
 /** Makes every other write to an order, its quotes, invoices and shares wait. It grants no right to the order. */
-export async function lockOrderRow(tx: Tx, ownerId: string, id: string): Promise<void> {
-  await tx.asEffects(ownerId, () =>
-    tx.db.selectFrom('work_order').select('id').where('id', '=', id).forNoKeyUpdate().execute(),
-  );
+export function lockOrderAlone(tx: AnyTx, ownerId: string, id: string): Promise<void> {
+  return lockRecords(tx, ownerId, [id]);
 }
 
 /** Locks the order's vehicle, the one that it may move to, and then the order, and reads it afresh. */
 export async function lockOrder(tx: Tx, id: string, nextVehicleId?: string | null): Promise<SeenOrder> {
   const { org_id, vehicle_id } = await readOrder(tx, id);
-  for (const vehicleId of [vehicle_id, nextVehicleId].sort()) {
-    if (vehicleId) await lockVehicle(tx, org_id, vehicleId);
-  }
-  await lockOrderRow(tx, org_id, id);
+  await lockVehicles(tx, org_id, [vehicle_id, nextVehicleId]);
+  await lockOrderAlone(tx, org_id, id);
   const seen = await seeOrder(tx, id);
   if (seen.order.vehicle_id !== vehicle_id) {
     throw new ApiError('stale_version', 'Someone else has just moved this order to another vehicle');

@@ -1,14 +1,20 @@
 import type { Order } from '@yardline/domain/order';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx } from '../../db/transaction';
 
 /** Puts an order on a partner's list, where it shows for as long as the policies let the partner read it. */
-export async function involvePartner(tx: Tx, order: Order, partner_org_id: string): Promise<void> {
+export async function involvePartner({ db }: EffectsTx, order: Order, partner_org_id: string): Promise<void> {
   const { id, org_id, created_at } = order;
-  await tx.asEffects(org_id, () =>
-    tx.db
-      .insertInto('order_partner')
-      .values({ id, org_id, created_at, partner_org_id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute(),
-  );
+  await db
+    .insertInto('order_partner')
+    .values({ id, org_id, created_at, partner_org_id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** If a saved order has another assignee than before, lists it for them and says so. */
+export async function followAssignment(effects: EffectsTx, before: Order, order: Order): Promise<void> {
+  const { assignee_user_id, assignee_org_id } = order;
+  if (before.assignee_user_id === assignee_user_id && before.assignee_org_id === assignee_org_id) return;
+  if (assignee_org_id) await involvePartner(effects, order, assignee_org_id);
+  effects.emit({ type: 'order.assigned', record: order, before });
 }

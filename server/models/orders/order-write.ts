@@ -3,6 +3,7 @@ import {
   isOpenOrder,
   isUnstarted,
   ORDER_STATUS_LABELS,
+  ORDER_STEP_DONE_LABELS,
   stepBetween,
   SUPPLIER_TYPES,
   type Order,
@@ -10,8 +11,8 @@ import {
   type OrderInput,
   type OrderPatch,
   type OrderStatus,
-  type OrderStep,
 } from '@yardline/domain/order';
+import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql, type UpdateObject } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
@@ -20,25 +21,23 @@ import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
 import { readOrder, seeOrder, type SeenOrder } from './order';
-import { recordAssignment, recordCreation, recordEdit, recordOnOrder, recordStep } from './order-activity';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf } from './order-paper';
 import { demand, demandVersion } from '../accounts/permission';
-import { rejectQuotes } from './quote-activity';
-import { identityOf, lockVehicle } from '../vehicles/vehicle-state';
+import { followAssignment } from './order-partner';
+import { rejectQuotes } from './quote-rejection';
+import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
+import { lockVehicles } from '../vehicles/vehicle-lock';
+import { settleVehicleAfter } from '../vehicles/vehicle-state';
 
 type Columns = UpdateObject<DB, 'work_order'>;
 type Assignee = Pick<OrderFields, 'assignee_user_id' | 'assignee_org_id'>;
 
-const STEP_SUMMARIES: Record<OrderStep, string> = {
-  start: 'Work started',
-  finish: 'Work finished',
-  cancel: 'Order cancelled',
-};
-
-async function demandVehicle({ db }: Tx, id: string): Promise<void> {
-  const query = db.selectFrom('vehicle').select('id').where('id', '=', id).where('deleted_at', 'is', null);
-  if (!(await query.executeTakeFirst())) throw invalid('vehicle_id', 'Choose one of your vehicles');
+async function demandVehicle({ db }: Tx, id: string): Promise<VehicleIdentity & { location_id: string }> {
+  const query = db.selectFrom('vehicle').select([...IDENTITY_COLUMNS, 'location_id']);
+  const vehicle = await query.where('id', '=', id).where('deleted_at', 'is', null).executeTakeFirst();
+  if (!vehicle) throw invalid('vehicle_id', 'Choose one of your vehicles');
+  return vehicle;
 }
 
 async function vehicleColumns(
@@ -50,10 +49,8 @@ async function vehicleColumns(
       throw invalid('vehicle_id', 'Choose a vehicle at one of your locations');
     return { vehicle_id: null, vehicle: null, location_id: null };
   }
-  await demandVehicle(tx, id);
-  const vehicle = await lockVehicle(tx, tx.actor.org_id, id);
-  // It may have been moved or deleted while we waited for the lock.
-  await demandVehicle(tx, id);
+  await lockVehicles(tx, tx.actor.org_id, [id]);
+  const vehicle = await demandVehicle(tx, id);
   return { vehicle_id: id, vehicle: jsonb(identityOf(vehicle)), location_id: vehicle.location_id };
 }
 
@@ -99,7 +96,10 @@ export function addOrder(tx: Tx, input: OrderInput): Promise<Created<Order>> {
         .insertInto('work_order')
         .values({ ...columns, id, org_id: tx.actor.org_id, title, description, due_date })
         .execute();
-      await recordCreation(tx, await readOrder(tx, id));
+      const order = await readOrder(tx, id);
+      tx.emit({ type: 'order.created', record: order });
+      const unassigned = { ...order, status: 'open', assignee_user_id: null, assignee_org_id: null } as const;
+      await followAssignment(tx.asEffects(order.org_id), unassigned, order);
     },
   });
 }
@@ -128,16 +128,15 @@ async function editDetails(tx: Tx, seen: SeenOrder, fields: Partial<OrderFields>
     if (!isStarted) columns = { ...columns, status };
   }
   const after = await updateOrder(tx, before.id, columns);
+  const effects = tx.asEffects(after.org_id);
   if (fields.title !== undefined || fields.vehicle_id !== undefined) {
-    await tx.asEffects(after.org_id, async () => {
-      await tx.db.updateTable('quote').set(headingOf(after)).where('order_id', '=', after.id).execute();
-      // A sent invoice is locked, heading and all.
-      const drafts = tx.db.updateTable('invoice').where('status', '=', 'draft');
-      await drafts.set(headingOf(after)).where('order_id', '=', after.id).execute();
-    });
+    await effects.db.updateTable('quote').set(headingOf(after)).where('order_id', '=', after.id).execute();
+    // A sent invoice keeps its heading.
+    const drafts = effects.db.updateTable('invoice').where('status', '=', 'draft');
+    await drafts.set(headingOf(after)).where('order_id', '=', after.id).execute();
   }
-  await recordEdit(tx, before, after);
-  await recordAssignment(tx, before, after);
+  tx.emit({ type: 'order.edited', record: after, before });
+  await followAssignment(effects, before, after);
 }
 
 async function changeStatus(tx: Tx, { order, standing }: SeenOrder, status: OrderStatus): Promise<void> {
@@ -150,8 +149,15 @@ async function changeStatus(tx: Tx, { order, standing }: SeenOrder, status: Orde
   }
   const step = stepBetween(order.status, status);
   if (!step) throw statusForbids(order, `mark it ${ORDER_STATUS_LABELS[status].toLowerCase()}`);
-  await recordStep(tx, order, await updateOrder(tx, order.id, { status }), STEP_SUMMARIES[step]);
-  if (!isOpenOrder(status)) await rejectQuotes(tx, order, { note: 'The order has ended' });
+  const after = await updateOrder(tx, order.id, { status });
+  tx.emit({ type: 'order.step_taken', record: after, before: order, step });
+
+  const effects = tx.asEffects(order.org_id);
+  if (order.vehicle_id && [order.status, status].includes('in_progress')) {
+    const cause = `${order.number}: ${ORDER_STEP_DONE_LABELS[step].toLowerCase()}`;
+    await settleVehicleAfter(effects, order.vehicle_id, cause);
+  }
+  if (!isOpenOrder(status)) await rejectQuotes(effects, order, { note: 'The order has ended' });
 }
 
 export async function editOrder(tx: Tx, id: string, patch: OrderPatch): Promise<Order> {
@@ -190,9 +196,7 @@ export async function deleteOrder(tx: Tx, id: string): Promise<void> {
     .where('order_id', '=', id)
     .where('deleted_at', 'is', null)
     .execute();
-  await recordOnOrder(tx, order, {
-    action: 'deleted',
-    summary: 'Deleted',
-    vehicle: order.vehicle_id ? { id: order.vehicle_id, cause: `${order.number} deleted` } : null,
-  });
+  tx.emit({ type: 'order.deleted', record: order });
+  if (order.vehicle_id)
+    await settleVehicleAfter(tx.asEffects(order.org_id), order.vehicle_id, `${order.number} deleted`);
 }

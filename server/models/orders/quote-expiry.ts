@@ -1,11 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { QUOTE_STATUS_LABELS } from '@yardline/domain/quote';
 import { dayBounds, dayIn } from '@yardline/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import type { Tx } from '../../db/transaction';
-import { lockOrderRow } from './order-lock';
-import { recordOnQuote } from './quote-activity';
+import type { EffectsTx } from '../../db/transaction';
+import { lockOrderAlone } from './order-lock';
 
 interface Owner {
   id: string;
@@ -27,7 +25,7 @@ const OWNERS_TO_VISIT = `
     select min(valid_until) from quote where org_id = organisation.id and status = 'submitted' and deleted_at is null
   ) <= current_date`;
 
-function lapsedQuotes({ db }: Tx, { timezone }: Owner): Promise<Lapsed[]> {
+function lapsedQuotes({ db }: EffectsTx, { timezone }: Owner): Promise<Lapsed[]> {
   return db
     .selectFrom('quote')
     .select(['id', 'order_id'])
@@ -39,9 +37,9 @@ function lapsedQuotes({ db }: Tx, { timezone }: Owner): Promise<Lapsed[]> {
     .execute();
 }
 
-async function expire(tx: Tx, owner: Owner, { id, order_id }: Lapsed): Promise<void> {
-  await lockOrderRow(tx, owner.id, order_id);
-  const quote = await tx.db
+async function expire(effects: EffectsTx, owner: Owner, { id, order_id }: Lapsed): Promise<void> {
+  await lockOrderAlone(effects, owner.id, order_id);
+  const quote = await effects.db
     .updateTable('quote')
     .set({ status: 'expired', updated_at: sql`now()` })
     .where((eb) => eb.and({ id, status: 'submitted' }))
@@ -50,19 +48,10 @@ async function expire(tx: Tx, owner: Owner, { id, order_id }: Lapsed): Promise<v
     .executeTakeFirst();
   // Another server, or an admin just before midnight, had the lock first.
   if (!quote?.valid_until) return;
-  await recordOnQuote(tx, quote, {
-    action: 'status_changed',
-    summary: QUOTE_STATUS_LABELS.expired,
-    occurredAt: dayBounds(owner.timezone, quote.valid_until).end,
-    notices: [
-      {
-        text: `${quote.number} has expired: ${quote.order_title}`,
-        topic: 'orders',
-        target: { type: 'quote', id },
-        organisations: [quote.supplier_org_id],
-        admins: true,
-      },
-    ],
+  effects.emit({
+    type: 'quote.expired',
+    record: quote,
+    at: dayBounds(owner.timezone, quote.valid_until).end,
   });
 }
 
@@ -70,10 +59,10 @@ async function expire(tx: Tx, owner: Owner, { id, order_id }: Lapsed): Promise<v
 export async function expireQuotes(database: Database): Promise<void> {
   const { rows: owners } = await database.asDatabaseAdmin((client) => client.query<Owner>(OWNERS_TO_VISIT));
   for (const owner of owners) {
-    for (const quote of await database.asServer(owner.id, (tx) => lapsedQuotes(tx, owner))) {
+    for (const quote of await database.asServer(owner.id, (effects) => lapsedQuotes(effects, owner))) {
       // The embedded engine never waits for anything, so no request would be heard until the last quote.
       await setImmediate();
-      await database.asServer(owner.id, (tx) => expire(tx, owner, quote));
+      await database.asServer(owner.id, (effects) => expire(effects, owner, quote));
     }
   }
 }

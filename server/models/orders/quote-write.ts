@@ -6,15 +6,13 @@ import { createOnce, type Created } from '../../db/create-once';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
-import type { Notice } from '../activity/notice';
-import { involvePartner } from './order-partner';
-import { recordAssignment } from './order-activity';
+import { followAssignment, involvePartner } from './order-partner';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';
 import { updateOrder } from './order-write';
 import { demand } from '../accounts/permission';
 import { readQuote } from './quote';
-import { recordDecision, recordOnQuote, rejectQuotes } from './quote-activity';
+import { rejectQuotes } from './quote-rejection';
 
 function openRequest(
   { db }: Tx,
@@ -48,52 +46,8 @@ async function requestQuote(
     .insertInto('quote')
     .values({ ...headingOf(order), ...parties, id, order_id, status: 'requested' })
     .execute();
-  await involvePartner(tx, order, supplier_org_id);
-  const notice = {
-    text: `Quote requested from ${supplier_name} for ${order.number}: ${order.title}`,
-    target: { type: 'quote', id },
-  } as const;
-  await recordOnQuote(tx, await readQuote(tx, id), {
-    action: 'created',
-    summary: 'Requested',
-    notices: [
-      {
-        ...notice,
-        text: `${order.org_name} asks for a quote on ${order.number}: ${order.title}`,
-        topic: 'always',
-        organisations: [supplier_org_id],
-      },
-      { ...notice, topic: 'orders', admins: true },
-    ],
-  });
-}
-
-/** An employee who is the assignee may not read quotes, so theirs opens the order. A rival assignee hears nothing. */
-async function offerNotices(tx: Tx, quote: Quote, requester?: string | null): Promise<Notice[]> {
-  const { order_id, order_number, order_title, supplier_org_id } = quote;
-  const { assignee_user_id, assignee_org_id } = await tx.asEffects(quote.org_id, () =>
-    tx.db
-      .selectFrom('work_order')
-      .select(['assignee_user_id', 'assignee_org_id'])
-      .where('id', '=', order_id)
-      .executeTakeFirstOrThrow(),
-  );
-  return [
-    {
-      text: `New quote ${quote.number} from ${quote.supplier_name} for ${order_number}: ${order_title}`,
-      topic: 'always',
-      target: { type: 'quote', id: quote.id },
-      admins: true,
-      users: [requester],
-      organisations: assignee_org_id === supplier_org_id ? [supplier_org_id] : [],
-    },
-    {
-      text: `New quote for ${order_number}: ${order_title}`,
-      topic: 'always',
-      target: { type: 'order', id: order_id },
-      users: [assignee_user_id],
-    },
-  ];
+  tx.emit({ type: 'quote.requested', record: await readQuote(tx, id) });
+  await involvePartner(tx.asEffects(order.org_id), order, supplier_org_id);
 }
 
 async function submitQuote(tx: Tx, offer_id: string, input: QuoteInput): Promise<void> {
@@ -130,11 +84,14 @@ async function submitQuote(tx: Tx, offer_id: string, input: QuoteInput): Promise
       .execute();
   }
   const quote = await readQuote(tx, offer_id, 'offer_id');
-  await recordOnQuote(tx, quote, {
-    action: request ? 'status_changed' : 'created',
-    summary: 'Submitted',
-    notices: await offerNotices(tx, quote, request?.requested_by),
-  });
+  // The assignee is told too, and a supplier may not read who that is.
+  const order = await tx
+    .asEffects(quote.org_id)
+    .db.selectFrom('work_order')
+    .select(['assignee_user_id', 'assignee_org_id'])
+    .where('id', '=', order_id)
+    .executeTakeFirstOrThrow();
+  tx.emit({ type: 'quote.submitted', record: quote, request, order });
 }
 
 export function addQuote(tx: Tx, input: QuoteInput): Promise<Created<Quote>> {
@@ -163,14 +120,18 @@ async function approve(tx: Tx, quote: Quote, order: Order): Promise<void> {
       ? new ApiError('conflict', `${quote.supplier_name} is no longer connected`)
       : error;
   });
-  await rejectQuotes(tx, order, { winner: quote });
-  if (order.assignee_org_id === supplier_org_id) return;
   const assignment = {
     status: 'assigned',
     assignee_org_id: supplier_org_id,
     assignee_user_id: null,
   } as const;
-  await recordAssignment(tx, order, await updateOrder(tx, order.id, assignment));
+  const after =
+    order.assignee_org_id === supplier_org_id ? order : await updateOrder(tx, order.id, assignment);
+  tx.emit({ type: 'quote.approved', record: quote });
+
+  const effects = tx.asEffects(order.org_id);
+  await rejectQuotes(effects, order, { winner: quote });
+  await followAssignment(effects, order, after);
 }
 
 export async function decideQuote(tx: Tx, id: string, { status }: QuotePatch): Promise<Quote> {
@@ -181,7 +142,7 @@ export async function decideQuote(tx: Tx, id: string, { status }: QuotePatch): P
     throw new ApiError('conflict', `${quote.number} is ${state}, so it cannot be ${status}`);
   }
   if (status === 'approved') await approve(tx, quote, order);
-  else await recordDecision(tx, quote, status);
+  else tx.emit({ type: 'quote.rejected', record: quote });
   await tx.db
     .updateTable('quote')
     .set({ status, updated_at: sql`now()` })
@@ -197,5 +158,5 @@ export async function deleteQuote(tx: Tx, id: string): Promise<void> {
     .set({ deleted_at: sql`now()` })
     .where('id', '=', id)
     .execute();
-  await recordOnQuote(tx, quote, { action: 'deleted', summary: 'Deleted' });
+  tx.emit({ type: 'quote.deleted', record: quote });
 }

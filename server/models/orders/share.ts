@@ -9,12 +9,11 @@ import { NEWEST_FIRST, paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found, invalid, ApiError } from '../../api-error';
-import { applyConsequences } from '../activity/consequences';
 import { readInvoice } from './invoice';
 import { customerOf, sendInvoice } from './invoice-write';
 import { readOrder } from './order';
 import { involvePartner } from './order-partner';
-import { lockOrderRow } from './order-lock';
+import { lockOrderAlone } from './order-lock';
 import { demand } from '../accounts/permission';
 import { readQuote } from './quote';
 
@@ -69,33 +68,13 @@ async function demandAudience(tx: Tx, record: Shared, orgId: string): Promise<bo
   return false;
 }
 
-function announce(
-  tx: Tx,
-  record: Shared,
-  { target_type, target_id, org_id, org_name }: Share,
-): Promise<void> {
-  const target = { type: target_type, id: target_id };
-  const title = 'title' in record ? record.title : record.order_title;
-  const text = `${record.org_name} shared ${target_type} ${record.number} with you: ${title}`;
-  return applyConsequences(tx, {
-    ownerId: record.org_id,
-    target,
-    action: 'shared',
-    summary: `Shared with ${org_name}`,
-    partner: org_id,
-    notices: [
-      { text, topic: target_type === 'invoice' ? 'invoices' : 'orders', target, organisations: [org_id] },
-    ],
-  });
-}
-
 /** Sharing a draft invoice with its recipient sends it. Sharing again answers with the share that there is. */
 export async function addShare(tx: Tx, input: ShareInput): Promise<Created<Share>> {
   const { db, actor } = tx;
   const { target_type, target_id, org_id } = input;
   const read = (): Promise<Shared> => READERS[target_type](tx, target_id);
   const first = await read();
-  await lockOrderRow(tx, first.org_id, orderIdOf(first));
+  await lockOrderAlone(tx, first.org_id, orderIdOf(first));
   const record = await read();
   const toRecipient = 'issuer_org_id' in record && record.recipient_org_id === org_id ? record : undefined;
   if (actor.role !== 'external') demand(tx, 'administer', 'share records');
@@ -128,21 +107,20 @@ export async function addShare(tx: Tx, input: ShareInput): Promise<Created<Share
           shared_by_org_id: actor.org_id,
         })
         .execute();
-      if (!('order_id' in record)) await involvePartner(tx, record, org_id);
-      if (!toRecipient) await announce(tx, record, await readShare(tx, id));
+      if (!toRecipient) tx.emit({ type: `${target_type}.shared`, record, share: await readShare(tx, id) });
       else if (toRecipient.status === 'draft') await sendInvoice(tx, toRecipient);
+      if (!('order_id' in record)) await involvePartner(tx.asEffects(record.org_id), record, org_id);
     },
   });
 }
 
 export async function removeShare(tx: Tx, id: string): Promise<void> {
-  const { target_type, target_id, org_name } = await readShare(tx, id);
+  const share = await readShare(tx, id);
   demand(tx, 'administer', 'stop sharing');
   await tx.db.deleteFrom('share').where('id', '=', id).execute();
-  await applyConsequences(tx, {
-    ownerId: tx.actor.org_id,
-    target: { type: target_type, id: target_id },
-    action: 'unshared',
-    summary: `No longer shared with ${org_name}`,
+  tx.emit({
+    type: `${share.target_type}.unshared`,
+    record: { id: share.target_id, org_id: tx.actor.org_id },
+    share,
   });
 }

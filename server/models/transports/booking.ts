@@ -1,19 +1,25 @@
 import type { Transport, TransportDetail } from '@yardline/domain/transport';
 import type { BookingInput, TransportInput } from '@yardline/domain/transport-input';
-import { createOnce, type Created } from '../../db/create-once';
-import { jsonb } from '../../db/expressions';
-import type { Tx } from '../../db/transaction';
+import { v7 as newId } from 'uuid';
 import { found, invalid } from '../../api-error';
+import { findRepeats, type Created } from '../../db/create-once';
+import { insertAll } from '../../db/insert-all';
+import type { Tx } from '../../db/transaction';
 import { demand } from '../accounts/permission';
-import { lockVehicles } from './lock';
-import { record, recordChanges, statusNotice } from './news';
-import { identityToBook, NO_PLAN, settlePlan, warnOfOverlap, type Plan } from './plan';
-import { getTransport, readRow } from './read';
+import { lockVehicles } from '../vehicles/vehicle-lock';
+import { NO_PLAN, resolvePlan, vehiclesToBook, warnOfOverlap, type Plan } from './plan';
+import { asDetail, readRows, withoutProofs, type TransportRow } from './read';
 
-async function vetBooking(tx: Tx, booking: BookingInput): Promise<Plan> {
-  const { type, window_start, window_end, vehicles } = booking;
+interface Car {
+  /** The transport's id. */
+  id: string;
+  vehicle_id: string;
+}
+
+async function checkRoute(tx: Tx, booking: BookingInput): Promise<Plan> {
+  const { type, window_start, window_end } = booking;
   const { role, location_ids } = tx.actor;
-  const plan = await settlePlan(tx, { ...NO_PLAN, type, window_start, window_end }, booking);
+  const plan = await resolvePlan(tx, { ...NO_PLAN, type, window_start, window_end }, booking);
   const ends = [plan.from_location_id, plan.to_location_id];
   if (role === 'employee' && !location_ids.some((id) => ends.includes(id))) {
     throw invalid(
@@ -21,91 +27,73 @@ async function vetBooking(tx: Tx, booking: BookingInput): Promise<Plan> {
       'One end must be one of your locations',
     );
   }
-  const vehicleIds = vehicles.map(({ vehicle_id }) => vehicle_id);
-  // Before the warning, which would name a vehicle that the caller may not see.
-  for (const id of vehicleIds) await identityToBook(tx, id);
-  if (!booking.confirm)
-    await warnOfOverlap(
-      tx,
-      plan,
-      vehicleIds,
-      vehicles.flatMap(({ id }) => id ?? []),
-    );
   return plan;
 }
 
-/** One save may request, assign and schedule. The timeline shows each, and people hear of it once. */
-async function recordBooking(tx: Tx, id: string, size: number): Promise<void> {
-  const booked = await readRow(tx, id);
-  await record(tx, booked, {
-    action: 'created',
-    summary: 'Requested',
-    partner: 'all',
-    notices: [statusNotice(booked, size > 1 ? ` (one of ${size})` : '')],
-  });
-  await recordChanges(
+async function insertTransports(tx: Tx, booking: BookingInput, cars: Car[]): Promise<void> {
+  const { status = 'requested' } = booking;
+  const vehicleIds = cars.map(({ vehicle_id }) => vehicle_id);
+  // Before the overlap warning, which would name a vehicle that the caller may not see.
+  const vehicles = await vehiclesToBook(tx, vehicleIds);
+  const plan = await checkRoute(tx, booking);
+  if (!booking.confirm) await warnOfOverlap(tx, plan, vehicleIds, []);
+  const scheduled_at = status === 'scheduled' ? new Date().toISOString() : null;
+  const common = { ...plan, status, scheduled_at, org_id: tx.actor.org_id, booked_by: tx.actor.id };
+  await insertAll(
     tx,
-    { ...booked, status: 'requested', carrier_org_id: null, carrier_name: null },
-    booked,
+    'transport',
+    cars.map((car, index) => ({ ...common, ...car, vehicle: found(vehicles[index], 'Vehicle') })),
   );
 }
 
-async function book(tx: Tx, booking: BookingInput): Promise<Created<TransportDetail>[]> {
-  const { db, actor } = tx;
+/** One booking may request, assign and schedule. The timeline shows each, and people hear of it once. */
+function emitBooking(tx: Tx, record: TransportRow, bookingSize: number): void {
+  const before = { ...record, status: 'requested', carrier_org_id: null, carrier_name: null } as const;
+  tx.emit({ type: 'transport.booked', record, bookingSize });
+  if (record.carrier_org_id) tx.emit({ type: 'transport.reassigned', record, before });
+  if (record.status === 'scheduled') tx.emit({ type: 'transport.scheduled', record, before });
+}
+
+async function book(tx: Tx, booking: BookingInput): Promise<Created<TransportDetail[]>> {
   const { vehicles, ...route } = booking;
-  const { status = 'requested' } = route;
   demand(tx, 'requestTransports', 'request transports');
-  if (status === 'scheduled' || route.carrier_org_id)
+  if (route.status === 'scheduled' || route.carrier_org_id)
     demand(tx, 'planTransports', 'schedule or assign transports');
   await lockVehicles(
     tx,
-    actor.org_id,
+    tx.actor.org_id,
     vehicles.map(({ vehicle_id }) => vehicle_id),
   );
 
-  // Vetted only when something is new, so that a repeat gets its answer whatever has changed since.
-  let plan: Plan | undefined;
-  const created: Created<TransportDetail>[] = [];
-  for (const vehicle of vehicles) {
-    const { vehicle_id } = vehicle;
-    const insert = async (id: string): Promise<void> => {
-      plan ??= await vetBooking(tx, booking);
-      await db
-        .insertInto('transport')
-        .values({
-          ...plan,
-          id,
-          org_id: actor.org_id,
-          vehicle_id,
-          vehicle: jsonb(await identityToBook(tx, vehicle_id)),
-          status,
-          scheduled_at: status === 'scheduled' ? new Date().toISOString() : null,
-          booked_by: actor.id,
-        })
-        .execute();
-      await recordBooking(tx, id, vehicles.length);
-    };
-    const input = { ...route, ...vehicle };
-    created.push(
-      await createOnce(tx, { kind: 'transport', input, insert, read: (id) => getTransport(tx, id) }),
-    );
-  }
-  return created;
+  const repeats = await findRepeats(
+    tx,
+    'transport',
+    vehicles.map((car) => ({ ...route, ...car })),
+  );
+  const cars = vehicles.map(({ id = newId(), vehicle_id }) => ({ id, vehicle_id }));
+  const newCars = cars.filter(({ id }) => !repeats.has(id));
+  // Only new cars are checked, so that a repeat gets its answer whatever has changed since.
+  if (newCars.length > 0) await insertTransports(tx, booking, newCars);
+  const rows = await readRows(
+    tx,
+    cars.map(({ id }) => id),
+  );
+  for (const row of rows) if (!repeats.has(row.id)) emitBooking(tx, row, cars.length);
+  return { isNew: newCars.length > 0, record: rows.map((row) => asDetail(tx, row)) };
 }
 
 export async function bookTransport(
   tx: Tx,
   { id, vehicle_id, ...route }: TransportInput,
 ): Promise<Created<TransportDetail>> {
-  const [created] = await book(tx, { ...route, vehicles: [{ id, vehicle_id }] });
-  return found(created, 'Transport');
+  const { isNew, record } = await book(tx, { ...route, vehicles: [{ id, vehicle_id }] });
+  return { isNew, record: found(record[0], 'Transport') };
 }
 
 export async function bookTransports(
   tx: Tx,
   booking: BookingInput,
 ): Promise<Created<{ items: Transport[] }>> {
-  const created = await book(tx, booking);
-  const items = created.map(({ record: { proofs, ...transport } }) => transport);
-  return { isNew: created.some(({ isNew }) => isNew), record: { items } };
+  const { isNew, record } = await book(tx, booking);
+  return { isNew, record: { items: record.map(withoutProofs) } };
 }

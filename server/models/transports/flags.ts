@@ -7,12 +7,9 @@ const HOUR_MS = 3_600_000;
 const carrierIsConnected = sql`transport.carrier_org_id in (select org_b from connection where status = 'active')`;
 
 export const awaitsConfirmation = sql<boolean>`(transport.is_open and transport.loaded_at is null
-  and transport.confirmed_at is null and ${carrierIsConnected})`;
+  and transport.confirmed_at is null and transport.carrier_org_id is not null and ${carrierIsConnected})`;
 
-/** The driver reads the clock as it sends the query, so a query that was built earlier still means now. */
-function hoursAhead(hours: number): { toPostgres(): string } {
-  return { toPostgres: () => new Date(Date.now() + hours * HOUR_MS).toISOString() };
-}
+const hoursAhead = (hours: number): string => new Date(Date.now() + hours * HOUR_MS).toISOString();
 
 /** The one place where flags are derived. It is SQL, so that a list can both show them and filter by them. */
 function flagConditions(): Record<TransportFlag, RawBuilder<boolean>> {

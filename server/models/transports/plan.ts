@@ -9,6 +9,7 @@ import type { Tx } from '../../db/transaction';
 import { found, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
 import { demandLocations } from '../accounts/location';
+import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
 
 const OVERLAPS_NAMED = 3;
 
@@ -53,7 +54,7 @@ export const NO_PLAN = {
 } satisfies Partial<Plan>;
 
 /** The plan that results from asking for some changes to the one before it. */
-export async function settlePlan(tx: Tx, before: Plan, wanted: Partial<TransportPlan>): Promise<Plan> {
+export async function resolvePlan(tx: Tx, before: Plan, wanted: Partial<TransportPlan>): Promise<Plan> {
   const merged = Object.fromEntries(
     PLAN_FIELDS.map((field) => [field, wanted[field] === undefined ? before[field] : wanted[field]]),
   ) as Pick<Plan, keyof TransportPlan>;
@@ -76,10 +77,18 @@ export async function settlePlan(tx: Tx, before: Plan, wanted: Partial<Transport
   return { ...plan, type: typeOfMove(plan) };
 }
 
-/** The identity of a vehicle that the caller can see, to copy onto a transport. */
-export async function identityToBook({ db }: Tx, id: string): Promise<VehicleIdentity> {
-  const vehicle = db.selectFrom('vehicle').select(['plate', 'vin', 'make', 'model']).where('id', '=', id);
-  return found(await vehicle.where('deleted_at', 'is', null).executeTakeFirst(), 'Vehicle');
+/** The identities of vehicles that the caller can see, in the order of `ids`, to copy onto transports. */
+export async function vehiclesToBook({ db }: Tx, ids: string[]): Promise<VehicleIdentity[]> {
+  const query = db.selectFrom('vehicle').select(['id', ...IDENTITY_COLUMNS]);
+  const vehicles = await query.where(isAnyOf('id', ids)).where('deleted_at', 'is', null).execute();
+  return ids.map((id) =>
+    identityOf(
+      found(
+        vehicles.find((vehicle) => vehicle.id === id),
+        'Vehicle',
+      ),
+    ),
+  );
 }
 
 /** Asks for confirmation when these vehicles have other open transports in the window. */
@@ -90,22 +99,22 @@ export async function warnOfOverlap(
   ownIds: string[],
 ): Promise<void> {
   const { org_id, role, timezone } = tx.actor;
-  const overlaps = await tx.asEffects(org_id, () =>
-    tx.db
-      .selectFrom('transport')
-      .select(['number', 'vehicle', 'window_start', 'window_end'])
-      .where(isAnyOf('vehicle_id', vehicleIds))
-      .where(sql<boolean>`is_open and not ${isAnyOf('id', ownIds)}`)
-      .where('window_start', '<', window.window_end)
-      .where('window_end', '>', window.window_start)
-      .orderBy('serial')
-      .limit(OVERLAPS_NAMED + 1)
-      .execute(),
-  );
+  // An employee is also warned of a transport that they may not read, but is not told which.
+  const readsAll = may(role, 'planTransports');
+  const { db } = readsAll ? tx : tx.asEffects(org_id);
+  const overlaps = await db
+    .selectFrom('transport')
+    .select(['number', 'vehicle', 'window_start', 'window_end'])
+    .where(isAnyOf('vehicle_id', vehicleIds))
+    .where(sql<boolean>`is_open and not ${isAnyOf('id', ownIds)}`)
+    .where('window_start', '<', window.window_end)
+    .where('window_end', '>', window.window_start)
+    .orderBy('serial')
+    .limit(OVERLAPS_NAMED + 1)
+    .execute();
   if (overlaps.length === 0) return;
   const sentences = overlaps.slice(0, OVERLAPS_NAMED).map((other) => {
-    // An employee may have no right to the other transport.
-    const which = may(role, 'planTransports')
+    const which = readsAll
       ? `${other.number}, ${windowInWords(other, timezone)}`
       : 'another transport in this window';
     return `${callSign(other.vehicle)} is already booked on ${which}.`;

@@ -1,17 +1,16 @@
-import type { TransportStatus } from '@yardline/domain/transport';
-import type { TransportPatch } from '@yardline/domain/transport-input';
-import { stepTo } from '@yardline/domain/transport-steps';
 import { momentInWords } from '@yardline/domain/transport-window';
 import { callSign } from '@yardline/domain/vehicle';
-import type { Tx } from '../../db/transaction';
-import { invalid, ApiError } from '../../api-error';
-import { demandAction, type TransportValues } from './lock';
+import { ApiError, invalid } from '../../api-error';
+import { isDatabaseError } from '../../db/database-error';
+import type { EffectsTx, Tx } from '../../db/transaction';
+import { settleVehicleAfter } from '../vehicles/vehicle-state';
+import type { LockedTransport } from './lock';
+import { demandAction } from './permission';
 import type { TransportRow } from './read';
+import { NOT_DECLINED, saveTransport } from './save';
 
 /** A phone that says "now" may be this far ahead of the server. */
 const CLOCK_SLACK_MS = 60_000;
-
-export const NOT_DECLINED = { declined_at: null, decline_reason: null } satisfies TransportValues;
 
 function actualTime(named: string | undefined): string {
   const now = Date.now();
@@ -20,31 +19,35 @@ function actualTime(named: string | undefined): string {
   return new Date(Math.min(moment, now)).toISOString();
 }
 
-async function demandNotOnTheRoad(tx: Tx, { org_id, vehicle_id, vehicle }: TransportRow): Promise<void> {
-  const moving = tx.db
-    .selectFrom('transport')
-    .select('number')
-    .where((eb) => eb.and({ vehicle_id, status: 'in_transit' }));
-  if (!(await tx.asEffects(org_id, () => moving.executeTakeFirst()))) return;
-  // Asked again with the caller's own rights, since the other job may be a rival's.
-  const other = (await moving.executeTakeFirst())?.number ?? 'another transport';
-  throw new ApiError('conflict', `${callSign(vehicle)} is still in transit on ${other}`);
+function deliveryTime({ loaded_at, timezone }: TransportRow, named: string | undefined): string {
+  const moment = actualTime(named);
+  if (!loaded_at || moment >= loaded_at) return moment;
+  if (named)
+    throw invalid('occurred_at', `This is before the loading, at ${momentInWords(loaded_at, timezone)}`);
+  // Another server's clock has dated the loading a moment ahead of this one's.
+  return loaded_at;
 }
 
-/** "Now" would overrule an inspection made since the loading, so then the real time is needed. */
-async function demandNoInspectionSince(
-  tx: Tx,
-  { org_id, vehicle_id }: TransportRow,
-  loadedAt: string,
-): Promise<void> {
-  const inspections = tx.db
+function stillInTransit({ vehicle }: TransportRow, other: string): ApiError {
+  return new ApiError('conflict', `${callSign(vehicle)} is still in transit on ${other}`);
+}
+
+async function demandNotInTransit({ db }: Tx, row: TransportRow): Promise<void> {
+  const moving = db.selectFrom('transport').select('number').where('vehicle_id', '=', row.vehicle_id);
+  const other = await moving.where('status', '=', 'in_transit').executeTakeFirst();
+  if (other) throw stillInTransit(row, other.number);
+}
+
+/** A delivery dated "now" would overrule an inspection made since the loading, so then the real time is needed. */
+async function demandNotInspected({ db }: EffectsTx, { vehicle_id, loaded_at }: TransportRow): Promise<void> {
+  const inspection = await db
     .selectFrom('inspection')
     .select('id')
     .where('vehicle_id', '=', vehicle_id)
-    .where('performed_at', '>', loadedAt)
+    .where('performed_at', '>', loaded_at)
     .where('deleted_at', 'is', null)
-    .limit(1);
-  if (await tx.asEffects(org_id, () => inspections.executeTakeFirst())) {
+    .executeTakeFirst();
+  if (inspection) {
     throw invalid(
       'occurred_at',
       'This vehicle has been inspected since it was loaded. When was it delivered?',
@@ -52,40 +55,60 @@ async function demandNoInspectionSince(
   }
 }
 
-async function deliveryTime(tx: Tx, transport: TransportRow, named: string | undefined): Promise<string> {
-  const moment = actualTime(named);
-  const loadedAt = transport.loaded_at ?? moment;
-  if (!named) await demandNoInspectionSince(tx, transport, loadedAt);
-  else if (moment < loadedAt) {
-    throw invalid(
-      'occurred_at',
-      `This is before the loading, at ${momentInWords(loadedAt, transport.timezone)}`,
-    );
-  }
-  // Another server's clock may have dated the loading a moment ahead of this one's.
-  return moment < loadedAt ? loadedAt : moment;
+export async function scheduleTransport(tx: Tx, transport: LockedTransport): Promise<void> {
+  demandAction(tx, transport.row, 'schedule');
+  const values = { status: 'scheduled', scheduled_at: new Date().toISOString(), ...NOT_DECLINED } as const;
+  tx.emit({ type: 'transport.scheduled', ...(await saveTransport(tx, transport, values)) });
 }
 
-/** What a move to another status stores, once it has been checked that this user may make it now. */
-export async function stepValues(
+export async function loadTransport(tx: Tx, transport: LockedTransport, at?: string): Promise<void> {
+  const { row } = transport;
+  demandAction(tx, row, 'load');
+  await demandNotInTransit(tx, row);
+  const values = { status: 'in_transit', loaded_at: actualTime(at), ...NOT_DECLINED } as const;
+  const saved = await saveTransport(tx, transport, values).catch((error: unknown) => {
+    // The index finds the transports that the caller may not see, such as a rival's.
+    const isMoving = isDatabaseError(error) && error.constraint === 'transport_one_in_transit';
+    throw isMoving ? stillInTransit(row, 'another transport') : error;
+  });
+  tx.emit({ type: 'transport.loaded', ...saved });
+  await settleVehicleAfter(
+    tx.asEffects(row.org_id),
+    row.vehicle_id,
+    `${row.number} loaded`,
+    values.loaded_at,
+  );
+}
+
+export async function deliverTransport(tx: Tx, transport: LockedTransport, at?: string): Promise<void> {
+  const { row } = transport;
+  demandAction(tx, row, 'deliver');
+  const values = { status: 'delivered', delivered_at: deliveryTime(row, at) } as const;
+  tx.emit({ type: 'transport.delivered', ...(await saveTransport(tx, transport, values)) });
+  const effects = tx.asEffects(row.org_id);
+  // A carrier cannot see inspections, so this check waits for the effects role. A refusal undoes the write.
+  if (!at) await demandNotInspected(effects, row);
+  await settleVehicleAfter(effects, row.vehicle_id, `${row.number} delivered`, values.delivered_at);
+}
+
+export async function cancelTransport(
   tx: Tx,
-  transport: TransportRow,
-  status: TransportStatus,
-  { occurred_at, reason }: TransportPatch,
-): Promise<TransportValues> {
-  const step = stepTo(status);
-  if (!step) throw new ApiError('conflict', `${transport.number} cannot go back to requested`);
-  demandAction(tx, transport, step);
-  const now = new Date().toISOString();
-  switch (step) {
-    case 'schedule':
-      return { status, scheduled_at: now, ...NOT_DECLINED };
-    case 'load':
-      await demandNotOnTheRoad(tx, transport);
-      return { status, loaded_at: actualTime(occurred_at), ...NOT_DECLINED };
-    case 'deliver':
-      return { status, delivered_at: await deliveryTime(tx, transport, occurred_at) };
-    case 'cancel':
-      return { status, cancelled_at: now, cancel_reason: reason ?? null };
-  }
+  transport: LockedTransport,
+  reason?: string | null,
+): Promise<void> {
+  const { row } = transport;
+  demandAction(tx, row, 'cancel');
+  const values = {
+    status: 'cancelled',
+    cancelled_at: new Date().toISOString(),
+    cancel_reason: reason ?? null,
+  } as const;
+  tx.emit({ type: 'transport.cancelled', ...(await saveTransport(tx, transport, values)) });
+  if (!row.loaded_at) return;
+  await settleVehicleAfter(
+    tx.asEffects(row.org_id),
+    row.vehicle_id,
+    `${row.number} cancelled`,
+    values.cancelled_at,
+  );
 }

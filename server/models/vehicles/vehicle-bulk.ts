@@ -2,7 +2,6 @@ import type { ValidRow } from '@yardline/domain/import-rows';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Tx } from '../../db/transaction';
-import { recordForEach } from '../activity/consequences';
 
 /** Adds those of the vehicles whose VIN is free, and returns their VINs. */
 export async function addVehiclesInBulk(
@@ -40,7 +39,6 @@ export async function addVehiclesInBulk(
     )
     select id, vin from added`.execute(tx.db);
 
-  const ids = added.map(({ id }) => id);
-  await recordForEach(tx, 'vehicle', ids, { action: 'created', summary: 'Added by an import' });
+  for (const { id } of added) tx.emit({ type: 'vehicle.imported', record: { id, org_id } });
   return new Set(added.map(({ vin }) => vin));
 }

@@ -1,116 +1,102 @@
-import { STATUS_AFTER_INSPECTION } from '@yardline/domain/inspection';
-import type { VehicleIdentity, VehicleStatus } from '@yardline/domain/vehicle';
-import { vehicleState, type VehicleEvent } from '@yardline/domain/vehicle-state';
+import { changesBetween, type Change } from '@yardline/domain/activity';
+import type { Vehicle } from '@yardline/domain/vehicle';
+import { vehicleState } from '@yardline/domain/vehicle-state';
 import { sql } from 'kysely';
-import { isAnyOf, jsonb } from '../../db/expressions';
-import type { Tx } from '../../db/transaction';
-import { found } from '../../api-error';
+import { isAnyOf } from '../../db/expressions';
+import type { EffectsTx } from '../../db/transaction';
+import { VEHICLE_HISTORY } from './vehicle-history';
+import { IDENTITY_COLUMNS } from './vehicle-identity';
 
-export interface LockedVehicle extends VehicleIdentity {
-  id: string;
-  status: VehicleStatus;
-  location_id: string;
-  mileage_km: number | null;
-  deleted_at: string | null;
+type State = Pick<Vehicle, 'status' | 'location_id' | 'mileage_km'>;
+
+interface Settled {
+  /** Empty if the state was right already. */
+  changes: Change[];
+  saved?: State & Pick<Vehicle, 'version' | 'updated_at'>;
 }
 
-/**
- * Makes everyone else who would change this vehicle, or its transports, orders or inspections, wait. Take it
- * before any other lock, and read those records again afterwards. It grants the caller no right to the vehicle.
- */
-export function lockVehicle(tx: Tx, ownerId: string, id: string): Promise<LockedVehicle> {
-  return tx.asEffects(ownerId, async () => {
-    const vehicle = await tx.db
-      .selectFrom('vehicle')
-      .select(['id', 'plate', 'vin', 'make', 'model', 'status', 'location_id', 'mileage_km', 'deleted_at'])
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    return found(vehicle, 'Vehicle');
-  });
-}
+const HAS_ORDER_IN_PROGRESS = sql<boolean>`exists (
+  select from work_order where vehicle_id = vehicle.id and status = 'in_progress' and deleted_at is null)`;
+const DOUBTED_IDS = sql<string[]>`array(
+  select id from inspection where vehicle_id = vehicle.id and odometer_doubted and deleted_at is null)`;
+const LOCATION_NAME = sql<string>`(select name from location where id = vehicle.location_id)`;
+const LIVE_LOCATION_NAMES = sql<Record<string, string>>`(
+  select json_object_agg(id, name) from location where deleted_at is null)`;
 
-export function identityOf({ plate, vin, make, model }: VehicleIdentity): VehicleIdentity {
-  return { plate, vin, make, model };
-}
-
-/** Everything that counts towards a vehicle's state. Needs the effects role. */
-export async function vehicleEvents({ db }: Tx, id: string): Promise<VehicleEvent[]> {
-  const { rows } = await sql<VehicleEvent>`
-    select 'creation' as kind, id as source_id, created_at as at, first_status::text as status,
-      first_location_id as location_id, first_mileage_km as mileage_km, true as confirmed,
-      null::uuid as transport_id
-    from vehicle where id = ${id}
-    union all
-    select 'edit', id, edited_at, status, location_id, mileage_km, true, null
-    from vehicle_edit where vehicle_id = ${id}
-    union all
-    select 'inspection', id, performed_at, ${jsonb(STATUS_AFTER_INSPECTION)} ->> kind,
-      location_id, odometer_km, odometer_confirmed, transport_id
-    from inspection where vehicle_id = ${id} and deleted_at is null
-    union all
-    select 'loading', id, loaded_at, 'in_transport', null, null, true, null
-    from transport where vehicle_id = ${id} and status in ('in_transit', 'delivered')
-    union all
-    select 'delivery', id, delivered_at, case type when 'pickup' then 'in_stock' else 'delivered' end,
-      case type when 'pickup' then to_location_id end, null, true, null
-    from transport where vehicle_id = ${id} and status = 'delivered'`.execute(db);
-  return rows;
-}
-
-/** An old event must not send a vehicle back to a deleted location, where nobody would look for it. */
-async function standingPlace({ db }: Tx, present: string, wanted: string | null): Promise<string> {
-  if (wanted === present) return present;
-  const place = db
-    .selectFrom('location')
-    .select('id')
-    .where('id', '=', wanted)
-    .where('deleted_at', 'is', null);
-  return (await place.executeTakeFirst())?.id ?? present;
-}
-
-/** Works a vehicle's state out anew and stores it. Needs the effects role. */
-export async function settleVehicle(
-  tx: Tx,
-  ownerId: string,
-  id: string,
-): Promise<{ before: LockedVehicle; after: LockedVehicle }> {
-  const { db } = tx;
-  const before = await lockVehicle(tx, ownerId, id);
-  const [events, orderInProgress] = await Promise.all([
-    vehicleEvents(tx, id),
-    db
-      .selectFrom('work_order')
-      .select('id')
-      .where((eb) => eb.and({ vehicle_id: id, status: 'in_progress' }))
-      .where('deleted_at', 'is', null)
-      .limit(1)
-      .executeTakeFirst(),
-  ]);
-  const { doubted_ids, ...settled } = vehicleState(events, Boolean(orderInProgress));
-  const state = { ...settled, location_id: await standingPlace(tx, before.location_id, settled.location_id) };
-
-  const isDoubted = isAnyOf('id', doubted_ids);
+async function markDoubted(
+  { db }: EffectsTx,
+  vehicleId: string,
+  before: string[],
+  after: string[],
+): Promise<void> {
+  if (before.length === after.length && before.every((id) => after.includes(id))) return;
   await db
     .updateTable('inspection')
-    .set({ odometer_doubted: isDoubted })
-    .where('vehicle_id', '=', id)
+    .set({ odometer_doubted: isAnyOf('id', after) })
+    .where('vehicle_id', '=', vehicleId)
     .where('deleted_at', 'is', null)
-    .where(sql<boolean>`odometer_doubted <> (${isDoubted})`)
     .execute();
-  if ((['status', 'location_id', 'mileage_km'] as const).some((field) => state[field] !== before[field])) {
-    await db
-      .updateTable('vehicle')
-      .set({ ...state, version: sql`version + 1`, updated_at: sql`now()` })
-      .where('id', '=', id)
-      .execute();
-  }
-  if (state.location_id !== before.location_id) {
-    await db
-      .updateTable('work_order')
-      .set({ location_id: state.location_id })
-      .where('vehicle_id', '=', id)
-      .execute();
-  }
-  return { before, after: { ...before, ...state } };
+}
+
+/** A vehicle's orders keep a copy of its location, which decides the employees who see them. */
+function saveState({ db }: EffectsTx, id: string, state: State): Promise<Settled['saved']> {
+  const { location_id } = state;
+  return db
+    .with('moved_orders', () =>
+      db
+        .updateTable('work_order')
+        .set({ location_id })
+        .where('vehicle_id', '=', id)
+        .where('location_id', 'is distinct from', location_id),
+    )
+    .updateTable('vehicle')
+    .set({ ...state, version: sql`version + 1`, updated_at: sql`now()` })
+    .where('id', '=', id)
+    .returning(['status', 'location_id', 'mileage_km', 'version', 'updated_at'])
+    .executeTakeFirstOrThrow();
+}
+
+/** Works out a locked vehicle's status, location and mileage from its history, and stores them. */
+export async function settleVehicle(effects: EffectsTx, id: string): Promise<Settled> {
+  const vehicle = await effects.db
+    .selectFrom('vehicle')
+    .select(['id', 'org_id', ...IDENTITY_COLUMNS, 'status', 'location_id', 'mileage_km'])
+    .select([
+      VEHICLE_HISTORY.as('history'),
+      HAS_ORDER_IN_PROGRESS.as('in_work'),
+      DOUBTED_IDS.as('doubted_ids'),
+    ])
+    .select([LOCATION_NAME.as('location'), LIVE_LOCATION_NAMES.as('location_names')])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const {
+    status,
+    mileage_km,
+    location_id: wanted,
+    doubted_ids,
+  } = vehicleState(vehicle.history, vehicle.in_work);
+  // An old event must not send a vehicle back to a deleted location, where nobody would look for it.
+  const location_id = wanted && wanted in vehicle.location_names ? wanted : vehicle.location_id;
+  const changes = changesBetween(
+    { status: vehicle.status, location: vehicle.location, mileage_km: vehicle.mileage_km },
+    { status, location: vehicle.location_names[location_id] ?? vehicle.location, mileage_km },
+  );
+
+  await markDoubted(effects, id, vehicle.doubted_ids, doubted_ids);
+  if (changes.length === 0 && location_id === vehicle.location_id) return { changes };
+  const saved = await saveState(effects, id, { status, location_id, mileage_km });
+  if (status !== vehicle.status) effects.emit({ type: 'vehicle.status_changed', record: vehicle, status });
+  return { changes, saved };
+}
+
+/** Settles a vehicle after a step of its transport or order. `cause` reads like "TR-10042 loaded". */
+export async function settleVehicleAfter(
+  effects: EffectsTx,
+  id: string,
+  cause: string,
+  at?: string,
+): Promise<void> {
+  const { changes } = await settleVehicle(effects, id);
+  if (changes.length === 0) return;
+  effects.emit({ type: 'vehicle.affected', record: { id, org_id: effects.ownerId }, cause, at, changes });
 }

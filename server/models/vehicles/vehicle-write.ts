@@ -1,6 +1,5 @@
 import { changesBetween, type Change } from '@yardline/domain/activity';
 import {
-  callSign,
   DUPLICATE_VIN,
   type Vehicle,
   type VehicleIdentity,
@@ -11,16 +10,16 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { isDatabaseError } from '../../db/database-error';
 import { createOnce, type Created } from '../../db/create-once';
-import { jsonb } from '../../db/expressions';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
-import { applyConsequences, type Happening } from '../activity/consequences';
 import { defaultLocationId, demandLocations, holdLocations } from '../accounts/location';
 import { demand, demandVersion } from '../accounts/permission';
 import { holdStage } from './stage';
 import { readVehicle } from './vehicle';
-import { identityOf, lockVehicle } from './vehicle-state';
+import { updateIdentityCopies } from './vehicle-identity';
+import { lockVehicles } from './vehicle-lock';
+import { settleVehicle } from './vehicle-state';
 
 type Details = VehicleIdentity & Pick<Vehicle, 'year'>;
 
@@ -67,10 +66,6 @@ async function setPrices(tx: Tx, id: string, patch: VehiclePatch, before?: Vehic
   return true;
 }
 
-function record(tx: Tx, id: string, happening: Omit<Happening, 'ownerId' | 'target'>): Promise<void> {
-  return applyConsequences(tx, { ownerId: tx.actor.org_id, target: { type: 'vehicle', id }, ...happening });
-}
-
 export function addVehicle(tx: Tx, input: VehicleInput): Promise<Created<Vehicle>> {
   const { db, actor } = tx;
   demand(tx, 'editVehicles', 'add vehicles');
@@ -100,13 +95,13 @@ export function addVehicle(tx: Tx, input: VehicleInput): Promise<Created<Vehicle
       });
       await withFreeVin(tx, id, input.vin, () => insert.execute());
       await setPrices(tx, id, input);
-      await record(tx, id, { action: 'created', summary: 'Added to the fleet' });
+      tx.emit({ type: 'vehicle.added', record: { id, org_id: actor.org_id } });
     },
   });
 }
 
 async function lockAndRead(tx: Tx, id: string): Promise<Vehicle> {
-  await lockVehicle(tx, (await readVehicle(tx, id)).org_id, id);
+  await lockVehicles(tx, tx.actor.org_id, [id]);
   return readVehicle(tx, id);
 }
 
@@ -154,31 +149,6 @@ async function customerChange(tx: Tx, from: string | null, to: string | null): P
   return [{ field: 'customer', from: former?.name ?? null, to: name }];
 }
 
-/** Transports and orders keep a copy of the identity, for readers who may not see the vehicle. */
-function copyIdentity(tx: Tx, id: string, identity: VehicleIdentity): Promise<void> {
-  return tx.asEffects(tx.actor.org_id, async () => {
-    for (const table of ['transport', 'work_order', 'quote', 'invoice'] as const) {
-      await tx.db
-        .updateTable(table)
-        .set({ vehicle: jsonb(identity) })
-        .where('vehicle_id', '=', id)
-        .execute();
-    }
-  });
-}
-
-async function recordStageMove(tx: Tx, vehicle: Vehicle, stageId: string): Promise<void> {
-  const { id } = vehicle;
-  const [from, to] = [await holdStage(tx, vehicle.stage_id), await holdStage(tx, stageId)];
-  const text = `${callSign(vehicle)} moved to ${to.name}`;
-  await record(tx, id, {
-    action: 'stage_changed',
-    summary: `Moved to ${to.name}`,
-    changes: [{ field: 'stage', from: from.name, to: to.name }],
-    notices: [{ text, topic: 'vehicles', target: { type: 'vehicle', id }, subscribersOf: [id] }],
-  });
-}
-
 export async function editVehicle(tx: Tx, id: string, patch: VehiclePatch): Promise<Vehicle> {
   const before = await lockAndRead(tx, id);
   if (before.deleted_at) throw new ApiError('conflict', 'This vehicle is deleted. Restore it first.');
@@ -196,26 +166,28 @@ export async function editVehicle(tx: Tx, id: string, patch: VehiclePatch): Prom
   const isMoved = stage_id !== before.stage_id;
   if (!isMoved && !isEdited.includes(true)) return before;
 
-  if (isMoved) await holdStage(tx, stage_id);
+  const stages = isMoved && {
+    from: (await holdStage(tx, before.stage_id)).name,
+    to: (await holdStage(tx, stage_id)).name,
+  };
   const update = tx.db
     .updateTable('vehicle')
     .set({ ...details, stage_id, customer_org_id, version: sql`version + 1`, updated_at: sql`now()` })
     .where('id', '=', id);
   await withFreeVin(tx, id, details.vin, () => update.execute());
-  if (detailChanges.length) await copyIdentity(tx, id, identityOf(details));
-  if (isEdited.includes(true)) {
-    const isCorrection = merged.status !== before.status;
-    const [action, summary] = isCorrection
-      ? ['status_changed', 'Status corrected']
-      : ['edited', 'Details changed'];
-    await record(tx, id, { action, summary, changes, vehicle: { id } });
-  }
-  if (isMoved) await recordStageMove(tx, before, stage_id);
+  // Read before it is settled, because an employee who sends it to another yard can no longer see it afterwards.
+  let vehicle = await readVehicle(tx, id);
 
-  // An employee who sent the car to another yard can no longer see it, but is owed the answer.
-  return tx.actor.role === 'employee'
-    ? tx.asEffects(before.org_id, () => readVehicle(tx, id))
-    : readVehicle(tx, id);
+  const effects = tx.asEffects(before.org_id);
+  if (detailChanges.length) await updateIdentityCopies(effects, id, details);
+  if (isEdited.includes(true)) {
+    const settled = await settleVehicle(effects, id);
+    vehicle = { ...vehicle, ...settled.saved };
+    const type = merged.status === before.status ? 'vehicle.edited' : 'vehicle.status_corrected';
+    tx.emit({ type, record: vehicle, changes: [...settled.changes, ...changes] });
+  }
+  if (stages) tx.emit({ type: 'vehicle.stage_changed', record: before, ...stages });
+  return vehicle;
 }
 
 export async function deleteVehicle(tx: Tx, id: string): Promise<void> {
@@ -241,7 +213,7 @@ export async function deleteVehicle(tx: Tx, id: string): Promise<void> {
     .set({ deleted_at: sql`now()`, version: sql`version + 1` })
     .where('id', '=', id)
     .execute();
-  await record(tx, id, { action: 'deleted', summary: 'Deleted' });
+  tx.emit({ type: 'vehicle.deleted', record: vehicle });
 }
 
 export async function restoreVehicle(tx: Tx, id: string): Promise<Vehicle> {
@@ -265,6 +237,7 @@ export async function restoreVehicle(tx: Tx, id: string): Promise<Vehicle> {
   if (await isGone('location', vehicle.location_id)) {
     await editState(tx, vehicle, { location_id: await defaultLocationId(tx) });
   }
-  await record(tx, id, { action: 'restored', summary: 'Restored', vehicle: { id } });
+  const { changes } = await settleVehicle(tx.asEffects(vehicle.org_id), id);
+  tx.emit({ type: 'vehicle.restored', record: vehicle, changes });
   return readVehicle(tx, id);
 }

@@ -1,0 +1,131 @@
+import { changesBetween, type Change } from '@yardline/domain/activity';
+import { INSPECTION_DONE_LABELS, INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
+import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
+import { ORDER_STEP_DONE_LABELS, type Order } from '@yardline/domain/order';
+import { QUOTE_STATUS_LABELS } from '@yardline/domain/quote';
+import { callSign } from '@yardline/domain/vehicle';
+import type { Actor } from '../../db/actor';
+import type { ActivityLine } from './activity-line';
+import type { Events, EventTable, QuoteFacts } from './events';
+import { TRANSPORT_LINES } from './transport-lines';
+
+const statusChange = (before: Order, after: Order): Change[] =>
+  changesBetween({ status: before.status }, { status: after.status });
+
+function orderInWords({ title, vehicle, due_date }: Order): Record<string, string | null> {
+  return { title, vehicle: vehicle && callSign(vehicle), due_date };
+}
+
+/** Of the partners, only a quote's supplier reads its lines, and not those that a rival's action caused. */
+function quoteLine(
+  quote: QuoteFacts,
+  actor: Actor,
+  summary: string,
+  more?: Partial<ActivityLine>,
+): ActivityLine[] {
+  const isByRival = actor.role === 'external' && actor.org_id !== quote.supplier_org_id;
+  return [{ action: 'status_changed', summary, partner: isByRival ? null : quote.supplier_org_id, ...more }];
+}
+
+function invoiceLine(invoice: Invoice, action: string, summary: string): ActivityLine[] {
+  return [{ action, summary, partner: invoicePartner(invoice) }];
+}
+
+function shared({ share }: Events['order.shared']): ActivityLine[] {
+  return [{ action: 'shared', summary: `Shared with ${share.org_name}`, partner: share.org_id }];
+}
+
+function unshared({ share }: Events['order.unshared']): ActivityLine[] {
+  return [{ action: 'unshared', summary: `No longer shared with ${share.org_name}` }];
+}
+
+/** What each event adds to its record's Activity. */
+export const ACTIVITY_LINES: EventTable<ActivityLine> = {
+  'vehicle.added': () => [{ action: 'created', summary: 'Added to the fleet' }],
+  'vehicle.imported': () => [{ action: 'created', summary: 'Added by an import' }],
+  'vehicle.edited': ({ changes }) => [{ action: 'edited', summary: 'Details changed', changes }],
+  'vehicle.status_corrected': ({ changes }) => [
+    { action: 'status_changed', summary: 'Status corrected', changes },
+  ],
+  'vehicle.stage_changed': ({ from, to }) => [
+    { action: 'stage_changed', summary: `Moved to ${to}`, changes: [{ field: 'stage', from, to }] },
+  ],
+  'vehicle.deleted': () => [{ action: 'deleted', summary: 'Deleted' }],
+  'vehicle.restored': ({ changes }) => [{ action: 'restored', summary: 'Restored', changes }],
+  'vehicle.inspected': ({ kind, place, inspector, at, changes }) => [
+    {
+      action: 'inspected',
+      summary: `${INSPECTION_DONE_LABELS[kind]} at ${place.name}`,
+      author: inspector,
+      at,
+      changes,
+    },
+  ],
+  'vehicle.damage_found': () => [],
+  'vehicle.inspection_deleted': ({ kind, inspector, changes }) => [
+    {
+      action: 'inspection_deleted',
+      summary: `${INSPECTION_KIND_LABELS[kind]} inspection by ${inspector} deleted`,
+      changes,
+    },
+  ],
+  'vehicle.affected': ({ cause, at, changes }) => [
+    {
+      action: changes.some(({ field }) => field === 'status') ? 'status_changed' : 'moved',
+      summary: cause,
+      at,
+      changes,
+    },
+  ],
+  'vehicle.status_changed': () => [],
+
+  ...TRANSPORT_LINES,
+
+  'order.created': () => [{ action: 'created', summary: 'Order created', partner: 'all' }],
+  'order.edited': ({ record: order, before }) => {
+    const changes = changesBetween(orderInWords(before), orderInWords(order));
+    if (changes.length === 0 && before.description === order.description) return [];
+    const summary = changes.length ? 'Details changed' : 'Description changed';
+    // A partner that joins the order later may not read its earlier vehicle or title.
+    return [{ action: 'edited', summary, changes, partner: before.assignee_org_id }];
+  },
+  // The line does not name the former assignee, and of the partners only the new one reads it.
+  'order.assigned': ({ record: order, before }) => [
+    {
+      action: before.status === order.status ? 'assigned' : 'status_changed',
+      summary: order.assignee_name ? `Assigned to ${order.assignee_name}` : 'Assignee removed',
+      changes: statusChange(before, order),
+      partner: order.assignee_org_id,
+    },
+  ],
+  'order.step_taken': ({ record: order, before, step }, actor) => [
+    {
+      action: 'status_changed',
+      summary: ORDER_STEP_DONE_LABELS[step],
+      changes: statusChange(before, order),
+      // The line names its author, and a supplier's rivals must not learn that name.
+      partner: actor.role === 'external' ? actor.org_id : 'all',
+    },
+  ],
+  'order.deleted': () => [{ action: 'deleted', summary: 'Deleted' }],
+  'order.shared': shared,
+  'order.unshared': unshared,
+
+  'quote.requested': ({ record }, actor) => quoteLine(record, actor, 'Requested', { action: 'created' }),
+  'quote.submitted': ({ record, request }, actor) =>
+    quoteLine(record, actor, 'Submitted', { action: request ? 'status_changed' : 'created' }),
+  'quote.approved': ({ record }, actor) => quoteLine(record, actor, QUOTE_STATUS_LABELS.approved),
+  'quote.rejected': ({ record, note }, actor) =>
+    quoteLine(record, actor, QUOTE_STATUS_LABELS.rejected, { note }),
+  'quote.expired': ({ record, at }, actor) => quoteLine(record, actor, QUOTE_STATUS_LABELS.expired, { at }),
+  'quote.deleted': ({ record }, actor) => quoteLine(record, actor, 'Deleted', { action: 'deleted' }),
+  'quote.shared': shared,
+  'quote.unshared': unshared,
+
+  'invoice.drafted': ({ record }) => invoiceLine(record, 'created', 'Drafted'),
+  'invoice.sent': ({ record }) => invoiceLine(record, 'status_changed', `Sent to ${record.recipient_name}`),
+  'invoice.paid': ({ record }) => invoiceLine(record, 'status_changed', 'Marked paid'),
+  'invoice.deleted': ({ record }) => invoiceLine(record, 'deleted', 'Deleted'),
+  'invoice.shared': shared,
+  'invoice.unshared': unshared,
+};

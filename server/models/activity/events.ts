@@ -1,0 +1,144 @@
+import type { Change, TargetType } from '@yardline/domain/activity';
+import type { InspectionKind } from '@yardline/domain/inspection';
+import type { Invoice } from '@yardline/domain/invoice';
+import type { Order, OrderStep } from '@yardline/domain/order';
+import type { Quote } from '@yardline/domain/quote';
+import type { Share, ShareableType } from '@yardline/domain/share';
+import type { SignOff } from '@yardline/domain/sign-off';
+import type { Handover, Transport, TransportProblemKind } from '@yardline/domain/transport';
+import type { VehicleIdentity, VehicleStatus } from '@yardline/domain/vehicle';
+import type { Actor } from '../../db/actor';
+
+export interface Named {
+  id: string;
+  name: string;
+}
+
+interface AnyRecord {
+  id: string;
+  /** The owner. */
+  org_id: string;
+}
+
+type VehicleFacts = AnyRecord & VehicleIdentity;
+export type TransportFacts = Omit<Transport, 'actions'> & { booked_by: string };
+export type QuoteFacts = Pick<Quote, 'id' | 'org_id' | 'number' | 'order_title' | 'supplier_org_id'>;
+
+export interface TransportChange {
+  record: TransportFacts;
+  before: TransportFacts;
+}
+
+interface OrderChange {
+  record: Order;
+  before: Order;
+}
+
+type ShareEvents = Record<`${ShareableType}.shared`, { record: Order | Quote | Invoice; share: Share }> &
+  Record<`${ShareableType}.unshared`, { record: AnyRecord; share: Share }>;
+
+/** Everything that can happen. A name starts with the type of its `record`, which is given as it is afterwards. */
+export interface Events extends ShareEvents {
+  'vehicle.added': { record: AnyRecord };
+  'vehicle.imported': { record: AnyRecord };
+  'vehicle.edited': { record: AnyRecord; changes: Change[] };
+  'vehicle.status_corrected': { record: AnyRecord; changes: Change[] };
+  'vehicle.stage_changed': { record: VehicleFacts; from: string; to: string };
+  'vehicle.deleted': { record: AnyRecord };
+  'vehicle.restored': { record: AnyRecord; changes: Change[] };
+  'vehicle.inspected': {
+    record: AnyRecord;
+    kind: InspectionKind;
+    place: Named;
+    inspector: Named;
+    at: string;
+    changes: Change[];
+  };
+  'vehicle.damage_found': {
+    record: VehicleFacts;
+    place: Named;
+    isFirstInspection: boolean;
+    bookerId?: string;
+  };
+  'vehicle.inspection_deleted': {
+    record: AnyRecord;
+    kind: InspectionKind;
+    inspector: string;
+    changes: Change[];
+  };
+  /** A transport or an order changed its state. `cause` reads like "TR-10042 loaded". */
+  'vehicle.affected': { record: AnyRecord; cause: string; at?: string; changes: Change[] };
+  /** Comes beside the event that caused it. */
+  'vehicle.status_changed': { record: VehicleFacts; status: VehicleStatus };
+
+  'transport.booked': { record: TransportFacts; bookingSize: number };
+  'transport.reassigned': TransportChange;
+  'transport.rescheduled': TransportChange;
+  'transport.edited': TransportChange;
+  'transport.driver_set': TransportChange;
+  'transport.confirmed': { record: TransportFacts };
+  'transport.declined': TransportChange;
+  'transport.scheduled': TransportChange;
+  'transport.loaded': TransportChange;
+  'transport.delivered': TransportChange;
+  'transport.cancelled': TransportChange;
+  /** A pickup is delivered because its vehicle was inspected on arrival. */
+  'transport.received': TransportChange & { inspector: Named; at: string };
+  'transport.proof_added': {
+    record: TransportFacts;
+    handover: Handover;
+    proof: { signature: SignOff | null; note: string | null; photo_ids: string[] };
+  };
+  'transport.commented': { record: TransportFacts; note: string };
+  'transport.problem_reported': { record: TransportFacts; kind: TransportProblemKind; note?: string | null };
+  'transport.problem_resolved': { record: TransportFacts; note?: string | null; isOfFormerCarrier: boolean };
+  'transport.deleted': { record: TransportFacts };
+
+  'order.created': { record: Order };
+  'order.edited': OrderChange;
+  'order.assigned': OrderChange;
+  'order.step_taken': OrderChange & { step: OrderStep };
+  'order.deleted': { record: Order };
+
+  'quote.requested': { record: Quote };
+  'quote.submitted': {
+    record: Quote;
+    request?: { requested_by: string | null };
+    order: Pick<Order, 'assignee_user_id' | 'assignee_org_id'>;
+  };
+  'quote.approved': { record: QuoteFacts };
+  'quote.rejected': { record: QuoteFacts; note?: string };
+  'quote.expired': { record: QuoteFacts; at: string };
+  'quote.deleted': { record: QuoteFacts };
+
+  'invoice.drafted': { record: Invoice };
+  'invoice.sent': { record: Invoice };
+  'invoice.paid': { record: Invoice };
+  'invoice.deleted': { record: Invoice };
+}
+
+export type Event<Type extends keyof Events = keyof Events> = {
+  [Each in Type]: { type: Each } & Events[Each];
+}[Type];
+
+/** A row for every event, so that a new event does not compile until each table has decided about it. */
+export type EventTable<Result, Type extends keyof Events = keyof Events> = {
+  [Each in Type]: (event: Events[Each], actor: Actor) => Result[];
+};
+
+export function lookUp<Result, Type extends keyof Events>(
+  table: EventTable<Result>,
+  event: Event<Type>,
+  actor: Actor,
+): Result[] {
+  return table[event.type](event, actor);
+}
+
+export interface Target {
+  type: TargetType;
+  id: string;
+}
+
+export function targetOf({ type, record }: Event): Target {
+  return { type: type.split('.')[0] as TargetType, id: record.id };
+}

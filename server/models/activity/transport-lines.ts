@@ -1,0 +1,112 @@
+import { describeSignOff } from '@yardline/domain/sign-off';
+import {
+  TRANSPORT_PROBLEM_LABELS,
+  TRANSPORT_STATUS_LABELS,
+  type TransportStatus,
+} from '@yardline/domain/transport';
+import type { ActivityLine } from './activity-line';
+import type { Events, EventTable, TransportChange, TransportFacts } from './events';
+import { editedFields, newEta, STEP_WORDS } from './transport-words';
+
+const WAY_TO_DELIVERED: TransportStatus[] = ['requested', 'scheduled', 'in_transit', 'delivered'];
+
+/** Of the partners, only the carrier that has the job now will read this line. */
+function forCarrier(transport: TransportFacts, line: ActivityLine): ActivityLine {
+  return { ...line, partner: transport.carrier_org_id };
+}
+
+function stepLine(
+  transport: TransportFacts,
+  from: TransportStatus,
+  to: TransportStatus,
+  more?: Partial<ActivityLine>,
+): ActivityLine {
+  const changes = [{ field: 'status', from: TRANSPORT_STATUS_LABELS[from], to: TRANSPORT_STATUS_LABELS[to] }];
+  return forCarrier(transport, { action: 'status_changed', summary: STEP_WORDS[to], changes, ...more });
+}
+
+function editLines(edit: TransportChange, summary: string): ActivityLine[] {
+  const changes = editedFields(edit);
+  return changes.length > 0 ? [forCarrier(edit.record, { action: 'edited', summary, changes })] : [];
+}
+
+/** Only the owner reads the line that names the former carrier. The new carrier gets a line of its own. */
+function reassignmentLines(edit: TransportChange): ActivityLine[] {
+  const { record: transport, before } = edit;
+  const changes = editedFields(edit);
+  const summary = transport.carrier_name ? `Assigned to ${transport.carrier_name}` : 'Given to an own driver';
+  const assigned = forCarrier(transport, { action: 'assigned', summary });
+  if (!before.carrier_org_id) return [{ ...assigned, changes }];
+  const withdrawn = { action: 'withdrawn', summary: `Withdrawn from ${before.carrier_name}`, changes };
+  return transport.carrier_org_id ? [withdrawn, assigned] : [withdrawn];
+}
+
+/** A line for the delivery, and one for each step before it that nobody recorded. */
+function arrivalLines({ record, before, inspector, at }: Events['transport.received']): ActivityLine[] {
+  const steps = WAY_TO_DELIVERED.slice(WAY_TO_DELIVERED.indexOf(before.status) + 1);
+  return steps.map((to, index) => {
+    const note =
+      to === 'delivered' ? 'Completed by the inspection on arrival' : 'Skipped, and recorded on arrival';
+    return stepLine(record, steps[index - 1] ?? before.status, to, { note, at, author: inspector });
+  });
+}
+
+function proofLines({ record, handover, proof }: Events['transport.proof_added']): ActivityLine[] {
+  const { signature, note, photo_ids } = proof;
+  const photos = photo_ids.length > 0 && `${photo_ids.length} photo${photo_ids.length === 1 ? '' : 's'}`;
+  const parts = [`Proof of ${handover}`, signature && describeSignOff(signature), photos];
+  return [forCarrier(record, { action: 'proof_added', summary: parts.filter(Boolean).join(' · '), note })];
+}
+
+/** What each event of a transport adds to its timeline. */
+export const TRANSPORT_LINES: EventTable<ActivityLine, Extract<keyof Events, `transport.${string}`>> = {
+  'transport.booked': () => [{ action: 'created', summary: 'Requested', partner: 'all' }],
+  'transport.reassigned': reassignmentLines,
+  'transport.rescheduled': (edit) => editLines(edit, 'Rescheduled'),
+  'transport.edited': (edit) => editLines(edit, 'Details changed'),
+  'transport.driver_set': (edit) => editLines(edit, newEta(edit) ? 'ETA given' : 'Driver details changed'),
+  'transport.confirmed': ({ record }) => [
+    forCarrier(record, { action: 'confirmed', summary: `Confirmed by ${record.carrier_name}` }),
+  ],
+  'transport.declined': (edit) => [
+    forCarrier(edit.before, {
+      action: 'declined',
+      summary: `Declined by ${edit.before.carrier_name}`,
+      changes: editedFields(edit),
+      note: edit.record.decline_reason,
+    }),
+  ],
+  'transport.scheduled': ({ record, before }) => [stepLine(record, before.status, 'scheduled')],
+  'transport.loaded': ({ record, before }) => [
+    stepLine(record, before.status, 'in_transit', { at: record.loaded_at }),
+  ],
+  'transport.delivered': ({ record, before }) => [
+    stepLine(record, before.status, 'delivered', { at: record.delivered_at }),
+  ],
+  'transport.cancelled': ({ record, before }) => [
+    stepLine(record, before.status, 'cancelled', { at: record.cancelled_at, note: record.cancel_reason }),
+  ],
+  'transport.received': arrivalLines,
+  'transport.proof_added': proofLines,
+  'transport.commented': ({ record, note }) => [
+    forCarrier(record, { action: 'commented', summary: 'Comment', note }),
+  ],
+  'transport.problem_reported': ({ record, kind, note }) => [
+    {
+      action: 'problem_reported',
+      summary: `Problem: ${TRANSPORT_PROBLEM_LABELS[kind]}`,
+      note,
+      // A problem that is reported while there is no carrier is for whoever gets the job.
+      partner: record.carrier_org_id ?? 'all',
+    },
+  ],
+  'transport.problem_resolved': ({ record, note, isOfFormerCarrier }) => [
+    {
+      action: 'problem_resolved',
+      summary: 'Problem resolved',
+      note,
+      partner: isOfFormerCarrier ? null : record.carrier_org_id,
+    },
+  ],
+  'transport.deleted': () => [{ action: 'deleted', summary: 'Deleted' }],
+};

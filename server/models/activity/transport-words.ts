@@ -1,0 +1,29 @@
+import type { Change } from '@yardline/domain/activity';
+import { placeName, type TransportStatus } from '@yardline/domain/transport';
+import { transportChanges } from '@yardline/domain/transport-changes';
+import { windowInWords } from '@yardline/domain/transport-window';
+import { callSign } from '@yardline/domain/vehicle';
+import type { TransportChange, TransportFacts } from './events';
+
+export const STEP_WORDS: Record<TransportStatus, string> = {
+  requested: 'Requested',
+  scheduled: 'Scheduled',
+  in_transit: 'Loaded',
+  delivered: 'Delivered',
+  cancelled: 'Cancelled',
+};
+
+export function jobInWords(transport: TransportFacts): string {
+  const route = `${placeName(transport, 'from')} → ${placeName(transport, 'to')}`;
+  return `${callSign(transport.vehicle)}, ${route}, ${windowInWords(transport, transport.timezone)}`;
+}
+
+/** The status is left out, because a step is an event of its own. */
+export function editedFields({ record, before }: TransportChange): Change[] {
+  return transportChanges(before, record).filter(({ field }) => field !== 'status');
+}
+
+/** The ETA, if this edit gave a new one. */
+export function newEta(edit: TransportChange): string | null {
+  return editedFields(edit).some(({ field }) => field === 'eta') ? edit.record.eta : null;
+}

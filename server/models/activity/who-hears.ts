@@ -1,0 +1,256 @@
+import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
+import type { NoticeTopic } from '@yardline/domain/notification';
+import { ORDER_STATUS_LABELS, type Order } from '@yardline/domain/order';
+import { placeName, TRANSPORT_PROBLEM_LABELS, type TransportStatus } from '@yardline/domain/transport';
+import { momentInWords } from '@yardline/domain/transport-window';
+import { callSign, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
+import type { Actor } from '../../db/actor';
+import type { Events, EventTable, QuoteFacts, Target, TransportChange, TransportFacts } from './events';
+import { editedFields, jobInWords, newEta, STEP_WORDS } from './transport-words';
+
+interface Audience {
+  userId?: string | null;
+  /** Every user of this partner. */
+  partnerId?: string | null;
+  admins?: boolean;
+  /** The subscribers to this vehicle or order. */
+  subscribersOf?: string;
+  employeesAt?: string | null;
+  /** Leaves out employees of other locations. They could not open this notice, and may be due another. */
+  readableAt?: (string | null)[];
+}
+
+interface Notice {
+  text: string;
+  to: Audience;
+  /** `always` cannot be muted, and also reaches the person who acted. */
+  topic: NoticeTopic | 'always';
+  /** What a tap opens, if not the event's record. Whoever cannot read it does not see the notice. */
+  opens?: Target | null;
+  /** Goes only to people who get no other notice of this action. */
+  isMinor?: boolean;
+}
+
+const QUOTED_LENGTH = 140;
+
+/** A notice shows the start of what someone wrote. The timeline has all of it. */
+function quoting(news: string, note: string | null | undefined): string {
+  if (!note) return news;
+  const characters = [...note];
+  return `${news}: ${characters.slice(0, QUOTED_LENGTH).join('')}${characters.length > QUOTED_LENGTH ? '…' : ''}`;
+}
+
+/** For those who work on a transport: whoever booked it, its carrier and, once loaded, the yard that awaits it. */
+function toCrew(transport: TransportFacts, news: string, others?: Audience): Notice {
+  const { number, booked_by, carrier_org_id, loaded_at, from_location_id, to_location_id } = transport;
+  const crew = {
+    userId: booked_by,
+    partnerId: carrier_org_id,
+    employeesAt: loaded_at && to_location_id,
+    readableAt: [from_location_id, to_location_id],
+  };
+  return { text: `${number} ${news}`, topic: 'transports', to: { ...crew, ...others } };
+}
+
+/** It opens nothing, because this carrier can no longer read the transport. */
+function toFormerCarrier({ number, carrier_org_id }: TransportFacts): Notice {
+  return {
+    text: `${number} was withdrawn`,
+    topic: 'transports',
+    opens: null,
+    to: { partnerId: carrier_org_id },
+  };
+}
+
+/** The vehicle's subscribers hear of a transport's status too. */
+function transportStatus(transport: TransportFacts, aside = ''): Notice {
+  const [car, destination] = [callSign(transport.vehicle), placeName(transport, 'to')];
+  const details: Partial<Record<TransportStatus, string>> = {
+    in_transit: `${car} is on its way to ${destination}`,
+    delivered: `${car} is at ${destination}`,
+  };
+  const { status, vehicle_id } = transport;
+  const news = `${STEP_WORDS[status].toLowerCase()}${aside}: ${details[status] ?? jobInWords(transport)}`;
+  return toCrew(transport, news, { subscribersOf: vehicle_id });
+}
+
+function transportEdit(edit: TransportChange, news: string): Notice[] {
+  return editedFields(edit).length > 0 ? [{ ...toCrew(edit.record, news), isMinor: true }] : [];
+}
+
+const assigneeOf = (order: Pick<Order, 'assignee_user_id' | 'assignee_org_id'>): Audience => ({
+  userId: order.assignee_user_id,
+  partnerId: order.assignee_org_id,
+});
+
+/** The text names nobody, because a subscriber may be a supplier that lost the order. */
+function orderStatus(order: Order): Notice {
+  const text = `${order.number} is ${ORDER_STATUS_LABELS[order.status].toLowerCase()}: ${order.title}`;
+  return { text, topic: 'orders', to: { ...assigneeOf(order), subscribersOf: order.id } };
+}
+
+function toSupplier(quote: QuoteFacts, news: string, others?: Audience): Notice {
+  const text = `${quote.number} ${news}: ${quote.order_title}`;
+  return { text, topic: 'orders', to: { partnerId: quote.supplier_org_id, ...others } };
+}
+
+function toOtherSide(invoice: Invoice, actor: Actor, text: string): Notice {
+  const to = actor.org_id === invoice.org_id ? { partnerId: invoicePartner(invoice) } : { admins: true };
+  return { text, topic: 'invoices', to };
+}
+
+function shared({ record, share }: Events['order.shared']): Notice[] {
+  const title = 'title' in record ? record.title : record.order_title;
+  const text = `${record.org_name} shared ${share.target_type} ${record.number} with you: ${title}`;
+  return [
+    { text, topic: share.target_type === 'invoice' ? 'invoices' : 'orders', to: { partnerId: share.org_id } },
+  ];
+}
+
+const nobody = (): Notice[] => [];
+
+/** Who is told of each event, and in what words. */
+export const WHO_HEARS: EventTable<Notice> = {
+  'vehicle.added': nobody,
+  'vehicle.imported': nobody,
+  'vehicle.edited': nobody,
+  'vehicle.status_corrected': nobody,
+  'vehicle.stage_changed': ({ record, to }) => [
+    { text: `${callSign(record)} moved to ${to}`, topic: 'vehicles', to: { subscribersOf: record.id } },
+  ],
+  'vehicle.deleted': nobody,
+  'vehicle.restored': nobody,
+  'vehicle.inspected': nobody,
+  'vehicle.damage_found': ({ record, place, isFirstInspection, bookerId }) => [
+    {
+      text: `${isFirstInspection ? 'Damage' : 'New damage'} found on ${callSign(record)} at ${place.name}`,
+      topic: 'vehicles',
+      to: { admins: true, userId: bookerId, readableAt: [place.id] },
+    },
+  ],
+  'vehicle.inspection_deleted': nobody,
+  'vehicle.affected': nobody,
+  'vehicle.status_changed': ({ record, status }) => [
+    {
+      text: `${callSign(record)} is now ${VEHICLE_STATUS_LABELS[status].toLowerCase()}`,
+      topic: 'vehicles',
+      to: { subscribersOf: record.id },
+    },
+  ],
+
+  'transport.booked': ({ record, bookingSize }) => [
+    transportStatus(record, bookingSize > 1 ? ` (one of ${bookingSize})` : ''),
+  ],
+  'transport.reassigned': ({ record, before }) => {
+    const news = record.carrier_name ? `assigned to ${record.carrier_name}` : 'given to an own driver';
+    const assigned = toCrew(record, `${news}: ${jobInWords(record)}`);
+    if (!before.carrier_org_id) return [assigned];
+    return record.carrier_org_id ? [toFormerCarrier(before), assigned] : [toFormerCarrier(before)];
+  },
+  'transport.rescheduled': (edit) => transportEdit(edit, `rescheduled: ${jobInWords(edit.record)}`),
+  'transport.edited': (edit) => transportEdit(edit, `changed: ${jobInWords(edit.record)}`),
+  'transport.driver_set': (edit) => {
+    const eta = newEta(edit);
+    const news = eta ? `is expected ${momentInWords(eta, edit.record.timezone)}` : 'has new driver details';
+    return transportEdit(edit, `${news}: ${callSign(edit.record.vehicle)}`);
+  },
+  'transport.confirmed': ({ record }) => [
+    toCrew(record, `confirmed by ${record.carrier_name}: ${callSign(record.vehicle)}`),
+  ],
+  'transport.declined': ({ record, before }) => [
+    toCrew(record, quoting(`declined by ${before.carrier_name}`, record.decline_reason)),
+    toFormerCarrier(before),
+  ],
+  'transport.scheduled': ({ record }) => [transportStatus(record)],
+  'transport.loaded': ({ record }) => [transportStatus(record)],
+  'transport.delivered': ({ record }) => [transportStatus(record)],
+  'transport.cancelled': ({ record }) => [transportStatus(record)],
+  'transport.received': ({ record }) => [transportStatus(record)],
+  'transport.proof_added': nobody,
+  'transport.commented': ({ record, note }, actor) => [
+    toCrew(record, quoting(`comment from ${actor.name}`, note)),
+  ],
+  'transport.problem_reported': ({ record, kind, note }) => [
+    toCrew(record, quoting(`has a problem. ${TRANSPORT_PROBLEM_LABELS[kind]}`, note)),
+  ],
+  'transport.problem_resolved': ({ record, note, isOfFormerCarrier }) => [
+    toCrew(record, quoting('problem resolved', note), isOfFormerCarrier ? { partnerId: null } : {}),
+  ],
+  'transport.deleted': nobody,
+
+  'order.created': ({ record }) => [
+    {
+      text: `New order ${record.number}: ${record.title}`,
+      topic: 'always',
+      to: { ...assigneeOf(record), admins: true },
+    },
+  ],
+  'order.edited': nobody,
+  'order.assigned': ({ record, before }, actor) => [
+    {
+      text: `${record.number} is assigned to you: ${record.title}`,
+      topic: record.assignee_user_id === actor.id ? 'orders' : 'always',
+      to: assigneeOf(record),
+    },
+    ...(before.status === record.status ? [] : [orderStatus(record)]),
+  ],
+  'order.step_taken': ({ record }) => [orderStatus(record)],
+  'order.deleted': nobody,
+  'order.shared': shared,
+  'order.unshared': nobody,
+
+  'quote.requested': ({ record }) => {
+    const order = `${record.order_number}: ${record.order_title}`;
+    return [
+      {
+        text: `${record.org_name} asks for a quote on ${order}`,
+        topic: 'always',
+        to: { partnerId: record.supplier_org_id },
+      },
+      {
+        text: `Quote requested from ${record.supplier_name} for ${order}`,
+        topic: 'orders',
+        to: { admins: true },
+      },
+    ];
+  },
+  'quote.submitted': ({ record, request, order }) => {
+    const title = `${record.order_number}: ${record.order_title}`;
+    // An assignee that is a rival supplier hears nothing.
+    const partnerId = order.assignee_org_id === record.supplier_org_id ? record.supplier_org_id : null;
+    return [
+      {
+        text: `New quote ${record.number} from ${record.supplier_name} for ${title}`,
+        topic: 'always',
+        to: { admins: true, userId: request?.requested_by, partnerId },
+      },
+      // An assignee who is an employee may not read quotes, so this one opens the order.
+      {
+        text: `New quote for ${title}`,
+        topic: 'always',
+        opens: { type: 'order', id: record.order_id },
+        to: { userId: order.assignee_user_id },
+      },
+    ];
+  },
+  'quote.approved': ({ record }) => [toSupplier(record, 'was approved')],
+  'quote.rejected': ({ record }) => [toSupplier(record, 'was rejected')],
+  'quote.expired': ({ record }) => [toSupplier(record, 'has expired', { admins: true })],
+  'quote.deleted': nobody,
+  'quote.shared': shared,
+  'quote.unshared': nobody,
+
+  'invoice.drafted': nobody,
+  'invoice.sent': ({ record }, actor) => {
+    const { number, issuer_name, order_number, order_title } = record;
+    return [
+      toOtherSide(record, actor, `Invoice ${number} from ${issuer_name} for ${order_number}: ${order_title}`),
+    ];
+  },
+  'invoice.paid': ({ record }, actor) => [
+    toOtherSide(record, actor, `Invoice ${record.number} was marked paid`),
+  ],
+  'invoice.deleted': nobody,
+  'invoice.shared': shared,
+  'invoice.unshared': nobody,
+};

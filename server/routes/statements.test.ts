@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { expect, test, vi } from 'vitest';
+import { pathOf, SIGNED, transportsOf } from '../testing/transports';
+import { useServer } from '../testing/use-server';
+
+const server = await useServer();
+const company = await server.addCompany();
+const { admin, planner, employee, carrier, north, south, addVehicle } = company;
+const { book, route } = transportsOf(company);
+
+/** What one request sends to the database, from `begin` to `commit`. */
+async function costOf(request: () => Promise<unknown>) {
+  const query = vi.spyOn(pg.Client.prototype, 'query');
+  await request();
+  const sent = query.mock.calls.map(([statement, values]: any[]) => ({
+    text: statement.text ?? statement,
+    values,
+  }));
+  query.mockRestore();
+  const texts = sent.map(({ text }) => text);
+  const statements = sent.slice(texts.indexOf('begin'), texts.indexOf('commit') + 1);
+  return {
+    statements: statements.length,
+    effectsEntries: statements.filter(({ values }) => values?.[0] === 'yardline_effects').length,
+  };
+}
+
+test.for([
+  { from: 'requested', to: 'scheduled', by: planner },
+  { from: 'scheduled', to: 'in_transit', by: carrier },
+  { from: 'scheduled', to: 'in_transit', by: employee },
+  { from: 'in_transit', to: 'delivered', by: carrier },
+  { from: 'in_transit', to: 'cancelled', by: planner },
+])('the step from $from to $to takes at most 12 statements', async ({ from, to, by }) => {
+  // The costliest case: the car changes yard, and has an order, a subscriber and a proof.
+  const { id: vehicle_id } = await addVehicle({ location_id: south.id });
+  await admin.post('/work-orders', { title: 'Polish', vehicle_id });
+  await admin.post('/subscriptions', { target_type: 'vehicle', target_id: vehicle_id });
+  const transport = await book({ vehicle_id, status: from, to_location_id: north.id });
+  if (from === 'in_transit')
+    await carrier.post(pathOf(transport, 'proofs'), { handover: 'loading', signature: SIGNED });
+
+  const cost = await costOf(() => by.patch(pathOf(transport), { status: to }));
+  expect(cost.statements).toBeLessThanOrEqual(12);
+  expect(cost.effectsEntries).toBe(1);
+});
+
+test('booking 50 cars takes as many statements as booking one', async () => {
+  async function costOfBooking(length: number) {
+    const cars = await Promise.all(Array.from({ length }, () => addVehicle()));
+    const vehicles = cars.map(({ id }) => ({ id: randomUUID(), vehicle_id: id }));
+    return costOf(() => planner.post('/transports/batch', route({ vehicles, status: 'scheduled' })));
+  }
+  const fifty = await costOfBooking(50);
+  expect(fifty).toEqual(await costOfBooking(1));
+  expect(fifty.statements).toBeLessThanOrEqual(20);
+  expect(fifty.effectsEntries).toBe(1);
+});

@@ -8,7 +8,7 @@ export const APPOINTMENT_KIND_LABELS: Record<AppointmentKind, string> = {
   task: 'Task',
 };
 
-/** Bounded, so that finding what overlaps a week reads only so far back. */
+/** The limit lets a week's query ignore appointments that began long before it. */
 export const LONGEST_APPOINTMENT_DAYS = 92;
 const DAY_MS = 86_400_000;
 

@@ -1,7 +1,7 @@
 import { PANELS } from './findings';
 import type { Panel } from './findings';
 
-/** A car from above, nose up. Drawn 330 points wide, every panel is at least 52 points to the thumb. */
+/** A car from above, nose up. Drawn 330 points wide, every panel can be tapped on at least 52 points. */
 export const CAR_BOX = { width: 330, height: 540 } as const;
 
 type Point = readonly [x: number, y: number];
@@ -10,7 +10,7 @@ export interface PanelShape {
   surface: 'body' | 'glass' | 'tyre';
   /** SVG path data. */
   path: string;
-  /** What answers to a tap, which for a narrow part is larger than what is drawn. */
+  /** The area that can be tapped. For a narrow part it is larger than the drawing. */
   touch: string;
   centre: Point;
 }

@@ -98,7 +98,7 @@ export const damageSchema = z.object({
   note: z.string(),
   /** Photos of it that this inspection took. */
   photo_ids: z.array(z.string()),
-  /** Photos of it from earlier inspections, which travel with a damage that is carried over. */
+  /** Photos of it from earlier inspections. A known damage keeps them from one inspection to the next. */
   earlier_photo_ids: z.array(z.string()),
 });
 export type Damage = z.infer<typeof damageSchema>;
@@ -119,7 +119,7 @@ export const damageField = damageSchema
     return z.NEVER;
   });
 
-/** What an inspection found, as much as the next one needs to compare itself with. */
+/** The part of an inspection that the next one is compared with. */
 export const findingsSchema = z.object({
   odometer_km: z.number(),
   /** An area that is left out was OK. */

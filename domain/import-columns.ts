@@ -80,7 +80,7 @@ export function unitOfHeader(header: string): MileageUnit {
   return [...words, foldName(header)].some((word) => unitNamed(word) === 'miles') ? 'miles' : 'km';
 }
 
-/** Gives each field at most one column. A column with values goes before an empty one. */
+/** Gives each field at most one column. A column with values is preferred to an empty one. */
 export function matchColumns(
   headers: readonly string[],
   isEmpty: (index: number) => boolean,

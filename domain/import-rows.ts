@@ -52,7 +52,7 @@ interface CellReader {
   complaint: string;
 }
 
-/** An exact name first; then one that differs only in case, accents or punctuation. A tie names nothing. */
+/** Finds an exact name, or else the only one that differs just in case, accents or punctuation. */
 function nameReader(choices: readonly Named[], complaint: string): CellReader {
   const idsBy = (keyOf: (name: string) => string): Map<string, string | undefined> => {
     const ids = new Map<string, string | undefined>();
@@ -84,7 +84,7 @@ function cellReaders(choices: ImportChoices, unit: MileageUnit): Record<ImportFi
   };
 }
 
-/** Other systems use these headers for things of their own, so such a column counts only if its values are ours. */
+/** Other systems use these headers for other things, so such a column is read only if we know its values. */
 const SHARED_HEADERS: readonly ImportField[] = ['status', 'stage_id', 'customer_org_id'];
 
 function dropIfForeign(column: ImportColumn, cells: () => string[], reader: CellReader): ImportColumn {
@@ -117,7 +117,7 @@ function withMileageUnit(
     : { rows, mileage_unit: unitOfHeader(header) };
 }
 
-/** Sorts a sheet's rows into vehicles and errors. Whether a VIN is already in the fleet is the caller's to add. */
+/** Sorts a sheet's rows into vehicles and errors. The caller checks whether a VIN is already in the fleet. */
 export function checkSheet(sheet: Sheet, choices: ImportChoices): CheckedSheet {
   const { headers } = sheet;
   const matched = matchColumns(headers, (index) => sheet.rows.every(({ cells }) => !cells[index]));

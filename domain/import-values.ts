@@ -41,7 +41,7 @@ export function readPrice(cell: string): string | undefined {
   return plainNumber(tidy(cell).replace(CURRENCY_AT_AN_END, ''));
 }
 
-/** Whole kilometres. A unit in the cell goes before the column's. */
+/** Whole kilometres. A unit in the cell wins over the column's unit. */
 export function readMileage(cell: string, columnUnit: MileageUnit): number | undefined {
   const [, written = '', word] = /^(.*?)(?: ?([a-z]+)\.?)?$/i.exec(tidy(cell)) ?? [];
   const unit = word === undefined ? columnUnit : unitNamed(word);

@@ -69,7 +69,7 @@ export type ImportJob = z.infer<typeof importJobSchema>;
 export const importQuery = pageQuery.extend({ status: z.enum(IMPORT_STATUSES).optional() });
 export type ImportQuery = z.output<typeof importQuery>;
 
-/** A file's own text, short and storable enough to repeat in a message. */
+/** Text from a file, shortened and cleaned so that a message can quote it. */
 export function excerpt(text: string): string {
   const shown = text.slice(0, 60).replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
   return text.length > 60 ? `${shown}…` : shown;

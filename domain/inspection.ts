@@ -44,14 +44,14 @@ export const inspectionInput = z
     fuel_pct: fuelField,
     /** Every photo taken, sent yet or not. Those that the damages name are added to it. */
     photo_ids: photoIdsField.default([]),
-    /** All damage on the vehicle, the carried-over included. */
+    /** All damage on the vehicle, including what earlier inspections found. */
     damages: z.array(damageField).max(MAX_DAMAGES, `List at most ${MAX_DAMAGES} damages`).default([]),
     signature: signOffSchema.nullish(),
     /** The pickup that this inspection completes. */
     transport_id: idField.nullish(),
     location_id: idField.nullish(),
     performed_at: instantField.optional(),
-    /** The inspector vouches for an odometer reading that is lower than the last. */
+    /** The inspector confirms an odometer reading that is lower than the last. */
     confirm: z.boolean().default(false),
     /** Who did it. Only an admin may name someone else, to send that person's queue. */
     inspector_id: idField.optional(),
@@ -71,7 +71,7 @@ export const inspectionInput = z
 export type InspectionBody = z.input<typeof inspectionInput>;
 export type InspectionInput = z.output<typeof inspectionInput>;
 
-/** All that the sender gets back when the vehicle is no longer theirs to read. */
+/** The answer for a sender who may no longer read the vehicle. */
 export const inspectionReceiptSchema = z.object({ id: z.string(), missing_photo_ids: z.array(z.string()) });
 export type InspectionReceipt = z.infer<typeof inspectionReceiptSchema>;
 

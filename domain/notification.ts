@@ -9,7 +9,7 @@ export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
 export const notificationSchema = z.object({
   id: z.string(),
   text: z.string(),
-  /** Null when the record is no longer the user's to open. */
+  /** Null when the user may no longer open the record. */
   target_type: z.enum(TARGET_TYPES).nullable(),
   target_id: z.string().nullable(),
   read_at: instantSchema.nullable(),

@@ -63,7 +63,7 @@ const ORDER_ACTIONS = [
 ] as const;
 export type OrderAction = (typeof ORDER_ACTIONS)[number];
 
-/** How a reader stands to an order. */
+/** The reader's relation to an order, which decides what they may do with it. */
 export interface OrderStanding {
   role: Role;
   isAssignee: boolean;
@@ -140,7 +140,7 @@ export const orderPaperSchema = orderRecord.extend({
 export const orderSchema = orderRecord.extend({
   title: z.string(),
   description: z.string(),
-  /** A partner is told the assignee only when it is the assignee. */
+  /** For a partner these are null, unless that partner is the assignee. */
   assignee_user_id: z.string().nullable(),
   assignee_org_id: z.string().nullable(),
   assignee_name: z.string().nullable(),

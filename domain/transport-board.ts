@@ -35,7 +35,7 @@ export type BoardQuery = z.output<typeof boardQuery>;
 
 /** Every count stops one past `LIMITS.count`. */
 export const boardCountsSchema = z.object({
-  /** What each pill would show: these heed search, type, location, carrier and vehicle only. */
+  /** The count on each filter pill. Only search, type, location, carrier and vehicle narrow these. */
   pills: z.object({
     attention: z.number(),
     today: z.number(),

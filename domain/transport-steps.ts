@@ -29,7 +29,7 @@ const WHO: Record<TransportAction, readonly Role[]> = {
   delete: ROLES.filter((role) => may(role, 'administer')),
 };
 
-/** Every move of status that there is. */
+/** The allowed changes of status. */
 const TRANSPORT_STEPS = {
   schedule: { from: ['requested'], to: 'scheduled' },
   load: { from: ['scheduled'], to: 'in_transit' },
@@ -66,7 +66,7 @@ export interface Standing extends Pick<
   Transport,
   'status' | 'carrier_org_id' | 'awaits_confirmation' | 'flags'
 > {
-  /** The handovers that have a proof, whoever may read it. */
+  /** The handovers that have a proof, including proofs that the reader may not see. */
   proven: readonly Handover[];
 }
 

@@ -11,14 +11,14 @@ const MORNING = { from: 8, until: 12 };
 const AFTERNOON = { from: 13, until: 17 };
 const ALL_DAY = { from: MORNING.from, until: AFTERNOON.until };
 
-/** Less than this left of a window, and it is no longer offered. */
+/** A window is not offered when less than this is left of it. */
 const SHORTEST_OFFER = { minutes: 30 };
 
 function inZone(moment: Date | string, zone: string): DateTime {
   return DateTime.fromJSDate(new Date(moment), { zone }).setLocale('en-US');
 }
 
-/** The usual windows that are still ahead, soonest first, by the clock on the owner's wall. */
+/** The usual windows that are still ahead, soonest first, in the owner's time zone. */
 export function windowPresets(zone: string, now: Date = new Date()): WindowPreset[] {
   const today = inZone(now, zone);
   const tomorrow = today.plus({ days: 1 });

@@ -31,12 +31,12 @@ export const VEHICLE_STATUS_LABELS: Record<VehicleStatus, string> = {
 
 export const DUPLICATE_VIN = 'Vehicle already exists';
 
-const squeeze = (text: string): string => text.replace(/\s/g, '').toUpperCase();
+const upperWithoutSpaces = (text: string): string => text.replace(/\s/g, '').toUpperCase();
 
 export const vinField = z
   .string('Enter the VIN')
   .max(100, { error: 'A VIN has 17 characters', abort: true })
-  .overwrite(squeeze)
+  .overwrite(upperWithoutSpaces)
   .min(1, { error: 'Enter the VIN', abort: true })
   .refine((vin) => vin.length === 17, {
     error: ({ input }) => `A VIN has 17 characters; this has ${String(input).length}`,
@@ -49,7 +49,7 @@ export const mileageField = wholeNumber(0, 9_999_999);
 
 const vehicleFields = z.object({
   vin: vinField,
-  plate: textField(20).overwrite(squeeze).nullable(),
+  plate: textField(20).overwrite(upperWithoutSpaces).nullable(),
   make: textField(60).nullable(),
   model: textField(120).nullable(),
   year: wholeNumber(1886, 2199).nullable(),
@@ -107,8 +107,8 @@ export const vehicleQuery = pageQuery.extend({
   location_id: idField.optional(),
   stage_id: idField.optional(),
   customer_org_id: idField.optional(),
-  vin: textField(100).overwrite(squeeze).optional(),
-  plate: textField(20).overwrite(squeeze).optional(),
+  vin: textField(100).overwrite(upperWithoutSpaces).optional(),
+  plate: textField(20).overwrite(upperWithoutSpaces).optional(),
   make: textField(60).optional(),
   model: textField(120).optional(),
   year: wholeNumberParam(0, 9999).optional(),

@@ -21,7 +21,7 @@ import { serveWebApp } from './http/web-app';
 import type { MediaStore } from './media/store';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes';
 
-/** Lines leave together, within a fifth of a second and at exit, since a write for each slows every request. */
+/** Log lines are written in batches, within 200 ms and at exit, because a write for each slows every request. */
 const LOG_BUFFER = { sync: false, minLength: 8192, periodicFlush: 200 };
 const SMALL_ANSWER_BYTES = 128 * 1024;
 
@@ -32,7 +32,7 @@ export interface Store {
 }
 
 export interface AppOptions extends Pick<Config, 'host' | 'port' | 'publicUrl' | 'trustProxy' | 'logLevel'> {
-  /** The compiler holds answers to their schemas, so only tests pay for checking them again. */
+  /** Lets tests check each answer against its schema. In production, the types do that. */
   serializer?: (route: { schema: z.ZodType }) => typeof serializeAnswer;
 }
 
@@ -98,7 +98,7 @@ export async function startApp(
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
-    // A page is packed sooner than it is handed to the thread pool, where photos may be ahead of it.
+    // Small answers are compressed at once, so that they do not wait behind photos in the thread pool.
     syncThreshold: SMALL_ANSWER_BYTES,
     globalDecompression: false,
   });

@@ -6,8 +6,8 @@ import { expireQuotes } from './models/orders/quote-expiry';
 const EVERY_MS = 10 * 60_000;
 
 /**
- * Does what falls due by the clock, now and every ten minutes. Every server does, so each chore must be safe to
- * run twice at once. The answer stops it, and resolves when the round in hand has ended.
+ * Runs the timed chores, now and every ten minutes. Every server does, so each chore must be safe to run twice at
+ * once. Returns a function that stops them and waits for the running round.
  */
 export function startHousekeeping(
   { database, media }: Pick<Store, 'database' | 'media'>,

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
 
-// Both hold from server/ in a checkout and from dist/ in a build.
+// Both paths are right from server/ in a checkout, and from dist/ in a build.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('./migrations/', import.meta.url));
 export const WEB_DIRECTORY = fileURLToPath(new URL('../dist/web/', import.meta.url));

@@ -9,7 +9,7 @@ import { hashPassword, passwordMatches } from './passwords';
 import { newSecret } from './secrets';
 import type { Tokens } from './tokens';
 
-/** The ways into a session. Password work stays between transactions, never inside one. */
+/** Signing in and out. Hashing a password is slow, so it is never done inside a transaction. */
 export class Accounts {
   constructor(
     private readonly database: Database,
@@ -46,7 +46,7 @@ export class Accounts {
   }
 
   async acceptInvite(input: AcceptInviteInput): Promise<SignIn> {
-    // A made-up token is refused before it costs a hash.
+    // A wrong token is refused first, because hashing the password is slow.
     await this.describeInvite(input.token);
     const passwordHash = await hashPassword(input.password);
     const refreshToken = newSecret();

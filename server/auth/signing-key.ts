@@ -12,7 +12,7 @@ export function newSigningKey(): Buffer {
 export async function loadSigningKey(dataDirectory: string): Promise<Buffer> {
   const path = join(dataDirectory, 'signing.key');
   if (!existsSync(path)) {
-    // Linked into place whole, so that servers starting together all read the same key.
+    // The file is linked into place once it is complete, so that servers starting together read the same key.
     const draft = `${path}.${randomUUID()}`;
     await writeFile(draft, newSigningKey(), { mode: 0o600, flush: true });
     await link(draft, path).catch((error: NodeJS.ErrnoException) => {

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 const ACCESS_LIFETIME = '15 minutes';
 
 export class Tokens {
-  /** Only signatures are remembered. The session itself is looked up at every request. */
+  /** Only the check of a token's signature is cached. The session itself is looked up at every request. */
   private readonly verified = new LRUCache<string, { sessionId: string; expires: number }>({ max: 10_000 });
 
   constructor(private readonly key: Buffer) {}
@@ -29,7 +29,7 @@ export class Tokens {
     return claims.expires > Date.now() ? claims.sessionId : undefined;
   }
 
-  /** Derived rather than drawn, so that a refresh sent twice gets the same token both times. */
+  /** Derived from the old token, not random, so that a refresh sent twice gets the same token both times. */
   successorOf(refreshToken: string): string {
     return createHmac('sha256', this.key).update(`refresh ${refreshToken}`).digest('base64url');
   }

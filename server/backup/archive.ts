@@ -4,7 +4,7 @@ import { dirname } from 'node:path';
 import { Header } from 'tar';
 import { flushDirectory } from '../media/store';
 
-/** One file in a backup. Each is small, so that one at a time is all that memory holds. */
+/** One file in a backup. Each is small, and only one is in memory at a time. */
 export interface Entry {
   path: string;
   bytes: Buffer;
@@ -53,7 +53,7 @@ export function damaged(file: string): Error {
   return new Error(`${file} is cut short or damaged.`);
 }
 
-export function foreign(file: string): Error {
+export function notABackup(file: string): Error {
   return new Error(`${file} is not a Yardline backup.`);
 }
 
@@ -70,7 +70,7 @@ function decode(block: Buffer): Header | undefined {
   }
 }
 
-/** Yields each entry, the first of which must be `firstPath`. Only an iteration that ends has proved the file whole. */
+/** Yields each entry. The first must be `firstPath`. Only reading to the end proves that the file is whole. */
 export async function* readArchive(
   file: string,
   firstPath: string,
@@ -83,7 +83,7 @@ export async function* readArchive(
     for (let position = 0; ;) {
       signal?.throwIfAborted();
       const { path, size = 0 } = decode(await readAt(handle, position, BLOCK)) ?? {};
-      if (position === 0 && path !== firstPath) throw foreign(file);
+      if (position === 0 && path !== firstPath) throw notABackup(file);
       position += BLOCK;
       if (!path || position + size > end) throw damaged(file);
       const bytes = await readAt(handle, position, size);

@@ -55,7 +55,7 @@ async function* entriesOf(client: pg.ClientBase, media: MediaStore, tally: Tally
   await client.query(SESSION_SETTINGS);
   const names = ['migration', ...(await listTables(client)).map(({ name }) => name)];
   await client.query('begin isolation level repeatable read read only');
-  // Before the snapshot, to which a table that a migration rewrote afterwards would look empty.
+  // Lock before the snapshot starts: a table that a migration rewrites later would look empty in it.
   await client.query(`lock table ${names.map(pg.escapeIdentifier).join()} in access share mode`);
   const migrations = await appliedMigrations(client);
   const tables = await listTables(client);

@@ -13,7 +13,7 @@ const TABLES = `
     and attnum > 0 and not attisdropped and attgenerated = ''
   group by relname order by relname`;
 
-/** Read from the database itself, so that a new table is in the next backup without anyone's thought. */
+/** Read from the database itself, so that a new table is backed up automatically. */
 export async function listTables(client: pg.ClientBase): Promise<Table[]> {
   return (await client.query<Table>(TABLES)).rows;
 }

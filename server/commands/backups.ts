@@ -16,7 +16,7 @@ export async function backup(config: Config, file: string | undefined): Promise<
   const place = placeOf(config);
   const { rows, files, missing } = await backUp(place, file, interruption());
   console.log(`Wrote ${rows} rows and ${files} photo files to ${file}`);
-  // One lost photo must not stop every later backup, nor may a wrong DATA_DIR pass for a success.
+  // One lost photo must not stop every later backup. But a wrong DATA_DIR must not look like a success.
   if (missing)
     throw new Error(`The backup lacks ${missing} photo files that are not in ${place.mediaDirectory}.`);
 }

@@ -7,7 +7,7 @@ import { openStore, openThrowawayStore } from '../store';
 
 const GRACE_MS = 5000;
 
-/** Requests in hand get a moment to finish. A stalled upload is cut off, and its phone sends it again. */
+/** Running requests get a moment to finish. A stalled upload is cut off, and its phone sends it again. */
 async function stopListening(app: FastifyInstance): Promise<void> {
   // A connection that falls idle only after the close would otherwise stay open for its keep-alive time.
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);

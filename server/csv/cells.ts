@@ -2,7 +2,7 @@
 const NO_VALUE = /^(null|#?n\/a|\\N|[-–—])$/i;
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
-/** Whether text needs a leading apostrophe to stay itself. Text that merely looks guarded gets one more. */
+/** Whether text needs a leading apostrophe to stay itself. Text that already starts with one gets another. */
 function needsGuard(text: string): boolean {
   const bare = text.replace(/^'+/, '');
   return FORMULA.test(bare) || NO_VALUE.test(bare);

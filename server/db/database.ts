@@ -18,7 +18,7 @@ export interface Database {
   asAccounts<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** With the effects role of one owner, for a change that no user makes. */
   asServer<Result>(ownerId: string, work: (effects: EffectsTx) => Promise<Result>): Promise<Result>;
-  /** Past every policy. For upkeep and backup, never for a request. */
+  /** Ignores all row policies. For upkeep and backup, never for a request. */
   asDatabaseAdmin<Result>(work: (client: pg.ClientBase) => Promise<Result>): Promise<Result>;
   ping(): Promise<void>;
   /** The embedded engine gathers no statistics by itself. */
@@ -60,7 +60,7 @@ export async function withClient<Result>(
   const pool = new pg.Pool(config).on('error', () => undefined);
   try {
     const client = await pool.connect().catch(explainRefusal(config));
-    // A lost connection also fails the query in hand, which is where it is reported.
+    // A lost connection also fails the running query, and is reported there.
     client.on('error', () => undefined);
     return await work(client).finally(() => client.release());
   } finally {
@@ -68,7 +68,7 @@ export async function withClient<Result>(
   }
 }
 
-async function reach(place: DatabasePlace): Promise<{ embedded?: Embedded; config: pg.PoolConfig }> {
+async function locate(place: DatabasePlace): Promise<{ embedded?: Embedded; config: pg.PoolConfig }> {
   if (place.url) return { config: { connectionString: place.url, connectionTimeoutMillis: 10_000 } };
   const embedded = await openEmbedded(place);
   return { embedded, config: embedded.poolConfig };
@@ -79,7 +79,7 @@ export async function withDatabaseAsItIs<Result>(
   place: DatabasePlace,
   work: (client: pg.ClientBase) => Promise<Result>,
 ): Promise<Result> {
-  const { embedded, config } = await reach(place);
+  const { embedded, config } = await locate(place);
   return withClient(config, work).finally(() => embedded?.close());
 }
 
@@ -89,7 +89,7 @@ export async function openDatabase(
   publish: Publisher,
   onError: (error: unknown) => void,
 ): Promise<Database> {
-  const { embedded, config } = await reach(place);
+  const { embedded, config } = await locate(place);
   await withClient(config, migrate).catch(async (error: unknown) => {
     await embedded?.close();
     throw error;
@@ -102,7 +102,7 @@ export async function openDatabase(
     // A connection that is closed for idleness takes its plans with it.
     min: 1,
     onConnect: async (client) => {
-      // A lost connection also fails the query in hand, which is where it is reported.
+      // A lost connection also fails the running query, and is reported there.
       client.on('error', () => undefined);
       await client.query(`${SESSION}; ${REST}`);
     },

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import { isDatabaseError } from './database-error';
 
-/** Carries what the three audiences have in common. Nobody runs as it. */
+/** Holds the rights that staff, employees and partners share. No query runs as this role. */
 const USER_GROUP = 'yardline_user';
 const AUDIENCES = ['yardline_staff', 'yardline_employee', 'yardline_external'] as const;
 export const DATABASE_ROLES = [

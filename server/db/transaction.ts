@@ -1,4 +1,4 @@
-import type { Event } from '../models/activity/events';
+import type { RecordEvent } from '../models/activity/events';
 import type { Actor } from './actor';
 import type { Connection, Db } from './connection';
 
@@ -7,7 +7,7 @@ export interface AnyTx {
   db: Db;
   actor: Actor;
   /** Says what has happened. Its Activity and notices are written just before the commit. */
-  emit(event: Event): void;
+  emit(event: RecordEvent): void;
 }
 
 /** A request's transaction, with the rights of the signed-in user. */
@@ -22,7 +22,7 @@ export interface EffectsTx extends AnyTx {
   ownerId: string;
 }
 
-export type Publisher = (tx: Tx, events: Event[]) => Promise<void>;
+export type Publisher = (tx: Tx, events: RecordEvent[]) => Promise<void>;
 
 /** Runs `work` in the role that the connection has now, and then publishes the events that it emitted. */
 export async function actAs<Result>(
@@ -31,8 +31,8 @@ export async function actAs<Result>(
   publish: Publisher,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  const events: Event[] = [];
-  const emit = (event: Event): void => void events.push(event);
+  const events: RecordEvent[] = [];
+  const emit = (event: RecordEvent): void => void events.push(event);
   const tx: Tx = {
     db: connection.dbAs(connection.role),
     actor,

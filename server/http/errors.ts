@@ -29,7 +29,7 @@ function fromRequest(error: FastifyError): ApiError | undefined {
       fields[instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body')] ??=
         message ?? '';
     }
-    // An address whose id is no id names no record.
+    // A malformed id in the URL is answered like a record that does not exist.
     if (error.validationContext === 'params')
       return new ApiError('not_found', `Not found: ${Object.keys(fields)}`);
     return new ApiError('invalid', Object.values(fields)[0] ?? 'Invalid request', { fields });

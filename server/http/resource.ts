@@ -8,7 +8,7 @@ import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT } from './r
 
 interface Resource<Item, Query, Input, Patch> {
   record: z.ZodType<Item>;
-  /** What one record is answered with, where that is more than a list gives of it. */
+  /** The schema of a single record, if it has more fields than a list item. */
   detail?: z.ZodType<Item>;
   list: [z.ZodType<Query>, (tx: Tx, query: Query) => Promise<Page<Listed<Item>>>];
   read?: (tx: Tx, id: string) => Promise<Listed<Item>>;

@@ -5,7 +5,7 @@ import type { Accounts } from '../auth/accounts';
 import type { Created } from '../db/create-once';
 import type { MediaStore } from '../media/store';
 
-/** What routes may use beside `request.transact`. The pool is not among it. */
+/** What routes may use beside `request.transact`. They get no direct access to the database. */
 export type Services = {
   accounts: Accounts;
   media: MediaStore;

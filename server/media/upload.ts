@@ -55,7 +55,7 @@ async function receive(request: FastifyRequest, spool: FileHandle): Promise<Uplo
 }
 
 /** The parser reports a broken body with a bare Error. The disk's errors name their system call. */
-function blameSender(error: NodeJS.ErrnoException & { statusCode?: number }): never {
+function asBadRequest(error: NodeJS.ErrnoException & { statusCode?: number }): never {
   if (error instanceof ApiError || error.syscall || error.statusCode === 413) throw error;
   throw new ApiError('bad_request', `The upload could not be read: ${error.message}`);
 }
@@ -69,7 +69,7 @@ export async function withUpload<Result>(
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + ENVELOPE_BYTES) throw tooLarge();
   const spool = await openSpool();
   try {
-    return await use(await receive(request, spool).catch(blameSender));
+    return await use(await receive(request, spool).catch(asBadRequest));
   } finally {
     await spool.close();
   }

@@ -80,7 +80,7 @@ async function drawDamages(report: Report, inspection: Inspection): Promise<void
   if (rows.length === 0) rows.push(['', 'No damage is marked.']);
   for (const row of rows) {
     report.rows([row], report.left + MAP_SIZE.width + 24, 62);
-    // A hundred long notes take seconds to set, and other requests must not wait for that.
+    // A hundred long notes take seconds to lay out, and other requests must not wait for that.
     await setImmediate();
   }
   if (report.pdf.page === page) report.pdf.y = Math.max(report.pdf.y, top + MAP_SIZE.height);

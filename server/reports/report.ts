@@ -21,7 +21,7 @@ const LABEL_WIDTH = 112;
 const fontFile = (name: string): string =>
   createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
 
-/** pdfkit takes seconds to find where a very long word must break, so it is given places to. */
+/** pdfkit takes seconds to find where a very long word must break, so we insert places to break it. */
 const breakable = (text: string): string => text.replace(/\S{24}(?=\S)/gu, '$&\u200B');
 
 export interface ReportHeading {

@@ -17,7 +17,7 @@ export const exportRoutes: Routes = async (app) => {
     const first = await request.transact((tx) => readPage(tx));
 
     // A transaction a page, and the next page only when the client has taken this one. A failure on the
-    // way breaks the connection, so that half a file cannot pass for a whole one.
+    // way breaks the connection, so that half a file cannot be mistaken for a whole one.
     async function* lines(): AsyncGenerator<string> {
       yield BYTE_ORDER_MARK + csvLines([first.headers, ...first.rows]);
       for (let cursor = first.next_cursor; cursor;) {

@@ -22,7 +22,7 @@ const IMAGES = {
 };
 
 /** A multipart body is still a stream when the request is validated, so its schema only describes it. */
-const exceptTheBody: typeof validatorCompiler = (part) =>
+const validateExceptBody: typeof validatorCompiler = (part) =>
   part.httpPart === 'body' ? (): boolean => true : validatorCompiler(part);
 
 function parseFields(fields: unknown): PhotoInput {
@@ -41,7 +41,7 @@ export const photoRoutes: Routes = async (app, { media }) => {
         body: z.object({ ...photoInput.shape, file: z.file() }),
         response: createdOrRepeated(photoReceiptSchema),
       },
-      validatorCompiler: exceptTheBody as FastifySchemaCompiler<unknown>,
+      validatorCompiler: validateExceptBody as FastifySchemaCompiler<unknown>,
     },
     (request, reply) =>
       withUpload(request, async ({ fields, sha256, read }) => {

@@ -104,7 +104,7 @@ export async function acceptConnection(tx: Tx, token: string): Promise<Connectio
     .where('id', '=', invite.connection_id)
     .executeTakeFirst();
   if (!wanted || invite.email !== email) throw invalid('token', 'This link is for another e-mail address');
-  // What a partner may see follows from its type, so a customer cannot pass for a supplier.
+  // A partner's type decides what it may see, so a customer cannot join as a supplier.
   if ((wanted.type === 'customer') !== (actor.org_type === 'customer')) {
     throw new ApiError('conflict', `This invite is for a ${wanted.type}, which ${actor.org_name} is not`);
   }
@@ -112,7 +112,7 @@ export async function acceptConnection(tx: Tx, token: string): Promise<Connectio
     throw new ApiError('conflict', 'You are already connected to this organisation');
   }
   const id = await activateConnection(accounts, invite, actor.org_id);
-  // The transaction began before the connection did, so it is told of the new owner.
+  // The row policies still have the list of owners from the start of this transaction.
   await sql`select set_config('yardline.owners', (my_owners() || ${wanted.org_a}::uuid)::text, true)`.execute(
     db,
   );

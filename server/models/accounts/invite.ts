@@ -32,7 +32,7 @@ async function hasOrganisations(db: Db): Promise<boolean> {
 /** A new link withdraws the earlier ones of its kind to the same person. Returns the token. */
 export async function issueInvite(db: Db, invite: Omit<Insertable<Invite>, 'token_hash'>): Promise<string> {
   const { kind, email, org_id } = invite;
-  // A connection's links end with that connection, so a repeated request leaves the first link working.
+  // A connection's links stay valid as long as it does, so a repeated request leaves the first link working.
   if (email && org_id && kind !== 'connection') {
     await db
       .deleteFrom('invite')

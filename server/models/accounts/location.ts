@@ -27,7 +27,7 @@ export function listLocations(tx: Tx, { q, ...page }: PageQuery): Promise<Page<L
   return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
 }
 
-/** No location can be deleted until the transaction ends. An employee could not lock their rows. */
+/** Keeps locations from being deleted until the transaction ends. An employee has no right to lock their rows. */
 export async function holdLocations({ db }: Tx): Promise<void> {
   await sql`select pg_advisory_xact_lock_shared(hashtext('locations ' || my_org()))`.execute(db);
 }
@@ -53,8 +53,8 @@ export async function defaultLocationId(tx: Tx): Promise<string> {
 }
 
 async function demandFreeName(tx: Tx, name: string, id: string): Promise<void> {
-  const twin = locations(tx).where(sql<boolean>`fold(name) = fold(${name})`);
-  if (await twin.where('id', '<>', id).executeTakeFirst())
+  const sameName = locations(tx).where(sql<boolean>`fold(name) = fold(${name})`);
+  if (await sameName.where('id', '<>', id).executeTakeFirst())
     throw invalid('name', 'A location has this name already');
 }
 

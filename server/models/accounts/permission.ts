@@ -3,9 +3,9 @@ import type { Tx } from '../../db/transaction';
 import { ApiError } from '../../api-error';
 
 /** Call it after the record has been found, so that a hidden record is a 404 and not a 403. */
-export function demand({ actor }: Tx, permission: Permission, deed: string): void {
+export function demand({ actor }: Tx, permission: Permission, attempt: string): void {
   if (!may(actor.role, permission)) {
-    throw new ApiError('forbidden', `${ROLE_LABELS[actor.role]}s may not ${deed}`);
+    throw new ApiError('forbidden', `${ROLE_LABELS[actor.role]}s may not ${attempt}`);
   }
 }
 

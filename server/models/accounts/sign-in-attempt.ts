@@ -6,7 +6,7 @@ import { ApiError } from '../../api-error';
 const WINDOW_MINUTES = 15;
 
 /** Never by network address alone, because a whole yard signs in from one. */
-function allowances(email: string, address: string): { key: string; most: number }[] {
+function attemptLimits(email: string, address: string): { key: string; most: number }[] {
   return [
     { key: digestOf(`${email} ${address}`), most: 10 },
     { key: digestOf(email), most: 100 },
@@ -22,7 +22,7 @@ export async function countAttempt(db: Db, email: string, address: string): Prom
     .forUpdate()
     .skipLocked();
   await db.deleteFrom('sign_in_attempt').where('key', 'in', lapsed).execute();
-  for (const { key, most } of allowances(email, address)) {
+  for (const { key, most } of attemptLimits(email, address)) {
     const { count } = await db
       .insertInto('sign_in_attempt')
       .values({ key, count: 1 })
@@ -36,7 +36,7 @@ export async function countAttempt(db: Db, email: string, address: string): Prom
 }
 
 export async function clearAttempts(db: Db, email: string, address: string): Promise<void> {
-  for (const { key } of allowances(email, address)) {
+  for (const { key } of attemptLimits(email, address)) {
     await db.deleteFrom('sign_in_attempt').where('key', '=', key).execute();
   }
 }

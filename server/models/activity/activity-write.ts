@@ -2,9 +2,9 @@ import { v7 as newId } from 'uuid';
 import { insertAll } from '../../db/insert-all';
 import type { EffectsTx } from '../../db/transaction';
 import { ACTIVITY_LINES } from './activity-lines';
-import { lookUp, targetOf, type Event } from './events';
+import { lookUp, targetOf, type RecordEvent } from './events';
 
-export async function writeActivity(effects: EffectsTx, events: Event[]): Promise<void> {
+export async function writeActivity(effects: EffectsTx, events: RecordEvent[]): Promise<void> {
   const { actor, ownerId } = effects;
   const name = actor.role === 'external' ? `${actor.name} (${actor.org_name})` : actor.name;
   const now = new Date().toISOString();

@@ -117,7 +117,7 @@ export interface Events extends ShareEvents {
   'invoice.deleted': { record: Invoice };
 }
 
-export type Event<Type extends keyof Events = keyof Events> = {
+export type RecordEvent<Type extends keyof Events = keyof Events> = {
   [Each in Type]: { type: Each } & Events[Each];
 }[Type];
 
@@ -128,7 +128,7 @@ export type EventTable<Result, Type extends keyof Events = keyof Events> = {
 
 export function lookUp<Result, Type extends keyof Events>(
   table: EventTable<Result>,
-  event: Event<Type>,
+  event: RecordEvent<Type>,
   actor: Actor,
 ): Result[] {
   return table[event.type](event, actor);
@@ -139,6 +139,6 @@ export interface Target {
   id: string;
 }
 
-export function targetOf({ type, record }: Event): Target {
+export function targetOf({ type, record }: RecordEvent): Target {
   return { type: type.split('.')[0] as TargetType, id: record.id };
 }

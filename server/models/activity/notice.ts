@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import type { EffectsTx } from '../../db/transaction';
-import { lookUp, targetOf, type Event } from './events';
+import { lookUp, targetOf, type RecordEvent } from './events';
 import { WHO_HEARS } from './who-hears';
 
 /**
  * Sends the notices of one action. Each person gets one: the first that is meant for them, and a minor one only if
  * there is no other.
  */
-export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: Event[]): Promise<void> {
+export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: RecordEvent[]): Promise<void> {
   const notices = events
     .flatMap((event) =>
       lookUp(WHO_HEARS, event, actor).map((notice) => ({ opens: targetOf(event), ...notice })),

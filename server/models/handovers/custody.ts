@@ -4,7 +4,7 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { readHistories } from '../vehicles/vehicle-history';
 
-/** Whether the caller may read this vehicle's inspections and photos now. */
+/** Whether the caller can read this vehicle, or awaits it at one of their yards. Then they may read its evidence. */
 export async function isInCare({ db }: Tx, vehicleId: string): Promise<boolean> {
   const { rows } = await sql`
     select from (select id from vehicle union all select vehicles_due_at_my_yards()) as in_care

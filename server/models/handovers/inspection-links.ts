@@ -52,7 +52,7 @@ export async function findPickup(
     earlier.includes(inspection.location_id ?? '') && destination !== inspection.location_id;
   const isItsPickup = type === 'pickup' && transport.vehicle_id === inspection.vehicle_id;
   if (isItsPickup && !wasRerouted && (!destination || worksAt(effects, destination))) return transport;
-  // A planner changed it while the phone had no signal. That must cost the link, and not the inspection.
+  // A planner changed the pickup while the phone had no signal. The inspection is stored without the link.
   if (transport.updated_at > inspection.performed_at || earlier.some((id) => worksAt(effects, id)))
     return null;
   throw refusal;
@@ -78,7 +78,7 @@ export async function findPlace(
   return place;
 }
 
-/** Takes on the photos that have arrived already, and holds the rule that damage needs one. */
+/** Links the photos that have arrived already, and refuses damage without a photo. */
 export async function claimPhotos(
   { db }: EffectsTx,
   { id, vehicle_id, items, photo_ids }: ArrivingInspection,

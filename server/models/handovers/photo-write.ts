@@ -81,7 +81,7 @@ async function storedBefore({ db }: EffectsTx, photo: Arriving): Promise<PhotoRe
   return { id: stored.id, storage_key: stored.storage_key };
 }
 
-/** A photo that its inspection or proof names always has room. */
+/** Refuses a photo past the limit. One that its inspection or proof lists is always taken. */
 async function demandRoom(
   { db }: EffectsTx,
   photo: Arriving,
@@ -105,7 +105,7 @@ async function demandRoom(
     .where('vehicle_id', '=', photo.vehicle_id)
     .where(transport_id ? 'transport_id' : 'inspection_id', '=', ownerId)
     .execute();
-  // A transport's unnamed photos are those of its next proof.
+  // A transport's photos that no proof lists yet count towards its next proof.
   const taken = stored.filter(({ id }) => !named.includes(id)).length + (inspection ? named.length : 0);
   if (taken >= LIMITS.photosPerRecord) throw invalid('file', TOO_MANY_PHOTOS);
 }

@@ -106,7 +106,7 @@ export async function readYard(
   const rows = all.slice(0, LIMITS.yardVehicles);
   const truncated = all.length > rows.length;
 
-  // Inspections never change, so their ids stand for their findings.
+  // Inspections never change, so the tag needs only their ids, not their findings.
   const tag = createHash('sha256')
     .update(JSON.stringify([rows, arrivals, truncated]))
     .digest('base64url');

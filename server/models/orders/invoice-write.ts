@@ -82,15 +82,15 @@ function isParty({ actor }: Tx, { issuer_org_id, recipient_org_id }: Invoice): b
   return actor.role !== 'planner' && [issuer_org_id, recipient_org_id].includes(actor.org_id);
 }
 
-function demandAction(tx: Tx, invoice: Invoice, action: InvoiceAction, deed: string): void {
+function demandAction(tx: Tx, invoice: Invoice, action: InvoiceAction, attempt: string): void {
   const { number, status, issuer_org_id, actions } = invoice;
   if (actions.includes(action)) return;
   const mayChangeInvoice =
     isParty(tx, invoice) && (action === 'mark_paid' || issuer_org_id === tx.actor.org_id);
-  if (!mayChangeInvoice || action === 'delete') throw new ApiError('forbidden', `You may not ${deed}`);
+  if (!mayChangeInvoice || action === 'delete') throw new ApiError('forbidden', `You may not ${attempt}`);
   throw new ApiError(
     'conflict',
-    `${number} is ${status === 'draft' ? 'a draft' : status}, so you cannot ${deed}`,
+    `${number} is ${status === 'draft' ? 'a draft' : status}, so you cannot ${attempt}`,
   );
 }
 

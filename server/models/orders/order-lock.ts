@@ -22,15 +22,19 @@ export async function lockOrder(tx: Tx, id: string, nextVehicleId?: string | nul
   return seen;
 }
 
-export function statusForbids({ number, status }: Order, deed: string): ApiError {
+export function statusForbids({ number, status }: Order, attempt: string): ApiError {
   return new ApiError(
     'conflict',
-    `${number} is ${ORDER_STATUS_LABELS[status].toLowerCase()}, so you cannot ${deed}`,
+    `${number} is ${ORDER_STATUS_LABELS[status].toLowerCase()}, so you cannot ${attempt}`,
   );
 }
 
 /** 403 for someone who never may, 409 when only the status stands in the way. */
-export function demandOrderAction({ order, standing }: SeenOrder, action: OrderAction, deed: string): void {
-  if (!hasOrderRight(action, standing)) throw new ApiError('forbidden', `You may not ${deed}`);
-  if (!order.actions.includes(action)) throw statusForbids(order, deed);
+export function demandOrderAction(
+  { order, standing }: SeenOrder,
+  action: OrderAction,
+  attempt: string,
+): void {
+  if (!hasOrderRight(action, standing)) throw new ApiError('forbidden', `You may not ${attempt}`);
+  if (!order.actions.includes(action)) throw statusForbids(order, attempt);
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 
-/** The organisations whose orders the caller can meet: their own, or a partner's connected owners. */
+/** The organisations whose orders the caller may see: their own, or a partner's connected owners. */
 export function readOwners({ db }: Tx): Promise<Owned[]> {
   return db
     .selectFrom('organisation')

@@ -15,10 +15,10 @@ interface Lapsed {
   order_id: string;
 }
 
-/** For each owner. The rest read as expired all the same, and are stored in the next round. */
+/** For each owner. Further quotes already show as expired, and are stored in the next round. */
 const MOST_A_ROUND = 500;
 
-/** No calendar is more than a day ahead of UTC's. */
+/** Owners that may have an expired quote. No time zone is more than a day ahead of UTC. */
 const OWNERS_TO_VISIT = `
   select id, timezone from organisation
   where type = 'owner' and (
@@ -60,7 +60,7 @@ export async function expireQuotes(database: Database): Promise<void> {
   const { rows: owners } = await database.asDatabaseAdmin((client) => client.query<Owner>(OWNERS_TO_VISIT));
   for (const owner of owners) {
     for (const quote of await database.asServer(owner.id, (effects) => lapsedQuotes(effects, owner))) {
-      // The embedded engine never waits for anything, so no request would be heard until the last quote.
+      // The embedded engine never yields, so without this no request is served until the last quote is done.
       await setImmediate();
       await database.asServer(owner.id, (effects) => expire(effects, owner, quote));
     }

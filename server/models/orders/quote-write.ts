@@ -105,9 +105,9 @@ export function addQuote(tx: Tx, input: QuoteInput): Promise<Created<Quote>> {
 }
 
 /** For an admin's write. Everything that changes a quote holds its order's lock. */
-async function lockQuote(tx: Tx, id: string, deed: string): Promise<{ quote: Quote; order: Order }> {
+async function lockQuote(tx: Tx, id: string, attempt: string): Promise<{ quote: Quote; order: Order }> {
   const { order_id } = await readQuote(tx, id);
-  demand(tx, 'administer', deed);
+  demand(tx, 'administer', attempt);
   const { order } = await lockOrder(tx, order_id);
   return { quote: await readQuote(tx, id), order };
 }

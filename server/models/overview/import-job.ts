@@ -71,7 +71,7 @@ export async function importChoices(tx: Tx): Promise<ImportChoices> {
   };
 }
 
-/** `reasonFor` names what now stands against a row, if anything. */
+/** Turns a valid row into an error row when `reasonFor` gives a reason. */
 function withRefusals(
   { valid_rows, error_rows }: Pick<CheckedSheet, 'valid_rows' | 'error_rows'>,
   reasonFor: (row: ValidRow) => string | undefined,
@@ -93,13 +93,13 @@ export async function storePreview(
 ): Promise<ImportJob> {
   demand(tx, 'administer', 'import');
   const vins = sheet.valid_rows.map(({ vin }) => vin);
-  const twins = await tx.db
+  const inFleet = await tx.db
     .selectFrom('vehicle')
     .select(['vin', 'deleted_at'])
     .where(isAnyOf('vin', vins))
     .execute();
   const reasons = new Map(
-    twins.map(({ vin, deleted_at }) => [
+    inFleet.map(({ vin, deleted_at }) => [
       vin,
       fieldError('vin', deleted_at ? `${DUPLICATE_VIN}. It is deleted, and can be restored` : DUPLICATE_VIN),
     ]),

@@ -34,19 +34,19 @@ function duplicate(existing?: Pick<Vehicle, 'id' | 'deleted_at'>): ApiError {
   });
 }
 
-/** Runs a write that sets a VIN. The constraint catches twins that the caller cannot see. */
+/** Runs a write that sets a VIN. The constraint catches duplicates that the caller cannot see. */
 async function withFreeVin(
   { db }: Tx,
   id: string,
   vin: string,
   write: () => Promise<unknown>,
 ): Promise<void> {
-  const twin = db
+  const sameVin = db
     .selectFrom('vehicle')
     .select(['id', 'deleted_at'])
     .where('vin', '=', vin)
     .where('id', '<>', id);
-  const existing = await twin.executeTakeFirst();
+  const existing = await sameVin.executeTakeFirst();
   if (existing) throw duplicate(existing);
   await write().catch((error: unknown) => {
     throw isDatabaseError(error) && error.constraint === 'vehicle_vin' ? duplicate() : error;
@@ -105,7 +105,7 @@ async function lockAndRead(tx: Tx, id: string): Promise<Vehicle> {
   return readVehicle(tx, id);
 }
 
-/** Stores the part of an edit that is an event, and says whether there was any. */
+/** Adds a changed status, location or mileage to the vehicle's history, and says whether there was any. */
 async function editState(tx: Tx, before: Vehicle, patch: VehiclePatch): Promise<boolean> {
   const changed = <Field extends 'status' | 'location_id' | 'mileage_km'>(
     field: Field,

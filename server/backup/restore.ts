@@ -4,7 +4,7 @@ import { withDatabaseAsItIs } from '../db/database';
 import { appliedMigrations, applyMigrations, migrationNames, withSchemaLock } from '../db/migrate';
 import { diskMedia, type MediaStore } from '../media/store';
 import type { StorePlace } from '../store';
-import { damaged, foreign, readArchive, type Entry } from './archive';
+import { damaged, notABackup, readArchive, type Entry } from './archive';
 import { listTables, withoutForeignKeys } from './catalogue';
 import {
   FORMAT,
@@ -42,9 +42,9 @@ function decoded<Value>(decode: () => Value, refusal: Error): Value {
 
 function parseManifest(file: string, bytes: Buffer | undefined, known: string[]): Manifest {
   const newer = new Error(`${file} was written by a newer Yardline. Upgrade before restoring it.`);
-  const json = decoded<Partial<Manifest> | null>(() => JSON.parse(String(bytes)), foreign(file));
+  const json = decoded<Partial<Manifest> | null>(() => JSON.parse(String(bytes)), notABackup(file));
   if (Number(json?.format) > FORMAT) throw newer;
-  const manifest = decoded(() => manifestSchema.parse(json), foreign(file));
+  const manifest = decoded(() => manifestSchema.parse(json), notABackup(file));
   if (manifest.migrations.some((name) => !known.includes(name))) throw newer;
   return manifest;
 }

@@ -34,6 +34,11 @@ export const ORDER_STEPS = {
   cancel: { from: ['open', 'assigned', 'in_progress'], to: 'cancelled' },
 } as const satisfies Record<string, { from: readonly OrderStatus[]; to: OrderStatus }>;
 export type OrderStep = keyof typeof ORDER_STEPS;
+export const ORDER_STEP_DONE_LABELS: Record<OrderStep, string> = {
+  start: 'Work started',
+  finish: 'Work finished',
+  cancel: 'Order cancelled',
+};
 const STEP_NAMES = Object.keys(ORDER_STEPS) as OrderStep[];
 
 export function stepBetween(from: OrderStatus, to: OrderStatus): OrderStep | undefined {
@@ -42,11 +47,10 @@ export function stepBetween(from: OrderStatus, to: OrderStatus): OrderStep | und
   );
 }
 
-export const isUnfinished = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
+export const isOpenOrder = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
 
 /** Until work starts, an order takes quotes and may change its vehicle. */
 export const isUnstarted = (status: OrderStatus): boolean => status === 'open' || status === 'assigned';
-export const isOpenOrder = (status: OrderStatus): boolean => status !== 'done' && status !== 'cancelled';
 
 const ORDER_ACTIONS = [
   ...STEP_NAMES,
@@ -59,7 +63,7 @@ const ORDER_ACTIONS = [
 ] as const;
 export type OrderAction = (typeof ORDER_ACTIONS)[number];
 
-/** How a reader stands to an order. */
+/** The reader's relation to an order, which decides what they may do with it. */
 export interface OrderStanding {
   role: Role;
   isAssignee: boolean;
@@ -91,7 +95,7 @@ export function hasOrderRight(action: OrderAction, standing: OrderStanding): boo
 function statusAllows(action: OrderAction, status: OrderStatus): boolean {
   switch (action) {
     case 'edit':
-      return isUnfinished(status);
+      return isOpenOrder(status);
     case 'request_quote':
     case 'submit_quote':
       return isUnstarted(status);
@@ -136,7 +140,7 @@ export const orderPaperSchema = orderRecord.extend({
 export const orderSchema = orderRecord.extend({
   title: z.string(),
   description: z.string(),
-  /** A partner is told the assignee only when it is the assignee. */
+  /** For a partner these are null, unless that partner is the assignee. */
   assignee_user_id: z.string().nullable(),
   assignee_org_id: z.string().nullable(),
   assignee_name: z.string().nullable(),

@@ -1,15 +1,15 @@
 import type { AcceptInviteInput, InviteSummary, LoginInput, Profile, SignIn } from '@yardline/domain/account';
 import type { Database } from '../db/database';
-import { acceptInvite, describeInvite, issueSetupInvite } from '../models/invite';
-import * as sessions from '../models/session';
-import { clearAttempts, countAttempt } from '../models/sign-in-attempt';
-import { readProfile } from '../models/user';
-import { invalid, Problem } from '../problem';
+import { acceptInvite, describeInvite, issueSetupInvite } from '../models/accounts/invite';
+import * as sessions from '../models/accounts/session';
+import { clearAttempts, countAttempt } from '../models/accounts/sign-in-attempt';
+import { readProfile } from '../models/accounts/user';
+import { invalid, ApiError } from '../api-error';
 import { hashPassword, passwordMatches } from './passwords';
 import { newSecret } from './secrets';
 import type { Tokens } from './tokens';
 
-/** The ways into a session. Password work stays between transactions, never inside one. */
+/** Signing in and out. Hashing a password is slow, so it is never done inside a transaction. */
 export class Accounts {
   constructor(
     private readonly database: Database,
@@ -18,7 +18,7 @@ export class Accounts {
 
   async signIn({ email, password }: LoginInput, address: string): Promise<SignIn> {
     const userId = await this.userWithPassword(email, password, address);
-    if (!userId) throw new Problem('unauthenticated', 'Wrong e-mail address or password');
+    if (!userId) throw new ApiError('unauthenticated', 'Wrong e-mail address or password');
     const refreshToken = newSecret();
     const sessionId = await this.database.asAccounts((db) => sessions.startSession(db, userId, refreshToken));
     return this.answer(sessionId, refreshToken);
@@ -46,7 +46,7 @@ export class Accounts {
   }
 
   async acceptInvite(input: AcceptInviteInput): Promise<SignIn> {
-    // A made-up token is refused before it costs a hash.
+    // A wrong token is refused first, because hashing the password is slow.
     await this.describeInvite(input.token);
     const passwordHash = await hashPassword(input.password);
     const refreshToken = newSecret();

@@ -12,9 +12,9 @@ import * as z from 'zod';
 import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
 import { thumbnailKey } from '../media/photo-files';
 import { withUpload } from '../media/upload';
-import { listPhotos, readPhoto } from '../models/photo';
-import { addPhoto } from '../models/photo-write';
-import { found, invalid } from '../problem';
+import { listPhotos, readPhoto } from '../models/handovers/photo';
+import { addPhoto } from '../models/handovers/photo-write';
+import { found, invalid } from '../api-error';
 
 const IMAGES = {
   '/photos/:id': (key: string): string => key,
@@ -22,7 +22,7 @@ const IMAGES = {
 };
 
 /** A multipart body is still a stream when the request is validated, so its schema only describes it. */
-const exceptTheBody: typeof validatorCompiler = (part) =>
+const validateExceptBody: typeof validatorCompiler = (part) =>
   part.httpPart === 'body' ? (): boolean => true : validatorCompiler(part);
 
 function parseFields(fields: unknown): PhotoInput {
@@ -41,7 +41,7 @@ export const photoRoutes: Routes = async (app, { media }) => {
         body: z.object({ ...photoInput.shape, file: z.file() }),
         response: createdOrRepeated(photoReceiptSchema),
       },
-      validatorCompiler: exceptTheBody as FastifySchemaCompiler<unknown>,
+      validatorCompiler: validateExceptBody as FastifySchemaCompiler<unknown>,
     },
     (request, reply) =>
       withUpload(request, async ({ fields, sha256, read }) => {

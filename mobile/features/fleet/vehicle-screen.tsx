@@ -11,16 +11,16 @@ import { Tag } from '@/components/tag';
 import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
 import { layout } from '@/constants/theme';
 import { useLocations, usePartners } from '@/features/directory/api';
-import { InspectButtons } from '@/features/inspections/sections';
+import { InspectButtons } from '@/features/inspections/inspect-buttons';
 import { SubscribeToggle } from '@/features/notifications/subscribe-toggle';
-import { VehicleQueuedTag } from '@/features/sync/queued-badge';
-import { OfflineVehicleScreen } from '@/features/yard/offline-vehicle-screen';
+import { VehicleQueuedTag } from '@/features/outbox/queued-badge';
+import { useDeleteVehicleMutation, useVehicleQuery } from '@/features/vehicles/api';
+import { RestoreButton } from '@/features/vehicles/restore-button';
 import { useYard } from '@/features/yard/use-yard';
 import { formatKm, formatMoney } from '@/format/numbers';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
-import { useDeleteVehicleMutation, useVehicleQuery } from './api';
-import { RestoreButton } from './restore-button';
+import { OfflineVehicleScreen } from './offline-vehicle-screen';
 import { VehicleSections } from './sections';
 import { VehicleGallery } from './vehicle-gallery';
 
@@ -113,8 +113,8 @@ export function VehicleScreen(): ReactNode {
   const query = useVehicleQuery(id);
   const online = useOnline();
   const { yard } = useYard();
-  const held = !online && !query.currentData && yard?.vehicles.find((vehicle) => vehicle.id === id);
-  if (held) return <OfflineVehicleScreen vehicle={held} />;
+  const onDevice = !online && !query.currentData && yard?.vehicles.find((vehicle) => vehicle.id === id);
+  if (onDevice) return <OfflineVehicleScreen vehicle={onDevice} />;
   return (
     <Loaded query={query} screen={{ title: 'Vehicle', backTo: '/fleet' }}>
       {(vehicle) => <VehicleDetail vehicle={vehicle} />}

@@ -12,6 +12,8 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
+import { Changes, Checklist, Damages } from '@/features/condition/findings-view';
+import { PhotoPair } from '@/features/condition/photo-pair';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { formatKm, plural } from '@/format/numbers';
@@ -21,13 +23,12 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import { downloadAndShare } from '@/store/download';
 import { useMay } from '@/store/hooks';
 import { useDeleteInspectionMutation, useInspectionQuery } from './api';
-import { Changes, Checklist, Damages, PhotoPair } from './findings-view';
 
 interface InspectionProps {
   inspection: Inspection;
 }
 
-/** A line for each damage, and for each area rated damaged that describes none. */
+/** A repair order's description: a line for each damage, and for each damaged area without a marked damage. */
 function repairsOf({ items, damages }: Findings): string {
   const undescribed = items.filter(
     ({ area, rating }) => rating === 'damage' && !damages.some((damage) => damage.area === area),

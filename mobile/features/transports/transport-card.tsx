@@ -1,27 +1,15 @@
 import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card, CardFact } from '@/components/card';
 import { VehicleTitle } from '@/components/vehicle-title';
-import { hrefOf } from '@/constants/links';
 import { layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { useProfile } from '@/store/hooks';
+import { openTransport } from './open-transport';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
-import { arrival, driverOf, windowHours } from './wording';
-
-export function openTransport({ id }: Pick<Transport, 'id'>): void {
-  router.push(hrefOf('transport', id));
-}
-
-/** The other party: the carrier to an owner, and the owner to a carrier. */
-export function useCounterpart(transport: Transport): { label: string; value: string } {
-  return useProfile().role === 'external'
-    ? { label: 'For', value: transport.org_name }
-    : { label: 'Carrier', value: driverOf(transport) ?? '—' };
-}
+import { useOtherParty } from './use-other-party';
+import { arrivalInWords, windowHours } from './wording';
 
 interface TransportCardProps {
   transport: Transport;
@@ -36,7 +24,7 @@ interface TransportCardProps {
 export function TransportCard({ transport, action, onPress, ...card }: TransportCardProps): ReactNode {
   const { number, vehicle, type, status, window_start, timezone } = transport;
   const format = useTimeFormat(timezone);
-  const counterpart = useCounterpart(transport);
+  const otherParty = useOtherParty(transport);
   return (
     <Card
       {...card}
@@ -47,7 +35,7 @@ export function TransportCard({ transport, action, onPress, ...card }: Transport
           <View style={styles.window}>
             <CardFact label={format.day(window_start)} value={windowHours(transport, format)} />
           </View>
-          <CardFact grow {...counterpart} />
+          <CardFact grow {...otherParty} />
           {action}
         </View>
       }
@@ -58,7 +46,7 @@ export function TransportCard({ transport, action, onPress, ...card }: Transport
       <View style={styles.route}>
         <Route transport={transport} />
         <Text style={text.caption}>
-          {joined(number, TRANSPORT_TYPE_LABELS[type], arrival(transport, format))}
+          {joined(number, TRANSPORT_TYPE_LABELS[type], arrivalInWords(transport, format))}
           {format.zoneNote(window_start)}
         </Text>
       </View>

@@ -16,13 +16,14 @@ import { Options } from '@/components/form/options';
 import { TextBox } from '@/components/form/text-box';
 import { Touchable } from '@/components/touchable';
 import { layout, size, space, text } from '@/constants/theme';
+import { DamageMap } from '@/features/condition/damage-map';
+import { RATING_TONES } from '@/features/condition/findings-view';
 import { plural } from '@/format/numbers';
 import { newId } from '@/platform/new-id';
-import { DamageMap } from '../damage-map';
-import { RATING_TONES } from '../findings-view';
-import { presentDamages, type StepProps } from './answers';
+import { type StepProps } from './answers';
 import { AreaDamages } from './area-damages';
 import { DamageSheet, type DamageStart } from './damage-sheet';
+import { presentDamages } from './findings';
 
 const CHOICES = RATINGS.map((value) => ({ value, label: RATING_LABELS[value], tone: RATING_TONES[value] }));
 
@@ -85,13 +86,13 @@ export function ConditionStep(props: StepProps): ReactNode {
   const previous = vehicle.last_inspection;
   const damages = presentDamages(draft.form, draft.photos, previous);
   const start = (area: Area, panel: Panel | null): void => setEditing({ key: newId(), area, panel });
-  const markedUnder = (['exterior', 'tyres'] as const).find((area) => ratings[area] === 'damage');
+  const areaWithMap = (['exterior', 'tyres'] as const).find((area) => ratings[area] === 'damage');
 
   return (
     <>
       {AREAS.map((area) => (
         <AreaRating key={area} {...props} area={area}>
-          {area === markedUnder && (
+          {area === areaWithMap && (
             <>
               <Text style={text.muted}>Tap where the damage is.</Text>
               <DamageMap
@@ -101,7 +102,7 @@ export function ConditionStep(props: StepProps): ReactNode {
               />
             </>
           )}
-          {area === 'exterior' && !markedUnder && damages.some(({ panel }) => panel) && (
+          {area === 'exterior' && !areaWithMap && damages.some(({ panel }) => panel) && (
             <DamageMap damages={damages} previous={previous} />
           )}
           <AreaDamages draft={draft} vehicle={vehicle} area={area} onEdit={setEditing} />

@@ -1,21 +1,15 @@
-import { signOffSchema } from '@yardline/domain/sign-off';
 import type { ReactNode } from 'react';
 import { DetailRow, Rows } from '@/components/rows';
+import { Changes, Checklist, Damages } from '@/features/condition/findings-view';
 import { PhotoField } from '@/features/photos/photo-field';
 import { SignOffField } from '@/features/sign-off/sign-off-field';
 import { formatKm } from '@/format/numbers';
-import { Changes, Checklist, Damages } from '../findings-view';
-import { changedSinceSigning, findingsOf, withSignOff, type Answers, type StepProps } from './answers';
-import { lacksPhoto } from './readings-step';
+import type { StepProps } from './answers';
+import { findingsOf } from './findings';
+import { withSignOff } from './signing';
+import { isPhotoMissing, signOffError } from './step-errors';
 
-const CHANGED = 'The findings changed after signing. Clear the pad and have it signed again.';
-
-export function signOffError(form: Answers): string | undefined {
-  const gap = signOffSchema.nullable().safeParse(form.signature).error?.issues[0]?.message;
-  return gap ?? (changedSinceSigning(form) ? CHANGED : undefined);
-}
-
-/** All that the other party signs for stands above the signature. */
+/** Shows everything that the other party signs for, above the signature. */
 export function ReviewStep({
   draft,
   vehicle,
@@ -30,7 +24,7 @@ export function ReviewStep({
       <Changes findings={findings} previous={previous} />
       <PhotoField
         draft={draft}
-        error={showErrors && lacksPhoto(draft) ? 'Damage needs a photo' : undefined}
+        error={showErrors && isPhotoMissing(draft) ? 'Damage needs a photo' : undefined}
       />
       <Damages findings={findings} previous={previous} />
       <Checklist items={findings.items} />

@@ -16,19 +16,20 @@ import { plural } from '@/format/numbers';
 import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
-import { ActualTimeField, actualTimeField, type ActualTime } from '../actions/actual-time';
-import { useCarriers } from '../plan/carrier-field';
+import { ActualTimeField, actualTimeField, type ActualTime } from '../handover/actual-time';
+import { useCarriers } from '../plan/use-carriers';
+import type { SaveResult } from '../save-unless-conflict';
 import { driverOf, OWN_DRIVER } from '../wording';
-import { useBulkEdit, type BulkChange, type Outcome } from './use-bulk-edit';
+import { useBulkEdit, type BulkChange } from './use-bulk-edit';
 
-export interface BulkDeed {
+export interface BulkAction {
   label: string;
   done: string;
   needs: TransportAction;
   status?: TransportStatus;
 }
 
-export const BULK_DEEDS: BulkDeed[] = [
+export const BULK_ACTIONS: BulkAction[] = [
   { label: 'Schedule', done: 'Scheduled', needs: 'schedule', status: 'scheduled' },
   { label: 'Reassign', done: 'Reassigned', needs: 'edit' },
   { label: 'Load', done: 'Loaded', needs: 'load', status: 'in_transit' },
@@ -38,9 +39,9 @@ export const BULK_DEEDS: BulkDeed[] = [
 const OWN = 'own';
 
 interface BulkSheetProps {
-  deed: BulkDeed;
+  action: BulkAction;
   transports: Transport[];
-  /** With those that were refused, once the change has been sent. */
+  /** Gets the transports that were refused, or nothing if the change was never sent. */
   onClose: (refused?: Transport[]) => void;
 }
 
@@ -55,13 +56,13 @@ function Line({ transport, children }: { transport: Transport; children?: ReactN
   );
 }
 
-/** Asks for what a change to several transports needs, then shows how each of them fared. */
+/** Asks for the details of a change to several transports, then shows the result for each. */
 export function BulkSheet({
-  deed: { label, done, needs, status },
+  action: { label, done, needs, status },
   transports: selected,
   onClose,
 }: BulkSheetProps): ReactNode {
-  // As the user saw them. The board behind the sheet goes on refreshing, unseen.
+  // Keeps the versions that the user saw. The board behind the sheet goes on refreshing.
   const [transports] = useState(selected);
   const editAll = useBulkEdit();
   const carriers = useCarriers();
@@ -69,20 +70,20 @@ export function BulkSheet({
   const [time, setTime] = useState<ActualTime>(null);
   const [error, setError] = useState<string>();
   const [failure, setFailure] = useState<string>();
-  const [outcomes, setOutcomes] = useState<Outcome[]>();
+  const [results, setResults] = useState<SaveResult[]>();
   const isHandover = needs === 'load' || needs === 'deliver';
 
   const [send, sending] = useAction(
     async () => {
       const moment = actualTimeField.safeParse(time);
-      const gap =
+      const invalid =
         moment.error?.issues[0]?.message ?? (!status && !carrier ? 'Choose who drives them' : undefined);
-      setError(gap);
+      setError(invalid);
       setFailure(undefined);
-      if (gap) return;
+      if (invalid) return;
       const change: BulkChange = { status, occurred_at: moment.data };
       if (carrier) change.carrier_org_id = carrier === OWN ? null : carrier;
-      setOutcomes(await editAll(transports, change));
+      setResults(await editAll(transports, change));
     },
     (refusal) => setFailure(failureOf(refusal).message),
   );
@@ -91,14 +92,14 @@ export function BulkSheet({
     (transport) =>
       !status && transport.status === 'in_transit' && (transport.carrier_org_id ?? OWN) !== carrier,
   );
-  const refused = outcomes?.filter(({ refusal }) => refusal) ?? [];
-  const close = (): void => onClose(outcomes && refused.map(({ transport }) => transport));
+  const refused = results?.filter((result) => result.error) ?? [];
+  const close = (): void => onClose(results && refused.map(({ transport }) => transport));
   const count = plural(transports.length, 'transport');
 
   return (
     <Sheet
       title={
-        outcomes
+        results
           ? `${done} ${transports.length - refused.length} of ${transports.length}`
           : `${label} ${count}`
       }
@@ -106,7 +107,7 @@ export function BulkSheet({
       footer={
         <>
           {failure && <Notice tone="danger" message={failure} />}
-          {outcomes ? (
+          {results ? (
             <Button label="Done" onPress={close} />
           ) : (
             <Button needsConnection label={`${label} ${count}`} busy={sending} onPress={send} />
@@ -114,7 +115,7 @@ export function BulkSheet({
         </>
       }
     >
-      {!outcomes &&
+      {!results &&
         (isHandover ? (
           <ActualTimeField value={time} onChange={setTime} zone={transports[0]?.timezone} error={error} />
         ) : (
@@ -128,16 +129,16 @@ export function BulkSheet({
             error={error}
           />
         ))}
-      {!outcomes && carrier && onTheRoad.length > 0 && (
+      {!results && carrier && onTheRoad.length > 0 && (
         <Notice
           message={`This also takes ${plural(onTheRoad.length, 'loaded vehicle')} from the present driver.`}
         />
       )}
-      {outcomes
-        ? [...refused, ...outcomes.filter(({ refusal }) => !refusal)].map(({ transport, refusal }) => (
+      {results
+        ? [...refused, ...results.filter((result) => !result.error)].map(({ transport, error: refusal }) => (
             <Line key={transport.id} transport={transport}>
               {refusal ? (
-                <Notice tone="danger" message={refusal} />
+                <Notice tone="danger" message={failureOf(refusal).message} />
               ) : (
                 <Notice tone="success" icon="checkmark-circle" message={done} />
               )}

@@ -1,5 +1,4 @@
-import type { Vehicle } from '@yardline/domain/vehicle';
-import { callSign } from '@yardline/domain/vehicle';
+import { callSign, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
@@ -10,9 +9,9 @@ import { Rows } from '@/components/rows';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, size, space, text } from '@/constants/theme';
-import { VehicleSheet } from '@/features/fleet/vehicle-picker';
+import { VehicleSheet } from '@/features/vehicles/vehicle-picker';
 import { usePlan } from '../plan/plan-form';
-import { booked, likelyRoute, type BookingValues } from './booking-values';
+import { bookedVehicle, likelyRoute, type BookingValues } from './booking-values';
 
 export function VehiclesField(): ReactNode {
   const { control, getFieldState } = useFormContext<BookingValues>();
@@ -28,7 +27,7 @@ export function VehiclesField(): ReactNode {
 
   function pick(vehicle: Vehicle): void {
     if (pickedIds.includes(vehicle.id)) return remove(vehicle.id);
-    field.onChange([...field.value, booked(vehicle.id, vehicle)]);
+    field.onChange([...field.value, bookedVehicle(vehicle.id, vehicle)]);
     if (choosing !== 'first') return;
     setChoosing(undefined);
     const hasRoute = plan.from_location_id || plan.from_address || plan.to_location_id || plan.to_address;

@@ -5,14 +5,14 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { text } from '@/constants/theme';
+import { DraftCard } from '@/features/outbox/draft-card';
+import { useDrafts, useQueue } from '@/features/outbox/hooks';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { SignOffView } from '@/features/sign-off/sign-off-view';
-import { DraftCard } from '@/features/sync/draft-card';
-import { useDrafts, useQueue } from '@/features/sync/hooks';
 import { formatKm, plural } from '@/format/numbers';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { proofSlot } from '../actions/handover';
+import { proofSlot } from '../handover/handover';
 
 function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
   const { signature, odometer_km, note, photo_ids, missing_photo_ids } = proof;

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { withConfirmation } from '@/components/dialog';
 import { changedValues, useSchemaForm, type Form } from '@/components/form/use-form';
 import { Notice } from '@/components/notice';
-import { failureOf } from '@/store/failure';
-import { useEditTransportMutation, useLazyTransportQuery } from '../api';
+import { useEditTransportMutation } from '../api';
+import { useSaveUnlessConflict } from '../save-unless-conflict';
 import { changeInWords } from '../wording';
 import { planFormSchema, planOf, type PlanValues } from './plan-form';
 
@@ -16,7 +16,7 @@ type EditValues = PlanValues & Pick<Transport, keyof DriverInput>;
 
 const schema = planFormSchema<EditValues, TransportPatch>(transportPatch);
 
-/** Half of the user's window or place with half of someone else's would be what neither of them meant. */
+/** These fields are kept together: the user's start with someone else's end is a window that nobody chose. */
 const PAIRS = [
   ['window_start', 'window_end'],
   ...TRANSPORT_ENDS.map((end) => [`${end}_location_id`, `${end}_address`] as const),
@@ -38,48 +38,48 @@ interface TransportEdit {
   /** Sends what the user changed, and `extra`. */
   save: (values: TransportPatch, extra?: TransportPatch) => Promise<void>;
   /** What someone else changed, once a save has been refused for it. */
-  meanwhile: ReactNode;
+  changesNotice: ReactNode;
 }
 
 /** An edit of the transport as it was when the form opened. */
 export function useTransportEdit(transport: Transport): TransportEdit {
   const base = useRef(transport);
   const form = useSchemaForm(schema, valuesOf(transport));
-  const [theirs, setTheirs] = useState<Change[]>([]);
+  const [otherChanges, setOtherChanges] = useState<Change[]>([]);
   const [edit] = useEditTransportMutation();
-  const [read] = useLazyTransportQuery();
+  const saveUnlessConflict = useSaveUnlessConflict();
 
-  async function save(values: TransportPatch, extra?: TransportPatch): Promise<void> {
-    const before = base.current;
-    const { id, version } = before;
-    const patch = { ...changedValues(valuesOf(before), values), ...extra, id, version };
-    try {
-      await withConfirmation((confirm) => edit({ ...patch, confirm }).unwrap());
-    } catch (error) {
-      if (failureOf(error).code !== 'stale_version') throw error;
-      const latest = await read(id).unwrap();
-      if (latest.version === version) throw error;
-      base.current = latest;
-      const changes = transportChanges(before, latest);
-      // A confirmation or a reported problem makes a new version too, but alters nothing that an edit rests on.
-      if (changes.length === 0) return save(values, extra);
-      const entered = enteredSince(before, form.getValues());
-      form.reset(valuesOf(latest));
-      form.reset({ ...valuesOf(latest), ...entered }, { keepDefaultValues: true });
-      setTheirs(changes);
-      throw new Error(
-        'Not saved: someone else changed this transport. Your input is kept; check it and save again.',
-      );
-    }
+  /** Moves the form on to the newest version, and keeps what the user has entered. */
+  function findConflict(before: Transport, latest: Transport): Error | null {
+    base.current = latest;
+    const changes = transportChanges(before, latest);
+    // A confirmation or a reported problem also makes a new version, but changes none of the form's fields.
+    if (changes.length === 0) return null;
+    const entered = enteredSince(before, form.getValues());
+    form.reset(valuesOf(latest));
+    form.reset({ ...valuesOf(latest), ...entered }, { keepDefaultValues: true });
+    setOtherChanges(changes);
+    return new Error(
+      'Not saved: someone else changed this transport. Your input is kept; check it and save again.',
+    );
   }
 
-  const meanwhile = theirs.length > 0 && (
+  function save(values: TransportPatch, extra?: TransportPatch): Promise<void> {
+    function send(before: Transport): Promise<unknown> {
+      const { id, version } = before;
+      const patch = { ...changedValues(valuesOf(before), values), ...extra, id, version };
+      return withConfirmation((confirm) => edit({ ...patch, confirm }).unwrap());
+    }
+    return saveUnlessConflict(base.current, send, findConflict);
+  }
+
+  const changesNotice = otherChanges.length > 0 && (
     <View role="status">
       <Notice
         icon="swap-horizontal"
-        message={['Changed meanwhile', ...theirs.map(changeInWords)].join('\n')}
+        message={['Changed meanwhile', ...otherChanges.map(changeInWords)].join('\n')}
       />
     </View>
   );
-  return { form, save, meanwhile };
+  return { form, save, changesNotice };
 }

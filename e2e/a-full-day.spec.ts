@@ -10,7 +10,7 @@ import { fillLine, press, pressAndConfirm, totalOn } from './support/orders';
 import { pollNow } from './support/poll';
 import { test as base, expect } from './support/test';
 
-// A worker fixture of its own gives this file its own worker, and so a server that nobody has used.
+// Playwright starts a new worker for a file with its own worker fixture, so this server is still empty.
 const test = base.extend<object, { firstLink: string }>({
   firstLink: [
     async ({ server }, provide) =>

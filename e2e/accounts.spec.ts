@@ -4,6 +4,8 @@ import { answer, button, copyLink, field, fill, shown } from './support/controls
 import { pollNow } from './support/poll';
 import { expect, signIn, test } from './support/test';
 
+test.use({ members: ['planner', 'employee'] });
+
 test('an invited employee sees their yard, and the link works once', async ({ open, company, page }) => {
   await company.addVehicle({ plate: 'NORTH1' });
   await company.addVehicle({ plate: 'SOUTH1', location_id: company.south.id });

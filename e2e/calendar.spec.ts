@@ -2,6 +2,8 @@ import { DateTime } from 'luxon';
 import { screenshot } from './support/screens';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'employee'] });
+
 const CALENDAR = '/planning?segment=calendar';
 const todayAt = (hour: number) =>
   DateTime.now().setZone('Europe/Amsterdam').startOf('day').set({ hour }).toUTC().toISO();

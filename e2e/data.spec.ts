@@ -3,6 +3,8 @@ import { chooseCsv } from './support/files';
 import { screenshot } from './support/screens';
 import { expect, test } from './support/test';
 
+test.use({ members: [] });
+
 test('an export is downloaded, and importing it again adds nothing twice', async ({ open, company }) => {
   const { vin } = await company.addVehicle({ make: 'Škoda', model: '=1+1' });
   const page = await open(company.admin, '/data');

@@ -7,11 +7,12 @@ import { Client } from '../server/testing/client';
 import { button } from './support/controls';
 import { enterReadings, radio, rate } from './support/inspections';
 import { saveScreen } from './support/screens';
-import { test as base, expect, signIn } from './support/test';
+import { storeSession } from './support/session';
+import { test as base, expect } from './support/test';
 
 const LONG = 'Internationale Autotransporte und Fahrzeugaufbereitung Müller-Lüdenscheidt';
 
-/** The demo's day with names too long for a small phone. Gives the ids that the routes below name. */
+/** The demo data, with names too long for a small phone. Gives the ids that the routes below use. */
 const test = base.extend<object, { ids: Record<string, string> }>({
   ids: [
     async ({ server }, provide) => {
@@ -148,9 +149,12 @@ function scaleText(factor: number): void {
 async function inspectScreen(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
-  // Colours are judged once a sheet has come to rest.
+  // Axe checks contrast, so a sheet must have finished sliding in.
   await page.waitForTimeout(400);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect
     .soft(
@@ -169,13 +173,14 @@ for (const [tour, stops] of Object.entries(TOURS)) {
   test(`${tour}: each screen opens by its address, fits a small phone and passes axe`, async ({
     ids,
     newPage,
+    server,
   }) => {
     test.slow();
     const page = await newPage({ viewport: { width: 360, height: 640 } });
     const [user] = tour.split(' ');
     if (user !== 'nobody') {
-      await page.goto('/app/');
-      await signIn(page, `${user}@demo.example`, DEMO_PASSWORD);
+      const login = { email: `${user}@demo.example`, password: DEMO_PASSWORD };
+      await storeSession(page.context(), server.url, await server.anonymous.post('/auth/login', login));
     }
     for (const [route, ...presses] of stops) {
       await page.goto(`/app${route.replace(/:(\w+)/g, (_, name) => ids[name])}`);

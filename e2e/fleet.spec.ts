@@ -4,6 +4,8 @@ import { loseSignal } from './support/inspections';
 import { pollNow } from './support/poll';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'employee', 'customer'] });
+
 test('a vehicle is checked, tidied and saved, and a lower mileage needs confirming', async ({
   open,
   company,

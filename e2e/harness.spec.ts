@@ -3,6 +3,8 @@ import { screenshot } from './support/screens';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
+test.use({ members: ['employee', 'carrier'] });
+
 test('each user gets a browser of their own, and stays signed in over a reload', async ({
   open,
   company,

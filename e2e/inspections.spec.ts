@@ -17,6 +17,8 @@ import { screenshot } from './support/screens';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
+test.use({ members: ['employee'] });
+
 const CAR = { plate: 'GH905L', make: 'Škoda', model: 'Octavia', mileage_km: 1000 };
 
 test('a clean expected car takes six taps offline, and its pickup completes on sync', async ({

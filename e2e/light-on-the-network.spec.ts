@@ -5,6 +5,8 @@ import { shown } from './support/controls';
 import { pollNow } from './support/poll';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'carrier'] });
+
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
 test('screens that were seen before show while the server has not answered', async ({ open, company }) => {

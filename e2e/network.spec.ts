@@ -3,6 +3,8 @@ import { uniqueEmail } from '../server/testing/company';
 import { answer, button, copyLink, fill, shown } from './support/controls';
 import { expect, test } from './support/test';
 
+test.use({ members: ['supplier'] });
+
 test('an organisation is invited, joins, and is revoked', async ({ open, server, page }) => {
   const owner = await server.addOwner();
   const admin = await open(owner, '/network');

@@ -4,6 +4,8 @@ import { cardOf, fillLine, press, pressAndConfirm, totalOn } from './support/ord
 import { screenshot } from './support/screens';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'employee', 'supplier', 'rivalSupplier', 'customer'] });
+
 test('an employee raises a prefilled order, edits it and works it through', async ({ company, open }) => {
   const { admin, employee, addVehicle } = company;
   const vehicle = await addVehicle({ plate: 'GH905L' });

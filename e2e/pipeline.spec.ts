@@ -2,6 +2,8 @@ import { centreOf, touchDown } from './support/drag';
 import { DESKTOP, screenshot } from './support/screens';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'employee'] });
+
 const column = (page, name: string) => page.getByRole('group', { name });
 
 test('a mouse drags the whole card, and a click still opens it', async ({ company, open }) => {

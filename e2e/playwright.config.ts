@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM } from './support/browser';
+import { LEAN_CHROMIUM } from './support/browser';
 import { PHONE } from './support/screens';
 
 export default defineConfig({
@@ -7,6 +7,8 @@ export default defineConfig({
   outputDir: '../test-results',
   reporter: 'list',
   forbidOnly: true,
+  globalSetup: '../server/testing/global-setup.ts',
+  fullyParallel: true,
   // Roomy enough for a busy two-core machine. Speed is measured apart from the tests.
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -17,6 +19,6 @@ export default defineConfig({
     permissions: ['camera', 'clipboard-read', 'clipboard-write'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: CHROMIUM,
+    launchOptions: LEAN_CHROMIUM,
   },
 });

@@ -3,6 +3,8 @@ import { transportsOf } from '../server/testing/transports';
 import { screenshot } from './support/screens';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'carrier', 'supplier', 'rivalSupplier', 'customer'] });
+
 test('results are grouped by type, open their record, and are still there after Back', async ({
   open,
   company,

@@ -4,6 +4,8 @@ import { answer, button, field, fill, shown } from './support/controls';
 import { pollNow } from './support/poll';
 import { expect, signIn, test } from './support/test';
 
+test.use({ members: ['planner'] });
+
 test('a link opened while signed out leads to its record, once', async ({ company, page }) => {
   const { id } = await company.addVehicle({ plate: 'LINKED1' });
   await page.goto(`/app/vehicles/${id}`);

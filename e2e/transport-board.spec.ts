@@ -4,6 +4,8 @@ import { pollNow } from './support/poll';
 import { DESKTOP } from './support/screens';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'carrier', 'rivalCarrier'] });
+
 const listed = (page) => page.getByTestId(/^TR-/).filter({ visible: true });
 
 test('Home’s count opens today, and each flag gives its reason', async ({ company, open }) => {

@@ -4,6 +4,8 @@ import { answer, button, field, fill, shown } from './support/controls';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'carrier'] });
+
 test('booking and scheduling from Planning takes at most 9 taps, in the owner’s zone', async ({
   company,
   open,

@@ -7,6 +7,8 @@ import { pollNow } from './support/poll';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
+test.use({ members: ['planner', 'employee', 'carrier', 'rivalCarrier'] });
+
 test('a planner, a carrier and a yard employee take a transport from booking to delivery', async ({
   company,
   open,

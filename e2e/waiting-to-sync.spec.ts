@@ -6,7 +6,9 @@ import { storedQueueOf } from './outbox/stored-queue';
 import { screenshot } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
-/** Puts the stored queue in the browser, with a day-old file that nothing names. */
+test.use({ members: ['planner', 'employee', 'carrier'] });
+
+/** Puts the stored queue in the browser, with a day-old photo file that belongs to no entry. */
 async function leaveQueue(page: Page, company: Company) {
   const queue = await storedQueueOf(company);
   await page.goto('/app/');

@@ -1,6 +1,8 @@
 import { button, field, fill, shown } from '../support/controls';
 import { expect, test } from '../support/test';
 
+test.use({ members: [] });
+
 test('2. a second vehicle with the same VIN is blocked', async ({ open, company }) => {
   const { vin } = await company.addVehicle({ plate: 'KX482P' });
   const page = await open(company.admin, '/fleet');

@@ -3,6 +3,8 @@ import { enterReadings, rate, save } from '../support/inspections';
 import { takePhotos } from '../support/photos';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['employee'] });
+
 test('a receive with damage is blocked without a photo, and saved with one', async ({ company, open }) => {
   const vehicle = await company.addVehicle({ plate: 'KX482P', mileage_km: 1000 });
   const page = await open(company.employee, `/vehicles/${vehicle.id}`);

@@ -3,6 +3,8 @@ import { enterReadings, loseSignal, queuedBadge, save } from '../support/inspect
 import { takePhotos } from '../support/photos';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['employee'] });
+
 test('a return with three photos queues offline and syncs on reconnect', async ({ company, open }) => {
   const vehicle = await company.addVehicle({ plate: 'GH905L', mileage_km: 1000 });
   const page = await open(company.employee, `/vehicles/${vehicle.id}`);

@@ -1,6 +1,8 @@
 import { button, field, shown } from '../support/controls';
 import { expect, test } from '../support/test';
 
+test.use({ members: [] });
+
 test('5. a delivery that is scheduled and moved to delivered makes the vehicle delivered', async ({
   company,
   open,

@@ -3,6 +3,8 @@ import { cardOf, press } from '../support/orders';
 import { pollNow } from '../support/poll';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['supplier'] });
+
 test('a supplier is notified of an order assigned to it, and sees the order', async ({ company, open }) => {
   const { admin, supplier, addVehicle } = company;
   const vehicle = await addVehicle({ plate: 'KX482P' });

@@ -3,6 +3,8 @@ import { shown } from '../support/controls';
 import { fillLine, press, totalOn } from '../support/orders';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['supplier', 'customer'] });
+
 test('a quote of 2 × 100 and 1 × 50 at 21% VAT totals 302.50', async ({ company, open }) => {
   const { admin, supplier } = company;
   const order = await ordersOf(company).addOrder({ assignee_org_id: supplier.user.org_id });

@@ -3,6 +3,8 @@ import { shown } from '../support/controls';
 import { cardOf, press, pressAndConfirm } from '../support/orders';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['supplier', 'rivalSupplier', 'customer'] });
+
 test('approving one of two quotes rejects the other and assigns the order', async ({ company, open }) => {
   const { order, quote, rivalQuote } = await ordersOf(company).contest();
   const page = await open(company.admin, `/work-orders/${order.id}`);

@@ -1,6 +1,8 @@
 import { ordersOf } from '../../server/testing/orders';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['customer'] });
+
 test('9: an unconnected organisation finds nothing under another’s order number', async ({
   open,
   company,

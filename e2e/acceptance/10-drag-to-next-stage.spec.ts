@@ -1,6 +1,8 @@
 import { centreOf, touchDown } from '../support/drag';
 import { expect, test } from '../support/test';
 
+test.use({ members: [] });
+
 test('10. dragging a vehicle to the next column changes its stage and writes Activity', async ({
   company,
   open,

@@ -3,6 +3,8 @@ import { button, shown } from '../support/controls';
 import { pollNow } from '../support/poll';
 import { expect, test } from '../support/test';
 
+test.use({ members: ['planner', 'employee'] });
+
 test('11. a subscriber is notified when another user changes the vehicle’s status', async ({
   company,
   open,

@@ -3,6 +3,8 @@ import { chooseCsv } from '../support/files';
 import { screenshot } from '../support/screens';
 import { expect, test } from '../support/test';
 
+test.use({ members: [] });
+
 test('12: a CSV of 10 rows with 2 invalid VINs lists 2 errors and adds 8 vehicles', async ({
   open,
   company,

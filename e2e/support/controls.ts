@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-// The screens under the present one stay in the page, so these look only at what is visible.
+// Earlier screens stay hidden in the page, so these look only at what is visible.
 
 export const button = (scope: Page | Locator, name: string) =>
   scope.getByRole('button', { name, exact: true });
@@ -15,7 +15,7 @@ export async function fill(page: Page, values: Record<string, string>): Promise<
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 
-/** Answers the question that is open. */
+/** Presses a button in the dialog that is open. */
 export async function answer(page: Page, name: string): Promise<void> {
   await button(page.getByRole('dialog').last(), name).click();
 }

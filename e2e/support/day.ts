@@ -3,7 +3,7 @@ import { PASSWORD } from '../../server/testing/client';
 import { button, copyLink, fill, shown } from './controls';
 import { expect } from './test';
 
-// Moving about as a user does, by taps alone: a typed address would reload the app and hide a stale screen.
+// These navigate by taps only. Opening an address reloads the app, which would hide an out-of-date screen.
 
 async function leaveDetails(page: Page): Promise<void> {
   const more = page.getByRole('tab', { name: 'More' });

@@ -9,7 +9,7 @@ export const rate = (page: Page, area: string, rating: string) =>
 
 export const queuedBadge = (page: Page) => page.getByRole('button', { name: /Waiting to sync/ });
 
-/** From the open map: one damage with one photo. */
+/** Marks one damage, with one photo, on the damage map that is open. */
 export async function markDamage(page: Page, panel: string, kind: string, size: string): Promise<void> {
   await page.getByTestId(panel).click();
   await radio(page, kind).click();
@@ -29,7 +29,7 @@ export async function save(page: Page): Promise<void> {
   await expect(button(page, 'Save')).toBeHidden();
 }
 
-/** From the first step to saved, with all that is unrated OK. */
+/** Goes from the first step to the save, and rates every unrated area OK. */
 export async function finishInspection(page: Page, odometer: number): Promise<void> {
   await button(page, 'Rest is OK').click();
   await enterReadings(page, odometer);
@@ -46,7 +46,7 @@ export const storedYard = (page: Page): Promise<unknown> =>
     return done(database.transaction('snapshots').objectStore('snapshots').get('yard'));
   });
 
-/** Cuts the signal once the yard is on the device. */
+/** Goes offline, once the device has stored the yard's vehicles. */
 export async function loseSignal(page: Page): Promise<void> {
   await expect.poll(() => storedYard(page)).toBeTruthy();
   await page.context().setOffline(true);

@@ -6,7 +6,7 @@ export const cardOf = (page: Page, { number }: { number: string }) =>
 
 export const press = (page: Page, name: string) => button(page, name).click();
 
-/** Presses a button, and then the one of the question that it asks. */
+/** Presses a button, then confirms in the dialog that opens. */
 export async function pressAndConfirm(page: Page, name: string, confirmation = name) {
   await press(page, name);
   await answer(page, confirmation);

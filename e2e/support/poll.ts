@@ -6,7 +6,7 @@ declare global {
   }
 }
 
-/** Notes the app's 30-second intervals. Moving the page's clock instead would skew every time that it records. */
+/** Records the app's 30-second timers for `pollNow`. Moving the page's clock would change the times that the app saves. */
 export async function watchPolls(context: BrowserContext): Promise<void> {
   await context.addInitScript(() => {
     const { setInterval, clearInterval } = window;
@@ -25,7 +25,7 @@ export async function watchPolls(context: BrowserContext): Promise<void> {
   });
 }
 
-/** Does now what the app would do within 30 seconds. It fails if the app has no such poll running. */
+/** Runs the app's 30-second polls now. It fails if the app has none running. */
 export async function pollNow(page: Page): Promise<void> {
   await page.waitForFunction(() => window.pollHandlers.size > 0);
   await page.evaluate(() => window.pollHandlers.forEach((handler) => handler()));

@@ -1,14 +1,17 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { PASSWORD, type Client } from '../../server/testing/client';
-import type { Company } from '../../server/testing/company';
+import { ALL_MEMBERS, type Company, type Member } from '../../server/testing/company';
 import { startTestServer, type TestServer } from '../../server/testing/server';
 import { watchFaults } from './faults';
 import { watchPolls } from './poll';
+import { storeSession } from './session';
 
 interface Fixtures {
+  /** The users that `company` has besides its admin. A file names those it needs with `test.use({ members })`. */
+  members: Member[];
   /** A new organisation with an empty fleet, its staff and its partners, each an API client. */
   company: Company;
-  /** Signs a user in, in a browser of their own, and goes to a route of the app such as `/fleet`. */
+  /** Signs a user in through the API, in a browser of their own, and goes to a route of the app such as `/fleet`. */
   open: (user: Client, route?: string, options?: BrowserContextOptions) => Promise<Page>;
   /** A browser of its own with nobody signed in. The `page` fixture is one too. */
   newPage: (options?: BrowserContextOptions) => Promise<Page>;
@@ -16,6 +19,7 @@ interface Fixtures {
   faults: string[];
 }
 
+/** Signs in on the sign-in screen. Tests of other screens use `open`, which is quicker. */
 export async function signIn(page: Page, email: string, password = PASSWORD): Promise<void> {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -35,7 +39,9 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
-  company: async ({ server }, provide) => provide(await server.addCompany()),
+  members: [ALL_MEMBERS, { option: true }],
+
+  company: async ({ server, members }, provide) => provide(await server.addCompany({ members })),
 
   faults: async ({}, provide) => {
     const faults: string[] = [];
@@ -57,12 +63,13 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   context: ({ page }, provide) => provide(page.context()),
 
-  open: ({ newPage }, provide) =>
+  open: ({ newPage, server }, provide) =>
     provide(async ({ user }, route, options) => {
       const page = await newPage(options);
-      await page.goto('/app/');
-      await signIn(page, user.email);
-      if (route) await page.goto(`/app${route}`);
+      const session = await server.anonymous.post('/auth/login', { email: user.email, password: PASSWORD });
+      await storeSession(page.context(), server.url, session);
+      await page.goto(`/app${route ?? '/'}`);
+      if (!route) await expect(page.getByRole('tablist').first()).toBeVisible();
       return page;
     }),
 });

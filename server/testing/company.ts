@@ -20,38 +20,57 @@ export async function addPartner(admin: Client, name: string, type: string) {
   });
 }
 
-/** Gives an admin's new organisation two yards and the usual cast, all through the API. */
-export async function staffCompany(admin: Client) {
+type Yards = Record<'north' | 'south', { id: string }>;
+
+const MEMBERS = {
+  planner: (admin: Client) => addColleague(admin, 'Planner', 'planner'),
+  employee: (admin: Client, { north }: Yards) =>
+    addColleague(admin, 'North employee', 'employee', [north.id]),
+  southEmployee: (admin: Client, { south }: Yards) =>
+    addColleague(admin, 'South employee', 'employee', [south.id]),
+  carrier: (admin: Client) => addPartner(admin, 'Delta Haul', 'contractor'),
+  rivalCarrier: (admin: Client) => addPartner(admin, 'Rival Freight', 'contractor'),
+  supplier: (admin: Client) => addPartner(admin, 'Glass Works', 'supplier'),
+  rivalSupplier: (admin: Client) => addPartner(admin, 'Rival Repairs', 'supplier'),
+  customer: (admin: Client) => addPartner(admin, 'Lease Client', 'customer'),
+};
+
+/** A user that a company can have besides its admin. */
+export type Member = keyof typeof MEMBERS;
+type Members = { [Name in Member]: Awaited<ReturnType<(typeof MEMBERS)[Name]>> };
+export const ALL_MEMBERS = Object.keys(MEMBERS) as Member[];
+
+/** Takes the place of a member that was not made, and says so when a test uses it. */
+const missing = (name: Member) =>
+  new Proxy(
+    {},
+    {
+      get() {
+        throw new Error(`This company has no ${name}. Add it to the members that the test asks for.`);
+      },
+    },
+  );
+
+/** Gives an admin's new organisation two yards and the `wanted` members, all through the API. */
+export async function staffCompany(admin: Client, wanted = ALL_MEMBERS) {
   const [first] = await admin.list('/locations');
   const north = await admin.patch(`/locations/${first.id}`, {
     name: 'North Yard',
     address: 'Havenweg 1, Zwolle',
   });
   const south = await admin.post('/locations', { name: 'South Yard', address: 'Veldweg 12, Breda' });
-  const [planner, employee, southEmployee, carrier, rivalCarrier, supplier, rivalSupplier, customer] =
-    await Promise.all([
-      addColleague(admin, 'Planner', 'planner'),
-      addColleague(admin, 'North employee', 'employee', [north.id]),
-      addColleague(admin, 'South employee', 'employee', [south.id]),
-      addPartner(admin, 'Delta Haul', 'contractor'),
-      addPartner(admin, 'Rival Freight', 'contractor'),
-      addPartner(admin, 'Glass Works', 'supplier'),
-      addPartner(admin, 'Rival Repairs', 'supplier'),
-      addPartner(admin, 'Lease Client', 'customer'),
-    ]);
+  const members = await Promise.all(
+    ALL_MEMBERS.map(async (name) => [
+      name,
+      wanted.includes(name) ? await MEMBERS[name](admin, { north, south }) : missing(name),
+    ]),
+  );
   return {
     orgId: admin.user.org_id,
     north,
     south,
     admin,
-    planner,
-    employee,
-    southEmployee,
-    carrier,
-    rivalCarrier,
-    supplier,
-    rivalSupplier,
-    customer,
+    ...(Object.fromEntries(members) as Members),
     /** A vehicle at North Yard. */
     addVehicle: (fields: object = {}) =>
       admin.post('/vehicles', {

@@ -6,10 +6,10 @@ import { serializeAnswer } from '../http/serialize';
 import { inviteOwner } from '../models/accounts/invite';
 import { openThrowawayStore } from '../store';
 import { acceptLink, Client } from './client';
-import { staffCompany, uniqueEmail } from './company';
+import { staffCompany, uniqueEmail, type Member } from './company';
 import { scratchDatabase } from './scratch-database';
 
-/** Turns an answer that strays from its schema, by an extra field too, into a 500. */
+/** Answers with a 500 when an answer does not match its schema or has an extra field. */
 const checkingSerializer: AppOptions['serializer'] =
   ({ schema }) =>
   (answer) => {
@@ -41,13 +41,15 @@ export async function startTestServer(options: Partial<AppOptions> = {}) {
     url,
     anonymous: new Client(url),
     addOwner,
-    addCompany: async (owner?: Parameters<typeof addOwner>[0]) => staffCompany(await addOwner(owner)),
+    /** A new owner with its staff and partners. Each user costs a password hash, so `members` can name fewer. */
+    addCompany: async ({ members, ...owner }: Parameters<typeof addOwner>[0] & { members?: Member[] } = {}) =>
+      staffCompany(await addOwner(owner), members),
     /** Raw SQL under a user's database role and policies. */
     sqlAs: (client: Client, text: string) =>
       store.database.asUser(decodeJwt(client.session!.access_token).sub!, 'write', async ({ db }) => {
         return (await sql.raw<any>(text).execute(db)).rows;
       }),
-    /** Raw SQL past every policy, to prove that a hidden row exists or to move a clock. */
+    /** Raw SQL that no row policy limits, to prove that a hidden row exists or to backdate one. */
     sql: (text: string, values: unknown[] = []) =>
       store.database.asDatabaseAdmin(async (client) => (await client.query(text, values)).rows),
     async close() {

@@ -3,7 +3,7 @@ import { currencyField, organisationName } from '@yardline/domain/organisation';
 import { zoneField } from '@yardline/domain/time';
 import * as z from 'zod';
 import { inviteUrl, publicUrlOf, type Config } from '../config';
-import type { Db } from '../db/connection';
+import type { AccountsDb } from '../db/connection';
 import { inviteOwner, issueResetInvite } from '../models/accounts/invite';
 import { openStore } from '../store';
 
@@ -14,7 +14,7 @@ const addOrgOptions = z.object({
   currency: currencyField.optional(),
 });
 
-async function printLink(config: Config, issue: (db: Db) => Promise<string>): Promise<void> {
+async function printLink(config: Config, issue: (db: AccountsDb) => Promise<string>): Promise<void> {
   const { database } = await openStore(config);
   const token = await database.asAccounts(issue).finally(() => database.close());
   console.log(inviteUrl(publicUrlOf(config), token));

@@ -4,6 +4,8 @@ import type { DatabaseRole } from './roles';
 import type { DB } from './tables';
 
 export type Db = Kysely<DB>;
+/** With the right to passwords, sessions and invites. The mark exists only for the compiler. */
+export type AccountsDb = Db & { readonly rights: 'accounts' };
 
 const SET_ROLE = "select set_config('role', $1, true), set_config('yardline.effects_org', $2, true)";
 
@@ -46,6 +48,10 @@ export class Connection {
     } as unknown as PostgresPoolClient;
     const pool = { connect: async () => client, end: async () => undefined };
     return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
+  }
+
+  accountsDb(): AccountsDb {
+    return this.dbAs('yardline_accounts') as AccountsDb;
   }
 
   /** The client goes to another request next, so a query that comes late must not reach it. */

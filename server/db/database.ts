@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { enterSession, THE_SERVER } from './actor';
-import { inTransaction, type Db, type Mode } from './connection';
+import { inTransaction, type AccountsDb, type Mode } from './connection';
 import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
 import { actAs, type EffectsTx, type Publisher, type Tx } from './transaction';
@@ -15,7 +15,7 @@ export interface DatabasePlace {
 
 export interface Database {
   asUser<Result>(sessionId: string, mode: Mode, work: (tx: Tx) => Promise<Result>): Promise<Result>;
-  asAccounts<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  asAccounts<Result>(work: (db: AccountsDb) => Promise<Result>): Promise<Result>;
   /** With the effects role of one owner, for a change that no user makes. */
   asServer<Result>(ownerId: string, work: (effects: EffectsTx) => Promise<Result>): Promise<Result>;
   /** Ignores all row policies. For upkeep and backup, never for a request. */
@@ -115,8 +115,7 @@ export async function openDatabase(
       inTransaction(pool, mode, async (connection) =>
         actAs(connection, await enterSession(connection, sessionId), publish, work),
       ),
-    asAccounts: (work) =>
-      inTransaction(pool, 'write', (connection) => work(connection.dbAs('yardline_accounts'))),
+    asAccounts: (work) => inTransaction(pool, 'write', (connection) => work(connection.accountsDb())),
     asServer: (ownerId, work) =>
       inTransaction(pool, 'write', (connection) =>
         actAs(connection, THE_SERVER, publish, (tx) => work(tx.asEffects(ownerId))),

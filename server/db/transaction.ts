@@ -1,6 +1,6 @@
 import type { RecordEvent } from '../models/activity/events';
 import type { Actor } from './actor';
-import type { Connection, Db } from './connection';
+import type { AccountsDb, Connection, Db } from './connection';
 
 /** What a function takes when it works with either of the two kinds of rights below. */
 export interface AnyTx {
@@ -13,8 +13,7 @@ export interface AnyTx {
 /** A request's transaction, with the rights of the signed-in user. */
 export interface Tx extends AnyTx {
   asEffects(ownerId: string): EffectsTx;
-  /** The same transaction, with the right to passwords, sessions and invites. */
-  asAccounts(): Db;
+  asAccounts(): AccountsDb;
 }
 
 /** The same transaction, with the right to all of one owner's records, whatever the user may see. */
@@ -38,7 +37,7 @@ export async function actAs<Result>(
     actor,
     emit,
     asEffects: (ownerId) => ({ db: connection.dbAs('yardline_effects', ownerId), actor, emit, ownerId }),
-    asAccounts: () => connection.dbAs('yardline_accounts'),
+    asAccounts: () => connection.accountsDb(),
   };
   const result = await work(tx);
   await publish(tx, events);

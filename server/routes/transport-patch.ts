@@ -34,7 +34,7 @@ async function changeDetails(tx: Tx, transport: LockedTransport, patch: Transpor
   // With a step in the same request, the step is the news, and not that an own driver takes over.
   const goesToOwnDriver = 'declined_at' in plan && (patch.status ?? row.status) === row.status;
   if ('carrier_org_id' in plan || goesToOwnDriver) return reassignTransport(tx, transport, replan);
-  return movesWindow(plan)
+  return movesWindow(row, plan)
     ? rescheduleTransport(tx, transport, replan)
     : editTransport(tx, transport, replan);
 }
@@ -68,9 +68,8 @@ export async function patchTransport(tx: Tx, id: string, patch: TransportPatch):
 
   await changeDetails(tx, transport, patch);
   if (status && status !== transport.row.status) await takeStep(tx, transport, status, patch);
-  if (!proof || !handover) return asDetail(tx, transport.row);
-  await storeProof(tx, transport, handover, proof);
-  return readTransport(tx, id);
+  if (proof && handover) await storeProof(tx, transport, handover, proof);
+  return asDetail(tx, transport.row);
 }
 
 /** A stale version is refused before anything is written, so that refusal can carry the transport as it is now. */

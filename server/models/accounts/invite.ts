@@ -3,7 +3,7 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { digestOf, newSecret } from '../../auth/secrets';
 import type { AppUser, Invite } from '../../db/tables';
-import type { Db } from '../../db/connection';
+import type { AccountsDb } from '../../db/connection';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandLocations } from './location';
@@ -21,16 +21,19 @@ function required<Value>(value: Value | null | undefined, field: string, message
   return value;
 }
 
-function findUser(db: Db, email: string | null): Promise<Selectable<AppUser> | undefined> {
+function findUser(db: AccountsDb, email: string | null): Promise<Selectable<AppUser> | undefined> {
   return db.selectFrom('app_user').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-async function hasOrganisations(db: Db): Promise<boolean> {
+async function hasOrganisations(db: AccountsDb): Promise<boolean> {
   return Boolean(await db.selectFrom('organisation').select('id').limit(1).executeTakeFirst());
 }
 
 /** A new link withdraws the earlier ones of its kind to the same person. Returns the token. */
-export async function issueInvite(db: Db, invite: Omit<Insertable<Invite>, 'token_hash'>): Promise<string> {
+export async function issueInvite(
+  db: AccountsDb,
+  invite: Omit<Insertable<Invite>, 'token_hash'>,
+): Promise<string> {
   const { kind, email, org_id } = invite;
   // A connection's links stay valid as long as it does, so a repeated request leaves the first link working.
   if (email && org_id && kind !== 'connection') {
@@ -47,12 +50,12 @@ export async function issueInvite(db: Db, invite: Omit<Insertable<Invite>, 'toke
   return token;
 }
 
-export async function issueSetupInvite(db: Db): Promise<string | undefined> {
+export async function issueSetupInvite(db: AccountsDb): Promise<string | undefined> {
   return (await hasOrganisations(db)) ? undefined : issueInvite(db, { kind: 'setup' });
 }
 
 export async function inviteOwner(
-  db: Db,
+  db: AccountsDb,
   { email, ...owner }: NewOwner & { email: string },
 ): Promise<string> {
   if (await findUser(db, email)) throw invalid('email', HAS_ACCOUNT);
@@ -60,7 +63,11 @@ export async function inviteOwner(
   return issueInvite(db, { kind: 'user', org_id, email, role: 'admin', sets_zone: !owner.timezone });
 }
 
-export async function issueResetInvite(db: Db, email: string, authorId: string | null): Promise<string> {
+export async function issueResetInvite(
+  db: AccountsDb,
+  email: string,
+  authorId: string | null,
+): Promise<string> {
   const user = await findUser(db, email);
   if (!user) throw new ApiError('not_found', `No account has the address ${email}`);
   if (!user.active) throw new ApiError('conflict', 'This user is deactivated. Reactivate them first.');
@@ -92,7 +99,7 @@ export async function resetColleague(tx: Tx, userId: string): Promise<string> {
   return issueResetInvite(tx.asAccounts(), email, tx.actor.id);
 }
 
-async function findInvite(db: Db, token: string): Promise<Selectable<Invite>> {
+async function findInvite(db: AccountsDb, token: string): Promise<Selectable<Invite>> {
   const invite = await db
     .selectFrom('invite')
     .leftJoin('app_user as author', 'author.id', 'invite.created_by')
@@ -108,20 +115,20 @@ async function findInvite(db: Db, token: string): Promise<Selectable<Invite>> {
   return invite;
 }
 
-export async function useInvite(db: Db, token: string): Promise<Selectable<Invite>> {
+export async function useInvite(db: AccountsDb, token: string): Promise<Selectable<Invite>> {
   const invite = await findInvite(db, token);
   await db.deleteFrom('invite').where('token_hash', '=', invite.token_hash).execute();
   return invite;
 }
 
-export async function describeInvite(db: Db, token: string): Promise<InviteSummary> {
+export async function describeInvite(db: AccountsDb, token: string): Promise<InviteSummary> {
   const { kind, email, org_id } = await findInvite(db, token);
   const org_name = org_id && (await readOrganisation({ db }, org_id)).name;
   return { kind, email, org_name, has_account: Boolean(await findUser(db, email)) };
 }
 
 export async function activateConnection(
-  db: Db,
+  db: AccountsDb,
   invite: Selectable<Invite>,
   partnerId: string,
 ): Promise<string> {
@@ -138,7 +145,7 @@ export async function activateConnection(
   return connection.id;
 }
 
-async function createPartner(db: Db, invite: Selectable<Invite>): Promise<string> {
+async function createPartner(db: AccountsDb, invite: Selectable<Invite>): Promise<string> {
   const partner = await db
     .selectFrom('connection')
     .innerJoin('organisation as owner', 'owner.id', 'connection.org_a')
@@ -156,7 +163,7 @@ async function createPartner(db: Db, invite: Selectable<Invite>): Promise<string
 
 /** The organisation that the invited person joins, made now if the invite is for a new one. */
 async function organisationFor(
-  db: Db,
+  db: AccountsDb,
   invite: Selectable<Invite>,
   input: AcceptInviteInput,
 ): Promise<string> {
@@ -176,7 +183,7 @@ async function organisationFor(
 }
 
 /** Uses up a link and returns the user whose password is to be set. */
-export async function acceptInvite(db: Db, input: AcceptInviteInput): Promise<string> {
+export async function acceptInvite(db: AccountsDb, input: AcceptInviteInput): Promise<string> {
   const invite = await useInvite(db, input.token);
   const email = required(invite.email ?? input.email, 'email', 'Enter an e-mail address');
   const existing = await findUser(db, email);

@@ -4,7 +4,7 @@ import { v7 as newId } from 'uuid';
 import type * as z from 'zod';
 import { mentions } from '../../db/expressions';
 import { paginate } from '../../db/paging';
-import type { Db } from '../../db/connection';
+import type { AccountsDb } from '../../db/connection';
 import type { Tx } from '../../db/transaction';
 import { found, ApiError } from '../../api-error';
 import { demand } from './permission';
@@ -19,7 +19,7 @@ export interface NewOwner {
 }
 
 export async function createOwner(
-  db: Db,
+  db: AccountsDb,
   { name, timezone = 'UTC', currency = 'EUR' }: NewOwner,
 ): Promise<string> {
   const id = newId();

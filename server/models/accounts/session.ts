@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { digestOf } from '../../auth/secrets';
-import type { Db } from '../../db/connection';
+import type { AccountsDb } from '../../db/connection';
 import { signedOut } from '../../api-error';
 
 const IDLE_LIMIT = sql<string>`now() + interval '90 days'`;
 const NOW = sql<string>`now()`;
 
 export function findCredential(
-  db: Db,
+  db: AccountsDb,
   email: string,
 ): Promise<{ user_id: string; password_hash: string } | undefined> {
   return db
@@ -21,7 +21,7 @@ export function findCredential(
 }
 
 /** Also withdraws any link to reset the password, which would be a way back in. */
-export async function endSessionsOf(db: Db, userId: string, exceptId?: string): Promise<void> {
+export async function endSessionsOf(db: AccountsDb, userId: string, exceptId?: string): Promise<void> {
   const address = db.selectFrom('app_user').select('email').where('id', '=', userId);
   await db.deleteFrom('invite').where('kind', '=', 'reset').where('email', '=', address).execute();
   await db
@@ -33,7 +33,7 @@ export async function endSessionsOf(db: Db, userId: string, exceptId?: string): 
 
 /** Whoever knew the old password is signed out. */
 export async function setPassword(
-  db: Db,
+  db: AccountsDb,
   userId: string,
   hash: string,
   keepSessionId?: string,
@@ -46,7 +46,7 @@ export async function setPassword(
     .execute();
 }
 
-export async function startSession(db: Db, userId: string, refreshToken: string): Promise<string> {
+export async function startSession(db: AccountsDb, userId: string, refreshToken: string): Promise<string> {
   const id = newId();
   await db.deleteFrom('session').where('user_id', '=', userId).where('expires_at', '<', NOW).execute();
   await db
@@ -56,7 +56,11 @@ export async function startSession(db: Db, userId: string, refreshToken: string)
   return id;
 }
 
-export async function rotateSession(db: Db, refreshToken: string, successor: string): Promise<string> {
+export async function rotateSession(
+  db: AccountsDb,
+  refreshToken: string,
+  successor: string,
+): Promise<string> {
   const presented = digestOf(refreshToken);
   const session = await db
     .updateTable('session')
@@ -69,7 +73,7 @@ export async function rotateSession(db: Db, refreshToken: string, successor: str
   return session.id;
 }
 
-export async function endSession(db: Db, refreshToken: string): Promise<void> {
+export async function endSession(db: AccountsDb, refreshToken: string): Promise<void> {
   const presented = digestOf(refreshToken);
   await db
     .deleteFrom('session')

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { digestOf } from '../../auth/secrets';
-import type { Db } from '../../db/connection';
+import type { AccountsDb } from '../../db/connection';
 import { ApiError } from '../../api-error';
 
 const WINDOW_MINUTES = 15;
@@ -14,7 +14,7 @@ function attemptLimits(email: string, address: string): { key: string; most: num
 }
 
 /** Counted before the password is checked, so that parallel guesses gain nothing. */
-export async function countAttempt(db: Db, email: string, address: string): Promise<void> {
+export async function countAttempt(db: AccountsDb, email: string, address: string): Promise<void> {
   const lapsed = db
     .selectFrom('sign_in_attempt')
     .select('key')
@@ -35,7 +35,7 @@ export async function countAttempt(db: Db, email: string, address: string): Prom
   }
 }
 
-export async function clearAttempts(db: Db, email: string, address: string): Promise<void> {
+export async function clearAttempts(db: AccountsDb, email: string, address: string): Promise<void> {
   for (const { key } of attemptLimits(email, address)) {
     await db.deleteFrom('sign_in_attempt').where('key', '=', key).execute();
   }

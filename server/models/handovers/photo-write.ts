@@ -46,7 +46,7 @@ async function inspectionOf({ db }: EffectsTx, photo: Arriving): Promise<PhotoIn
 }
 
 /** Refuses a photo that the caller may not add. Answers the rights to store it with, which are its owner's. */
-async function admit(tx: Tx, photo: Arriving): Promise<EffectsTx> {
+async function rightsToStore(tx: Tx, photo: Arriving): Promise<EffectsTx> {
   const { id: photoId, vehicle_id: vehicleId, transport_id: transportId } = photo;
   if (transportId) return tx.asEffects(await ownerOfProofPhoto(tx, { transportId, vehicleId, photoId }));
 
@@ -88,8 +88,8 @@ async function demandRoom(
   inspection: PhotoInspection | undefined,
 ): Promise<void> {
   const { transport_id } = photo;
-  const ownerId = transport_id ?? photo.inspection_id;
-  if (!ownerId) return;
+  const recordId = transport_id ?? photo.inspection_id;
+  if (!recordId) return;
   const proofs = transport_id
     ? await db
         .selectFrom('transport_proof')
@@ -103,7 +103,7 @@ async function demandRoom(
     .selectFrom('photo')
     .select('id')
     .where('vehicle_id', '=', photo.vehicle_id)
-    .where(transport_id ? 'transport_id' : 'inspection_id', '=', ownerId)
+    .where(transport_id ? 'transport_id' : 'inspection_id', '=', recordId)
     .execute();
   // A transport's photos that no proof lists yet count towards its next proof.
   const taken = stored.filter(({ id }) => !named.includes(id)).length + (inspection ? named.length : 0);
@@ -112,7 +112,7 @@ async function demandRoom(
 
 /** Notes the file that is about to be written, so that it can be cleared if its photo is never stored. */
 async function announceUpload(tx: Tx, photo: Arriving): Promise<PhotoReceipt | undefined> {
-  const effects = await admit(tx, photo);
+  const effects = await rightsToStore(tx, photo);
   const repeat = await storedBefore(effects, photo);
   if (repeat) return repeat;
   await effects.db
@@ -124,7 +124,7 @@ async function announceUpload(tx: Tx, photo: Arriving): Promise<PhotoReceipt | u
 
 async function storePhoto(tx: Tx, photo: Arriving, image: PreparedPhoto): Promise<Created<PhotoReceipt>> {
   const { id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at } = photo;
-  const effects = await admit(tx, photo);
+  const effects = await rightsToStore(tx, photo);
   const { db, actor, ownerId: org_id } = effects;
   await lockVehicles(effects, org_id, [vehicle_id]);
   const repeat = await storedBefore(effects, photo);

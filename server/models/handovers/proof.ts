@@ -9,17 +9,17 @@ import type { Tx } from '../../db/transaction';
 import { found, ApiError } from '../../api-error';
 import { photos } from './photo';
 import { lockTransport, type LockedTransport } from '../transports/lock';
-import { liveTransports, readTransport } from '../transports/read';
+import { asDetail, liveTransports, readRow, readTransport } from '../transports/read';
 
 /** A stored proof never changes. Sending the same one again is harmless; another is refused, not dropped. */
 export async function storeProof(
   tx: Tx,
-  { row: transport }: LockedTransport,
+  transport: LockedTransport,
   handover: Handover,
   input: ProofInput,
 ): Promise<void> {
   const { db, actor } = tx;
-  const { id, org_id, carrier_org_id, number, proven } = transport;
+  const { id, org_id, carrier_org_id, number, proven, status } = transport.row;
   const { signature = null, odometer_km = null, note = null, photo_ids = [] } = input;
   const content = { signature, odometer_km, note, photo_ids };
   if (!signature && odometer_km === null && !note && photo_ids.length === 0) return;
@@ -33,7 +33,7 @@ export async function storeProof(
     if (isDeepStrictEqual(stored, content)) return;
     throw new ApiError('conflict', `${number} already has a proof of ${handover}`);
   }
-  if (handoverAt(transport.status) !== handover) {
+  if (handoverAt(status) !== handover) {
     throw new ApiError(
       'conflict',
       `A proof of ${handover} can be added only after the ${handover}, until the next step`,
@@ -57,7 +57,8 @@ export async function storeProof(
     .set({ proven: [...proven, handover] })
     .where('id', '=', id)
     .execute();
-  tx.emit({ type: 'transport.proof_added', record: transport, handover, proof: content });
+  transport.row = await readRow(tx, id);
+  tx.emit({ type: 'transport.proof_added', record: transport.row, handover, proof: content });
 }
 
 export async function addProof(
@@ -65,8 +66,9 @@ export async function addProof(
   id: string,
   { handover, ...proof }: LateProofInput,
 ): Promise<TransportDetail> {
-  await storeProof(tx, await lockTransport(tx, id), handover, proof);
-  return readTransport(tx, id);
+  const transport = await lockTransport(tx, id);
+  await storeProof(tx, transport, handover, proof);
+  return asDetail(tx, transport.row);
 }
 
 export async function readTransportNote(

@@ -7,7 +7,7 @@ import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
 import { readInvoice } from './invoice';
-import { demandOrderAction, lockOrder, lockOrderAlone } from './order-lock';
+import { demandOrderAction, lockOrder, lockOrderWithoutVehicle } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';
 import { listQuotes } from './quote';
 
@@ -74,7 +74,7 @@ export function addInvoice(tx: Tx, input: InvoiceInput): Promise<Created<Invoice
 
 async function lockInvoice(tx: Tx, id: string): Promise<Invoice> {
   const { org_id, order_id } = await readInvoice(tx, id);
-  await lockOrderAlone(tx, org_id, order_id);
+  await lockOrderWithoutVehicle(tx, org_id, order_id);
   return readInvoice(tx, id);
 }
 

@@ -6,15 +6,15 @@ import { readOrder, seeOrder, type SeenOrder } from './order';
 import { lockVehicles } from '../vehicles/vehicle-lock';
 
 /** Makes every other write to an order, its quotes, invoices and shares wait. It grants no right to the order. */
-export function lockOrderAlone(tx: AnyTx, ownerId: string, id: string): Promise<void> {
-  return lockRecords(tx, ownerId, [id]);
+export function lockOrderWithoutVehicle(tx: AnyTx, ownerId: string, id: string): Promise<void> {
+  return lockRecords(tx, 'order', ownerId, [id]);
 }
 
 /** Locks the order's vehicle, the one that it may move to, and then the order, and reads it afresh. */
 export async function lockOrder(tx: Tx, id: string, nextVehicleId?: string | null): Promise<SeenOrder> {
   const { org_id, vehicle_id } = await readOrder(tx, id);
   await lockVehicles(tx, org_id, [vehicle_id, nextVehicleId]);
-  await lockOrderAlone(tx, org_id, id);
+  await lockOrderWithoutVehicle(tx, org_id, id);
   const seen = await seeOrder(tx, id);
   if (seen.order.vehicle_id !== vehicle_id) {
     throw new ApiError('stale_version', 'Someone else has just moved this order to another vehicle');

@@ -12,7 +12,7 @@ export async function involvePartner({ db }: EffectsTx, order: Order, partner_or
 }
 
 /** If a saved order has another assignee than before, lists it for them and says so. */
-export async function followAssignment(effects: EffectsTx, before: Order, order: Order): Promise<void> {
+export async function announceNewAssignee(effects: EffectsTx, before: Order, order: Order): Promise<void> {
   const { assignee_user_id, assignee_org_id } = order;
   if (before.assignee_user_id === assignee_user_id && before.assignee_org_id === assignee_org_id) return;
   if (assignee_org_id) await involvePartner(effects, order, assignee_org_id);

@@ -24,7 +24,7 @@ import { readOrder, seeOrder, type SeenOrder } from './order';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf } from './order-paper';
 import { demand, demandVersion } from '../accounts/permission';
-import { followAssignment } from './order-partner';
+import { announceNewAssignee } from './order-partner';
 import { rejectQuotes } from './quote-rejection';
 import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
 import { lockVehicles } from '../vehicles/vehicle-lock';
@@ -99,7 +99,7 @@ export function addOrder(tx: Tx, input: OrderInput): Promise<Created<Order>> {
       const order = await readOrder(tx, id);
       tx.emit({ type: 'order.created', record: order });
       const unassigned = { ...order, status: 'open', assignee_user_id: null, assignee_org_id: null } as const;
-      await followAssignment(tx.asEffects(order.org_id), unassigned, order);
+      await announceNewAssignee(tx.asEffects(order.org_id), unassigned, order);
     },
   });
 }
@@ -136,7 +136,7 @@ async function editDetails(tx: Tx, seen: SeenOrder, fields: Partial<OrderFields>
     await drafts.set(headingOf(after)).where('order_id', '=', after.id).execute();
   }
   tx.emit({ type: 'order.edited', record: after, before });
-  await followAssignment(effects, before, after);
+  await announceNewAssignee(effects, before, after);
 }
 
 async function changeStatus(tx: Tx, { order, standing }: SeenOrder, status: OrderStatus): Promise<void> {

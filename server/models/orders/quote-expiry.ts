@@ -3,7 +3,7 @@ import { dayBounds, dayIn } from '@yardline/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { EffectsTx } from '../../db/transaction';
-import { lockOrderAlone } from './order-lock';
+import { lockOrderWithoutVehicle } from './order-lock';
 
 interface Owner {
   id: string;
@@ -38,7 +38,7 @@ function lapsedQuotes({ db }: EffectsTx, { timezone }: Owner): Promise<Lapsed[]>
 }
 
 async function expire(effects: EffectsTx, owner: Owner, { id, order_id }: Lapsed): Promise<void> {
-  await lockOrderAlone(effects, owner.id, order_id);
+  await lockOrderWithoutVehicle(effects, owner.id, order_id);
   const quote = await effects.db
     .updateTable('quote')
     .set({ status: 'expired', updated_at: sql`now()` })

@@ -6,7 +6,7 @@ import { createOnce, type Created } from '../../db/create-once';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
-import { followAssignment, involvePartner } from './order-partner';
+import { announceNewAssignee, involvePartner } from './order-partner';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';
 import { updateOrder } from './order-write';
@@ -131,7 +131,7 @@ async function approve(tx: Tx, quote: Quote, order: Order): Promise<void> {
 
   const effects = tx.asEffects(order.org_id);
   await rejectQuotes(effects, order, { winner: quote });
-  await followAssignment(effects, order, after);
+  await announceNewAssignee(effects, order, after);
 }
 
 export async function decideQuote(tx: Tx, id: string, { status }: QuotePatch): Promise<Quote> {

@@ -13,7 +13,7 @@ import { readInvoice } from './invoice';
 import { customerOf, sendInvoice } from './invoice-write';
 import { readOrder } from './order';
 import { involvePartner } from './order-partner';
-import { lockOrderAlone } from './order-lock';
+import { lockOrderWithoutVehicle } from './order-lock';
 import { demand } from '../accounts/permission';
 import { readQuote } from './quote';
 
@@ -74,7 +74,7 @@ export async function addShare(tx: Tx, input: ShareInput): Promise<Created<Share
   const { target_type, target_id, org_id } = input;
   const read = (): Promise<Shared> => READERS[target_type](tx, target_id);
   const first = await read();
-  await lockOrderAlone(tx, first.org_id, orderIdOf(first));
+  await lockOrderWithoutVehicle(tx, first.org_id, orderIdOf(first));
   const record = await read();
   const toRecipient = 'issuer_org_id' in record && record.recipient_org_id === org_id ? record : undefined;
   if (actor.role !== 'external') demand(tx, 'administer', 'share records');

@@ -33,9 +33,9 @@ async function checkRoute(tx: Tx, booking: BookingInput): Promise<Plan> {
 async function insertTransports(tx: Tx, booking: BookingInput, cars: Car[]): Promise<void> {
   const { status = 'requested' } = booking;
   const vehicleIds = cars.map(({ vehicle_id }) => vehicle_id);
+  const plan = await checkRoute(tx, booking);
   // Before the overlap warning, which would name a vehicle that the caller may not see.
   const vehicles = await vehiclesToBook(tx, vehicleIds);
-  const plan = await checkRoute(tx, booking);
   if (!booking.confirm) await warnOfOverlap(tx, plan, vehicleIds, []);
   const scheduled_at = status === 'scheduled' ? new Date().toISOString() : null;
   const common = { ...plan, status, scheduled_at, org_id: tx.actor.org_id, booked_by: tx.actor.id };

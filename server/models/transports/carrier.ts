@@ -1,5 +1,5 @@
 import type { TransportDetail } from '@yardline/domain/transport';
-import type { ConfirmInput, DeclineInput } from '@yardline/domain/transport-input';
+import { DRIVER_FIELDS, type ConfirmInput, type DeclineInput } from '@yardline/domain/transport-input';
 import { ApiError } from '../../api-error';
 import type { Tx } from '../../db/transaction';
 import { demandVersion } from '../accounts/permission';
@@ -7,7 +7,7 @@ import { driverChanges, hasChanges } from './changes';
 import { lockTransport, type LockedTransport } from './lock';
 import { demandAction, demandRole } from './permission';
 import { asDetail, type TransportRow } from './read';
-import { NO_CARRIER_DETAILS, saveTransport, type TransportValues } from './save';
+import { NO_CARRIER_DETAILS, presentValues, saveTransport, type TransportValues } from './save';
 
 // A carrier's answers to a job. A planner may give them on the carrier's behalf.
 
@@ -18,7 +18,8 @@ function demandCarrier({ number, carrier_org_id }: TransportRow): void {
 export async function setDriver(tx: Tx, transport: LockedTransport, changes: TransportValues): Promise<void> {
   if (!hasChanges(changes)) return;
   demandAction(tx, transport.row, 'set_driver');
-  tx.emit({ type: 'transport.driver_set', ...(await saveTransport(tx, transport, changes)) });
+  const values = { ...presentValues(transport.row, DRIVER_FIELDS), ...changes };
+  tx.emit({ type: 'transport.driver_set', ...(await saveTransport(tx, transport, values)) });
 }
 
 /** Also schedules a job that was only requested. For one that is confirmed already, it only sets the driver. */
@@ -39,9 +40,10 @@ export async function confirmTransport(tx: Tx, id: string, input: ConfirmInput):
 
   const now = new Date().toISOString();
   const schedule = row.status === 'requested' && ({ status: 'scheduled', scheduled_at: now } as const);
-  const saved = await saveTransport(tx, transport, { ...driver, confirmed_at: now, ...schedule });
+  const values = { ...presentValues(row, DRIVER_FIELDS), ...driver, confirmed_at: now, ...schedule };
+  const saved = await saveTransport(tx, transport, values);
   tx.emit({ type: 'transport.confirmed', ...saved });
-  tx.emit({ type: 'transport.driver_set', ...saved });
+  if (hasChanges(driver)) tx.emit({ type: 'transport.driver_set', ...saved });
   if (schedule) tx.emit({ type: 'transport.scheduled', ...saved });
   return asDetail(tx, saved.record);
 }

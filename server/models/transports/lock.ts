@@ -1,5 +1,6 @@
+import { roleAllows } from '@yardline/domain/transport-steps';
 import { sql } from 'kysely';
-import { ApiError } from '../../api-error';
+import { ApiError, found } from '../../api-error';
 import { lockSelected } from '../../db/locks';
 import type { AnyTx } from '../../db/transaction';
 import { liveTransports, readRow, type TransportRow } from './read';
@@ -17,10 +18,12 @@ export interface LockedTransport {
  * that it may be given, to lock that one too.
  */
 export async function lockTransport(tx: AnyTx, id: string, nextVehicleId?: string): Promise<LockedTransport> {
+  const next = (roleAllows(tx.actor.role, 'edit') && nextVehicleId) || null;
   const vehicles = liveTransports(tx)
-    .select(['org_id', sql`unnest(array[vehicle_id, ${nextVehicleId ?? null}])`.as('id')])
+    .select(['org_id', sql`unnest(array[vehicle_id, ${next}])`.as('id')])
     .where('id', '=', id);
-  const lockedIds = await lockSelected(tx, vehicles);
+  const lockedIds = await lockSelected(tx, 'vehicle', vehicles);
+  found(lockedIds[0], 'Transport');
   const row = await readRow(tx, id);
   if (!lockedIds.includes(row.vehicle_id)) {
     throw new ApiError('stale_version', 'Someone else has just given this transport another vehicle');

@@ -18,7 +18,17 @@ export const NO_CARRIER_DETAILS = {
 
 export const NOT_DECLINED = { declined_at: null, decline_reason: null } satisfies TransportValues;
 
-/** Writes the values as a new version, and answers the transport as it was and as it is now. */
+export function presentValues(
+  row: TransportRow,
+  columns: readonly (keyof TransportValues & keyof TransportRow)[],
+): TransportValues {
+  return Object.fromEntries(columns.map((column) => [column, row[column]]));
+}
+
+/**
+ * Writes the values as a new version, and answers the transport as it was and as it is now. A connection keeps a large
+ * plan for each set of columns, so a command should always give the same set: `presentValues` fills in the rest.
+ */
 export async function saveTransport(
   { db }: AnyTx,
   transport: LockedTransport,

@@ -8,6 +8,7 @@ import type { AnyTx } from '../../db/transaction';
 export function lockVehicles(tx: AnyTx, ownerId: string, ids: (string | null | undefined)[]): Promise<void> {
   return lockRecords(
     tx,
+    'vehicle',
     ownerId,
     ids.filter((id) => typeof id === 'string'),
   );

@@ -200,7 +200,7 @@ export async function deleteVehicle(tx: Tx, id: string): Promise<void> {
     where vehicle_id = ${id} and status not in ('done', 'cancelled') and deleted_at is null
     union all
     select number from transport where vehicle_id = ${id} and status not in ('delivered', 'cancelled')
-    limit 5`.execute(db);
+    order by number limit 5`.execute(db);
   if (open.length) {
     const numbers = open.map(({ number }) => number).join(', ');
     throw new ApiError(

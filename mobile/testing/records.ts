@@ -86,6 +86,7 @@ export function transportOf(serial, more = {}) {
     carrier_org_id: idOf(2),
     carrier_name: 'Delta Haul',
     scheduled_at: '2026-03-01T08:00:00.000Z',
+    awaits_confirmation: false,
     flags: [],
     actions: ['load', 'edit', 'cancel'],
     version: 1,

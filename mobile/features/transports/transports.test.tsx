@@ -202,10 +202,18 @@ describe('marking one as loaded with a proof', () => {
   });
 });
 
+test.each([true, false])('an employee sees that the carrier has yet to confirm: %s', async (awaits) => {
+  const transport = transportOf(10001, { awaits_confirmation: awaits, actions: ['load'] });
+  holding(transport);
+  await openApp(`/transports/${transport.id}`, 'employee');
+  await screen.findByTestId('progress');
+  expect(screen.queryAllByText('Waiting for Delta Haul')).toHaveLength(awaits ? 1 : 0);
+});
+
 test("a busy carrier's Home shows each job to confirm, once, though it is due after the first page", async () => {
   const confirmed = transportOf(10001);
   const [soon, farOff] = [10002, 10040].map((serial) =>
-    transportOf(serial, { actions: ['confirm', 'decline'] }),
+    transportOf(serial, { awaits_confirmation: true, actions: ['confirm', 'decline'] }),
   );
   standIn.on('GET /transports', ({ params }) => {
     if (params.to_confirm) return page([soon, farOff]);

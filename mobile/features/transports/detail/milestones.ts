@@ -37,11 +37,10 @@ export function milestonesOf(transport: TransportDetail, format: TimeFormat): Mi
     return { ...milestone, deviation: timing && !isOnTime ? timing : undefined };
   }
 
-  const awaitsConfirmation = transport.carrier_org_id !== null && !loaded_at;
   const steps = [
     step('Requested', created_at, ''),
     step('Scheduled', scheduled_at, 'Not yet', driverOf(transport)),
-    ...(confirmed_at || awaitsConfirmation
+    ...(confirmed_at || transport.awaits_confirmation
       ? [step('Confirmed', confirmed_at, `Waiting for ${transport.carrier_name}`)]
       : []),
     handover('Loaded', 'loading', loaded_at, `Planned from ${format.dateTime(transport.window_start)}`),

@@ -7,7 +7,7 @@ import {
   type TransportEnd,
 } from './transport';
 import { momentInWords, windowInWords } from './transport-window';
-import { callSign } from './vehicle';
+import { plateOrVin } from './vehicle';
 
 /** The `field` of each change on a transport's timeline. */
 export const TRANSPORT_FIELD_LABELS = {
@@ -36,7 +36,7 @@ export function transportInWords(transport: Described): Record<TransportField, s
   const place = (end: TransportEnd): string => listed(placeName(transport, end), transport[`${end}_address`]);
   return {
     status: TRANSPORT_STATUS_LABELS[transport.status],
-    vehicle: callSign(transport.vehicle),
+    vehicle: plateOrVin(transport.vehicle),
     type: TRANSPORT_TYPE_LABELS[transport.type],
     from: place('from'),
     from_contact: listed(transport.from_contact_name, transport.from_contact_phone),

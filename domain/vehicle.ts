@@ -126,7 +126,7 @@ export const oneVehicleQuery = z.object({ deleted: flagParam.optional() });
 export const makesSchema = z.object({ makes: z.array(z.string()) });
 
 /** What people call a car: its plate, or the end of its VIN while it has none. */
-export function callSign({ plate, vin }: Pick<VehicleIdentity, 'plate' | 'vin'>): string {
+export function plateOrVin({ plate, vin }: Pick<VehicleIdentity, 'plate' | 'vin'>): string {
   return plate ?? `…${vin.slice(-7)}`;
 }
 

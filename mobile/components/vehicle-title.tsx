@@ -1,5 +1,5 @@
 import {
-  callSign,
+  plateOrVin,
   makeAndModel,
   VEHICLE_STATUS_LABELS,
   type VehicleIdentity,
@@ -27,7 +27,7 @@ export function Plate({ vehicle }: { vehicle: Pick<VehicleIdentity, 'plate' | 'v
   return (
     <View style={styles.plate}>
       <Text style={styles.letters} numberOfLines={1}>
-        {callSign(vehicle)}
+        {plateOrVin(vehicle)}
       </Text>
     </View>
   );

@@ -4,7 +4,7 @@ import { AREA_LABELS, describeDamage, RATING_LABELS } from '@yardline/domain/fin
 import type { Area, Damage } from '@yardline/domain/findings';
 import { INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
 import type { Inspection } from '@yardline/domain/inspection';
-import { callSign, makeAndModel } from '@yardline/domain/vehicle';
+import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
 import type { MediaStore } from '../media/store';
 import type { InspectionReportData } from '../models/handovers/inspection';
 import { drawDamageMap, MAP_SIZE } from './damage-map';
@@ -121,7 +121,7 @@ export async function inspectionReport(data: InspectionReportData, media: MediaS
     organisation,
     zone,
     title: `${INSPECTION_KIND_LABELS[inspection.kind]} inspection`,
-    subtitle: [callSign(inspection.vehicle), makeAndModel(inspection.vehicle)].filter(Boolean).join(' · '),
+    subtitle: [plateOrVin(inspection.vehicle), makeAndModel(inspection.vehicle)].filter(Boolean).join(' · '),
   });
   notePhotosToCome(report, inspection.missing_photo_ids.length);
   drawFacts(report, inspection);

@@ -11,7 +11,7 @@ import {
 import { transportInWords } from '@yardline/domain/transport-changes';
 import { flagReason } from '@yardline/domain/transport-flags';
 import { punctuality } from '@yardline/domain/transport-window';
-import { callSign, makeAndModel } from '@yardline/domain/vehicle';
+import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
 import type { MediaStore } from '../media/store';
 import { drawPhotos, notePhotosToCome, type ReportPhoto } from './photo-grid';
 import { INK, kilometres, Report } from './report';
@@ -96,7 +96,7 @@ export async function transportNote(data: TransportNoteData, media: MediaStore):
     organisation: transport.org_name,
     zone: transport.timezone,
     title: 'Transport note',
-    subtitle: [transport.number, TRANSPORT_TYPE_LABELS[transport.type], callSign(transport.vehicle)].join(
+    subtitle: [transport.number, TRANSPORT_TYPE_LABELS[transport.type], plateOrVin(transport.vehicle)].join(
       ' · ',
     ),
   });

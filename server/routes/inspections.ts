@@ -6,7 +6,7 @@ import {
   inspectionSchema,
 } from '@yardline/domain/inspection';
 import { dayIn } from '@yardline/domain/time';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import * as z from 'zod';
 import { serveResource } from '../http/resource';
 import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
@@ -34,7 +34,7 @@ export const inspectionRoutes: Routes = async (app, { media }) => {
     async (request, reply) => {
       const data = await request.transact((tx) => readInspectionReport(tx, request.params.id));
       const { kind, vehicle, performed_at } = data.inspection;
-      const name = `${kind}-${callSign(vehicle)}-${dayIn(data.zone, performed_at)}`;
+      const name = `${kind}-${plateOrVin(vehicle)}-${dayIn(data.zone, performed_at)}`;
       return sendPdf(reply, name, await inspectionReport(data, media));
     },
   );

@@ -1,4 +1,4 @@
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { YardVehicle } from '@yardline/domain/yard';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
@@ -18,7 +18,7 @@ export function OfflineVehicleScreen({ vehicle }: { vehicle: YardVehicle }): Rea
   const location = useLocations().find(({ id }) => id === vehicle.location_id);
   const format = useTimeFormat();
   return (
-    <Screen title={callSign(vehicle)} backTo="/fleet" actions={<InspectButtons vehicle={vehicle} />}>
+    <Screen title={plateOrVin(vehicle)} backTo="/fleet" actions={<InspectButtons vehicle={vehicle} />}>
       <VehicleTitle large vehicle={vehicle}>
         <VehicleQueuedTag vehicleId={vehicle.id} />
         <VehicleStatusTag status={vehicle.status} />

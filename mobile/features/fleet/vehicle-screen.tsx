@@ -1,4 +1,4 @@
-import { callSign, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const [deleteVehicle] = useDeleteVehicleMutation();
   const mayInspect = useMay('inspect');
   const refreshAll = useRefreshAll();
-  const frame = { title: callSign(vehicle), backTo: '/fleet' } as const;
+  const frame = { title: plateOrVin(vehicle), backTo: '/fleet' } as const;
 
   if (vehicle.deleted_at) {
     return (
@@ -98,7 +98,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
       {isAdmin && (
         <DeleteButton
           noun="vehicle"
-          name={callSign(vehicle)}
+          name={plateOrVin(vehicle)}
           consequence="It leaves the fleet, and keeps its history. An admin can restore it from the fleet’s filter."
           remove={() => deleteVehicle(id).unwrap()}
           backTo="/fleet"

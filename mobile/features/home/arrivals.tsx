@@ -1,5 +1,5 @@
 import { INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { Arrival, YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -43,7 +43,7 @@ function ArrivalCard({ arrival, vehicle, destination }: ArrivalCardProps): React
           <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
           <Button
             label={INSPECTION_KIND_LABELS[kind]}
-            accessibilityLabel={`${INSPECTION_KIND_LABELS[kind]} ${callSign(vehicle)}`}
+            accessibilityLabel={`${INSPECTION_KIND_LABELS[kind]} ${plateOrVin(vehicle)}`}
             onPress={() =>
               router.push(`/inspect?vehicle=${vehicle.id}&kind=${kind}&transport=${transport_id}`)
             }

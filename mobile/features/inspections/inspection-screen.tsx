@@ -1,6 +1,6 @@
 import { AREA_LABELS, describeDamage, type Findings } from '@yardline/domain/findings';
 import { INSPECTION_DONE_LABELS, type Inspection } from '@yardline/domain/inspection';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -90,7 +90,7 @@ function InspectionDetail({ inspection }: InspectionProps): ReactNode {
     });
   return (
     <Screen
-      title={`${INSPECTION_DONE_LABELS[kind]} ${callSign(vehicle)}`}
+      title={`${INSPECTION_DONE_LABELS[kind]} ${plateOrVin(vehicle)}`}
       backTo={hrefOf('vehicle', vehicle_id)}
       onRefresh={useRefreshAll()}
       actions={

@@ -1,4 +1,4 @@
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/dialog';
@@ -9,7 +9,7 @@ import { plural } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
 import type { Entry } from '@/outbox/entry';
 
-export const nameOf = ({ title, vehicle }: Entry): string => `${title} ${callSign(vehicle)}`;
+export const nameOf = ({ title, vehicle }: Entry): string => `${title} ${plateOrVin(vehicle)}`;
 
 export function EntryTitle({ entry, label, tone }: { entry: Entry; label: string; tone: Tone }): ReactNode {
   return (

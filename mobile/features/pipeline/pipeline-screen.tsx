@@ -1,5 +1,5 @@
 import type { Stage } from '@yardline/domain/stage';
-import { callSign, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { Loaded } from '@/components/loaded';
@@ -22,8 +22,8 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
     setChoosingFor(undefined);
     if (!stage || stage.id === vehicle.stage_id) return;
     const { error } = await moveVehicle({ vehicle, stageId: stage.id });
-    if (error) toast.error(`${callSign(vehicle)} was not moved. ${failureOf(error).message}`);
-    else toast.success(`${callSign(vehicle)} moved to ${stage.name}`);
+    if (error) toast.error(`${plateOrVin(vehicle)} was not moved. ${failureOf(error).message}`);
+    else toast.success(`${plateOrVin(vehicle)} moved to ${stage.name}`);
   }
 
   const { drag, held, position, frameRef, scrollRef, onScroll, measure } = useCardDrag(
@@ -64,7 +64,7 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
         </Animated.View>
       )}
       {choosingFor && (
-        <Sheet title={`Move ${callSign(choosingFor)} to`} onClose={() => setChoosingFor(undefined)}>
+        <Sheet title={`Move ${plateOrVin(choosingFor)} to`} onClose={() => setChoosingFor(undefined)}>
           <Rows>
             {stages
               .filter(({ id }) => id !== choosingFor.stage_id)

@@ -1,4 +1,4 @@
-import { callSign, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
@@ -56,7 +56,7 @@ export function StageCard({ vehicle, drag, isHeld, onChooseStage }: StageCardPro
     : pan(() => true).activateAfterLongPress(LONG_PRESS_MS);
 
   return (
-    <View testID={`card-${callSign(vehicle)}`} style={[styles.card, isHeld && layout.disabled]}>
+    <View testID={`card-${plateOrVin(vehicle)}`} style={[styles.card, isHeld && layout.disabled]}>
       <View style={styles.top}>
         <GestureDetector gesture={byBody} touchAction="manipulation">
           <View style={layout.fill} collapsable={false}>
@@ -77,7 +77,7 @@ export function StageCard({ vehicle, drag, isHeld, onChooseStage }: StageCardPro
           variant="plain"
           size="small"
           label="Move to…"
-          accessibilityLabel={`Move ${callSign(vehicle)} to…`}
+          accessibilityLabel={`Move ${plateOrVin(vehicle)} to…`}
           needsConnection
           onPress={() => onChooseStage(vehicle)}
         />

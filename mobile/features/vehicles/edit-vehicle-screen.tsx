@@ -1,4 +1,4 @@
-import { callSign, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { confirm, CancelledByUser, withConfirmation } from '@/components/dialog';
@@ -60,7 +60,7 @@ function EditVehicleForm({
   }
 
   return (
-    <FormScreen title={`Edit ${callSign(vehicle)}`} backTo={backTo} form={form} onSubmit={save}>
+    <FormScreen title={`Edit ${plateOrVin(vehicle)}`} backTo={backTo} form={form} onSubmit={save}>
       <VehicleFields form={form} vehicle={vehicle} />
     </FormScreen>
   );

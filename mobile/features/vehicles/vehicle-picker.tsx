@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { callSign, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -71,7 +71,7 @@ interface VehiclePickerProps extends FieldProps {
 export function VehiclePicker({ value, onChange, clearable, ...field }: VehiclePickerProps): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const { currentData: vehicle } = useVehicleQuery(value || skipToken);
-  const name = vehicle && `${callSign(vehicle)} ${makeAndModel(vehicle)}`;
+  const name = vehicle && `${plateOrVin(vehicle)} ${makeAndModel(vehicle)}`;
   return (
     <FieldFrame {...field}>
       <PickerButton

@@ -3,7 +3,7 @@ import { INSPECTION_DONE_LABELS, INSPECTION_KIND_LABELS } from '@yardline/domain
 import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
 import { ORDER_STEP_DONE_LABELS, type Order } from '@yardline/domain/order';
 import { QUOTE_STATUS_LABELS } from '@yardline/domain/quote';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { Actor } from '../../db/actor';
 import type { ActivityLine } from './activity-line';
 import type { Events, EventTable, QuoteFacts } from './events';
@@ -13,7 +13,7 @@ const statusChange = (before: Order, after: Order): Change[] =>
   changesBetween({ status: before.status }, { status: after.status });
 
 function orderInWords({ title, vehicle, due_date }: Order): Record<string, string | null> {
-  return { title, vehicle: vehicle && callSign(vehicle), due_date };
+  return { title, vehicle: vehicle && plateOrVin(vehicle), due_date };
 }
 
 /** Of the partners, only a quote's supplier reads its lines, and not those that a rival's action caused. */

@@ -2,7 +2,7 @@ import type { Change } from '@yardline/domain/activity';
 import { placeName, type TransportStatus } from '@yardline/domain/transport';
 import { transportChanges } from '@yardline/domain/transport-changes';
 import { windowInWords } from '@yardline/domain/transport-window';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { TransportChange, TransportFacts } from './events';
 
 export const STEP_WORDS: Record<TransportStatus, string> = {
@@ -15,7 +15,7 @@ export const STEP_WORDS: Record<TransportStatus, string> = {
 
 export function jobInWords(transport: TransportFacts): string {
   const route = `${placeName(transport, 'from')} → ${placeName(transport, 'to')}`;
-  return `${callSign(transport.vehicle)}, ${route}, ${windowInWords(transport, transport.timezone)}`;
+  return `${plateOrVin(transport.vehicle)}, ${route}, ${windowInWords(transport, transport.timezone)}`;
 }
 
 /** The status is left out, because a step is an event of its own. */

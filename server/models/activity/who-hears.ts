@@ -3,7 +3,7 @@ import type { NoticeTopic } from '@yardline/domain/notification';
 import { ORDER_STATUS_LABELS, type Order } from '@yardline/domain/order';
 import { placeName, TRANSPORT_PROBLEM_LABELS, type TransportStatus } from '@yardline/domain/transport';
 import { momentInWords } from '@yardline/domain/transport-window';
-import { callSign, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
+import { plateOrVin, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
 import type { Actor } from '../../db/actor';
 import type { Events, EventTable, QuoteFacts, Target, TransportChange, TransportFacts } from './events';
 import { editedFields, jobInWords, newEta, STEP_WORDS } from './transport-words';
@@ -64,7 +64,7 @@ function toFormerCarrier({ number, carrier_org_id }: TransportFacts): Notice {
 
 /** The vehicle's subscribers hear of a transport's status too. */
 function transportStatus(transport: TransportFacts, aside = ''): Notice {
-  const [car, destination] = [callSign(transport.vehicle), placeName(transport, 'to')];
+  const [car, destination] = [plateOrVin(transport.vehicle), placeName(transport, 'to')];
   const details: Partial<Record<TransportStatus, string>> = {
     in_transit: `${car} is on its way to ${destination}`,
     delivered: `${car} is at ${destination}`,
@@ -116,14 +116,14 @@ export const WHO_HEARS: EventTable<Notice> = {
   'vehicle.edited': nobody,
   'vehicle.status_corrected': nobody,
   'vehicle.stage_changed': ({ record, to }) => [
-    { text: `${callSign(record)} moved to ${to}`, topic: 'vehicles', to: { subscribersOf: record.id } },
+    { text: `${plateOrVin(record)} moved to ${to}`, topic: 'vehicles', to: { subscribersOf: record.id } },
   ],
   'vehicle.deleted': nobody,
   'vehicle.restored': nobody,
   'vehicle.inspected': nobody,
   'vehicle.damage_found': ({ record, place, isFirstInspection, bookerId }) => [
     {
-      text: `${isFirstInspection ? 'Damage' : 'New damage'} found on ${callSign(record)} at ${place.name}`,
+      text: `${isFirstInspection ? 'Damage' : 'New damage'} found on ${plateOrVin(record)} at ${place.name}`,
       topic: 'vehicles',
       to: { admins: true, userId: bookerId, readableAt: [place.id] },
     },
@@ -132,7 +132,7 @@ export const WHO_HEARS: EventTable<Notice> = {
   'vehicle.affected': nobody,
   'vehicle.status_changed': ({ record, status }) => [
     {
-      text: `${callSign(record)} is now ${VEHICLE_STATUS_LABELS[status].toLowerCase()}`,
+      text: `${plateOrVin(record)} is now ${VEHICLE_STATUS_LABELS[status].toLowerCase()}`,
       topic: 'vehicles',
       to: { subscribersOf: record.id },
     },
@@ -152,10 +152,10 @@ export const WHO_HEARS: EventTable<Notice> = {
   'transport.driver_set': (edit) => {
     const eta = newEta(edit);
     const news = eta ? `is expected ${momentInWords(eta, edit.record.timezone)}` : 'has new driver details';
-    return transportEdit(edit, `${news}: ${callSign(edit.record.vehicle)}`);
+    return transportEdit(edit, `${news}: ${plateOrVin(edit.record.vehicle)}`);
   },
   'transport.confirmed': ({ record }) => [
-    toCrew(record, `confirmed by ${record.carrier_name}: ${callSign(record.vehicle)}`),
+    toCrew(record, `confirmed by ${record.carrier_name}: ${plateOrVin(record.vehicle)}`),
   ],
   'transport.declined': ({ record, before }) => [
     toCrew(record, quoting(`declined by ${before.carrier_name}`, record.decline_reason)),

@@ -2,7 +2,7 @@ import { may } from '@yardline/domain/permissions';
 import { typeOfMove, type Transport, type TransportEnd } from '@yardline/domain/transport';
 import { PLAN_FIELDS, planErrors, type TransportPlan } from '@yardline/domain/transport-input';
 import { windowInWords, type TransportWindow } from '@yardline/domain/transport-window';
-import { callSign, type VehicleIdentity } from '@yardline/domain/vehicle';
+import { plateOrVin, type VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { Tx } from '../../db/transaction';
@@ -117,7 +117,7 @@ export async function warnOfOverlap(
     const which = readsAll
       ? `${other.number}, ${windowInWords(other, timezone)}`
       : 'another transport in this window';
-    return `${callSign(other.vehicle)} is already booked on ${which}.`;
+    return `${plateOrVin(other.vehicle)} is already booked on ${which}.`;
   });
   if (overlaps.length > OVERLAPS_NAMED) sentences.push('More transports overlap.');
   const message = [...new Set(sentences)].join(' ');

@@ -1,5 +1,5 @@
 import { momentInWords } from '@yardline/domain/transport-window';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { ApiError, invalid } from '../../api-error';
 import { isDatabaseError } from '../../db/database-error';
 import type { EffectsTx, Tx } from '../../db/transaction';
@@ -29,7 +29,7 @@ function deliveryTime({ loaded_at, timezone }: TransportRow, named: string | und
 }
 
 function stillInTransit({ vehicle }: TransportRow, other: string): ApiError {
-  return new ApiError('conflict', `${callSign(vehicle)} is still in transit on ${other}`);
+  return new ApiError('conflict', `${plateOrVin(vehicle)} is still in transit on ${other}`);
 }
 
 async function demandNotInTransit({ db }: Tx, row: TransportRow): Promise<void> {

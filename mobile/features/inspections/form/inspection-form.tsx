@@ -3,7 +3,7 @@ import {
   INSPECTION_KIND_LABELS,
   type InspectionKind,
 } from '@yardline/domain/inspection';
-import { callSign } from '@yardline/domain/vehicle';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { suggestedKind, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -91,7 +91,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
       location_id: locationId,
       confirm: form.confirmed_km === form.odometer_km,
     });
-    const done = `${callSign(vehicle)} ${INSPECTION_DONE_LABELS[kind].toLowerCase()}`;
+    const done = `${plateOrVin(vehicle)} ${INSPECTION_DONE_LABELS[kind].toLowerCase()}`;
     toast.success(online ? done : `${done}. It syncs when you are back online.`);
     goBack();
   }
@@ -119,7 +119,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
   const back = (): void => goTo(step === 3 ? 2 : 1);
   return (
     <Screen
-      title={`${title} ${callSign(vehicle)} (${step}/3)`}
+      title={`${title} ${plateOrVin(vehicle)} (${step}/3)`}
       onBack={step === 1 ? undefined : back}
       scrollRef={scroller}
       actionsNote={message ? <Notice tone="danger" message={message} /> : null}

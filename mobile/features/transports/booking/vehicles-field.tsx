@@ -1,4 +1,4 @@
-import { callSign, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
@@ -43,7 +43,7 @@ export function VehiclesField(): ReactNode {
             <VehicleTitle vehicle={vehicle}>
               <IconButton
                 icon="close-circle"
-                label={`Remove ${callSign(vehicle)}`}
+                label={`Remove ${plateOrVin(vehicle)}`}
                 onPress={() => remove(vehicle_id)}
               />
             </VehicleTitle>

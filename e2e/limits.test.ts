@@ -13,7 +13,7 @@ import { emptyStore, serve } from './processes/yardline';
 
 const MB = 1024 * 1024;
 const HEAP_MB = 160;
-/** What the sockets between sender and server may hold when the refusal comes. */
+/** Bytes that may still be in the sockets' buffers when the server refuses. */
 const IN_FLIGHT = 24 * MB;
 
 const many = <Item>(count: number, make: (index: number) => Item) =>
@@ -26,7 +26,7 @@ const refusal = (status: number, limit: string) => ({
   body: { message: expect.stringContaining(limit) },
 });
 
-/** Keeps sending until the server answers. It names no length, so the server cannot know what is coming. */
+/** Keeps sending until the server answers. It sends no Content-Length, so the server must count the bytes. */
 async function sendWithoutEnd(client: Client, path: string, type: string, start: string) {
   const headers = { authorization: `Bearer ${client.session!.access_token}`, 'content-type': type };
   const call = request(client.url + path, { method: 'POST', headers });
@@ -47,7 +47,7 @@ async function sendWithoutEnd(client: Client, path: string, type: string, start:
   return answer;
 }
 
-/** A few bytes whose header claims any size. */
+/** A tiny PNG whose header claims this size. */
 async function pngClaiming(width: number, height: number) {
   const png = await picture().png().toBuffer();
   png.writeUInt32BE(width, 16);
@@ -104,9 +104,9 @@ test(`with ${HEAP_MB} MB of heap, a server takes what is at a limit, and refuses
     expect(answer).toMatchObject(refusal(422, '30 photos'));
   }
   expect((await Promise.all(withPhotos(30))).map(({ status }) => status)).toEqual([201, 200]);
-  for (const album of [{ inspection_id: randomUUID() }, { transport_id: transport.id }]) {
-    await Promise.all(many(30, () => addPhoto(admin, vehicleId, album)));
-    expect(await tryPhoto(admin, vehicleId, album)).toMatchObject(refusal(422, '30 photos'));
+  for (const parent of [{ inspection_id: randomUUID() }, { transport_id: transport.id }]) {
+    await Promise.all(many(30, () => addPhoto(admin, vehicleId, parent)));
+    expect(await tryPhoto(admin, vehicleId, parent)).toMatchObject(refusal(422, '30 photos'));
   }
   const scribble = { outcome: 'signed', name: 'Driver', strokes: many(75, () => many(4000, () => [])) };
   expect(await post('/inspections', inspectionOf(vehicleId, { signature: scribble }))).toMatchObject(

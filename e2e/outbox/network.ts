@@ -14,14 +14,14 @@ export const NETWORK_FAULTS = [
 ] as const;
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
-export interface Passage {
+export interface RequestPlan {
   fault?: NetworkFault;
   /** Runs once the server has done its work, while the answer is on its way. */
   meanwhile?: () => unknown;
 }
 
-/** A loopback proxy in front of the test's server, which asks `plan` what becomes of each request. */
-export async function startNetwork(serverUrl: string, plan: () => Promise<Passage>) {
+/** A loopback proxy in front of the test's server, which asks `plan` what to do with each request. */
+export async function startNetwork(serverUrl: string, plan: () => Promise<RequestPlan>) {
   async function relay(request: IncomingMessage, response: ServerResponse) {
     const body = await buffer(request);
     const answer = (status: number, type: string, text: string) =>
@@ -57,7 +57,7 @@ export async function startNetwork(serverUrl: string, plan: () => Promise<Passag
 
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
-    /** What the real server turned down, other than for want of a session. */
+    /** The real server's error answers, apart from 401s. */
     refusals,
     async close() {
       proxy.closeAllConnections();

@@ -14,11 +14,11 @@ export type DiskFault = (typeof DISK_FAULTS)[number];
 const WRITES = ['setItem', 'removeItem', 'keep', 'remove'];
 const never = new Promise<never>(() => {});
 
-/** The app's outbox and HTTP client on a disk that outlives them. A killed app does nothing more. */
+/** The app's outbox and HTTP client. After a kill their calls never return, and a restart finds the same disk. */
 export class Phone {
   outbox!: Outbox;
   signIn: SignIn | null = null;
-  private life = { isOver: true, end: () => {}, ended: Promise.resolve() };
+  private run = { isOver: true, end: () => {}, ended: Promise.resolve() };
   private readonly clock = new FakeClock();
 
   constructor(
@@ -28,14 +28,14 @@ export class Phone {
   ) {}
 
   kill() {
-    this.life.isOver = true;
-    this.life.end();
+    this.run.isOver = true;
+    this.run.end();
   }
 
   /** Starts the app if it is not running, and does something in it until that is done or the app is killed. */
   async use(work: (outbox: Outbox) => Promise<unknown>) {
-    while (this.life.isOver) await this.start();
-    await Promise.race([work(this.outbox), this.life.ended]);
+    while (this.run.isOver) await this.start();
+    await Promise.race([work(this.outbox), this.run.ended]);
   }
 
   async signInAs({ email }: Profile) {
@@ -49,39 +49,39 @@ export class Phone {
   }
 
   private async start() {
-    const life = { isOver: false, end: () => {}, ended: Promise.resolve() };
-    life.ended = new Promise((resolve) => (life.end = resolve));
-    this.life = life;
+    const run = { isOver: false, end: () => {}, ended: Promise.resolve() };
+    run.ended = new Promise((resolve) => (run.end = resolve));
+    this.run = run;
 
-    const mortal = <Port extends object>(port: Port) =>
+    const killable = <Port extends object>(port: Port) =>
       new Proxy(port, {
         get:
           (_, name: string) =>
           async (...args: unknown[]) => {
-            const fault = !life.isOver && WRITES.includes(name) ? this.nextDiskFault() : undefined;
+            const fault = !run.isOver && WRITES.includes(name) ? this.nextDiskFault() : undefined;
             if (fault === 'killed before a write') this.kill();
-            if (life.isOver) return never;
+            if (run.isOver) return never;
             if (fault === 'full disk') throw new Error('ENOSPC: no space left on device');
             const result = await (port as any)[name](...args);
             if (fault === 'killed after a write') this.kill();
-            return life.isOver ? never : result;
+            return run.isOver ? never : result;
           },
       });
 
     const http = createHttp({
       baseUrl: this.urls.network,
       getSession: () =>
-        this.signIn && !life.isOver ? { ...this.signIn, user_id: this.signIn.user.id } : null,
+        this.signIn && !run.isOver ? { ...this.signIn, user_id: this.signIn.user.id } : null,
       onRefreshed: (signIn) => (this.signIn = signIn),
       onExpired: () => this.signOut(),
     });
     this.outbox = new Outbox({
-      storage: mortal(this.disk.storage),
-      files: mortal(this.disk.files),
-      http: mortal(http),
+      storage: killable(this.disk.storage),
+      files: killable(this.disk.files),
+      http: killable(http),
       clock: this.clock,
       newId: randomUUID,
     });
-    await Promise.race([this.outbox.setUser(this.signIn?.user ?? null), life.ended]);
+    await Promise.race([this.outbox.setUser(this.signIn?.user ?? null), run.ended]);
   }
 }

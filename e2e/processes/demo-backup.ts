@@ -4,7 +4,7 @@ import { readConfig } from '../../server/config';
 import { seedDemo } from '../../server/demo/seed';
 import { openStore, placeOf } from '../../server/store';
 
-/** Plays the demo's day into an empty store, then `more`, and backs the store up to `file`. */
+/** Fills an empty store with the demo data, runs `more`, and backs the store up to `file`. */
 export async function backUpDemo(
   settings: NodeJS.ProcessEnv,
   file: string,

@@ -72,7 +72,7 @@ export class Workload {
     await send(photo_ids[1]!);
   }
 
-  /** Works until `fault` has happened, and gives the errors that the workers met. Each ends at its first. */
+  /** Works until `fault` has finished. Each worker stops at its first error, and these errors are returned. */
   async until(server: Parameters<Workload['receiveCar']>[0], fault: () => Promise<unknown>) {
     let isOver = false;
     const work = async () => {
@@ -100,7 +100,7 @@ export class Workload {
   }
 }
 
-/** No action is half stored, and no photo lacks a file. Answers with the files that belong to no photo. */
+/** Checks that no action is half stored and no photo lacks a file. Returns the files that belong to no photo. */
 export async function expectWhole(store: Settings) {
   expect(await sqlOn(store, HALF_DONE)).toEqual([]);
   const files = new Map(Object.entries(filesOf(store)));

@@ -30,7 +30,7 @@ export const addPhoto = (
   bytes?: Buffer,
 ) => client.post(`/vehicles/${vehicleId}/photos`, photoForm(fields, bytes));
 
-/** All five areas, OK unless named. */
+/** A rating for all five areas: OK, except those in `ratings`. */
 export const rated = (ratings: Record<string, string> = {}) =>
   AREAS.map((area) => ({ area, rating: ratings[area] ?? 'ok' }));
 

@@ -9,10 +9,10 @@ export interface Call {
 
 export interface Write {
   route: string;
-  /** Tells a route's entries apart. */
+  /** Names the case, when a route has several entries. */
   what: string;
   may: Kinds;
-  /** Who can read the record in the path. They are owed a 403, and the others a 404. */
+  /** Who can read the record in the path. When refused, these users get a 403 and all others a 404. */
   sees?: Kinds;
   prepare(): Call | Promise<Call>;
 }

@@ -33,7 +33,7 @@ export const KINDS = [...SIGNED_IN, ...SIGNED_OUT] as const;
 export type Kind = (typeof KINDS)[number];
 export type Kinds = readonly Kind[];
 
-/** A partner's own affairs outlast its connection. */
+/** A partner and its revoked version, for calls that still work after the connection is revoked. */
 export const withRevoked = (partner: Kind): Kinds => [
   partner,
   ...KINDS.filter((kind) => REVOKED[kind] === partner),
@@ -59,7 +59,7 @@ export async function castOf(server: TestServer) {
   async function as<Result>(kind: Kind, work: (client: Client) => Promise<Result>) {
     const user = users[REVOKED[kind] ?? kind];
     if (!(kind in REVOKED)) return work(user);
-    // The API has no way back from revoked, and the same records are needed again.
+    // By SQL, because the API cannot restore a revoked connection and later tests need it.
     const mark = (status: string) =>
       server.sql('update connection set status = $1 where id = $2', [status, user.connectionId]);
     await mark('revoked');
@@ -69,7 +69,7 @@ export async function castOf(server: TestServer) {
   return { company: users, other, as };
 }
 
-/** What `work` comes to for each kind of user, by kind, so that a failure shows the whole row of the matrix. */
+/** The result of `work` for each kind of user, in one object, so that a failure shows them all. */
 export async function byKind<Result>(work: (kind: Kind) => Result | Promise<Result>, kinds: Kinds = KINDS) {
   const results: Partial<Record<Kind, Result>> = {};
   for (const kind of kinds) results[kind] = await work(kind);

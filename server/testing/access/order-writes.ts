@@ -7,7 +7,7 @@ import { ADMIN, entries } from './calls';
 export function orderWrites(company: Company) {
   const { admin, planner, employee, supplier, rivalSupplier, customer, orgId, addVehicle } = company;
   const { addOrder, ask, quoteFrom, share } = ordersOf(company);
-  /** The supplier has it, its rival is asked to quote, and the customer may look. */
+  /** An order assigned to the supplier and shared with the customer. The rival is asked for a quote. */
   async function contested() {
     const order = await addOrder({ assignee_org_id: supplier.user.org_id });
     await ask(order, rivalSupplier);

@@ -119,7 +119,7 @@ export async function addRecords(company: Company) {
   return known;
 }
 
-/** Text that no answer of any kind may hold, with the only users who may meet it. */
+/** Private texts, each with the only users whose answers may contain it. */
 export function secretsOf(company: Company): [string, Kinds][] {
   const partner = (kind: Kind, ...words: string[]) => {
     const { org_id, organisation } = company[kind].user;

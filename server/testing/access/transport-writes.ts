@@ -17,7 +17,7 @@ export function transportWrites(company: Company) {
   );
   const aboutVehicle = entries(undefined, addVehicle);
   const aboutTransport = entries(undefined, () => book({ status: 'scheduled' }));
-  // The vehicle in the path is hidden from a carrier, so the transport decides.
+  // A carrier cannot read the vehicle in the path, so access depends on the transport.
   const carried = entries(hands, async () => {
     const { id, vehicle_id } = await book({ status: 'in_transit' });
     return { id: vehicle_id, transport_id: id };

@@ -19,9 +19,16 @@ import { withDatabaseAsItIs } from '../server/db/database';
 import { applyMigrations, migrate, migrationNames, withSchemaLock } from '../server/db/migrate';
 import { contentsOf, filesOf } from './processes/contents';
 import { backUpDemo } from './processes/demo-backup';
-import { emptyStore, placeOfStore, scratchFolder, sqlOn, yardline } from './processes/yardline';
+import {
+  emptyStore,
+  placeOfStore,
+  scratchFolder,
+  sqlOn,
+  storeWithoutFolder,
+  yardline,
+} from './processes/yardline';
 
-/** A copy of a backup, properly sealed, with another manifest. */
+/** A valid copy of a backup, with a changed manifest. */
 async function withManifest(file: string, changes: object) {
   const copy = join(scratchFolder(), 'changed.tar');
   async function* entries() {
@@ -35,7 +42,7 @@ async function withManifest(file: string, changes: object) {
 }
 
 test('a bad file or a used store is refused and nothing changes; the good file then restores exactly', async () => {
-  const [source, target, folder] = [await emptyStore(), await emptyStore(), scratchFolder()];
+  const [source, target, folder] = [await emptyStore(), await storeWithoutFolder(), scratchFolder()];
   const file = join(folder, 'backup.tar');
   await backUpDemo(source, file);
   expect(statSync(file).mode & 0o777).toBe(0o600);
@@ -124,7 +131,7 @@ test('an interrupted restore leaves nothing in the way of the next', async () =>
 });
 
 test("an older release's store is backed up as it is, and migrates when it is restored", async () => {
-  const [old, target, started] = [await emptyStore(), await emptyStore(), await emptyStore()];
+  const [old, target, started] = [await storeWithoutFolder(), await emptyStore(), await emptyStore()];
   const file = join(scratchFolder(), 'old.tar');
   await expect(backUp(placeOfStore(old), file)).rejects.toThrow('no Yardline database to back up');
   const migrations = await migrationNames();

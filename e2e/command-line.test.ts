@@ -11,6 +11,7 @@ import {
   scratchFolder,
   serve,
   sqlOn,
+  storeWithoutFolder,
   yardline,
 } from './processes/yardline';
 
@@ -18,7 +19,7 @@ const failure = (words: string) => ({ code: 1, output: expect.stringContaining(w
 const ADD_ORG = ['add-org', '--name', 'Second Co', '--email', 'second@example.com'];
 
 test('serve prints the first link once, keeps its key to itself, and logs no secret', async () => {
-  const store = { ...(await emptyStore()), LOG_LEVEL: 'debug' };
+  const store = { ...(await storeWithoutFolder()), LOG_LEVEL: 'debug' };
   const server = await serve(store);
   const admin = await server.firstAdmin();
   const { url: invite } = await admin.post('/invites', { email: 'planner@example.com', role: 'planner' });
@@ -108,7 +109,7 @@ test('a running server keeps its embedded database and its port from every other
 });
 
 test('the demo touches neither DATA_DIR nor DATABASE_URL', async () => {
-  const store = await emptyStore();
+  const store = await storeWithoutFolder();
   const server = await serve(store, '--demo');
   const [, password] = /Every password is (\S+)/.exec(server.output())!;
   const session = await server.anonymous.post('/auth/login', { email: 'admin@demo.example', password });

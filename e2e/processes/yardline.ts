@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -9,18 +9,20 @@ import { withDatabaseAsItIs } from '../../server/db/database';
 import { placeOf } from '../../server/store';
 import { acceptLink, Client } from '../../server/testing/client';
 import { staffCompany } from '../../server/testing/company';
+import { blankDatabaseFolder } from '../../server/testing/database-templates';
 import { scratchPostgres } from '../../server/testing/scratch-database';
 
-const FROM_SOURCE = [
+// Optimising the embedded engine's WebAssembly takes V8 longer than these short-lived processes gain from it.
+const BUILT = [
   process.execPath,
-  '--import=tsx',
-  fileURLToPath(new URL('../../server/cli.ts', import.meta.url)),
+  '--liftoff-only',
+  fileURLToPath(new URL('../../dist/cli.js', import.meta.url)),
 ];
 
 export interface Settings {
   DATA_DIR: string;
   DATABASE_URL?: string;
-  /** An installed `yardline`, to run in place of the sources. */
+  /** An installed `yardline`, to run in place of this checkout's build. */
   PROGRAM?: string;
   [name: string]: string | undefined;
 }
@@ -40,20 +42,32 @@ export async function postgresStore(serverUrl = process.env.TEST_DATABASE_URL): 
   return { ...embeddedStore(), DATABASE_URL: url };
 }
 
-/** On PostgreSQL when TEST_DATABASE_URL is set, else embedded. It lasts until the test ends. */
-export const emptyStore = async () => (process.env.TEST_DATABASE_URL ? postgresStore() : embeddedStore());
+/**
+ * A store whose data folder does not exist yet, for tests of the very first start.
+ * On PostgreSQL when TEST_DATABASE_URL is set, else embedded. It lasts until the test ends.
+ */
+export const storeWithoutFolder = async () =>
+  process.env.TEST_DATABASE_URL ? postgresStore() : embeddedStore();
+
+/** The same, but an embedded database is already there, without tables. That saves seconds at the first start. */
+export async function emptyStore() {
+  const store = await storeWithoutFolder();
+  if (!store.DATABASE_URL)
+    cpSync(await blankDatabaseFolder(), placeOfStore(store).database.directory!, { recursive: true });
+  return store;
+}
 
 export const placeOfStore = ({ DATA_DIR, DATABASE_URL }: Settings) =>
   placeOf({ dataDirectory: DATA_DIR, databaseUrl: DATABASE_URL });
 
-/** Past every policy. On the embedded database, the server must be stopped. */
+/** Runs SQL as the database's admin, whom no row policy limits. On the embedded database, the server must be stopped. */
 export const sqlOn = (store: Settings, text: string) =>
   withDatabaseAsItIs(placeOfStore(store).database, async (client) => (await client.query(text)).rows);
 
 export function launch({ PROGRAM, ...settings }: Settings, args: string[]) {
   // No setting of the developer's own may reach the process.
   const env = { PATH: process.env.PATH, HOST: '127.0.0.1', PORT: '0', ...settings };
-  const [program, ...first] = PROGRAM ? [PROGRAM] : FROM_SOURCE;
+  const [program, ...first] = PROGRAM ? [PROGRAM] : BUILT;
   const child = spawn(program!, [...first, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));

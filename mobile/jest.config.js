@@ -13,11 +13,14 @@ const UNBUILT_PACKAGES = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  // The platform presets leave out the options that tell Babel which platform it builds for.
-  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/jest-transform.js', { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES.join('|')})`],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // With an empty cache, the first test compiles the whole app while the other stages of `npm test` are running.
+  testTimeout: 300_000,
+};

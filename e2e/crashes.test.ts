@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { expectWhole, Workload } from './processes/workload';
 import { emptyStore, serve, sqlOn } from './processes/yardline';
 
-const KILLS = Number(process.env.KILLS ?? 4);
+/** `.ci/run` asks for more. */
+const KILLS = Number(process.env.KILLS ?? 2);
 
 test(
   `${KILLS} kills lose no acknowledged write and leave no orphan`,
@@ -36,7 +37,7 @@ test(
       `${KILLS} kills, ${workload.acknowledged.length} acknowledged writes, ${orphans.length} orphaned files`,
     );
 
-    // A short run may have left no orphan, so there is always this one.
+    // A short run may leave no orphaned file, so the test adds one for the clean-up to find.
     await sqlOn(
       store,
       `insert into photo_upload (storage_key, org_id) values ('cut-off.jpg', '${company.orgId}')`,

@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { Company } from '../server/testing/company';
-import { JPEG } from '../server/testing/inspections';
 import { storedQueueOf } from './outbox/stored-queue';
 import { screenshot } from './support/screens';
+import { leaveInBrowser } from './support/stored-entries';
 import { expect, signIn, test } from './support/test';
 
 test.use({ members: ['planner', 'employee', 'carrier'] });
@@ -12,23 +12,7 @@ test.use({ members: ['planner', 'employee', 'carrier'] });
 async function leaveQueue(page: Page, company: Company) {
   const queue = await storedQueueOf(company);
   await page.goto('/app/');
-  await page.evaluate(
-    ({ texts, photoIds, bytes }) =>
-      new Promise((resolve) => {
-        for (const [key, text] of texts) localStorage.setItem(key, text);
-        const opening = indexedDB.open('yardline-outbox');
-        opening.onupgradeneeded = () => opening.result.createObjectStore('photos');
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction('photos', 'readwrite');
-          const details = { type: 'image/jpeg', lastModified: Date.now() - 86_400_000 };
-          for (const id of [...photoIds, 'stray']) {
-            writing.objectStore('photos').put(new File([new Uint8Array(bytes)], `${id}.jpg`, details), id);
-          }
-          writing.oncomplete = () => resolve(undefined);
-        };
-      }),
-    { ...queue, bytes: [...JPEG] },
-  );
+  await leaveInBrowser(page, { texts: queue.texts, photoIds: [...queue.photoIds, 'stray'] });
   return queue;
 }
 

@@ -4,7 +4,8 @@ import { chownSync, readdirSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { scratchFolder, type Settings } from '../processes/yardline';
+import type { Settings } from '../processes/program';
+import { scratchFolder } from '../processes/yardline';
 
 const VERSIONS = '/usr/lib/postgresql';
 export const DATABASE_PASSWORD = 'a-database-password';

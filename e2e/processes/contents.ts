@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { withDatabaseAsItIs } from '../../server/db/database';
-import { placeOfStore, type Settings } from './yardline';
+import type { Settings } from './program';
+import { placeOfStore } from './yardline';
 
 const sha256 = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
 

@@ -6,7 +6,8 @@ import { nextVin, type Company } from '../../server/testing/company';
 import { addPhoto, inspectionOf, picture, pickupOf, rated } from '../../server/testing/inspections';
 import { SIGNED } from '../../server/testing/transports';
 import { filesOf } from './contents';
-import { sqlOn, type Settings } from './yardline';
+import type { Settings } from './program';
+import { sqlOn } from './yardline';
 
 const PHOTO = await picture(800, 600).jpeg().toBuffer();
 

@@ -1,9 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { withDatabaseAsItIs } from '../../server/db/database';
 import { placeOf } from '../../server/store';
@@ -11,21 +8,7 @@ import { acceptLink, Client } from '../../server/testing/client';
 import { staffCompany } from '../../server/testing/company';
 import { blankDatabaseFolder } from '../../server/testing/database-templates';
 import { scratchPostgres } from '../../server/testing/scratch-database';
-
-// Optimising the embedded engine's WebAssembly takes V8 longer than these short-lived processes gain from it.
-const BUILT = [
-  process.execPath,
-  '--liftoff-only',
-  fileURLToPath(new URL('../../dist/cli.js', import.meta.url)),
-];
-
-export interface Settings {
-  DATA_DIR: string;
-  DATABASE_URL?: string;
-  /** An installed `yardline`, to run in place of this checkout's build. */
-  PROGRAM?: string;
-  [name: string]: string | undefined;
-}
+import { addressOf, startProgram, type Settings } from './program';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'yardline-'));
@@ -64,20 +47,11 @@ export const placeOfStore = ({ DATA_DIR, DATABASE_URL }: Settings) =>
 export const sqlOn = (store: Settings, text: string) =>
   withDatabaseAsItIs(placeOfStore(store).database, async (client) => (await client.query(text)).rows);
 
-export function launch({ PROGRAM, ...settings }: Settings, args: string[]) {
-  // No setting of the developer's own may reach the process.
-  const env = { PATH: process.env.PATH, HOST: '127.0.0.1', PORT: '0', ...settings };
-  const [program, ...first] = PROGRAM ? [PROGRAM] : BUILT;
-  const child = spawn(program!, [...first, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-  const ended = once(child, 'close').then(([code]) => ({ code, output }));
-  const stop = (signal: NodeJS.Signals = 'SIGTERM') => {
-    child.kill(signal);
-    return ended;
-  };
-  onTestFinished(async () => void (await stop('SIGKILL')));
-  return { child, ended, stop, output: () => output };
+/** Starts a command, which is ended with the test at the latest. */
+export function launch(settings: Settings, args: string[]) {
+  const program = startProgram(settings, args);
+  onTestFinished(async () => void (await program.stop('SIGKILL')));
+  return program;
 }
 
 /** Runs one command to its end. */
@@ -87,17 +61,9 @@ export const linkIn = (output: string) => /http\S+#token=\S+/.exec(output)?.[0];
 
 /** `yardline serve` as a process of its own, on a loopback port. */
 export async function serve(settings: Settings, ...args: string[]) {
-  const { child, ended, stop, output } = launch(settings, ['serve', ...args]);
-  const url = await new Promise<string>((resolve, reject) => {
-    const watch = () => {
-      const address = /running at (\S+)\/app\//.exec(output())?.[1];
-      if (!address) return;
-      child.stdout.off('data', watch);
-      resolve(address);
-    };
-    child.stdout.on('data', watch);
-    void ended.then(() => reject(new Error(`The server ended before it listened:\n${output()}`)));
-  });
+  const program = launch(settings, ['serve', ...args]);
+  const { stop, output } = program;
+  const url = await addressOf(program);
   const firstAdmin = () =>
     acceptLink(url, linkIn(output())!, {
       name: 'Admin',

@@ -1,29 +1,10 @@
 import type { Page } from '@playwright/test';
-import { JPEG } from '../../server/testing/inspections';
 import { storedDraftsOf } from '../outbox/stored-queue';
 import { button, field, shown } from '../support/controls';
+import { leaveInBrowser } from '../support/stored-entries';
 import { expect, test } from '../support/test';
 
-/** Writes entries and photo files where release 0.1 kept them. */
-function leaveInBrowser(page: Page, { texts, photoIds }) {
-  return page.evaluate(
-    ({ texts, photoIds, bytes }) =>
-      new Promise((resolve) => {
-        for (const [key, text] of texts) localStorage.setItem(key, text);
-        const opening = indexedDB.open('yardline-outbox');
-        opening.onupgradeneeded = () => opening.result.createObjectStore('photos');
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction('photos', 'readwrite');
-          for (const id of photoIds) {
-            const file = new File([new Uint8Array(bytes)], `${id}.jpg`, { type: 'image/jpeg' });
-            writing.objectStore('photos').put(file, id);
-          }
-          writing.oncomplete = () => resolve(undefined);
-        };
-      }),
-    { texts, photoIds, bytes: [...JPEG] },
-  );
-}
+test.use({ members: ['planner', 'employee', 'carrier'] });
 
 async function expectSignedWithTwoPhotos(page: Page, signer: string) {
   await expect(field(page, 'Name of the signer')).toHaveValue(signer);

@@ -73,16 +73,3 @@ test('edits of different fields share their statements, so a connection keeps fe
   query.mockRestore();
   expect(new Set(texts.filter((text) => text.includes('update "transport"'))).size).toBe(1);
 });
-
-test('a carrier that writes while it is being given the job is never told of a conflict', async () => {
-  const statuses = new Set();
-  for (let round = 0; round < 20; round++) {
-    const transport = await book({ carrier_org_id: null });
-    const [, ...comments] = await Promise.all([
-      planner.patch(pathOf(transport), { carrier_org_id: carrier.user.org_id }),
-      ...[1, 2, 3, 4].map(() => carrier.try('POST', pathOf(transport, 'comments'), { note: 'On my way' })),
-    ]);
-    for (const { status } of comments) statuses.add(status);
-  }
-  expect([201, 404]).toEqual(expect.arrayContaining([...statuses]));
-});

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { Client, PASSWORD } from '../../../server/testing/client';
 import { answerTo, send, signInAll } from '../calls';
-import { runCommand, startServer, type Place } from '../program';
+import { runCommand, startServer, type Settings } from '../../processes/program';
 import { filesIn, packFolder, writeJson } from '../release-files';
 import { OWNERS, setUpCompany } from './company';
 import { playInspections } from './inspections';
@@ -13,7 +13,7 @@ import { questionsAbout, READERS } from './questions';
 import { Recorder } from './recorder';
 import { playTransports } from './transports';
 
-async function whileServing<Result>(place: Place, work: (url: string) => Promise<Result>) {
+async function whileServing<Result>(place: Settings, work: (url: string) => Promise<Result>) {
   const { url, stop } = await startServer(place);
   return work(url).finally(stop);
 }
@@ -29,7 +29,7 @@ async function repeatableRequests({ sent, users }: Recorder) {
   return repeatable;
 }
 
-async function fillStore(place: Place, recorder: Recorder) {
+async function fillStore(place: Settings, recorder: Recorder) {
   const links = {};
   for (const [user, options] of Object.entries(OWNERS))
     links[user] = /http\S+#token=\S+/.exec(await runCommand(place, 'add-org', ...options))![0];
@@ -55,7 +55,7 @@ async function fillStore(place: Place, recorder: Recorder) {
 }
 
 /** The one change that bypasses the API. A session would lapse after 90 days, and its test with it. */
-async function prolongSessions({ DATA_DIR }: Place) {
+async function prolongSessions({ DATA_DIR }: Settings) {
   const database = await PGlite.create(join(DATA_DIR, 'database/cluster'));
   await database.exec("update session set expires_at = '2098-01-01'");
   await database.close();

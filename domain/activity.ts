@@ -4,7 +4,7 @@ import { idField, instantSchema, pageQuery } from './fields';
 export const TARGET_TYPES = ['vehicle', 'transport', 'order', 'quote', 'invoice'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
-/** One field's move. Places, people and organisations appear by name, as they were called then. */
+/** A change to one field. Places, people and organisations appear by the name that they had then. */
 const changeSchema = z.object({
   field: z.string(),
   from: z.string().nullable(),
@@ -32,9 +32,7 @@ export type Activity = z.infer<typeof activitySchema>;
 
 export const activityQuery = pageQuery.extend({
   target_type: z.enum(TARGET_TYPES).optional(),
-  target_id: idField
-    .optional()
-    .describe('Without it, a page may cover just one week, and be empty though older pages follow'),
+  target_id: idField.optional(),
 });
 
 /** The fields whose values differ, as changes. */

@@ -9,12 +9,16 @@ export type AccountsDb = Db & { readonly rights: 'accounts' };
 
 const SET_ROLE = "select set_config('role', $1, true), set_config('yardline.effects_org', $2, true)";
 
+/** A statement that holds this comment is not prepared, so PostgreSQL plans it for the values of each call. */
+export const PLAN_EACH_TIME = '/* plan each time */';
+
 /** Each connection keeps a plan for every named statement, so their number is limited. */
 const MOST_NAMED_STATEMENTS = 1000;
 const statementNumbers = new Map<string, number>();
 
 /** A plan includes its role's policies, so each role has its own name for a statement. */
 function statementName(role: DatabaseRole, text: string): string | undefined {
+  if (text.includes(PLAN_EACH_TIME)) return undefined;
   if (!statementNumbers.has(text) && statementNumbers.size < MOST_NAMED_STATEMENTS) {
     statementNumbers.set(text, statementNumbers.size);
   }

@@ -4,43 +4,54 @@ import * as z from 'zod';
 import { isoMoment } from './expressions';
 import type { DB } from './tables';
 
-/** Where each field comes from that the table has no column for. */
+/** The JSON of an `Item`, not yet parsed. The property exists only in the type. */
+export type JsonText<Item> = string & { readonly item?: Item };
+
+/** An expression for each field that the table has no column for. */
 type Derived<Table extends keyof DB, Item> = {
   [Field in Exclude<keyof Item, keyof DB[Table]>]: RawBuilder<Item[Field]>;
 };
 
 /**
- * Selects a schema's fields as one JSON text. Decoding a page's fields only to encode them again costs the server
- * several times what the rest of the request does.
+ * Selects a schema's fields as one JSON text. Parsing a page's fields only to write them as JSON again would cost the
+ * server several times as much as the rest of the request.
  */
 export function jsonColumn<Table extends keyof DB, Schema extends z.ZodObject>(
   table: Table,
   schema: Schema,
   derived: Derived<Table, z.output<Schema>>,
-): AliasedRawBuilder<string, 'json'> {
+): AliasedRawBuilder<JsonText<z.output<Schema>>, 'json'> {
   const sources: Partial<Record<string, RawBuilder<unknown>>> = derived;
   const fields = Object.entries(schema.shape).map(([name, field]) => {
-    const isMoment = (field instanceof z.ZodNullable ? field.unwrap() : field) === instantSchema;
+    const isTimestamp = (field instanceof z.ZodNullable ? field.unwrap() : field) === instantSchema;
     const column = `${table}.${name}`;
-    return (sources[name] ?? (isMoment ? isoMoment(column) : sql.ref(column))).as(name);
+    return (sources[name] ?? (isTimestamp ? isoMoment(column) : sql.ref(column))).as(name);
   });
-  return sql<string>`(select to_json(fields)::text from (select ${sql.join(fields)}) as fields)`.as('json');
+  const json = sql<
+    JsonText<z.output<Schema>>
+  >`(select to_json(fields)::text from (select ${sql.join(fields)}) as fields)`;
+  return json.as('json');
 }
 
-/** A record that is JSON already, and goes into a page as it is. */
-export class JsonRecord<Item> {
-  constructor(readonly json: string) {}
+export function parseJson<Item>(json: JsonText<Item>): Item {
+  return JSON.parse(json) as Item;
+}
 
-  /** `fields` holds at least one, and none that the record has. */
+/** A record that is JSON already, and is sent without being parsed. */
+export class JsonRecord<Item> {
+  constructor(readonly json: JsonText<Item>) {}
+
+  /** Adds one or more fields that the record does not have yet. */
   with<More extends object>(fields: More): JsonRecord<Item & More> {
     return new JsonRecord(`${this.json.slice(0, -1)},${JSON.stringify(fields).slice(1)}`);
   }
 
   toJSON(): Item {
-    return JSON.parse(this.json) as Item;
+    return parseJson(this.json);
   }
 }
 
+/** An item of a list: an object, or its JSON. */
 export type Listed<Item> = Item | JsonRecord<Item>;
 
 export function decoded<Item>(item: Listed<Item>): Item {

@@ -1,14 +1,11 @@
 import type { Page, PageQuery } from '@yardline/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { DateTime } from 'luxon';
-import { NIL } from 'uuid';
 import * as z from 'zod';
 import { invalid, type ApiError } from '../api-error';
 import { isDatabaseError } from './database-error';
-import type { Tx } from './transaction';
 
-/** Columns that the query selects under their own names, that are never null and that end in a unique one. */
 export interface PageOrder {
+  /** The query must select these under their own names. None may be null, and the last must be unique. */
   by: readonly string[];
   direction: 'asc' | 'desc';
 }
@@ -26,7 +23,7 @@ function readCursor(cursor: string, length: number): (string | number)[] {
 
 const writeCursor = (keys: unknown[]): string => Buffer.from(JSON.stringify(keys)).toString('base64url');
 
-/** One page by keyset, so that the thousandth page is as quick as the first. */
+/** One page. Its cursor holds the last row's sort values, so the thousandth page is as quick as the first. */
 export async function paginate<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   { by, direction }: PageOrder,
@@ -40,7 +37,7 @@ export async function paginate<Schema, Table extends keyof Schema, Row>(
     ordered = ordered.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${last})`);
   }
   const rows: Row[] = await ordered
-    // As a literal, so that PostgreSQL can keep one plan that knows how few rows are wanted.
+    // A literal, so that the plan of a prepared statement knows how few rows are wanted.
     .limit(sql.lit(limit + 1))
     .execute()
     .catch((error: unknown) => {
@@ -54,24 +51,3 @@ export async function paginate<Schema, Table extends keyof Schema, Row>(
 }
 
 export const NEWEST_FIRST: PageOrder = { by: ['created_at', 'id'], direction: 'desc' };
-
-/**
- * Newest first, where each row is costly to try and hardly any may match. A page looks back a week at most, so it can
- * be short, or empty, and still have a next one.
- */
-export async function paginateByWeek<Schema, Table extends keyof Schema, Row>(
-  { db }: Tx,
-  query: SelectQueryBuilder<Schema, Table, Row>,
-  position: Pick<PageQuery, 'limit' | 'cursor'>,
-): Promise<Page<Row>> {
-  const until = position.cursor ? new Date(readCursor(position.cursor, 2)[0] ?? NaN) : new Date();
-  const since = DateTime.fromJSDate(until).toUTC().minus({ weeks: 1 }).toISO();
-  if (!since) throw badCursor();
-  const { founded } = await db
-    .selectFrom('organisation')
-    .select((eb) => eb.fn.min('created_at').as('founded'))
-    .executeTakeFirstOrThrow();
-  if (Date.parse(since) < Date.parse(founded)) return paginate(query, NEWEST_FIRST, position);
-  const page = await paginate(query.where(sql<boolean>`created_at >= ${since}`), NEWEST_FIRST, position);
-  return { ...page, next_cursor: page.next_cursor ?? writeCursor([since, NIL]) };
-}

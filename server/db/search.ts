@@ -2,11 +2,16 @@ import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf } from './expressions';
 import type { Tx } from './transaction';
 
-type SearchedTable = 'vehicle' | 'transport' | 'work_order' | 'quote' | 'invoice';
+type SearchedTable = 'vehicle' | 'transport' | 'work_order' | 'quote' | 'invoice' | 'notification';
+
+/** Tests each row's `search_key` for a phrase, without an index. */
+export function holdsPhrase(table: SearchedTable | 'activity', phrase: string): RawBuilder<boolean> {
+  return sql`strpos(${sql.ref(`${table}.search_key`)}, (select nullif(fold(${phrase}), ''))) > 0`;
+}
 
 /**
- * The condition that a table's `search_key` holds a phrase. A rare phrase is looked up in an index
- * first; a common one fills a page soon enough in the list's own order.
+ * The condition that a table's `search_key` holds a phrase. A rare phrase is looked up in the search index first.
+ * For a common phrase the list tests its rows in order, which soon fills a page.
  */
 export async function searchCondition(
   tx: Tx,
@@ -17,15 +22,13 @@ export async function searchCondition(
     ids: string[] | null;
   }>`select search_candidates(${table}, ${phrase}) as ids`.execute(tx.db);
   const ids = rows[0]?.ids;
-  return ids
-    ? isAnyOf(`${table}.id`, ids)
-    : sql`strpos(${sql.ref(`${table}.search_key`)}, (select nullif(fold(${phrase}), ''))) > 0`;
+  return ids ? isAnyOf(`${table}.id`, ids) : holdsPhrase(table, phrase);
 }
 
 /** The condition that a record has this number, which only the search index can find quickly. */
 export async function numberCondition(
   tx: Tx,
-  table: Exclude<SearchedTable, 'vehicle'>,
+  table: Exclude<SearchedTable, 'vehicle' | 'notification'>,
   number: string,
 ): Promise<RawBuilder<boolean>> {
   return sql`(${sql.ref(`${table}.number`)} = ${number} and ${await searchCondition(tx, table, number)})`;

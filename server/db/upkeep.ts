@@ -3,7 +3,7 @@ import type pg from 'pg';
 
 const INTERVAL_MS = 60_000;
 
-// Autovacuum's own rule, so that a table is read only when enough of it has changed.
+// The rule that autovacuum uses: a table is due once a tenth of its rows have changed.
 const TABLES_DUE = `
   select stats.relid::regclass::text as name
   from pg_stat_user_tables stats join pg_class on pg_class.oid = stats.relid
@@ -22,18 +22,18 @@ async function runAsDatabaseAdmin<Row extends pg.QueryResultRow>(
 ): Promise<Row[]> {
   await setImmediate();
   const client = await pool.connect();
-  let resting = false;
+  let hasDroppedRights = false;
   try {
     await client.query('reset role');
     try {
       return (await client.query<Row>(statement)).rows;
     } finally {
       await client.query('set role yardline_rest');
-      resting = true;
+      hasDroppedRights = true;
     }
   } finally {
-    // A connection that still has the owner's rights must never serve a request.
-    client.release(!resting);
+    // A connection that still has the database admin's rights must never serve a request.
+    client.release(!hasDroppedRights);
   }
 }
 
@@ -45,7 +45,7 @@ async function runRound(pool: pg.Pool): Promise<void> {
   await runAsDatabaseAdmin(pool, 'checkpoint');
 }
 
-/** The embedded database has no background workers: without this, its tables and its log only ever grow. */
+/** The embedded database has no background workers: without this, its tables and its log would keep growing. */
 export function startUpkeep(pool: pg.Pool, onError: (error: unknown) => void): Upkeep {
   let rounds = Promise.resolve();
   const now = (): Promise<void> => (rounds = rounds.then(() => runRound(pool)).catch(onError));

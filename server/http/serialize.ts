@@ -7,8 +7,8 @@ const isPage = (answer: unknown): answer is Page<unknown> =>
 const jsonOf = (item: unknown): string => (item instanceof JsonRecord ? item.json : JSON.stringify(item));
 
 /**
- * An answer as JSON. A page is encoded item by item: as one string, a single `Š` doubles its size in memory, and it
- * takes more than twice as long to send.
+ * An answer as JSON. A page is encoded item by item. In one long string, a single character such as `Š` would make
+ * V8 store every character in two bytes, and the page would take twice as long to send.
  */
 export function serializeAnswer(answer: unknown): string | Buffer {
   if (!isPage(answer)) return jsonOf(answer);

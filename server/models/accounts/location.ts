@@ -4,7 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/connection';
 import { createOnce, type Created } from '../../db/create-once';
 import { isAnyOf, mentions } from '../../db/expressions';
-import { gatheredIfFew } from '../../db/few-records';
+import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
@@ -94,7 +94,7 @@ export async function deleteLocation(tx: Tx, id: string): Promise<void> {
   const parked = db
     .selectFrom('vehicle')
     .select('id')
-    .where(await gatheredIfFew(tx, 'vehicle', id))
+    .where(ownRecords(tx.actor, 'vehicle'))
     .where('location_id', '=', id)
     .where('deleted_at', 'is', null);
   if (await parked.limit(1).executeTakeFirst()) {

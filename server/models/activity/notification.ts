@@ -1,8 +1,9 @@
 import type { NotificationPage, notificationQuery } from '@yardline/domain/notification';
 import { sql } from 'kysely';
 import type * as z from 'zod';
-import { cappedCount, isAnyOf, mentions } from '../../db/expressions';
-import { NEWEST_FIRST, paginate, paginateByWeek } from '../../db/paging';
+import { cappedCount, isAnyOf } from '../../db/expressions';
+import { NEWEST_FIRST, paginate } from '../../db/paging';
+import { searchCondition } from '../../db/search';
 import type { Tx } from '../../db/transaction';
 
 /** The badge shows "99+" from here. */
@@ -16,9 +17,10 @@ export async function listNotifications(
   const all = db
     .selectFrom('notification')
     .select(['id', 'text', 'target_type', 'target_id', 'read_at', 'created_at']);
-  const query = unread === undefined ? all : all.where('read_at', unread ? 'is' : 'is not', null);
+  let query = unread === undefined ? all : all.where('read_at', unread ? 'is' : 'is not', null);
+  if (q) query = query.where(await searchCondition(tx, 'notification', q));
   const [items, count] = await Promise.all([
-    q ? paginateByWeek(tx, query.where(mentions('text', q)), page) : paginate(query, NEWEST_FIRST, page),
+    paginate(query, NEWEST_FIRST, page),
     db
       .selectNoFrom(cappedCount(all.where('read_at', 'is', null), MOST_UNREAD).as('unread_count'))
       .executeTakeFirstOrThrow(),

@@ -10,8 +10,8 @@ import {
 import type { Page } from '@yardline/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
-import { mentions, onlyIf } from '../../db/expressions';
-import { gatheredIfFew } from '../../db/few-records';
+import { mentions } from '../../db/expressions';
+import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
@@ -34,8 +34,7 @@ export async function listAppointments(
   tx: Tx,
   { from, to, q, ...filters }: AppointmentQuery,
 ): Promise<Page<Appointment>> {
-  let query = appointments(tx).where(onlyIf(tx.actor.role !== 'external'));
-  query = query.where(await gatheredIfFew(tx, 'appointment', filters.location_id));
+  let query = appointments(tx).where(ownRecords(tx.actor, 'appointment'));
   for (const field of ['kind', 'user_id', 'location_id', 'vehicle_id'] as const) {
     const value = filters[field];
     if (value) query = query.where(field, '=', value);
@@ -49,14 +48,14 @@ export async function listAppointments(
   return paginate(query, { by: ['start', 'id'], direction: 'asc' }, filters);
 }
 
-function demandPlanner(tx: Tx, userId: string | null | undefined): void {
+function demandMayPlanFor(tx: Tx, userId: string | null | undefined): void {
   demand(tx, 'useCalendar', 'use the calendar');
   if (!mayPlanFor(tx.actor, userId))
     throw new ApiError('forbidden', 'You can only plan your own appointments');
 }
 
-/** Checks only what is new, so that an appointment stays editable after its vehicle has left. */
-async function demandLinks(tx: Tx, links: AppointmentPatch, before?: Appointment): Promise<void> {
+/** Checks only the links that change, so that an appointment stays editable after its vehicle has left. */
+async function demandValidLinks(tx: Tx, links: AppointmentPatch, before?: Appointment): Promise<void> {
   const { db } = tx;
   const { user_id, location_id, vehicle_id } = links;
   if (location_id && location_id !== before?.location_id)
@@ -78,13 +77,13 @@ async function demandLinks(tx: Tx, links: AppointmentPatch, before?: Appointment
 export function addAppointment(tx: Tx, input: AppointmentInput): Promise<Created<Appointment>> {
   const { db, actor } = tx;
   const { kind = 'appointment', user_id = actor.role === 'employee' ? actor.id : null } = input;
-  demandPlanner(tx, user_id);
+  demandMayPlanFor(tx, user_id);
   return createOnce(tx, {
     kind: 'appointment',
     input,
     read: (id) => readAppointment(tx, id),
     async insert(id) {
-      await demandLinks(tx, input);
+      await demandValidLinks(tx, input);
       await db
         .insertInto('appointment')
         .values({ ...input, id, org_id: actor.org_id, kind, user_id })
@@ -94,22 +93,22 @@ export function addAppointment(tx: Tx, input: AppointmentInput): Promise<Created
 }
 
 export async function editAppointment(tx: Tx, id: string, patch: AppointmentPatch): Promise<Appointment> {
-  demandPlanner(tx, (await readAppointment(tx, id)).user_id);
+  demandMayPlanFor(tx, (await readAppointment(tx, id)).user_id);
   const before = found(
     await appointments(tx).where('id', '=', id).forUpdate().executeTakeFirst(),
     'Appointment',
   );
   const after = { ...before, ...patch };
-  demandPlanner(tx, after.user_id);
+  demandMayPlanFor(tx, after.user_id);
   const error = spanError(after);
   if (error) throw invalid('end', error);
-  await demandLinks(tx, patch, before);
+  await demandValidLinks(tx, patch, before);
   await tx.db.updateTable('appointment').set(after).where('id', '=', id).execute();
   return after;
 }
 
 export async function deleteAppointment(tx: Tx, id: string): Promise<void> {
-  demandPlanner(tx, (await readAppointment(tx, id)).user_id);
+  demandMayPlanFor(tx, (await readAppointment(tx, id)).user_id);
   await tx.db
     .updateTable('appointment')
     .set({ deleted_at: sql`now()` })

@@ -1,11 +1,10 @@
 import { compareFindings } from '@yardline/domain/comparison';
 import type { Page } from '@yardline/domain/fields';
 import type { Inspection, InspectionQuery, PreviousInspection } from '@yardline/domain/inspection';
-import { LIMITS } from '@yardline/domain/limits';
 import type { Photo } from '@yardline/domain/photo';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { isAnyOf, isoMoment, onlyIf } from '../../db/expressions';
-import { ownIdsIfFew } from '../../db/few-records';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { isAnyOf, isoMoment } from '../../db/expressions';
+import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import { searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
@@ -16,9 +15,8 @@ import { photos } from './photo';
 type StoredInspection = Omit<Inspection, 'photos' | 'missing_photo_ids' | 'comparison'>;
 
 const EXACT_FILTERS = ['vehicle_id', 'transport_id', 'inspector_id', 'location_id', 'kind'] as const;
-const FEW_VEHICLES = 500;
 
-/** Worked out on reading, because an earlier inspection can still arrive, or be deleted. */
+/** Looked up at each read and not stored, because an earlier inspection can still arrive or be deleted. */
 const PREVIOUS = sql<PreviousInspection | null>`(
   select json_build_object(
     'id', id, 'kind', kind, 'odometer_km', odometer_km, 'items', items, 'damages', damages, 'photo_ids', photo_ids,
@@ -47,7 +45,7 @@ function inspections({ db }: AnyTx): SelectQueryBuilder<DB, 'inspection', Stored
     .where('deleted_at', 'is', null);
 }
 
-async function completed(tx: AnyTx, rows: StoredInspection[]): Promise<Inspection[]> {
+async function withPhotosAndComparison(tx: AnyTx, rows: StoredInspection[]): Promise<Inspection[]> {
   if (rows.length === 0) return [];
   const stored = await photos(tx)
     .where(
@@ -79,7 +77,10 @@ async function completed(tx: AnyTx, rows: StoredInspection[]): Promise<Inspectio
 }
 
 export async function findInspection(tx: AnyTx, id: string): Promise<Inspection | undefined> {
-  const [inspection] = await completed(tx, await inspections(tx).where('id', '=', id).execute());
+  const [inspection] = await withPhotosAndComparison(
+    tx,
+    await inspections(tx).where('id', '=', id).execute(),
+  );
   return inspection;
 }
 
@@ -87,31 +88,19 @@ export async function readInspection(tx: AnyTx, id: string): Promise<Inspection>
   return found(await findInspection(tx, id), 'Inspection');
 }
 
-/** Gathers the vehicles of an employee who has so few that walking the organisation's inspections would be slow. */
-async function gatheredByVehicle(tx: Tx, filters: InspectionQuery): Promise<RawBuilder<boolean>> {
-  if (filters.vehicle_id || filters.transport_id) return sql.lit(true);
-  // Of another yard's or person's inspections, hardly any may be theirs to read.
-  const most = filters.location_id || filters.inspector_id ? LIMITS.yardVehicles : FEW_VEHICLES;
-  const ids = await ownIdsIfFew(tx, 'vehicle', most);
-  return ids
-    ? sql`vehicle_id = any (array(${ids} union all select vehicles_due_at_my_yards()))`
-    : sql.lit(true);
-}
-
 /** Latest first. `q` searches the vehicle's plate, VIN, make and model. */
 export async function listInspections(tx: Tx, filters: InspectionQuery): Promise<Page<Inspection>> {
-  let query = inspections(tx).where(onlyIf(tx.actor.role !== 'external'));
+  let query = inspections(tx).where(ownRecords(tx.actor, 'inspection'));
   for (const field of EXACT_FILTERS) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
-  query = query.where(await gatheredByVehicle(tx, filters));
   if (filters.q) {
-    const matching = tx.db.selectFrom('vehicle').select('vehicle.id');
+    const matching = tx.db.selectFrom('vehicle').select('vehicle.id').where(ownRecords(tx.actor, 'vehicle'));
     query = query.where('vehicle_id', 'in', matching.where(await searchCondition(tx, 'vehicle', filters.q)));
   }
   const page = await paginate(query, { by: ['performed_at', 'id'], direction: 'desc' }, filters);
-  return { ...page, items: await completed(tx, page.items) };
+  return { ...page, items: await withPhotosAndComparison(tx, page.items) };
 }
 
 export interface InspectionReportData {

@@ -1,26 +1,26 @@
 import type { Page } from '@yardline/domain/fields';
 import { invoiceActions, type Invoice, type InvoiceQuery } from '@yardline/domain/invoice';
 import type { Owned } from '@yardline/domain/order';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { NEWEST_FIRST, paginate } from '../../db/paging';
 import { numberCondition, searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { ownerOf, readOwners } from './order-owner';
-import { ownOrSharedPapers, PAPER_COLUMNS, vatRate } from './order-paper';
+import { ownOrSharedRecords, QUOTE_AND_INVOICE_COLUMNS, vatRate } from './order-paper';
 
 type Row = Omit<Invoice, Exclude<keyof Owned, 'org_id'> | 'actions'>;
 
 function invoices({ db }: Tx): SelectQueryBuilder<DB, 'invoice', Row> {
   return db
     .selectFrom('invoice')
-    .select([...PAPER_COLUMNS, vatRate, 'status', 'sent_at', 'paid_at'])
+    .select([...QUOTE_AND_INVOICE_COLUMNS, vatRate, 'status', 'sent_at', 'paid_at'])
     .select(['issuer_org_id', 'issuer_name', 'recipient_org_id', 'recipient_name'])
     .where('deleted_at', 'is', null);
 }
 
-function present({ actor }: Tx, owners: Owned[], row: Row): Invoice {
+function toInvoice({ actor }: Tx, owners: Owned[], row: Row): Invoice {
   const actions = invoiceActions(row.status, {
     role: actor.role,
     isIssuer: row.issuer_org_id === actor.org_id,
@@ -34,19 +34,17 @@ export async function readInvoice(tx: Tx, id: string): Promise<Invoice> {
     invoices(tx).where('id', '=', id).executeTakeFirst(),
     readOwners(tx),
   ]);
-  return present(tx, owners, found(row, 'Invoice'));
+  return toInvoice(tx, owners, found(row, 'Invoice'));
 }
 
 export async function listInvoices(tx: Tx, filters: InvoiceQuery): Promise<Page<Invoice>> {
-  let query = invoices(tx).where(await ownOrSharedPapers(tx, 'invoice', 'partner_org_id'));
-  // As a literal, so that a rare status gets a plan of its own.
-  if (filters.status) query = query.where('status', '=', sql.lit(filters.status));
-  for (const field of ['order_id', 'vehicle_id', 'issuer_org_id', 'recipient_org_id'] as const) {
+  let query = invoices(tx).where(await ownOrSharedRecords(tx, 'invoice'));
+  for (const field of ['status', 'order_id', 'vehicle_id', 'issuer_org_id', 'recipient_org_id'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
   if (filters.number) query = query.where(await numberCondition(tx, 'invoice', filters.number));
   if (filters.q) query = query.where(await searchCondition(tx, 'invoice', filters.q));
   const [page, owners] = await Promise.all([paginate(query, NEWEST_FIRST, filters), readOwners(tx)]);
-  return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
+  return { ...page, items: page.items.map((row) => toInvoice(tx, owners, row)) };
 }

@@ -1,14 +1,13 @@
 import type { Order } from '@yardline/domain/order';
 import { may } from '@yardline/domain/permissions';
 import { totalsOf, type Line } from '@yardline/domain/pricing';
-import type { ShareableType } from '@yardline/domain/share';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql, type RawBuilder } from 'kysely';
-import { isAnyOf, jsonb, onlyIf } from '../../db/expressions';
+import { isAnyOf, jsonb } from '../../db/expressions';
+import { ownRecords } from '../../db/own-records';
 import type { Tx } from '../../db/transaction';
 
-/** What quotes and invoices both answer with. */
-export const PAPER_COLUMNS = [
+export const QUOTE_AND_INVOICE_COLUMNS = [
   'id',
   'org_id',
   'number',
@@ -44,22 +43,18 @@ export function pricedColumns(
   return { lines: jsonb(lines), vat_pct: String(vat_pct), total: totalsOf(lines, vat_pct).total };
 }
 
-/**
- * Narrows a list of quotes or invoices to what the caller can have to do with. The policies would hide the rest,
- * but only after trying every row that the owner has.
- */
-export async function ownOrSharedPapers(
+/** Like `ownRecords`, but for a partner it adds the quotes or invoices that were shared with it. */
+export async function ownOrSharedRecords(
   { db, actor }: Tx,
-  type: ShareableType,
-  partnerColumn: string,
+  table: 'quote' | 'invoice',
 ): Promise<RawBuilder<boolean>> {
-  if (actor.role !== 'external') return onlyIf(may(actor.role, 'readQuotes'));
+  const isOwn = ownRecords(actor, table);
+  if (actor.role !== 'external') return may(actor.role, 'readQuotes') ? isOwn : sql.lit(false);
   const shares = await db
     .selectFrom('share')
     .select('target_id')
-    .where((eb) => eb.and({ org_id: actor.org_id, target_type: type }))
+    .where((eb) => eb.and({ org_id: actor.org_id, target_type: table }))
     .execute();
-  const isOwn = sql<boolean>`${sql.ref(partnerColumn)} = (select my_org())`;
   const sharedIds = shares.map(({ target_id }) => target_id);
   return sharedIds.length ? sql`(${isOwn} or ${isAnyOf('id', sharedIds)})` : isOwn;
 }

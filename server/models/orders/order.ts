@@ -9,7 +9,7 @@ import {
 } from '@yardline/domain/order';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { cappedCount } from '../../db/expressions';
-import { gatheredIfFew } from '../../db/few-records';
+import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import { numberCondition, searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
@@ -20,7 +20,7 @@ import { isExpired, isPending } from './quote';
 
 type Row = Omit<Order, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
   location_id: string | null;
-  is_asked: boolean;
+  is_asked_to_quote: boolean;
 };
 type Rows = SelectQueryBuilder<DB, 'work_order', Row>;
 
@@ -29,7 +29,7 @@ export interface SeenOrder {
   standing: OrderStanding;
 }
 
-const IS_MINE = sql<boolean>`is_assigned_to_me(work_order.id)`;
+const IS_ASSIGNED_TO_ME = sql<boolean>`is_assigned_to_me(work_order.id)`;
 
 function orders({ db, actor }: Tx, owners: Owned[]): Rows {
   const query = db
@@ -45,29 +45,33 @@ function orders({ db, actor }: Tx, owners: Owned[]): Rows {
       sql<string | null>`coalesce(
         (select name from app_user where id = assignee_user_id),
         (select name from organisation where id = assignee_org_id))`.as('assignee_name'),
-      sql.lit(false).as('is_asked'),
+      sql.lit(false).as('is_asked_to_quote'),
     ]);
   }
   return query.select([
     sql<null>`null`.as('location_id'),
     sql<null>`null`.as('assignee_user_id'),
-    sql<string | null>`case when ${IS_MINE} then (select my_org()) end`.as('assignee_org_id'),
+    sql<string | null>`case when ${IS_ASSIGNED_TO_ME} then (select my_org()) end`.as('assignee_org_id'),
     sql<null>`null`.as('assignee_name'),
-    // A supplier that was turned down may try again, until the order is given to someone.
-    // One whose quote expired may, until another is approved.
+    // A supplier whose quote was rejected may quote again until the order is assigned.
+    // A supplier whose quote expired may quote again until another quote is approved.
     sql<boolean>`exists (
       select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
         and (${isPending(owners)} or work_order.status = 'open'
-          or (${isExpired(owners)} and not is_awarded(order_id))))`.as('is_asked'),
+          or (${isExpired(owners)} and not is_awarded(order_id))))`.as('is_asked_to_quote'),
   ]);
 }
 
-function present({ actor }: Tx, owners: Owned[], { location_id, is_asked, ...row }: Row): SeenOrder {
+function toSeenOrder(
+  { actor }: Tx,
+  owners: Owned[],
+  { location_id, is_asked_to_quote, ...row }: Row,
+): SeenOrder {
   const standing: OrderStanding = {
     role: actor.role,
     isAssignee: row.assignee_user_id === actor.id || row.assignee_org_id === actor.org_id,
     isAtOwnYard: actor.location_ids.some((id) => id === location_id),
-    isAskedToQuote: is_asked,
+    isAskedToQuote: is_asked_to_quote,
   };
   const assignee_name = row.assignee_org_id === actor.org_id ? actor.org_name : row.assignee_name;
   return {
@@ -79,14 +83,15 @@ function present({ actor }: Tx, owners: Owned[], { location_id, is_asked, ...row
 export async function seeOrder(tx: Tx, id: string): Promise<SeenOrder> {
   const owners = await readOwners(tx);
   const row = await orders(tx, owners).where('id', '=', id).executeTakeFirst();
-  return present(tx, owners, found(row, 'Order'));
+  return toSeenOrder(tx, owners, found(row, 'Order'));
 }
 
 export async function readOrder(tx: Tx, id: string): Promise<Order> {
   return (await seeOrder(tx, id)).order;
 }
 
-function listed(tx: Tx, owners: Owned[]): Rows {
+/** A partner's list starts from `order_partner`, so that the policy is not tried on all of the owner's orders. */
+function listableOrders(tx: Tx, owners: Owned[]): Rows {
   if (tx.actor.role !== 'external') return orders(tx, owners);
   return orders(tx, owners).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;
 }
@@ -94,35 +99,38 @@ function listed(tx: Tx, owners: Owned[]): Rows {
 export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Order>> {
   const { role, org_id } = tx.actor;
   const { open, assignee_user_id, assignee_org_id = org_id, q } = filters;
-  // A filter must not tell a partner what the answer hides.
+  // A partner may not see who else has an order, so it must not find out by filtering either.
   if (role === 'external' && (assignee_user_id || assignee_org_id !== org_id)) {
     return { items: [], next_cursor: null };
   }
   const owners = await readOwners(tx);
-  let query = listed(tx, owners).where(await gatheredIfFew(tx, 'work_order'));
+  const table = role === 'external' ? 'order_partner' : 'work_order';
+  let query = listableOrders(tx, owners).where(ownRecords(tx.actor, table));
   for (const field of ['status', 'vehicle_id', 'assignee_user_id', 'due_date'] as const) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
   if (filters.assignee_org_id) {
-    query = role === 'external' ? query.where(IS_MINE) : query.where('assignee_org_id', '=', assignee_org_id);
+    query =
+      role === 'external'
+        ? query.where(IS_ASSIGNED_TO_ME)
+        : query.where('assignee_org_id', '=', assignee_org_id);
   }
-  // Names the index of open orders, which are few.
-  if (filters.status && isOpenOrder(filters.status)) query = query.where('is_open', '=', sql.lit(true));
-  if (open !== undefined) query = query.where('is_open', '=', sql.lit(open));
+  // Redundant, but lets PostgreSQL use the small index of open orders.
+  if (filters.status && isOpenOrder(filters.status)) query = query.where('is_open', '=', true);
+  if (open !== undefined) query = query.where('is_open', '=', open);
   if (filters.number) query = query.where(await numberCondition(tx, 'work_order', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'work_order', q));
-  const sorted = role === 'external' ? 'order_partner' : 'work_order';
   const page = await paginate(
     query,
-    { by: [`${sorted}.created_at`, `${sorted}.id`], direction: 'desc' },
+    { by: [`${table}.created_at`, `${table}.id`], direction: 'desc' },
     filters,
   );
-  return { ...page, items: page.items.map((row) => present(tx, owners, row).order) };
+  return { ...page, items: page.items.map((row) => toSeenOrder(tx, owners, row).order) };
 }
 
 export async function countOpenOrders(tx: Tx): Promise<number> {
   // Only the columns need the owners, and a count selects none.
-  const count = cappedCount(listed(tx, []).where('is_open', '=', sql.lit(true)));
+  const count = cappedCount(listableOrders(tx, []).where('is_open', '=', sql.lit(true)));
   return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
 }

@@ -10,18 +10,18 @@ import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { ownerOf, readOwners } from './order-owner';
-import { ownOrSharedPapers, PAPER_COLUMNS, vatRate } from './order-paper';
+import { ownOrSharedRecords, QUOTE_AND_INVOICE_COLUMNS, vatRate } from './order-paper';
 
 type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & { order_status: OrderStatus | null };
 type Rows = SelectQueryBuilder<DB, 'quote', Row>;
 
-/** Past the end of its last day by its owner's calendar, though still stored as submitted. */
+/** Its last valid day has ended in its owner's time zone, but it is still stored as submitted. */
 export function hasLapsed(owners: readonly Pick<Owned, 'org_id' | 'timezone'>[]): RawBuilder<boolean> {
   const todays = Object.fromEntries(owners.map(({ org_id, timezone }) => [org_id, dayIn(timezone)]));
   return sql`(status = 'submitted' and valid_until < (${jsonb(todays)} ->> org_id::text)::date)`;
 }
 
-/** Its first half names an index. */
+/** The list of statuses is redundant, but lets PostgreSQL use the partial index on them. */
 export const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
   sql`(status in ('submitted', 'expired') and (status = 'expired' or ${hasLapsed(owners)}))`;
 
@@ -31,7 +31,14 @@ export const isPending = (owners: Owned[]): RawBuilder<boolean> =>
 function quotes({ db }: Tx, owners: Owned[]): Rows {
   return db
     .selectFrom('quote')
-    .select([...PAPER_COLUMNS, vatRate, 'supplier_org_id', 'supplier_name', 'valid_until', 'notes'])
+    .select([
+      ...QUOTE_AND_INVOICE_COLUMNS,
+      vatRate,
+      'supplier_org_id',
+      'supplier_name',
+      'valid_until',
+      'notes',
+    ])
     .select([
       sql<QuoteStatus>`case when ${hasLapsed(owners)} then 'expired' else status end`.as('status'),
       sql<OrderStatus | null>`(select status from work_order where id = order_id)`.as('order_status'),
@@ -39,7 +46,7 @@ function quotes({ db }: Tx, owners: Owned[]): Rows {
     .where('deleted_at', 'is', null);
 }
 
-function present({ actor }: Tx, owners: Owned[], { order_status, ...row }: Row): Quote {
+function toQuote({ actor }: Tx, owners: Owned[], { order_status, ...row }: Row): Quote {
   const isSupplier = row.supplier_org_id === actor.org_id;
   const actions = quoteActions(row.status, { role: actor.role, isSupplier, orderStatus: order_status });
   return { ...row, ...ownerOf(owners, row), actions };
@@ -48,16 +55,13 @@ function present({ actor }: Tx, owners: Owned[], { order_status, ...row }: Row):
 export async function readQuote(tx: Tx, id: string, column: 'id' | 'offer_id' = 'id'): Promise<Quote> {
   const owners = await readOwners(tx);
   const row = await quotes(tx, owners).where(column, '=', id).executeTakeFirst();
-  return present(tx, owners, found(row, 'Quote'));
+  return toQuote(tx, owners, found(row, 'Quote'));
 }
-
-const candidates = (tx: Tx): Promise<RawBuilder<boolean>> =>
-  ownOrSharedPapers(tx, 'quote', 'supplier_org_id');
 
 export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quote>> {
   const { status, pending, order_id, supplier_org_id, q } = filters;
   const owners = await readOwners(tx);
-  let query = quotes(tx, owners).where(await candidates(tx));
+  let query = quotes(tx, owners).where(await ownOrSharedRecords(tx, 'quote'));
   if (status === 'expired') query = query.where(isExpired(owners));
   else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasLapsed(owners)));
   if (pending !== undefined)
@@ -68,14 +72,14 @@ export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quot
   if (filters.number) query = query.where(await numberCondition(tx, 'quote', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'quote', q));
   const page = await paginate(query, NEWEST_FIRST, filters);
-  return { ...page, items: page.items.map((row) => present(tx, owners, row)) };
+  return { ...page, items: page.items.map((row) => toQuote(tx, owners, row)) };
 }
 
 export async function countPendingQuotes(tx: Tx): Promise<number> {
   const owners = await readOwners(tx);
   const count = cappedCount(
     quotes(tx, owners)
-      .where(await candidates(tx))
+      .where(await ownOrSharedRecords(tx, 'quote'))
       .where(isPending(owners)),
   );
   return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;

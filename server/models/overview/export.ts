@@ -79,7 +79,7 @@ const SOURCES: Record<ExportEntity, Source> = {
   appointments: source(listAppointmentsWithVehicles, APPOINTMENT_COLUMNS),
 };
 
-/** Deleted locations and former partners too, since old records still name them. */
+/** Includes deleted locations and former partners, because old records still refer to them. */
 async function namesById({ db }: Tx): Promise<Map<string | null, string>> {
   const named = await db
     .selectFrom('connection')
@@ -94,7 +94,7 @@ async function namesById({ db }: Tx): Promise<Map<string | null, string>> {
 
 /** Each page is then read in a transaction of its own, by someone who must still be an admin. */
 export async function startExport(tx: Tx, entity: ExportEntity): Promise<Export> {
-  const demandAdmin = (present: Tx): void => demand(present, 'administer', 'export');
+  const demandAdmin = (current: Tx): void => demand(current, 'administer', 'export');
   demandAdmin(tx);
   const zone = tx.actor.timezone;
   const names = await namesById(tx);
@@ -104,9 +104,9 @@ export async function startExport(tx: Tx, entity: ExportEntity): Promise<Export>
   };
   return {
     zone,
-    readPage(later, cursor) {
-      demandAdmin(later);
-      return SOURCES[entity](later, wording, cursor);
+    readPage(pageTx, cursor) {
+      demandAdmin(pageTx);
+      return SOURCES[entity](pageTx, wording, cursor);
     },
   };
 }

@@ -10,14 +10,14 @@ import { listVehicles } from '../vehicles/vehicle';
 
 /** Asks each type's own list, so that a search shows exactly what the user would find there. */
 export async function searchEverything(tx: Tx, q: string): Promise<SearchResults> {
-  const found = async <Item>(
+  const firstMatches = async <Item>(
     list: (tx: Tx, query: PageQuery) => Promise<Page<Listed<Item>>>,
   ): Promise<Item[]> => (q ? (await list(tx, { q, limit: RESULTS_PER_TYPE })).items.map(decoded) : []);
   return {
-    vehicles: await found(listVehicles),
-    orders: await found(listOrders),
-    quotes: await found(listQuotes),
-    invoices: await found(listInvoices),
-    transports: await found(listTransports),
+    vehicles: await firstMatches(listVehicles),
+    orders: await firstMatches(listOrders),
+    quotes: await firstMatches(listQuotes),
+    invoices: await firstMatches(listInvoices),
+    transports: await firstMatches(listTransports),
   };
 }

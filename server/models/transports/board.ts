@@ -6,7 +6,7 @@ import type { BoardCounts, BoardQuery, RecentPlace, TransportQuery } from '@yard
 import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
 import { cappedCount } from '../../db/expressions';
-import { gatheredIfFew } from '../../db/few-records';
+import { ownRecords } from '../../db/own-records';
 import type { JsonRecord } from '../../db/json-record';
 import { paginate, type PageOrder } from '../../db/paging';
 import { numberCondition, searchCondition } from '../../db/search';
@@ -16,11 +16,11 @@ import { asAnswer, liveTransports, withFacts, type TransportSelection } from './
 
 const EXACT_FILTERS = ['type', 'from_location_id', 'to_location_id', 'carrier_org_id', 'vehicle_id'] as const;
 const PLACE_PARTS = ['address', 'location_id', 'contact_name', 'contact_phone'] as const;
-/** Matches the column `is_long`. */
+/** A longer window sets the column `is_long`. */
 const LONGEST_SHORT_WINDOW = { hours: 48 };
 const IDS_IN_TRANSIT = sql`select id from transport where status = 'in_transit' and is_open and deleted_at is null`;
-const BOOKINGS_REMEMBERED = 200;
-const PLACES_OFFERED = 30;
+const RECENT_BOOKINGS = 200;
+const MOST_RECENT_PLACES = 30;
 
 interface Owner {
   id: string;
@@ -46,12 +46,13 @@ function idsOverlapping(owners: Owner[], day?: string): RawBuilder<unknown> {
     lateral (${overlapping} and window_start > span.earliest union all ${overlapping} and is_long) as job`;
 }
 
+/** The filters that apply to every count on the board. */
 type Scope = Pick<BoardQuery, 'q' | 'number' | 'location_id' | (typeof EXACT_FILTERS)[number]>;
-type Pill = Omit<BoardQuery, keyof Scope>;
+/** The filters that choose which part of the board is listed. */
+type BoardFilter = Omit<BoardQuery, keyof Scope>;
 
 async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
-  const yard = scope.location_id ?? scope.from_location_id ?? scope.to_location_id;
-  let transports = liveTransports(tx).where(await gatheredIfFew(tx, 'transport', yard));
+  let transports = liveTransports(tx).where(ownRecords(tx.actor, 'transport'));
   for (const column of EXACT_FILTERS) {
     const value = scope[column];
     if (value) transports = transports.where(column, '=', value);
@@ -66,26 +67,31 @@ async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
   return q ? transports.where(await searchCondition(tx, 'transport', q)) : transports;
 }
 
-function applyBoardFilter(scoped: TransportSelection, owners: Owner[], pill: Pill): TransportSelection {
-  const { status, open, today, attention, to_confirm, flag, day } = pill;
+function applyBoardFilter(
+  scoped: TransportSelection,
+  owners: Owner[],
+  filter: BoardFilter,
+): TransportSelection {
+  const { status, open, today, attention, to_confirm, flag, day } = filter;
   const conditions: RawBuilder<boolean>[] = [];
-  const demand = (wanted: boolean | undefined, condition: RawBuilder<boolean>): void => {
+  const filterBy = (wanted: boolean | undefined, condition: RawBuilder<boolean>): void => {
     if (wanted !== undefined) conditions.push(wanted ? condition : sql`not ${condition}`);
   };
-  // Gathering a day's ids first keeps the planner from walking all history in the list's order.
-  const among = (ids: RawBuilder<unknown>): RawBuilder<boolean> =>
+  // Finding a day's ids first stops PostgreSQL from reading all history in the list's order.
+  const isAmong = (ids: RawBuilder<unknown>): RawBuilder<boolean> =>
     sql`(transport.id = any (array(${ids})) ${status ? sql`` : sql`and transport.status <> 'cancelled'`})`;
 
-  // As a literal, so that each status gets the plan that suits how common it is.
-  if (status) conditions.push(sql`transport.status = ${sql.lit(status)}`);
-  demand(status && isOpen(status) ? true : undefined, sql`transport.is_open`);
-  demand(open, sql`transport.is_open`);
-  if (attention !== undefined) demand(attention, hasAnyFlag());
+  if (status) conditions.push(sql`transport.status = ${status}`);
+  // Redundant, but lets PostgreSQL use the small indexes of open transports.
+  if (status && isOpen(status)) conditions.push(sql`transport.is_open`);
+  filterBy(open, sql`transport.is_open`);
+  if (attention !== undefined) filterBy(attention, hasAnyFlag());
   // A job without a carrier would otherwise be neither true nor false.
-  demand(to_confirm, sql`(transport.carrier_org_id is not null and ${awaitsConfirmation})`);
+  filterBy(to_confirm, sql`(transport.carrier_org_id is not null and ${awaitsConfirmation})`);
   if (flag) conditions.push(hasAnyFlag([flag]));
-  if (day) conditions.push(among(idsOverlapping(owners, day)));
-  if (today !== undefined) demand(today, among(sql`${idsOverlapping(owners)} union all ${IDS_IN_TRANSIT}`));
+  if (day) conditions.push(isAmong(idsOverlapping(owners, day)));
+  if (today !== undefined)
+    filterBy(today, isAmong(sql`${idsOverlapping(owners)} union all ${IDS_IN_TRANSIT}`));
   return conditions.reduce((transports, condition) => transports.where(condition), scoped);
 }
 
@@ -98,7 +104,7 @@ function directionOf({
   to_confirm,
   flag,
   day,
-}: Pill): PageOrder['direction'] {
+}: BoardFilter): PageOrder['direction'] {
   if (sort) return sort === 'earliest' ? 'asc' : 'desc';
   return open || today || attention || to_confirm || flag || day || (status && isOpen(status))
     ? 'asc'
@@ -125,20 +131,20 @@ async function countByDay(
   tx: Tx,
   scoped: TransportSelection,
   owners: Owner[],
-  pill: Pill,
+  filter: BoardFilter,
 ): Promise<BoardCounts['days']> {
-  const direction = directionOf(pill);
-  const head = applyBoardFilter(scoped, owners, pill)
+  const direction = directionOf(filter);
+  const firstRows = applyBoardFilter(scoped, owners, filter)
     .select(['org_id', 'window_start'])
     .orderBy('window_start', direction)
     .limit(sql.lit(LIMITS.count + 1));
   const rows = await tx.db
-    .selectFrom(head.as('head'))
+    .selectFrom(firstRows.as('first_rows'))
     .select(['org_id', sql<number[]>`array_agg(date_part('epoch', window_start) * 1000)`.as('starts')])
     .groupBy('org_id')
     .execute();
 
-  // Not in SQL, because PostgreSQL lacks some names of zones and reads others differently.
+  // Days are worked out here, because PostgreSQL lacks some time zone names and reads others differently.
   const counts = new Map<string, number>();
   for (const { org_id, starts } of rows) {
     const timeZone = owners.find(({ id }) => id === org_id)?.timezone;
@@ -155,7 +161,8 @@ async function countByDay(
 export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts> {
   const owners = await ownersOf(tx);
   const scoped = await inScope(tx, query);
-  const count = (pill: Pill): RawBuilder<number> => cappedCount(applyBoardFilter(scoped, owners, pill));
+  const count = (filter: BoardFilter): RawBuilder<number> =>
+    cappedCount(applyBoardFilter(scoped, owners, filter));
   const pills = await tx.db
     .selectNoFrom([
       count({ attention: true }).as('attention'),
@@ -173,7 +180,7 @@ export async function recentPlaces(tx: Tx): Promise<RecentPlace[]> {
   )
     .select(TRANSPORT_ENDS.flatMap((end) => PLACE_PARTS.map((part) => `${end}_${part}` as const)))
     .orderBy('serial', 'desc')
-    .limit(sql.lit(BOOKINGS_REMEMBERED))
+    .limit(sql.lit(RECENT_BOOKINGS))
     .execute();
   const places = new Map<string, RecentPlace>();
   for (const booking of bookings) {
@@ -189,5 +196,5 @@ export async function recentPlaces(tx: Tx): Promise<RecentPlace[]> {
       if (!later?.contact_name && !later?.contact_phone) places.set(key, place);
     }
   }
-  return [...places.values()].slice(0, PLACES_OFFERED);
+  return [...places.values()].slice(0, MOST_RECENT_PLACES);
 }

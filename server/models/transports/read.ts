@@ -9,7 +9,7 @@ import { actionsFor, type Standing } from '@yardline/domain/transport-steps';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { found } from '../../api-error';
 import { isAnyOf, isoMoment } from '../../db/expressions';
-import { jsonColumn, JsonRecord } from '../../db/json-record';
+import { jsonColumn, JsonRecord, parseJson, type JsonText } from '../../db/json-record';
 import type { DB } from '../../db/tables';
 import type { AnyTx } from '../../db/transaction';
 import { awaitsConfirmation, flagsColumn } from './flags';
@@ -59,7 +59,7 @@ const FACTS = jsonColumn('transport', factsSchema, {
 });
 
 interface Selected extends Pick<TransportRow, keyof Standing> {
-  json: string;
+  json: JsonText<Facts>;
 }
 
 export function withFacts(transports: TransportSelection): TransportSelection<Selected> {
@@ -72,7 +72,7 @@ export function withFacts(transports: TransportSelection): TransportSelection<Se
 
 export function asAnswer({ actor }: AnyTx, row: Selected): JsonRecord<Transport> {
   const { json, flags, awaits_confirmation } = row;
-  return new JsonRecord<Facts>(json).with({
+  return new JsonRecord(json).with({
     flags,
     awaits_confirmation,
     actions: actionsFor(row, actor.role),
@@ -83,7 +83,7 @@ export async function rowsOf(transports: TransportSelection): Promise<TransportR
   const selected = await withFacts(transports)
     .select(['booked_by', 'earlier_destination_ids', PROOFS.as('proofs')])
     .execute();
-  return selected.map(({ json, ...rest }) => Object.assign(JSON.parse(json) as Facts, rest));
+  return selected.map(({ json, ...rest }) => Object.assign(parseJson(json), rest));
 }
 
 /** In the order of `ids`. */

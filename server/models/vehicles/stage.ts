@@ -2,8 +2,8 @@ import type { Page, PageQuery } from '@yardline/domain/fields';
 import { MOST_STAGES, type Stage, type StageInput, type StagePatch } from '@yardline/domain/stage';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
-import { cappedCount, isAnyOf, mentions, oftenTrue } from '../../db/expressions';
-import { ownIdsIfFew } from '../../db/few-records';
+import { cappedCount, isAnyOf, mentions } from '../../db/expressions';
+import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
@@ -14,22 +14,23 @@ function liveStages({ db }: Tx): SelectQueryBuilder<DB, 'stage', Pick<Stage, 'id
   return db.selectFrom('stage').select(['id', 'name']).where('stage.deleted_at', 'is', null);
 }
 
-async function stages(tx: Tx): Promise<SelectQueryBuilder<DB, 'stage', Stage>> {
-  const isAtStage = sql<boolean>`stage_id = stage.id`;
-  const few = await ownIdsIfFew(tx, 'vehicle');
-  const isHeld = few ? sql<boolean>`vehicle.id = any (array(${few})) and ${oftenTrue(isAtStage)}` : isAtStage;
+function stages(tx: Tx): SelectQueryBuilder<DB, 'stage', Stage> {
   return liveStages(tx).select((eb) => {
-    const held = eb.selectFrom('vehicle').where('vehicle.deleted_at', 'is', null).where(isHeld);
-    return ['org_id', 'position', cappedCount(held).as('vehicle_count')];
+    const vehicles = eb
+      .selectFrom('vehicle')
+      .where(ownRecords(tx.actor, 'vehicle'))
+      .where('vehicle.deleted_at', 'is', null)
+      .whereRef('stage_id', '=', 'stage.id');
+    return ['org_id', 'position', cappedCount(vehicles).as('vehicle_count')];
   });
 }
 
 export async function readStage(tx: Tx, id: string): Promise<Stage> {
-  return found(await (await stages(tx)).where('id', '=', id).executeTakeFirst(), 'Stage');
+  return found(await stages(tx).where('id', '=', id).executeTakeFirst(), 'Stage');
 }
 
-export async function listStages(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Stage>> {
-  const all = await stages(tx);
+export function listStages(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Stage>> {
+  const all = stages(tx);
   const query = q ? all.where(mentions('name', q)) : all;
   return paginate(query, { by: ['position'], direction: 'asc' }, page);
 }
@@ -43,7 +44,7 @@ export async function holdStage(tx: Tx, id?: string): Promise<Pick<Stage, 'id' |
   return stage;
 }
 
-/** The stages' ids in order, which nobody else can change or fill until the transaction ends. */
+/** The stages' ids in order. Until the transaction ends, nobody else can change a stage or move a vehicle into one. */
 async function lockStages(tx: Tx): Promise<string[]> {
   demand(tx, 'administer', 'change stages');
   await sql`select pg_advisory_xact_lock(hashtext('stages ' || my_org()))`.execute(tx.db);

@@ -2,9 +2,8 @@ import type { Page } from '@yardline/domain/fields';
 import { may } from '@yardline/domain/permissions';
 import { vehicleSchema, type Vehicle, type VehicleQuery } from '@yardline/domain/vehicle';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { oftenTrue, onlyIf } from '../../db/expressions';
-import { gatheredIfFew } from '../../db/few-records';
-import { jsonColumn, JsonRecord } from '../../db/json-record';
+import { ownRecords } from '../../db/own-records';
+import { jsonColumn, JsonRecord, parseJson, type JsonText } from '../../db/json-record';
 import { NEWEST_FIRST, paginate } from '../../db/paging';
 import { searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
@@ -32,7 +31,7 @@ const EXACT_FILTERS = [
 ] as const;
 const MOST_MAKES = 500;
 
-function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', { json: string }> {
+function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', { json: JsonText<Vehicle> }> {
   const query = db.selectFrom('vehicle');
   if (!may(actor.role, 'readPrices')) return query.select(WITHOUT_PRICES);
   const priced = query.leftJoin('vehicle_price', 'vehicle_price.vehicle_id', 'vehicle.id') as typeof query;
@@ -42,7 +41,7 @@ function vehicles({ db, actor }: Tx): SelectQueryBuilder<DB, 'vehicle', { json: 
 /** For an admin, this includes a deleted vehicle. */
 export async function readVehicle(tx: Tx, id: string): Promise<Vehicle> {
   const row = await vehicles(tx).where('vehicle.id', '=', id).executeTakeFirst();
-  return JSON.parse(found(row, 'Vehicle').json) as Vehicle;
+  return parseJson(found(row, 'Vehicle').json);
 }
 
 export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Promise<Vehicle> {
@@ -53,16 +52,16 @@ export async function openVehicle(tx: Tx, id: string, evenIfDeleted = false): Pr
 export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<JsonRecord<Vehicle>>> {
   const { make, model, year_from, year_to, deleted, q } = filters;
   let query = vehicles(tx).where('deleted_at', deleted ? 'is not' : 'is', null);
-  query = query.where(onlyIf(tx.actor.role !== 'external'));
-  if (!deleted) query = query.where(await gatheredIfFew(tx, 'vehicle', filters.location_id));
+  query = query.where(ownRecords(tx.actor, 'vehicle'));
   for (const field of EXACT_FILTERS) {
     const value = filters[field];
     if (value !== undefined) query = query.where(field, '=', value);
   }
-  if (make) query = query.where('make_key', '=', sql<string>`(select fold(${make}))`);
-  if (model) query = query.where(oftenTrue(sql`fold(model) = (select fold(${model}))`));
-  if (year_from !== undefined) query = query.where(oftenTrue(sql`year >= ${year_from}`));
-  if (year_to !== undefined) query = query.where(oftenTrue(sql`year <= ${year_to}`));
+  if (make) query = query.where('make_key', '=', sql<string>`fold(${make})`);
+  if (model) query = query.where(sql<boolean>`fold(model) = (select fold(${model}))`);
+  if (year_from !== undefined) query = query.where('year', '>=', year_from);
+  if (year_to !== undefined) query = query.where('year', '<=', year_to);
+  // The plate and the model have no index of their own, so the search index finds them.
   for (const phrase of [q, filters.plate, model]) {
     if (phrase) query = query.where(await searchCondition(tx, 'vehicle', phrase));
   }
@@ -70,17 +69,15 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
   return { ...page, items: page.items.map(({ json }) => new JsonRecord(json)) };
 }
 
-/** Hops along the index from one make to the next, rather than reading every vehicle. */
-export async function listMakes(tx: Tx): Promise<string[]> {
-  const { db, actor } = tx;
+/** Asks the index for one make after another, so that it need not read every vehicle. */
+export async function listMakes({ db, actor }: Tx): Promise<string[]> {
   const { rows } = await sql<{ make: string }>`
     with recursive makes (key, make) as (
       select '', null::text
       union all
       select following.* from makes, lateral (
         select make_key, make from vehicle
-        where ${onlyIf(actor.role !== 'external')} and ${await gatheredIfFew(tx, 'vehicle')}
-          and make_key > makes.key and deleted_at is null
+        where ${ownRecords(actor, 'vehicle')} and make_key > makes.key and deleted_at is null
         order by make_key limit 1
       ) following
     )

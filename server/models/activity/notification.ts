@@ -19,12 +19,9 @@ export async function listNotifications(
     .select(['id', 'text', 'target_type', 'target_id', 'read_at', 'created_at']);
   let query = unread === undefined ? all : all.where('read_at', unread ? 'is' : 'is not', null);
   if (q) query = query.where(await searchCondition(tx, 'notification', q));
-  const [items, count] = await Promise.all([
-    paginate(query, NEWEST_FIRST, page),
-    db
-      .selectNoFrom(cappedCount(all.where('read_at', 'is', null), MOST_UNREAD).as('unread_count'))
-      .executeTakeFirstOrThrow(),
-  ]);
+  const items = await paginate(query, NEWEST_FIRST, page);
+  const unreadCount = cappedCount(all.where('read_at', 'is', null), MOST_UNREAD).as('unread_count');
+  const count = await db.selectNoFrom(unreadCount).executeTakeFirstOrThrow();
   return { ...items, ...count };
 }
 

@@ -30,10 +30,8 @@ function toInvoice({ actor }: Tx, owners: Owned[], row: Row): Invoice {
 }
 
 export async function readInvoice(tx: Tx, id: string): Promise<Invoice> {
-  const [row, owners] = await Promise.all([
-    invoices(tx).where('id', '=', id).executeTakeFirst(),
-    readOwners(tx),
-  ]);
+  const row = await invoices(tx).where('id', '=', id).executeTakeFirst();
+  const owners = await readOwners(tx);
   return toInvoice(tx, owners, found(row, 'Invoice'));
 }
 
@@ -45,6 +43,7 @@ export async function listInvoices(tx: Tx, filters: InvoiceQuery): Promise<Page<
   }
   if (filters.number) query = query.where(await numberCondition(tx, 'invoice', filters.number));
   if (filters.q) query = query.where(await searchCondition(tx, 'invoice', filters.q));
-  const [page, owners] = await Promise.all([paginate(query, NEWEST_FIRST, filters), readOwners(tx)]);
+  const page = await paginate(query, NEWEST_FIRST, filters);
+  const owners = await readOwners(tx);
   return { ...page, items: page.items.map((row) => toInvoice(tx, owners, row)) };
 }

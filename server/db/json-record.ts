@@ -1,5 +1,5 @@
 import { instantSchema } from '@yardline/domain/fields';
-import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
+import { createQueryId, PostgresQueryCompiler, sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { isoMoment } from './expressions';
 import type { DB } from './tables';
@@ -27,10 +27,11 @@ export function jsonColumn<Table extends keyof DB, Schema extends z.ZodObject>(
     const column = `${table}.${name}`;
     return (sources[name] ?? (isTimestamp ? isoMoment(column) : sql.ref(column))).as(name);
   });
-  const json = sql<
-    JsonText<z.output<Schema>>
-  >`(select to_json(fields)::text from (select ${sql.join(fields)}) as fields)`;
-  return json.as('json');
+  const json = sql`(select to_json(fields)::text from (select ${sql.join(fields)}) as fields)`;
+  // Turned into text here, once, or Kysely would compile every field again at each request.
+  const compiled = new PostgresQueryCompiler().compileQuery(json.toOperationNode(), createQueryId());
+  if (compiled.parameters.length > 0) throw new Error('A derived field cannot take parameters');
+  return sql.raw<JsonText<z.output<Schema>>>(compiled.sql).as('json');
 }
 
 export function parseJson<Item>(json: JsonText<Item>): Item {

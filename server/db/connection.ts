@@ -78,8 +78,10 @@ export async function inTransaction<Result>(
       client.query(mode === 'read' ? 'begin read only' : 'begin'),
       work(connection),
     ]).finally(() => connection.end());
-    if ((await client.query('commit')).command !== 'COMMIT')
-      throw new Error('The transaction was rolled back');
+    const committed = client.query('commit');
+    // A read has nothing to lose, so its answer does not wait. The client's next user queues behind the commit.
+    if (mode === 'read') committed.catch(() => undefined);
+    else if ((await committed).command !== 'COMMIT') throw new Error('The transaction was rolled back');
     client.release();
     return result;
   } catch (error) {

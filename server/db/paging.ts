@@ -5,7 +5,7 @@ import { invalid, type ApiError } from '../api-error';
 import { isDatabaseError } from './database-error';
 
 export interface PageOrder {
-  /** The query must select these under their own names. None may be null, and the last must be unique. */
+  /** The query must select these under their own names, or in its `json`. None may be null, and the last is unique. */
   by: readonly string[];
   direction: 'asc' | 'desc';
 }
@@ -45,7 +45,8 @@ export async function paginate<Schema, Table extends keyof Schema, Row>(
     });
   if (rows.length <= limit) return { items: rows, next_cursor: null };
 
-  const lastRow = rows[limit - 1] as Record<string, unknown>;
+  const last = rows[limit - 1] as { json?: string };
+  const lastRow = (last.json ? JSON.parse(last.json) : last) as Record<string, unknown>;
   const keys = by.map((column) => lastRow[column.slice(column.indexOf('.') + 1)]);
   return { items: rows.slice(0, limit), next_cursor: writeCursor(keys) };
 }

@@ -115,8 +115,7 @@ export async function listTransports(tx: Tx, query: TransportQuery): Promise<Pag
   const owners = query.day || query.today !== undefined ? await ownersOf(tx) : [];
   const transports = applyBoardFilter(await inScope(tx, query), owners, query);
   const order = { by: ['window_start', 'id'], direction: directionOf(query) };
-  const rows = withFacts(transports).select(['window_start', 'id']);
-  const page = await paginate(rows, order, query);
+  const page = await paginate(withFacts(transports), order, query);
   return { ...page, items: page.items.map((row) => asAnswer(tx, row)) };
 }
 

@@ -65,7 +65,7 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
   for (const phrase of [q, filters.plate, model]) {
     if (phrase) query = query.where(await searchCondition(tx, 'vehicle', phrase));
   }
-  const page = await paginate(query.select(['created_at', 'id']), NEWEST_FIRST, filters);
+  const page = await paginate(query, NEWEST_FIRST, filters);
   return { ...page, items: page.items.map(({ json }) => new JsonRecord(json)) };
 }
 

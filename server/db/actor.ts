@@ -1,8 +1,9 @@
 import type { OrganisationType } from '@yardline/domain/organisation';
 import type { Role } from '@yardline/domain/permissions';
+import pg from 'pg';
 import { NIL } from 'uuid';
 import { signedOut } from '../api-error';
-import type { Connection } from './connection';
+import { inTransaction, type Connection, type Mode } from './connection';
 import type { DatabaseRole } from './roles';
 
 /** The signed-in user, as the database sees them at the start of this request. */
@@ -31,25 +32,18 @@ export const THE_SERVER: Actor = {
   timezone: 'UTC',
 };
 
-const ENTER_SESSION = `
-  select a.id, a.name, a.role, a.manages_users, a.location_ids, a.org_id, a.org_name, a.org_type, a.timezone,
-    set_config('role', case a.role when 'employee' then 'yardline_employee'
-      when 'external' then 'yardline_external' else 'yardline_staff' end, true) as database_role
-  from session_actor($1) a
-  where concat(
-    set_config('yardline.user', a.id::text, true),
-    set_config('yardline.org', a.org_id::text, true),
-    set_config('yardline.role', a.role, true),
-    set_config('yardline.manages_users', a.manages_users::text, true),
-    set_config('yardline.locations', a.location_ids::text, true),
-    set_config('yardline.owners', a.owner_ids::text, true)
-  ) <> ''`;
-
-/** Finds a session's user, tells the row policies who is asking, and takes on that user's database role. */
-export async function enterSession(connection: Connection, sessionId: string): Promise<Actor> {
-  const { rows } = await connection.query('yardline_rest', ENTER_SESSION, [sessionId]);
-  const [actor] = rows as (Actor & { database_role: DatabaseRole })[];
-  if (!actor) throw signedOut();
-  connection.role = actor.database_role;
-  return actor;
+/** Like `inTransaction`, in the role of a session's user and with the row policies told who is asking. */
+export function inSession<Result>(
+  pool: pg.Pool,
+  sessionId: string,
+  mode: Mode,
+  work: (connection: Connection, actor: Actor) => Promise<Result>,
+): Promise<Result> {
+  async function asActor(connection: Connection, rows: unknown[]): Promise<Result> {
+    const [{ actor }] = rows as [{ actor: (Actor & { database_role: DatabaseRole }) | null }];
+    if (!actor) throw signedOut();
+    connection.role = actor.database_role;
+    return work(connection, actor);
+  }
+  return inTransaction(pool, mode, asActor, `select enter_session(${pg.escapeLiteral(sessionId)}) as actor`);
 }

@@ -66,18 +66,22 @@ export class Connection {
 
 export type Mode = 'read' | 'write';
 
+/** `opening` is a statement that is sent together with `begin`. Its rows are passed to `work`. */
 export async function inTransaction<Result>(
   pool: pg.Pool,
   mode: Mode,
-  work: (connection: Connection) => Promise<Result>,
+  work: (connection: Connection, openingRows: unknown[]) => Promise<Result>,
+  opening = 'select',
 ): Promise<Result> {
   const client = await pool.connect();
   const connection = new Connection(client);
   try {
-    const [, result] = await Promise.all([
-      client.query(mode === 'read' ? 'begin read only' : 'begin'),
-      work(connection),
-    ]).finally(() => connection.end());
+    // For a text with two statements the driver answers two results, though its types say one.
+    const results: unknown = await client.query(
+      `begin read ${mode === 'read' ? 'only' : 'write'}; ${opening}`,
+    );
+    const [, { rows }] = results as [unknown, pg.QueryResult];
+    const result = await work(connection, rows).finally(() => connection.end());
     const committed = client.query('commit');
     // A read has nothing to lose, so its answer does not wait. The client's next user queues behind the commit.
     if (mode === 'read') committed.catch(() => undefined);

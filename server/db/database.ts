@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { enterSession, THE_SERVER } from './actor';
+import { inSession, THE_SERVER } from './actor';
 import { inTransaction, type AccountsDb, type Mode } from './connection';
 import { openEmbedded, type Embedded } from './embedded';
 import { migrate } from './migrate';
@@ -109,9 +109,7 @@ export async function openDatabase(
 
   return {
     asUser: (sessionId, mode, work) =>
-      inTransaction(pool, mode, async (connection) =>
-        actAs(connection, await enterSession(connection, sessionId), publish, work),
-      ),
+      inSession(pool, sessionId, mode, (connection, actor) => actAs(connection, actor, publish, work)),
     asAccounts: (work) => inTransaction(pool, 'write', (connection) => work(connection.accountsDb())),
     asServer: (ownerId, work) =>
       inTransaction(pool, 'write', (connection) =>

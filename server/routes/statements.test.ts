@@ -19,9 +19,13 @@ async function costOf(request: () => Promise<unknown>) {
   }));
   query.mockRestore();
   const texts = sent.map(({ text }) => text);
-  const statements = sent.slice(texts.indexOf('begin'), texts.indexOf('commit') + 1);
+  const statements = sent.slice(
+    texts.findIndex((text) => text.startsWith('begin')),
+    texts.indexOf('commit') + 1,
+  );
   return {
-    statements: statements.length,
+    // `begin` and the session check are two statements in one text.
+    statements: statements.length + 1,
     effectsEntries: statements.filter(({ values }) => values?.[0] === 'yardline_effects').length,
   };
 }

@@ -9,19 +9,21 @@ export type AccountsDb = Db & { readonly rights: 'accounts' };
 
 const SET_ROLE = "select set_config('role', $1, true), set_config('yardline.effects_org', $2, true)";
 
-/** A statement that holds this comment is not prepared, so PostgreSQL plans it for the values of each call. */
-export const PLAN_EACH_TIME = '/* plan each time */';
+/** Marks a statement whose plan must suit its values. It is prepared only if it has no parameters. */
+export const PLAN_FOR_VALUES = '/* plan for values */';
 
 /** Each connection keeps a plan for every named statement, so their number is limited. */
 const MOST_NAMED_STATEMENTS = 1000;
+/** Marked statements differ from one organisation to the next, and must leave room for those that all share. */
+const MOST_WITH_MARKED = 500;
 const statementNumbers = new Map<string, number>();
 
 /** A plan includes its role's policies, so each role has its own name for a statement. */
-function statementName(role: DatabaseRole, text: string): string | undefined {
-  if (text.includes(PLAN_EACH_TIME)) return undefined;
-  if (!statementNumbers.has(text) && statementNumbers.size < MOST_NAMED_STATEMENTS) {
-    statementNumbers.set(text, statementNumbers.size);
-  }
+function statementName(role: DatabaseRole, text: string, values: unknown[]): string | undefined {
+  const isMarked = text.includes(PLAN_FOR_VALUES);
+  if (isMarked && values.length > 0) return undefined;
+  const hasRoom = statementNumbers.size < (isMarked ? MOST_WITH_MARKED : MOST_NAMED_STATEMENTS);
+  if (hasRoom && !statementNumbers.has(text)) statementNumbers.set(text, statementNumbers.size);
   const number = statementNumbers.get(text);
   return number === undefined ? undefined : `${role}_${number}`;
 }
@@ -40,7 +42,7 @@ export class Connection {
     // Sent together, so that no query of another role can come between them.
     const [, result] = await Promise.all([
       isOtherRole && this.client.query(SET_ROLE, [role, effectsOrg]),
-      this.client.query({ name: statementName(role, text), text, values }),
+      this.client.query({ name: statementName(role, text, values), text, values }),
     ]);
     return result;
   }

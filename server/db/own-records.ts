@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from './actor';
-import { PLAN_EACH_TIME } from './connection';
+import { PLAN_FOR_VALUES } from './connection';
 
 /** The columns that give a record to an employee (by yard or by person) or to a partner. */
 interface AccessColumns {
@@ -25,7 +25,7 @@ type ListedTable = keyof typeof ACCESS_COLUMNS;
 function conditionFor(actor: Actor, table: ListedTable): RawBuilder<boolean> {
   const { yards, person, partner }: AccessColumns = ACCESS_COLUMNS[table];
   const equals = (column: string, id: string): RawBuilder<boolean> =>
-    sql`${sql.ref(`${table}.${column}`)} = ${id}`;
+    sql`${sql.ref(`${table}.${column}`)} = ${sql.lit(id)}`;
 
   if (actor.role === 'external') return partner ? equals(partner, actor.org_id) : sql.lit(false);
   const inOrganisation = equals('org_id', actor.org_id);
@@ -41,5 +41,5 @@ function conditionFor(actor: Actor, table: ListedTable): RawBuilder<boolean> {
  * all other records, but the planner cannot see their values, and would plan for an organisation of average size.
  */
 export function ownRecords(actor: Actor, table: ListedTable): RawBuilder<boolean> {
-  return sql`${sql.raw(PLAN_EACH_TIME)} (${conditionFor(actor, table)})`;
+  return sql`${sql.raw(PLAN_FOR_VALUES)} (${conditionFor(actor, table)})`;
 }

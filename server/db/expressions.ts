@@ -18,7 +18,12 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<b
 
 /** Whether a text holds a phrase, ignoring case, accents, spaces and hyphens. It uses no index. */
 export function mentions(column: string, phrase: string): RawBuilder<boolean> {
-  return sql`strpos(fold(${sql.ref(column)}), (select nullif(fold(${phrase}), ''))) > 0`;
+  return foldedTextHolds(sql`fold(${sql.ref(column)})`, phrase);
+}
+
+/** The same, for a text that is folded already. */
+export function foldedTextHolds(text: RawBuilder<unknown>, phrase: string): RawBuilder<boolean> {
+  return sql`strpos(${text}, (select nullif(fold(${phrase}), ''))) > 0`;
 }
 
 /** Counts a query's rows up to one past the limit, so that a large fleet costs no more than a small one. */

@@ -1,12 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
-import { isAnyOf } from './expressions';
+import { foldedTextHolds, isAnyOf } from './expressions';
 import type { Tx } from './transaction';
 
 type SearchedTable = 'vehicle' | 'transport' | 'work_order' | 'quote' | 'invoice' | 'notification';
 
 /** Tests each row's `search_key` for a phrase, without an index. */
 export function holdsPhrase(table: SearchedTable | 'activity', phrase: string): RawBuilder<boolean> {
-  return sql`strpos(${sql.ref(`${table}.search_key`)}, (select nullif(fold(${phrase}), ''))) > 0`;
+  return foldedTextHolds(sql.ref(`${table}.search_key`), phrase);
 }
 
 /**

@@ -1,76 +1,78 @@
 import * as z from 'zod';
-import { AREAS, DAMAGE_SIZES, damageSchema } from './findings';
-import type { Area, Damage, Findings, Rating } from './findings';
+import type { EntryChanges, MarkVerdict, OpenDamage } from './condition';
+import { instantSchema } from './fields';
+import { AREAS, damageSchema, type Damage } from './findings';
 
+/** A handover beside the car's condition before it. */
 export const comparisonSchema = z.object({
-  /** Negative when the reading is lower than the previous one. */
-  distance_km: z.number(),
+  /** Since the previous inspection. Negative when the reading is lower, and null when there is none to compare. */
+  distance_km: z.number().nullable(),
   new_damages: z.array(damageSchema),
   known_damages: z.array(damageSchema),
-  /** The previous inspection's damages that are no longer listed. */
   repaired_damages: z.array(damageSchema),
-  /** Areas rated `damage` for the first time, with no damage described in them. */
+  /** Areas with new damage that has only a rating and a note. */
   newly_damaged: z.array(z.enum(AREAS)),
   newly_missing: z.array(z.enum(AREAS)),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
-type DamageMark = Pick<Damage, 'area' | 'panel' | 'kind' | 'size'>;
+/** The comparison as it stood above the signature. It never changes. */
+export const signedComparisonSchema = comparisonSchema.extend({
+  /** When the previous inspection was done, if one was known. */
+  since: instantSchema.nullable(),
+});
+export type SignedComparison = z.infer<typeof signedComparisonSchema>;
 
-const isSamePlace = (a: DamageMark, b: DamageMark): boolean => a.area === b.area && a.panel === b.panel;
-const isSameKind = (a: DamageMark, b: DamageMark): boolean => isSamePlace(a, b) && a.kind === b.kind;
+/** The part of it that a handover's `damages` do not already say. */
+export type ShownChanges = Omit<SignedComparison, 'new_damages' | 'known_damages'>;
 
-/** Known: the previous inspection has the same place and kind, at no smaller size. */
-export function isKnownDamage(damage: DamageMark, previous: Pick<Findings, 'damages'>): boolean {
-  return previous.damages.some(
-    (earlier) =>
-      isSameKind(earlier, damage) && DAMAGE_SIZES.indexOf(earlier.size) >= DAMAGE_SIZES.indexOf(damage.size),
-  );
+export function signedComparison(damages: Damage[], shown: ShownChanges): SignedComparison {
+  const [new_damages, known_damages] = [
+    damages.filter(({ known }) => !known),
+    damages.filter(({ known }) => known),
+  ];
+  return { ...shown, new_damages, known_damages };
 }
 
-export function compareFindings(present: Findings, previous: Findings): Comparison {
-  const newlyRated = (rating: Rating): Area[] =>
-    present.items
-      .filter((item) => item.rating === rating)
-      .map(({ area }) => area)
-      .filter((area) => !previous.items.some((item) => item.area === area && item.rating === rating));
+export function asRepaired({ id, area, panel, kind, size, note, photo_ids }: OpenDamage): Damage {
+  return { area, panel, kind, size, note, photo_ids, earlier_photo_ids: [], id, known: true };
+}
+
+/** A mark as today's history reads it, under the id of the damage that it is. */
+export function asReadNow({ mark: { own_id, ...mark }, verdict, damage }: MarkVerdict): Damage {
+  return { ...mark, id: damage?.id ?? mark.id, known: verdict !== 'new' };
+}
+
+export function newFindings({ marks, ratedOnly }: EntryChanges): MarkVerdict[] {
+  return [...marks, ...ratedOnly].filter(({ verdict }) => verdict === 'new');
+}
+
+/** A client that sends complete lists knows damage without a size only as a rating, so it is not told of its end. */
+export function compare(
+  changes: EntryChanges,
+  distance_km: number | null,
+  isCompleteList: boolean,
+): Comparison {
+  const judged = (wanted: MarkVerdict['verdict']): Damage[] =>
+    changes.marks.filter(({ verdict }) => verdict === wanted).map(asReadNow);
   return {
-    distance_km: present.odometer_km - previous.odometer_km,
-    new_damages: present.damages.filter((damage) => !isKnownDamage(damage, previous)),
-    known_damages: present.damages.filter((damage) => isKnownDamage(damage, previous)),
-    repaired_damages: previous.damages.filter(
-      (earlier) => !present.damages.some((damage) => isSameKind(earlier, damage)),
-    ),
-    newly_damaged: newlyRated('damage').filter(
-      (area) => !present.damages.some((damage) => damage.area === area),
-    ),
-    newly_missing: newlyRated('missing'),
+    distance_km,
+    new_damages: judged('new'),
+    known_damages: judged('known'),
+    repaired_damages: changes.repaired.filter(({ size }) => size || !isCompleteList).map(asRepaired),
+    newly_damaged: changes.ratedOnly.map(({ mark }) => mark.area),
+    newly_missing: changes.newlyMissing,
   };
 }
 
-/** How many findings of damage are new. With no previous inspection, all of them are. */
-export function countNewDamage(present: Findings, previous: Findings | null): number {
-  const { new_damages, newly_damaged } = compareFindings(
-    present,
-    previous ?? { odometer_km: 0, items: [], damages: [] },
+/** The photos of this damage's place among other damages, to show as "before" beside the present ones. */
+export function photosOfPlace(
+  place: Pick<Damage, 'area' | 'panel'>,
+  others: readonly (OpenDamage & Partial<Damage>)[],
+): string[] {
+  const there = others.filter(({ area, panel }) => area === place.area && panel === place.panel);
+  const latest = there.flatMap(({ photo_ids, earlier_photo_ids = [] }) =>
+    earlier_photo_ids.length > 0 && photo_ids.length === 0 ? earlier_photo_ids : photo_ids,
   );
-  return new_damages.length + newly_damaged.length;
-}
-
-const latestPhotoIds = (damage: Damage): string[] =>
-  damage.photo_ids.length > 0 ? damage.photo_ids : damage.earlier_photo_ids;
-
-/** The previous inspection's damages, as the next one lists them until they are marked repaired. */
-export function carriedOver(previous: Pick<Findings, 'damages'>): Damage[] {
-  return previous.damages.map((damage) => ({
-    ...damage,
-    photo_ids: [],
-    earlier_photo_ids: latestPhotoIds(damage),
-  }));
-}
-
-/** The photos of this damage's place that the previous inspection had, to show beside the present ones. */
-export function earlierPhotoIds(damage: DamageMark, previous: Pick<Findings, 'damages'>): string[] {
-  const samePlace = previous.damages.filter((earlier) => isSamePlace(earlier, damage));
-  return [...new Set(samePlace.flatMap(latestPhotoIds))];
+  return [...new Set(latest)];
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { textField } from './fields';
+import { idField, textField } from './fields';
 import { photoIdsField } from './photo';
 
 export const AREAS = ['exterior', 'interior', 'tyres', 'documents', 'keys'] as const;
@@ -94,32 +94,62 @@ export const damageSchema = z.object({
   area: areaField,
   panel: panelField.nullable(),
   kind: z.enum(DAMAGE_KINDS, 'Choose the kind of damage'),
-  size: z.enum(DAMAGE_SIZES, 'Choose small, medium or large'),
+  /** Null for damage that has only its area and a note. */
+  size: z.enum(DAMAGE_SIZES, 'Choose small, medium or large').nullable(),
   note: z.string(),
-  /** Photos of it that this inspection took. */
+  /** Photos of it that this handover took. */
   photo_ids: z.array(z.string()),
-  /** Photos of it from earlier inspections. A known damage keeps them from one inspection to the next. */
+  /** Photos of it from earlier handovers. */
   earlier_photo_ids: z.array(z.string()),
+  id: z.string(),
+  /** It was on the car already. An open damage's id with a larger size and `known: false` says that it is worse. */
+  known: z.boolean(),
 });
 export type Damage = z.infer<typeof damageSchema>;
 
+/** The server fills in what a sender leaves out. */
+export type SentDamage = Omit<Damage, 'id' | 'known'> & Partial<Pick<Damage, 'id' | 'known'>>;
+
 /** A panel implies its area. */
-export const damageField = damageSchema
+const damageField = damageSchema
   .extend({
     area: areaField.nullish(),
     panel: panelField.nullish(),
     note: noteField,
     photo_ids: photoIdsField.default([]),
     earlier_photo_ids: photoIdsField.default([]),
+    id: idField.optional(),
+    known: z.boolean().optional(),
   })
-  .transform(({ area, panel, ...rest }, context): Damage => {
+  .transform(({ area, panel, ...rest }, context): SentDamage => {
     const place = panel ? areaOfPanel(panel) : area;
     if (place) return { area: place, panel: panel ?? null, ...rest };
     context.addIssue({ code: 'custom', path: ['panel'], message: 'Name a panel or an area' });
     return z.NEVER;
   });
 
-/** The part of an inspection that the next one is compared with. */
+const MAX_DAMAGES = 100;
+const TOO_MANY_DAMAGES = `List at most ${MAX_DAMAGES} damages`;
+
+export const damagesField = z
+  .array(damageField)
+  .max(MAX_DAMAGES, TOO_MANY_DAMAGES)
+  .refine((damages) => {
+    const ids = damages.flatMap(({ id }) => id ?? []);
+    return new Set(ids).size === ids.length;
+  }, 'A damage is listed twice');
+
+export const damageIdsField = z.array(idField).max(MAX_DAMAGES, TOO_MANY_DAMAGES);
+
+export const areasField = z.array(areaField).max(AREAS.length);
+
+/** Every photo that a handover took: those that it lists, and those that its damages name. */
+export function photoIdsOf(sent: { photo_ids?: string[]; damages?: SentDamage[] }): string[] {
+  return [
+    ...new Set([...(sent.photo_ids ?? []), ...(sent.damages ?? []).flatMap(({ photo_ids }) => photo_ids)]),
+  ];
+}
+
 export const findingsSchema = z.object({
   odometer_km: z.number(),
   /** An area that is left out was OK. */
@@ -134,5 +164,6 @@ export function damagePlace({ area, panel }: Pick<Damage, 'area' | 'panel'>): st
 
 /** Such as "Left front door: large dent". */
 export function describeDamage(damage: Pick<Damage, 'area' | 'panel' | 'kind' | 'size'>): string {
-  return `${damagePlace(damage)}: ${damage.size} ${damage.kind === 'other' ? 'damage' : damage.kind}`;
+  const words = [damage.size, damage.kind === 'other' ? 'damage' : damage.kind];
+  return `${damagePlace(damage)}: ${words.filter(Boolean).join(' ')}`;
 }

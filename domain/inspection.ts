@@ -1,38 +1,34 @@
 import * as z from 'zod';
-import { comparisonSchema } from './comparison';
-import { idField, instantField, instantSchema, pageQuery, wholeNumber } from './fields';
-import { damageField, findingsSchema, itemsField } from './findings';
+import { comparisonSchema, signedComparisonSchema } from './comparison';
+import { flagParam, idField, instantField, instantSchema, pageQuery, wholeNumber } from './fields';
+import { areasField, damageIdsField, damagesField, findingsSchema, itemsField, photoIdsOf } from './findings';
 import type { Rating } from './findings';
+import { INSPECTION_KINDS, signedRecordSchema, type InspectionKind } from './handover';
 import { LIMITS } from './limits';
 import { photoIdsField, photoSchema, TOO_MANY_PHOTOS } from './photo';
 import { signOffSchema } from './sign-off';
 import { mileageField, vehicleIdentitySchema } from './vehicle';
 import type { VehicleStatus } from './vehicle';
 
-export const INSPECTION_KINDS = ['receive', 'return'] as const;
-export type InspectionKind = (typeof INSPECTION_KINDS)[number];
-export const INSPECTION_KIND_LABELS: Record<InspectionKind, string> = {
-  receive: 'Receive',
-  return: 'Return',
-};
-export const INSPECTION_DONE_LABELS: Record<InspectionKind, string> = {
-  receive: 'Received',
-  return: 'Returned',
-};
-
 export const STATUS_AFTER_INSPECTION = {
   receive: 'in_stock',
   return: 'returned',
 } as const satisfies Record<InspectionKind, VehicleStatus>;
 
-const MAX_DAMAGES = 100;
 export const DAMAGE_NEEDS_PHOTO = 'Add at least one photo of the damage';
 
 export function needsPhoto(items: readonly { rating: Rating | null | undefined }[]): boolean {
   return items.some(({ rating }) => rating === 'damage');
 }
 
-const fuelField = wholeNumber(0, 100);
+export const fuelField = wholeNumber(0, 100);
+
+/** What the form showed above the signature. A phone without a signal may know less than the server. */
+export const shownField = z.object({
+  since: instantField.nullable(),
+  distance_km: z.number().int().nullable(),
+  newly_missing: areasField,
+});
 
 export const inspectionInput = z
   .object({
@@ -45,7 +41,7 @@ export const inspectionInput = z
     /** Every photo taken, sent yet or not. Those that the damages name are added to it. */
     photo_ids: photoIdsField.default([]),
     /** All damage on the vehicle, including what earlier inspections found. */
-    damages: z.array(damageField).max(MAX_DAMAGES, `List at most ${MAX_DAMAGES} damages`).default([]),
+    damages: damagesField.default([]),
     signature: signOffSchema.nullish(),
     /** The pickup that this inspection completes. */
     transport_id: idField.nullish(),
@@ -55,11 +51,13 @@ export const inspectionInput = z
     confirm: z.boolean().default(false),
     /** Who did it. Only an admin may name someone else, to send that person's queue. */
     inspector_id: idField.optional(),
+    /** Without this and without damage ids, `damages` is a complete list, which repairs what it leaves out. */
+    repaired_damage_ids: damageIdsField.optional(),
+    /** The inspector says that the new damage happened on the pickup that brought the car. */
+    happened_in_transport: z.boolean().optional(),
+    shown: shownField.optional(),
   })
-  .transform((input) => ({
-    ...input,
-    photo_ids: [...new Set([...input.photo_ids, ...input.damages.flatMap(({ photo_ids }) => photo_ids)])],
-  }))
+  .transform((input) => ({ ...input, photo_ids: photoIdsOf(input) }))
   .refine(({ photo_ids }) => photo_ids.length <= LIMITS.photosPerRecord, {
     path: ['photo_ids'],
     error: TOO_MANY_PHOTOS,
@@ -71,10 +69,6 @@ export const inspectionInput = z
 export type InspectionBody = z.input<typeof inspectionInput>;
 export type InspectionInput = z.output<typeof inspectionInput>;
 
-/** The answer for a sender who may no longer read the vehicle. */
-export const inspectionReceiptSchema = z.object({ id: z.string(), missing_photo_ids: z.array(z.string()) });
-export type InspectionReceipt = z.infer<typeof inspectionReceiptSchema>;
-
 export const previousInspectionSchema = findingsSchema.extend({
   id: z.string(),
   kind: z.enum(INSPECTION_KINDS),
@@ -83,23 +77,27 @@ export const previousInspectionSchema = findingsSchema.extend({
 });
 export type PreviousInspection = z.infer<typeof previousInspectionSchema>;
 
-export const inspectionSchema = previousInspectionSchema.extend({
+export const inspectionSchema = signedRecordSchema.extend({
+  ...previousInspectionSchema.shape,
   vehicle_id: z.string(),
-  vehicle: vehicleIdentitySchema,
+  as_signed: signedComparisonSchema,
   fuel_pct: z.number(),
-  /** An unconfirmed reading lower than the one before it. It did not set the vehicle's mileage. */
+  /** The reading did not set the vehicle's mileage, because it does not fit the readings around it. */
   odometer_doubted: z.boolean(),
-  signature: signOffSchema.nullable(),
   inspector_id: z.string(),
   inspector_name: z.string(),
   location_id: z.string(),
   location_name: z.string(),
   transport_id: z.string().nullable(),
   transport_number: z.string().nullable(),
-  /** The stored photos. Those still on the phone are in `missing_photo_ids`. */
+  /** Its pickup is delivered on this inspection's word alone. */
+  completed_pickup: z.boolean(),
+  happened_in_transport: z.boolean(),
+  /** The car that an admin moved it to. `vehicle` stays the car that it was signed for. */
+  moved_to: vehicleIdentitySchema.nullable(),
+  /** The stored photos. Any that `photo_ids` does not list were added later. */
   photos: z.array(photoSchema),
-  missing_photo_ids: z.array(z.string()),
-  /** Both are null for a vehicle's first inspection. */
+  /** Both are as the history reads now, and null when there is nothing earlier. */
   previous: previousInspectionSchema.nullable(),
   comparison: comparisonSchema.nullable(),
   /** When the server received it. */
@@ -115,3 +113,10 @@ export const inspectionQuery = pageQuery.extend({
   kind: z.enum(INSPECTION_KINDS).optional(),
 });
 export type InspectionQuery = z.output<typeof inspectionQuery>;
+
+/** `DELETE /inspections/:id`. */
+export const inspectionRemovalQuery = z.object({ undo_pickup: flagParam.optional() });
+
+/** `POST /inspections/:id/move` → the inspection. It also brings a deleted one back. */
+export const moveInput = z.object({ vehicle_id: idField, undo_pickup: z.boolean().optional() });
+export type MoveInput = z.output<typeof moveInput>;

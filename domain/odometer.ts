@@ -1,6 +1,6 @@
 const DAY_MS = 86_400_000;
 /** More than a car drives in one day, or per day over a longer time. A mistyped digit usually exceeds both. */
-const FIRST_DAY_KM = 2000;
+export const FIRST_DAY_KM = 2000;
 const FURTHER_DAY_KM = 300;
 const UNDATED_KM = 100_000;
 

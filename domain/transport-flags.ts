@@ -11,7 +11,10 @@ export function flagReason(flag: TransportFlag, transport: Transport, now: Date 
   const { window_start, window_end, eta, problem } = transport;
   switch (flag) {
     case 'problem':
+      if (problem?.kind === 'handover' && problem.note) return problem.note;
       return withNote(TRANSPORT_PROBLEM_LABELS[problem?.kind ?? 'other'], problem?.note);
+    case 'damage':
+      return 'New damage, not settled yet';
     case 'late': {
       if (eta && eta > window_end && new Date(window_end) > now) {
         return `Late: expected ${gapInWords(eta, window_end)} after the window`;

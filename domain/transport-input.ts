@@ -1,17 +1,20 @@
 import * as z from 'zod';
 import { idField, instantField, requiredText, textField, wholeNumber } from './fields';
+import { damagesField, itemsField, photoIdsOf } from './findings';
+import { STEP_KINDS } from './handover';
+import { fuelField, shownField } from './inspection';
 import { LIMITS } from './limits';
-import { photoIdsField } from './photo';
+import { photoIdsField, TOO_MANY_PHOTOS } from './photo';
 import { apiErrorSchema } from './api-error';
 import { signOffSchema } from './sign-off';
 import {
-  HANDOVERS,
-  TRANSPORT_PROBLEM_KINDS,
+  REPORTED_PROBLEM_KINDS,
   TRANSPORT_ENDS,
   TRANSPORT_STATUSES,
   TRANSPORT_TYPES,
   transportSchema,
 } from './transport';
+import { SETTLEMENTS } from './transport-handovers';
 import { mileageField } from './vehicle';
 
 /** Text that may be left out. An emptied field is stored as null. */
@@ -102,9 +105,52 @@ export const proofInput = z.object({
 });
 export type ProofInput = z.output<typeof proofInput>;
 
-/** `POST /transports/:id/proofs`: a proof for a handover that was recorded without one. */
-export const lateProofInput = proofInput.extend({ handover: z.enum(HANDOVERS) });
-export type LateProofInput = z.output<typeof lateProofInput>;
+/** `POST /transports/:id/proofs`: a loading or delivery. It takes the step, if that is still to be taken. */
+export const handoverInput = proofInput
+  .extend({
+    handover: z.enum(STEP_KINDS, 'Choose loading or delivery'),
+    id: idField.optional(),
+    /** The car and the yard that the sender saw on the job, which may have changed since. Null is not a yard. */
+    vehicle_id: idField.optional(),
+    location_id: idField.nullish(),
+    performed_at: instantField.optional(),
+    /** With ratings or a damage, the car counts as examined. */
+    items: itemsField.nullish(),
+    damages: damagesField.optional(),
+    fuel_pct: fuelField.nullish(),
+    shown: shownField.pick({ newly_missing: true }).optional(),
+    /** Who did it. Only an admin may name someone else, to send that person's queue. */
+    recorded_by: idField.optional(),
+  })
+  .refine((input) => photoIdsOf(input).length <= LIMITS.photosPerRecord, {
+    path: ['photo_ids'],
+    error: TOO_MANY_PHOTOS,
+  });
+export type HandoverBody = z.input<typeof handoverInput>;
+export type HandoverInput = z.output<typeof handoverInput>;
+
+const reasonField = requiredText(2000, 'Say why');
+
+/** `POST /transports/:id/undo`. With an `id` a repeat undoes nothing more, and with `version` neither does a late tap. */
+export const undoInput = z.object({
+  id: idField.optional(),
+  reason: reasonField,
+  version: versionField.optional(),
+});
+export type UndoInput = z.output<typeof undoInput>;
+
+/** `POST /handovers/:id/withdraw` → the transport. */
+export const withdrawalInput = z.object({ reason: reasonField });
+
+/** `POST /transports/:id/settle`. Changing an earlier outcome needs `confirm`. */
+export const settlementInput = z.object({
+  outcome: z.enum(SETTLEMENTS, 'Choose carrier, earlier, ours or no_claim'),
+  note: noteField.optional(),
+  confirm: z.boolean().optional(),
+  /** The reports that the caller saw. One that has come since is then not settled unseen. */
+  report_ids: z.array(idField).max(LIMITS.pageItems).optional(),
+});
+export type SettlementInput = z.output<typeof settlementInput>;
 
 export const driverInput = z
   .object({
@@ -169,7 +215,7 @@ export const confirmInput = driverInput.extend({ version: versionField.optional(
 export type ConfirmInput = z.output<typeof confirmInput>;
 
 /** `POST /transports/:id/decline` → 204, since a carrier can no longer read what it has declined. */
-export const declineInput = z.object({ reason: requiredText(2000, 'Say why') });
+export const declineInput = z.object({ reason: reasonField });
 export type DeclineInput = z.output<typeof declineInput>;
 
 /** `POST /transports/:id/comments`. It appears in `GET /activity` as `commented`, with a `note`. */
@@ -180,8 +226,11 @@ export type CommentInput = z.output<typeof commentInput>;
 export const transportProblemInput = z
   .object({
     id: idField.optional(),
-    kind: z.enum(TRANSPORT_PROBLEM_KINDS, 'Choose what is wrong'),
+    kind: z.enum(REPORTED_PROBLEM_KINDS, 'Choose what is wrong'),
     note: noteField.optional(),
+    photo_ids: photoIdsField.optional(),
+    performed_at: instantField.optional(),
+    recorded_by: idField.optional(),
   })
   .refine(({ kind, note }) => kind !== 'other' || note, { path: ['note'], error: 'Say what is wrong' });
 export type TransportProblemInput = z.output<typeof transportProblemInput>;

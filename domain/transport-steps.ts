@@ -1,9 +1,9 @@
+import type { StepKind } from './handover';
 import { may, ROLES, type Role } from './permissions';
 import {
   isOpen,
   OPEN_TRANSPORT_STATUSES,
   TRANSPORT_ACTIONS,
-  type Handover,
   type Transport,
   type TransportAction,
   type TransportStatus,
@@ -27,6 +27,8 @@ const WHO: Record<TransportAction, readonly Role[]> = {
   report_problem: ROLES,
   resolve_problem: ROLES,
   delete: ROLES.filter((role) => may(role, 'administer')),
+  undo: PLANNERS,
+  settle: PLANNERS,
 };
 
 /** The allowed changes of status. */
@@ -53,10 +55,12 @@ export const TRANSPORT_ACTION_LABELS: Record<TransportAction, string> = {
   report_problem: 'Report problem',
   resolve_problem: 'Resolve problem',
   delete: 'Delete',
+  undo: 'Undo last step',
+  settle: 'Settle damage',
 };
 
 /** The handover that brought a transport to this status, and that `add_proof` is for. */
-export function handoverAt(status: TransportStatus): Handover | undefined {
+export function handoverAt(status: TransportStatus): StepKind | undefined {
   if (status === 'in_transit') return 'loading';
   return status === 'delivered' ? 'delivery' : undefined;
 }
@@ -67,7 +71,9 @@ export interface Standing extends Pick<
   'status' | 'carrier_org_id' | 'awaits_confirmation' | 'flags'
 > {
   /** The handovers that have a proof, including proofs that the reader may not see. */
-  proven: readonly Handover[];
+  proven: readonly StepKind[];
+  /** It has an open problem that a person reported, which anyone may resolve. */
+  has_reported_problem: boolean;
 }
 
 export function roleAllows(role: Role, action: TransportAction): boolean {
@@ -100,11 +106,21 @@ export function stateAllows(standing: Standing, action: TransportAction): boolea
       return true;
     case 'delete':
       return !isOpen(status);
+    case 'undo':
+      return status !== 'requested' && status !== 'scheduled';
+    case 'settle':
+      return flags.includes('damage');
   }
 }
 
 export function actionsFor(standing: Standing, role: Role): TransportAction[] {
-  return TRANSPORT_ACTIONS.filter((action) => roleAllows(role, action) && stateAllows(standing, action));
+  const mayResolve = standing.has_reported_problem || PLANNERS.includes(role);
+  return TRANSPORT_ACTIONS.filter(
+    (action) =>
+      roleAllows(role, action) &&
+      stateAllows(standing, action) &&
+      (action !== 'resolve_problem' || mayResolve),
+  );
 }
 
 /** The one button on a card. A carrier confirms first; the owner's people need not wait for that. */

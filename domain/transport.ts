@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { instantSchema } from './fields';
+import { damageSchema, itemSchema } from './findings';
+import { STANDINGS, STEP_KINDS } from './handover';
 import { signOffSchema } from './sign-off';
 import { vehicleIdentitySchema } from './vehicle';
 
@@ -26,7 +28,7 @@ export function isOpen(status: TransportStatus): boolean {
 }
 
 /** Most urgent first, which is also their order in an answer. */
-export const TRANSPORT_FLAGS = ['problem', 'late', 'no_carrier', 'unconfirmed'] as const;
+export const TRANSPORT_FLAGS = ['problem', 'damage', 'late', 'no_carrier', 'unconfirmed'] as const;
 export type TransportFlag = (typeof TRANSPORT_FLAGS)[number];
 
 export const TRANSPORT_ACTIONS = [
@@ -43,30 +45,43 @@ export const TRANSPORT_ACTIONS = [
   'report_problem',
   'resolve_problem',
   'delete',
+  'undo',
+  'settle',
 ] as const;
 export type TransportAction = (typeof TRANSPORT_ACTIONS)[number];
 
-export const TRANSPORT_PROBLEM_KINDS = ['not_ready', 'wont_start', 'nobody_there', 'other'] as const;
+export const REPORTED_PROBLEM_KINDS = ['not_ready', 'wont_start', 'nobody_there', 'other'] as const;
+/** The server raises `handover` for a loading or delivery that took no step. Only a planner resolves that. */
+const TRANSPORT_PROBLEM_KINDS = [...REPORTED_PROBLEM_KINDS, 'handover'] as const;
 export type TransportProblemKind = (typeof TRANSPORT_PROBLEM_KINDS)[number];
 export const TRANSPORT_PROBLEM_LABELS: Record<TransportProblemKind, string> = {
   not_ready: 'Vehicle not ready',
   wont_start: "Won't start",
   nobody_there: 'Nobody there',
   other: 'Other problem',
+  handover: 'Handover does not fit',
 };
 
-const transportProblemSchema = z.object({
+export const transportProblemSchema = z.object({
   kind: z.enum(TRANSPORT_PROBLEM_KINDS),
   note: z.string().nullable(),
   reported_at: instantSchema,
+  photo_ids: z.array(z.string()),
+  /** The step that the handover could not take. A planner may take it once the cause is mended. */
+  offered_step: z.object({ kind: z.enum(STEP_KINDS), at: instantSchema }).nullable(),
 });
 
-export const HANDOVERS = ['loading', 'delivery'] as const;
-export type Handover = (typeof HANDOVERS)[number];
-export const HANDOVER_LABELS: Record<Handover, string> = { loading: 'Loading', delivery: 'Delivery' };
-
-const proofSchema = z.object({
-  handover: z.enum(HANDOVERS),
+/** A loading or delivery that holds evidence. */
+export const proofSchema = z.object({
+  id: z.string(),
+  handover: z.enum(STEP_KINDS),
+  vehicle_id: z.string(),
+  standing: z.enum(STANDINGS),
+  carrier_name: z.string().nullable(),
+  performed_at: instantSchema,
+  examined: z.boolean(),
+  items: z.array(itemSchema),
+  damages: z.array(damageSchema),
   signature: signOffSchema.nullable(),
   odometer_km: z.number().nullable(),
   note: z.string().nullable(),
@@ -119,6 +134,8 @@ export const transportSchema = z.object({
   eta: instantSchema.nullable(),
   scheduled_at: instantSchema.nullable(),
   loaded_at: instantSchema.nullable(),
+  /** Nobody recorded the loading. `loaded_at` is then the time of arrival, and screens do not show it. */
+  loading_inferred: z.boolean(),
   delivered_at: instantSchema.nullable(),
   cancelled_at: instantSchema.nullable(),
   cancel_reason: z.string().nullable(),

@@ -1,3 +1,4 @@
+import { FIRST_DAY_KM } from './odometer';
 import type { VehicleStatus } from './vehicle';
 
 /** In the order that settles a tie in time. */
@@ -9,6 +10,8 @@ export interface VehicleEvent {
   /** The vehicle, edit, transport or inspection that it comes from. */
   source_id: string;
   at: string;
+  /** When the server heard of it. */
+  received_at: string;
   status: VehicleStatus | null;
   location_id: string | null;
   mileage_km: number | null;
@@ -22,7 +25,7 @@ export interface VehicleState {
   status: VehicleStatus;
   location_id: string | null;
   mileage_km: number | null;
-  /** Inspections whose unconfirmed reading is lower than the one before it. */
+  /** Inspections whose reading is lower than the one before it and unconfirmed, or is a late outlier. */
   doubted_ids: string[];
 }
 
@@ -39,14 +42,29 @@ function inOrderOfHappening(events: readonly VehicleEvent[]): VehicleEvent[] {
     .map(({ event }) => event);
 }
 
+/** A reading that arrives late must not overturn a later one that was far lower, and that fitted until then. */
+function isLateOutlier(event: VehicleEvent, later: VehicleEvent[], before: number): boolean {
+  const highestFitting = (event.mileage_km ?? 0) - FIRST_DAY_KM;
+  return later.some(
+    ({ mileage_km, received_at }) =>
+      received_at < event.received_at &&
+      mileage_km !== null &&
+      mileage_km >= before &&
+      mileage_km < highestFitting,
+  );
+}
+
 /** Status, location and mileage each come from the event that happened last among those that set them. */
 export function vehicleState(events: readonly VehicleEvent[], hasOrderInProgress: boolean): VehicleState {
   const state: VehicleState = { status: 'incoming', location_id: null, mileage_km: null, doubted_ids: [] };
-  for (const event of inOrderOfHappening(events)) {
+  const ordered = inOrderOfHappening(events);
+  for (const [index, event] of ordered.entries()) {
     state.status = event.status ?? state.status;
     state.location_id = event.location_id ?? state.location_id;
     if (event.mileage_km === null) continue;
-    if (event.confirmed || event.mileage_km >= (state.mileage_km ?? 0)) state.mileage_km = event.mileage_km;
+    const before = state.mileage_km ?? 0;
+    const isOutlier = event.kind === 'inspection' && isLateOutlier(event, ordered.slice(index + 1), before);
+    if (!isOutlier && (event.confirmed || event.mileage_km >= before)) state.mileage_km = event.mileage_km;
     else state.doubted_ids.push(event.source_id);
   }
   const isParked = state.status === 'in_stock' || state.status === 'returned';

@@ -1,19 +1,25 @@
+import { conditionAfter, listedAsSent } from './sent-findings';
 import { STATUS_AFTER_INSPECTION, type InspectionInput } from './inspection';
 import { vehicleState, type VehicleEvent } from './vehicle-state';
 import type { Yard, YardVehicle } from './yard';
 
-/** The vehicle with an inspection from this phone applied, unless a later inspection is known. */
+/** The vehicle with an inspection from this phone applied. If a later one is known, only its findings are. */
 export function vehicleAfter(vehicle: YardVehicle, inspection: InspectionInput): YardVehicle {
-  const { id, performed_at, odometer_km, items, damages } = inspection;
+  const { id, performed_at, odometer_km, items } = inspection;
   if (inspection.vehicle_id !== vehicle.id || !id || !performed_at) return vehicle;
   const last = vehicle.last_inspection;
-  if (last && Date.parse(last.performed_at) >= Date.parse(performed_at)) return vehicle;
+  if (last?.id === id) return vehicle;
+  const condition = conditionAfter(vehicle.condition, { ...inspection, id, performed_at });
+  if (last && Date.parse(last.performed_at) >= Date.parse(performed_at)) {
+    return { ...vehicle, condition: { ...vehicle.condition, damages: condition.damages } };
+  }
 
   // A phone does not hold the vehicle's history, so the state that it knows is the first event.
   const known: VehicleEvent = {
     kind: 'creation',
     source_id: vehicle.id,
     at: performed_at,
+    received_at: performed_at,
     status: vehicle.status,
     location_id: vehicle.location_id,
     mileage_km: vehicle.mileage_km,
@@ -24,6 +30,7 @@ export function vehicleAfter(vehicle: YardVehicle, inspection: InspectionInput):
     kind: 'inspection',
     source_id: id,
     at: performed_at,
+    received_at: performed_at,
     status: STATUS_AFTER_INSPECTION[inspection.kind],
     location_id: inspection.location_id ?? null,
     mileage_km: odometer_km,
@@ -37,7 +44,8 @@ export function vehicleAfter(vehicle: YardVehicle, inspection: InspectionInput):
     status,
     location_id: location_id ?? vehicle.location_id,
     mileage_km,
-    last_inspection: { id, performed_at, odometer_km, items, damages },
+    last_inspection: { id, performed_at, odometer_km, items, damages: listedAsSent(id, inspection.damages) },
+    condition,
   };
 }
 
@@ -47,5 +55,6 @@ export function yardAfter(yard: Yard, inspection: InspectionInput): Yard {
     ...yard,
     vehicles: yard.vehicles.map((vehicle) => vehicleAfter(vehicle, inspection)),
     arrivals: yard.arrivals.filter(({ transport_id }) => transport_id !== inspection.transport_id),
+    to_inspect: yard.to_inspect.filter(({ vehicle_id }) => vehicle_id !== inspection.vehicle_id),
   };
 }

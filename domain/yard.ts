@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { conditionSchema } from './condition';
 import { instantSchema } from './fields';
 import { findingsSchema } from './findings';
-import { INSPECTION_KINDS } from './inspection';
-import type { InspectionKind } from './inspection';
+import { INSPECTION_KINDS, type InspectionKind } from './handover';
 import { dayIn } from './time';
 import { vehicleSchema } from './vehicle';
 import type { VehicleStatus } from './vehicle';
@@ -23,23 +23,28 @@ export const yardVehicleSchema = vehicleSchema
   .extend({
     /** Its `items` are only those that were not OK. */
     last_inspection: findingsSchema.extend({ id: z.string(), performed_at: instantSchema }).nullable(),
+    condition: conditionSchema,
   });
 export type YardVehicle = z.infer<typeof yardVehicleSchema>;
 
-/** An open pickup to one of the user's locations. Its vehicle is among the snapshot's. */
+/** A pickup to one of the user's locations. Its vehicle is among the snapshot's. */
 export const arrivalSchema = z.object({
   transport_id: z.string(),
   number: z.string(),
   vehicle_id: z.string(),
-  status: z.enum(['requested', 'scheduled', 'in_transit']),
+  status: z.enum(['requested', 'scheduled', 'in_transit', 'delivered']),
   from_address: z.string(),
+  from_location_id: z.string().nullable(),
+  from_location_name: z.string().nullable(),
   to_location_id: z.string(),
+  to_location_name: z.string(),
   window_start: instantSchema,
   window_end: instantSchema,
   eta: instantSchema.nullable(),
   carrier_name: z.string().nullable(),
   scheduled_at: instantSchema.nullable(),
   declined_at: instantSchema.nullable(),
+  delivered_at: instantSchema.nullable(),
   suggested_kind: z.enum(INSPECTION_KINDS),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
@@ -51,6 +56,8 @@ export const yardSchema = z.object({
   truncated: z.boolean(),
   /** Those in transit or due by today, earliest window first. */
   arrivals: z.array(arrivalSchema),
+  /** Pickups that were delivered in the last seven days, and whose car nobody has inspected since. */
+  to_inspect: z.array(arrivalSchema),
 });
 export type Yard = z.infer<typeof yardSchema>;
 

@@ -1,5 +1,5 @@
 import { apiErrorSchema } from '@yardline/domain/api-error';
-import { inspectionReceiptSchema } from '@yardline/domain/inspection';
+import { receiptSchema } from '@yardline/domain/handover';
 import { photoReceiptSchema } from '@yardline/domain/photo';
 import { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
@@ -41,7 +41,7 @@ async function sendInspection(
   config: AxiosRequestConfig,
 ): Promise<Outcome> {
   const answer = await http.post('/inspections', item.inspection, config);
-  const receipt = inspectionReceiptSchema.safeParse(answer.data).data;
+  const receipt = receiptSchema.safeParse(answer.data).data;
   if (receipt?.id !== item.id) return NOT_OUR_SERVER;
   return { result: 'stored', missingPhotoIds: receipt.missing_photo_ids };
 }

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { countNewDamage, earlierPhotoIds, isKnownDamage } from '@yardline/domain/comparison';
 import { AREA_LABELS, describeDamage, RATING_LABELS } from '@yardline/domain/findings';
 import type { Area, Damage } from '@yardline/domain/findings';
-import { INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
+import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import type { Inspection } from '@yardline/domain/inspection';
 import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
 import type { MediaStore } from '../media/store';
@@ -120,7 +120,7 @@ export async function inspectionReport(data: InspectionReportData, media: MediaS
   const report = new Report({
     organisation,
     zone,
-    title: `${INSPECTION_KIND_LABELS[inspection.kind]} inspection`,
+    title: `${HANDOVER_LABELS[inspection.kind]} inspection`,
     subtitle: [plateOrVin(inspection.vehicle), makeAndModel(inspection.vehicle)].filter(Boolean).join(' · '),
   });
   notePhotosToCome(report, inspection.missing_photo_ids.length);

@@ -1,10 +1,8 @@
+import { HANDOVER_LABELS, STEP_KINDS, type StepKind } from '@yardline/domain/handover';
 import {
-  HANDOVER_LABELS,
-  HANDOVERS,
   placeName,
   TRANSPORT_STATUS_LABELS,
   TRANSPORT_TYPE_LABELS,
-  type Handover,
   type Proof,
   type TransportDetail,
 } from '@yardline/domain/transport';
@@ -74,7 +72,7 @@ async function drawHandover(
   report: Report,
   media: MediaStore,
   { transport, photos }: TransportNoteData,
-  handover: Handover,
+  handover: StepKind,
 ): Promise<void> {
   const label = HANDOVER_LABELS[handover];
   const proof = transport.proofs.find((each) => each.handover === handover);
@@ -103,6 +101,6 @@ export async function transportNote(data: TransportNoteData, media: MediaStore):
   notePhotosToCome(report, transport.proofs.flatMap((proof) => proof.missing_photo_ids).length);
   drawJob(report, transport);
   drawTimes(report, transport);
-  for (const handover of HANDOVERS) await drawHandover(report, media, data, handover);
+  for (const handover of STEP_KINDS) await drawHandover(report, media, data, handover);
   return report.finish();
 }

@@ -1,10 +1,6 @@
 import { idParams } from '@yardline/domain/fields';
-import {
-  inspectionInput,
-  inspectionQuery,
-  inspectionReceiptSchema,
-  inspectionSchema,
-} from '@yardline/domain/inspection';
+import { receiptSchema } from '@yardline/domain/handover';
+import { inspectionInput, inspectionQuery, inspectionSchema } from '@yardline/domain/inspection';
 import { dayIn } from '@yardline/domain/time';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import * as z from 'zod';
@@ -23,7 +19,7 @@ export const inspectionRoutes: Routes = async (app, { media }) => {
     remove: deleteInspection,
   });
 
-  const response = createdOrRepeated(z.union([inspectionSchema, inspectionReceiptSchema]));
+  const response = createdOrRepeated(z.union([inspectionSchema, receiptSchema]));
   app.post('/inspections', { schema: { body: inspectionInput, response } }, async (request, reply) =>
     answerCreated(reply, await request.transact((tx) => addInspection(tx, request.body))),
   );

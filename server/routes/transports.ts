@@ -6,6 +6,7 @@ import {
   recentPlacesSchema,
   transportQuery,
 } from '@yardline/domain/transport-board';
+import { handoverInput } from '@yardline/domain/transport-input';
 import {
   bookingInput,
   bookingSchema,
@@ -14,7 +15,6 @@ import {
   commentInput,
   confirmInput,
   declineInput,
-  lateProofInput,
   resolutionInput,
   transportProblemInput,
   transportInput,
@@ -125,7 +125,7 @@ export const transportRoutes: Routes = async (app, { media }) => {
   app.post('/transports/:id/resolve', { schema: { ...ONE, body: resolutionInput.nullish() } }, (request) =>
     request.transact((tx) => resolveProblems(tx, request.params.id, request.body ?? {})),
   );
-  app.post('/transports/:id/proofs', { schema: { ...ONE, body: lateProofInput } }, (request) =>
+  app.post('/transports/:id/proofs', { schema: { ...ONE, body: handoverInput } }, (request) =>
     request.transact((tx) => addProof(tx, request.params.id, request.body)),
   );
 

@@ -1,4 +1,4 @@
-import { INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
+import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import type { Arrival, YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
@@ -42,8 +42,8 @@ function ArrivalCard({ arrival, vehicle, destination }: ArrivalCardProps): React
           />
           <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
           <Button
-            label={INSPECTION_KIND_LABELS[kind]}
-            accessibilityLabel={`${INSPECTION_KIND_LABELS[kind]} ${plateOrVin(vehicle)}`}
+            label={HANDOVER_LABELS[kind]}
+            accessibilityLabel={`${HANDOVER_LABELS[kind]} ${plateOrVin(vehicle)}`}
             onPress={() =>
               router.push(`/inspect?vehicle=${vehicle.id}&kind=${kind}&transport=${transport_id}`)
             }

@@ -1,4 +1,4 @@
-import { INSPECTION_KIND_LABELS, INSPECTION_KINDS } from '@yardline/domain/inspection';
+import { HANDOVER_LABELS, INSPECTION_KINDS } from '@yardline/domain/handover';
 import type { Vehicle } from '@yardline/domain/vehicle';
 import { suggestedKind } from '@yardline/domain/yard';
 import { router } from 'expo-router';
@@ -17,7 +17,7 @@ export function InspectButtons({
     <Button
       key={kind}
       grow
-      label={INSPECTION_KIND_LABELS[kind]}
+      label={HANDOVER_LABELS[kind]}
       variant={kind === likely ? 'filled' : 'outlined'}
       onPress={() => router.push(`/inspect?vehicle=${id}&kind=${kind}`)}
     />

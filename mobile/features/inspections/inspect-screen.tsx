@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { INSPECTION_KINDS, type InspectionKind } from '@yardline/domain/inspection';
+import { INSPECTION_KINDS, type InspectionKind } from '@yardline/domain/handover';
 import { yardVehicleSchema, type YardVehicle } from '@yardline/domain/yard';
 import { vehicleAfter } from '@yardline/domain/yard-after-inspection';
 import { useLocalSearchParams } from 'expo-router';

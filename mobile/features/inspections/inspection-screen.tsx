@@ -1,5 +1,6 @@
 import { AREA_LABELS, describeDamage, type Findings } from '@yardline/domain/findings';
-import { INSPECTION_DONE_LABELS, type Inspection } from '@yardline/domain/inspection';
+import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
+import { type Inspection } from '@yardline/domain/inspection';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -90,7 +91,7 @@ function InspectionDetail({ inspection }: InspectionProps): ReactNode {
     });
   return (
     <Screen
-      title={`${INSPECTION_DONE_LABELS[kind]} ${plateOrVin(vehicle)}`}
+      title={`${HANDOVER_DONE_LABELS[kind]} ${plateOrVin(vehicle)}`}
       backTo={hrefOf('vehicle', vehicle_id)}
       onRefresh={useRefreshAll()}
       actions={

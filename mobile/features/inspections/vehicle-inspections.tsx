@@ -1,5 +1,6 @@
 import { countNewDamage } from '@yardline/domain/comparison';
-import { INSPECTION_DONE_LABELS, type Inspection } from '@yardline/domain/inspection';
+import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
+import { type Inspection } from '@yardline/domain/inspection';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListSection } from '@/components/list-section';
@@ -13,7 +14,7 @@ function InspectionRow({ inspection }: { inspection: Inspection }): ReactNode {
   const { id, kind, performed_at, inspector_name, odometer_km, previous } = inspection;
   return (
     <ListRow
-      title={`${INSPECTION_DONE_LABELS[kind]} · ${useTimeFormat().dateTime(performed_at)}`}
+      title={`${HANDOVER_DONE_LABELS[kind]} · ${useTimeFormat().dateTime(performed_at)}`}
       subtitle={`${formatKm(odometer_km)} · ${inspector_name}`}
       onPress={() => router.push(`/inspections/${id}`)}
     >

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { INSPECTION_KIND_LABELS, type InspectionKind } from '@yardline/domain/inspection';
+import { HANDOVER_LABELS, type InspectionKind } from '@yardline/domain/handover';
 import type { YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -58,7 +58,7 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
     <Screen
       narrow
       scroll={false}
-      title={`${kind ? INSPECTION_KIND_LABELS[kind] : 'Inspect'} a vehicle`}
+      title={`${kind ? HANDOVER_LABELS[kind] : 'Inspect'} a vehicle`}
       top={
         <>
           <SearchBox autoFocus placeholder="Plate, VIN, make or model" onSearch={setQ} />

@@ -1,5 +1,6 @@
 import type { Transport, TransportDetail } from '@yardline/domain/transport';
 import type { BoardCounts, BoardQuery, RecentPlaces, TransportQuery } from '@yardline/domain/transport-board';
+import type { HandoverInput } from '@yardline/domain/transport-input';
 import type {
   Booking,
   BookingInput,
@@ -8,7 +9,6 @@ import type {
   CommentInput,
   ConfirmInput,
   DeclineInput,
-  LateProofInput,
   ResolutionInput,
   TransportProblemInput,
   TransportPatch,
@@ -22,7 +22,7 @@ interface PostBodies {
   comments: CommentInput;
   problems: TransportProblemInput;
   resolve: ResolutionInput;
-  proofs: LateProofInput;
+  proofs: HandoverInput;
 }
 type TransportPost = {
   [Path in keyof PostBodies]: { id: string; path: Path; body: PostBodies[Path] };

@@ -1,5 +1,5 @@
 import { changesBetween, type Change } from '@yardline/domain/activity';
-import { INSPECTION_DONE_LABELS, INSPECTION_KIND_LABELS } from '@yardline/domain/inspection';
+import { HANDOVER_DONE_LABELS, HANDOVER_LABELS } from '@yardline/domain/handover';
 import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
 import { ORDER_STEP_DONE_LABELS, type Order } from '@yardline/domain/order';
 import { QUOTE_STATUS_LABELS } from '@yardline/domain/quote';
@@ -55,7 +55,7 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   'vehicle.inspected': ({ kind, place, inspector, at, changes }) => [
     {
       action: 'inspected',
-      summary: `${INSPECTION_DONE_LABELS[kind]} at ${place.name}`,
+      summary: `${HANDOVER_DONE_LABELS[kind]} at ${place.name}`,
       author: inspector,
       at,
       changes,
@@ -65,7 +65,7 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   'vehicle.inspection_deleted': ({ kind, inspector, changes }) => [
     {
       action: 'inspection_deleted',
-      summary: `${INSPECTION_KIND_LABELS[kind]} inspection by ${inspector} deleted`,
+      summary: `${HANDOVER_LABELS[kind]} inspection by ${inspector} deleted`,
       changes,
     },
   ],

@@ -1,11 +1,11 @@
 import type { Change, TargetType } from '@yardline/domain/activity';
-import type { InspectionKind } from '@yardline/domain/inspection';
+import type { InspectionKind, StepKind } from '@yardline/domain/handover';
 import type { Invoice } from '@yardline/domain/invoice';
 import type { Order, OrderStep } from '@yardline/domain/order';
 import type { Quote } from '@yardline/domain/quote';
 import type { Share, ShareableType } from '@yardline/domain/share';
 import type { SignOff } from '@yardline/domain/sign-off';
-import type { Handover, Transport, TransportProblemKind } from '@yardline/domain/transport';
+import type { Transport, TransportProblemKind } from '@yardline/domain/transport';
 import type { VehicleIdentity, VehicleStatus } from '@yardline/domain/vehicle';
 import type { Actor } from '../../db/actor';
 
@@ -86,7 +86,7 @@ export interface Events extends ShareEvents {
   'transport.received': TransportChange & { inspector: Named; at: string };
   'transport.proof_added': {
     record: TransportFacts;
-    handover: Handover;
+    handover: StepKind;
     proof: { signature: SignOff | null; note: string | null; photo_ids: string[] };
   };
   'transport.commented': { record: TransportFacts; note: string };

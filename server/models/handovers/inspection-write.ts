@@ -1,5 +1,6 @@
 import { countNewDamage } from '@yardline/domain/comparison';
-import type { Inspection, InspectionInput, InspectionReceipt } from '@yardline/domain/inspection';
+import type { Receipt } from '@yardline/domain/handover';
+import type { Inspection, InspectionInput } from '@yardline/domain/inspection';
 import { sql } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
 import { isAnyOf, jsonb } from '../../db/expressions';
@@ -79,7 +80,7 @@ async function storeInspection(effects: EffectsTx, arriving: ArrivingInspection)
 }
 
 /** The answer for an inspector who can no longer read the inspection. */
-async function receipt({ db }: EffectsTx, id: string, photoIds: string[]): Promise<InspectionReceipt> {
+async function receipt({ db }: EffectsTx, id: string, photoIds: string[]): Promise<Receipt> {
   const stored = await db.selectFrom('photo').select('id').where(isAnyOf('id', photoIds)).execute();
   return {
     id,
@@ -87,15 +88,12 @@ async function receipt({ db }: EffectsTx, id: string, photoIds: string[]): Promi
   };
 }
 
-export function addInspection(
-  tx: Tx,
-  sent: InspectionInput,
-): Promise<Created<Inspection | InspectionReceipt>> {
+export function addInspection(tx: Tx, sent: InspectionInput): Promise<Created<Inspection | Receipt>> {
   // With its author filled in, an admin's copy of an inspection is the same content as the author's own.
   const { inspector_id = tx.actor.id, ...rest } = sent;
   const input = { ...rest, inspector_id };
   const effects = tx.asEffects(tx.actor.org_id);
-  return createOnce<Inspection | InspectionReceipt>(tx, {
+  return createOnce<Inspection | Receipt>(tx, {
     kind: 'inspection',
     input,
     async insert(id) {

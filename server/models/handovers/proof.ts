@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Photo } from '@yardline/domain/photo';
-import type { Handover, TransportDetail } from '@yardline/domain/transport';
-import type { LateProofInput, ProofInput } from '@yardline/domain/transport-input';
+import type { StepKind } from '@yardline/domain/handover';
+import type { HandoverInput } from '@yardline/domain/transport-input';
+import type { TransportDetail } from '@yardline/domain/transport';
+import type { ProofInput } from '@yardline/domain/transport-input';
 import { handoverAt } from '@yardline/domain/transport-steps';
 import { sql } from 'kysely';
 import { isAnyOf, jsonb } from '../../db/expressions';
@@ -15,7 +17,7 @@ import { asDetail, liveTransports, readRow, readTransport } from '../transports/
 export async function storeProof(
   tx: Tx,
   transport: LockedTransport,
-  handover: Handover,
+  handover: StepKind,
   input: ProofInput,
 ): Promise<void> {
   const { db, actor } = tx;
@@ -64,7 +66,7 @@ export async function storeProof(
 export async function addProof(
   tx: Tx,
   id: string,
-  { handover, ...proof }: LateProofInput,
+  { handover, ...proof }: HandoverInput,
 ): Promise<TransportDetail> {
   const transport = await lockTransport(tx, id);
   await storeProof(tx, transport, handover, proof);

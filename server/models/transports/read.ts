@@ -1,6 +1,6 @@
+import type { StepKind } from '@yardline/domain/handover';
 import {
   transportSchema,
-  type Handover,
   type Proof,
   type Transport,
   type TransportDetail,
@@ -16,7 +16,7 @@ import { awaitsConfirmation, flagsColumn } from './flags';
 
 /** A transport as the models work with it. */
 export interface TransportRow extends Omit<TransportDetail, 'actions'> {
-  proven: Handover[];
+  proven: StepKind[];
   booked_by: string;
   earlier_destination_ids: string[];
 }

@@ -1,5 +1,5 @@
 import type { Area, Damage, Rating } from '@yardline/domain/findings';
-import type { InspectionKind } from '@yardline/domain/inspection';
+import type { InspectionKind } from '@yardline/domain/handover';
 import type { SignOff } from '@yardline/domain/sign-off';
 import type { Arrival, YardVehicle } from '@yardline/domain/yard';
 import type { DraftHandle } from '@/features/outbox/use-draft';

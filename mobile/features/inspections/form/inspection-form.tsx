@@ -1,8 +1,4 @@
-import {
-  INSPECTION_DONE_LABELS,
-  INSPECTION_KIND_LABELS,
-  type InspectionKind,
-} from '@yardline/domain/inspection';
+import { HANDOVER_DONE_LABELS, HANDOVER_LABELS, type InspectionKind } from '@yardline/domain/handover';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import { suggestedKind, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
@@ -42,7 +38,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
   const [firstKind] = useState(draftKind ?? suggestedKind(vehicle.status));
   const kind = urlKind ?? firstKind;
   const otherKind = kind === 'receive' ? 'return' : 'receive';
-  const title = INSPECTION_KIND_LABELS[kind];
+  const title = HANDOVER_LABELS[kind];
   const draft = useDraft<Answers>(
     { slot: inspectionSlot(vehicle.id), vehicle, title, href: `/inspect?vehicle=${vehicle.id}` },
     BLANK_ANSWERS,
@@ -91,7 +87,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
       location_id: locationId,
       confirm: form.confirmed_km === form.odometer_km,
     });
-    const done = `${plateOrVin(vehicle)} ${INSPECTION_DONE_LABELS[kind].toLowerCase()}`;
+    const done = `${plateOrVin(vehicle)} ${HANDOVER_DONE_LABELS[kind].toLowerCase()}`;
     toast.success(online ? done : `${done}. It syncs when you are back online.`);
     goBack();
   }
@@ -145,8 +141,8 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
             <Button
               variant="plain"
               icon="swap-horizontal"
-              label={INSPECTION_KIND_LABELS[otherKind]}
-              accessibilityLabel={`Switch to ${INSPECTION_KIND_LABELS[otherKind]}`}
+              label={HANDOVER_LABELS[otherKind]}
+              accessibilityLabel={`Switch to ${HANDOVER_LABELS[otherKind]}`}
               onPress={() => router.setParams({ kind: otherKind })}
             />
           </VehicleTitle>

@@ -1,5 +1,6 @@
 import { describeSignOff } from '@yardline/domain/sign-off';
-import type { Handover, TransportDetail } from '@yardline/domain/transport';
+import type { StepKind } from '@yardline/domain/handover';
+import type { TransportDetail } from '@yardline/domain/transport';
 import { punctuality } from '@yardline/domain/transport-window';
 import { plural } from '@/format/numbers';
 import type { TimeFormat } from '@/format/time';
@@ -22,7 +23,7 @@ export function milestonesOf(transport: TransportDetail, format: TimeFormat): Mi
       ? { title, state: 'reached', detail: joined(format.dateTime(at), ...notes) }
       : { title, state: 'ahead', detail: plan };
 
-  function handover(title: string, name: Handover, at: string | null, plan: string): Milestone {
+  function handover(title: string, name: StepKind, at: string | null, plan: string): Milestone {
     const proof = transport.proofs.find((stored) => stored.handover === name);
     const timing = at && punctuality(transport, at);
     const isOnTime = timing === 'on time';

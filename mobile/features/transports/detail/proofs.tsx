@@ -1,4 +1,5 @@
-import { HANDOVERS, type Proof, type TransportDetail } from '@yardline/domain/transport';
+import { STEP_KINDS } from '@yardline/domain/handover';
+import { type Proof, type TransportDetail } from '@yardline/domain/transport';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Card } from '@/components/card';
@@ -44,7 +45,7 @@ function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
 /** Each handover's proof, and any that was begun on this device and not sent. */
 export function Proofs({ transport }: { transport: TransportDetail }): ReactNode {
   const drafts = useDrafts();
-  return HANDOVERS.map((handover) => {
+  return STEP_KINDS.map((handover) => {
     const proof = transport.proofs.find((stored) => stored.handover === handover);
     const draft = drafts.find(({ slot }) => slot === proofSlot(transport, handover));
     if (!proof && !draft) return null;

@@ -1,4 +1,4 @@
-import type { Handover } from '@yardline/domain/transport';
+import type { StepKind } from '@yardline/domain/handover';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function HandoverSheet({
   transport: opened,
   handover,
   onClose,
-}: ActionSheetProps & { handover: Handover }): ReactNode {
+}: ActionSheetProps & { handover: StepKind }): ReactNode {
   const { done } = HANDOVER_STEPS[handover];
   const [transport, setTransport] = useState(opened);
   const saveHandover = useHandover(handover, setTransport);

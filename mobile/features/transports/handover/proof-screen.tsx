@@ -1,4 +1,5 @@
-import { HANDOVERS, type Handover, type TransportDetail } from '@yardline/domain/transport';
+import { STEP_KINDS, type StepKind } from '@yardline/domain/handover';
+import { type TransportDetail } from '@yardline/domain/transport';
 import { TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,7 +20,7 @@ import { useProofForm } from './use-proof-form';
 
 interface ProofFormProps {
   transport: TransportDetail;
-  handover: Handover;
+  handover: StepKind;
   time: ActualTime;
 }
 
@@ -89,7 +90,7 @@ function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
 
 export function ProofScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string; handover?: string; at?: string }>();
-  const handover = HANDOVERS.find((name) => name === params.handover) ?? 'loading';
+  const handover = STEP_KINDS.find((name) => name === params.handover) ?? 'loading';
   const time = actualTimeField.safeParse(params.at).data ?? null;
   return (
     <Loaded query={useTransportQuery(params.id)} screen={{ title: `Proof of ${handover}` }}>

@@ -1,4 +1,5 @@
-import type { Handover, Transport } from '@yardline/domain/transport';
+import type { StepKind } from '@yardline/domain/handover';
+import type { Transport } from '@yardline/domain/transport';
 import { transportChanges } from '@yardline/domain/transport-changes';
 import type { TransportPatch } from '@yardline/domain/transport-input';
 import { momentInWords } from '@yardline/domain/transport-window';
@@ -20,7 +21,7 @@ export function vehicleOrRouteConflict(seen: Transport, latest: Transport): Erro
 }
 
 /** The server keeps the time that was recorded first, so a user who entered another must be told. */
-function timeConflict(handover: Handover, latest: Transport, { occurred_at }: Details): Error | null {
+function timeConflict(handover: StepKind, latest: Transport, { occurred_at }: Details): Error | null {
   const { at, done } = HANDOVER_STEPS[handover];
   const recorded = latest[at];
   if (!recorded || !occurred_at || recorded === occurred_at) return null;
@@ -30,7 +31,7 @@ function timeConflict(handover: Handover, latest: Transport, { occurred_at }: De
 
 /** Marks a transport loaded or delivered. If somebody else has changed it, `onLatest` gets the newest version. */
 export function useHandover(
-  handover: Handover,
+  handover: StepKind,
   onLatest: (latest: Transport) => void,
 ): (seen: Transport, details: Details) => Promise<void> {
   const { status } = HANDOVER_STEPS[handover];

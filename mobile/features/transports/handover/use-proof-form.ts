@@ -1,5 +1,6 @@
 import type { SignOff } from '@yardline/domain/sign-off';
-import type { Handover, Transport, TransportDetail } from '@yardline/domain/transport';
+import type { StepKind } from '@yardline/domain/handover';
+import type { Transport, TransportDetail } from '@yardline/domain/transport';
 import { proofInput } from '@yardline/domain/transport-input';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -38,7 +39,7 @@ interface ProofForm {
 }
 
 /** The draft of a proof, and how it is checked and sent. `time` is what the user chose in the handover sheet. */
-export function useProofForm(transport: TransportDetail, handover: Handover, time: ActualTime): ProofForm {
+export function useProofForm(transport: TransportDetail, handover: StepKind, time: ActualTime): ProofForm {
   const { id, number, vehicle, vehicle_id } = transport;
   const { at, done } = HANDOVER_STEPS[handover];
   const hasHappened = transport[at] !== null;

@@ -1,6 +1,5 @@
-import { isKnownDamage } from '@yardline/domain/comparison';
 import { CAR_BOX, CAR_DETAILS, CAR_DRAW_ORDER, CAR_PANELS, damageMarkers } from '@yardline/domain/damage-map';
-import type { Damage, Findings, Panel } from '@yardline/domain/findings';
+import type { Panel } from '@yardline/domain/findings';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -17,21 +16,21 @@ const FILLS = {
 const MARKER = 22;
 
 interface DamageMapProps {
-  damages: readonly Damage[];
-  previous: Findings | null;
+  /** Numbered in this order. Panels that have only known damage are grey. */
+  damages: readonly { panel: Panel | null; known?: boolean }[];
   /** Makes the panels tappable, and draws the car upright and large. Without it the car is drawn sideways. */
   onPanel?: (panel: Panel) => void;
 }
 
 /** A car from above. Screen readers skip it: the lists beside it say and do the same. */
-export function DamageMap({ damages, previous, onPanel }: DamageMapProps): ReactNode {
+export function DamageMap({ damages, onPanel }: DamageMapProps): ReactNode {
   const [width, height] = onPanel ? [CAR_BOX.width, CAR_BOX.height] : [CAR_BOX.height, CAR_BOX.width];
   const markers = damageMarkers(damages).map(({ panel, centre: [x, y], damages: marked }) => ({
     panel,
     left: (onPanel ? x : y) / width,
     top: (onPanel ? y : CAR_BOX.width - x) / height,
     numbers: marked.map(({ number }) => number).join(' '),
-    isKnown: previous !== null && marked.every(({ damage }) => isKnownDamage(damage, previous)),
+    isKnown: marked.every(({ damage }) => damage.known),
   }));
   const fillOf = (panel: Panel): string => {
     const marker = markers.find((marked) => marked.panel === panel);

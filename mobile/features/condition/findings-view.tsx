@@ -1,97 +1,139 @@
-import { compareFindings, countNewDamage, earlierPhotoIds, isKnownDamage } from '@yardline/domain/comparison';
-import {
-  AREA_LABELS,
-  RATING_LABELS,
-  type Area,
-  type Damage,
-  type Findings,
-  type Rating,
-} from '@yardline/domain/findings';
+import { photosOfPlace, type SignedComparison } from '@yardline/domain/comparison';
+import type { OpenDamage } from '@yardline/domain/condition';
+import { AREA_LABELS, RATING_LABELS, type Damage, type Item, type Rating } from '@yardline/domain/findings';
+import type { SignedRecord } from '@yardline/domain/handover';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
-import { ListRow, Rows } from '@/components/rows';
+import { DetailRow, ListRow, Rows } from '@/components/rows';
 import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { text, type Tone } from '@/constants/theme';
+import { PhotoStrip } from '@/features/photos/photo-strip';
 import { formatKm, plural } from '@/format/numbers';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { DamageMap } from './damage-map';
 import { DamageTitle } from './damage-title';
 import { PhotoPair } from './photo-pair';
+import { areaNames } from './wording';
 
 export const RATING_TONES: Record<Rating, Tone> = { ok: 'success', damage: 'warning', missing: 'danger' };
 
-interface FindingsProps {
-  findings: Findings;
-  previous: Findings | null;
-}
-
-const areaNames = (areas: Area[]): string => areas.map((area) => AREA_LABELS[area].toLowerCase()).join(', ');
-
-/** What has changed since the previous inspection, in a few lines. */
-export function Changes({ findings, previous }: FindingsProps): ReactNode {
-  if (!previous) return <Text style={text.muted}>First inspection: there is nothing to compare with.</Text>;
-  const { distance_km, new_damages, newly_damaged, newly_missing } = compareFindings(findings, previous);
+/** What has changed since the previous examination, in a few lines. */
+function Changes({ signed }: { signed: SignedComparison | null }): ReactNode {
+  const format = useTimeFormat();
+  if (!signed) return <Notice tone="neutral" icon="eye-off-outline" message="Not examined" />;
+  const { since, distance_km, new_damages, newly_damaged, newly_missing } = signed;
   return (
     <Card>
-      <Text style={text.overline}>Since the previous inspection</Text>
-      {countNewDamage(findings, previous) === 0 && (
+      {since && <Text style={text.overline}>{`Since ${format.dateTime(since)}`}</Text>}
+      {new_damages.length + newly_damaged.length === 0 && (
         <Notice tone="success" icon="checkmark-circle" message="No new damage" />
       )}
       {new_damages.length > 0 && <Notice message={plural(new_damages.length, 'new damage')} />}
       {newly_damaged.length > 0 && <Notice message={`Newly damaged: ${areaNames(newly_damaged)}`} />}
       {newly_missing.length > 0 && <Notice message={`Newly missing: ${areaNames(newly_missing)}`} />}
-      <Notice
-        icon="speedometer-outline"
-        tone={distance_km < 0 ? 'warning' : 'neutral'}
-        message={
-          distance_km < 0
-            ? `The odometer reads ${formatKm(-distance_km)} less`
-            : `${formatKm(distance_km)} driven`
-        }
-      />
+      {distance_km !== null && (
+        <Notice
+          icon="speedometer-outline"
+          tone={distance_km < 0 ? 'warning' : 'neutral'}
+          message={
+            distance_km < 0
+              ? `The odometer reads ${formatKm(-distance_km)} less`
+              : `${formatKm(distance_km)} driven`
+          }
+        />
+      )}
     </Card>
   );
 }
 
-export function Damages({ findings, previous }: FindingsProps): ReactNode {
-  const repaired = previous ? compareFindings(findings, previous).repaired_damages : [];
-  if (findings.damages.length + repaired.length === 0) return null;
-  const earlierOf = (damage: Damage): string[] | null =>
-    previous && [...new Set([...damage.earlier_photo_ids, ...earlierPhotoIds(damage, previous)])];
-  const rank = (damage: Damage): number => Number(previous !== null && isKnownDamage(damage, previous));
-  const newFirst = [...findings.damages.entries()].sort(([, a], [, b]) => rank(a) - rank(b));
+interface DamagesProps {
+  damages: Damage[];
+  repaired: Damage[];
+  earlier?: readonly OpenDamage[];
+}
+
+function Damages({ damages, repaired, earlier }: DamagesProps): ReactNode {
+  if (damages.length + repaired.length === 0) return null;
+  const photosBefore = (damage: Damage): string[] | null => {
+    // A known damage has photos of its own, which others of its panel would only confuse.
+    if (damage.earlier_photo_ids.length > 0) return damage.earlier_photo_ids;
+    return earlier ? photosOfPlace(damage, earlier) : null;
+  };
+  const newFirst = [...damages.entries()].sort(([, a], [, b]) => Number(a.known) - Number(b.known));
   return (
     <Section title="Damage">
-      {findings.damages.some(({ panel }) => panel) && (
-        <DamageMap damages={findings.damages} previous={previous} />
-      )}
+      {damages.some(({ panel }) => panel) && <DamageMap damages={damages} />}
       {newFirst.map(([index, damage]) => (
         <Card key={index}>
-          <DamageTitle damage={damage} number={index + 1} previous={previous} />
-          <PhotoPair earlier={earlierOf(damage)} present={damage.photo_ids} />
+          <DamageTitle damage={damage} number={index + 1} />
+          <PhotoPair earlier={photosBefore(damage)} present={damage.photo_ids} />
         </Card>
       ))}
       {repaired.map((damage, index) => (
         <Card key={index}>
-          <DamageTitle damage={{ ...damage, photo_ids: [] }} previous={previous} />
+          <DamageTitle damage={{ ...damage, photo_ids: [] }} />
         </Card>
       ))}
     </Section>
   );
 }
 
-export function Checklist({ items }: Pick<Findings, 'items'>): ReactNode {
+export function ItemRows({ items }: { items: Item[] }): ReactNode {
   return (
-    <Section title="Condition">
-      <Rows>
-        {items.map(({ area, rating, note }) => (
-          <ListRow key={area} title={AREA_LABELS[area]} subtitle={note || null}>
-            <Tag label={RATING_LABELS[rating]} tone={RATING_TONES[rating]} />
-          </ListRow>
-        ))}
-      </Rows>
+    <Rows>
+      {items.map(({ area, rating, note }) => (
+        <ListRow key={area} title={AREA_LABELS[area]} subtitle={note || null}>
+          <Tag label={RATING_LABELS[rating]} tone={RATING_TONES[rating]} />
+        </ListRow>
+      ))}
+    </Rows>
+  );
+}
+
+function SignedPhotos({ record }: Pick<SignedFindingsProps, 'record'>): ReactNode {
+  const { photo_ids, missing_photo_ids: missing } = record;
+  if (photo_ids.length === 0) return null;
+  return (
+    <Section title="Photos">
+      <PhotoStrip ids={photo_ids.filter((id) => !missing.includes(id))} />
+      {missing.length > 0 && (
+        <Notice icon="cloud-upload-outline" message={`${plural(missing.length, 'photo')} still to come`} />
+      )}
     </Section>
+  );
+}
+
+interface SignedFindingsProps {
+  record: Omit<SignedRecord, 'vehicle' | 'signature' | 'remarks'>;
+  /** The damages to take "before" photos from. */
+  earlier?: readonly OpenDamage[];
+  /** Stands in place of the record's photos, in a form that can still take more. */
+  photos?: ReactNode;
+}
+
+/** All that stands above a signature. The form's review and every stored handover are drawn by it. */
+export function SignedFindings({ record, earlier, photos }: SignedFindingsProps): ReactNode {
+  const { as_signed, damages, items, odometer_km, fuel_pct } = record;
+  return (
+    <>
+      <Changes signed={as_signed} />
+      {photos}
+      <Damages damages={damages} repaired={as_signed?.repaired_damages ?? []} earlier={earlier} />
+      {items.length > 0 && (
+        <Section title="Condition">
+          <ItemRows items={items} />
+        </Section>
+      )}
+      {!photos && <SignedPhotos record={record} />}
+      {(odometer_km !== null || fuel_pct !== null) && (
+        <Rows>
+          {odometer_km !== null && <DetailRow label="Odometer" value={formatKm(odometer_km)} />}
+          {fuel_pct !== null && <DetailRow label="Fuel or charge" value={`${fuel_pct}%`} />}
+        </Rows>
+      )}
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import type { Role } from '@yardline/domain/permissions';
 import type { Transport } from '@yardline/domain/transport';
 import { nextStep, TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
 import type { ReactNode } from 'react';
@@ -10,9 +9,12 @@ import type { TransportActions } from './use-transport-actions';
 const LABELS = { ...TRANSPORT_ACTION_LABELS, reassign: 'Assign' };
 const SHORT_LABELS = { ...LABELS, load: 'Loaded', deliver: 'Delivered' };
 
-/** A scheduled transport that has lost its carrier needs a new one before anyone can load it. */
-export function mainAction(transport: Transport, role: Role): ReturnType<typeof nextStep> | 'reassign' {
+export function useMainAction(transport: Transport): ReturnType<typeof nextStep> | 'reassign' {
   const { status, flags, actions } = transport;
+  const [{ role }, online] = [useProfile(), useOnline()];
+  // Confirming needs a connection, and must not keep a driver who has none from loading.
+  if (!online && actions.includes('load')) return 'load';
+  // A scheduled transport that has lost its carrier needs a new one before anyone can load it.
   const needsCarrier = status === 'scheduled' && flags.includes('no_carrier') && actions.includes('edit');
   return needsCarrier ? 'reassign' : nextStep(transport, role);
 }
@@ -25,19 +27,26 @@ interface StepButtonProps {
 }
 
 export function StepButton({ transport, actions, large }: StepButtonProps): ReactNode {
-  const action = mainAction(transport, useProfile().role);
+  const action = useMainAction(transport);
   const online = useOnline();
   if (!action) return null;
+  const needsConnection = action !== 'load' && action !== 'deliver';
   const button = {
     accessibilityLabel: `${LABELS[action]} ${transport.number}`,
     busy: actions.busyIds.includes(transport.id),
     onPress: () => actions.start(action, transport),
   };
   return large ? (
-    <Button {...button} grow needsConnection size="large" label={LABELS[action]} />
+    <Button {...button} grow needsConnection={needsConnection} size="large" label={LABELS[action]} />
   ) : (
     // No "Needs a connection" here: a card has no room for it, and the offline banner says so.
-    <Button {...button} disabled={!online} size="small" label={SHORT_LABELS[action]} style={styles.small} />
+    <Button
+      {...button}
+      disabled={needsConnection && !online}
+      size="small"
+      label={SHORT_LABELS[action]}
+      style={styles.small}
+    />
   );
 }
 

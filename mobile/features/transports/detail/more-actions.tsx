@@ -55,7 +55,8 @@ export function MoreActions({
 
   return (
     <View style={layout.wrap}>
-      {offer('report_problem', 'warning-outline', () => start('report_problem'))}
+      {actions.includes('report_problem') &&
+        pill(TRANSPORT_ACTION_LABELS.report_problem, 'warning-outline', () => start('report_problem'), false)}
       {offer('comment', 'chatbubble-outline', () => start('comment'))}
       {handover &&
         actions.includes('add_proof') &&

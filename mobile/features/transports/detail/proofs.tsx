@@ -6,14 +6,12 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { text } from '@/constants/theme';
-import { DraftCard } from '@/features/outbox/draft-card';
-import { useDrafts, useQueue } from '@/features/outbox/hooks';
+import { useQueue } from '@/features/outbox/hooks';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { formatKm, plural } from '@/format/numbers';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { proofSlot } from '../handover/handover';
 
 function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
   const { signature, odometer_km, note, photo_ids, missing_photo_ids } = proof;
@@ -42,17 +40,14 @@ function ProofCard({ proof, zone }: { proof: Proof; zone: string }): ReactNode {
   );
 }
 
-/** Each handover's proof, and any that was begun on this device and not sent. */
+/** Each handover's proof. */
 export function Proofs({ transport }: { transport: TransportDetail }): ReactNode {
-  const drafts = useDrafts();
   return STEP_KINDS.map((handover) => {
     const proof = transport.proofs.find((stored) => stored.handover === handover);
-    const draft = drafts.find(({ slot }) => slot === proofSlot(transport, handover));
-    if (!proof && !draft) return null;
+    if (!proof) return null;
     return (
       <Section key={handover} title={`Proof of ${handover}`}>
-        {proof && <ProofCard proof={proof} zone={transport.timezone} />}
-        {draft && <DraftCard draft={draft} />}
+        <ProofCard proof={proof} zone={transport.timezone} />
       </Section>
     );
   });

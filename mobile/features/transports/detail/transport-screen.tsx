@@ -15,14 +15,15 @@ import { QueuedBadge } from '@/features/outbox/queued-badge';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
-import { mainAction, StepButton } from '../actions/step-button';
+import { StepButton, useMainAction } from '../actions/step-button';
 import {
   useTransportActions,
   type ActionName,
   type TransportActions,
 } from '../actions/use-transport-actions';
-import { useTransportQuery } from '../api';
+import { OnThisDevice } from '../handover/on-this-device';
 import { Flags, TransportStatusTag } from '../transport-parts';
+import { useTransport } from '../use-transport';
 import { Facts } from './facts';
 import { MoreActions } from './more-actions';
 import { Progress } from './progress';
@@ -38,7 +39,7 @@ function Detail({
 }): ReactNode {
   const { id, number, type, status, vehicle, flags } = transport;
   const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
-  const action = mainAction(transport, useProfile().role);
+  const action = useMainAction(transport);
   const start = (chosen: ActionName): Promise<void> => actions.start(chosen, transport);
   const title = (
     <VehicleTitle large vehicle={vehicle}>
@@ -109,6 +110,7 @@ function Detail({
               )}
             </Card>
           )}
+          <OnThisDevice transport={transport} />
           <Facts transport={transport} start={start} />
           {!wide && <Progress transport={transport} />}
           <MoreActions transport={transport} start={start} />
@@ -130,7 +132,7 @@ export function TransportScreen(): ReactNode {
   const actions = useTransportActions(isCarrier ? () => goBack('/') : undefined);
   return (
     <>
-      <Loaded query={useTransportQuery(id)} screen={{ title: 'Transport', backTo: '/planning' }}>
+      <Loaded query={useTransport(id)} screen={{ title: 'Transport', backTo: '/planning' }}>
         {(transport) => <Detail transport={transport} actions={actions} />}
       </Loaded>
       {actions.sheet}

@@ -10,27 +10,26 @@ import { DetailRow, ListRow, Rows } from '@/components/rows';
 import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { text, type Tone } from '@/constants/theme';
+import { useQueue } from '@/features/outbox/hooks';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { formatKm, plural } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { DamageMap } from './damage-map';
 import { DamageTitle } from './damage-title';
 import { PhotoPair } from './photo-pair';
-import { areaNames } from './wording';
+import { areaNames, NO_NEW_DAMAGE, NOT_EXAMINED } from './wording';
 
 export const RATING_TONES: Record<Rating, Tone> = { ok: 'success', damage: 'warning', missing: 'danger' };
 
 /** What has changed since the previous examination, in a few lines. */
 function Changes({ signed }: { signed: SignedComparison | null }): ReactNode {
   const format = useTimeFormat();
-  if (!signed) return <Notice tone="neutral" icon="eye-off-outline" message="Not examined" />;
+  if (!signed) return <Notice {...NOT_EXAMINED} />;
   const { since, distance_km, new_damages, newly_damaged, newly_missing } = signed;
   return (
     <Card>
       {since && <Text style={text.overline}>{`Since ${format.dateTime(since)}`}</Text>}
-      {new_damages.length + newly_damaged.length === 0 && (
-        <Notice tone="success" icon="checkmark-circle" message="No new damage" />
-      )}
+      {new_damages.length + newly_damaged.length === 0 && <Notice {...NO_NEW_DAMAGE} />}
       {new_damages.length > 0 && <Notice message={plural(new_damages.length, 'new damage')} />}
       {newly_damaged.length > 0 && <Notice message={`Newly damaged: ${areaNames(newly_damaged)}`} />}
       {newly_missing.length > 0 && <Notice message={`Newly missing: ${areaNames(newly_missing)}`} />}
@@ -95,10 +94,11 @@ export function ItemRows({ items }: { items: Item[] }): ReactNode {
 
 function SignedPhotos({ record }: Pick<SignedFindingsProps, 'record'>): ReactNode {
   const { photo_ids, missing_photo_ids: missing } = record;
+  const onThisDevice = useQueue().flatMap(({ photos }) => photos.map(({ id }) => id));
   if (photo_ids.length === 0) return null;
   return (
     <Section title="Photos">
-      <PhotoStrip ids={photo_ids.filter((id) => !missing.includes(id))} />
+      <PhotoStrip ids={photo_ids.filter((id) => !missing.includes(id) || onThisDevice.includes(id))} />
       {missing.length > 0 && (
         <Notice icon="cloud-upload-outline" message={`${plural(missing.length, 'photo')} still to come`} />
       )}

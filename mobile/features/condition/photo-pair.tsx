@@ -5,7 +5,15 @@ import { color, layout, radius, space, text } from '@/constants/theme';
 import { AnyPhoto } from '@/features/photos/any-photo';
 import { PhotoViewer } from '@/features/photos/photo-viewer';
 
-function PhotoSide({ label, ids }: { label: string; ids: string[] }): ReactNode {
+interface PhotoSideProps {
+  label: string;
+  ids: string[];
+  /** Stands under the photo. */
+  children?: ReactNode;
+}
+
+/** One half of a `SideBySide`: the first photo, which opens them all. */
+export function PhotoSide({ label, ids, children }: PhotoSideProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const [first] = ids;
   return (
@@ -20,19 +28,24 @@ function PhotoSide({ label, ids }: { label: string; ids: string[] }): ReactNode 
           <Text style={text.label}>No photo</Text>
         </View>
       )}
+      {children}
       {isOpen && <PhotoViewer ids={ids} index={0} onClose={() => setOpen(false)} />}
     </View>
   );
+}
+
+export function SideBySide({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.pair}>{children}</View>;
 }
 
 /** Earlier and present photos, side by side. */
 export function PhotoPair({ earlier, present }: { earlier: string[] | null; present: string[] }): ReactNode {
   if (!earlier?.length && present.length === 0) return null;
   return (
-    <View style={styles.pair}>
+    <SideBySide>
       {earlier && <PhotoSide label="Before" ids={earlier} />}
       <PhotoSide label="Now" ids={present} />
-    </View>
+    </SideBySide>
   );
 }
 

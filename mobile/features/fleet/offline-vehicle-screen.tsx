@@ -11,6 +11,7 @@ import { InspectButtons } from '@/features/inspections/inspect-buttons';
 import { VehicleQueuedTag } from '@/features/outbox/queued-badge';
 import { formatKm } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { ConditionSection } from './condition/condition-section';
 
 /** What the snapshot knows of a vehicle whose own page was never loaded. */
 export function OfflineVehicleScreen({ vehicle }: { vehicle: YardVehicle }): ReactNode {
@@ -33,6 +34,7 @@ export function OfflineVehicleScreen({ vehicle }: { vehicle: YardVehicle }): Rea
           value={last_inspection && format.dateTime(last_inspection.performed_at)}
         />
       </Rows>
+      <ConditionSection vehicleId={vehicle.id} />
       <Text style={text.muted}>Its photos and history load when the connection is back.</Text>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
+import { Columns } from '@/components/columns';
 import { Loaded } from '@/components/loaded';
 import { DeleteButton, EditButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
@@ -19,7 +20,9 @@ import { RestoreButton } from '@/features/vehicles/restore-button';
 import { useYard } from '@/features/yard/use-yard';
 import { formatKm, formatMoney } from '@/format/numbers';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
+import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
+import { ConditionSection } from './condition/condition-section';
 import { OfflineVehicleScreen } from './offline-vehicle-screen';
 import { VehicleSections } from './sections';
 import { VehicleGallery } from './vehicle-gallery';
@@ -49,7 +52,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const isAdmin = useMay('administer');
   const [deleteVehicle] = useDeleteVehicleMutation();
   const mayInspect = useMay('inspect');
-  const refreshAll = useRefreshAll();
+  const [refreshAll, wide] = [useRefreshAll(), useWide()];
   const frame = { title: plateOrVin(vehicle), backTo: '/fleet' } as const;
 
   if (vehicle.deleted_at) {
@@ -65,36 +68,45 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   return (
     <Screen
       {...frame}
+      wide={wide}
       onRefresh={refreshAll}
       tools={<EditButton href={`/vehicles/${id}/edit`} />}
       actions={mayInspect && <InspectButtons vehicle={vehicle} />}
     >
-      <VehicleGallery vehicle={vehicle} />
-      <VehicleTitle large vehicle={vehicle}>
-        <VehicleQueuedTag vehicleId={id} />
-        <VehicleStatusTag status={vehicle.status} />
-      </VehicleTitle>
-      <VehicleFacts vehicle={vehicle} />
-      <View style={layout.row}>
-        <Button
-          needsConnection
-          grow
-          size="small"
-          variant="outlined"
-          label="Arrange transport"
-          onPress={() => router.push(`/transports/new?vehicle=${id}`)}
-        />
-        <Button
-          needsConnection
-          grow
-          size="small"
-          variant="outlined"
-          label="New order"
-          onPress={() => router.push(`/work-orders/new?vehicle=${id}`)}
-        />
-      </View>
-      <SubscribeToggle type="vehicle" id={id} />
-      <VehicleSections vehicle={vehicle} />
+      <Columns>
+        <>
+          <VehicleGallery vehicle={vehicle} />
+          <VehicleTitle large vehicle={vehicle}>
+            <VehicleQueuedTag vehicleId={id} />
+            <VehicleStatusTag status={vehicle.status} />
+          </VehicleTitle>
+          <VehicleFacts vehicle={vehicle} />
+          <View style={layout.row}>
+            <Button
+              needsConnection
+              grow
+              size="small"
+              variant="outlined"
+              label="Arrange transport"
+              onPress={() => router.push(`/transports/new?vehicle=${id}`)}
+            />
+            <Button
+              needsConnection
+              grow
+              size="small"
+              variant="outlined"
+              label="New order"
+              onPress={() => router.push(`/work-orders/new?vehicle=${id}`)}
+            />
+          </View>
+          <SubscribeToggle type="vehicle" id={id} />
+          {wide && <VehicleSections vehicle={vehicle} />}
+        </>
+        <>
+          <ConditionSection vehicleId={id} />
+          {!wide && <VehicleSections vehicle={vehicle} />}
+        </>
+      </Columns>
       {isAdmin && (
         <DeleteButton
           noun="vehicle"

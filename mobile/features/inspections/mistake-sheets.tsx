@@ -89,7 +89,7 @@ export function DeleteSheet({
   inspection: Inspection;
   onClose: () => void;
 }): ReactNode {
-  const { id, vehicle_id } = inspection;
+  const [{ id, vehicle_id }] = useState(inspection);
   const [[read], [deleteInspection]] = [useLazyInspectionQuery(), useDeleteInspectionMutation()];
   const [undo_pickup, undoOffer] = useUndoPickup(inspection);
   const form = useSchemaForm(z.object({}), {});

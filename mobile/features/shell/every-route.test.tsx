@@ -18,6 +18,11 @@ const transport = () => first('/transports?status=in_transit');
 const order = () => first('/work-orders');
 const invoice = () => first('/invoices');
 
+async function loading() {
+  const { id } = await transport();
+  return { id, handover: (await http.get(`/transports/${id}/handovers`)).data.handovers[0].id };
+}
+
 async function importJob() {
   const file = ['--cut', 'Content-Disposition: form-data; name="file"; filename="cars.csv"', ''];
   const body = [...file, 'vin\nWVWZZZ1KZAW000001\nshort', '--cut--'].join('\r\n');
@@ -37,7 +42,7 @@ const VISITS = [
   ['/planning?segment=calendar', STAFF, '09:00'],
   ['/more', EVERYONE, 'Settings'],
   ['/vehicles/new', STAFF, 'VIN'],
-  ['/vehicles/[id]', STAFF, 'Inspections', vehicle],
+  ['/vehicles/[id]', STAFF, 'Condition', vehicle],
   ['/vehicles/[id]/edit', STAFF, 'Mileage (km)', vehicle],
   ['/inspect', INSPECTORS, 'In stock'],
   ['/inspect?vehicle=[id]', INSPECTORS, 'Rest is OK', vehicle],
@@ -46,6 +51,7 @@ const VISITS = [
   ['/transports/[id]', DRIVING, 'Timeline', transport],
   ['/transports/[id]/edit', OFFICE, 'Window', transport],
   ['/transports/[id]/proof?handover=delivery', DRIVING, 'Add photos', transport],
+  ['/transports/[id]/record?handover=[handover]', DRIVING, 'Recorded by', loading],
   ['/work-orders/new', STAFF, 'Assignee'],
   ['/work-orders/[id]', [...BILLING, 'employee'], 'Due date', order],
   ['/work-orders/[id]/edit', STAFF, 'Assignee', order],
@@ -101,7 +107,8 @@ describe.each([...EVERYONE, 'nobody'])('%s', (user) => {
     async ({ address, shown, find }) => {
       await signInAs(null);
       if (signIn) store.dispatch(signedIn(signIn));
-      await renderApp(address.replace('[id]', (await find?.())?.id));
+      const record = await find?.();
+      await renderApp(address.replace(/\[(\w+)\]/g, (_, name) => record[name]));
 
       await screen.findAllByText(shown);
       await waitFor(() => expect(store.dispatch(api.util.getRunningQueriesThunk())).toEqual([]));

@@ -1,13 +1,14 @@
 import { isOpen, type Transport, type TransportAction } from '@yardline/domain/transport';
 import { handoverAt, TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { confirm } from '@/components/dialog';
 import { goBack } from '@/components/header';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { layout } from '@/constants/theme';
+import { useQueue } from '@/features/outbox/hooks';
 import { useAction } from '@/hooks/use-action';
 import { downloadAndShare } from '@/store/download';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
@@ -15,6 +16,7 @@ import { toast } from '@/store/toast';
 import type { ActionName } from '../actions/use-transport-actions';
 import { useDeleteTransportMutation } from '../api';
 import { proofHref } from '../handover/handover';
+import { UndoSheet } from './undo-sheet';
 
 /** All that can be done besides the next step. */
 export function MoreActions({
@@ -30,6 +32,9 @@ export function MoreActions({
   const [mayBook, mayInspect] = [useMay('requestTransports'), useMay('inspect')];
   const [deleteTransport] = useDeleteTransportMutation();
   const handover = handoverAt(status);
+  const [isUndoing, setUndoing] = useState(false);
+  // The screen already shows a queued step, so the server would undo the one before it.
+  const hasQueuedWork = useQueue().some(({ transport_id }) => transport_id === id);
 
   const [share, sharing] = useAction(() =>
     downloadAndShare(`/transports/${id}/report`, `${number}.pdf`, 'application/pdf'),
@@ -82,8 +87,10 @@ export function MoreActions({
       {mayBook && pill('Duplicate', 'copy-outline', () => router.push(`/transports/new?copy=${id}`))}
       {mayBook &&
         pill('Book return trip', 'return-down-back', () => router.push(`/transports/new?back=${id}`))}
+      {!hasQueuedWork && offer('undo', 'arrow-undo-outline', () => setUndoing(true))}
       {offer('cancel', 'close-circle-outline', () => start('cancel'))}
       {offer('delete', 'trash-outline', remove)}
+      {isUndoing && <UndoSheet transport={transport} onClose={() => setUndoing(false)} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { TransportDetail } from '@yardline/domain/transport';
+import type { TransportHandovers } from '@yardline/domain/transport-handovers';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card } from '@/components/card';
@@ -15,26 +16,34 @@ const MARKS = {
   stopped: { name: 'close-circle', tint: color.danger },
 } as const;
 
-export function Progress({ transport }: { transport: TransportDetail }): ReactNode {
-  const milestones = milestonesOf(transport, useTimeFormat(transport.timezone));
+const FINDING_MARK = { name: 'alert-circle', tint: color.warning } as const;
+
+interface ProgressProps {
+  transport: TransportDetail;
+  evidence: TransportHandovers | undefined;
+}
+
+export function Progress({ transport, evidence }: ProgressProps): ReactNode {
+  const milestones = milestonesOf(transport, evidence, useTimeFormat(transport.timezone));
   return (
     <Section title="Progress">
       <Card testID="progress">
         <View>
-          {milestones.map(({ title, detail, state, deviation }, index) => {
+          {milestones.map(({ title, detail, state, deviation, finding }, index) => {
             const isLast = index === milestones.length - 1;
             return (
               <View key={title} style={styles.milestone}>
                 <View style={styles.rail}>
-                  <Icon {...MARKS[state]} />
+                  <Icon {...(finding ? FINDING_MARK : MARKS[state])} />
                   {!isLast && <View style={[styles.line, state === 'reached' && styles.passed]} />}
                 </View>
                 <View style={[layout.fill, !isLast && styles.spaced]}>
                   <Text style={[text.strong, state === 'ahead' && styles.ahead]}>
                     {title}
-                    {deviation && <Text style={styles.deviation}>{`  ${deviation}`}</Text>}
+                    {deviation && <Text style={styles.warning}>{`  ${deviation}`}</Text>}
                   </Text>
                   <Text style={text.muted}>{detail}</Text>
+                  {finding && <Text style={styles.warning}>{finding}</Text>}
                 </View>
               </View>
             );
@@ -52,5 +61,5 @@ const styles = StyleSheet.create({
   passed: { backgroundColor: color.success },
   spaced: { paddingBottom: space.md },
   ahead: { color: color.mutedBright },
-  deviation: { color: color.warning, fontSize: 14 },
+  warning: { color: color.warning, fontSize: 14 },
 });

@@ -1,17 +1,21 @@
 import { TRANSPORT_TYPE_LABELS, type TransportDetail } from '@yardline/domain/transport';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
+import { Columns } from '@/components/columns';
 import { goBack } from '@/components/header';
-import { Loaded } from '@/components/loaded';
+import { Loaded, Pending, readableData } from '@/components/loaded';
 import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { color, size, space } from '@/constants/theme';
+import { AddedLater } from '@/features/condition/signed-record';
 import { QueuedBadge } from '@/features/outbox/queued-badge';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
@@ -24,10 +28,14 @@ import {
 import { OnThisDevice } from '../handover/on-this-device';
 import { Flags, TransportStatusTag } from '../transport-parts';
 import { useTransport } from '../use-transport';
+import { useHandoversQuery } from './api';
+import { DamageReports } from './damage-reports';
 import { Facts } from './facts';
+import { Handovers } from './handovers';
 import { MoreActions } from './more-actions';
+import { OfferedSteps } from './offered-step';
+import { Problems } from './problems';
 import { Progress } from './progress';
-import { Proofs } from './proofs';
 import { Timeline } from './timeline';
 
 function Detail({
@@ -39,6 +47,9 @@ function Detail({
 }): ReactNode {
   const { id, number, type, status, vehicle, flags } = transport;
   const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
+  const evidenceQuery = useHandoversQuery(id);
+  useKeptFresh(evidenceQuery);
+  const evidence = readableData(evidenceQuery);
   const action = useMainAction(transport);
   const start = (chosen: ActionName): Promise<void> => actions.start(chosen, transport);
   const title = (
@@ -83,8 +94,8 @@ function Detail({
         )
       }
     >
-      <View style={[styles.columns, wide && styles.sideBySide]}>
-        <View style={[styles.column, wide && styles.half]}>
+      <Columns>
+        <>
           {mayOpenVehicle ? (
             <Touchable
               accessibilityHint="Opens the vehicle"
@@ -99,6 +110,7 @@ function Detail({
           {flags.length > 0 && (
             <Card style={styles.flags}>
               <Flags transport={transport} />
+              {evidence && <OfferedSteps transport={transport} problems={evidence.problems} />}
               {transport.actions.includes('resolve_problem') && (
                 <Button
                   needsConnection
@@ -111,16 +123,30 @@ function Detail({
             </Card>
           )}
           <OnThisDevice transport={transport} />
+          {evidence && (
+            <DamageReports transport={transport} evidence={evidence} onComment={() => start('comment')} />
+          )}
           <Facts transport={transport} start={start} />
-          {!wide && <Progress transport={transport} />}
+          {!wide && <Progress transport={transport} evidence={evidence} />}
           <MoreActions transport={transport} start={start} />
-          <Proofs transport={transport} />
-        </View>
-        <View style={[styles.column, wide && styles.half]}>
-          {wide && <Progress transport={transport} />}
+        </>
+        <>
+          {wide && <Progress transport={transport} evidence={evidence} />}
+          {evidence && (
+            <>
+              <Handovers transport={transport} evidence={evidence} />
+              <Problems problems={evidence.problems} zone={transport.timezone} />
+              <AddedLater ids={evidence.added_photo_ids} />
+            </>
+          )}
+          {!evidence && (transport.loaded_at !== null || transport.proofs.length > 0) && (
+            <Section title="Handovers">
+              <Pending query={evidenceQuery} />
+            </Section>
+          )}
           <Timeline transport={transport} />
-        </View>
-      </View>
+        </>
+      </Columns>
     </Screen>
   );
 }
@@ -141,10 +167,6 @@ export function TransportScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: space.card },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
-  column: { gap: space.card },
-  half: { flex: 1 },
   vehicle: { minHeight: size.target, justifyContent: 'center', marginVertical: -space.sm },
   flags: { borderColor: color.warning },
 });

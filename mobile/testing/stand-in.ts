@@ -85,6 +85,12 @@ export const standIn = {
 /** Answers all that a vehicle's page asks for. The vehicle has no history yet. */
 export function answerVehiclePage(vehicle) {
   standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
+  standIn.on(`GET /vehicles/${vehicle.id}/condition`, {
+    damages: [],
+    missing: [],
+    handovers: [],
+    repairs: [],
+  });
   standIn.emptyLists(`/vehicles/${vehicle.id}/photos`, '/organisations', '/subscriptions');
   standIn.emptyLists('/inspections', '/transports', '/work-orders', '/activity');
 }

@@ -15,7 +15,8 @@ import { formatKm } from '@/format/numbers';
 import { joined } from '@/format/words';
 
 /** A vehicle from the server or from the yard snapshot. */
-export type TileVehicle = Omit<YardVehicle, 'last_inspection'> & Partial<Pick<Vehicle, 'deleted_at'>>;
+export type TileVehicle = Omit<YardVehicle, 'last_inspection' | 'condition'> &
+  Partial<Pick<Vehicle, 'deleted_at'>>;
 
 export function VehicleTile({ vehicle }: { vehicle: TileVehicle }): ReactNode {
   const facts = joined(vehicle.year, vehicle.mileage_km !== null && formatKm(vehicle.mileage_km));

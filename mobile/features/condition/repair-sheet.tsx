@@ -38,7 +38,7 @@ export function RepairSheet({ vehicleId, tickedIds, onClose, ...props }: RepairS
   return (
     <FormSheet
       title="What was repaired?"
-      submitLabel="Mark repaired"
+      submitLabel="Save repair"
       form={form}
       onSubmit={save}
       onClose={onClose}

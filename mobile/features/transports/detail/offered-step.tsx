@@ -49,7 +49,7 @@ function OfferedStepSheet({ transport, offer, onClose }: ActionSheetProps & { of
   return (
     <FormSheet
       title={`Take the ${offer.kind}`}
-      submitLabel={`Mark ${done}`}
+      submitLabel="Take this step"
       form={form}
       onSubmit={take}
       onClose={onClose}

@@ -303,5 +303,8 @@ test('a loading that did not fit is offered to the planner, and taken once its c
   await answer(page, 'Take this step');
   await expect(shown(page, new RegExp(`^${transport.number} loaded: `))).toBeVisible();
   await expect(page.getByRole('button', { name: /^Take the loading/ })).toBeHidden();
-  expect((await company.admin.get(pathOf(transport))).status).toBe('in_transit');
+  await button(page, 'Resolve problem').click();
+  await answer(page, 'Mark resolved');
+  await expect(part(page, 'problems')).toContainText('Resolved');
+  expect(await company.admin.get(pathOf(transport))).toMatchObject({ status: 'in_transit', problem: null });
 });

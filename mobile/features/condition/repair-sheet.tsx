@@ -17,14 +17,21 @@ interface RepairSheetProps {
   vehicleId: string;
   damages: readonly OpenDamage[];
   tickedIds: string[];
+  note?: string;
   onClose: () => void;
 }
 
-export function RepairSheet({ vehicleId, tickedIds, onClose, ...props }: RepairSheetProps): ReactNode {
+export function RepairSheet({
+  vehicleId,
+  tickedIds,
+  note = '',
+  onClose,
+  ...props
+}: RepairSheetProps): ReactNode {
   // A refresh must not take away a box that is ticked.
   const [damages] = useState(props.damages);
   const [markRepaired] = useMarkRepairedMutation();
-  const form = useSchemaForm(repairInput, { id: newId(), damage_ids: tickedIds, note: '' });
+  const form = useSchemaForm(repairInput, { id: newId(), damage_ids: tickedIds, note });
   const { field, fieldState } = useController({ control: form.control, name: 'damage_ids' });
 
   async function save(input: RepairInput): Promise<void> {

@@ -80,6 +80,15 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
   );
 }
 
+/** An outcome can be changed only for the reports that were settled last. */
+function lastSettled(reports: DamageReport[]): DamageReport[] {
+  const latest = reports
+    .map(({ settled_at }) => settled_at)
+    .sort()
+    .at(-1);
+  return reports.filter(({ settled_at }) => settled_at === latest);
+}
+
 /** What raised the damage flag, and how it was settled. */
 export function DamageReports({
   transport,
@@ -116,7 +125,7 @@ export function DamageReports({
           )}
           {maySettle &&
             (isSettled ? (
-              <Button {...button} label="Change outcome" onPress={() => setSettling(reports)} />
+              <Button {...button} label="Change outcome" onPress={() => setSettling(lastSettled(reports))} />
             ) : (
               <Button
                 {...button}

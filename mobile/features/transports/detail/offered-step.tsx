@@ -1,6 +1,6 @@
 import { instantField } from '@yardline/domain/fields';
 import type { StepKind } from '@yardline/domain/handover';
-import type { Transport } from '@yardline/domain/transport';
+import { isOpen, type Transport } from '@yardline/domain/transport';
 import type { TransportHandovers } from '@yardline/domain/transport-handovers';
 import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
@@ -77,7 +77,7 @@ export function OfferedSteps({
   const format = useTimeFormat(transport.timezone);
   if (!useMay('planTransports')) return null;
   const offers = problems.flatMap(({ id, offered_step, resolved_at, note }) =>
-    offered_step && !resolved_at && !transport[STEPS[offered_step.kind].time]
+    offered_step && !resolved_at && isOpen(transport.status) && !transport[STEPS[offered_step.kind].time]
       ? [{ id, ...offered_step, cause: note }]
       : [],
   );

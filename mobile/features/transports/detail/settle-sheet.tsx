@@ -46,13 +46,8 @@ export function SettleSheet({
   }
 
   async function save(input: SettlementInput): Promise<void> {
-    const { flags } = await withConfirmation(
-      (confirmed) => settle({ id, ...input, confirm: confirmed }).unwrap(),
-      'Change it',
-    );
+    await withConfirmation((confirmed) => settle({ id, ...input, confirm: confirmed }).unwrap(), 'Change it');
     onClose();
-    if (flags.includes('damage'))
-      return toast.info(`Saved, but ${number} has newer damage that is not settled`);
     toast.success(`${number} settled: ${SETTLEMENT_LABELS[input.outcome]}`);
     if (!earlier) void offerRepairOrder();
   }

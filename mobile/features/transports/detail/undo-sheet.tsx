@@ -26,7 +26,7 @@ function lastStep({
 
 export function UndoSheet({ onClose, ...props }: ActionSheetProps): ReactNode {
   // A refresh must not turn the step that this sheet names into the one before it.
-  const [transport] = useState(props.transport);
+  const [transport, setTransport] = useState(props.transport);
   const [[undoStep], saveUnlessConflict] = [useUndoStepMutation(), useSaveUnlessConflict()];
   const format = useTimeFormat(transport.timezone);
   const form = useSchemaForm(undoInput, { id: newId(), reason: '' });
@@ -38,7 +38,10 @@ export function UndoSheet({ onClose, ...props }: ActionSheetProps): ReactNode {
   ];
 
   async function undo(input: UndoInput): Promise<void> {
-    const send = async ({ id, version }: Transport): Promise<void> => {
+    const send = async (sent: Transport): Promise<void> => {
+      const { id, version } = sent;
+      // If the answer is lost, only the very same request counts as a repeat.
+      setTransport(sent);
       const { number, status } = await undoStep({ id, body: { ...input, version } }).unwrap();
       toast.success(`Undone. ${number} is ${TRANSPORT_STATUS_LABELS[status].toLowerCase()}`);
     };

@@ -277,6 +277,20 @@ test('the carrier answers a damage flag, and a planner settles it against a coll
   await expect(part(page, 'damage-reports')).toContainText('Settled: The carrier’s damage');
   await screenshot(page, 'settled');
   expect((await company.admin.get(pathOf(transport))).flags).toEqual([]);
+
+  const repair = {
+    vehicle_id: transport.vehicle_id,
+    title: 'Repair damage',
+    description: 'Roof: large dent',
+  };
+  const order = await company.planner.post('/work-orders', repair);
+  for (const status of ['in_progress', 'done'])
+    await company.planner.patch(`/work-orders/${order.id}`, { status });
+  await page.goto(`/app/work-orders/${order.id}`);
+  await button(page, 'Mark repaired').click();
+  await screenshot(page, 'repaired-by-order');
+  await button(page, 'Save repair').click();
+  await expect(shown(page, 'The car still has 1 open damage on record')).toBeVisible();
 });
 
 test('a loading that did not fit is offered to the planner, and taken once its cause is mended', async ({

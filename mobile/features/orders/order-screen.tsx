@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
 import { ActivityList } from '@/features/activity/activity-list';
+import { RepairedByOrder } from '@/features/condition/repaired-by-order';
 import { SubscribeToggle } from '@/features/notifications/subscribe-toggle';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -110,6 +111,9 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         </Text>
       )}
       <OrderFacts order={order} />
+      {useMay('editVehicles') && order.status === 'done' && order.vehicle_id && (
+        <RepairedByOrder order={order} vehicleId={order.vehicle_id} />
+      )}
       <SubscribeToggle type="order" id={id} />
       {mayReadQuotes && <OrderQuotesAndInvoices order={order} />}
       {can('share') && <Sharing type="order" id={id} />}

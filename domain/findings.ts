@@ -167,3 +167,11 @@ export function describeDamage(damage: Pick<Damage, 'area' | 'panel' | 'kind' | 
   const words = [damage.size, damage.kind === 'other' ? 'damage' : damage.kind];
   return `${damagePlace(damage)}: ${words.filter(Boolean).join(' ')}`;
 }
+
+const DAMAGES_NAMED = 3;
+
+/** For one line of text: the first few, and how many more there are. */
+export function describeDamages(damages: readonly Parameters<typeof describeDamage>[0][]): string {
+  const more = damages.length > DAMAGES_NAMED ? [`${damages.length - DAMAGES_NAMED} more`] : [];
+  return [...damages.slice(0, DAMAGES_NAMED).map(describeDamage), ...more].join('; ');
+}

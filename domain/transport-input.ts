@@ -110,8 +110,9 @@ export const handoverInput = proofInput
   .extend({
     handover: z.enum(STEP_KINDS, 'Choose loading or delivery'),
     id: idField.optional(),
-    /** The car and the yard that the sender saw on the job, which may have changed since. Null is not a yard. */
+    /** The car, carrier and yard that the sender saw on the job, which may have changed since. Null is not a yard. */
     vehicle_id: idField.optional(),
+    carrier_org_id: idField.nullish(),
     location_id: idField.nullish(),
     performed_at: instantField.optional(),
     /** With ratings or a damage, the car counts as examined. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { instantSchema } from './fields';
 import { damageSchema, itemSchema } from './findings';
-import { STANDINGS, STEP_KINDS } from './handover';
+import { STANDINGS, STEP_KINDS, type StepKind } from './handover';
 import { signOffSchema } from './sign-off';
 import { vehicleIdentitySchema } from './vehicle';
 
@@ -62,17 +62,20 @@ export const TRANSPORT_PROBLEM_LABELS: Record<TransportProblemKind, string> = {
   handover: 'Handover does not fit',
 };
 
+const offeredStepSchema = z.object({ kind: z.enum(STEP_KINDS), at: instantSchema });
+export type OfferedStep = z.infer<typeof offeredStepSchema>;
+
 export const transportProblemSchema = z.object({
   kind: z.enum(TRANSPORT_PROBLEM_KINDS),
   note: z.string().nullable(),
   reported_at: instantSchema,
   photo_ids: z.array(z.string()),
   /** The step that the handover could not take. A planner may take it once the cause is mended. */
-  offered_step: z.object({ kind: z.enum(STEP_KINDS), at: instantSchema }).nullable(),
+  offered_step: offeredStepSchema.nullable(),
 });
 
 /** A loading or delivery that holds evidence. */
-export const proofSchema = z.object({
+const proofSchema = z.object({
   id: z.string(),
   handover: z.enum(STEP_KINDS),
   vehicle_id: z.string(),
@@ -156,6 +159,11 @@ export type TransportDetail = z.infer<typeof transportDetailSchema>;
 
 export const TRANSPORT_ENDS = ['from', 'to'] as const;
 export type TransportEnd = (typeof TRANSPORT_ENDS)[number];
+
+export const END_OF_STEP = { loading: 'from', delivery: 'to' } as const satisfies Record<
+  StepKind,
+  TransportEnd
+>;
 
 /** What people call an end: the yard's name, else the address. */
 export function placeName(

@@ -2,8 +2,10 @@ import type { Routes } from '../http/routes';
 import { activityRoutes } from './activity';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
+import { conditionRoutes } from './condition';
 import { connectionRoutes } from './connections';
 import { exportRoutes } from './exports';
+import { handoverRoutes } from './handovers';
 import { healthRoutes } from './health';
 import { homeRoutes } from './home';
 import { importRoutes } from './imports';
@@ -29,8 +31,10 @@ export const OPEN_ROUTES: Routes[] = [authRoutes, healthRoutes];
 export const SIGNED_IN_ROUTES: Routes[] = [
   activityRoutes,
   appointmentRoutes,
+  conditionRoutes,
   connectionRoutes,
   exportRoutes,
+  handoverRoutes,
   homeRoutes,
   importRoutes,
   inspectionRoutes,

@@ -1,13 +1,20 @@
 import { idParams } from '@yardline/domain/fields';
 import { receiptSchema } from '@yardline/domain/handover';
-import { inspectionInput, inspectionQuery, inspectionSchema } from '@yardline/domain/inspection';
+import {
+  inspectionInput,
+  inspectionQuery,
+  inspectionRemovalQuery,
+  inspectionSchema,
+  moveInput,
+} from '@yardline/domain/inspection';
 import { dayIn } from '@yardline/domain/time';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import * as z from 'zod';
 import { serveResource } from '../http/resource';
-import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
+import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { listInspections, readInspection, readInspectionReport } from '../models/handovers/inspection';
-import { addInspection, deleteInspection } from '../models/handovers/inspection-write';
+import { deleteInspection, moveInspection } from '../models/handovers/inspection-correction';
+import { addInspection } from '../models/handovers/inspection-write';
 import { inspectionReport } from '../reports/inspection';
 import { sendPdf } from '../reports/send';
 
@@ -16,12 +23,26 @@ export const inspectionRoutes: Routes = async (app, { media }) => {
     record: inspectionSchema,
     list: [inspectionQuery, listInspections],
     read: readInspection,
-    remove: deleteInspection,
   });
 
   const response = createdOrRepeated(z.union([inspectionSchema, receiptSchema]));
   app.post('/inspections', { schema: { body: inspectionInput, response } }, async (request, reply) =>
     answerCreated(reply, await request.transact((tx) => addInspection(tx, request.body))),
+  );
+
+  app.delete(
+    '/inspections/:id',
+    { schema: { params: idParams, querystring: inspectionRemovalQuery, response: NO_CONTENT } },
+    (request, reply) =>
+      answerNothing(
+        reply,
+        request.transact((tx) => deleteInspection(tx, request.params.id, request.query.undo_pickup)),
+      ),
+  );
+  app.post(
+    '/inspections/:id/move',
+    { schema: { params: idParams, body: moveInput, response: { 200: inspectionSchema } } },
+    (request) => request.transact((tx) => moveInspection(tx, request.params.id, request.body)),
   );
 
   app.get(

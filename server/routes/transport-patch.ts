@@ -4,7 +4,9 @@ import { handoverAt } from '@yardline/domain/transport-steps';
 import { ApiError, invalid } from '../api-error';
 import type { Tx } from '../db/transaction';
 import { demandVersion } from '../models/accounts/permission';
-import { storeProof } from '../models/handovers/proof';
+import { addHandover } from '../models/handovers/step-late';
+import { deliverTransport, loadTransport } from '../models/handovers/step-now';
+import { hasEvidence } from '../models/handovers/step-store';
 import { setDriver } from '../models/transports/carrier';
 import { driverChanges, hasChanges, planChanges } from '../models/transports/changes';
 import { lockTransport, type LockedTransport } from '../models/transports/lock';
@@ -15,12 +17,7 @@ import {
   reassignTransport,
   rescheduleTransport,
 } from '../models/transports/replan';
-import {
-  cancelTransport,
-  deliverTransport,
-  loadTransport,
-  scheduleTransport,
-} from '../models/transports/steps';
+import { cancelTransport, scheduleTransport } from '../models/transports/steps';
 
 // `PATCH /transports/:id` can ask for several things at once. This chooses the commands, and they do the work.
 
@@ -51,9 +48,9 @@ function takeStep(
     case 'scheduled':
       return scheduleTransport(tx, transport);
     case 'in_transit':
-      return loadTransport(tx, transport, patch.occurred_at);
+      return loadTransport(tx, transport, patch);
     case 'delivered':
-      return deliverTransport(tx, transport, patch.occurred_at);
+      return deliverTransport(tx, transport, patch);
     case 'cancelled':
       return cancelTransport(tx, transport, patch.reason);
   }
@@ -68,7 +65,10 @@ export async function patchTransport(tx: Tx, id: string, patch: TransportPatch):
 
   await changeDetails(tx, transport, patch);
   if (status && status !== transport.row.status) await takeStep(tx, transport, status, patch);
-  if (proof && handover) await storeProof(tx, transport, handover, proof);
+  else if (handover && proof && hasEvidence(proof)) {
+    await addHandover(tx, id, { ...proof, handover });
+    return readTransport(tx, id);
+  }
   return asDetail(tx, transport.row);
 }
 

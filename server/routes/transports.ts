@@ -6,7 +6,6 @@ import {
   recentPlacesSchema,
   transportQuery,
 } from '@yardline/domain/transport-board';
-import { handoverInput } from '@yardline/domain/transport-input';
 import {
   bookingInput,
   bookingSchema,
@@ -16,7 +15,7 @@ import {
   confirmInput,
   declineInput,
   resolutionInput,
-  transportProblemInput,
+  settlementInput,
   transportInput,
   transportPatch,
   type BulkOutcome,
@@ -27,18 +26,16 @@ import { countBoard, listTransports, recentPlaces } from '../models/transports/b
 import { bookTransport, bookTransports } from '../models/transports/booking';
 import { confirmTransport, declineTransport } from '../models/transports/carrier';
 import { deleteTransport } from '../models/transports/delete';
-import { addComment, reportProblem, resolveProblems } from '../models/transports/notes';
-import { addProof, readTransportNote } from '../models/handovers/proof';
+import { addComment, resolveProblems } from '../models/transports/notes';
+import { settleDamage } from '../models/transports/damage';
 import { readTransport } from '../models/transports/read';
 import { ApiError } from '../api-error';
-import { sendPdf } from '../reports/send';
-import { transportNote } from '../reports/transport-note';
 import { patchOneOfMany, patchTransport } from './transport-patch';
 
 const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
 
-export const transportRoutes: Routes = async (app, { media }) => {
+export const transportRoutes: Routes = async (app) => {
   serveResource(app, '/transports', {
     record: transportSchema,
     detail: transportDetailSchema,
@@ -113,28 +110,10 @@ export const transportRoutes: Routes = async (app, { media }) => {
     async (request, reply) =>
       answerCreated(reply, await request.transact((tx) => addComment(tx, request.params.id, request.body))),
   );
-  app.post(
-    '/transports/:id/problems',
-    { schema: { ...ADDED_TO_ONE, body: transportProblemInput } },
-    async (request, reply) =>
-      answerCreated(
-        reply,
-        await request.transact((tx) => reportProblem(tx, request.params.id, request.body)),
-      ),
-  );
   app.post('/transports/:id/resolve', { schema: { ...ONE, body: resolutionInput.nullish() } }, (request) =>
     request.transact((tx) => resolveProblems(tx, request.params.id, request.body ?? {})),
   );
-  app.post('/transports/:id/proofs', { schema: { ...ONE, body: handoverInput } }, (request) =>
-    request.transact((tx) => addProof(tx, request.params.id, request.body)),
-  );
-
-  app.get(
-    '/transports/:id/report',
-    { schema: { params: idParams, produces: ['application/pdf'] } },
-    async (request, reply) => {
-      const note = await request.transact((tx) => readTransportNote(tx, request.params.id));
-      return sendPdf(reply, note.transport.number, await transportNote(note, media));
-    },
+  app.post('/transports/:id/settle', { schema: { ...ONE, body: settlementInput } }, (request) =>
+    request.transact((tx) => settleDamage(tx, request.params.id, request.body)),
   );
 };

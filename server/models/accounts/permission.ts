@@ -1,9 +1,9 @@
 import { may, ROLE_LABELS, type Permission } from '@yardline/domain/permissions';
-import type { Tx } from '../../db/transaction';
+import type { AnyTx } from '../../db/transaction';
 import { ApiError } from '../../api-error';
 
 /** Call it after the record has been found, so that a hidden record is a 404 and not a 403. */
-export function demand({ actor }: Tx, permission: Permission, attempt: string): void {
+export function demand({ actor }: AnyTx, permission: Permission, attempt: string): void {
   if (!may(actor.role, permission)) {
     throw new ApiError('forbidden', `${ROLE_LABELS[actor.role]}s may not ${attempt}`);
   }

@@ -1,4 +1,5 @@
 import { changesBetween, type Change } from '@yardline/domain/activity';
+import { describeDamages } from '@yardline/domain/findings';
 import { HANDOVER_DONE_LABELS, HANDOVER_LABELS } from '@yardline/domain/handover';
 import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
 import { ORDER_STEP_DONE_LABELS, type Order } from '@yardline/domain/order';
@@ -65,9 +66,32 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   'vehicle.inspection_deleted': ({ kind, inspector, changes }) => [
     {
       action: 'inspection_deleted',
-      summary: `${HANDOVER_LABELS[kind]} inspection by ${inspector} deleted`,
+      summary: `${HANDOVER_LABELS[kind]} inspection by ${inspector.name} deleted`,
       changes,
     },
+  ],
+  'vehicle.inspection_moved_away': ({ kind, inspector, to, changes }) => [
+    {
+      action: 'inspection_moved',
+      summary: `${HANDOVER_LABELS[kind]} inspection by ${inspector.name} moved to ${plateOrVin(to)}`,
+      changes,
+    },
+  ],
+  'vehicle.inspection_moved_here': ({ kind, inspector, from, to, changes }) => {
+    const how = from.vin === to.vin ? 'brought back' : `moved here from ${plateOrVin(from)}`;
+    return [
+      {
+        action: 'inspection_moved',
+        summary: `${HANDOVER_LABELS[kind]} inspection by ${inspector.name} ${how}`,
+        changes,
+      },
+    ];
+  },
+  'vehicle.repaired': ({ damages, note }) => [
+    { action: 'repaired', summary: `Repaired: ${describeDamages(damages)}`, note },
+  ],
+  'vehicle.repair_taken_back': ({ damages }) => [
+    { action: 'repair_taken_back', summary: `Not repaired after all: ${describeDamages(damages)}` },
   ],
   'vehicle.affected': ({ cause, at, changes }) => [
     {

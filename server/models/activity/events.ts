@@ -1,4 +1,6 @@
 import type { Change, TargetType } from '@yardline/domain/activity';
+import type { OpenDamage } from '@yardline/domain/condition';
+import type { Area, Damage } from '@yardline/domain/findings';
 import type { InspectionKind, StepKind } from '@yardline/domain/handover';
 import type { Invoice } from '@yardline/domain/invoice';
 import type { Order, OrderStep } from '@yardline/domain/order';
@@ -6,6 +8,7 @@ import type { Quote } from '@yardline/domain/quote';
 import type { Share, ShareableType } from '@yardline/domain/share';
 import type { SignOff } from '@yardline/domain/sign-off';
 import type { Transport, TransportProblemKind } from '@yardline/domain/transport';
+import type { DamageGround, Settlement } from '@yardline/domain/transport-handovers';
 import type { VehicleIdentity, VehicleStatus } from '@yardline/domain/vehicle';
 import type { Actor } from '../../db/actor';
 
@@ -21,12 +24,33 @@ interface AnyRecord {
 }
 
 type VehicleFacts = AnyRecord & VehicleIdentity;
-export type TransportFacts = Omit<Transport, 'actions'> & { booked_by: string };
+export type TransportFacts = Omit<Transport, 'actions'> & { booked_by: string; deleted_at: string | null };
 export type QuoteFacts = Pick<Quote, 'id' | 'org_id' | 'number' | 'order_title' | 'supplier_org_id'>;
 
 export interface TransportChange {
   record: TransportFacts;
   before: TransportFacts;
+}
+
+type TransportStep = TransportChange & { author?: Named };
+
+/** Of the partners, only this carrier learns of it. It may no longer have the job. */
+export interface OfOneCarrier {
+  record: TransportFacts;
+  carrierId: string | null;
+}
+
+export interface InspectionFacts {
+  kind: InspectionKind;
+  inspector: Named;
+  signedFor: VehicleIdentity;
+}
+
+interface InspectionMove extends InspectionFacts {
+  record: AnyRecord;
+  from: VehicleIdentity;
+  to: VehicleIdentity;
+  changes: Change[];
 }
 
 interface OrderChange {
@@ -56,16 +80,20 @@ export interface Events extends ShareEvents {
   };
   'vehicle.damage_found': {
     record: VehicleFacts;
-    place: Named;
-    isFirstInspection: boolean;
+    /** Reads like "at North Yard". */
+    where: string;
+    locationId: string | null;
+    hasDamage: boolean;
+    newlyMissing: Area[];
+    /** Nobody had examined the car before. */
+    isFirst: boolean;
     bookerId?: string;
   };
-  'vehicle.inspection_deleted': {
-    record: AnyRecord;
-    kind: InspectionKind;
-    inspector: string;
-    changes: Change[];
-  };
+  'vehicle.inspection_deleted': InspectionFacts & { record: AnyRecord; changes: Change[] };
+  'vehicle.inspection_moved_away': InspectionMove;
+  'vehicle.inspection_moved_here': InspectionMove;
+  'vehicle.repaired': { record: AnyRecord; damages: OpenDamage[]; note?: string | null };
+  'vehicle.repair_taken_back': { record: AnyRecord; damages: OpenDamage[] };
   /** A transport or an order changed its state. `cause` reads like "TR-10042 loaded". */
   'vehicle.affected': { record: AnyRecord; cause: string; at?: string; changes: Change[] };
   /** Comes beside the event that caused it. */
@@ -79,18 +107,37 @@ export interface Events extends ShareEvents {
   'transport.confirmed': { record: TransportFacts };
   'transport.declined': TransportChange;
   'transport.scheduled': TransportChange;
-  'transport.loaded': TransportChange;
-  'transport.delivered': TransportChange;
+  'transport.loaded': TransportStep;
+  'transport.delivered': TransportStep;
   'transport.cancelled': TransportChange;
   /** A pickup is delivered because its vehicle was inspected on arrival. */
-  'transport.received': TransportChange & { inspector: Named; at: string };
-  'transport.proof_added': {
+  'transport.received': TransportStep;
+  /** Someone else had recorded this step already. */
+  'transport.step_repeated': {
     record: TransportFacts;
-    handover: StepKind;
-    proof: { signature: SignOff | null; note: string | null; photo_ids: string[] };
+    kind: StepKind;
+    at: string;
+    author: Named;
+    isEarliest: boolean;
   };
+  'transport.handover_misfit': OfOneCarrier & { text: string };
+  'transport.undone': TransportChange & { reason: string };
+  'transport.proof_added': OfOneCarrier & {
+    kind: StepKind;
+    proof: { signature: SignOff | null; note: string | null; photo_ids: string[] };
+    at: string;
+    author: Named;
+  };
+  'transport.proof_withdrawn': OfOneCarrier & { kind: StepKind; reason: string };
+  'transport.damage_flagged': OfOneCarrier & { damages: Damage[]; ground: DamageGround };
+  'transport.damage_settled': OfOneCarrier & { outcome: Settlement; note: string | null };
   'transport.commented': { record: TransportFacts; note: string };
-  'transport.problem_reported': { record: TransportFacts; kind: TransportProblemKind; note?: string | null };
+  'transport.problem_reported': OfOneCarrier & {
+    kind: TransportProblemKind;
+    note?: string | null;
+    at: string;
+    author: Named;
+  };
   'transport.problem_resolved': { record: TransportFacts; note?: string | null; isOfFormerCarrier: boolean };
   'transport.deleted': { record: TransportFacts };
 

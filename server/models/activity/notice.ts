@@ -1,18 +1,21 @@
 import { sql } from 'kysely';
 import type { EffectsTx } from '../../db/transaction';
 import { lookUp, targetOf, type RecordEvent } from './events';
-import { WHO_HEARS } from './who-hears';
+import { WHO_HEARS, type Notice } from './who-hears';
+
+const weightOf = ({ isUrgent = false, isMinor = false }: Notice): number =>
+  Number(isUrgent) - Number(isMinor);
 
 /**
- * Sends the notices of one action. Each person gets one: the first that is meant for them, and a minor one only if
- * there is no other.
+ * Sends the notices of one action. Each person gets one: the first that is meant for them, with urgent ones before
+ * and minor ones after the others.
  */
 export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: RecordEvent[]): Promise<void> {
   const notices = events
     .flatMap((event) =>
       lookUp(WHO_HEARS, event, actor).map((notice) => ({ opens: targetOf(event), ...notice })),
     )
-    .sort((a, b) => Number(a.isMinor ?? false) - Number(b.isMinor ?? false))
+    .sort((a, b) => weightOf(b) - weightOf(a))
     .map(({ to, ...notice }, rank) => ({ ...notice, ...to, rank }));
   if (notices.length === 0) return;
   await sql`

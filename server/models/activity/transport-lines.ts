@@ -1,12 +1,15 @@
+import { describeDamages } from '@yardline/domain/findings';
+import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { describeSignOff } from '@yardline/domain/sign-off';
 import {
   TRANSPORT_PROBLEM_LABELS,
   TRANSPORT_STATUS_LABELS,
   type TransportStatus,
 } from '@yardline/domain/transport';
+import { DAMAGE_GROUND_LABELS, SETTLEMENT_LABELS } from '@yardline/domain/transport-handovers';
 import type { ActivityLine } from './activity-line';
 import type { Events, EventTable, TransportChange, TransportFacts } from './events';
-import { editedFields, newEta, STEP_WORDS } from './transport-words';
+import { editedFields, newEta, STEP_WORDS, undoneInWords } from './transport-words';
 
 const WAY_TO_DELIVERED: TransportStatus[] = ['requested', 'scheduled', 'in_transit', 'delivered'];
 
@@ -41,21 +44,33 @@ function reassignmentLines(edit: TransportChange): ActivityLine[] {
   return transport.carrier_org_id ? [withdrawn, assigned] : [withdrawn];
 }
 
-/** A line for the delivery, and one for each step before it that nobody recorded. */
-function arrivalLines({ record, before, inspector, at }: Events['transport.received']): ActivityLine[] {
-  const steps = WAY_TO_DELIVERED.slice(WAY_TO_DELIVERED.indexOf(before.status) + 1);
-  return steps.map((to, index) => {
-    const note =
-      to === 'delivered' ? 'Completed by the inspection on arrival' : 'Skipped, and recorded on arrival';
-    return stepLine(record, steps[index - 1] ?? before.status, to, { note, at, author: inspector });
-  });
+/** A line for the step that was taken, and one for each step before it that nobody recorded. */
+function stepsTaken(
+  { record, before, author }: Events['transport.loaded'],
+  lastNote?: string,
+): ActivityLine[] {
+  const steps = WAY_TO_DELIVERED.slice(
+    WAY_TO_DELIVERED.indexOf(before.status) + 1,
+    WAY_TO_DELIVERED.indexOf(record.status) + 1,
+  );
+  const skipped = `Skipped, and recorded on ${record.delivered_at ? 'arrival' : 'loading'}`;
+  const at = record.delivered_at ?? record.loaded_at;
+  return steps.map((to, index) =>
+    stepLine(record, steps[index - 1] ?? before.status, to, {
+      note: to === record.status ? lastNote : skipped,
+      at,
+      author,
+    }),
+  );
 }
 
-function proofLines({ record, handover, proof }: Events['transport.proof_added']): ActivityLine[] {
+function proofLines({ kind, proof, at, author, carrierId }: Events['transport.proof_added']): ActivityLine[] {
   const { signature, note, photo_ids } = proof;
   const photos = photo_ids.length > 0 && `${photo_ids.length} photo${photo_ids.length === 1 ? '' : 's'}`;
-  const parts = [`Proof of ${handover}`, signature && describeSignOff(signature), photos];
-  return [forCarrier(record, { action: 'proof_added', summary: parts.filter(Boolean).join(' · '), note })];
+  const summary = [`Proof of ${kind}`, signature && describeSignOff(signature), photos]
+    .filter(Boolean)
+    .join(' · ');
+  return [{ action: 'proof_added', summary, note, at, author, partner: carrierId }];
 }
 
 /** What each event of a transport adds to its timeline. */
@@ -77,27 +92,62 @@ export const TRANSPORT_LINES: EventTable<ActivityLine, Extract<keyof Events, `tr
     }),
   ],
   'transport.scheduled': ({ record, before }) => [stepLine(record, before.status, 'scheduled')],
-  'transport.loaded': ({ record, before }) => [
-    stepLine(record, before.status, 'in_transit', { at: record.loaded_at }),
-  ],
-  'transport.delivered': ({ record, before }) => [
-    stepLine(record, before.status, 'delivered', { at: record.delivered_at }),
-  ],
+  'transport.loaded': (step) => stepsTaken(step),
+  'transport.delivered': (step) => stepsTaken(step),
   'transport.cancelled': ({ record, before }) => [
     stepLine(record, before.status, 'cancelled', { at: record.cancelled_at, note: record.cancel_reason }),
   ],
-  'transport.received': arrivalLines,
+  'transport.received': (step) => stepsTaken(step, 'Completed by the inspection on arrival'),
+  'transport.step_repeated': ({ record, kind, at, author, isEarliest }) => [
+    forCarrier(record, {
+      action: 'step_repeated',
+      summary: `${HANDOVER_LABELS[kind]} recorded as well`,
+      note: isEarliest ? 'This time counts' : 'The earlier time counts',
+      at,
+      author,
+    }),
+  ],
+  'transport.handover_misfit': ({ text, carrierId }) => [
+    { action: 'problem_reported', summary: `Problem: ${text}`, partner: carrierId },
+  ],
+  'transport.undone': (undo) => [
+    stepLine(undo.record, undo.before.status, undo.record.status, {
+      summary: undoneInWords(undo),
+      note: undo.reason,
+    }),
+  ],
   'transport.proof_added': proofLines,
+  'transport.proof_withdrawn': ({ kind, reason, carrierId }) => [
+    { action: 'proof_withdrawn', summary: `Proof of ${kind} withdrawn`, note: reason, partner: carrierId },
+  ],
+  'transport.damage_flagged': ({ damages, ground, carrierId }) => [
+    {
+      action: 'damage_flagged',
+      summary: `New damage: ${describeDamages(damages)}`,
+      note: DAMAGE_GROUND_LABELS[ground],
+      partner: carrierId,
+    },
+  ],
+  'transport.damage_settled': ({ outcome, note, carrierId }) => [
+    {
+      action: 'damage_settled',
+      summary: `Damage settled: ${SETTLEMENT_LABELS[outcome]}`,
+      note,
+      partner: carrierId,
+    },
+  ],
   'transport.commented': ({ record, note }) => [
     forCarrier(record, { action: 'commented', summary: 'Comment', note }),
   ],
-  'transport.problem_reported': ({ record, kind, note }) => [
+  'transport.problem_reported': ({ kind, note, at, author, carrierId }) => [
     {
       action: 'problem_reported',
+      at,
+      author,
       summary: `Problem: ${TRANSPORT_PROBLEM_LABELS[kind]}`,
       note,
       // A problem that is reported while there is no carrier is for whoever gets the job.
-      partner: record.carrier_org_id ?? 'all',
+      partner: carrierId ?? 'all',
     },
   ],
   'transport.problem_resolved': ({ record, note, isOfFormerCarrier }) => [

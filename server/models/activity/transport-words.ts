@@ -13,6 +13,12 @@ export const STEP_WORDS: Record<TransportStatus, string> = {
   cancelled: 'Cancelled',
 };
 
+/** The step that an undo took back, from the status that the transport had. */
+export function undoneInWords({ before: { status } }: TransportChange): string {
+  if (status === 'cancelled') return 'Cancellation undone';
+  return status === 'delivered' ? 'Delivery undone' : 'Loading undone';
+}
+
 export function jobInWords(transport: TransportFacts): string {
   const route = `${placeName(transport, 'from')} → ${placeName(transport, 'to')}`;
   return `${plateOrVin(transport.vehicle)}, ${route}, ${windowInWords(transport, transport.timezone)}`;

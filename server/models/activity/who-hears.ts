@@ -1,12 +1,24 @@
+import { AREA_LABELS, describeDamages } from '@yardline/domain/findings';
+import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
 import type { NoticeTopic } from '@yardline/domain/notification';
 import { ORDER_STATUS_LABELS, type Order } from '@yardline/domain/order';
 import { placeName, TRANSPORT_PROBLEM_LABELS, type TransportStatus } from '@yardline/domain/transport';
+import { SETTLEMENT_LABELS } from '@yardline/domain/transport-handovers';
 import { momentInWords } from '@yardline/domain/transport-window';
 import { plateOrVin, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
 import type { Actor } from '../../db/actor';
-import type { Events, EventTable, QuoteFacts, Target, TransportChange, TransportFacts } from './events';
-import { editedFields, jobInWords, newEta, STEP_WORDS } from './transport-words';
+import type {
+  Events,
+  EventTable,
+  InspectionFacts,
+  OfOneCarrier,
+  QuoteFacts,
+  Target,
+  TransportChange,
+  TransportFacts,
+} from './events';
+import { editedFields, jobInWords, newEta, STEP_WORDS, undoneInWords } from './transport-words';
 
 interface Audience {
   userId?: string | null;
@@ -20,7 +32,7 @@ interface Audience {
   readableAt?: (string | null)[];
 }
 
-interface Notice {
+export interface Notice {
   text: string;
   to: Audience;
   /** `always` cannot be muted, and also reaches the person who acted. */
@@ -29,6 +41,8 @@ interface Notice {
   opens?: Target | null;
   /** Goes only to people who get no other notice of this action. */
   isMinor?: boolean;
+  /** Goes before any other notice of this action. */
+  isUrgent?: boolean;
 }
 
 const QUOTED_LENGTH = 140;
@@ -50,6 +64,28 @@ function toCrew(transport: TransportFacts, news: string, others?: Audience): Not
     readableAt: [from_location_id, to_location_id],
   };
   return { text: `${number} ${news}`, topic: 'transports', to: { ...crew, ...others } };
+}
+
+/** For the crew, but of the partners only for this carrier, and only while it has the job. */
+function toCrewOf({ record, carrierId }: OfOneCarrier, news: string, others?: Audience): Notice {
+  const partnerId = carrierId === record.carrier_org_id && !record.deleted_at ? carrierId : null;
+  return { ...toCrew(record, news, { partnerId, ...others }), ...(record.deleted_at && { opens: null }) };
+}
+
+/** It opens nothing, because the inspector may no longer see the car. */
+function toInspector({ kind, inspector, signedFor }: InspectionFacts, news: string): Notice {
+  const text = `Your ${HANDOVER_LABELS[kind]} inspection of ${plateOrVin(signedFor)} ${news}`;
+  return { text, topic: 'vehicles', opens: null, to: { userId: inspector.id } };
+}
+
+function findingNotice(finding: Events['vehicle.damage_found']): Notice {
+  const { record, where, locationId, hasDamage, newlyMissing, isFirst, bookerId } = finding;
+  const missing = newlyMissing.map((area) => AREA_LABELS[area]).join(', ');
+  const text = hasDamage
+    ? `${isFirst ? 'Damage' : 'New damage'} found on ${plateOrVin(record)} ${where}${missing && `. Missing: ${missing}`}`
+    : `Missing on ${plateOrVin(record)} ${where}: ${missing}`;
+  const to = { admins: true, userId: bookerId, readableAt: [locationId] };
+  return { text, topic: 'vehicles', to, isUrgent: true };
 }
 
 /** It opens nothing, because this carrier can no longer read the transport. */
@@ -121,14 +157,12 @@ export const WHO_HEARS: EventTable<Notice> = {
   'vehicle.deleted': nobody,
   'vehicle.restored': nobody,
   'vehicle.inspected': nobody,
-  'vehicle.damage_found': ({ record, place, isFirstInspection, bookerId }) => [
-    {
-      text: `${isFirstInspection ? 'Damage' : 'New damage'} found on ${plateOrVin(record)} at ${place.name}`,
-      topic: 'vehicles',
-      to: { admins: true, userId: bookerId, readableAt: [place.id] },
-    },
-  ],
-  'vehicle.inspection_deleted': nobody,
+  'vehicle.damage_found': (finding) => [findingNotice(finding)],
+  'vehicle.inspection_deleted': (inspection) => [toInspector(inspection, 'was deleted')],
+  'vehicle.inspection_moved_away': (move) => [toInspector(move, `was moved to ${plateOrVin(move.to)}`)],
+  'vehicle.inspection_moved_here': nobody,
+  'vehicle.repaired': nobody,
+  'vehicle.repair_taken_back': nobody,
   'vehicle.affected': nobody,
   'vehicle.status_changed': ({ record, status }) => [
     {
@@ -166,12 +200,34 @@ export const WHO_HEARS: EventTable<Notice> = {
   'transport.delivered': ({ record }) => [transportStatus(record)],
   'transport.cancelled': ({ record }) => [transportStatus(record)],
   'transport.received': ({ record }) => [transportStatus(record)],
+  'transport.step_repeated': nobody,
+  'transport.handover_misfit': (misfit) => [
+    { ...toCrewOf(misfit, `has a problem. ${misfit.text}`, { admins: true }), isUrgent: true },
+  ],
+  'transport.undone': (undo) => {
+    const { record, before, reason } = undo;
+    const news = quoting(`${undoneInWords(undo).toLowerCase()} for ${plateOrVin(record.vehicle)}`, reason);
+    const employeesAt = before.loaded_at && before.to_location_id;
+    return [toCrew(record, news, { subscribersOf: record.vehicle_id, employeesAt })];
+  },
   'transport.proof_added': nobody,
+  'transport.proof_withdrawn': (withdrawal) => [
+    toCrewOf(withdrawal, quoting(`proof of ${withdrawal.kind} withdrawn`, withdrawal.reason)),
+  ],
+  'transport.damage_flagged': (flag) => {
+    const { number, vehicle } = flag.record;
+    const text = `New damage on ${plateOrVin(vehicle)}, carried on ${number}. ${describeDamages(flag.damages)}`;
+    return [{ ...toCrewOf(flag, '', { admins: true, employeesAt: null }), text, isUrgent: true }];
+  },
+  'transport.damage_settled': (settlement) => {
+    const news = quoting(`damage settled. ${SETTLEMENT_LABELS[settlement.outcome]}`, settlement.note);
+    return [toCrewOf(settlement, news, { admins: true, employeesAt: null })];
+  },
   'transport.commented': ({ record, note }, actor) => [
     toCrew(record, quoting(`comment from ${actor.name}`, note)),
   ],
-  'transport.problem_reported': ({ record, kind, note }) => [
-    toCrew(record, quoting(`has a problem. ${TRANSPORT_PROBLEM_LABELS[kind]}`, note)),
+  'transport.problem_reported': (problem) => [
+    toCrewOf(problem, quoting(`has a problem. ${TRANSPORT_PROBLEM_LABELS[problem.kind]}`, problem.note)),
   ],
   'transport.problem_resolved': ({ record, note, isOfFormerCarrier }) => [
     toCrew(record, quoting('problem resolved', note), isOfFormerCarrier ? { partnerId: null } : {}),

@@ -1,7 +1,8 @@
+import { GRACE_MS } from '@yardline/domain/transport-handovers';
 import { vehicleState } from '@yardline/domain/vehicle-state';
 import { sql } from 'kysely';
 import type { EffectsTx, Tx } from '../../db/transaction';
-import { found } from '../../api-error';
+import { ApiError, found } from '../../api-error';
 import { readHistories } from '../vehicles/vehicle-history';
 
 /** Whether the caller can read this vehicle, or awaits it at one of their yards. Then they may read its evidence. */
@@ -23,32 +24,49 @@ export async function locationAt(
   return vehicleState(byThen, false).location_id;
 }
 
-async function wasDueHere({ db, actor }: EffectsTx, vehicleId: string, moment: string): Promise<boolean> {
+/** A pickup to one of the caller's yards that was open at `since`, or lost this car or that destination after it. */
+async function wasDueHere(
+  { db, actor }: EffectsTx,
+  vehicleId: string,
+  moment: string,
+  since: string,
+): Promise<boolean> {
+  const here = sql`vehicle_id = ${vehicleId} and to_location_id = any(${actor.location_ids})`;
   const { rows } = await sql`
     select from transport
-    where vehicle_id = ${vehicleId} and type = 'pickup'
-      and (earlier_destination_ids || to_location_id) && ${actor.location_ids}
-      and (is_open or coalesce(cancelled_at, delivered_at) >= ${moment})
-      and (to_location_id = any(${actor.location_ids}) or updated_at >= ${moment})
+    where ${here} and type = 'pickup' and (is_open or delivered_at >= ${moment} or cancelled_at >= ${since})
+    union all
+    select from transport_past as past
+    where ${here} and ended_at >= ${since} and not exists (select from transport where id = past.transport_id and ${here})
     limit 1`.execute(db);
   return rows.length > 0;
 }
 
 /**
  * For a vehicle that is no longer in the caller's care. Work on it is still taken, however late it arrives, if it
- * was at or due at one of the employee's locations at that moment. Anything else is a 404.
+ * was at or due at one of the employee's locations at that moment. Anything else is a 404. For an arrival, a change
+ * to the pickup in the days before does not count, since a phone without a signal never heard of it.
  */
 export async function demandEarlierCare(
   effects: EffectsTx,
   vehicleId: string,
   moment: string,
+  mayBeArrival: boolean,
 ): Promise<void> {
-  const { role, location_ids } = effects.actor;
+  const { db, actor } = effects;
+  const since = mayBeArrival ? new Date(Date.parse(moment) - GRACE_MS).toISOString() : moment;
   const wasInCare =
-    role === 'employee' &&
-    (location_ids.includes((await locationAt(effects, vehicleId, moment)) ?? '') ||
-      (await wasDueHere(effects, vehicleId, moment)));
+    actor.role === 'employee' &&
+    (actor.location_ids.includes((await locationAt(effects, vehicleId, moment)) ?? '') ||
+      (await wasDueHere(effects, vehicleId, moment, since)));
   found(wasInCare || null, 'Vehicle');
+  const added = await db
+    .selectFrom('vehicle')
+    .select('created_at')
+    .where('id', '=', vehicleId)
+    .executeTakeFirstOrThrow();
+  if (Date.parse(moment) < Date.parse(added.created_at) - GRACE_MS)
+    throw new ApiError('not_found', 'This vehicle was not in the fleet at that time');
 }
 
 /** A phone's clock can be wrong, but nothing has happened in the future. */

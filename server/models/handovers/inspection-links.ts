@@ -1,6 +1,7 @@
 import { DAMAGE_NEEDS_PHOTO, needsPhoto, type InspectionInput } from '@yardline/domain/inspection';
 import { LIMITS } from '@yardline/domain/limits';
 import { TOO_MANY_PHOTOS } from '@yardline/domain/photo';
+import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
 import { invalid } from '../../api-error';
@@ -16,44 +17,38 @@ interface LinkedPickup {
   number: string;
   to_location_id: string | null;
   booked_by: string;
-  is_open: boolean;
+  /** It is neither cancelled nor deleted. */
+  is_live: boolean;
 }
 
 const worksAt = ({ actor }: EffectsTx, locationId: string): boolean =>
   actor.role === 'admin' || actor.location_ids.includes(locationId);
-
-/** A deactivated colleague counts, since that is when an admin has to send someone's queue. */
-export async function findInspector({ db, actor }: EffectsTx, id: string): Promise<Named> {
-  if (id === actor.id) return { id, name: actor.name };
-  const colleague = await db
-    .selectFrom('app_user')
-    .select(['id', 'name'])
-    .where((eb) => eb.and({ id, org_id: actor.org_id }))
-    .executeTakeFirst();
-  if (!colleague) throw invalid('inspector_id', 'Choose a user of your organisation');
-  return colleague;
-}
 
 export async function findPickup(
   effects: EffectsTx,
   inspection: ArrivingInspection,
 ): Promise<LinkedPickup | null> {
   if (!inspection.transport_id) return null;
-  const transport = await effects.db
+  const { transport_id, vehicle_id, location_id } = inspection;
+  const pickup = await effects.db
     .selectFrom('transport')
-    .select(['id', 'number', 'type', 'vehicle_id', 'to_location_id', 'booked_by'])
-    .select(['earlier_destination_ids', 'is_open', 'updated_at'])
-    .where('id', '=', inspection.transport_id)
+    .select(['id', 'number', 'type', 'vehicle_id', 'to_location_id', 'booked_by', 'updated_at'])
+    .select(sql<boolean>`status <> 'cancelled' and deleted_at is null`.as('is_live'))
+    .where('id', '=', transport_id)
     .executeTakeFirst();
   const refusal = invalid('transport_id', 'Choose a pickup of this vehicle to your location');
-  if (!transport) throw refusal;
-  const { type, to_location_id: destination, earlier_destination_ids: earlier } = transport;
-  const wasRerouted =
-    earlier.includes(inspection.location_id ?? '') && destination !== inspection.location_id;
-  const isItsPickup = type === 'pickup' && transport.vehicle_id === inspection.vehicle_id;
-  if (isItsPickup && !wasRerouted && (!destination || worksAt(effects, destination))) return transport;
+  if (!pickup) throw refusal;
+  const isOurs = (destination: string | null): boolean => !destination || worksAt(effects, destination);
+  const destination = pickup.to_location_id;
+  if (pickup.type === 'pickup' && pickup.vehicle_id === vehicle_id && isOurs(destination)) {
+    // A car that is inspected at one yard has not arrived at another.
+    return location_id && destination && location_id !== destination ? null : pickup;
+  }
+
   // A planner changed the pickup while the phone had no signal. The inspection is stored without the link.
-  if (transport.updated_at > inspection.performed_at || earlier.some((id) => worksAt(effects, id)))
+  const past = effects.db.selectFrom('transport_past').select('to_location_id');
+  const before = await past.where((eb) => eb.and({ transport_id, vehicle_id })).execute();
+  if (pickup.updated_at > inspection.performed_at || before.some((stint) => isOurs(stint.to_location_id)))
     return null;
   throw refusal;
 }

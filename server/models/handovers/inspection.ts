@@ -1,111 +1,135 @@
-import { compareFindings } from '@yardline/domain/comparison';
+import { compare } from '@yardline/domain/comparison';
 import type { Page } from '@yardline/domain/fields';
+import type { InspectionKind } from '@yardline/domain/handover';
 import type { Inspection, InspectionQuery, PreviousInspection } from '@yardline/domain/inspection';
 import type { Photo } from '@yardline/domain/photo';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { isAnyOf, isoMoment } from '../../db/expressions';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import { found } from '../../api-error';
+import { isAnyOf } from '../../db/expressions';
 import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import { searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
-import type { AnyTx, Tx } from '../../db/transaction';
-import { found } from '../../api-error';
+import type { Tx } from '../../db/transaction';
+import { inspectionBefore, readCarHistories, type CarHistory, type PastHandover } from './car-history';
 import { photos } from './photo';
+import { remarksOn } from './remarks';
+import { asSigned, signedPartOf } from './summary';
 
-type StoredInspection = Omit<Inspection, 'photos' | 'missing_photo_ids' | 'comparison'>;
+type FromHistory = Pick<Inspection, 'damages' | 'as_signed' | 'remarks' | 'previous' | 'comparison'>;
+type StoredInspection = Omit<Inspection, keyof FromHistory | 'photos' | 'missing_photo_ids'>;
 
-const EXACT_FILTERS = ['vehicle_id', 'transport_id', 'inspector_id', 'location_id', 'kind'] as const;
+const FILTER_COLUMNS = {
+  vehicle_id: 'vehicle_id',
+  transport_id: 'transport_id',
+  inspector_id: 'recorded_by',
+  location_id: 'location_id',
+  kind: 'kind',
+} as const;
 
-/** Looked up at each read and not stored, because an earlier inspection can still arrive or be deleted. */
-const PREVIOUS = sql<PreviousInspection | null>`(
-  select json_build_object(
-    'id', id, 'kind', kind, 'odometer_km', odometer_km, 'items', items, 'damages', damages, 'photo_ids', photo_ids,
-    'performed_at', ${isoMoment('performed_at')}
-  )
-  from inspection earlier
-  where vehicle_id = inspection.vehicle_id and deleted_at is null
-    and (performed_at, id) < (inspection.performed_at, inspection.id)
-  order by performed_at desc, id desc limit 1
-)`;
+const DOUBTED = 'The odometer reading does not fit the readings around it, and did not set the mileage.';
 
-function inspections({ db }: AnyTx): SelectQueryBuilder<DB, 'inspection', StoredInspection> {
+/** For a query on `handover`: its pickup is delivered, and no driver has said so. */
+export const COMPLETED_PICKUP = sql<boolean>`exists (
+  select from transport
+  where id = handover.transport_id and status = 'delivered' and delivered_at = handover.performed_at and deleted_at is null
+    and not exists (
+      select from handover as step
+      where transport_id = transport.id and kind = 'delivery' and standing = 'counts' and deleted_at is null))`;
+
+function inspections({ db }: Tx): SelectQueryBuilder<DB, 'handover', StoredInspection> {
   return db
-    .selectFrom('inspection')
-    .select(['id', 'vehicle_id', 'vehicle', 'kind', 'items', 'damages', 'photo_ids', 'signature'])
+    .selectFrom('handover')
+    .select(['id', 'vehicle_id', 'vehicle', 'moved_to', 'kind', 'items', 'photo_ids', 'signature'])
     .select(['odometer_km', 'odometer_doubted', 'fuel_pct', 'performed_at', 'created_at'])
-    .select([
-      'inspector_id',
-      'inspector_name',
-      'location_id',
-      'location_name',
-      'transport_id',
-      'transport_number',
-    ])
-    .select(PREVIOUS.as('previous'))
-    .where('deleted_at', 'is', null);
+    .select(['recorded_by as inspector_id', 'recorded_by_name as inspector_name'])
+    .select(['location_id', 'place_name as location_name', 'transport_id', 'transport_number'])
+    .select(['happened_in_transport', COMPLETED_PICKUP.as('completed_pickup')])
+    .where(sql<boolean>`is_inspection and deleted_at is null`)
+    .$narrowType<{ kind: InspectionKind; odometer_km: NotNull; fuel_pct: NotNull; location_id: NotNull }>();
 }
 
-async function withPhotosAndComparison(tx: AnyTx, rows: StoredInspection[]): Promise<Inspection[]> {
+function asPrevious({
+  id,
+  kind,
+  performed_at,
+  odometer_km,
+  items,
+  damages,
+  photo_ids,
+}: PastHandover): PreviousInspection {
+  const reading = { odometer_km: odometer_km ?? 0, items, damages: asSigned(damages) };
+  return { id, kind: kind as InspectionKind, performed_at, photo_ids, ...reading };
+}
+
+/** Worked out at each read, because an earlier handover can still arrive or be removed. */
+function fromHistory(row: StoredInspection, history: CarHistory, zone: string): FromHistory {
+  const handover = found(
+    history.handovers.find(({ id }) => id === row.id),
+    'Inspection',
+  );
+  const before = inspectionBefore(history, row);
+  const previous = before ? asPrevious(before) : null;
+  const changes = history.condition.changes.get(row.id);
+  const hasEarlier =
+    changes && (!changes.isFirst || changes.marks.some(({ verdict }) => verdict === 'known'));
+  const distance = previous && row.odometer_km - previous.odometer_km;
+  return {
+    damages: asSigned(handover.damages),
+    as_signed: found(signedPartOf(handover), 'Inspection'),
+    remarks: remarksOn(handover, history, zone, row.odometer_doubted ? [DOUBTED] : []),
+    previous,
+    comparison: hasEarlier ? compare(changes, distance, handover.repaired_ids === null) : null,
+  };
+}
+
+async function completed(tx: Tx, rows: StoredInspection[]): Promise<Inspection[]> {
   if (rows.length === 0) return [];
-  const stored = await photos(tx)
-    .where(
-      isAnyOf(
-        'vehicle_id',
-        rows.map(({ vehicle_id }) => vehicle_id),
-      ),
-    )
-    .where(
-      isAnyOf(
-        'inspection_id',
-        rows.map(({ id }) => id),
-      ),
-    )
-    .orderBy('taken_at')
-    .orderBy('id')
-    .execute();
+  const vehicleIds = rows.map(({ vehicle_id }) => vehicle_id);
+  const ids = rows.map(({ id }) => id);
+  const ofRows = photos(tx).where(isAnyOf('vehicle_id', vehicleIds)).where(isAnyOf('inspection_id', ids));
+  const stored = await ofRows.orderBy('taken_at').orderBy('id').execute();
+  const historyOf = await readCarHistories(tx.asEffects(tx.actor.org_id), vehicleIds);
   return rows.map((row) => {
     const own = stored.filter(
       (photo) => photo.inspection_id === row.id && photo.vehicle_id === row.vehicle_id,
     );
     return {
       ...row,
+      ...fromHistory(row, historyOf(row.vehicle_id), tx.actor.timezone),
       photos: own,
       missing_photo_ids: row.photo_ids.filter((id) => !own.some((photo) => photo.id === id)),
-      comparison: row.previous && compareFindings(row, row.previous),
     };
   });
 }
 
-export async function findInspection(tx: AnyTx, id: string): Promise<Inspection | undefined> {
-  const [inspection] = await withPhotosAndComparison(
-    tx,
-    await inspections(tx).where('id', '=', id).execute(),
-  );
+export async function findInspection(tx: Tx, id: string): Promise<Inspection | undefined> {
+  const [inspection] = await completed(tx, await inspections(tx).where('id', '=', id).execute());
   return inspection;
 }
 
-export async function readInspection(tx: AnyTx, id: string): Promise<Inspection> {
+export async function readInspection(tx: Tx, id: string): Promise<Inspection> {
   return found(await findInspection(tx, id), 'Inspection');
 }
 
 /** Latest first. `q` searches the vehicle's plate, VIN, make and model. */
 export async function listInspections(tx: Tx, filters: InspectionQuery): Promise<Page<Inspection>> {
-  let query = inspections(tx).where(ownRecords(tx.actor, 'inspection'));
-  for (const field of EXACT_FILTERS) {
-    const value = filters[field];
-    if (value !== undefined) query = query.where(field, '=', value);
+  let query = inspections(tx).where(ownRecords(tx.actor, 'handover'));
+  for (const [filter, column] of Object.entries(FILTER_COLUMNS)) {
+    const value = filters[filter as keyof typeof FILTER_COLUMNS];
+    if (value !== undefined) query = query.where(column, '=', value);
   }
   if (filters.q) {
     const matching = tx.db.selectFrom('vehicle').select('vehicle.id').where(ownRecords(tx.actor, 'vehicle'));
     query = query.where('vehicle_id', 'in', matching.where(await searchCondition(tx, 'vehicle', filters.q)));
   }
   const page = await paginate(query, { by: ['performed_at', 'id'], direction: 'desc' }, filters);
-  return { ...page, items: await withPhotosAndComparison(tx, page.items) };
+  return { ...page, items: await completed(tx, page.items) };
 }
 
 export interface InspectionReportData {
   inspection: Inspection;
-  /** The stored photos that the previous inspection names. */
+  /** The stored photos of the previous inspection, and of the known damage. */
   earlierPhotos: Photo[];
   organisation: string;
   zone: string;
@@ -114,9 +138,10 @@ export interface InspectionReportData {
 export async function readInspectionReport(tx: Tx, id: string): Promise<InspectionReportData> {
   const inspection = await readInspection(tx, id);
   const { photo_ids = [], damages = [] } = inspection.previous ?? {};
+  const named = [...damages, ...inspection.damages].flatMap((damage) => damage.earlier_photo_ids);
   const earlierPhotos = await photos(tx)
     .where('vehicle_id', '=', inspection.vehicle_id)
-    .where(isAnyOf('id', [...photo_ids, ...damages.flatMap((damage) => damage.earlier_photo_ids)]))
+    .where(isAnyOf('id', [...photo_ids, ...named]))
     .orderBy('taken_at')
     .execute();
   return { inspection, earlierPhotos, organisation: tx.actor.org_name, zone: tx.actor.timezone };

@@ -7,10 +7,9 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import { preparePhoto, type PreparedPhoto } from '../../media/images';
 import { newStorageKey, removePhotoFiles, writePhotoFiles } from '../../media/photo-files';
 import type { MediaStore } from '../../media/store';
-import { invalid, ApiError } from '../../api-error';
+import { ApiError, found, invalid } from '../../api-error';
 import { demandEarlierCare, isInCare, noLaterThanNow } from './custody';
 import { demand } from '../accounts/permission';
-import { ownerOfProofPhoto } from './proof';
 import { lockVehicles } from '../vehicles/vehicle-lock';
 import { refreshVehicleSummary } from './vehicle-summary';
 
@@ -26,7 +25,8 @@ type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 interface PhotoInspection {
   id: string;
   vehicle_id: string;
-  inspector_id: string;
+  former_vehicle_ids: string[];
+  recorded_by: string;
   photo_ids: string[];
   deleted_at: string | null;
 }
@@ -36,8 +36,9 @@ const idInUse = (): ApiError => new ApiError('conflict', 'This id is in use for 
 /** The stored inspection that the photo names, or that names the photo. */
 async function inspectionOf({ db }: EffectsTx, photo: Arriving): Promise<PhotoInspection | undefined> {
   const query = db
-    .selectFrom('inspection')
-    .select(['id', 'vehicle_id', 'inspector_id', 'photo_ids', 'deleted_at']);
+    .selectFrom('handover')
+    .select(['id', 'vehicle_id', 'former_vehicle_ids', 'recorded_by', 'photo_ids', 'deleted_at'])
+    .where(sql<boolean>`is_inspection`);
   return (
     photo.inspection_id
       ? query.where('id', '=', photo.inspection_id)
@@ -45,26 +46,38 @@ async function inspectionOf({ db }: EffectsTx, photo: Arriving): Promise<PhotoIn
   ).executeTakeFirst();
 }
 
+/** A phone still names the car that the inspection was made for, after an admin has moved it. */
+function isOfItsCar(photo: Arriving, inspection: PhotoInspection): boolean {
+  return [inspection.vehicle_id, ...inspection.former_vehicle_ids].includes(photo.vehicle_id);
+}
+
+/** Whoever may send a transport's handover may send its photos, before or after. */
+async function ownerOfJobPhoto({ db }: Tx, { id, vehicle_id, transport_id }: Arriving): Promise<string> {
+  const owner = sql<string | null>`coalesce(
+    owner_of_job(${transport_id}, ${vehicle_id}), owner_awaiting_photo(${transport_id}, ${vehicle_id}, ${id}))`;
+  return found((await db.selectNoFrom(owner.as('org_id')).executeTakeFirstOrThrow()).org_id, 'Transport');
+}
+
 /** Refuses a photo that the caller may not add. Answers the rights to store it with, which are its owner's. */
 async function rightsToStore(tx: Tx, photo: Arriving): Promise<EffectsTx> {
-  const { id: photoId, vehicle_id: vehicleId, transport_id: transportId } = photo;
-  if (transportId) return tx.asEffects(await ownerOfProofPhoto(tx, { transportId, vehicleId, photoId }));
+  const { id: photoId, vehicle_id: vehicleId } = photo;
+  if (photo.transport_id) return tx.asEffects(await ownerOfJobPhoto(tx, photo));
 
   const { actor } = tx;
   const isInCareNow = await isInCare(tx, vehicleId);
   const effects = tx.asEffects(actor.org_id);
   const inspection = await inspectionOf(effects, photo);
   const isAwaited =
-    inspection?.inspector_id === actor.id &&
-    inspection.vehicle_id === vehicleId &&
+    inspection?.recorded_by === actor.id &&
+    isOfItsCar(photo, inspection) &&
     inspection.photo_ids.includes(photoId);
   if (isAwaited) return effects;
-  if (!isInCareNow) await demandEarlierCare(effects, vehicleId, photo.taken_at);
+  if (!isInCareNow) await demandEarlierCare(effects, vehicleId, photo.taken_at, Boolean(photo.inspection_id));
   if (photo.inspection_id) demand(tx, 'inspect', 'add photos to an inspection');
-  if (inspection && inspection.vehicle_id !== vehicleId) {
+  if (inspection && !isOfItsCar(photo, inspection)) {
     throw invalid('inspection_id', 'This inspection is of another vehicle');
   }
-  if (inspection && inspection.inspector_id !== actor.id)
+  if (inspection && inspection.recorded_by !== actor.id)
     demand(tx, 'administer', "add to a colleague's inspection");
   return effects;
 }
@@ -74,7 +87,7 @@ async function storedBefore({ db }: EffectsTx, photo: Arriving): Promise<PhotoRe
   if (!stored) return undefined;
   const isRepeat =
     stored.upload_sha256 === photo.upload_sha256 &&
-    stored.vehicle_id === photo.vehicle_id &&
+    (stored.vehicle_id === photo.vehicle_id || stored.inspection_id === photo.inspection_id) &&
     stored.transport_id === (photo.transport_id ?? null) &&
     (!photo.inspection_id || stored.inspection_id === photo.inspection_id);
   if (!isRepeat) throw idInUse();
@@ -92,9 +105,12 @@ async function demandRoom(
   if (!recordId) return;
   const proofs = transport_id
     ? await db
-        .selectFrom('transport_proof')
+        .selectFrom('handover')
         .select('photo_ids')
-        .where('transport_id', '=', transport_id)
+        .where((eb) => eb.and({ transport_id, is_inspection: false }))
+        .unionAll(
+          db.selectFrom('transport_problem').select('photo_ids').where('transport_id', '=', transport_id),
+        )
         .execute()
     : [];
   const named = inspection?.photo_ids ?? proofs.flatMap(({ photo_ids }) => photo_ids);
@@ -102,7 +118,7 @@ async function demandRoom(
   const stored = await db
     .selectFrom('photo')
     .select('id')
-    .where('vehicle_id', '=', photo.vehicle_id)
+    .where('vehicle_id', '=', inspection?.vehicle_id ?? photo.vehicle_id)
     .where(transport_id ? 'transport_id' : 'inspection_id', '=', recordId)
     .execute();
   // A transport's photos that no proof lists yet count towards its next proof.
@@ -122,14 +138,30 @@ async function announceUpload(tx: Tx, photo: Arriving): Promise<PhotoReceipt | u
   return undefined;
 }
 
+/** The car that the photo belongs to: its inspection's, which an admin may be moving at this moment. */
+async function lockItsCar(
+  effects: EffectsTx,
+  photo: Arriving,
+): Promise<{ inspection?: PhotoInspection; vehicle_id: string }> {
+  const read = async (): ReturnType<typeof lockItsCar> => {
+    const inspection = photo.transport_id ? undefined : await inspectionOf(effects, photo);
+    return { inspection, vehicle_id: inspection?.vehicle_id ?? photo.vehicle_id };
+  };
+  const before = await read();
+  await lockVehicles(effects, effects.ownerId, [before.vehicle_id]);
+  const after = await read();
+  if (after.vehicle_id !== before.vehicle_id)
+    throw new ApiError('unavailable', 'Its inspection has just been moved. Send it again.');
+  return after;
+}
+
 async function storePhoto(tx: Tx, photo: Arriving, image: PreparedPhoto): Promise<Created<PhotoReceipt>> {
-  const { id, vehicle_id, transport_id, storage_key, upload_sha256, taken_at } = photo;
+  const { id, transport_id, storage_key, upload_sha256, taken_at } = photo;
   const effects = await rightsToStore(tx, photo);
   const { db, actor, ownerId: org_id } = effects;
-  await lockVehicles(effects, org_id, [vehicle_id]);
+  const { inspection, vehicle_id } = await lockItsCar(effects, photo);
   const repeat = await storedBefore(effects, photo);
   if (repeat) return { isNew: false, record: repeat };
-  const inspection = transport_id ? undefined : await inspectionOf(effects, photo);
   await demandRoom(effects, photo, inspection);
 
   const announced = await db

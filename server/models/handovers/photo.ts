@@ -1,9 +1,11 @@
 import type { Page } from '@yardline/domain/fields';
+import type { Receipt } from '@yardline/domain/handover';
 import type { Photo, PhotoQuery } from '@yardline/domain/photo';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { isAnyOf } from '../../db/expressions';
 import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
-import type { AnyTx, Tx } from '../../db/transaction';
+import type { AnyTx, EffectsTx, Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { isInCare } from './custody';
 
@@ -24,4 +26,13 @@ export async function listPhotos(tx: Tx, vehicleId: string, filters: PhotoQuery)
   if (filters.inspection_id) query = query.where('inspection_id', '=', filters.inspection_id);
   if (filters.transport_id) query = query.where('transport_id', '=', filters.transport_id);
   return paginate(query, { by: ['taken_at', 'id'], direction: 'desc' }, filters);
+}
+
+/** Tells a phone that a record is stored, and which of its photos are not. */
+export async function receiptFor({ db }: EffectsTx, id: string, photoIds: string[]): Promise<Receipt> {
+  const stored = await db.selectFrom('photo').select('id').where(isAnyOf('id', photoIds)).execute();
+  return {
+    id,
+    missing_photo_ids: photoIds.filter((photoId) => !stored.some((photo) => photo.id === photoId)),
+  };
 }

@@ -3,17 +3,19 @@ import type { EffectsTx } from '../../db/transaction';
 
 /**
  * Points a vehicle at its latest inspection and at its cover: the first photo of the latest set, a close-up of
- * damage only when there is nothing else. Lock the vehicle first.
+ * damage only when there is nothing else. It also tells phones that the condition may have changed. Lock the
+ * vehicle first.
  */
 export async function refreshVehicleSummary({ db }: EffectsTx, id: string): Promise<void> {
   await sql`
     update vehicle set
+      condition_version = condition_version + 1,
       last_inspection_id = (
-        select id from inspection where vehicle_id = ${id} and deleted_at is null
+        select id from handover where vehicle_id = ${id} and is_inspection and deleted_at is null
         order by performed_at desc, id desc limit 1
       ),
       cover_photo_id = (
-        select photo.id from photo left join inspection on inspection.id = photo.inspection_id
+        select photo.id from photo left join handover on handover.id = photo.inspection_id
         where photo.vehicle_id = ${id} and photo.transport_id is null and photo.deleted_at is null
         order by
           coalesce(damages @> jsonb_build_array(jsonb_build_object('photo_ids', array[photo.id])), false),

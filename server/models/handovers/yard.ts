@@ -2,16 +2,22 @@ import { createHash } from 'node:crypto';
 import type { Item } from '@yardline/domain/findings';
 import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
+import { GRACE_MS } from '@yardline/domain/transport-handovers';
 import { vehicleState, type VehicleEvent } from '@yardline/domain/vehicle-state';
 import { suggestedKind, type Arrival, type Yard, type YardVehicle } from '@yardline/domain/yard';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/tables';
-import type { AnyTx, Tx } from '../../db/transaction';
+import type { AnyTx, EffectsTx, Tx } from '../../db/transaction';
 import { demand } from '../accounts/permission';
 import { readHistories } from '../vehicles/vehicle-history';
+import { readConditions } from './condition';
+import { asSigned } from './summary';
 
-type VehicleRow = Omit<YardVehicle, 'last_inspection'> & { last_inspection_id: string | null };
+interface VehicleRow extends Omit<YardVehicle, 'last_inspection' | 'condition'> {
+  last_inspection_id: string | null;
+  condition_version: number;
+}
 type Pickup = Omit<Arrival, 'suggested_kind'>;
 
 const MOST_ARRIVALS = 500;
@@ -20,7 +26,7 @@ function vehicleRows({ db }: AnyTx): SelectQueryBuilder<DB, 'vehicle', VehicleRo
   return db
     .selectFrom('vehicle')
     .select(['id', 'plate', 'vin', 'make', 'model', 'year', 'status', 'location_id', 'mileage_km'])
-    .select(['cover_photo_id', 'last_inspection_id'])
+    .select(['cover_photo_id', 'last_inspection_id', 'condition_version'])
     .where('deleted_at', 'is', null)
     .orderBy('created_at', 'desc')
     .orderBy('id', 'desc');
@@ -37,22 +43,41 @@ async function parkedVehicles(tx: Tx): Promise<VehicleRow[]> {
   return [...present, ...(await gone.limit(most - present.length).execute())];
 }
 
-async function duePickups({ db, actor }: Tx): Promise<Pickup[]> {
-  const endOfToday = dayBounds(actor.timezone, dayIn(actor.timezone)).end;
+/** The latest pickups to the caller's yards that meet a condition, earliest window first. */
+async function pickupsWhere({ db, actor }: Tx, condition: RawBuilder<unknown>): Promise<Pickup[]> {
+  const yards = actor.role === 'admin' ? sql`array(select id from location)` : actor.location_ids;
   const { rows } = await sql<Pickup>`
     select * from (
-      select id as transport_id, number, vehicle_id, status, from_address, to_location_id, window_start, window_end,
-        eta, scheduled_at, declined_at, (select name from organisation where id = carrier_org_id) as carrier_name
+      select id as transport_id, number, vehicle_id, status, from_address, from_location_id, from_location_name,
+        to_location_id, to_location_name, window_start, window_end, eta, scheduled_at, declined_at, delivered_at,
+        (select name from organisation where id = carrier_org_id) as carrier_name
       from transport
-      where type = 'pickup' and is_open and deleted_at is null
-        and ${actor.role === 'admin' ? sql`to_location_id is not null` : isAnyOf('to_location_id', actor.location_ids)}
-        and (status = 'in_transit' or window_start < ${endOfToday})
+      where type = 'pickup' and deleted_at is null and ${condition} and to_location_id = any (${yards})
       order by status = 'in_transit' desc, window_start desc, id limit ${sql.lit(MOST_ARRIVALS)}
     ) due order by window_start, transport_id`.execute(db);
   return rows;
 }
 
-/** For a vehicle on the road, the suggestion follows the status that it had before this pickup. */
+function duePickups(tx: Tx): Promise<Pickup[]> {
+  const endOfToday = dayBounds(tx.actor.timezone, dayIn(tx.actor.timezone)).end;
+  return pickupsWhere(tx, sql`is_open and (status = 'in_transit' or window_start < ${endOfToday})`);
+}
+
+/** The driver delivered these first. One leaves the list when its car is inspected or moves on. */
+function uninspectedPickups(tx: Tx): Promise<Pickup[]> {
+  return pickupsWhere(
+    tx,
+    sql`status = 'delivered' and received_by is null and delivered_at > ${new Date(Date.now() - GRACE_MS).toISOString()}
+      and exists (
+        select from vehicle where id = vehicle_id and location_id = to_location_id and deleted_at is null
+          and status not in ('in_transport', 'delivered') offset 0)
+      and not exists (
+        select from handover where vehicle_id = transport.vehicle_id and performed_at > transport.delivered_at
+          and standing = 'counts' and deleted_at is null and (is_inspection or transport_id <> transport.id) offset 0)`,
+  );
+}
+
+/** For a vehicle that has been loaded, the suggestion follows the status that it had before this pickup. */
 function toArrival(
   pickup: Pickup,
   vehicle: VehicleRow | undefined,
@@ -63,9 +88,9 @@ function toArrival(
   return { ...pickup, suggested_kind: suggestedKind(status) };
 }
 
-async function withFindings({ db }: Tx, rows: VehicleRow[]): Promise<YardVehicle[]> {
-  const findings = await db
-    .selectFrom('inspection')
+async function withFindings(effects: EffectsTx, rows: VehicleRow[]): Promise<YardVehicle[]> {
+  const findings = await effects.db
+    .selectFrom('handover')
     .select(['id', 'performed_at', 'odometer_km', 'damages'])
     .select(sql<Item[]>`jsonb_path_query_array(items, '$[*] ? (@.rating != "ok")')`.as('items'))
     .where(
@@ -74,11 +99,17 @@ async function withFindings({ db }: Tx, rows: VehicleRow[]): Promise<YardVehicle
         rows.flatMap(({ last_inspection_id }) => last_inspection_id ?? []),
       ),
     )
+    .$narrowType<{ odometer_km: NotNull }>()
     .execute();
-  const byId = new Map(findings.map((last) => [last.id, last]));
-  return rows.map(({ last_inspection_id, ...vehicle }) => ({
+  const byId = new Map(findings.map((last) => [last.id, { ...last, damages: asSigned(last.damages) }]));
+  const conditionOf = await readConditions(
+    effects,
+    rows.map(({ id }) => id),
+  );
+  return rows.map(({ last_inspection_id, condition_version, ...vehicle }) => ({
     ...vehicle,
     last_inspection: byId.get(last_inspection_id ?? '') ?? null,
+    condition: conditionOf(vehicle.id),
   }));
 }
 
@@ -88,29 +119,37 @@ export async function readYard(
   isHeld: (tag: string) => boolean,
 ): Promise<{ tag: string; yard?: Yard }> {
   demand(tx, 'inspect', 'keep a yard offline');
-  const [parked, pickups] = await Promise.all([parkedVehicles(tx), duePickups(tx)]);
+  const [parked, due, uninspected] = await Promise.all([
+    parkedVehicles(tx),
+    duePickups(tx),
+    uninspectedPickups(tx),
+  ]);
+  const pickups = [...due, ...uninspected];
   // An employee cannot read a vehicle that is still elsewhere, but needs its last reading to inspect it.
   const effects = tx.asEffects(tx.actor.org_id);
   const dueIds = pickups.map(({ vehicle_id }) => vehicle_id);
   const arriving = await vehicleRows(effects).where(isAnyOf('id', dueIds)).execute();
   const movingIds = arriving.filter(({ status }) => status === 'in_transport').map(({ id }) => id);
-  const histories = await readHistories(effects, movingIds);
-  const arrivals = pickups.map((pickup) =>
+  const histories = await readHistories(effects, [
+    ...movingIds,
+    ...uninspected.map(({ vehicle_id }) => vehicle_id),
+  ]);
+  const asArrival = (pickup: Pickup): Arrival =>
     toArrival(
       pickup,
       arriving.find(({ id }) => id === pickup.vehicle_id),
       histories.get(pickup.vehicle_id),
-    ),
-  );
+    );
+  const [arrivals, to_inspect] = [due.map(asArrival), uninspected.map(asArrival)];
   const all = [...new Map([...arriving, ...parked].map((row) => [row.id, row])).values()];
   const rows = all.slice(0, LIMITS.yardVehicles);
   const truncated = all.length > rows.length;
 
-  // Inspections never change, so the tag needs only their ids, not their findings.
+  // A row's `condition_version` stands for its findings, so the tag needs no tracing.
   const tag = createHash('sha256')
-    .update(JSON.stringify([rows, arrivals, truncated]))
+    .update(JSON.stringify([rows, arrivals, to_inspect, truncated]))
     .digest('base64url');
   return isHeld(tag)
     ? { tag }
-    : { tag, yard: { vehicles: await withFindings(tx, rows), truncated, arrivals } };
+    : { tag, yard: { vehicles: await withFindings(effects, rows), truncated, arrivals, to_inspect } };
 }

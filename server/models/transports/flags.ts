@@ -16,6 +16,8 @@ function flagConditions(): Record<TransportFlag, RawBuilder<boolean>> {
   return {
     problem: sql`(transport.has_problem and (
       select true from transport_problem where transport_id = transport.id and resolved_at is null limit 1) is true)`,
+    damage: sql`(transport.has_damage and (
+      select true from transport_damage where transport_id = transport.id and settled_at is null limit 1) is true)`,
     late: sql`(transport.is_open and transport.window_end < greatest(transport.eta, ${hoursAhead(0)}))`,
     no_carrier: sql`(transport.is_open and case when transport.carrier_org_id is null
       then transport.status = 'requested' or transport.declined_at is not null
@@ -37,5 +39,5 @@ export function hasAnyFlag(flags: readonly TransportFlag[] = TRANSPORT_FLAGS): R
     sql` or `,
   );
   // The first half names the partial index of unfinished work.
-  return sql`((transport.is_open or transport.has_problem) and (${any}) is true)`;
+  return sql`((transport.is_open or transport.has_problem or transport.has_damage) and (${any}) is true)`;
 }

@@ -20,6 +20,8 @@ const VERBS: Record<TransportAction, string> = {
   report_problem: 'report a problem on',
   resolve_problem: 'resolve a problem on',
   delete: 'delete',
+  undo: 'undo a step of',
+  settle: 'settle damage on',
 };
 
 export function demandRole({ actor }: Tx, action: TransportAction): void {

@@ -16,13 +16,7 @@ export interface Replan {
 const COLUMNS = [
   ...PLAN_FIELDS,
   ...DRIVER_FIELDS,
-  ...([
-    'vehicle_id',
-    'vehicle',
-    'from_location_name',
-    'to_location_name',
-    'earlier_destination_ids',
-  ] as const),
+  ...(['vehicle_id', 'vehicle', 'from_location_name', 'to_location_name'] as const),
   ...(['confirmed_at', 'declined_at', 'decline_reason'] as const),
 ];
 
@@ -52,9 +46,6 @@ async function checkReplan(
   if ((movesWindow(row, changes) || vehicle_id) && !acceptsOverlap) {
     const { window_start = row.window_start, window_end = row.window_end } = changes;
     await warnOfOverlap(tx, { window_start, window_end }, [vehicle_id ?? row.vehicle_id], [row.id]);
-  }
-  if ('to_location_id' in changes && row.to_location_id) {
-    values.earlier_destination_ids = [...row.earlier_destination_ids, row.to_location_id];
   }
   return values;
 }

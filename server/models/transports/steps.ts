@@ -1,59 +1,12 @@
-import { momentInWords } from '@yardline/domain/transport-window';
-import { plateOrVin } from '@yardline/domain/vehicle';
-import { ApiError, invalid } from '../../api-error';
-import { isDatabaseError } from '../../db/database-error';
-import type { EffectsTx, Tx } from '../../db/transaction';
+import type { StepKind } from '@yardline/domain/handover';
+import { isOpen } from '@yardline/domain/transport';
+import type { AnyTx, EffectsTx, Tx } from '../../db/transaction';
+import type { Named } from '../activity/events';
 import { settleVehicleAfter } from '../vehicles/vehicle-state';
 import type { LockedTransport } from './lock';
 import { demandAction } from './permission';
 import type { TransportRow } from './read';
-import { NOT_DECLINED, saveTransport } from './save';
-
-/** A phone that says "now" may be this far ahead of the server. */
-const CLOCK_SLACK_MS = 60_000;
-
-function actualTime(named: string | undefined): string {
-  const now = Date.now();
-  const moment = named ? Date.parse(named) : now;
-  if (moment > now + CLOCK_SLACK_MS) throw invalid('occurred_at', 'This time is in the future');
-  return new Date(Math.min(moment, now)).toISOString();
-}
-
-function deliveryTime({ loaded_at, timezone }: TransportRow, named: string | undefined): string {
-  const moment = actualTime(named);
-  if (!loaded_at || moment >= loaded_at) return moment;
-  if (named)
-    throw invalid('occurred_at', `This is before the loading, at ${momentInWords(loaded_at, timezone)}`);
-  // Another server's clock has dated the loading a moment ahead of this one's.
-  return loaded_at;
-}
-
-function stillInTransit({ vehicle }: TransportRow, other: string): ApiError {
-  return new ApiError('conflict', `${plateOrVin(vehicle)} is still in transit on ${other}`);
-}
-
-async function demandNotInTransit({ db }: Tx, row: TransportRow): Promise<void> {
-  const moving = db.selectFrom('transport').select('number').where('vehicle_id', '=', row.vehicle_id);
-  const other = await moving.where('status', '=', 'in_transit').executeTakeFirst();
-  if (other) throw stillInTransit(row, other.number);
-}
-
-/** A delivery dated "now" would overrule an inspection made since the loading, so then the real time is needed. */
-async function demandNotInspected({ db }: EffectsTx, { vehicle_id, loaded_at }: TransportRow): Promise<void> {
-  const inspection = await db
-    .selectFrom('inspection')
-    .select('id')
-    .where('vehicle_id', '=', vehicle_id)
-    .where('performed_at', '>', loaded_at)
-    .where('deleted_at', 'is', null)
-    .executeTakeFirst();
-  if (inspection) {
-    throw invalid(
-      'occurred_at',
-      'This vehicle has been inspected since it was loaded. When was it delivered?',
-    );
-  }
-}
+import { NOT_DECLINED, saveTransport, type TransportValues } from './save';
 
 export async function scheduleTransport(tx: Tx, transport: LockedTransport): Promise<void> {
   demandAction(tx, transport.row, 'schedule');
@@ -61,34 +14,64 @@ export async function scheduleTransport(tx: Tx, transport: LockedTransport): Pro
   tx.emit({ type: 'transport.scheduled', ...(await saveTransport(tx, transport, values)) });
 }
 
-export async function loadTransport(tx: Tx, transport: LockedTransport, at?: string): Promise<void> {
-  const { row } = transport;
-  demandAction(tx, row, 'load');
-  await demandNotInTransit(tx, row);
-  const values = { status: 'in_transit', loaded_at: actualTime(at), ...NOT_DECLINED } as const;
-  const saved = await saveTransport(tx, transport, values).catch((error: unknown) => {
-    // The index finds the transports that the caller may not see, such as a rival's.
-    const isMoving = isDatabaseError(error) && error.constraint === 'transport_one_in_transit';
-    throw isMoving ? stillInTransit(row, 'another transport') : error;
-  });
-  tx.emit({ type: 'transport.loaded', ...saved });
-  await settleVehicleAfter(
-    tx.asEffects(row.org_id),
-    row.vehicle_id,
-    `${row.number} loaded`,
-    values.loaded_at,
-  );
+// A loading or delivery is a handover, so `handovers/` checks it, stores it and settles the vehicle around these.
+
+export async function markLoaded(
+  tx: AnyTx,
+  transport: LockedTransport,
+  at: string,
+  author?: Named,
+): Promise<void> {
+  const schedule = transport.row.status === 'requested' && { scheduled_at: at };
+  const values = { status: 'in_transit', loaded_at: at, ...NOT_DECLINED, ...schedule } as const;
+  tx.emit({ type: 'transport.loaded', ...(await saveTransport(tx, transport, values)), author });
 }
 
-export async function deliverTransport(tx: Tx, transport: LockedTransport, at?: string): Promise<void> {
-  const { row } = transport;
-  demandAction(tx, row, 'deliver');
-  const values = { status: 'delivered', delivered_at: deliveryTime(row, at) } as const;
-  tx.emit({ type: 'transport.delivered', ...(await saveTransport(tx, transport, values)) });
-  const effects = tx.asEffects(row.org_id);
-  // A carrier cannot see inspections, so this check waits for the effects role. A refusal undoes the write.
-  if (!at) await demandNotInspected(effects, row);
-  await settleVehicleAfter(effects, row.vehicle_id, `${row.number} delivered`, values.delivered_at);
+/** A loading that nobody recorded is inferred. */
+function deliveredAt({ status, scheduled_at, loaded_at }: TransportRow, at: string): TransportValues {
+  const delivered = { status: 'delivered', delivered_at: at } as const;
+  if (status === 'requested' || status === 'scheduled')
+    return { ...delivered, scheduled_at: scheduled_at ?? at, loaded_at: at, inferred_from: status };
+  return { ...delivered, loaded_at: loaded_at && loaded_at < at ? loaded_at : at };
+}
+
+export async function markDelivered(
+  tx: AnyTx,
+  transport: LockedTransport,
+  at: string,
+  author?: Named,
+): Promise<void> {
+  const saved = await saveTransport(tx, transport, deliveredAt(transport.row, at));
+  tx.emit({ type: 'transport.delivered', ...saved, author });
+}
+
+/** For a step that was taken already: the earliest time counts, and replaces an inferred one. Says if this one does. */
+export async function retimeStep(
+  effects: EffectsTx,
+  transport: LockedTransport,
+  kind: StepKind,
+  at: string,
+): Promise<boolean> {
+  const { loaded_at, loading_inferred, delivered_at } = transport.row;
+  if (!loaded_at) return false;
+  const loading = (loading_inferred || at < loaded_at) && { loaded_at: at, inferred_from: null };
+  const isEarlier = delivered_at !== null && at < delivered_at && (loading_inferred || at >= loaded_at);
+  const delivery = isEarlier && { delivered_at: at, loaded_at: loading_inferred ? at : loaded_at };
+  const values = kind === 'loading' ? loading : delivery;
+  if (values) await saveTransport(effects, transport, values);
+  return Boolean(values);
+}
+
+/** A pickup whose vehicle is inspected on arrival has been delivered by then. */
+export async function completePickup(
+  effects: EffectsTx,
+  transport: LockedTransport,
+  inspector: Named,
+  at: string,
+): Promise<void> {
+  if (!isOpen(transport.row.status)) return void (await retimeStep(effects, transport, 'delivery', at));
+  const saved = await saveTransport(effects, transport, deliveredAt(transport.row, at));
+  effects.emit({ type: 'transport.received', ...saved, author: inspector });
 }
 
 export async function cancelTransport(

@@ -10,6 +10,10 @@ export function identityOf({ plate, vin, make, model }: VehicleIdentity): Vehicl
   return { plate, vin, make, model };
 }
 
+export function readIdentity({ db }: EffectsTx, id: string): Promise<VehicleIdentity> {
+  return db.selectFrom('vehicle').select(IDENTITY_COLUMNS).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
 export async function updateIdentityCopies(
   { db }: EffectsTx,
   id: string,

@@ -1,6 +1,6 @@
 import { changesBetween, type Change } from '@yardline/domain/activity';
 import type { Vehicle } from '@yardline/domain/vehicle';
-import { vehicleState } from '@yardline/domain/vehicle-state';
+import { vehicleState, type VehicleEvent } from '@yardline/domain/vehicle-state';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
@@ -12,13 +12,14 @@ type State = Pick<Vehicle, 'status' | 'location_id' | 'mileage_km'>;
 interface Settled {
   /** Empty if the state was right already. */
   changes: Change[];
+  history: VehicleEvent[];
   saved?: State & Pick<Vehicle, 'version' | 'updated_at'>;
 }
 
 const HAS_ORDER_IN_PROGRESS = sql<boolean>`exists (
   select from work_order where vehicle_id = vehicle.id and status = 'in_progress' and deleted_at is null)`;
 const DOUBTED_IDS = sql<string[]>`array(
-  select id from inspection where vehicle_id = vehicle.id and odometer_doubted and deleted_at is null)`;
+  select id from handover where vehicle_id = vehicle.id and odometer_doubted and deleted_at is null)`;
 const LOCATION_NAME = sql<string>`(select name from location where id = vehicle.location_id)`;
 const LIVE_LOCATION_NAMES = sql<Record<string, string>>`(
   select json_object_agg(id, name) from location where deleted_at is null)`;
@@ -31,7 +32,7 @@ async function markDoubted(
 ): Promise<void> {
   if (before.length === after.length && before.every((id) => after.includes(id))) return;
   await db
-    .updateTable('inspection')
+    .updateTable('handover')
     .set({ odometer_doubted: isAnyOf('id', after) })
     .where('vehicle_id', '=', vehicleId)
     .where('deleted_at', 'is', null)
@@ -83,10 +84,11 @@ export async function settleVehicle(effects: EffectsTx, id: string): Promise<Set
   );
 
   await markDoubted(effects, id, vehicle.doubted_ids, doubted_ids);
-  if (changes.length === 0 && location_id === vehicle.location_id) return { changes };
+  if (changes.length === 0 && location_id === vehicle.location_id)
+    return { changes, history: vehicle.history };
   const saved = await saveState(effects, id, { status, location_id, mileage_km });
   if (status !== vehicle.status) effects.emit({ type: 'vehicle.status_changed', record: vehicle, status });
-  return { changes, saved };
+  return { changes, history: vehicle.history, saved };
 }
 
 /** Settles a vehicle after a step of its transport or order. `cause` reads like "TR-10042 loaded". */
@@ -95,8 +97,10 @@ export async function settleVehicleAfter(
   id: string,
   cause: string,
   at?: string,
-): Promise<void> {
-  const { changes } = await settleVehicle(effects, id);
-  if (changes.length === 0) return;
-  effects.emit({ type: 'vehicle.affected', record: { id, org_id: effects.ownerId }, cause, at, changes });
+): Promise<Settled> {
+  const settled = await settleVehicle(effects, id);
+  const { changes } = settled;
+  const record = { id, org_id: effects.ownerId };
+  if (changes.length > 0) effects.emit({ type: 'vehicle.affected', record, cause, at, changes });
+  return settled;
 }

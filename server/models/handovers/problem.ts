@@ -1,0 +1,76 @@
+import type { EvidenceAnswer } from '@yardline/domain/transport-handovers';
+import type { TransportProblemInput } from '@yardline/domain/transport-input';
+import { v7 as newId } from 'uuid';
+import { createOnce, type Created } from '../../db/create-once';
+import { jsonb } from '../../db/expressions';
+import type { EffectsTx, Tx } from '../../db/transaction';
+import { updateProblemFlag } from '../transports/notes';
+import type { TransportRow } from '../transports/read';
+import { findAuthor } from './author';
+import { noLaterThanNow } from './custody';
+import { answerEvidence, lockLateJob, type LateJob } from './job-past';
+import { receiptFor } from './photo';
+import type { Misfit, Step } from './step-store';
+
+async function storeReport(
+  { effects, transport: { row } }: LateJob,
+  id: string,
+  input: TransportProblemInput,
+): Promise<void> {
+  const { db, actor } = effects;
+  const { kind, note, photo_ids = [] } = input;
+  const author = await findAuthor(effects, input.recorded_by, 'recorded_by');
+  const carrierId = actor.role === 'external' ? actor.org_id : row.carrier_org_id;
+  const at = noLaterThanNow(input.performed_at);
+  await db
+    .insertInto('transport_problem')
+    .values({
+      id,
+      org_id: row.org_id,
+      transport_id: row.id,
+      carrier_org_id: carrierId,
+      kind,
+      note,
+      photo_ids,
+      reported_at: at,
+    })
+    .execute();
+  await updateProblemFlag(effects, row.id);
+  effects.emit({ type: 'transport.problem_reported', record: row, kind, note, at, author, carrierId });
+}
+
+/** A report may come from a phone's queue, so it is taken also when the job has ended or gone to another carrier. */
+export async function reportProblem(
+  tx: Tx,
+  transportId: string,
+  input: TransportProblemInput,
+): Promise<Created<EvidenceAnswer>> {
+  const job = await lockLateJob(tx, transportId);
+  return createOnce(tx, {
+    kind: `note on ${transportId}`,
+    input,
+    insert: (id) => storeReport(job, id, input),
+    async read(id) {
+      const receipt = await receiptFor(job.effects, id, input.photo_ids ?? []);
+      return answerEvidence(tx, transportId, { ...receipt, standing: 'counts', reason: null });
+    },
+  });
+}
+
+/** Tells the planner of a handover that took no step. Of the carriers, only the one that made it sees this. */
+export async function raiseMisfit(
+  effects: EffectsTx,
+  job: TransportRow,
+  step: Step,
+  { standing, text }: Misfit,
+): Promise<void> {
+  const carrierId = effects.actor.role === 'external' ? effects.actor.org_id : null;
+  const offered_step = standing === 'unfit' ? jsonb({ kind: step.kind, at: step.at }) : null;
+  const problem = { id: newId(), org_id: job.org_id, transport_id: job.id, carrier_org_id: carrierId };
+  await effects.db
+    .insertInto('transport_problem')
+    .values({ ...problem, kind: 'handover', note: text, offered_step })
+    .execute();
+  await updateProblemFlag(effects, job.id);
+  effects.emit({ type: 'transport.handover_misfit', record: job, text, carrierId });
+}

@@ -1,0 +1,41 @@
+import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
+import { END_OF_STEP } from '@yardline/domain/transport';
+import { GRACE_DAYS, isTooEarly } from '@yardline/domain/transport-handovers';
+import { plateOrVin } from '@yardline/domain/vehicle';
+import { DateTime } from 'luxon';
+import type { TransportRow } from '../transports/read';
+import type { Misfit, Step } from './step-store';
+
+// Whether a loading or delivery that arrives now still fits its transport. The words name no other carrier or job.
+
+function whyVoid(job: TransportRow, { carrier, vehicleId }: Step): string | false {
+  if (job.deleted_at) return 'the job was deleted';
+  if (carrier && carrier.id !== job.carrier_org_id) return `the job was no longer ${carrier.name}’s`;
+  if (vehicleId !== job.vehicle_id) return 'the job was given another car';
+  return job.status === 'cancelled' && 'the job was cancelled';
+}
+
+function whyUnfit(job: TransportRow, { kind, at, evidence }: Step): string | false {
+  const { loaded_at, loading_inferred, delivered_at } = job;
+  if (isTooEarly(at, job))
+    return `that is more than ${GRACE_DAYS} days before both the booking and the window`;
+  if (kind === 'loading' && delivered_at && at > delivered_at) return 'that is after the delivery';
+  if (kind === 'delivery' && loaded_at && !loading_inferred && at < loaded_at)
+    return 'that is before the loading';
+  if (!loaded_at && job.in_transit_on) return 'the car is in transit on another transport';
+  const isToBeTaken = kind === 'loading' ? !loaded_at : !delivered_at;
+  const isRerouted =
+    evidence.location_id !== undefined && evidence.location_id !== job[`${END_OF_STEP[kind]}_location_id`];
+  return isToBeTaken && isRerouted && 'the route was changed';
+}
+
+export function misfitOf(job: TransportRow, step: Step, senderName: string): Misfit | undefined {
+  const voidCause = whyVoid(job, step);
+  const cause = voidCause || whyUnfit(job, step);
+  if (!cause) return undefined;
+  const when = DateTime.fromISO(step.at, { zone: job.timezone })
+    .setLocale('en')
+    .toFormat("HH:mm 'on' d LLL yyyy");
+  const deed = `${senderName} ${HANDOVER_DONE_LABELS[step.kind].toLowerCase()} ${plateOrVin(step.vehicle)} at ${when}`;
+  return { standing: voidCause ? 'void' : 'unfit', text: `${deed}, but ${cause}` };
+}

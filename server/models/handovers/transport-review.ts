@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+import { asReadNow, newFindings } from '@yardline/domain/comparison';
+import { v7 as newId } from 'uuid';
+import { jsonb } from '../../db/expressions';
+import type { EffectsTx } from '../../db/transaction';
+import { readRow } from '../transports/read';
+import { readCarHistory, type CarHistory, type PastHandover } from './car-history';
+import {
+  arrivalPhotoIds,
+  receivingInspection,
+  suspectFindings,
+  type ReviewedJob,
+} from './damage-in-transport';
+
+async function flagDamage(
+  effects: EffectsTx,
+  job: ReviewedJob,
+  suspects: ReturnType<typeof suspectFindings>,
+  history: CarHistory,
+): Promise<void> {
+  const { db, ownerId } = effects;
+  const reports = await db
+    .selectFrom('transport_damage')
+    .select('damages')
+    .where('transport_id', '=', job.id)
+    .execute();
+  const reportedIds = reports.flatMap(({ damages }) => damages.map(({ id }) => id));
+  for (const { handover, ground, carrierId } of suspects) {
+    const changes = history.condition.changes.get(handover.id);
+    // One damage raises the flag once, whichever record turns out to have found it first.
+    const damages = (changes ? newFindings(changes) : [])
+      .filter(({ damage }) => !damage?.ids.some((id) => reportedIds.includes(id)))
+      // The carrier reads this report, and may not see earlier photos.
+      .map((finding) => ({ ...asReadNow(finding), earlier_photo_ids: [] }));
+    if (damages.length === 0) continue;
+    reportedIds.push(...damages.map(({ id }) => id));
+    const report = { id: newId(), org_id: ownerId, transport_id: job.id, handover_id: handover.id, ground };
+    await db
+      .insertInto('transport_damage')
+      .values({ ...report, carrier_org_id: carrierId, damages: jsonb(damages) })
+      .execute();
+    await db.updateTable('transport').set({ has_damage: true }).where('id', '=', job.id).execute();
+    const record = await readRow(effects, job.id);
+    effects.emit({ type: 'transport.damage_flagged', record, damages, ground, carrierId });
+  }
+}
+
+async function saveArrival(
+  { db }: EffectsTx,
+  job: ReviewedJob,
+  arrival: PastHandover | undefined,
+  history: CarHistory,
+): Promise<void> {
+  const values = {
+    received_by: arrival?.id ?? null,
+    arrival_photo_ids: arrival ? arrivalPhotoIds(arrival, history) : [],
+  };
+  if (
+    values.received_by === job.received_by &&
+    isDeepStrictEqual(values.arrival_photo_ids, job.arrival_photo_ids)
+  )
+    return;
+  await db.updateTable('transport').set(values).where('id', '=', job.id).execute();
+}
+
+/**
+ * After a locked car's history has changed at the moment `since`: works out which inspection received each of its
+ * transports, and flags damage in transport. What was found before that moment is left as it was judged.
+ */
+export async function reviewTransports(
+  effects: EffectsTx,
+  vehicleId: string,
+  since: string,
+): Promise<CarHistory> {
+  const history = await readCarHistory(effects, vehicleId);
+  const jobs = await effects.db
+    .selectFrom('transport')
+    .select(['id', 'type', 'status', 'carrier_org_id', 'from_location_id', 'to_location_id', 'deleted_at'])
+    .select(['loaded_at', 'delivered_at', 'received_by', 'arrival_photo_ids'])
+    .where('vehicle_id', '=', vehicleId)
+    .execute();
+  for (const job of jobs.filter(({ deleted_at }) => !deleted_at)) {
+    const arrival = receivingInspection(job, jobs, history);
+    if (arrival?.id !== job.received_by || arrival.performed_at >= since)
+      await saveArrival(effects, job, arrival, history);
+    const suspects = suspectFindings(job, jobs, arrival, history).filter(
+      ({ handover }) => handover.performed_at >= since,
+    );
+    if (suspects.length > 0) await flagDamage(effects, job, suspects, history);
+  }
+  return history;
+}

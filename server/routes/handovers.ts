@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import { idParams } from '@yardline/domain/fields';
+import { transportDetailSchema } from '@yardline/domain/transport';
+import {
+  evidenceAnswerSchema,
+  jobsSchema,
+  transportHandoversSchema,
+} from '@yardline/domain/transport-handovers';
+import {
+  handoverInput,
+  transportProblemInput,
+  undoInput,
+  withdrawalInput,
+} from '@yardline/domain/transport-input';
+import * as z from 'zod';
+import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
+import { readJobs } from '../models/handovers/jobs';
+import { reportProblem } from '../models/handovers/problem';
+import { addHandover } from '../models/handovers/step-late';
+import { readTransportHandovers, readTransportNote } from '../models/handovers/transport-handovers';
+import { undoStep } from '../models/handovers/undo';
+import { withdrawProof } from '../models/handovers/withdrawal';
+import { sendPdf } from '../reports/send';
+import { transportNote } from '../reports/transport-note';
+
+const ANSWERS_TRANSPORT = { params: idParams, response: { 200: transportDetailSchema } };
+
+/** A transport's loadings and deliveries, and what a driver's phone sends and keeps. */
+export const handoverRoutes: Routes = async (app, { media }) => {
+  app.get('/jobs', { schema: { response: { 200: jobsSchema, 304: z.void() } } }, async (request, reply) => {
+    const jobs = await request.transact(readJobs);
+    const tag = `"${createHash('sha256').update(JSON.stringify(jobs)).digest('base64url')}"`;
+    const isHeld = request.headers['if-none-match']?.includes(tag);
+    return reply
+      .header('etag', `W/${tag}`)
+      .code(isHeld ? 304 : 200)
+      .send(isHeld ? undefined : jobs);
+  });
+
+  app.post(
+    '/transports/:id/proofs',
+    { schema: { params: idParams, body: handoverInput, response: { 200: evidenceAnswerSchema } } },
+    (request) => request.transact((tx) => addHandover(tx, request.params.id, request.body)),
+  );
+  app.post(
+    '/transports/:id/problems',
+    {
+      schema: {
+        params: idParams,
+        body: transportProblemInput,
+        response: createdOrRepeated(evidenceAnswerSchema),
+      },
+    },
+    async (request, reply) =>
+      answerCreated(
+        reply,
+        await request.transact((tx) => reportProblem(tx, request.params.id, request.body)),
+      ),
+  );
+  app.post('/transports/:id/undo', { schema: { ...ANSWERS_TRANSPORT, body: undoInput } }, (request) =>
+    request.transact((tx) => undoStep(tx, request.params.id, request.body)),
+  );
+  app.post(
+    '/handovers/:id/withdraw',
+    { schema: { ...ANSWERS_TRANSPORT, body: withdrawalInput } },
+    (request) => request.transact((tx) => withdrawProof(tx, request.params.id, request.body.reason)),
+  );
+
+  app.get(
+    '/transports/:id/handovers',
+    { schema: { params: idParams, response: { 200: transportHandoversSchema } } },
+    (request) => request.transact((tx) => readTransportHandovers(tx, request.params.id)),
+  );
+  app.get(
+    '/transports/:id/report',
+    { schema: { params: idParams, produces: ['application/pdf'] } },
+    async (request, reply) => {
+      const note = await request.transact((tx) => readTransportNote(tx, request.params.id));
+      return sendPdf(reply, note.transport.number, await transportNote(note, media));
+    },
+  );
+};

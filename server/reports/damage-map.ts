@@ -36,10 +36,10 @@ export function drawDamageMap(
   for (const { centre, damages: marked, isNew } of markers) {
     const [x, y] = centre;
     const label = marked.length > 2 ? `${marked[0]?.number}+` : marked.map(({ number }) => number).join(',');
-    const textWidth = report.pen(18, 'white', 'bold').widthOfString(label);
-    const width = Math.max(32, textWidth + 14);
+    const text = report.text(label, { size: 18, colour: 'white', weight: 'bold', oneLine: true });
+    const width = Math.max(32, text.width + 14);
     pdf.roundedRect(x - width / 2, y - 16, width, 32, 16).fill(isNew ? INK.danger : INK.muted);
-    report.pen(18, 'white', 'bold').text(label, x - textWidth / 2, y - 10.5, { lineBreak: false });
+    text.draw(x - text.width / 2, y - 10.5);
   }
   pdf.restore();
   pdf.y = top;

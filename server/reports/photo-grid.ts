@@ -29,7 +29,7 @@ async function drawCell(
   y: number,
 ): Promise<void> {
   const width = (report.width - GAP) / COLUMNS;
-  const line = { width, height: 11, ellipsis: true };
+  const line = { width, oneLine: true, size: 8.5, colour: INK.muted };
   const stored = typeof cell === 'string' ? null : await media.read(cell.storage_key);
   report.pdf.rect(x, y, width, PICTURE_HEIGHT).fill(INK.wash);
   if (stored) {
@@ -37,13 +37,13 @@ async function drawCell(
     report.pdf.image(picture, x, y, { fit: [width, PICTURE_HEIGHT], align: 'center', valign: 'center' });
   } else {
     const words = typeof cell === 'string' ? cell : 'The file of this photo is missing from the server';
-    report.pen(8.5, INK.muted).text(words, x, y + PICTURE_HEIGHT / 2 - 5, { ...line, align: 'center' });
+    report.text(words, { ...line, align: 'center' }).draw(x, y + PICTURE_HEIGHT / 2 - 5);
   }
   if (typeof cell === 'string') return;
   const below = y + PICTURE_HEIGHT + 4;
-  report.pen(8.5).text(cell.caption ?? 'Photo', x, below, line);
-  report.pen(7, INK.muted).text(`Taken ${report.time(cell.taken_at)} · SHA-256:`, x, below + 12, line);
-  report.pen(5.8, INK.muted).text(cell.sha256, x, below + 22, { lineBreak: false });
+  report.text(cell.caption ?? 'Photo', { ...line, colour: INK.text }).draw(x, below);
+  report.text(`Taken ${report.time(cell.taken_at)} · SHA-256:`, { ...line, size: 7 }).draw(x, below + 12);
+  report.text(cell.sha256, { size: 5.8, colour: INK.muted, oneLine: true }).draw(x, below + 22);
 }
 
 /** Photos two abreast, uncropped, each with the time it was taken and the SHA-256 of its stored file. */

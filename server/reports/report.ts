@@ -1,9 +1,12 @@
 import { buffer } from 'node:stream/consumers';
-import { createRequire } from 'node:module';
 import { DateTime } from 'luxon';
 import PDFDocument from 'pdfkit';
 import { describeSignOff, SIGNATURE_BOX, signaturePath } from '@yardline/domain/sign-off';
 import type { SignOff } from '@yardline/domain/sign-off';
+import { isolate } from './direction';
+import { Fonts } from './fonts';
+import { TextBlock } from './text';
+import type { TextStyle } from './text';
 
 export const INK = {
   text: '#14181F',
@@ -17,12 +20,7 @@ export const INK = {
 
 const MARGIN = 44;
 const LABEL_WIDTH = 112;
-
-const fontFile = (name: string): string =>
-  createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-
-/** pdfkit takes seconds to find where a very long word must break, so we insert places to break it. */
-const breakable = (text: string): string => text.replace(/\S{24}(?=\S)/gu, '$&\u200B');
+const BODY_SIZE = 9.5;
 
 export interface ReportHeading {
   organisation: string;
@@ -40,27 +38,31 @@ export class Report {
   readonly pdf: PDFKit.PDFDocument;
   readonly left = MARGIN;
   readonly width: number;
+  private readonly fonts = new Fonts();
 
   constructor(private readonly heading: ReportHeading) {
     this.pdf = new PDFDocument({
       size: 'A4',
       margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 14 },
       bufferPages: true,
-      font: fontFile('DejaVuSans'),
       lang: 'en',
       info: { Title: `${heading.title}: ${heading.subtitle}`, Author: heading.organisation },
     });
-    this.pdf.registerFont('regular', fontFile('DejaVuSans'));
-    this.pdf.registerFont('bold', fontFile('DejaVuSans-Bold'));
     this.width = this.pdf.page.width - 2 * MARGIN;
     this.pdf.rect(0, 0, this.pdf.page.width, 8).fill(INK.accent);
-    this.pen(10, INK.accent, 'bold').text(heading.organisation).moveDown(0.4);
-    this.pen(21, INK.text, 'bold').text(heading.title).moveDown(0.15);
-    this.pen(12, INK.muted).text(heading.subtitle).moveDown(0.6);
+    this.write(heading.organisation, { size: 10, colour: INK.accent, weight: 'bold' }, 4.7);
+    this.write(heading.title, { size: 21, weight: 'bold' }, 3.7);
+    this.write(heading.subtitle, { size: 12, colour: INK.muted }, 8.4);
   }
 
-  pen(size: number, colour: string = INK.text, weight: 'regular' | 'bold' = 'regular'): PDFKit.PDFDocument {
-    return this.pdf.font(weight).fontSize(size).fillColor(colour);
+  /** All text is drawn from here and never by `pdf.text`, which prints boxes and reverses names. */
+  text(words: string, style: Partial<TextStyle> = {}): TextBlock {
+    return new TextBlock(this.pdf, this.fonts, words, { size: BODY_SIZE, colour: INK.text, ...style });
+  }
+
+  private write(words: string, style: Partial<TextStyle>, spaceAfter: number): void {
+    this.text(words, { width: this.width, ...style }).draw(this.left, this.pdf.y);
+    this.pdf.y += spaceAfter;
   }
 
   time(moment: string | Date): string {
@@ -77,40 +79,37 @@ export class Report {
   /** `keepWith` is the height of what follows, so that a title is never the last thing on a page. */
   section(title: string, keepWith = 40): void {
     this.pdf.y += 14;
-    this.pen(12.5, INK.text, 'bold').text(title, this.left, this.reserve(22 + keepWith), {
-      width: this.width,
-    });
-    this.pdf.y += 5;
+    this.reserve(22 + keepWith);
+    this.write(title, { size: 12.5, weight: 'bold' }, 5);
   }
 
   rows(rows: readonly Row[], left: number = this.left, labelWidth = LABEL_WIDTH): void {
     const right = this.left + this.width;
-    const valueBox = { width: right - left - labelWidth };
-    for (const [label, text, colour] of rows) {
-      if (!text) continue;
-      const value = breakable(text);
-      const top = this.reserve(Math.min(200, this.pen(9.5).heightOfString(value, valueBox)) + 9);
+    for (const [name, words, colour = INK.text] of rows) {
+      if (!words) continue;
+      const label = this.text(name, { colour: INK.muted, width: labelWidth - 6 });
+      const value = this.text(words, { colour, width: right - left - labelWidth });
+      const top = this.reserve(Math.max(label.height, Math.min(200, value.height)) + 9);
       const page = this.pdf.page;
       this.pdf.moveTo(left, top).lineTo(right, top).lineWidth(0.5).stroke(INK.rule);
-      const labelEnd = this.pen(9.5, INK.muted).text(label, left, top + 4.5, { width: labelWidth - 6 }).y;
-      this.pen(9.5, colour).text(value, left + labelWidth, top + 4.5, valueBox);
+      label.draw(left, top + 4.5);
+      const labelEnd = this.pdf.y;
+      value.draw(left + labelWidth, top + 4.5);
       this.pdf.y = (page === this.pdf.page ? Math.max(this.pdf.y, labelEnd) : this.pdf.y) + 4.5;
     }
   }
 
-  paragraph(text: string): void {
-    this.pen(9.5, INK.muted).text(text, this.left, this.reserve(14), { width: this.width });
-    this.pdf.y += 4;
+  paragraph(words: string): void {
+    this.write(words, { colour: INK.muted }, 4);
   }
 
   /** Something that the reader must not miss. */
-  notice(text: string): void {
-    const box = { width: this.width - 20 };
-    const height = this.pen(9.5, INK.text, 'bold').heightOfString(text, box) + 16;
-    const top = this.reserve(height);
-    this.pdf.roundedRect(this.left, top, this.width, height, 5).fill(INK.warningWash);
-    this.pen(9.5, INK.text, 'bold').text(text, this.left + 10, top + 8, box);
-    this.pdf.y = top + height + 8;
+  notice(words: string): void {
+    const text = this.text(words, { weight: 'bold', width: this.width - 20 });
+    const top = this.reserve(text.height + 16);
+    this.pdf.roundedRect(this.left, top, this.width, text.height + 16, 5).fill(INK.warningWash);
+    text.draw(this.left + 10, top + 8);
+    this.pdf.y += 16;
   }
 
   signOff(signOff: SignOff | null | undefined): void {
@@ -123,27 +122,24 @@ export class Report {
       this.pdf.lineWidth(4).lineCap('round').lineJoin('round').stroke(INK.text).restore();
       this.pdf.y = top + height + 5;
     }
-    const words = signOff ? describeSignOff(signOff) : 'No signature was asked for';
-    this.pen(9.5).text(words, this.left, this.reserve(14), { width: this.width });
-    this.pdf.y += 4;
+    const named =
+      signOff && 'name' in signOff && signOff.name ? { ...signOff, name: isolate(signOff.name) } : signOff;
+    this.write(named ? describeSignOff(named) : 'No signature was asked for', {}, 4);
   }
 
   finish(): Promise<Buffer> {
     const { count } = this.pdf.bufferedPageRange();
-    const footer = `${this.heading.subtitle} · Times in ${this.heading.zone}`;
+    const small = { size: 7.5, colour: INK.muted, oneLine: true };
+    const { subtitle, zone } = this.heading;
+    const footer = this.text(`${isolate(subtitle)} · Times in ${zone}`, { ...small, width: this.width - 80 });
     for (let index = 0; index < count; index++) {
       this.pdf.switchToPage(index);
       const y = this.pdf.page.height - MARGIN + 4;
-      this.pen(7.5, INK.muted).text(footer, this.left, y, {
-        width: this.width - 80,
-        height: 10,
-        ellipsis: true,
-      });
-      this.pdf.text(`Page ${index + 1} of ${count}`, this.left, y, {
-        width: this.width,
-        height: 10,
-        align: 'right',
-      });
+      footer.draw(this.left, y);
+      this.text(`Page ${index + 1} of ${count}`, { ...small, width: this.width, align: 'right' }).draw(
+        this.left,
+        y,
+      );
     }
     this.pdf.end();
     return buffer(this.pdf);

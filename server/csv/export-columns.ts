@@ -45,11 +45,12 @@ export const VEHICLE_COLUMNS: Columns<Vehicle> = {
   ...plain<Vehicle>('id'),
 };
 
-const IDENTITY: Columns<{ vehicle: VehicleIdentity | null }> = {
-  plate: ({ vehicle }) => vehicle?.plate,
-  vin: ({ vehicle }) => vehicle?.vin,
-  make: ({ vehicle }) => vehicle?.make,
-  model: ({ vehicle }) => vehicle?.model,
+/** A moved inspection is of the car that it was moved to. */
+const IDENTITY: Columns<{ vehicle: VehicleIdentity | null; moved_to?: VehicleIdentity | null }> = {
+  plate: ({ vehicle, moved_to }) => (moved_to ?? vehicle)?.plate,
+  vin: ({ vehicle, moved_to }) => (moved_to ?? vehicle)?.vin,
+  make: ({ vehicle, moved_to }) => (moved_to ?? vehicle)?.make,
+  model: ({ vehicle, moved_to }) => (moved_to ?? vehicle)?.model,
 };
 
 const PRICING: Columns<Priced & { currency: string }> = {

@@ -14,12 +14,12 @@ const OUTLINE = '#8A94A3';
 export function drawDamageMap(
   report: Report,
   top: number,
-  damages: readonly { panel: Panel | null; isNew: boolean }[],
+  damages: readonly { panel: Panel | null; known: boolean }[],
 ): void {
   const { pdf } = report;
   const markers = damageMarkers(damages).map((marker) => ({
     ...marker,
-    isNew: marker.damages.some(({ damage }) => damage.isNew),
+    isNew: marker.damages.some(({ damage }) => !damage.known),
   }));
   pdf.save().translate(report.left, top).scale(SCALE).lineWidth(1.5).lineJoin('round');
   for (const panel of CAR_DRAW_ORDER) {

@@ -3,7 +3,7 @@ import type { MediaStore } from '../media/store';
 import { INK } from './report';
 import type { Report } from './report';
 
-export interface ReportPhoto {
+interface ReportPhoto {
   storage_key: string;
   sha256: string;
   taken_at: string | Date;
@@ -16,7 +16,7 @@ const PICTURE_HEIGHT = 176;
 /** About 280 dots an inch at half a page's width. */
 const PRINT_EDGE = 960;
 
-export const PHOTO_ROW_HEIGHT = PICTURE_HEIGHT + 44;
+const PHOTO_ROW_HEIGHT = PICTURE_HEIGHT + 44;
 
 /** One place in the grid: a photo, or the words that stand in for one. */
 export type PhotoCell = ReportPhoto | string;
@@ -60,6 +60,17 @@ export async function drawPhotos(
     }
     report.pdf.y = top + PHOTO_ROW_HEIGHT;
   }
+}
+
+export async function drawPhotoSection(
+  report: Report,
+  media: MediaStore,
+  title: string,
+  cells: PhotoCell[],
+): Promise<void> {
+  if (cells.length === 0) return;
+  report.section(title, PHOTO_ROW_HEIGHT);
+  await drawPhotos(report, media, cells);
 }
 
 export function notePhotosToCome(report: Report, count: number): void {

@@ -1,26 +1,26 @@
-import { HANDOVER_LABELS, STEP_KINDS, type StepKind } from '@yardline/domain/handover';
+import { describeDamage } from '@yardline/domain/findings';
+import { HANDOVER_LABELS, STANDING_LABELS, STEP_KINDS, type Handover } from '@yardline/domain/handover';
 import {
-  placeName,
   TRANSPORT_STATUS_LABELS,
   TRANSPORT_TYPE_LABELS,
-  type Proof,
   type TransportDetail,
 } from '@yardline/domain/transport';
 import { transportInWords } from '@yardline/domain/transport-changes';
 import { flagReason } from '@yardline/domain/transport-flags';
+import {
+  DAMAGE_GROUND_LABELS,
+  SETTLEMENT_LABELS,
+  type DamageReport,
+} from '@yardline/domain/transport-handovers';
 import { punctuality } from '@yardline/domain/transport-window';
 import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
 import type { MediaStore } from '../media/store';
-import { drawPhotos, notePhotosToCome, type ReportPhoto } from './photo-grid';
-import { INK, kilometres, Report } from './report';
+import type { TransportNoteData } from '../models/handovers/transport-handovers';
+import { addedLater, drawHandover, listedPhotos } from './handover';
+import { drawPhotos, drawPhotoSection } from './photo-grid';
+import { INK, Report, type Row } from './report';
 
-export interface TransportNoteData {
-  transport: TransportDetail;
-  /** The stored photos that its proofs name. */
-  photos: (ReportPhoto & { id: string })[];
-}
-
-const SIGNED_PROOF_HEIGHT = 170;
+const HANDOVER_HEIGHT = 230;
 
 function drawJob(report: Report, transport: TransportDetail): void {
   const words = transportInWords(transport);
@@ -51,45 +51,71 @@ function drawTimes(report: Report, transport: TransportDetail): void {
   report.rows([
     ['Planned window', `${time(transport.window_start)} – ${time(transport.window_end)}`],
     ['Confirmed', time(transport.confirmed_at)],
-    ['Loaded', againstPlan(transport.loaded_at)],
+    ['Loaded', transport.loading_inferred ? 'Not recorded' : againstPlan(transport.loaded_at)],
     ['Expected', transport.delivered_at ? null : time(transport.eta)],
     ['Delivered', againstPlan(transport.delivered_at)],
     ['Cancelled', [time(transport.cancelled_at), transport.cancel_reason].filter(Boolean).join('\n')],
   ]);
 }
 
-function drawProof(report: Report, transport: TransportDetail, proof: Proof): void {
-  report.rows([
-    ['Place', placeName(transport, proof.handover === 'loading' ? 'from' : 'to')],
-    ['Recorded', `${report.time(proof.created_at)} by ${proof.recorded_by_name}`],
-    ['Odometer', proof.odometer_km === null ? null : kilometres(proof.odometer_km)],
-    ['Note', proof.note],
-  ]);
-  report.signOff(proof.signature);
+const byWhom = ({ recorded_by_name, carrier_name }: Handover): string =>
+  carrier_name ? `${recorded_by_name}, for ${carrier_name}` : recorded_by_name;
+
+function overviewRow(report: Report, handover: Handover): Row {
+  const { kind, standing, examined, new_damages } = handover;
+  const found =
+    new_damages.length > 0 ? `New damage: ${new_damages.map(describeDamage).join('; ')}` : 'No new damage';
+  const counts = standing !== 'void' && standing !== 'withdrawn';
+  const lines = [
+    `${report.time(handover.performed_at)} by ${byWhom(handover)}`,
+    STANDING_LABELS[standing],
+    counts && (examined ? found : 'Not examined'),
+  ];
+  return [
+    HANDOVER_LABELS[kind],
+    lines.filter(Boolean).join('\n'),
+    new_damages.length > 0 ? INK.danger : INK.text,
+  ];
 }
 
-async function drawHandover(
+function damageRow(
+  report: Report,
+  { damages, ground, outcome, note, settled_at, settled_by_name }: DamageReport,
+): Row {
+  const settlement =
+    outcome && settled_at
+      ? `Settled on ${report.time(settled_at)} by ${settled_by_name}: ${SETTLEMENT_LABELS[outcome]}`
+      : 'Not settled yet';
+  const lines = [damages.map(describeDamage).join('; '), DAMAGE_GROUND_LABELS[ground], settlement, note];
+  return ['Damage in transport', lines.filter(Boolean).join('\n'), outcome ? INK.text : INK.danger];
+}
+
+async function drawEvidence(
   report: Report,
   media: MediaStore,
-  { transport, photos }: TransportNoteData,
-  handover: StepKind,
+  data: TransportNoteData,
+  title: string,
+  handover: Handover,
 ): Promise<void> {
-  const label = HANDOVER_LABELS[handover];
-  const proof = transport.proofs.find((each) => each.handover === handover);
-  report.section(`Proof of ${handover}`, proof ? SIGNED_PROOF_HEIGHT : 20);
-  if (!proof) return report.paragraph('None on record.');
-  drawProof(report, transport, proof);
-  const stored = proof.photo_ids.flatMap((id) => photos.filter((photo) => photo.id === id));
+  const { vehicle, performed_at, created_at } = handover;
+  report.section(title, HANDOVER_HEIGHT);
+  await drawHandover(report, handover, [
+    ['Vehicle', plateOrVin(vehicle)],
+    ['Place', handover.place_name],
+    ['Recorded', `${report.time(performed_at)} by ${byWhom(handover)}`],
+    ['Received by server', report.time(created_at)],
+    ['Note', handover.note],
+  ]);
   report.pdf.y += 6;
   await drawPhotos(
     report,
     media,
-    stored.map((photo, index) => ({ ...photo, caption: `${label}, photo ${index + 1}` })),
+    listedPhotos(handover, data.photos, `${HANDOVER_LABELS[handover.kind]}, photo`),
   );
 }
 
 export async function transportNote(data: TransportNoteData, media: MediaStore): Promise<Buffer> {
-  const { transport } = data;
+  const { transport, handovers, arrival, photos } = data;
   const report = new Report({
     organisation: transport.org_name,
     zone: transport.timezone,
@@ -98,9 +124,31 @@ export async function transportNote(data: TransportNoteData, media: MediaStore):
       ' · ',
     ),
   });
-  notePhotosToCome(report, transport.proofs.flatMap((proof) => proof.missing_photo_ids).length);
   drawJob(report, transport);
   drawTimes(report, transport);
-  for (const handover of STEP_KINDS) await drawHandover(report, media, data, handover);
+  const all = [...handovers, ...(arrival ? [arrival] : [])];
+  if (all.length > 0) report.section('Loading and arrival');
+  report.rows([
+    ...all.map((each) => overviewRow(report, each)),
+    ...data.damage_reports.map((each) => damageRow(report, each)),
+  ]);
+
+  for (const kind of STEP_KINDS) {
+    const proofs = handovers.filter(
+      (each) => each.kind === kind && each.has_evidence && each.standing !== 'withdrawn',
+    );
+    for (const proof of proofs) await drawEvidence(report, media, data, `Proof of ${kind}`, proof);
+    if (proofs.length > 0 || (kind === 'delivery' && arrival)) continue;
+    report.section(`Proof of ${kind}`, 20);
+    report.paragraph('None on record.');
+  }
+  if (arrival) {
+    const title = arrival.is_excerpt ? 'From the inspection on arrival' : 'Inspection on arrival';
+    await drawEvidence(report, media, data, title, arrival);
+  }
+  const ofProblems = photos.filter(({ id }) => data.problems.some(({ photo_ids }) => photo_ids.includes(id)));
+  await drawPhotoSection(report, media, 'Photos of problems', ofProblems);
+  const unlisted = photos.filter(({ id }) => data.added_photo_ids.includes(id));
+  await drawPhotoSection(report, media, 'Photos added later', addedLater(report, unlisted));
   return report.finish();
 }

@@ -144,15 +144,15 @@ describe('access', () => {
       for (const path of [id, `${id}/report`])
         expect((await user.try('GET', `/inspections/${path}`)).status).toBe(404);
       expect((await user.try('DELETE', `/inspections/${id}`)).status).toBe(404);
-      expect(await server.sqlAs(user, `select id from inspection where id = '${id}'`)).toEqual([]);
+      expect(await server.sqlAs(user, `select id from handover where id = '${id}'`)).toEqual([]);
     }
   });
 
   it('gives nobody a way to change one', async () => {
     const { id } = await inspect(await addVehicle());
-    await expect(
-      server.sqlAs(admin, `update inspection set fuel_pct = 1 where id = '${id}'`),
-    ).rejects.toThrow('permission denied');
+    await expect(server.sqlAs(admin, `update handover set fuel_pct = 1 where id = '${id}'`)).rejects.toThrow(
+      'permission denied',
+    );
   });
 });
 

@@ -6,7 +6,7 @@ import { noLaterThanNow } from './custody';
 import { hasEvidence, type Evidence, type Step } from './step-store';
 
 /** Leaves out what the server fills in or drops. */
-function contentOf(evidence: Evidence): unknown {
+function contentOf(evidence: Omit<Evidence, 'shown'>): unknown {
   const { signature, odometer_km, fuel_pct, note, items, damages = [] } = evidence;
   const marks = damages.map(({ area, panel, kind, size }: SentDamage) => [area, panel, kind, size]);
   const parts = [signature, odometer_km, fuel_pct, note].map((part) => part ?? null);

@@ -7,7 +7,6 @@ import { plateOrVin } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
 import { ApiError } from '../../api-error';
 import { createOnce } from '../../db/create-once';
-import { jsonb } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import { demandVersion } from '../accounts/permission';
 import { lockTransport, type LockedTransport } from '../transports/lock';
@@ -85,7 +84,7 @@ export async function undoLatestStep(
   // An open transport shows the car's present plate.
   const saved = await saveTransport(effects, transport, {
     ...valuesBefore(row),
-    vehicle: jsonb(identityOf(car)),
+    vehicle: identityOf(car),
   });
   effects.emit({ type: 'transport.undone', ...saved, reason });
 }

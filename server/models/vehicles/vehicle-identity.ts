@@ -1,4 +1,5 @@
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
+import { sql } from 'kysely';
 import { jsonb } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
 
@@ -24,6 +25,8 @@ export async function updateIdentityCopies(
       .updateTable(table)
       .set({ vehicle: jsonb(identityOf(vehicle)) })
       .where('vehicle_id', '=', id)
+      // An ended transport keeps what it showed.
+      .$if(table === 'transport', (update) => update.where(sql<boolean>`is_open`))
       .execute();
   }
 }

@@ -1,0 +1,104 @@
+import { setImmediate } from 'node:timers/promises';
+import type { SignedComparison } from '@yardline/domain/comparison';
+import { AREA_LABELS, describeDamage, RATING_LABELS, type Area } from '@yardline/domain/findings';
+import type { SignedRecord } from '@yardline/domain/handover';
+import type { Photo } from '@yardline/domain/photo';
+import { drawDamageMap, MAP_SIZE } from './damage-map';
+import { notePhotosToCome, type PhotoCell } from './photo-grid';
+import { INK, kilometres, type Report, type Row } from './report';
+
+// The one way to print a handover. All above the signature comes from what was stored with it.
+
+const areaList = (areas: Area[]): string => areas.map((area) => AREA_LABELS[area]).join(', ');
+
+function drawFacts(report: Report, record: SignedRecord, facts: readonly Row[]): void {
+  const { odometer_km, fuel_pct, photo_ids, damages, as_signed } = record;
+  const rows: Row[] = [
+    ...facts,
+    ['Odometer', odometer_km === null ? null : kilometres(odometer_km)],
+    ['Fuel or charge', fuel_pct === null ? null : `${fuel_pct}%`],
+    ['Photos', photo_ids.length > 0 ? String(photo_ids.length) : null],
+  ];
+  if (!as_signed) return report.rows([...rows, ['Condition', 'Not examined']]);
+  const top = report.reserve(MAP_SIZE.height);
+  const { page } = report.pdf;
+  drawDamageMap(report, top, damages);
+  report.rows(rows, report.left + MAP_SIZE.width + 24);
+  if (report.pdf.page === page) report.pdf.y = Math.max(report.pdf.y, top + MAP_SIZE.height);
+}
+
+function distanceInWords(km: number | null): string | null {
+  if (km === null) return null;
+  return km < 0 ? `Unknown: the reading is ${kilometres(-km)} lower` : kilometres(km);
+}
+
+function drawChanges(report: Report, signed: SignedComparison, isRated: boolean): void {
+  const fresh = [...signed.new_damages.map(describeDamage), areaList(signed.newly_damaged)]
+    .filter(Boolean)
+    .join('\n');
+  const missing = areaList(signed.newly_missing);
+  report.section(
+    signed.since ? `Since the previous inspection, of ${report.time(signed.since)}` : 'Not on record before',
+  );
+  report.rows([
+    fresh ? ['New damage', fresh, INK.danger] : ['New damage', 'None'],
+    missing ? ['Newly missing', missing, INK.danger] : ['Newly missing', isRated ? 'Nothing' : null],
+    ['No longer present', signed.repaired_damages.map(describeDamage).join('\n')],
+    ['Distance driven', distanceInWords(signed.distance_km)],
+  ]);
+}
+
+async function drawFindings(report: Report, { items, damages }: SignedRecord): Promise<void> {
+  report.section('Checklist and marked damage');
+  report.rows(
+    items.map(({ area, rating, note }) => [
+      AREA_LABELS[area],
+      note ? `${RATING_LABELS[rating]}: ${note}` : RATING_LABELS[rating],
+      rating === 'ok' ? INK.text : INK.danger,
+    ]),
+  );
+  for (const [index, damage] of damages.entries()) {
+    const words = [describeDamage(damage), damage.note].filter(Boolean).join('\n');
+    report.rows([
+      [`${index + 1}  ${damage.known ? 'Known' : 'New'}`, words, damage.known ? INK.text : INK.danger],
+    ]);
+    // Other requests must not wait while a hundred long notes are laid out.
+    await setImmediate();
+  }
+}
+
+/** `facts` say who, where and when. */
+export async function drawHandover(
+  report: Report,
+  record: SignedRecord,
+  facts: readonly Row[],
+): Promise<void> {
+  const { as_signed, signature, remarks } = record;
+  drawFacts(report, record, facts);
+  if (as_signed) {
+    drawChanges(report, as_signed, record.items.length > 0);
+    if (record.items.length + record.damages.length > 0) await drawFindings(report, record);
+  }
+  report.pdf.y += 10;
+  report.signOff(signature);
+  if (remarks.length > 0) report.section('Remarks, not part of what was signed');
+  report.rows(remarks.map(({ at, text }) => [report.time(at), text]));
+  notePhotosToCome(report, record.missing_photo_ids.length);
+}
+
+/** The stored photos that the handover lists, each captioned with its damage or else with `label` and its number. */
+export function listedPhotos(record: SignedRecord, stored: Photo[], label: string): PhotoCell[] {
+  return stored
+    .filter(({ id }) => record.photo_ids.includes(id))
+    .map((photo, index) => {
+      const damage = record.damages.find(({ photo_ids }) => photo_ids.includes(photo.id));
+      return { ...photo, caption: damage ? describeDamage(damage) : `${label} ${index + 1}` };
+    });
+}
+
+export function addedLater(report: Report, photos: Photo[]): PhotoCell[] {
+  return photos.map((photo) => ({
+    ...photo,
+    caption: `Added later: received ${report.time(photo.created_at)}`,
+  }));
+}

@@ -18,36 +18,25 @@ const DENT = { panel: 'roof', kind: 'dent', size: 'large', note: 'Above the driv
 const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
 const dialog = (page: Page) => page.getByRole('dialog').last();
 
-/** Findings with one photo, which shows the last of the damages. `send` stores the record, and the photo follows. */
-async function withPhoto(
-  client: Client,
-  vehicleId: string,
-  damages: object[],
-  send: (findings: object) => Promise<object>,
-) {
+/** Uploads a photo for the record that `owner` names. Gives signed findings, whose last damage it shows. */
+async function findingsWithPhoto(client: Client, vehicleId: string, owner: object, damages: object[]) {
   const id = randomUUID();
-  const owner = await send({
+  const bytes = await picture(320, 240, `#${id.slice(0, 6)}`)
+    .jpeg()
+    .toBuffer();
+  await addPhoto(client, vehicleId, { id, ...owner }, bytes);
+  return {
     items: rated(damages.length > 0 ? { exterior: 'damage' } : {}),
     damages: damages.map((damage) => (damage === damages.at(-1) ? { ...damage, photo_ids: [id] } : damage)),
     photo_ids: [id],
     signature: SIGNED,
-  });
-  await addPhoto(
-    client,
-    vehicleId,
-    { id, ...owner },
-    await picture(320, 240, `#${id.slice(0, 6)}`)
-      .jpeg()
-      .toBuffer(),
-  );
+  };
 }
 
 async function inspect({ employee }: Company, vehicleId: string, damages: object[], fields: object = {}) {
   const inspection = inspectionOf(vehicleId, { repaired_damage_ids: [], ...fields });
-  await withPhoto(employee, vehicleId, damages, async (findings) => {
-    await employee.post('/inspections', { ...inspection, ...findings });
-    return { inspection_id: inspection.id };
-  });
+  const findings = await findingsWithPhoto(employee, vehicleId, { inspection_id: inspection.id }, damages);
+  await employee.post('/inspections', { ...inspection, ...findings });
   return inspection.id;
 }
 
@@ -60,10 +49,10 @@ async function loadedWithScratch(company: Company, plate: string) {
     ...windowAt(-3, 5),
   });
   const loading = { id: randomUUID(), handover: 'loading', performed_at: hoursFromNow(-2), note: 'Two keys' };
-  await withPhoto(company.carrier, vehicle.id, [SCRATCH], async (findings) => {
-    await company.carrier.post(pathOf(transport, 'proofs'), { ...loading, ...findings });
-    return { transport_id: transport.id };
-  });
+  const findings = await findingsWithPhoto(company.carrier, vehicle.id, { transport_id: transport.id }, [
+    SCRATCH,
+  ]);
+  await company.carrier.post(pathOf(transport, 'proofs'), { ...loading, ...findings });
   return { vehicle, transport, loadingId: loading.id };
 }
 
@@ -214,7 +203,7 @@ test('an undo takes back the step that it named, once, or says why not', async (
   await button(page, 'Undo last step').click();
   await fill(page, { Reason: 'Again' });
   await button(page, 'Undo delivery').click();
-  await expect(dialog(page).getByRole('alert')).toContainText(/inspect|received/i);
+  await expect(dialog(page)).toContainText(/cannot be undone: .* was received at North Yard/);
   expect(await status()).toBe('delivered');
 });
 
@@ -285,7 +274,7 @@ test('the carrier answers a damage flag, and a planner settles it against a coll
   };
   const order = await company.planner.post('/work-orders', repair);
   for (const status of ['in_progress', 'done'])
-    await company.planner.patch(`/work-orders/${order.id}`, { status });
+    await company.admin.patch(`/work-orders/${order.id}`, { status });
   await page.goto(`/app/work-orders/${order.id}`);
   await button(page, 'Mark repaired').click();
   await screenshot(page, 'repaired-by-order');
@@ -310,7 +299,7 @@ test('a loading that did not fit is offered to the planner, and taken once its c
   await screenshot(page, 'unfit');
   await page.getByRole('button', { name: /^Take the loading/ }).click();
   await answer(page, 'Take this step');
-  await expect(dialog(page).getByRole('alert')).toContainText(other.number);
+  await expect(dialog(page)).toContainText(`still in transit on ${other.number}`);
   await screenshot(page, 'offered-step');
 
   await company.planner.post(pathOf(other, 'undo'), { reason: 'It never left' });

@@ -1,6 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
-import { createTransform } from 'redux-persist';
+import { createMigrate, createTransform, type PersistedState } from 'redux-persist';
 import { api } from './api';
 
 type Queries = ReturnType<typeof api.reducer>['queries'];
@@ -40,6 +40,22 @@ function storableQueries(queries: Queries): Queries {
 export const boundedCache = createTransform<Queries, Queries>(storableQueries, null, {
   whitelist: ['queries'],
 });
+
+function withoutAnswersOf(...endpoints: string[]): (state: PersistedState) => PersistedState {
+  return (state) => {
+    const { queries = {} } = (state ?? {}) as { queries?: Queries };
+    const kept = Object.entries(queries).filter(
+      ([, query]) => !endpoints.includes(query?.endpointName ?? ''),
+    );
+    return state && { ...state, queries: Object.fromEntries(kept) };
+  };
+}
+
+/** Stored answers outlive an update. A release whose screens need a new field drops the answers that lack it. */
+export const cacheUpgrades = {
+  version: 2,
+  migrate: createMigrate({ 2: withoutAnswersOf('inspection', 'inspections') }),
+};
 
 /**
  * RTK Query drops an answer that no screen shows as soon as it may be stale, which would leave nothing to read

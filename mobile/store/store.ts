@@ -9,7 +9,7 @@ import { forgetSharedFiles } from '@/platform/share';
 import { yardFile } from '@/platform/yard-file';
 import { api } from './api';
 import { accountReducer, authReducer, signedIn, signedOut } from './auth';
-import { boundedCache, keepUnusedAnswers } from './cache';
+import { boundedCache, cacheUpgrades, keepUnusedAnswers } from './cache';
 import { createHttp } from './http';
 import { outboxReducer } from './outbox';
 import { clockOffsetSeen, onlineChanged, serverLinkReducer } from './server-link';
@@ -37,7 +37,14 @@ const reducer = combineReducers({
   ),
   outbox: outboxReducer,
   api: persistReducer<ReturnType<typeof api.reducer>>(
-    { ...stored, key: 'cache', whitelist: ['queries'], transforms: [boundedCache], throttle: 500 },
+    {
+      ...stored,
+      ...cacheUpgrades,
+      key: 'cache',
+      whitelist: ['queries'],
+      transforms: [boundedCache],
+      throttle: 500,
+    },
     api.reducer,
   ),
 });

@@ -14,9 +14,9 @@ export const areaNames = (areas: readonly Area[]): string =>
 export const damageWithNote = (damage: OpenDamage): string =>
   [describeDamage(damage), damage.note].filter(Boolean).join('. ');
 
+/** Our own people record a carrier's steps too, so the carrier is named as such and not as their employer. */
 export function recorderOf({ kind, recorded_by_name, carrier_name }: HandoverRef): string {
-  const isForCarrier = !isInspectionKind(kind) && carrier_name !== recorded_by_name;
-  return joined(recorded_by_name, isForCarrier && carrier_name);
+  return joined(recorded_by_name, !isInspectionKind(kind) && carrier_name && `carrier ${carrier_name}`);
 }
 
 /** A phone sends within seconds while it has a signal. */

@@ -42,7 +42,7 @@ test('each damage names the handovers between which it appeared, or says that it
     handovers: [arrival, loading],
   });
   expect(await screen.findByTestId('damage-1')).toHaveTextContent(
-    /First found.*11:30.*Receive · Nora North.*Last examined without it.*09:12.*Loading · Dirk Driver · Delta Haul/,
+    /First found.*11:30.*Receive · Nora North.*Last examined without it.*09:12.*Loading · Dirk Driver · carrier Delta Haul/,
   );
   expect(screen.getByTestId('damage-2')).toHaveTextContent(/Origin unknown/);
   expect(screen.getByText('One of two')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ import { lateArrival, recorderOf } from '@/features/condition/wording';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay, useProfile } from '@/store/hooks';
-import { allRecords, recordsAtEnds, storedPhotos } from './evidence';
+import { allRecords, generalPhotos, recordsAtEnds } from './evidence';
 import { SettleSheet } from './settle-sheet';
 
 interface EvidenceProps {
@@ -34,7 +34,7 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
   const markedAtLoading = loadings.flatMap((loading) => loading.damages);
   const photosAtLoading = (damage: DamageReport['damages'][number]): string[] | null => {
     const ofPlace = photosOfPlace(damage, markedAtLoading);
-    const ids = ofPlace.length > 0 ? ofPlace : storedPhotos(loadings);
+    const ids = ofPlace.length > 0 ? ofPlace : generalPhotos(loadings);
     return ids.length > 0 ? ids : null;
   };
   const found = finder
@@ -58,7 +58,7 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
           <DamageTitle damage={{ ...damage, known: undefined }} number={index + 1} />
           <PhotoPair
             earlier={photosAtLoading(damage)}
-            present={damage.photo_ids.length > 0 || !finder ? damage.photo_ids : storedPhotos([finder])}
+            present={damage.photo_ids.length > 0 || !finder ? damage.photo_ids : generalPhotos([finder])}
           />
         </Fragment>
       ))}

@@ -29,3 +29,9 @@ export function storedPhotos(records: readonly Handover[]): string[] {
     photo_ids.filter((id) => !missing_photo_ids.includes(id)),
   );
 }
+
+/** The photos that are not of one marked damage, and so may show any part of the car. */
+export function generalPhotos(records: readonly Handover[]): string[] {
+  const ofDamage = records.flatMap(({ damages }) => damages.flatMap(({ photo_ids }) => photo_ids));
+  return storedPhotos(records).filter((id) => !ofDamage.includes(id));
+}

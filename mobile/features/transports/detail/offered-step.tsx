@@ -88,7 +88,7 @@ export function OfferedSteps({
           key={offer.id}
           needsConnection
           size="small"
-          label={`Take the ${offer.kind} of ${format.dateTime(offer.at)}`}
+          label={`Take the ${offer.kind} (${format.dateTime(offer.at)})`}
           onPress={() => setTaking({ transport, offer })}
         />
       ))}

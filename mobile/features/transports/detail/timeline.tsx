@@ -21,6 +21,10 @@ const MARKS: Record<string, { name: IconName; tint?: string }> = {
   commented: { name: 'chatbubble', tint: color.accent },
   problem_reported: { name: 'warning', tint: color.warning },
   problem_resolved: { name: 'checkmark-done', tint: color.success },
+  damage_flagged: { name: 'alert-circle', tint: color.warning },
+  damage_settled: { name: 'checkmark-done', tint: color.success },
+  step_repeated: { name: 'copy-outline' },
+  proof_withdrawn: { name: 'close-circle-outline' },
   proof_added: { name: 'camera-outline' },
 };
 

@@ -46,7 +46,7 @@ test('two people’s times for one step are both shown, with a late arrival at t
     handovers: [handoverOf(501), handoverOf(503, { ...second, recorded_by_name: 'Nora North' })],
   });
   expect(await screen.findByTestId(`handover-${idOf(503)}`)).toHaveTextContent(
-    /09:20.*Nora North · Delta Haul.*Reached the server.*14:00.*Not examined/,
+    /09:20.*Nora North · carrier Delta Haul.*Reached the server.*14:00.*Not examined/,
   );
   expect(screen.getByTestId(`handover-${idOf(501)}`)).not.toHaveTextContent(/Reached the server/);
   expect(screen.getByTestId('progress')).toHaveTextContent(/Loaded.*09:12.*Nora North recorded.*09:20/);

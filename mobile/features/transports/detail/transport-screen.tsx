@@ -1,7 +1,7 @@
 import { TRANSPORT_TYPE_LABELS, type TransportDetail } from '@yardline/domain/transport';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
@@ -12,7 +12,7 @@ import { Section } from '@/components/section';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
-import { color, size, space } from '@/constants/theme';
+import { color, size, space, text } from '@/constants/theme';
 import { AddedLater } from '@/features/condition/signed-record';
 import { QueuedBadge } from '@/features/outbox/queued-badge';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -141,7 +141,11 @@ function Detail({
           )}
           {!evidence && (transport.loaded_at !== null || transport.proofs.length > 0) && (
             <Section title="Handovers">
-              <Pending query={evidenceQuery} />
+              {online ? (
+                <Pending query={evidenceQuery} />
+              ) : (
+                <Text style={text.muted}>These show when the connection is back.</Text>
+              )}
             </Section>
           )}
           <Timeline transport={transport} />

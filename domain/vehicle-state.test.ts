@@ -12,6 +12,7 @@ const event = (
   kind,
   source_id: `${kind}-${hour}`,
   at: atHour(hour),
+  received_at: atHour(hour),
   status: null,
   location_id: null,
   mileage_km: null,

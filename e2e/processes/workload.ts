@@ -13,22 +13,22 @@ const PHOTO = await picture(800, 600).jpeg().toBuffer();
 
 const HALF_DONE = `
   select 'inspections at odds with the activity' as fault, id from vehicle
-  where (select count(*) from inspection where vehicle_id = vehicle.id)
+  where (select count(*) from handover where is_inspection and vehicle_id = vehicle.id)
     <> (select count(*) from activity where target_id = vehicle.id and action = 'inspected')
   union all
   select 'vehicle at odds with its transport', id from vehicle
   where (status = 'in_transport') <> exists (select from transport where vehicle_id = vehicle.id and status = 'in_transit')
   union all
   select 'vehicle at odds with its inspection', id from vehicle
-  where (mileage_km is not distinct from 1000) <> exists (select from inspection where vehicle_id = vehicle.id)`;
+  where (mileage_km is not distinct from 1000) <> exists (select from handover where is_inspection and vehicle_id = vehicle.id)`;
 
 const STORED = `
   select 'vehicle ' || id as write from vehicle
   union all select 'booking ' || id from transport
   union all select 'loading ' || id from transport where status in ('in_transit', 'delivered')
-  union all select 'proof ' || transport_id from transport_proof where handover = 'loading'
+  union all select 'proof ' || transport_id from handover where kind = 'loading' and has_evidence
   union all select 'delivery ' || id from transport where status = 'delivered'
-  union all select 'inspection ' || id from inspection
+  union all select 'inspection ' || id from handover where is_inspection
   union all select 'photo ' || id from photo`;
 
 /** Cars being fetched and received, four at a time, with a note of every write that a server acknowledged. */

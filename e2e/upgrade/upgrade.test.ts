@@ -7,6 +7,7 @@ import { Client } from '../../server/testing/client';
 import { scratchPostgres } from '../../server/testing/scratch-database';
 import { breaksBetween, callsOf } from './api-breaks';
 import { answerTo, send, signInAll } from './calls';
+import { lostLines, withoutNewActions } from './changed-on-purpose';
 import { runCommand, startServer } from '../processes/program';
 import { filesIn, folderOf, readJson, RELEASES, unpackFolder } from './release-files';
 

@@ -42,7 +42,8 @@ const everyRow = (kind: Kind, table: string): Promise<any[]> =>
 /** Who may read any of the company's rows in the tables that hold no record of their own. */
 const SIDE_TABLES: Record<string, Kinds> = {
   vehicle_price: STAFF,
-  transport_proof: [...AT_NORTH, 'carrier'],
+  transport_damage: [...AT_NORTH, 'carrier'],
+  repair: AT_NORTH,
   transport_problem: AT_NORTH,
   order_partner: ['supplier', 'rivalSupplier', 'customer'],
 };
@@ -56,6 +57,7 @@ const SERVER_ONLY = [
   'photo_upload',
   'session',
   'sign_in_attempt',
+  'transport_past',
   'vehicle_edit',
 ];
 const RECORD_TABLES = [...new Set(known.map(({ table }) => table))];
@@ -155,7 +157,7 @@ test.each(['yardline_rest', 'yardline_staff', 'yardline_employee', 'yardline_ext
 );
 
 test('the effects role stays inside the one owner that it is given', async () => {
-  for (const table of ['vehicle', 'transport', 'inspection', 'photo', 'work_order', 'quote', 'invoice']) {
+  for (const table of ['vehicle', 'transport', 'handover', 'photo', 'work_order', 'quote', 'invoice']) {
     const owners = await server.database.asDatabaseAdmin(async (client) => {
       await client.query(
         `begin; set local role yardline_effects; set local yardline.effects_org = '${other.orgId}'`,

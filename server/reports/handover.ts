@@ -38,7 +38,9 @@ function drawChanges(report: Report, signed: SignedComparison, isRated: boolean)
     .join('\n');
   const missing = areaList(signed.newly_missing);
   report.section(
-    signed.since ? `Since the previous inspection, of ${report.time(signed.since)}` : 'Not on record before',
+    signed.since
+      ? `Since the previous inspection, of ${report.time(signed.since)}`
+      : 'Found now, and not on record before',
   );
   report.rows([
     fresh ? ['New damage', fresh, INK.danger] : ['New damage', 'None'],

@@ -41,6 +41,7 @@ const SINGLES = [
   ...Object.entries(RESOURCES).map(([path, table]) => [`${path}/{id}`, table]),
   ['/inspections/{id}/report', 'inspection'],
   ['/transports/{id}/report', 'transport'],
+  ['/transports/{id}/handovers', 'transport'],
   ['/photos/{id}', 'photo'],
   ['/photos/{id}/thumbnail', 'photo'],
 ];
@@ -53,7 +54,10 @@ function entry(path: string, check: () => Promise<void>) {
   test(`GET ${path}`, check);
 }
 
-const inTables = (...tables: string[]) => known.filter(({ table }) => tables.includes(table));
+/** Of the handovers, the inspections have calls of their own. */
+const typeOf = ({ table, record }: Known) =>
+  table === 'handover' && record.inspector_id ? 'inspection' : table;
+const inTables = (...tables: string[]) => known.filter((each) => tables.includes(typeOf(each)));
 const namesOf = (records: Known[]) => records.map(({ table, name }) => `${table}: ${name}`);
 const readBy = (kind: Kind, records: Known[]) => records.filter(({ readers }) => readers.includes(kind));
 const among = (ids: string[], records: Known[]) => records.filter(({ record }) => ids.includes(record.id));
@@ -124,6 +128,33 @@ describe('a list', () => {
         (kind) => (photos[0].readers.includes(kind) ? namesOf(photos) : 404),
       );
     }
+  });
+
+  entry('/vehicles/{id}/condition', async () => {
+    for (const { record, readers } of inTables('inspection')) {
+      await expectMatrix(
+        `/vehicles/${record.vehicle_id}/condition`,
+        ({ handovers }) => idsOf(handovers).includes(record.id),
+        (kind) => readers.includes(kind) || 404,
+      );
+    }
+  });
+
+  entry('/jobs', () =>
+    expectMatrix(
+      '/jobs',
+      ({ items }) => namesOf(among(idsOf(items), inTables('transport'))),
+      (kind) => namesOf(readBy(kind, inTables('transport')).filter(({ name }) => name !== 'taken over')),
+    ),
+  );
+
+  test('a transport lists the handovers that its reader may see', () => {
+    const [{ record, readers }] = inTables('transport');
+    return expectMatrix(
+      `/transports/${record.id}/handovers`,
+      ({ handovers }) => namesOf(among(idsOf(handovers), inTables('handover'))),
+      (kind) => (readers.includes(kind) ? namesOf(readBy(kind, inTables('handover'))) : 404),
+    );
   });
 
   entry('/search', async () => {

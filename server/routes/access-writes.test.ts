@@ -67,22 +67,23 @@ describe('only those whom the table names may', () => {
   }
 });
 
-describe('an id of another organisation is refused in', () => {
+describe('an id of another organisation is refused in', async () => {
   const idIn = (table: string, name?: string) =>
     foreign.find((known) => known.table === table && (!name || known.name === name))!.record.id;
   /** By the end of a field's name. */
   const FOREIGN_IDS: [RegExp, string][] = [
     [/vehicle_id$/, idIn('vehicle')],
     [/location_ids?$/, idIn('location')],
+    [/^damage_ids$/, (await other.admin.get(`/vehicles/${idIn('vehicle')}/condition`)).damages[0].id],
     [/stage_id$/, idIn('stage')],
-    [/(user|inspector)_id$/, idIn('app_user')],
+    [/(user|inspector)_id$|^recorded_by$/, idIn('app_user')],
     [/(customer|recipient)_org_id$/, idIn('organisation', 'customer')],
     [/org_id$/, idIn('organisation', 'supplier')],
     [/transport_id$|^ids$/, idIn('transport', 'south to north')],
     [/(order|target)_id$/, idIn('work_order')],
   ];
   /** A client makes these up ahead of their records, so nothing can be refused. The test below covers them. */
-  const CLIENT_MADE = /^(id|inspection_id|(earlier_)?photo_ids)$/;
+  const CLIENT_MADE = /^(id|inspection_id|(earlier_)?photo_ids|repaired_damage_ids|report_ids)$/;
 
   const firstEntries = writes.filter((write) => write === writes.find(({ route }) => route === write.route));
   for (const write of firstEntries.filter(({ route }) => route !== 'POST /notifications/read')) {
@@ -114,7 +115,7 @@ describe('an id of another organisation is refused in', () => {
     for (const [route, table] of [
       ['POST /vehicles', 'vehicle'],
       ['POST /vehicles/{id}/photos', 'photo'],
-      ['POST /inspections', 'inspection'],
+      ['POST /inspections', 'handover'],
       ['POST /transports', 'transport'],
       ['POST /work-orders', 'work_order'],
       ['POST /appointments', 'appointment'],

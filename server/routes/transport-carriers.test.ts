@@ -124,14 +124,7 @@ describe('after a reassignment', () => {
     expect((await planner.get(pathOf(transport))).flags).toEqual(['problem']);
     await planner.post(pathOf(transport, 'resolve'), { note: 'Secret tow' });
 
-    const tables = [
-      'transport',
-      'transport_proof',
-      'transport_problem',
-      'activity',
-      'notification',
-      'organisation',
-    ];
+    const tables = ['transport', 'handover', 'transport_problem', 'activity', 'notification', 'organisation'];
     const dump = async (user) =>
       JSON.stringify(await Promise.all(tables.map((table) => server.sqlAs(user, `select * from ${table}`))));
     const traces = new RegExp(

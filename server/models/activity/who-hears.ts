@@ -75,7 +75,7 @@ function toCrewOf({ record, carrierId }: OfOneCarrier, news: string, others?: Au
 /** It opens nothing, because the inspector may no longer see the car. */
 function toInspector({ kind, inspector, signedFor }: InspectionFacts, news: string): Notice {
   const text = `Your ${HANDOVER_LABELS[kind]} inspection of ${plateOrVin(signedFor)} ${news}`;
-  return { text, topic: 'vehicles', opens: null, to: { userId: inspector.id } };
+  return { text, topic: 'vehicles', opens: null, to: { userId: inspector.id }, isUrgent: true };
 }
 
 function findingNotice(finding: Events['vehicle.damage_found']): Notice {

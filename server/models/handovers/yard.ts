@@ -124,10 +124,9 @@ export async function readYard(
     duePickups(tx),
     uninspectedPickups(tx),
   ]);
-  const pickups = [...due, ...uninspected];
   // An employee cannot read a vehicle that is still elsewhere, but needs its last reading to inspect it.
   const effects = tx.asEffects(tx.actor.org_id);
-  const dueIds = pickups.map(({ vehicle_id }) => vehicle_id);
+  const dueIds = due.map(({ vehicle_id }) => vehicle_id);
   const arriving = await vehicleRows(effects).where(isAnyOf('id', dueIds)).execute();
   const movingIds = arriving.filter(({ status }) => status === 'in_transport').map(({ id }) => id);
   const histories = await readHistories(effects, [

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { nextVin, type Company } from '../company';
+import { dent } from '../handovers';
 import { inspectionOf, photoForm } from '../inspections';
 import { transportsOf } from '../transports';
 import { AT_NORTH, STAFF } from './cast';
@@ -22,6 +23,18 @@ export function fleetWrites(company: Company) {
   const inspection = entries(AT_NORTH, async () =>
     admin.post('/inspections', inspectionOf((await addVehicle()).id)),
   );
+  async function dentedCar() {
+    const { vehicle_id, damages } = await admin.post(
+      '/inspections',
+      inspectionOf((await addVehicle()).id, { damages: [dent()] }),
+    );
+    return { id: vehicle_id, damage_ids: [damages[0].id] };
+  }
+  const dented = entries(AT_NORTH, dentedCar);
+  const repair = entries(AT_NORTH, async () => {
+    const { id, damage_ids } = await dentedCar();
+    return (await employee.post(`/vehicles/${id}/repairs`, { damage_ids })).repairs[0];
+  });
   const plan = (fields: object) => () => planner.post('/appointments', appointmentOf(fields));
   const yardAppointment = entries(AT_NORTH, plan({ location_id: north.id }));
   const ownAppointment = entries(AT_NORTH, plan({ user_id: employee.user.id }));
@@ -66,6 +79,9 @@ export function fleetWrites(company: Company) {
       'an arrival',
     ),
     inspection('DELETE /inspections/{id}', ADMIN),
+    inspection('POST /inspections/{id}/move', ADMIN, async () => ({ vehicle_id: (await addVehicle()).id })),
+    dented('POST /vehicles/{id}/repairs', AT_NORTH, ({ damage_ids }) => ({ damage_ids })),
+    repair('DELETE /repairs/{id}', inspectors),
     create('POST /appointments', AT_NORTH, appointmentOf({ user_id: employee.user.id })),
     ownAppointment('PATCH /appointments/{id}', AT_NORTH, { title: 'Moved' }, 'the employee’s'),
     ownAppointment('PATCH /appointments/{id}', STAFF, { user_id: planner.user.id }, 'handed on'),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Company } from '../company';
+import { dent } from '../handovers';
 import { csvBody } from '../imports';
 import { addPhoto, inspectionOf } from '../inspections';
 import { ordersOf } from '../orders';
@@ -49,7 +50,7 @@ export async function addRecords(company: Company) {
   ] as const) {
     const photo = await add('photo', name, readers, addPhoto(admin, car.id));
     await add(
-      'inspection',
+      'handover',
       name,
       readers,
       admin.post('/inspections', inspectionOf(car.id, { photo_ids: [photo.id] })),
@@ -63,14 +64,18 @@ export async function addRecords(company: Company) {
   await rivalCarrier.post(pathOf(job, 'confirm'), { driver_name: 'Rival driver' });
   await rivalCarrier.post(pathOf(job, 'comments'), { note: 'Rival comment' });
   await rivalCarrier.post(pathOf(job, 'problems'), { kind: 'other', note: 'Rival problem' });
-  async function prove(by: typeof carrier, status: string, note: string, readers: Kinds) {
+  async function prove(by: typeof carrier, handover: string, note: string, readers: Kinds) {
     const id = randomUUID();
-    await by.patch(pathOf(job), { status, proof: { note, photo_ids: [id] } });
+    const damages = [dent({ panel: handover === 'loading' ? 'boot' : 'roof' })];
+    const { receipt } = await by.post(pathOf(job, 'proofs'), { handover, note, photo_ids: [id], damages });
+    await add('handover', note, readers, receipt);
     await add('photo', note, readers, addPhoto(by, northCar.id, { id, transport_id: job.id }));
   }
-  await prove(rivalCarrier, 'in_transit', 'Rival proof', AT_NORTH);
+  await prove(rivalCarrier, 'loading', 'Rival proof', AT_NORTH);
   await planner.patch(pathOf(job), { carrier_org_id: carrier.user.org_id });
-  await prove(carrier, 'delivered', 'Delta proof', [...AT_NORTH, 'carrier']);
+  await prove(carrier, 'delivery', 'Delta proof', [...AT_NORTH, 'carrier']);
+  const [damage] = (await admin.get(`/vehicles/${northCar.id}/condition`)).damages;
+  await admin.post(`/vehicles/${northCar.id}/repairs`, { damage_ids: [damage.id] });
   const fromSouth = { from_location_id: south.id, ...windowAt(-1) };
   const outbound = { ...fromSouth, type: 'delivery', to_location_id: null, to_address: 'Zuidplein 3, Gouda' };
   const delivery = book({ ...outbound, vehicle_id: southCar.id, carrier_org_id: rivalId });

@@ -1,5 +1,6 @@
 import type { Company } from '../company';
-import { photoForm } from '../inspections';
+import { dent } from '../handovers';
+import { photoForm, rated } from '../inspections';
 import { pathOf, SIGNED, transportsOf } from '../transports';
 import { AT_NORTH, STAFF } from './cast';
 import { ADMIN, entries } from './calls';
@@ -15,6 +16,15 @@ export function transportWrites(company: Company) {
   const troubled = entries(hands, async () =>
     planner.post(pathOf(await book(), 'problems'), { kind: 'not_ready' }),
   );
+  const damaged = entries(hands, async () => {
+    const path = pathOf(await book({ status: 'scheduled' }), 'proofs');
+    await planner.post(path, { handover: 'loading', items: rated() });
+    return planner.post(path, { handover: 'delivery', damages: [dent()] });
+  });
+  const proven = entries(hands, async () => {
+    const path = pathOf(await book({ status: 'scheduled' }), 'proofs');
+    return (await planner.post(path, { handover: 'loading', note: 'Wrong' })).receipt;
+  });
   const aboutVehicle = entries(undefined, addVehicle);
   const aboutTransport = entries(undefined, () => book({ status: 'scheduled' }));
   // A carrier cannot read the vehicle in the path, so access depends on the transport.
@@ -67,6 +77,9 @@ export function transportWrites(company: Company) {
       ({ transport_id }) => photoForm({ transport_id }),
       'of a proof',
     ),
+    delivered('POST /transports/{id}/undo', STAFF, { reason: 'Wrong car' }),
+    damaged('POST /transports/{id}/settle', STAFF, { outcome: 'ours' }),
+    proven('POST /handovers/{id}/withdraw', ADMIN, { reason: 'Wrong car' }),
     delivered('DELETE /transports/{id}', ADMIN),
   ];
 }

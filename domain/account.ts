@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { emailField, flagParam, idField, pageQuery, requiredText, textField } from './fields';
+import { emailField, flagParam, idField, instantSchema, pageQuery, requiredText, textField } from './fields';
 import { NOTICE_TOPICS } from './notification';
 import { currencyField, organisationName, organisationSchema } from './organisation';
 import { ROLES } from './permissions';
@@ -23,7 +23,7 @@ export const userSchema = z.object({
   role: z.enum(ROLES),
   location_ids: z.array(z.string()),
   active: z.boolean(),
-  /** An admin, or the first user of a partner: may invite, deactivate and reset colleagues. */
+  /** An admin, or a partner's first user and those they chose: may invite, deactivate and reset colleagues. */
   manages_users: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
@@ -93,11 +93,28 @@ export const inviteInput = z.object({
 });
 export type InviteInput = z.infer<typeof inviteInput>;
 
+/** An invite to a colleague whose link still works. */
+export const openInviteSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: z.enum(ROLES),
+  location_ids: z.array(z.string()),
+  expires_at: instantSchema,
+});
+export type OpenInvite = z.infer<typeof openInviteSchema>;
+
 export const linkSchema = z.object({ url: z.string() });
 export type Link = z.infer<typeof linkSchema>;
 
 export const userPatch = z
-  .object({ name: personName, role: z.enum(ROLES), location_ids: locationIds, active: z.boolean() })
+  .object({
+    name: personName,
+    role: z.enum(ROLES),
+    location_ids: locationIds,
+    active: z.boolean(),
+    /** For a partner's users. Among staff it follows the role, and is ignored. */
+    manages_users: z.boolean(),
+  })
   .partial();
 export type UserPatch = z.infer<typeof userPatch>;
 

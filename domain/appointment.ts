@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, instantField, instantSchema, pageQuery, requiredText } from './fields';
+import { vehicleIdentitySchema } from './vehicle';
 
 export const APPOINTMENT_KINDS = ['appointment', 'task'] as const;
 export type AppointmentKind = (typeof APPOINTMENT_KINDS)[number];
@@ -22,6 +23,8 @@ export const appointmentSchema = z.object({
   user_id: z.string().nullable(),
   location_id: z.string().nullable(),
   vehicle_id: z.string().nullable(),
+  /** Also for an employee who may not open the vehicle. */
+  vehicle: vehicleIdentitySchema.nullable(),
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 

@@ -33,6 +33,11 @@ export function wholeNumberParam(min: number, max: number): z.ZodType<number, un
 
 export const flagParam = z.stringbool();
 
+/** For calls that release 0.1 answered without a warning, and that must keep working for its clients. */
+export const optInConfirmField = z
+  .boolean()
+  .describe('With false, a warning is a 409 confirmation_required. Left out or true, the request passes.');
+
 /** A filter for a record's whole number, such as TR-10042. */
 export const numberParam = textField(40).optional();
 

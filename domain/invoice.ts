@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, instantSchema, numberParam, pageQuery, requiredText } from './fields';
+import { idField, instantSchema, numberParam, optInConfirmField, pageQuery, requiredText } from './fields';
 import { orderPaperSchema } from './order';
 import { may, type Role } from './permissions';
 import { linesField, pricedSchema, vatField } from './pricing';
@@ -13,7 +13,7 @@ export const INVOICE_STATUS_LABELS: Record<InvoiceStatus, string> = {
   paid: 'Paid',
 };
 
-const INVOICE_ACTIONS = ['edit', 'send', 'mark_paid', 'share', 'delete'] as const;
+const INVOICE_ACTIONS = ['edit', 'send', 'mark_paid', 'mark_unpaid', 'share', 'delete'] as const;
 export type InvoiceAction = (typeof INVOICE_ACTIONS)[number];
 
 export interface InvoiceStanding {
@@ -34,6 +34,7 @@ export function invoiceActions(
     edit: isOwnDraft,
     send: isOwnDraft,
     mark_paid: (isIssuer || isRecipient) && status === 'sent',
+    mark_unpaid: isIssuer && status === 'paid',
     share: isAdmin && status !== 'draft',
     delete: isAdmin || isOwnDraft,
   };
@@ -66,10 +67,15 @@ export const invoiceFields = z.object({
 });
 
 /** What is left out comes from the approved quote, the order's owner or its vehicle's customer. */
-export const invoiceInput = invoiceFields.partial().extend({ id: idField.optional(), order_id: idField });
+export const invoiceInput = invoiceFields
+  .partial()
+  .extend({ id: idField.optional(), order_id: idField, confirm: optInConfirmField.optional() });
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
-export const invoicePatch = invoiceFields.extend({ status: z.enum(INVOICE_STATUSES) }).partial();
+/** From `paid` back to `sent` always needs `confirm: true`, so that a late repeat of the sending undoes no payment. */
+export const invoicePatch = invoiceFields
+  .extend({ status: z.enum(INVOICE_STATUSES), confirm: optInConfirmField })
+  .partial();
 export type InvoicePatch = z.output<typeof invoicePatch>;
 
 export const invoiceQuery = pageQuery.extend({

@@ -3,7 +3,7 @@ import { TARGET_TYPES } from './activity';
 import { flagParam, idField, instantSchema, pageOf, pageQuery } from './fields';
 
 /** What a user can mute. New orders and quotes notify regardless. */
-export const NOTICE_TOPICS = ['vehicles', 'transports', 'orders', 'invoices'] as const;
+export const NOTICE_TOPICS = ['vehicles', 'transports', 'orders', 'invoices', 'calendar'] as const;
 export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
 
 export const notificationSchema = z.object({

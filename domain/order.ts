@@ -5,6 +5,7 @@ import {
   idField,
   instantSchema,
   numberParam,
+  optInConfirmField,
   pageQuery,
   requiredText,
   textField,
@@ -167,14 +168,18 @@ export const orderInput = orderFields
 export type OrderInput = z.output<typeof orderInput>;
 
 export const orderPatch = orderFields
-  .extend({ status: z.enum(ORDER_STATUSES), version: wholeNumber(1, 2_000_000_000) })
+  .extend({
+    status: z.enum(ORDER_STATUSES),
+    version: wholeNumber(1, 2_000_000_000),
+    confirm: optInConfirmField,
+  })
   .partial();
 export type OrderPatch = z.output<typeof orderPatch>;
 
 export const orderQuery = pageQuery.extend({
   number: numberParam,
   status: z.enum(ORDER_STATUSES).optional(),
-  /** Neither done nor cancelled. */
+  /** Neither done nor cancelled. For a supplier, also not lost: it has the order, a share or a pending quote. */
   open: flagParam.optional(),
   vehicle_id: idField.optional(),
   assignee_user_id: idField.optional(),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { emailField, idField, instantSchema, pageQuery, requiredText, textField } from './fields';
+import { emailField, flagParam, idField, instantSchema, pageQuery, requiredText, textField } from './fields';
 import { zoneField } from './time';
 
 export const PARTNER_TYPES = ['supplier', 'contractor', 'customer'] as const;
@@ -8,11 +8,18 @@ export type PartnerType = (typeof PARTNER_TYPES)[number];
 export type OrganisationType = (typeof ORGANISATION_TYPES)[number];
 
 export const organisationName = requiredText(120, 'Enter the name of the organisation');
+
+/** A phone's engine may have no list of currencies. The server's has. */
+const isKnownCurrency = (code: string): boolean =>
+  Intl.supportedValuesOf?.('currency').includes(code) ?? true;
+
+const NO_CURRENCY = 'Use a three-letter currency code such as EUR';
 export const currencyField = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code such as EUR');
+  .regex(/^[A-Z]{3}$/, { error: NO_CURRENCY, abort: true })
+  .refine(isKnownCurrency, NO_CURRENCY);
 
 export const organisationSchema = z.object({
   id: z.string(),
@@ -28,6 +35,13 @@ export const organisationPatch = z
   .object({ name: organisationName, timezone: zoneField, currency: currencyField })
   .partial();
 export type OrganisationPatch = z.infer<typeof organisationPatch>;
+
+/** `GET /organisations/choices`: what an organisation's time zone and currency are chosen from. */
+export const organisationChoicesSchema = z.object({
+  timezones: z.array(z.string()),
+  currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+});
+export type OrganisationChoices = z.infer<typeof organisationChoicesSchema>;
 
 /** Lists the caller's own organisation and those with an active connection to it. */
 export const organisationQuery = pageQuery.extend({ type: z.enum(ORGANISATION_TYPES).optional() });
@@ -66,6 +80,8 @@ export const connectionQuery = pageQuery.extend({
   org_b: idField.optional(),
   status: z.enum(CONNECTION_STATUSES).optional(),
   type: z.enum(PARTNER_TYPES).optional(),
+  /** One for each partner: leaves out a revoked connection that another has replaced. */
+  current: flagParam.optional(),
 });
 
 export const locationSchema = z.object({
@@ -75,6 +91,15 @@ export const locationSchema = z.object({
   address: z.string(),
 });
 export type Location = z.infer<typeof locationSchema>;
+
+/** `GET /locations/:id/dependents`: whom and what deleting the location would affect. */
+export const locationDependentsSchema = z.object({
+  employees: z.array(z.object({ name: z.string(), has_other_location: z.boolean() })),
+  /** The numbers of open transports, at most a page of each. */
+  arriving: z.array(z.string()),
+  leaving: z.array(z.string()),
+});
+export type LocationDependents = z.infer<typeof locationDependentsSchema>;
 
 const locationFields = z.object({ name: requiredText(80, 'Enter a name'), address: textField(300) });
 export const locationInput = locationFields.partial({ address: true }).extend({ id: idField.optional() });

@@ -9,7 +9,7 @@ export type Line = z.infer<typeof lineSchema>;
 
 export const lineInput = z.object({
   desc: requiredText(200, 'Describe the work or part'),
-  qty: decimalField(2, '99999.99')
+  qty: decimalField({ name: 'A quantity', max: '99999.99' })
     .transform(Number)
     .refine((qty) => qty > 0, 'Must be more than 0'),
   unit_price: moneyField,
@@ -24,7 +24,7 @@ export const linesField = z.preprocess(
     .max(LIMITS.linesPerQuote, `Use at most ${LIMITS.linesPerQuote} lines`),
 );
 
-export const vatField = decimalField(2, '100').transform(Number);
+export const vatField = decimalField({ name: 'A VAT rate', max: '100' }).transform(Number);
 
 /** What quotes and invoices have in common. */
 export const pricedSchema = z.object({
@@ -35,15 +35,24 @@ export const pricedSchema = z.object({
 export type Priced = z.infer<typeof pricedSchema>;
 
 export interface Totals {
+  /** What the subtotal differs from the sum of the lines, each of which is shown rounded. */
+  rounding: string;
   subtotal: string;
   vat: string;
   total: string;
 }
 
-/** Exact, and rounded half up once, at the total. The VAT is what is left, so that the three add up. */
-export function totalsOf(lines: readonly Pick<Line, 'qty' | 'unit_price'>[], vatPct: number): Totals {
+type Amounts = Pick<Line, 'qty' | 'unit_price'>;
+
+export function lineTotal({ qty, unit_price }: Amounts): string {
+  return Big(unit_price).times(qty).toFixed(2, Big.roundHalfUp);
+}
+
+/** Exact, and rounded half up once, at the total. The rounding and the VAT are what is left, so that all adds up. */
+export function totalsOf(lines: readonly Amounts[], vatPct: number): Totals {
   const net = lines.reduce((sum, { qty, unit_price }) => sum.plus(Big(unit_price).times(qty)), Big(0));
   const total = net.times(Big(vatPct).plus(100)).div(100).toFixed(2, Big.roundHalfUp);
   const subtotal = net.toFixed(2, Big.roundHalfUp);
-  return { subtotal, vat: Big(total).minus(subtotal).toFixed(2), total };
+  const rounding = lines.reduce((rest, line) => rest.minus(lineTotal(line)), Big(subtotal)).toFixed(2);
+  return { rounding, subtotal, vat: Big(total).minus(subtotal).toFixed(2), total };
 }

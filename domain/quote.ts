@@ -1,5 +1,15 @@
 import * as z from 'zod';
-import { dayField, flagParam, idField, numberParam, pageQuery, textField } from './fields';
+import {
+  dayField,
+  flagParam,
+  idField,
+  instantSchema,
+  numberParam,
+  optInConfirmField,
+  pageQuery,
+  textField,
+  wholeNumber,
+} from './fields';
 import { isUnstarted, orderPaperSchema, type OrderStatus } from './order';
 import { may, type Role } from './permissions';
 import { linesField, pricedSchema, vatField } from './pricing';
@@ -15,7 +25,7 @@ export const QUOTE_STATUS_LABELS: Record<QuoteStatus, string> = {
   expired: 'Expired',
 };
 
-const QUOTE_ACTIONS = ['submit', 'approve', 'reject', 'share', 'delete'] as const;
+const QUOTE_ACTIONS = ['submit', 'approve', 'reject', 'withdraw', 'renew', 'share', 'delete'] as const;
 export type QuoteAction = (typeof QUOTE_ACTIONS)[number];
 
 interface QuoteStanding {
@@ -23,11 +33,13 @@ interface QuoteStanding {
   isSupplier: boolean;
   /** Null when the reader may not read the order. */
   orderStatus: OrderStatus | null;
+  /** It expired or its supplier withdrew it, and nothing has taken its place. */
+  isRenewable: boolean;
 }
 
 export function quoteActions(
   status: QuoteStatus,
-  { role, isSupplier, orderStatus }: QuoteStanding,
+  { role, isSupplier, orderStatus, isRenewable }: QuoteStanding,
 ): QuoteAction[] {
   const isAdmin = may(role, 'administer');
   const orderTakesQuotes = orderStatus !== null && isUnstarted(orderStatus);
@@ -35,6 +47,8 @@ export function quoteActions(
     submit: isSupplier && status === 'requested' && orderTakesQuotes,
     approve: isAdmin && status === 'submitted' && orderTakesQuotes,
     reject: isAdmin && (status === 'requested' || status === 'submitted'),
+    withdraw: isSupplier && status === 'submitted',
+    renew: isSupplier && isRenewable && orderTakesQuotes,
     share: isAdmin,
     delete: isAdmin,
   };
@@ -49,6 +63,8 @@ export const quoteSchema = orderPaperSchema.extend({
   valid_until: z.string().nullable(),
   notes: z.string(),
   status: z.enum(QUOTE_STATUSES),
+  /** The request was taken back by the owner, or the quote by its supplier. The status is then `rejected`. */
+  withdrawn_at: instantSchema.nullable(),
   actions: z.array(z.enum(QUOTE_ACTIONS)),
 });
 export type Quote = z.infer<typeof quoteSchema>;
@@ -62,13 +78,18 @@ export const offerFields = z.object({
 });
 
 /** Staff name a supplier, which makes it a request. A supplier sends the fields of its offer. */
-export const quoteInput = offerFields
-  .partial()
-  .extend({ id: idField.optional(), order_id: idField, supplier_org_id: idField.optional() });
+export const quoteInput = offerFields.partial().extend({
+  id: idField.optional(),
+  order_id: idField,
+  supplier_org_id: idField.optional(),
+  /** The version of the order that the supplier saw. An old one is refused. */
+  order_version: wholeNumber(1, 2_000_000_000).optional(),
+});
 export type QuoteInput = z.output<typeof quoteInput>;
 
 export const quotePatch = z.object({
-  status: z.enum(['approved', 'rejected'], 'A quote can be approved or rejected'),
+  status: z.enum(['approved', 'rejected', 'withdrawn'], 'A quote can be approved, rejected or withdrawn'),
+  confirm: optInConfirmField.optional(),
 });
 export type QuotePatch = z.output<typeof quotePatch>;
 

@@ -50,3 +50,8 @@ export function fold(words: string): string {
     .replace(/[\u0300-\u036f\u2010-\u2015\s.-]/g, '')
     .replace(/[^ -~]/g, (letter) => SPELLED_OUT[letter] ?? letter);
 }
+
+/** What a search looks for: a record must hold each of these, in any order. */
+export function searchWords(phrase: string): string[] {
+  return phrase.split(/\s+/).filter((word) => fold(word) !== '');
+}

@@ -4,6 +4,8 @@ import { idField, instantSchema, pageQuery } from './fields';
 const SHAREABLE_TYPES = ['order', 'quote', 'invoice'] as const;
 export type ShareableType = (typeof SHAREABLE_TYPES)[number];
 
+const SHARE_BLOCKS = ['connection_revoked', 'customer_changed'] as const;
+
 export const shareSchema = z.object({
   id: z.string(),
   target_type: z.enum(SHAREABLE_TYPES),
@@ -12,6 +14,8 @@ export const shareSchema = z.object({
   org_id: z.string(),
   org_name: z.string(),
   shared_by: z.string(),
+  /** Why the organisation cannot read the record now. Null for a share that works. */
+  blocked_by: z.enum(SHARE_BLOCKS).nullable(),
   created_at: instantSchema,
 });
 export type Share = z.infer<typeof shareSchema>;

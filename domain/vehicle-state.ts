@@ -1,12 +1,12 @@
 import type { VehicleStatus } from './vehicle';
 
 /** In the order that settles a tie in time. */
-const EVENT_KINDS = ['creation', 'loading', 'delivery', 'edit', 'inspection'] as const;
+const EVENT_KINDS = ['creation', 'loading', 'delivery', 'edit', 'inspection', 'order_done'] as const;
 
 /** Something that happened to a vehicle. A field that it did not set is null. */
 export interface VehicleEvent {
   kind: (typeof EVENT_KINDS)[number];
-  /** The vehicle, edit, transport or inspection that it comes from. */
+  /** The vehicle, edit, transport, inspection or order that it comes from. */
   source_id: string;
   at: string;
   status: VehicleStatus | null;
@@ -44,6 +44,8 @@ export function vehicleState(events: readonly VehicleEvent[], hasOrderInProgress
   const state: VehicleState = { status: 'incoming', location_id: null, mileage_km: null, doubted_ids: [] };
   for (const event of inOrderOfHappening(events)) {
     state.status = event.status ?? state.status;
+    // Only an import or a correction sets In work as an event, and no other event would end it.
+    if (event.kind === 'order_done' && state.status === 'in_work') state.status = 'in_stock';
     state.location_id = event.location_id ?? state.location_id;
     if (event.mileage_km === null) continue;
     if (event.confirmed || event.mileage_km >= (state.mileage_km ?? 0)) state.mileage_km = event.mileage_km;

@@ -89,6 +89,7 @@ export const vehicleSchema = vehicleIdentitySchema.extend({
   mileage_km: z.number().nullable(),
   location_id: z.string(),
   stage_id: z.string(),
+  stage_changed_at: instantSchema,
   customer_org_id: z.string().nullable(),
   status: z.enum(VEHICLE_STATUSES),
   cover_photo_id: z.string().nullable(),
@@ -114,6 +115,8 @@ export const vehicleQuery = pageQuery.extend({
   year: wholeNumberParam(0, 9999).optional(),
   year_from: wholeNumberParam(0, 9999).optional(),
   year_to: wholeNumberParam(0, 9999).optional(),
+  /** Newest first by this, in place of `created_at`. It is quick only together with `stage_id`. */
+  sort: z.enum(['stage_changed_at']).optional(),
   /** Admins only: the deleted vehicles in place of the others. */
   deleted: flagParam.optional(),
 });

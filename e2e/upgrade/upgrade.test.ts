@@ -7,6 +7,7 @@ import { Client } from '../../server/testing/client';
 import { scratchPostgres } from '../../server/testing/scratch-database';
 import { breaksBetween, callsOf } from './api-breaks';
 import { answerTo, send, signInAll } from './calls';
+import { withNewActions } from './new-actions';
 import { runCommand, startServer } from '../processes/program';
 import { filesIn, folderOf, readJson, RELEASES, unpackFolder } from './release-files';
 
@@ -47,9 +48,10 @@ describe.for([...new Set(['0.1', ...RELEASES])])('release %s', (release) => {
   /** New fields are allowed. Every old one keeps its value, and every list its length and order. */
   async function expectSameAnswers({ users }) {
     await pLimit(4).map(answers, async ({ user, path, ...answer }) => {
+      const expected = release === '0.1' ? withNewActions(answer, users[user].user.org_id) : answer;
       expect
         .soft(await answerTo(users[user], path), `GET ${path} as ${user}`)
-        .toMatchObject(withBoxesFilled(answer));
+        .toMatchObject(withBoxesFilled(expected));
     });
   }
 

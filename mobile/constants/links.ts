@@ -7,8 +7,9 @@ const FOLDERS = {
   order: 'work-orders',
   quote: 'quotes',
   invoice: 'invoices',
-} as const satisfies Record<TargetType, string>;
+} as const satisfies Partial<Record<TargetType, string>>;
 
 export function hrefOf(type: TargetType, id: string): Href {
+  if (type === 'appointment') return `/planning?segment=calendar&appointment=${id}`;
   return `/${FOLDERS[type]}/${id}`;
 }

@@ -123,9 +123,7 @@ export const INVOICE_COLUMNS: Columns<Invoice> = {
   ...plain<Invoice>('id'),
 };
 
-export type AppointmentWithVehicle = Appointment & { vehicle: VehicleIdentity | null };
-
-export const APPOINTMENT_COLUMNS: Columns<AppointmentWithVehicle> = {
+export const APPOINTMENT_COLUMNS: Columns<Appointment> = {
   ...plain<Appointment>('title', 'kind'),
   ...times<Appointment>('start', 'end'),
   employee: ({ user_id }, { name }) => name(user_id),

@@ -1,4 +1,5 @@
 import { LIMITS } from '@yardline/domain/limits';
+import { searchWords } from '@yardline/domain/search';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 /** The driver would send an array as a PostgreSQL array, not as JSON. */
@@ -16,14 +17,18 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<b
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** Whether a text holds a phrase, ignoring case, accents, spaces and hyphens. It uses no index. */
-export function mentions(column: string, phrase: string): RawBuilder<boolean> {
-  return foldedTextHolds(sql`fold(${sql.ref(column)})`, phrase);
+/** Whether these columns between them hold each word of a phrase, ignoring case and accents. It uses no index. */
+export function mentions(columns: string | string[], phrase: string): RawBuilder<boolean> {
+  const folded = [columns].flat().map((column) => sql`fold(${sql.ref(column)})`);
+  return foldedTextHolds(sql`concat_ws(' ', ${sql.join(folded)})`, phrase);
 }
 
 /** The same, for a text that is folded already. */
 export function foldedTextHolds(text: RawBuilder<unknown>, phrase: string): RawBuilder<boolean> {
-  return sql`strpos(${text}, (select nullif(fold(${phrase}), ''))) > 0`;
+  const tests = searchWords(phrase).map(
+    (word) => sql`strpos(${text}, (select nullif(fold(${word}), ''))) > 0`,
+  );
+  return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : sql.lit(false);
 }
 
 /** Counts a query's rows up to one past the limit, so that a large fleet costs no more than a small one. */

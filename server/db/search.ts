@@ -1,17 +1,18 @@
+import { searchWords } from '@yardline/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import { foldedTextHolds, isAnyOf } from './expressions';
 import type { Tx } from './transaction';
 
 type SearchedTable = 'vehicle' | 'transport' | 'work_order' | 'quote' | 'invoice' | 'notification';
 
-/** Tests each row's `search_key` for a phrase, without an index. */
+/** Tests each row's `search_key` for the words of a phrase, without an index. */
 export function holdsPhrase(table: SearchedTable | 'activity', phrase: string): RawBuilder<boolean> {
   return foldedTextHolds(sql.ref(`${table}.search_key`), phrase);
 }
 
 /**
- * The condition that a table's `search_key` holds a phrase. A rare phrase is looked up in the search index first.
- * For a common phrase the list tests its rows in order, which soon fills a page.
+ * The condition that a table's `search_key` holds each word of a phrase. A rare phrase is looked up in the search
+ * index first. For a common phrase the list tests its rows in order, which soon fills a page.
  */
 export async function searchCondition(
   tx: Tx,
@@ -20,7 +21,7 @@ export async function searchCondition(
 ): Promise<RawBuilder<boolean>> {
   const { rows } = await sql<{
     ids: string[] | null;
-  }>`select search_candidates(${table}, ${phrase}) as ids`.execute(tx.db);
+  }>`select search_candidates(${table}, ${searchWords(phrase)}::text[]) as ids`.execute(tx.db);
   const ids = rows[0]?.ids;
   return ids ? isAnyOf(`${table}.id`, ids) : holdsPhrase(table, phrase);
 }

@@ -178,6 +178,33 @@ describe('a list', () => {
     }
   });
 
+  entry('/invites', async () => {
+    const email = 'open.invite@example.com';
+    await company.admin.post('/invites', { email, role: 'planner' });
+    await expectMatrix(
+      '/invites',
+      ({ items }) => items.filter((invite) => invite.email === email).length,
+      (kind) => as(kind, async ({ user }) => (user.manages_users ? Number(kind === 'admin') : 403)),
+    );
+  });
+
+  entry('/locations/{id}/dependents', () => {
+    const insiders: Kinds = INSIDERS;
+    return expectMatrix(
+      `/locations/${company.north.id}/dependents`,
+      () => 200,
+      (kind) => (kind === 'admin' ? 200 : insiders.includes(kind) ? 403 : 404),
+    );
+  });
+
+  entry('/organisations/choices', () =>
+    expectMatrix(
+      '/organisations/choices',
+      () => 200,
+      () => 200,
+    ),
+  );
+
   entry('/yard', () =>
     expectMatrix(
       '/yard',
@@ -201,7 +228,8 @@ describe('a summary', () => {
     expectMatrix(
       '/home',
       ({ open_orders, transports_today }) => [open_orders, transports_today ?? 0],
-      (kind) => [seenBy(kind, 'work_order').length, openJobs(kind)],
+      // The rival still reads the order that it lost.
+      (kind) => [kind === 'rivalSupplier' ? 0 : seenBy(kind, 'work_order').length, openJobs(kind)],
     ),
   );
 

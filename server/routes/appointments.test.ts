@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
+import { newsAfter } from '../testing/orders';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
-const { planner, employee, southEmployee, carrier, north, south } = await server.addCompany();
+const { planner, employee, southEmployee, carrier, north, south, addVehicle } = await server.addCompany();
 const at = (day: number, hour: number) => new Date(Date.UTC(2027, 2, day, hour)).toISOString();
 const plan = (title: string, day: number, fields = {}) =>
   planner.post('/appointments', { title, start: at(day, 9), end: at(day, 10), ...fields });
@@ -49,4 +50,43 @@ test('another organisation’s people and vehicles cannot be named', async () =>
   await expect(plan('Theirs', 20, { user_id: stranger.user.id })).rejects.toThrow(
     'Choose one of your colleagues',
   );
+});
+
+test('a person hears of what others book, change or delete for them, once', async () => {
+  const news = await newsAfter({ employee, southEmployee, planner }, async () => {
+    const fields = { id: crypto.randomUUID(), kind: 'task', user_id: employee.user.id };
+    const { id } = await plan('Valet', 22, fields);
+    await plan('Valet', 22, fields);
+    expect((await employee.list('/notifications'))[0]).toMatchObject({
+      text: 'Planner booked a task for you: Valet, Mon 22 Mar 10:00–11:00',
+      target_type: 'appointment',
+      target_id: id,
+    });
+    await employee.patch(`/appointments/${id}`, { title: 'Wash' });
+    for (let time = 0; time < 2; time++) await planner.patch(`/appointments/${id}`, { end: at(22, 11) });
+    expect((await employee.list('/notifications')).slice(0, 2)).toMatchObject([
+      { text: 'Planner changed your task: Wash, Mon 22 Mar 10:00–12:00' },
+      { text: expect.stringContaining('booked') },
+    ]);
+    await planner.patch(`/appointments/${id}`, { user_id: southEmployee.user.id });
+    await planner.delete(`/appointments/${id}`);
+  });
+  // A notice that would open the appointment goes with it.
+  expect(news).toEqual({
+    employee: ['Planner took you off this task: Wash, Mon 22 Mar 10:00–12:00'],
+    southEmployee: ['Planner deleted your task: Wash, Mon 22 Mar 10:00–12:00'],
+    planner: [],
+  });
+});
+
+test('it names its vehicle, also to an employee who cannot open that', async () => {
+  const vehicle = await addVehicle({ plate: 'SOUTH1', location_id: south.id });
+  const { id } = await plan('Fetch', 25, { user_id: employee.user.id, vehicle_id: vehicle.id });
+  expect((await employee.try('GET', `/vehicles/${vehicle.id}`)).status).toBe(404);
+  expect((await employee.get(`/appointments/${id}`)).vehicle).toEqual({
+    plate: 'SOUTH1',
+    vin: vehicle.vin,
+    make: 'Kia',
+    model: 'Niro',
+  });
 });

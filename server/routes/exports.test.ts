@@ -48,6 +48,7 @@ describe('vehicles', () => {
             version,
             created_at,
             updated_at,
+            stage_changed_at,
             location_id,
             stage_id,
             customer_org_id,

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { acceptLink } from '../testing/client';
 import { nextVin, uniqueEmail } from '../testing/company';
 import { inspectionOf } from '../testing/inspections';
+import { transportsOf } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -58,4 +59,26 @@ test('a location goes once it is empty, and leaves its employees; the last one s
   expect((await southEmployee.get('/me')).location_ids).toEqual([]);
   expect((await admin.try('DELETE', `/locations/${north.id}`)).body.message).toContain('last location');
   expect((await admin.post(`/vehicles/${id}/restore`)).location_id).toBe(north.id);
+});
+
+test('deleting a location names the employees and open transports that depend on it', async () => {
+  const fresh = await server.addCompany({ members: ['planner', 'employee', 'southEmployee', 'carrier'] });
+  await fresh.admin.patch(`/users/${fresh.employee.user.id}`, {
+    location_ids: [fresh.north.id, fresh.south.id],
+  });
+  const { book } = transportsOf(fresh);
+  const arriving = await book({ to_location_id: fresh.south.id });
+  const leaving = await book({ from_location_id: fresh.south.id });
+  const path = `/locations/${fresh.south.id}`;
+  expect(await fresh.admin.get(`${path}/dependents`)).toEqual({
+    employees: [
+      { name: 'North employee', has_other_location: true },
+      { name: 'South employee', has_other_location: false },
+    ],
+    arriving: [arriving.number],
+    leaving: [leaving.number],
+  });
+  expect((await fresh.admin.try('DELETE', path)).body.message).toContain(
+    `Finish or cancel ${arriving.number} first`,
+  );
 });

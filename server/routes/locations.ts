@@ -1,5 +1,10 @@
-import { pageQuery } from '@yardline/domain/fields';
-import { locationInput, locationPatch, locationSchema } from '@yardline/domain/organisation';
+import { idParams, pageQuery } from '@yardline/domain/fields';
+import {
+  locationDependentsSchema,
+  locationInput,
+  locationPatch,
+  locationSchema,
+} from '@yardline/domain/organisation';
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
 import {
@@ -8,6 +13,7 @@ import {
   editLocation,
   listLocations,
   readLocation,
+  readLocationDependents,
 } from '../models/accounts/location';
 
 export const locationRoutes: Routes = async (app) => {
@@ -19,4 +25,10 @@ export const locationRoutes: Routes = async (app) => {
     edit: [locationPatch, editLocation],
     remove: deleteLocation,
   });
+
+  app.get(
+    '/locations/:id/dependents',
+    { schema: { params: idParams, response: { 200: locationDependentsSchema } } },
+    (request) => request.transact((tx) => readLocationDependents(tx, request.params.id)),
+  );
 };

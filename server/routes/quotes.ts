@@ -2,7 +2,8 @@ import { quoteInput, quotePatch, quoteQuery, quoteSchema } from '@yardline/domai
 import { serveResource } from '../http/resource';
 import type { Routes } from '../http/routes';
 import { listQuotes, readQuote } from '../models/orders/quote';
-import { addQuote, decideQuote, deleteQuote } from '../models/orders/quote-write';
+import { decideQuote, deleteQuote } from '../models/orders/quote-decision';
+import { addQuote } from '../models/orders/quote-write';
 
 export const quoteRoutes: Routes = async (app) => {
   serveResource(app, '/quotes', {

@@ -1,5 +1,6 @@
 import { fold, RESULTS_PER_TYPE } from '@yardline/domain/search';
 import { expect, test } from 'vitest';
+import { csvBody } from '../testing/imports';
 import { offerOf, ordersOf } from '../testing/orders';
 import { transportsOf } from '../testing/transports';
 import { useServer } from '../testing/use-server';
@@ -114,4 +115,31 @@ test('a phrase too short for a trigram finds what holds it, in any script', asyn
     expect(await search(owner, q)).toEqual({ vehicles: [leaf.id] });
   for (const q of ['ни', 'ва', 'x']) expect(await search(owner, q)).toEqual({ vehicles: [niva.id] });
   for (const q of ['産日', '/+', 'qz', '-']) expect(await search(owner, q)).toEqual({});
+});
+
+test('words match in any order, among few records and among many', async () => {
+  const owner = await server.addOwner();
+  const cactus = await owner.post('/vehicles', {
+    vin: 'VF7AAAAAAAA000001',
+    make: 'Citroën',
+    model: 'C4 Cactus',
+  });
+  await owner.post('/vehicles', { vin: 'VF7AAAAAAAA000002', make: 'Citroën', model: 'Berlingo' });
+  for (const q of ['citroen cactus', 'Cactus  CITROËN', 'c4 - citroen', 'us c4'])
+    expect(await search(owner, q)).toEqual({ vehicles: [cactus.id] });
+  expect(await search(owner, 'berlingo cactus')).toEqual({});
+  expect((await search(admin, 'windscreen kx482')).orders).toEqual([order.id]);
+
+  // Past 1% of the fleet, the list tests its rows and leaves the index alone.
+  const rows = Array.from({ length: 20 }, (_, index) => `VF7BBBBBBBB0000${index + 10},Citroën,C4 Cactus`);
+  await owner.post(
+    `/imports/${(await owner.post('/imports', csvBody(`vin,make,model\n${rows.join('\n')}`))).id}/commit`,
+  );
+  expect(await owner.list('/vehicles?q=cactus citroen')).toHaveLength(21);
+});
+
+test('a location matches by its name, its address or both', async () => {
+  for (const q of ['zwolle', 'havenweg north'])
+    expect(await admin.list(`/locations?q=${q}`)).toMatchObject([{ name: 'North Yard' }]);
+  expect(await admin.list('/locations?q=zwolle south')).toEqual([]);
 });

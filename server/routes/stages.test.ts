@@ -52,3 +52,27 @@ test('a move writes activity and leaves the status, and counts follow what each 
   expect(await counts(admin)).toEqual([1, 1, 0, 0, 0]);
   expect(await counts(employee)).toEqual([0, 1, 0, 0, 0]);
 });
+
+test('two stages cannot be given one name, also at the same moment', async () => {
+  const admin = await server.addOwner();
+  const [arrival] = await admin.list('/stages');
+  const fields = { name: 'A stage has this name already' };
+  expect((await admin.try('PATCH', `/stages/${arrival.id}`, { name: ' READY' })).body.fields).toEqual(fields);
+  expect((await admin.patch(`/stages/${arrival.id}`, { name: 'ARRIVAL' })).name).toBe('ARRIVAL');
+  const answers = await Promise.all(
+    ['Photos', 'photos'].map((name) => admin.try('POST', '/stages', { name })),
+  );
+  expect(answers.map(({ status }) => status).sort()).toEqual([201, 422]);
+});
+
+test('a stage can list its latest arrival first', async () => {
+  const { admin, addVehicle } = await server.addCompany({ members: [] });
+  const [, { id: stage_id }] = await admin.list('/stages');
+  const [oldest, newer] = [await addVehicle(), await addVehicle({ stage_id })];
+  await admin.patch(`/vehicles/${oldest.id}`, { stage_id });
+  await admin.patch(`/vehicles/${newer.id}`, { plate: 'EDITED' });
+  const path = `/vehicles?stage_id=${stage_id}&sort=stage_changed_at&limit=1`;
+  const first = await admin.get(path);
+  expect(first.items).toMatchObject([{ id: oldest.id }]);
+  expect(await admin.list(`${path}&cursor=${first.next_cursor}`)).toMatchObject([{ id: newer.id }]);
+});

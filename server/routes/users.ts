@@ -1,6 +1,7 @@
 import {
   inviteInput,
   linkSchema,
+  openInviteSchema,
   passwordChange,
   profilePatch,
   profileSchema,
@@ -8,10 +9,11 @@ import {
   userQuery,
   userSchema,
 } from '@yardline/domain/account';
-import { idParams } from '@yardline/domain/fields';
+import { idParams, pageQuery } from '@yardline/domain/fields';
 import { serveResource } from '../http/resource';
 import { answerNothing, NO_CONTENT, type Routes } from '../http/routes';
 import { inviteColleague, resetColleague } from '../models/accounts/invite';
+import { listOpenInvites, revokeInvite } from '../models/accounts/open-invite';
 import { editProfile, editUser, listUsers, readProfile, readUser } from '../models/accounts/user';
 
 export const userRoutes: Routes = async (app, { accounts, linkTo }) => {
@@ -21,6 +23,12 @@ export const userRoutes: Routes = async (app, { accounts, linkTo }) => {
     read: readUser,
     edit: [userPatch, editUser],
     remove: (tx, id) => editUser(tx, id, { active: false }),
+  });
+
+  serveResource(app, '/invites', {
+    record: openInviteSchema,
+    list: [pageQuery, listOpenInvites],
+    remove: revokeInvite,
   });
 
   app.post(

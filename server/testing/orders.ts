@@ -54,3 +54,19 @@ export const noticesAbout = async (user: Client, record: { id: string }) =>
   (await user.list('/notifications?limit=200'))
     .filter(({ target_id }) => target_id === record.id)
     .map(({ text }) => text);
+
+/** The notices that each user gets while `act` runs, oldest first. */
+export async function newsAfter<Name extends string>(
+  users: Record<Name, Client>,
+  act: () => Promise<unknown>,
+) {
+  const entries = Object.entries<Client>(users);
+  const read = () => Promise.all(entries.map(([, user]) => user.list('/notifications?limit=200')));
+  const known = new Set((await read()).flat().map(({ id }) => id));
+  await act();
+  const news = (await read()).map((all) => all.filter(({ id }) => !known.has(id)).map(({ text }) => text));
+  return Object.fromEntries(entries.map(([name], index) => [name, news[index].reverse()])) as Record<
+    Name,
+    string[]
+  >;
+}

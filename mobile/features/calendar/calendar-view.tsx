@@ -66,6 +66,7 @@ export function CalendarView(): ReactNode {
     user_id: profile.role === 'employee' ? profile.id : null,
     location_id: null,
     vehicle_id: null,
+    vehicle: null,
   };
 
   function columnProps({ id, name }: Group): Omit<ComponentProps<typeof WeekCell>, 'day'> {

@@ -59,7 +59,8 @@ export function NotificationSettings(): ReactNode {
   });
   const topics = NOTICE_TOPICS.filter(
     (topic) =>
-      !(role === 'external' && topic === 'vehicles') && !(role === 'employee' && topic === 'invoices'),
+      !(role === 'external' && (topic === 'vehicles' || topic === 'calendar')) &&
+      !(role === 'employee' && topic === 'invoices'),
   );
   return (
     <Section title="Notifications">

@@ -30,15 +30,22 @@ export async function readConnection(tx: Tx, id: string): Promise<Connection> {
   return found(await connections(tx).where('id', '=', id).executeTakeFirst(), 'Connection');
 }
 
+/** Inviting a partner again makes a new connection, and leaves the old one revoked. */
+const IS_REPLACED = sql<boolean>`(status = 'revoked' and exists (
+  select from connection other
+  where other.org_a = connection.org_a and (other.email = connection.email or other.org_b = connection.org_b)
+    and (other.status <> 'revoked' or (other.created_at, other.id) > (connection.created_at, connection.id))))`;
+
 export function listConnections(
   tx: Tx,
-  { org_b, status, type, q, ...page }: z.output<typeof connectionQuery>,
+  { org_b, status, type, current, q, ...page }: z.output<typeof connectionQuery>,
 ): Promise<Page<Connection>> {
   let query = connections(tx);
   if (org_b) query = query.where('org_b', '=', org_b);
   if (status) query = query.where('status', '=', status);
   if (type) query = query.where('connection.type', '=', type);
-  if (q) query = query.where((eb) => eb.or([mentions('connection.name', q), mentions('email', q)]));
+  if (current) query = query.where((eb) => eb.not(IS_REPLACED));
+  if (q) query = query.where(mentions(['connection.name', 'email'], q));
   return paginate(query, { by: ['created_at', 'id'], direction: 'asc' }, page);
 }
 

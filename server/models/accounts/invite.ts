@@ -8,6 +8,7 @@ import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandLocations } from './location';
 import { createOwner, readOrganisation, type NewOwner } from './organisation';
+import { liftSignInLock } from './sign-in-attempt';
 import { demandUserManager, readUser } from './user';
 
 const HAS_ACCOUNT = 'This e-mail address already has an account';
@@ -99,15 +100,17 @@ export async function resetColleague(tx: Tx, userId: string): Promise<string> {
   return issueResetInvite(tx.asAccounts(), email, tx.actor.id);
 }
 
+/** For a query on `invite`: it has not expired, and its author may still give it. */
+export const LINK_WORKS = sql<boolean>`(invite.expires_at > now() and not exists (
+  select from app_user author where author.id = invite.created_by and not (author.active and author.manages_users)))`;
+
 async function findInvite(db: AccountsDb, token: string): Promise<Selectable<Invite>> {
   const invite = await db
     .selectFrom('invite')
-    .leftJoin('app_user as author', 'author.id', 'invite.created_by')
     .leftJoin('connection', 'connection.id', 'invite.connection_id')
     .selectAll('invite')
     .where('token_hash', '=', digestOf(token))
-    .where('expires_at', '>', sql<string>`now()`)
-    .where(sql<boolean>`coalesce(author.active and author.manages_users, true)`)
+    .where(LINK_WORKS)
     .where(sql<boolean>`coalesce(connection.status = 'invited', true)`)
     .forUpdate('invite')
     .executeTakeFirst();
@@ -187,6 +190,7 @@ export async function acceptInvite(db: AccountsDb, input: AcceptInviteInput): Pr
   const invite = await useInvite(db, input.token);
   const email = required(invite.email ?? input.email, 'email', 'Enter an e-mail address');
   const existing = await findUser(db, email);
+  await liftSignInLock(db, email);
   if (invite.kind === 'reset') {
     if (!existing?.active) throw deadLink();
     return existing.id;

@@ -1,5 +1,12 @@
 import type { Page, PageQuery } from '@yardline/domain/fields';
-import type { Location, LocationInput, LocationPatch } from '@yardline/domain/organisation';
+import { LIMITS } from '@yardline/domain/limits';
+import type {
+  Location,
+  LocationDependents,
+  LocationInput,
+  LocationPatch,
+} from '@yardline/domain/organisation';
+import { listInWords } from '@yardline/domain/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/connection';
 import { createOnce, type Created } from '../../db/create-once';
@@ -23,7 +30,7 @@ export async function readLocation(tx: Tx, id: string): Promise<Location> {
 }
 
 export function listLocations(tx: Tx, { q, ...page }: PageQuery): Promise<Page<Location>> {
-  const query = q ? locations(tx).where(mentions('name', q)) : locations(tx);
+  const query = q ? locations(tx).where(mentions(['name', 'address'], q)) : locations(tx);
   return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
 }
 
@@ -83,6 +90,42 @@ export async function editLocation(tx: Tx, id: string, patch: LocationPatch): Pr
   return readLocation(tx, id);
 }
 
+async function openTransportsAt(
+  { db }: Tx,
+  end: 'from_location_id' | 'to_location_id',
+  id: string,
+): Promise<string[]> {
+  const transports = await db
+    .selectFrom('transport')
+    .select('number')
+    .where(end, '=', id)
+    .where('deleted_at', 'is', null)
+    .where('is_open', '=', sql.lit(true))
+    .limit(LIMITS.pageItems)
+    .execute();
+  return transports.map(({ number }) => number).sort();
+}
+
+export async function readLocationDependents(tx: Tx, id: string): Promise<LocationDependents> {
+  await readLocation(tx, id);
+  demand(tx, 'administer', 'delete locations');
+  const employees = await tx.db
+    .selectFrom('app_user')
+    .select([
+      'name',
+      sql<boolean>`cardinality(array_remove(location_ids, ${id})) > 0`.as('has_other_location'),
+    ])
+    .where((eb) => eb.and({ role: 'employee', active: true }))
+    .where(sql<boolean>`${id} = any(location_ids)`)
+    .orderBy('name')
+    .execute();
+  return {
+    employees,
+    arriving: await openTransportsAt(tx, 'to_location_id', id),
+    leaving: await openTransportsAt(tx, 'from_location_id', id),
+  };
+}
+
 export async function deleteLocation(tx: Tx, id: string): Promise<void> {
   const { db } = tx;
   const { name } = await readLocation(tx, id);
@@ -100,14 +143,12 @@ export async function deleteLocation(tx: Tx, id: string): Promise<void> {
   if (await parked.limit(1).executeTakeFirst()) {
     throw new ApiError('conflict', `${name} still has vehicles. Move them first.`);
   }
-  const expected = db
-    .selectFrom('transport')
-    .select('id')
-    .where('to_location_id', '=', id)
-    .where('deleted_at', 'is', null)
-    .where('is_open', '=', sql.lit(true));
-  if (await expected.limit(1).executeTakeFirst()) {
-    throw new ApiError('conflict', `A transport is still bound for ${name}. Finish or cancel it first.`);
+  const arriving = await openTransportsAt(tx, 'to_location_id', id);
+  if (arriving.length > 0) {
+    throw new ApiError(
+      'conflict',
+      `A transport is still bound for ${name}. Finish or cancel ${listInWords(arriving, 5)} first.`,
+    );
   }
   await db
     .updateTable('location')

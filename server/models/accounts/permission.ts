@@ -14,3 +14,9 @@ export function demandVersion(stored: number, named: number | undefined, noun: s
     throw new ApiError('stale_version', `Someone else has changed this ${noun} since you opened it`);
   }
 }
+
+/** Stops a request until it is confirmed, if there is anything to warn of. Each warning is a whole sentence. */
+export function demandConfirmation(warnings: (string | false | null | undefined)[]): void {
+  const message = warnings.filter(Boolean).join(' ');
+  if (message) throw new ApiError('confirmation_required', message);
+}

@@ -5,10 +5,10 @@ import { ApiError } from '../../api-error';
 
 const WINDOW_MINUTES = 15;
 
-/** Never by network address alone, because a whole yard signs in from one. */
+/** Never by network address alone, because a whole yard signs in from one. Each key starts with the account's. */
 function attemptLimits(email: string, address: string): { key: string; most: number }[] {
   return [
-    { key: digestOf(`${email} ${address}`), most: 10 },
+    { key: `${digestOf(email)} ${digestOf(address)}`, most: 10 },
     { key: digestOf(email), most: 100 },
   ];
 }
@@ -30,7 +30,10 @@ export async function countAttempt(db: AccountsDb, email: string, address: strin
       .returning('count')
       .executeTakeFirstOrThrow();
     if (count > most) {
-      throw new ApiError('too_often', `Too many failed sign-ins. Try again in ${WINDOW_MINUTES} minutes.`);
+      throw new ApiError(
+        'too_often',
+        `Too many failed sign-ins. Try again in ${WINDOW_MINUTES} minutes, or ask an admin for a password link.`,
+      );
     }
   }
 }
@@ -39,4 +42,12 @@ export async function clearAttempts(db: AccountsDb, email: string, address: stri
   for (const { key } of attemptLimits(email, address)) {
     await db.deleteFrom('sign_in_attempt').where('key', '=', key).execute();
   }
+}
+
+/** At every address: the failed guesses were at a password that no longer exists. */
+export async function liftSignInLock(db: AccountsDb, email: string): Promise<void> {
+  await db
+    .deleteFrom('sign_in_attempt')
+    .where(sql<boolean>`starts_with(key, ${digestOf(email)})`)
+    .execute();
 }

@@ -46,7 +46,7 @@ export function listUsers(
   if (email) query = query.where('email', '=', email);
   if (role) query = query.where('role', '=', role);
   if (active !== undefined) query = query.where('active', '=', active);
-  if (q) query = query.where((eb) => eb.or([mentions('name', q), mentions('email', q)]));
+  if (q) query = query.where(mentions(['name', 'email'], q));
   return paginate(query, { by: ['name', 'id'], direction: 'asc' }, page);
 }
 
@@ -66,7 +66,7 @@ export async function editProfile(tx: Tx, patch: ProfilePatch): Promise<Profile>
   return readProfile(tx);
 }
 
-async function demandAnotherManager({ db }: Tx, leavingId: string): Promise<void> {
+async function demandAnotherManager({ db, actor }: Tx, leavingId: string): Promise<void> {
   // Locked, or two admins could each remove the other.
   const managers = await db
     .selectFrom('app_user')
@@ -76,22 +76,30 @@ async function demandAnotherManager({ db }: Tx, leavingId: string): Promise<void
     .forNoKeyUpdate()
     .execute();
   if (managers.every(({ id }) => id === leavingId)) {
-    throw new ApiError('conflict', 'The last admin cannot be deactivated or given another role');
+    const message =
+      actor.role === 'external'
+        ? 'Someone has to manage users. Let a colleague do that first.'
+        : 'The last admin cannot be deactivated or given another role';
+    throw new ApiError('conflict', message);
   }
 }
 
 export async function editUser(tx: Tx, id: string, patch: UserPatch): Promise<User> {
   const user = await readUser(tx, id);
-  const { role, location_ids, ...personal } = patch;
+  const { manages_users, ...columns } = patch;
+  const { role, location_ids, ...personal } = columns;
+  const leads_partner = user.role === 'external' ? manages_users : undefined;
   demandUserManager(tx, role ?? user.role);
   await demandLocations(tx, location_ids ?? [], 'location_ids');
-  if (patch.active === false || (role && role !== 'admin' && role !== 'external'))
+  if (patch.active === false || leads_partner === false || (role && role !== 'admin' && role !== 'external'))
     await demandAnotherManager(tx, id);
 
   // Only what the patch names, so that a new name cannot undo a deactivation made at the same moment.
-  const changes = user.role === 'external' ? personal : patch;
+  const changes = user.role === 'external' ? personal : columns;
   if (Object.keys(changes).length)
     await tx.db.updateTable('app_user').set(changes).where('id', '=', id).execute();
+  if (leads_partner !== undefined)
+    await tx.asAccounts().updateTable('app_user').set({ leads_partner }).where('id', '=', id).execute();
   if (patch.active === false) await endSessionsOf(tx.asAccounts(), id);
   return readUser(tx, id);
 }

@@ -7,6 +7,7 @@ import { plateOrVin } from '@yardline/domain/vehicle';
 import type { Actor } from '../../db/actor';
 import type { ActivityLine } from './activity-line';
 import type { Events, EventTable, QuoteFacts } from './events';
+import { replacedQuote } from './order-words';
 import { TRANSPORT_LINES } from './transport-lines';
 
 const statusChange = (before: Order, after: Order): Change[] =>
@@ -44,8 +45,8 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   'vehicle.added': () => [{ action: 'created', summary: 'Added to the fleet' }],
   'vehicle.imported': () => [{ action: 'created', summary: 'Added by an import' }],
   'vehicle.edited': ({ changes }) => [{ action: 'edited', summary: 'Details changed', changes }],
-  'vehicle.status_corrected': ({ changes }) => [
-    { action: 'status_changed', summary: 'Status corrected', changes },
+  'vehicle.status_corrected': ({ changes, note }) => [
+    { action: 'status_changed', summary: 'Status corrected', changes, note },
   ],
   'vehicle.stage_changed': ({ from, to }) => [
     { action: 'stage_changed', summary: `Moved to ${to}`, changes: [{ field: 'stage', from, to }] },
@@ -114,9 +115,15 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   'quote.requested': ({ record }, actor) => quoteLine(record, actor, 'Requested', { action: 'created' }),
   'quote.submitted': ({ record, request }, actor) =>
     quoteLine(record, actor, 'Submitted', { action: request ? 'status_changed' : 'created' }),
-  'quote.approved': ({ record }, actor) => quoteLine(record, actor, QUOTE_STATUS_LABELS.approved),
-  'quote.rejected': ({ record, note }, actor) =>
-    quoteLine(record, actor, QUOTE_STATUS_LABELS.rejected, { note }),
+  'quote.approved': (approval, actor) =>
+    quoteLine(approval.record, actor, QUOTE_STATUS_LABELS.approved, {
+      note: approval.replaced && `Replaces ${replacedQuote(approval)}`,
+    }),
+  'quote.rejected': ({ record, reason }, actor) =>
+    quoteLine(record, actor, QUOTE_STATUS_LABELS.rejected, { note: reason && `Because ${reason}` }),
+  'quote.request_withdrawn': ({ record, reason }, actor) =>
+    quoteLine(record, actor, 'Request withdrawn', { note: reason && `Because ${reason}` }),
+  'quote.withdrawn': ({ record }, actor) => quoteLine(record, actor, 'Withdrawn'),
   'quote.expired': ({ record, at }, actor) => quoteLine(record, actor, QUOTE_STATUS_LABELS.expired, { at }),
   'quote.deleted': ({ record }, actor) => quoteLine(record, actor, 'Deleted', { action: 'deleted' }),
   'quote.shared': shared,
@@ -125,7 +132,13 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   'invoice.drafted': ({ record }) => invoiceLine(record, 'created', 'Drafted'),
   'invoice.sent': ({ record }) => invoiceLine(record, 'status_changed', `Sent to ${record.recipient_name}`),
   'invoice.paid': ({ record }) => invoiceLine(record, 'status_changed', 'Marked paid'),
+  'invoice.payment_undone': ({ record }) => invoiceLine(record, 'status_changed', 'Marked unpaid'),
   'invoice.deleted': ({ record }) => invoiceLine(record, 'deleted', 'Deleted'),
   'invoice.shared': shared,
   'invoice.unshared': unshared,
+
+  'appointment.booked': () => [],
+  'appointment.edited': () => [],
+  'appointment.deleted': () => [],
+  'partner.renamed': () => [],
 };

@@ -1,4 +1,5 @@
 import type { Change, TargetType } from '@yardline/domain/activity';
+import type { Appointment } from '@yardline/domain/appointment';
 import type { InspectionKind } from '@yardline/domain/inspection';
 import type { Invoice } from '@yardline/domain/invoice';
 import type { Order, OrderStep } from '@yardline/domain/order';
@@ -22,7 +23,17 @@ interface AnyRecord {
 
 type VehicleFacts = AnyRecord & VehicleIdentity;
 export type TransportFacts = Omit<Transport, 'actions'> & { booked_by: string };
-export type QuoteFacts = Pick<Quote, 'id' | 'org_id' | 'number' | 'order_title' | 'supplier_org_id'>;
+export type QuoteFacts = Pick<
+  Quote,
+  'id' | 'org_id' | 'number' | 'order_number' | 'order_title' | 'supplier_org_id'
+>;
+
+/** Besides its assignee, who has a stake in an order. */
+export interface OrderPeople {
+  creatorId: string | null;
+  /** The suppliers with a request or a quote that is still open, or approved. */
+  supplierIds: string[];
+}
 
 export interface TransportChange {
   record: TransportFacts;
@@ -42,7 +53,7 @@ export interface Events extends ShareEvents {
   'vehicle.added': { record: AnyRecord };
   'vehicle.imported': { record: AnyRecord };
   'vehicle.edited': { record: AnyRecord; changes: Change[] };
-  'vehicle.status_corrected': { record: AnyRecord; changes: Change[] };
+  'vehicle.status_corrected': { record: AnyRecord; changes: Change[]; note?: string };
   'vehicle.stage_changed': { record: VehicleFacts; from: string; to: string };
   'vehicle.deleted': { record: AnyRecord };
   'vehicle.restored': { record: AnyRecord; changes: Change[] };
@@ -95,10 +106,10 @@ export interface Events extends ShareEvents {
   'transport.deleted': { record: TransportFacts };
 
   'order.created': { record: Order };
-  'order.edited': OrderChange;
+  'order.edited': OrderChange & OrderPeople;
   'order.assigned': OrderChange;
-  'order.step_taken': OrderChange & { step: OrderStep };
-  'order.deleted': { record: Order };
+  'order.step_taken': OrderChange & OrderPeople & { step: OrderStep };
+  'order.deleted': { record: Order } & OrderPeople;
 
   'quote.requested': { record: Quote };
   'quote.submitted': {
@@ -106,15 +117,26 @@ export interface Events extends ShareEvents {
     request?: { requested_by: string | null };
     order: Pick<Order, 'assignee_user_id' | 'assignee_org_id'>;
   };
-  'quote.approved': { record: QuoteFacts };
-  'quote.rejected': { record: QuoteFacts; note?: string };
+  'quote.approved': { record: QuoteFacts; replaced?: QuoteFacts };
+  /** A `reason` reads like "the order has ended". */
+  'quote.rejected': { record: QuoteFacts; reason?: string; losesOrder?: boolean };
+  'quote.request_withdrawn': { record: QuoteFacts; reason?: string; losesOrder?: boolean };
+  'quote.withdrawn': { record: Quote; requesterId: string | null };
   'quote.expired': { record: QuoteFacts; at: string };
-  'quote.deleted': { record: QuoteFacts };
+  'quote.deleted': { record: Quote };
 
   'invoice.drafted': { record: Invoice };
   'invoice.sent': { record: Invoice };
   'invoice.paid': { record: Invoice };
+  'invoice.payment_undone': { record: Invoice };
   'invoice.deleted': { record: Invoice };
+
+  'appointment.booked': { record: Appointment };
+  'appointment.edited': { record: Appointment; before: Appointment };
+  'appointment.deleted': { record: Appointment };
+
+  /** One for each owner that the partner works with. */
+  'partner.renamed': { record: AnyRecord; from: string; to: string };
 }
 
 export type RecordEvent<Type extends keyof Events = keyof Events> = {

@@ -1,11 +1,14 @@
+import type { Appointment } from '@yardline/domain/appointment';
 import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
 import type { NoticeTopic } from '@yardline/domain/notification';
 import { ORDER_STATUS_LABELS, type Order } from '@yardline/domain/order';
 import { placeName, TRANSPORT_PROBLEM_LABELS, type TransportStatus } from '@yardline/domain/transport';
-import { momentInWords } from '@yardline/domain/transport-window';
+import { momentInWords, windowInWords } from '@yardline/domain/transport-window';
 import { plateOrVin, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
+import { listInWords } from '@yardline/domain/words';
 import type { Actor } from '../../db/actor';
 import type { Events, EventTable, QuoteFacts, Target, TransportChange, TransportFacts } from './events';
+import { changedDetails, replacedQuote } from './order-words';
 import { editedFields, jobInWords, newEta, STEP_WORDS } from './transport-words';
 
 interface Audience {
@@ -92,6 +95,33 @@ function orderStatus(order: Order): Notice {
 function toSupplier(quote: QuoteFacts, news: string, others?: Audience): Notice {
   const text = `${quote.number} ${news}: ${quote.order_title}`;
   return { text, topic: 'orders', to: { partnerId: quote.supplier_org_id, ...others } };
+}
+
+function quoteEnded({ record, reason, losesOrder }: Events['quote.rejected'], news: string): Notice {
+  const lost = losesOrder && `and ${record.order_number} is no longer assigned to you`;
+  return toSupplier(record, [news, reason && `because ${reason}`, lost].filter(Boolean).join(', '));
+}
+
+/** The same notice for each of several audiences. */
+function toEach(audiences: Audience[], notice: Omit<Notice, 'to'>): Notice[] {
+  return audiences.map((to) => ({ ...notice, to }));
+}
+
+const partners = (ids: string[]): Audience[] => ids.map((partnerId) => ({ partnerId }));
+
+/** For the person whose time it is. `news` reads like "booked a task for you". */
+function toAttendee(appointment: Appointment, actor: Actor, news: string): Notice {
+  const { title, start, end, user_id } = appointment;
+  const when = windowInWords({ window_start: start, window_end: end }, actor.timezone);
+  return { text: `${actor.name} ${news}: ${title}, ${when}`, topic: 'calendar', to: { userId: user_id } };
+}
+
+function booked(appointment: Appointment, actor: Actor): Notice {
+  return toAttendee(
+    appointment,
+    actor,
+    `booked ${appointment.kind === 'task' ? 'a task' : 'an appointment'} for you`,
+  );
 }
 
 function toOtherSide(invoice: Invoice, actor: Actor, text: string): Notice {
@@ -185,17 +215,39 @@ export const WHO_HEARS: EventTable<Notice> = {
       to: { ...assigneeOf(record), admins: true },
     },
   ],
-  'order.edited': nobody,
+  'order.edited': ({ record, before, supplierIds }) => {
+    const changed = changedDetails(before, record);
+    if (changed.length === 0) return [];
+    const text = `${record.number} was changed (${listInWords(changed)}): ${record.title}`;
+    return toEach([assigneeOf(record), ...partners(supplierIds)], { text, topic: 'orders', isMinor: true });
+  },
   'order.assigned': ({ record, before }, actor) => [
     {
       text: `${record.number} is assigned to you: ${record.title}`,
       topic: record.assignee_user_id === actor.id ? 'orders' : 'always',
       to: assigneeOf(record),
     },
+    // It opens nothing, because the former assignee may no longer be able to read the order.
+    {
+      text: `${before.number} is no longer assigned to you: ${before.title}`,
+      topic: 'orders',
+      opens: null,
+      to: assigneeOf(before),
+    },
     ...(before.status === record.status ? [] : [orderStatus(record)]),
   ],
-  'order.step_taken': ({ record }) => [orderStatus(record)],
-  'order.deleted': nobody,
+  'order.step_taken': ({ record, step, creatorId }, actor) => {
+    const notice = orderStatus(record);
+    // The creator may have left, and a job that a supplier drops needs someone to give it out again.
+    const admins = step === 'cancel' && actor.role === 'external';
+    return toEach([notice.to, { userId: creatorId, admins }], notice);
+  },
+  'order.deleted': ({ record, creatorId, supplierIds }) =>
+    toEach([assigneeOf(record), { userId: creatorId }, ...partners(supplierIds)], {
+      text: `${record.number} was deleted: ${record.title}`,
+      topic: 'orders',
+      opens: null,
+    }),
   'order.shared': shared,
   'order.unshared': nobody,
 
@@ -233,10 +285,22 @@ export const WHO_HEARS: EventTable<Notice> = {
       },
     ];
   },
-  'quote.approved': ({ record }) => [toSupplier(record, 'was approved')],
-  'quote.rejected': ({ record }) => [toSupplier(record, 'was rejected')],
+  'quote.approved': (approval) => [
+    toSupplier(
+      approval.record,
+      `was approved${approval.replaced ? `, and replaces ${replacedQuote(approval)}` : ''}`,
+    ),
+  ],
+  'quote.rejected': (ending) => [quoteEnded(ending, 'was rejected')],
+  'quote.request_withdrawn': (ending) => [quoteEnded(ending, 'is no longer requested')],
+  'quote.withdrawn': ({ record, requesterId }) => [
+    toSupplier(record, `was withdrawn by ${record.supplier_name}`, { admins: true, userId: requesterId }),
+  ],
   'quote.expired': ({ record }) => [toSupplier(record, 'has expired', { admins: true })],
-  'quote.deleted': nobody,
+  'quote.deleted': ({ record }) =>
+    ['rejected', 'expired'].includes(record.status)
+      ? []
+      : [{ ...toSupplier(record, 'was deleted'), opens: null }],
   'quote.shared': shared,
   'quote.unshared': nobody,
 
@@ -250,7 +314,29 @@ export const WHO_HEARS: EventTable<Notice> = {
   'invoice.paid': ({ record }, actor) => [
     toOtherSide(record, actor, `Invoice ${record.number} was marked paid`),
   ],
-  'invoice.deleted': nobody,
+  'invoice.payment_undone': ({ record }, actor) => [
+    toOtherSide(record, actor, `Invoice ${record.number} was marked unpaid by ${record.issuer_name}`),
+  ],
+  'invoice.deleted': ({ record }, actor) => {
+    const text = `Invoice ${record.number} was deleted by ${actor.org_name}: ${record.order_title}`;
+    return record.status === 'draft' ? [] : [{ ...toOtherSide(record, actor, text), opens: null }];
+  },
   'invoice.shared': shared,
   'invoice.unshared': nobody,
+
+  'appointment.booked': ({ record }, actor) => [booked(record, actor)],
+  'appointment.edited': ({ record, before }, actor) =>
+    record.user_id === before.user_id
+      ? [toAttendee(record, actor, `changed your ${before.kind}`)]
+      : [
+          booked(record, actor),
+          { ...toAttendee(before, actor, `took you off this ${before.kind}`), opens: null },
+        ],
+  'appointment.deleted': ({ record }, actor) => [
+    { ...toAttendee(record, actor, `deleted your ${record.kind}`), opens: null },
+  ],
+
+  'partner.renamed': ({ from, to }) => [
+    { text: `${from} has changed its name to ${to}`, topic: 'always', opens: null, to: { admins: true } },
+  ],
 };

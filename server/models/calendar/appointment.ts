@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   LONGEST_APPOINTMENT_DAYS,
   mayPlanFor,
@@ -10,7 +11,7 @@ import {
 import type { Page } from '@yardline/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
-import { mentions } from '../../db/expressions';
+import { isAnyOf, mentions } from '../../db/expressions';
 import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
@@ -18,16 +19,42 @@ import type { Tx } from '../../db/transaction';
 import { found, invalid, ApiError } from '../../api-error';
 import { demandLocations } from '../accounts/location';
 import { demand } from '../accounts/permission';
+import { IDENTITY_COLUMNS, identityOf } from '../vehicles/vehicle-identity';
 
-function appointments({ db }: Tx): SelectQueryBuilder<DB, 'appointment', Appointment> {
+type Row = Omit<Appointment, 'vehicle'>;
+
+function appointments({ db }: Tx): SelectQueryBuilder<DB, 'appointment', Row> {
   return db
     .selectFrom('appointment')
     .select(['id', 'org_id', 'title', 'kind', 'start', 'end', 'user_id', 'location_id', 'vehicle_id'])
     .where('deleted_at', 'is', null);
 }
 
+/** Read past the caller's rights, because an employee may be booked for a vehicle of another yard. */
+async function withVehicles(tx: Tx, rows: Row[]): Promise<Appointment[]> {
+  const ids = rows.flatMap(({ vehicle_id }) => vehicle_id ?? []);
+  const query = tx
+    .asEffects(tx.actor.org_id)
+    .db.selectFrom('vehicle')
+    .select(['id', ...IDENTITY_COLUMNS]);
+  const vehicles = ids.length > 0 ? await query.where(isAnyOf('id', ids)).execute() : [];
+  const identities = new Map(vehicles.map((vehicle) => [vehicle.id, identityOf(vehicle)]));
+  return rows.map((row) => ({ ...row, vehicle: identities.get(row.vehicle_id ?? '') ?? null }));
+}
+
 export async function readAppointment(tx: Tx, id: string): Promise<Appointment> {
-  return found(await appointments(tx).where('id', '=', id).executeTakeFirst(), 'Appointment');
+  const [appointment] = await withVehicles(tx, await appointments(tx).where('id', '=', id).execute());
+  return found(appointment, 'Appointment');
+}
+
+/** For someone who may change it. */
+async function lockAppointment(tx: Tx, id: string): Promise<Appointment> {
+  demandMayPlanFor(tx, (await readAppointment(tx, id)).user_id);
+  const [appointment] = await withVehicles(
+    tx,
+    await appointments(tx).where('id', '=', id).forUpdate().execute(),
+  );
+  return found(appointment, 'Appointment');
 }
 
 export async function listAppointments(
@@ -45,7 +72,8 @@ export async function listAppointments(
   }
   if (to) query = query.where('start', '<', to);
   if (q) query = query.where(mentions('title', q));
-  return paginate(query, { by: ['start', 'id'], direction: 'asc' }, filters);
+  const page = await paginate(query, { by: ['start', 'id'], direction: 'asc' }, filters);
+  return { ...page, items: await withVehicles(tx, page.items) };
 }
 
 function demandMayPlanFor(tx: Tx, userId: string | null | undefined): void {
@@ -88,30 +116,31 @@ export function addAppointment(tx: Tx, input: AppointmentInput): Promise<Created
         .insertInto('appointment')
         .values({ ...input, id, org_id: actor.org_id, kind, user_id })
         .execute();
+      tx.emit({ type: 'appointment.booked', record: await readAppointment(tx, id) });
     },
   });
 }
 
 export async function editAppointment(tx: Tx, id: string, patch: AppointmentPatch): Promise<Appointment> {
-  demandMayPlanFor(tx, (await readAppointment(tx, id)).user_id);
-  const before = found(
-    await appointments(tx).where('id', '=', id).forUpdate().executeTakeFirst(),
-    'Appointment',
-  );
-  const after = { ...before, ...patch };
-  demandMayPlanFor(tx, after.user_id);
-  const error = spanError(after);
+  const before = await lockAppointment(tx, id);
+  const wanted = { ...before, ...patch };
+  demandMayPlanFor(tx, wanted.user_id);
+  const error = spanError(wanted);
   if (error) throw invalid('end', error);
   await demandValidLinks(tx, patch, before);
-  await tx.db.updateTable('appointment').set(after).where('id', '=', id).execute();
-  return after;
+  if (isDeepStrictEqual(wanted, before)) return before;
+  await tx.db.updateTable('appointment').set(patch).where('id', '=', id).execute();
+  const record = await readAppointment(tx, id);
+  tx.emit({ type: 'appointment.edited', record, before });
+  return record;
 }
 
 export async function deleteAppointment(tx: Tx, id: string): Promise<void> {
-  demandMayPlanFor(tx, (await readAppointment(tx, id)).user_id);
+  const record = await lockAppointment(tx, id);
   await tx.db
     .updateTable('appointment')
     .set({ deleted_at: sql`now()` })
     .where('id', '=', id)
     .execute();
+  tx.emit({ type: 'appointment.deleted', record });
 }

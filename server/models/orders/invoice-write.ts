@@ -2,11 +2,13 @@ import type { Invoice, InvoiceAction, InvoiceInput, InvoicePatch } from '@yardli
 import type { Order } from '@yardline/domain/order';
 import { sql } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
-import { isDatabaseError } from '../../db/database-error';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
-import { readInvoice } from './invoice';
+import { readOrganisation } from '../accounts/organisation';
+import { demandConfirmation } from '../accounts/permission';
+import { listInvoices, readInvoice } from './invoice';
+import { explainTakenNumber, takeInvoiceNumber } from './invoice-number';
 import { demandOrderAction, lockOrder, lockOrderWithoutVehicle } from './order-lock';
 import { headingOf, pricedColumns } from './order-paper';
 import { listQuotes } from './quote';
@@ -33,14 +35,28 @@ async function recipientOf(tx: Tx, subject: Order | Invoice, named: string | und
   };
 }
 
-function explainTakenNumber(error: unknown): never {
-  const isTaken = isDatabaseError(error) && error.constraint === 'invoice_number';
-  throw isTaken ? invalid('number', 'You have used this invoice number before') : error;
+async function otherCustomerWarning(
+  tx: Tx,
+  subject: Order | Invoice,
+  to: Recipient,
+): Promise<string | undefined> {
+  const customerId = tx.actor.role === 'external' ? undefined : await customerOf(tx, subject.vehicle_id);
+  if (!customerId || customerId === to.recipient_org_id) return undefined;
+  const { name } = await readOrganisation(tx, customerId);
+  return `This vehicle’s customer is ${name}, not ${to.recipient_name}.`;
+}
+
+async function secondInvoiceWarning(tx: Tx, order: Order): Promise<string | undefined> {
+  const [earlier] = (await listInvoices(tx, { order_id: order.id, issuer_org_id: tx.actor.org_id, limit: 1 }))
+    .items;
+  return (
+    earlier && `${order.number} already has your invoice ${earlier.number} to ${earlier.recipient_name}.`
+  );
 }
 
 export function addInvoice(tx: Tx, input: InvoiceInput): Promise<Created<Invoice>> {
   const { db, actor } = tx;
-  const { order_id, number } = input;
+  const { order_id } = input;
   return createOnce(tx, {
     kind: 'invoice',
     input,
@@ -51,16 +67,25 @@ export function addInvoice(tx: Tx, input: InvoiceInput): Promise<Created<Invoice
       const { order } = seen;
       const [quote] = (await listQuotes(tx, { order_id, status: 'approved', limit: 1 })).items;
       const { lines = quote?.lines ?? [], vat_pct = quote?.vat_pct ?? 0 } = input;
+      const recipient = await recipientOf(tx, order, input.recipient_org_id);
+      if (input.confirm === false) {
+        demandConfirmation([
+          await otherCustomerWarning(tx, order, recipient),
+          await secondInvoiceWarning(tx, order),
+        ]);
+      }
       await db
         .insertInto('invoice')
         .values({
           ...headingOf(order),
           ...pricedColumns(lines, vat_pct),
-          ...(await recipientOf(tx, order, input.recipient_org_id)),
+          ...recipient,
+          ...(await takeInvoiceNumber(tx, input.number)),
           id,
           org_id: order.org_id,
           order_id,
-          number,
+          // The quote's amounts must not be read in a currency that the owner chose later.
+          currency: quote?.currency,
           issuer_org_id: actor.org_id,
           issuer_name: actor.org_name,
           status: 'draft',
@@ -95,16 +120,17 @@ function demandAction(tx: Tx, invoice: Invoice, action: InvoiceAction, attempt: 
 }
 
 export async function sendInvoice(tx: Tx, invoice: Invoice): Promise<void> {
-  const { id, recipient_org_id } = invoice;
+  const { id, recipient_org_id, currency } = invoice;
   demandAction(tx, invoice, 'send', 'send this invoice');
   if (!invoice.lines.length) throw invalid('lines', 'Add at least one line before you send this invoice');
-  await recipientOf(tx, invoice, recipient_org_id);
+  // Either side may have a new name since the draft was made.
+  const parties = { ...(await recipientOf(tx, invoice, recipient_org_id)), issuer_name: tx.actor.org_name };
   await tx.db
     .updateTable('invoice')
-    .set({ status: 'sent', sent_at: new Date().toISOString(), updated_at: sql`now()` })
+    .set({ ...parties, currency, status: 'sent', sent_at: new Date().toISOString(), updated_at: sql`now()` })
     .where('id', '=', id)
     .execute();
-  tx.emit({ type: 'invoice.sent', record: invoice });
+  tx.emit({ type: 'invoice.sent', record: { ...invoice, ...parties } });
 }
 
 async function markPaid(tx: Tx, invoice: Invoice): Promise<void> {
@@ -118,26 +144,52 @@ async function markPaid(tx: Tx, invoice: Invoice): Promise<void> {
   tx.emit({ type: 'invoice.paid', record: invoice });
 }
 
-async function editDraft(tx: Tx, invoice: Invoice, fields: Omit<InvoicePatch, 'status'>): Promise<Invoice> {
+async function markUnpaid(tx: Tx, invoice: Invoice, confirm: InvoicePatch['confirm']): Promise<void> {
+  demandAction(tx, invoice, 'mark_unpaid', 'mark this invoice unpaid');
+  if (!confirm) demandConfirmation([`${invoice.number} is marked paid. This takes that back.`]);
+  await tx
+    .asEffects(invoice.org_id)
+    .db.updateTable('invoice')
+    .set({ status: 'sent', paid_at: null, updated_at: sql`now()` })
+    .where('id', '=', invoice.id)
+    .execute();
+  tx.emit({ type: 'invoice.payment_undone', record: invoice });
+}
+
+async function editDraft(
+  tx: Tx,
+  invoice: Invoice,
+  fields: Omit<InvoicePatch, 'status' | 'confirm'>,
+  confirm: InvoicePatch['confirm'],
+): Promise<Invoice> {
   demandAction(tx, invoice, 'edit', 'edit this invoice');
   const { id, number, lines, vat_pct, recipient_org_id } = { ...invoice, ...fields };
   const recipient = await recipientOf(tx, invoice, recipient_org_id);
+  if (confirm === false && recipient_org_id !== invoice.recipient_org_id)
+    demandConfirmation([await otherCustomerWarning(tx, invoice, recipient)]);
+  const numbered = number !== invoice.number && (await takeInvoiceNumber(tx, number));
   await tx.db
     .updateTable('invoice')
-    .set({ ...pricedColumns(lines, vat_pct), ...recipient, number, updated_at: sql`now()` })
+    .set({ ...pricedColumns(lines, vat_pct), ...recipient, ...numbered, updated_at: sql`now()` })
     .where('id', '=', id)
     .execute()
     .catch(explainTakenNumber);
   return readInvoice(tx, id);
 }
 
-export async function editInvoice(tx: Tx, id: string, { status, ...fields }: InvoicePatch): Promise<Invoice> {
+export async function editInvoice(
+  tx: Tx,
+  id: string,
+  { status, confirm, ...fields }: InvoicePatch,
+): Promise<Invoice> {
   let invoice = await lockInvoice(tx, id);
   if (!isParty(tx, invoice)) throw new ApiError('forbidden', 'You may read this invoice, but not change it');
-  if (Object.keys(fields).length) invoice = await editDraft(tx, invoice, fields);
+  if (Object.keys(fields).length) invoice = await editDraft(tx, invoice, fields, confirm);
   if (!status || status === invoice.status) return invoice;
   if (status === 'draft') throw new ApiError('conflict', `${invoice.number} was sent, and stays locked`);
-  await (status === 'sent' ? sendInvoice : markPaid)(tx, invoice);
+  if (status === 'paid') await markPaid(tx, invoice);
+  else if (invoice.status === 'paid') await markUnpaid(tx, invoice, confirm);
+  else await sendInvoice(tx, invoice);
   return readInvoice(tx, id);
 }
 

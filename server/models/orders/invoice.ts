@@ -7,10 +7,10 @@ import { numberCondition, searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
-import { ownerOf, readOwners } from './order-owner';
-import { ownOrSharedRecords, QUOTE_AND_INVOICE_COLUMNS, vatRate } from './order-paper';
+import { readOwners } from './order-owner';
+import { ownerOfPaper, ownOrSharedRecords, QUOTE_AND_INVOICE_COLUMNS, vatRate } from './order-paper';
 
-type Row = Omit<Invoice, Exclude<keyof Owned, 'org_id'> | 'actions'>;
+type Row = Omit<Invoice, Exclude<keyof Owned, 'org_id'> | 'actions'> & { currency: string | null };
 
 function invoices({ db }: Tx): SelectQueryBuilder<DB, 'invoice', Row> {
   return db
@@ -26,7 +26,7 @@ function toInvoice({ actor }: Tx, owners: Owned[], row: Row): Invoice {
     isIssuer: row.issuer_org_id === actor.org_id,
     isRecipient: row.recipient_org_id === actor.org_id,
   });
-  return { ...row, ...ownerOf(owners, row), actions };
+  return { ...row, ...ownerOfPaper(owners, row), actions };
 }
 
 export async function readInvoice(tx: Tx, id: string): Promise<Invoice> {

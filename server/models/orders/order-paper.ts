@@ -1,4 +1,4 @@
-import type { Order } from '@yardline/domain/order';
+import type { Order, Owned } from '@yardline/domain/order';
 import { may } from '@yardline/domain/permissions';
 import { totalsOf, type Line } from '@yardline/domain/pricing';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
@@ -6,6 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf, jsonb } from '../../db/expressions';
 import { ownRecords } from '../../db/own-records';
 import type { Tx } from '../../db/transaction';
+import { ownerOf } from './order-owner';
 
 export const QUOTE_AND_INVOICE_COLUMNS = [
   'id',
@@ -18,11 +19,18 @@ export const QUOTE_AND_INVOICE_COLUMNS = [
   'vehicle',
   'lines',
   'total',
+  'currency',
   'created_at',
   'updated_at',
 ] as const;
 
 export const vatRate = sql<number>`vat_pct::float8`.as('vat_pct');
+
+/** A paper follows its owner's currency until it has one of its own. */
+export function ownerOfPaper(owners: Owned[], paper: { org_id: string; currency: string | null }): Owned {
+  const owner = ownerOf(owners, paper);
+  return { ...owner, currency: paper.currency ?? owner.currency };
+}
 
 interface Heading {
   order_number: string;
@@ -31,7 +39,7 @@ interface Heading {
   vehicle: RawBuilder<VehicleIdentity> | null;
 }
 
-/** What a quote or an invoice copies from its order. */
+/** What a quote or an invoice copies from its order. The copy is final once the paper is submitted or sent. */
 export function headingOf({ number, title, vehicle_id, vehicle }: Order): Heading {
   return { order_number: number, order_title: title, vehicle_id, vehicle: vehicle && jsonb(vehicle) };
 }

@@ -1,5 +1,19 @@
 import type { Order } from '@yardline/domain/order';
+import { sql } from 'kysely';
 import type { EffectsTx } from '../../db/transaction';
+import type { OrderPeople } from '../activity/events';
+import { isPending } from './quote';
+
+export function readOrderPeople({ db }: EffectsTx, order: Order): Promise<OrderPeople> {
+  const supplierIds = sql<string[]>`array(
+    select distinct supplier_org_id from quote
+    where order_id = work_order.id and deleted_at is null and (status = 'approved' or ${isPending([order])}))`;
+  return db
+    .selectFrom('work_order')
+    .select(['created_by as creatorId', supplierIds.as('supplierIds')])
+    .where('id', '=', order.id)
+    .executeTakeFirstOrThrow();
+}
 
 /** Puts an order on a partner's list, where it shows for as long as the policies let the partner read it. */
 export async function involvePartner({ db }: EffectsTx, order: Order, partner_org_id: string): Promise<void> {

@@ -1,6 +1,5 @@
 import {
   hasOrderRight,
-  isOpenOrder,
   isUnstarted,
   ORDER_STATUS_LABELS,
   ORDER_STEP_DONE_LABELS,
@@ -17,15 +16,15 @@ import { sql, type UpdateObject } from 'kysely';
 import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
 import type { DB } from '../../db/tables';
-import type { Tx } from '../../db/transaction';
+import type { EffectsTx, Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
 import { readOrder, seeOrder, type SeenOrder } from './order';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf } from './order-paper';
-import { demand, demandVersion } from '../accounts/permission';
-import { announceNewAssignee } from './order-partner';
-import { rejectQuotes } from './quote-rejection';
+import { demand, demandConfirmation, demandVersion } from '../accounts/permission';
+import { announceNewAssignee, readOrderPeople } from './order-partner';
+import { readApprovedQuote, rejectPendingQuotes, rejectQuote } from './quote-rejection';
 import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
 import { lockVehicles } from '../vehicles/vehicle-lock';
 import { settleVehicleAfter } from '../vehicles/vehicle-state';
@@ -94,7 +93,15 @@ export function addOrder(tx: Tx, input: OrderInput): Promise<Created<Order>> {
       const columns = { ...(await vehicleColumns(tx, vehicle_id)), ...(await assignment(tx, input)) };
       await tx.db
         .insertInto('work_order')
-        .values({ ...columns, id, org_id: tx.actor.org_id, title, description, due_date })
+        .values({
+          ...columns,
+          id,
+          org_id: tx.actor.org_id,
+          created_by: tx.actor.id,
+          title,
+          description,
+          due_date,
+        })
         .execute();
       const order = await readOrder(tx, id);
       tx.emit({ type: 'order.created', record: order });
@@ -113,7 +120,53 @@ function changedFields(order: Order, patch: Partial<OrderFields>): Partial<Order
   );
 }
 
-async function editDetails(tx: Tx, seen: SeenOrder, fields: Partial<OrderFields>): Promise<void> {
+/** An approved quote is a promise to its supplier, which ends when the order goes to someone else. */
+async function endApprovedQuote(
+  tx: Tx,
+  order: Order,
+  nextSupplierId: string | null,
+  confirm: OrderPatch['confirm'],
+): Promise<void> {
+  const effects = tx.asEffects(order.org_id);
+  const quote = await readApprovedQuote(effects, order);
+  if (!quote || quote.supplier_org_id === nextSupplierId) return;
+  if (tx.actor.role === 'employee') {
+    throw new ApiError(
+      'forbidden',
+      'This order has an approved quote. Ask an admin or a planner to change its assignee.',
+    );
+  }
+  if (confirm === false) {
+    demandConfirmation([
+      `${quote.number} from ${quote.supplier_name} is approved. Taking the order from them rejects it, and they are told.`,
+    ]);
+  }
+  await rejectQuote(effects, order, quote.id, { formerAssigneeId: order.assignee_org_id });
+}
+
+/** Only requests and drafts follow their order. What was submitted or sent keeps its words. */
+async function updateUnsentPapers({ db }: EffectsTx, order: Order): Promise<void> {
+  const heading = headingOf(order);
+  await db
+    .updateTable('quote')
+    .set(heading)
+    .where('order_id', '=', order.id)
+    .where('status', '=', 'requested')
+    .execute();
+  await db
+    .updateTable('invoice')
+    .set(heading)
+    .where('order_id', '=', order.id)
+    .where('status', '=', 'draft')
+    .execute();
+}
+
+async function editDetails(
+  tx: Tx,
+  seen: SeenOrder,
+  fields: Partial<OrderFields>,
+  confirm: OrderPatch['confirm'],
+): Promise<void> {
   const before = seen.order;
   demandOrderAction(seen, 'edit', 'edit this order');
   const isStarted = !isUnstarted(before.status);
@@ -123,19 +176,15 @@ async function editDetails(tx: Tx, seen: SeenOrder, fields: Partial<OrderFields>
     columns = { ...columns, ...(await vehicleColumns(tx, fields.vehicle_id)) };
   }
   if (fields.assignee_user_id !== undefined || fields.assignee_org_id !== undefined) {
-    const { status } = await assignment(tx, { ...before, ...fields });
+    const { status, assignee_org_id } = await assignment(tx, { ...before, ...fields });
     if (isStarted && status === 'open') throw statusForbids(before, 'leave it without an assignee');
     if (!isStarted) columns = { ...columns, status };
+    await endApprovedQuote(tx, before, assignee_org_id, confirm);
   }
   const after = await updateOrder(tx, before.id, columns);
   const effects = tx.asEffects(after.org_id);
-  if (fields.title !== undefined || fields.vehicle_id !== undefined) {
-    await effects.db.updateTable('quote').set(headingOf(after)).where('order_id', '=', after.id).execute();
-    // A sent invoice keeps its heading.
-    const drafts = effects.db.updateTable('invoice').where('status', '=', 'draft');
-    await drafts.set(headingOf(after)).where('order_id', '=', after.id).execute();
-  }
-  tx.emit({ type: 'order.edited', record: after, before });
+  if (fields.title !== undefined || fields.vehicle_id !== undefined) await updateUnsentPapers(effects, after);
+  tx.emit({ type: 'order.edited', record: after, before, ...(await readOrderPeople(effects, after)) });
   await announceNewAssignee(effects, before, after);
 }
 
@@ -150,18 +199,27 @@ async function changeStatus(tx: Tx, { order, standing }: SeenOrder, status: Orde
   const step = stepBetween(order.status, status);
   if (!step) throw statusForbids(order, `mark it ${ORDER_STATUS_LABELS[status].toLowerCase()}`);
   const after = await updateOrder(tx, order.id, { status });
-  tx.emit({ type: 'order.step_taken', record: after, before: order, step });
 
   const effects = tx.asEffects(order.org_id);
+  tx.emit({
+    type: 'order.step_taken',
+    record: after,
+    before: order,
+    step,
+    ...(await readOrderPeople(effects, order)),
+  });
   if (order.vehicle_id && [order.status, status].includes('in_progress')) {
     const cause = `${order.number}: ${ORDER_STEP_DONE_LABELS[step].toLowerCase()}`;
     await settleVehicleAfter(effects, order.vehicle_id, cause);
   }
-  if (!isOpenOrder(status)) await rejectQuotes(effects, order, { note: 'The order has ended' });
+  // After any step, no quote can be submitted or approved.
+  await rejectPendingQuotes(effects, order, {
+    reason: step === 'start' ? 'work has started' : 'the order has ended',
+  });
 }
 
 export async function editOrder(tx: Tx, id: string, patch: OrderPatch): Promise<Order> {
-  const { status, version, ...wanted } = patch;
+  const { status, version, confirm, ...wanted } = patch;
   const first = await seeOrder(tx, id);
   const fields = (order: Order): Partial<OrderFields> => changedFields(order, wanted);
   const { vehicle_id } = fields(first.order);
@@ -176,7 +234,7 @@ export async function editOrder(tx: Tx, id: string, patch: OrderPatch): Promise<
   }
   demandVersion(before.version, version, 'order');
   if (Object.keys(fields(before)).length) {
-    await editDetails(tx, seen, fields(before));
+    await editDetails(tx, seen, fields(before), confirm);
     seen = await seeOrder(tx, id);
   }
   if (status && status !== before.status) await changeStatus(tx, seen, status);
@@ -188,6 +246,8 @@ export async function deleteOrder(tx: Tx, id: string): Promise<void> {
   const seen = await lockOrder(tx, id);
   demandOrderAction(seen, 'delete', 'delete orders');
   const { order } = seen;
+  const effects = tx.asEffects(order.org_id);
+  const people = await readOrderPeople(effects, order);
   const deleted = { deleted_at: sql<string>`now()` };
   await tx.db.updateTable('work_order').set(deleted).where('id', '=', id).execute();
   await tx.db
@@ -196,7 +256,6 @@ export async function deleteOrder(tx: Tx, id: string): Promise<void> {
     .where('order_id', '=', id)
     .where('deleted_at', 'is', null)
     .execute();
-  tx.emit({ type: 'order.deleted', record: order });
-  if (order.vehicle_id)
-    await settleVehicleAfter(tx.asEffects(order.org_id), order.vehicle_id, `${order.number} deleted`);
+  tx.emit({ type: 'order.deleted', record: order, ...people });
+  if (order.vehicle_id) await settleVehicleAfter(effects, order.vehicle_id, `${order.number} deleted`);
 }

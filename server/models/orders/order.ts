@@ -7,7 +7,7 @@ import {
   type OrderStanding,
   type Owned,
 } from '@yardline/domain/order';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { cappedCount } from '../../db/expressions';
 import { ownRecords } from '../../db/own-records';
 import { paginate } from '../../db/paging';
@@ -16,7 +16,7 @@ import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { ownerOf, readOwners } from './order-owner';
-import { isExpired, isPending } from './quote';
+import { endedUndecided, isPending } from './quote';
 
 type Row = Omit<Order, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
   location_id: string | null;
@@ -54,11 +54,11 @@ function orders({ db, actor }: Tx, owners: Owned[]): Rows {
     sql<string | null>`case when ${IS_ASSIGNED_TO_ME} then (select my_org()) end`.as('assignee_org_id'),
     sql<null>`null`.as('assignee_name'),
     // A supplier whose quote was rejected may quote again until the order is assigned.
-    // A supplier whose quote expired may quote again until another quote is approved.
+    // A supplier whose quote expired, or that withdrew it, may quote again until another quote is approved.
     sql<boolean>`exists (
-      select from quote where order_id = work_order.id and supplier_org_id = (select my_org())
+      select from quote where order_id = work_order.id and supplier_org_id = (select my_org()) and opens_order
         and (${isPending(owners)} or work_order.status = 'open'
-          or (${isExpired(owners)} and not is_awarded(order_id))))`.as('is_asked_to_quote'),
+          or (${endedUndecided(owners)} and not is_awarded(order_id))))`.as('is_asked_to_quote'),
   ]);
 }
 
@@ -96,6 +96,16 @@ function listableOrders(tx: Tx, owners: Owned[]): Rows {
   return orders(tx, owners).innerJoin('order_partner', 'order_partner.id', 'work_order.id') as Rows;
 }
 
+/** A supplier can still read an order that it has lost, but that order is no longer open for it. */
+function isOpenFor({ actor }: Tx, owners: Owned[]): RawBuilder<boolean> {
+  const isOpen = sql<boolean>`is_open = true`;
+  if (actor.role !== 'external' || actor.org_type === 'customer') return isOpen;
+  return sql`(${isOpen} and (${IS_ASSIGNED_TO_ME}
+    or exists (
+      select from quote where order_id = work_order.id and supplier_org_id = (select my_org()) and ${isPending(owners)})
+    or exists (select from share where target_id = work_order.id and share.org_id = (select my_org()) offset 0)))`;
+}
+
 export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Order>> {
   const { role, org_id } = tx.actor;
   const { open, assignee_user_id, assignee_org_id = org_id, q } = filters;
@@ -118,7 +128,8 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
   }
   // Redundant, but lets PostgreSQL use the small index of open orders.
   if (filters.status && isOpenOrder(filters.status)) query = query.where('is_open', '=', true);
-  if (open !== undefined) query = query.where('is_open', '=', open);
+  if (open !== undefined)
+    query = query.where((eb) => (open ? isOpenFor(tx, owners) : eb.not(isOpenFor(tx, owners))));
   if (filters.number) query = query.where(await numberCondition(tx, 'work_order', filters.number));
   if (q) query = query.where(await searchCondition(tx, 'work_order', q));
   const page = await paginate(
@@ -130,7 +141,8 @@ export async function listOrders(tx: Tx, filters: OrderQuery): Promise<Page<Orde
 }
 
 export async function countOpenOrders(tx: Tx): Promise<number> {
-  // Only the columns need the owners, and a count selects none.
-  const count = cappedCount(listableOrders(tx, []).where('is_open', '=', sql.lit(true)));
+  // A count selects no columns, so only a partner's condition needs the owners.
+  const owners = tx.actor.role === 'external' ? await readOwners(tx) : [];
+  const count = cappedCount(listableOrders(tx, owners).where(isOpenFor(tx, owners)));
   return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
 }

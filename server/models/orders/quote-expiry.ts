@@ -44,7 +44,7 @@ async function expire(effects: EffectsTx, owner: Owner, { id, order_id }: Lapsed
     .set({ status: 'expired', updated_at: sql`now()` })
     .where((eb) => eb.and({ id, status: 'submitted' }))
     .where('deleted_at', 'is', null)
-    .returning(['id', 'org_id', 'number', 'order_title', 'supplier_org_id', 'valid_until'])
+    .returning(['id', 'org_id', 'number', 'order_number', 'order_title', 'supplier_org_id', 'valid_until'])
     .executeTakeFirst();
   // Another server, or an admin just before midnight, had the lock first.
   if (!quote?.valid_until) return;

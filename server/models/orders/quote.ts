@@ -9,26 +9,40 @@ import { numberCondition, searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
-import { ownerOf, readOwners } from './order-owner';
-import { ownOrSharedRecords, QUOTE_AND_INVOICE_COLUMNS, vatRate } from './order-paper';
+import { readOwners } from './order-owner';
+import { ownerOfPaper, ownOrSharedRecords, QUOTE_AND_INVOICE_COLUMNS, vatRate } from './order-paper';
 
-type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & { order_status: OrderStatus | null };
+type Row = Omit<Quote, Exclude<keyof Owned, 'org_id'> | 'actions'> & {
+  currency: string | null;
+  order_status: OrderStatus | null;
+  is_renewable: boolean;
+};
 type Rows = SelectQueryBuilder<DB, 'quote', Row>;
 
 /** Its last valid day has ended in its owner's time zone, but it is still stored as submitted. */
-export function hasLapsed(owners: readonly Pick<Owned, 'org_id' | 'timezone'>[]): RawBuilder<boolean> {
+function hasLapsed(owners: readonly Pick<Owned, 'org_id' | 'timezone'>[]): RawBuilder<boolean> {
   const todays = Object.fromEntries(owners.map(({ org_id, timezone }) => [org_id, dayIn(timezone)]));
   return sql`(status = 'submitted' and valid_until < (${jsonb(todays)} ->> org_id::text)::date)`;
 }
 
 /** The list of statuses is redundant, but lets PostgreSQL use the partial index on them. */
-export const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
+const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
   sql`(status in ('submitted', 'expired') and (status = 'expired' or ${hasLapsed(owners)}))`;
 
 export const isPending = (owners: Owned[]): RawBuilder<boolean> =>
   sql`(is_undecided and not ${hasLapsed(owners)})`;
 
-function quotes({ db }: Tx, owners: Owned[]): Rows {
+/** It ended without the owner's no: it expired, or its supplier withdrew it. */
+export const endedUndecided = (owners: Owned[]): RawBuilder<boolean> =>
+  sql`(${isExpired(owners)} or (withdrawn_at is not null and valid_until is not null))`;
+
+const isRenewable = (owners: Owned[]): RawBuilder<boolean> =>
+  sql`(${endedUndecided(owners)} and opens_order and (is_assigned_to_me(order_id) or not is_awarded(order_id))
+    and not exists (
+      select from quote later
+      where later.order_id = quote.order_id and later.supplier_org_id = quote.supplier_org_id and later.serial > quote.serial))`;
+
+function quotes({ db, actor }: Tx, owners: Owned[]): Rows {
   return db
     .selectFrom('quote')
     .select([
@@ -38,18 +52,25 @@ function quotes({ db }: Tx, owners: Owned[]): Rows {
       'supplier_name',
       'valid_until',
       'notes',
+      'withdrawn_at',
     ])
     .select([
       sql<QuoteStatus>`case when ${hasLapsed(owners)} then 'expired' else status end`.as('status'),
       sql<OrderStatus | null>`(select status from work_order where id = order_id)`.as('order_status'),
+      (actor.role === 'external' ? isRenewable(owners) : sql.lit(false)).as('is_renewable'),
     ])
     .where('deleted_at', 'is', null);
 }
 
-function toQuote({ actor }: Tx, owners: Owned[], { order_status, ...row }: Row): Quote {
+function toQuote({ actor }: Tx, owners: Owned[], { order_status, is_renewable, ...row }: Row): Quote {
   const isSupplier = row.supplier_org_id === actor.org_id;
-  const actions = quoteActions(row.status, { role: actor.role, isSupplier, orderStatus: order_status });
-  return { ...row, ...ownerOf(owners, row), actions };
+  const actions = quoteActions(row.status, {
+    role: actor.role,
+    isSupplier,
+    orderStatus: order_status,
+    isRenewable: is_renewable,
+  });
+  return { ...row, ...ownerOfPaper(owners, row), actions };
 }
 
 export async function readQuote(tx: Tx, id: string, column: 'id' | 'offer_id' = 'id'): Promise<Quote> {

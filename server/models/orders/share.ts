@@ -22,10 +22,24 @@ type Shared = Order | Quote | Invoice;
 const READERS = { order: readOrder, quote: readQuote, invoice: readInvoice };
 const orderIdOf = (record: Shared): string => ('order_id' in record ? record.order_id : record.id);
 
+const BLOCKED_BY = sql<Share['blocked_by']>`case
+  when not exists (
+    select from connection where org_a = owner_org_id and org_b = partner_org_id and status = 'active'
+  ) then 'connection_revoked'
+  when with_customer and not is_about_vehicle_of(org_id, target_type, target_id) then 'customer_changed' end`;
+
 function shares({ db }: Tx): SelectQueryBuilder<DB, 'share', Share> {
   return db
     .selectFrom('share')
-    .select(['id', 'target_type', 'target_id', 'org_id', 'shared_by', 'created_at'])
+    .select([
+      'id',
+      'target_type',
+      'target_id',
+      'org_id',
+      'shared_by',
+      'created_at',
+      BLOCKED_BY.as('blocked_by'),
+    ])
     .select(sql<string>`(select name from organisation where id = org_id)`.as('org_name'))
     .where(sql<boolean>`can_read(target_type, target_id)`);
 }

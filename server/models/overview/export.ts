@@ -8,13 +8,11 @@ import {
   QUOTE_COLUMNS,
   TRANSPORT_COLUMNS,
   VEHICLE_COLUMNS,
-  type AppointmentWithVehicle,
   type Columns,
   type Wording,
 } from '../../csv/export-columns';
 import { timeWriter } from '../../csv/times';
 import type { Cell } from '../../csv/write';
-import { isAnyOf } from '../../db/expressions';
 import { decoded, type Listed } from '../../db/json-record';
 import type { Tx } from '../../db/transaction';
 import { listAppointments } from '../calendar/appointment';
@@ -54,21 +52,6 @@ function source<Item>(
   };
 }
 
-async function listAppointmentsWithVehicles(tx: Tx, query: PageQuery): Promise<Page<AppointmentWithVehicle>> {
-  const page = await listAppointments(tx, query);
-  const ids = page.items.flatMap(({ vehicle_id }) => vehicle_id ?? []);
-  const vehicles = await tx.db
-    .selectFrom('vehicle')
-    .select(['id', 'plate', 'vin', 'make', 'model'])
-    .where(isAnyOf('id', ids))
-    .execute();
-  const items = page.items.map((item) => ({
-    ...item,
-    vehicle: vehicles.find(({ id }) => id === item.vehicle_id) ?? null,
-  }));
-  return { ...page, items };
-}
-
 const SOURCES: Record<ExportEntity, Source> = {
   vehicles: source(listVehicles, VEHICLE_COLUMNS),
   inspections: source(listInspections, INSPECTION_COLUMNS),
@@ -76,7 +59,7 @@ const SOURCES: Record<ExportEntity, Source> = {
   orders: source(listOrders, ORDER_COLUMNS),
   quotes: source(listQuotes, QUOTE_COLUMNS),
   invoices: source(listInvoices, INVOICE_COLUMNS),
-  appointments: source(listAppointmentsWithVehicles, APPOINTMENT_COLUMNS),
+  appointments: source(listAppointments, APPOINTMENT_COLUMNS),
 };
 
 /** Includes deleted locations and former partners, because old records still refer to them. */

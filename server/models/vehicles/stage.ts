@@ -59,6 +59,13 @@ async function renumber({ db }: Tx, ids: string[]): Promise<void> {
     .execute();
 }
 
+/** Compared as an import compares them, which names a stage by its words. */
+async function demandFreeName(tx: Tx, name: string, id: string): Promise<void> {
+  const sameName = liveStages(tx).where(sql<boolean>`fold(name) = fold(${name})`);
+  if (await sameName.where('id', '<>', id).executeTakeFirst())
+    throw invalid('name', 'A stage has this name already');
+}
+
 export async function addStage(tx: Tx, input: StageInput): Promise<Created<Stage>> {
   const { length: position } = await lockStages(tx);
   return createOnce(tx, {
@@ -70,6 +77,7 @@ export async function addStage(tx: Tx, input: StageInput): Promise<Created<Stage
         throw new ApiError('conflict', `A pipeline has at most ${MOST_STAGES} stages`);
       if ((input.position ?? position) < position)
         throw invalid('position', 'Another stage has this position');
+      await demandFreeName(tx, input.name, id);
       await tx.db
         .insertInto('stage')
         .values({ id, org_id: tx.actor.org_id, name: input.name, position })
@@ -79,8 +87,9 @@ export async function addStage(tx: Tx, input: StageInput): Promise<Created<Stage
 }
 
 export async function editStage(tx: Tx, id: string, { name, position }: StagePatch): Promise<Stage> {
-  await readStage(tx, id);
+  const before = await readStage(tx, id);
   const others = (await lockStages(tx)).filter((other) => other !== id);
+  if (name && name !== before.name) await demandFreeName(tx, name, id);
   if (name) await tx.db.updateTable('stage').set({ name }).where('id', '=', id).execute();
   if (position !== undefined) await renumber(tx, others.toSpliced(position, 0, id));
   return readStage(tx, id);

@@ -26,6 +26,9 @@ export const VEHICLE_HISTORY = sql<VehicleEvent[]>`(
     select 'delivery', id, delivered_at, case type when 'pickup' then 'in_stock' else 'delivered' end,
       case type when 'pickup' then to_location_id end, null, true, null
     from transport where vehicle_id = vehicle.id and status = 'delivered'
+    union all
+    select 'order_done', id, updated_at, null, null, null, true, null
+    from work_order where vehicle_id = vehicle.id and status = 'done'
   ) as event)`;
 
 /** By vehicle id. Another owner's vehicle has none. */

@@ -1,4 +1,5 @@
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
+import { sql } from 'kysely';
 import { jsonb } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
 
@@ -10,6 +11,9 @@ export function identityOf({ plate, vin, make, model }: VehicleIdentity): Vehicl
   return { plate, vin, make, model };
 }
 
+/** A quote that was submitted, and an invoice that was sent, keep their words. */
+const IS_UNSENT = sql<boolean>`status in ('requested', 'draft')`;
+
 export async function updateIdentityCopies(
   { db }: EffectsTx,
   id: string,
@@ -20,6 +24,7 @@ export async function updateIdentityCopies(
       .updateTable(table)
       .set({ vehicle: jsonb(identityOf(vehicle)) })
       .where('vehicle_id', '=', id)
+      .$if(table === 'quote' || table === 'invoice', (query) => query.where(IS_UNSENT))
       .execute();
   }
 }

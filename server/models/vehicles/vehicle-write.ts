@@ -1,10 +1,12 @@
 import { changesBetween, type Change } from '@yardline/domain/activity';
 import {
   DUPLICATE_VIN,
+  VEHICLE_STATUS_LABELS,
   type Vehicle,
   type VehicleIdentity,
   type VehicleInput,
   type VehiclePatch,
+  type VehicleStatus,
 } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
@@ -105,6 +107,37 @@ async function lockAndRead(tx: Tx, id: string): Promise<Vehicle> {
   return readVehicle(tx, id);
 }
 
+/** Why a corrected status would not show, if a running order overrules it. */
+async function overruledCorrection(
+  tx: Tx,
+  id: string,
+  status: VehicleStatus | undefined,
+): Promise<string | undefined> {
+  if (status !== 'in_stock' && status !== 'returned') return undefined;
+  const order = await tx.db
+    .selectFrom('work_order')
+    .select('number')
+    .where((eb) => eb.and({ vehicle_id: id, status: 'in_progress' }))
+    .where('deleted_at', 'is', null)
+    .executeTakeFirst();
+  const label = VEHICLE_STATUS_LABELS[status];
+  return (
+    order &&
+    `${order.number} is in progress, so this vehicle reads In work. It reads ${label} once the work has ended`
+  );
+}
+
+/** All warnings come at once, because one `confirm` answers them all. */
+async function warnOfState(tx: Tx, before: Vehicle, { status, mileage_km }: VehiclePatch): Promise<void> {
+  const fields: Record<string, string> = {};
+  if (mileage_km != null && mileage_km < (before.mileage_km ?? 0))
+    fields.mileage_km = `This is lower than the last recorded mileage, ${before.mileage_km?.toLocaleString('en')} km`;
+  const overruled = await overruledCorrection(tx, before.id, status);
+  if (overruled) fields.status = overruled;
+  const message = Object.values(fields).join('. ');
+  if (message) throw new ApiError('confirmation_required', message, { fields });
+}
+
 /** Adds a changed status, location or mileage to the vehicle's history, and says whether there was any. */
 async function editState(tx: Tx, before: Vehicle, patch: VehiclePatch): Promise<boolean> {
   const changed = <Field extends 'status' | 'location_id' | 'mileage_km'>(
@@ -121,10 +154,7 @@ async function editState(tx: Tx, before: Vehicle, patch: VehiclePatch): Promise<
   if (event.location_id) await demandLocations(tx, [event.location_id], 'location_id');
   if (event.mileage_km === null)
     throw invalid('mileage_km', 'A recorded mileage can be corrected, not cleared');
-  if (event.mileage_km !== undefined && event.mileage_km < (before.mileage_km ?? 0) && !patch.confirm) {
-    const message = `This is lower than the last recorded mileage, ${before.mileage_km?.toLocaleString('en')} km`;
-    throw new ApiError('confirmation_required', message, { fields: { mileage_km: message } });
-  }
+  if (!patch.confirm) await warnOfState(tx, before, event);
   await tx.db
     .insertInto('vehicle_edit')
     .values({
@@ -173,6 +203,7 @@ export async function editVehicle(tx: Tx, id: string, patch: VehiclePatch): Prom
   const update = tx.db
     .updateTable('vehicle')
     .set({ ...details, stage_id, customer_org_id, version: sql`version + 1`, updated_at: sql`now()` })
+    .$if(isMoved, (query) => query.set({ stage_changed_at: sql`now()` }))
     .where('id', '=', id);
   await withFreeVin(tx, id, details.vin, () => update.execute());
   // Read before it is settled, because an employee who sends it to another yard can no longer see it afterwards.
@@ -183,8 +214,14 @@ export async function editVehicle(tx: Tx, id: string, patch: VehiclePatch): Prom
   if (isEdited.includes(true)) {
     const settled = await settleVehicle(effects, id);
     vehicle = { ...vehicle, ...settled.saved };
-    const type = merged.status === before.status ? 'vehicle.edited' : 'vehicle.status_corrected';
-    tx.emit({ type, record: vehicle, changes: [...settled.changes, ...changes] });
+    const edit = { record: vehicle, changes: [...settled.changes, ...changes] };
+    if (merged.status === before.status) tx.emit({ type: 'vehicle.edited', ...edit });
+    else
+      tx.emit({
+        type: 'vehicle.status_corrected',
+        ...edit,
+        note: await overruledCorrection(tx, id, merged.status),
+      });
   }
   if (stages) tx.emit({ type: 'vehicle.stage_changed', record: before, ...stages });
   return vehicle;

@@ -4,7 +4,7 @@ import { vehicleSchema, type Vehicle, type VehicleQuery } from '@yardline/domain
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { ownRecords } from '../../db/own-records';
 import { jsonColumn, JsonRecord, parseJson, type JsonText } from '../../db/json-record';
-import { NEWEST_FIRST, paginate } from '../../db/paging';
+import { paginate } from '../../db/paging';
 import { searchCondition } from '../../db/search';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
@@ -65,7 +65,11 @@ export async function listVehicles(tx: Tx, filters: VehicleQuery): Promise<Page<
   for (const phrase of [q, filters.plate, model]) {
     if (phrase) query = query.where(await searchCondition(tx, 'vehicle', phrase));
   }
-  const page = await paginate(query, NEWEST_FIRST, filters);
+  const page = await paginate(
+    query,
+    { by: [filters.sort ?? 'created_at', 'id'], direction: 'desc' },
+    filters,
+  );
   return { ...page, items: page.items.map(({ json }) => new JsonRecord(json)) };
 }
 

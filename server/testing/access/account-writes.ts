@@ -16,12 +16,17 @@ export function accountWrites({ admin, supplier, north, south, orgId }: Company)
     id: (await addPartner(admin, 'Paint Shop', 'supplier')).connectionId,
   }));
   const location = entries(INSIDERS, () => admin.post('/locations', { name: randomUUID() }));
-  const stage = entries(INSIDERS, () => admin.post('/stages', { name: 'Valeting' }));
+  const stage = entries(INSIDERS, () => admin.post('/stages', { name: randomUUID() }));
   const job = entries(ADMIN, () => admin.post('/imports', csvBody(`vin\n${nextVin()}`)));
   const invite = (role: string, location_ids?: string[]) => () => ({
     email: uniqueEmail('new'),
     role,
     location_ids,
+  });
+  const openInvite = entries(ADMIN, async () => {
+    const body = invite('planner')();
+    await admin.post('/invites', body);
+    return (await admin.list(`/invites?q=${body.email}`))[0];
   });
   return [
     create('PATCH /me', SIGNED_IN, { muted_topics: ['invoices'] }),
@@ -33,9 +38,11 @@ export function accountWrites({ admin, supplier, north, south, orgId }: Company)
     colleague('DELETE /users/{id}', ADMIN),
     colleague('POST /users/{id}/reset-link', ADMIN),
     partnerUser('PATCH /users/{id}', withRevoked('supplier'), { active: false }, 'a partner’s'),
+    partnerUser('PATCH /users/{id}', withRevoked('supplier'), { manages_users: true }, 'a partner’s manager'),
+    openInvite('DELETE /invites/{id}', ADMIN),
     partnerUser('POST /users/{id}/reset-link', withRevoked('supplier'), undefined, 'a partner’s'),
     owner('PATCH /organisations/{id}', ADMIN, { currency: 'CHF' }),
-    partner('PATCH /organisations/{id}', [], { name: 'Renamed' }, 'a partner'),
+    partner('PATCH /organisations/{id}', withRevoked('supplier'), { name: 'Glass Works' }, 'a partner'),
     create('POST /connections', ANY_ADMIN, () => ({
       email: uniqueEmail('new'),
       name: 'New',
@@ -46,8 +53,8 @@ export function accountWrites({ admin, supplier, north, south, orgId }: Company)
     create('POST /locations', ANY_ADMIN, () => ({ name: randomUUID() })),
     location('PATCH /locations/{id}', ADMIN, { address: 'Dijk 2' }),
     location('DELETE /locations/{id}', ADMIN),
-    create('POST /stages', ANY_ADMIN, { name: 'Photos' }),
-    stage('PATCH /stages/{id}', ADMIN, { name: 'Cleaning' }),
+    create('POST /stages', ANY_ADMIN, () => ({ name: randomUUID() })),
+    stage('PATCH /stages/{id}', ADMIN, () => ({ name: randomUUID() })),
     stage('DELETE /stages/{id}', ADMIN),
     create('POST /imports', ANY_ADMIN, csvBody(`vin\n${nextVin()}`)),
     job('POST /imports/{id}/commit', ADMIN),

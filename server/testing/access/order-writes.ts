@@ -27,6 +27,10 @@ export function orderWrites(company: Company) {
     entries(AT_NORTH, () => addOrder({ assignee_user_id: user.id })),
   );
   const quote = entries([...STAFF, 'supplier'], async () => quoteFrom(await addOrder(), supplier));
+  const request = entries([...STAFF, 'supplier'], async () => ask(await addOrder(), supplier));
+  const paid = entries([...STAFF, 'supplier'], async () =>
+    admin.patch(`/invoices/${(await sentBy(supplier)()).id}`, { status: 'paid' }),
+  );
   const draft = entries(['supplier'], () => draftBy(supplier));
   const ownerDraft = entries(STAFF, () => draftBy(admin));
   const received = entries([...STAFF, 'supplier'], sentBy(supplier));
@@ -71,12 +75,14 @@ export function orderWrites(company: Company) {
     ),
     quote('PATCH /quotes/{id}', ADMIN, { status: 'approved' }, 'approve'),
     quote('PATCH /quotes/{id}', ADMIN, { status: 'rejected' }, 'reject'),
+    request('PATCH /quotes/{id}', ADMIN, { status: 'rejected' }, 'withdraw a request'),
     quote('DELETE /quotes/{id}', ADMIN),
     aboutOrder('POST /invoices', ['admin', 'supplier'], ({ id }) => ({ order_id: id })),
     draft('PATCH /invoices/{id}', ['supplier'], { vat_pct: 9 }, 'a supplier’s draft'),
     ownerDraft('PATCH /invoices/{id}', ADMIN, { status: 'sent' }, 'the owner’s draft'),
     received('PATCH /invoices/{id}', ['admin', 'supplier'], { status: 'paid' }, 'to the owner'),
     issued('PATCH /invoices/{id}', ['admin', 'customer'], { status: 'paid' }, 'to the customer'),
+    paid('PATCH /invoices/{id}', ['supplier'], { status: 'sent', confirm: true }, 'unpaid again'),
     draft('DELETE /invoices/{id}', ['supplier'], undefined, 'a draft'),
     received('DELETE /invoices/{id}', ADMIN),
     aboutOrder('POST /shares', ADMIN, sharing('order', company.carrier.user.org_id), 'an order'),

@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 
@@ -50,10 +51,30 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   };
 }
 
+type Interfaces = ReturnType<typeof networkInterfaces>;
+
+/** The networks of containers and virtual machines, which no phone is on. */
+const VIRTUAL_INTERFACE =
+  /^(docker|br-|bridge|veth|virbr|vmnet|vboxnet|podman|cni|lxc|lxd)|VirtualBox|VMware|WSL/i;
+
+/** This machine's address on its network, if it has one. */
+function ownAddress(interfaces: Interfaces): string | undefined {
+  return Object.entries(interfaces)
+    .filter(([name]) => !VIRTUAL_INTERFACE.test(name))
+    .flatMap(([, addresses]) => addresses ?? [])
+    .find(
+      ({ family, internal, address }) => family === 'IPv4' && !internal && !address.startsWith('169.254.'),
+    )?.address;
+}
+
 /** Where people reach the server. */
-export function publicUrlOf({ publicUrl, host, port }: Pick<Config, 'publicUrl' | 'host' | 'port'>): string {
-  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
-  return publicUrl ?? `http://${name}:${port}`;
+export function publicUrlOf(
+  { publicUrl, host, port }: Pick<Config, 'publicUrl' | 'host' | 'port'>,
+  readInterfaces: () => Interfaces = networkInterfaces,
+): string {
+  if (publicUrl) return publicUrl;
+  const name = ['0.0.0.0', '::'].includes(host) ? (ownAddress(readInterfaces()) ?? 'localhost') : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
 }
 
 /** The token stands after `#`, so that it reaches no log on the way. */

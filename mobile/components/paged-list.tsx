@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Page } from '@yardline/domain/fields';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { color, size, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -80,7 +80,8 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={color.accent} />}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // A browser takes any scroll for a drag, also the one to the top that follows a new search.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{
         paddingHorizontal: gutter - gap / 2,
         paddingTop: space.card - gap / 2,

@@ -1,9 +1,10 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, layout, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { Header, OfflineBanner, TabTools, type HeaderProps } from './header';
+import { KeyboardSpace } from './keyboard-space';
 
 export interface ScreenProps extends HeaderProps {
   /** Fixed under the header, on its colour: a search box, pills. */
@@ -51,10 +52,7 @@ export function Screen({
     ) : null;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
+    <KeyboardSpace style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...header} />
       <OfflineBanner />
       {band(top)}
@@ -84,7 +82,7 @@ export function Screen({
           </View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSpace>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { Image, type ImageSource } from 'expo-image';
 import { useMemo } from 'react';
-import { API_URL } from './api-url';
 
 export interface ImageAccess {
   http: AxiosInstance;
@@ -10,11 +9,13 @@ export interface ImageAccess {
 }
 
 /** The cache key leaves the token out, so that a refresh downloads nothing again. */
-export function useImageSource(path: string | null, { token }: ImageAccess): ImageSource | null {
+export function useImageSource(path: string | null, { http, token }: ImageAccess): ImageSource | null {
   return useMemo(
     () =>
-      path ? { uri: API_URL + path, cacheKey: path, headers: { Authorization: `Bearer ${token}` } } : null,
-    [path, token],
+      path
+        ? { uri: http.getUri({ url: path }), cacheKey: path, headers: { Authorization: `Bearer ${token}` } }
+        : null,
+    [http, path, token],
   );
 }
 

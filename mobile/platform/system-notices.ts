@@ -1,4 +1,5 @@
 import type { Notification } from '@yardline/domain/notification';
+import type { NotificationResponse } from 'expo-notifications';
 import * as Notifications from './local-notifications';
 
 export type NoticePermission = 'granted' | 'denied' | 'undetermined';
@@ -59,9 +60,15 @@ export const systemNotices: SystemNotices = {
     });
   },
   onOpen(handler) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      handler(notification.request.content.data as Notification),
-    );
+    function open({ notification }: NotificationResponse): void {
+      // Otherwise the next sign-in would open it again.
+      Notifications.clearLastNotificationResponse();
+      handler(notification.request.content.data as Notification);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    // The tap that started the app came before anything could listen.
+    const startedBy = Notifications.getLastNotificationResponse();
+    if (startedBy) open(startedBy);
     return () => subscription.remove();
   },
   clear: () => Notifications.dismissAllNotificationsAsync(),

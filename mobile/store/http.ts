@@ -9,6 +9,7 @@ export interface Session {
 }
 
 export interface HttpOptions {
+  /** Change it later with the client's `defaults.baseURL`. */
   baseUrl: string;
   getSession: () => Session | null;
   onRefreshed: (signIn: SignIn) => void;
@@ -63,12 +64,14 @@ function createBaseClient({ baseUrl, onReachable, onServerTime }: HttpOptions): 
 export function createHttp(options: HttpOptions): AxiosInstance {
   const { getSession, onRefreshed, onExpired } = options;
   const baseClient = createBaseClient(options);
+  const http = createBaseClient(options);
   let refreshing: Promise<void> | undefined;
 
   async function refresh({ refresh_token }: Session): Promise<void> {
     const isCurrent = (): boolean => getSession()?.refresh_token === refresh_token;
     try {
-      const { data } = await baseClient.post<unknown>('/auth/refresh', { refresh_token });
+      const { baseURL } = http.defaults;
+      const { data } = await baseClient.post<unknown>('/auth/refresh', { refresh_token }, { baseURL });
       const signIn = signInSchema.safeParse(data).data;
       if (!signIn) throw notOurServer();
       if (isCurrent()) onRefreshed(signIn);
@@ -78,7 +81,6 @@ export function createHttp(options: HttpOptions): AxiosInstance {
     }
   }
 
-  const http = createBaseClient(options);
   const sentAs = new WeakMap<object, Session>();
 
   http.interceptors.request.use((config) => {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { Profile } from '@yardline/domain/account';
 import { persistReducer, persistStore } from 'redux-persist';
-import { API_URL } from '@/platform/api-url';
+import { DEFAULT_API_URL, FIXED_API_URL } from '@/platform/api-url';
 import { forgetImages } from '@/platform/image-source';
 import { secretStorage } from '@/platform/secret-storage';
 import { forgetSharedFiles } from '@/platform/share';
@@ -32,7 +32,7 @@ const reducer = combineReducers({
   auth: persistReducer(authStorage, authReducer),
   account: persistReducer({ ...stored, key: 'account' }, accountReducer),
   serverLink: persistReducer(
-    { ...stored, key: 'serverLink', whitelist: ['clockOffsetMs'] },
+    { ...stored, key: 'serverLink', whitelist: ['clockOffsetMs', 'chosenUrl', 'urlByOrg'] },
     serverLinkReducer,
   ),
   outbox: outboxReducer,
@@ -44,7 +44,7 @@ const reducer = combineReducers({
 export type RootState = ReturnType<typeof reducer>;
 
 export const http = createHttp({
-  baseUrl: API_URL,
+  baseUrl: FIXED_API_URL ?? '',
   getSession: () => currentState().auth.session,
   onRefreshed: (signIn): void => void store.dispatch(signedIn(signIn)),
   onExpired: (): void => void endSession({ expired: true }),
@@ -66,15 +66,24 @@ export const store = configureStore({
 });
 export type AppDispatch = typeof store.dispatch;
 
+if (!FIXED_API_URL) store.subscribe(() => (http.defaults.baseURL = selectServerUrl(currentState()) ?? ''));
+
 export const persistor = persistStore(store);
 
 function currentState(): RootState {
   return store.getState();
 }
 
+/** Null until the user has named a server, in a build that has none of its own. */
+export function selectServerUrl({ serverLink }: RootState): string | null {
+  return FIXED_API_URL ?? serverLink.chosenUrl ?? DEFAULT_API_URL;
+}
+
 /** The signed-in user, or null. */
-export function selectProfile({ auth, account }: RootState): Profile | null {
-  return auth.session && auth.session.user_id === account.profile?.id ? account.profile : null;
+export function selectProfile(state: RootState): Profile | null {
+  const { auth, account } = state;
+  const isSignedIn = selectServerUrl(state) && auth.session && auth.session.user_id === account.profile?.id;
+  return isSignedIn ? account.profile : null;
 }
 
 export function setOnline(online: boolean): void {

@@ -1,7 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { getStoredState } from 'redux-persist';
-import { API_URL } from '@/platform/api-url';
 import { reloadPage } from '@/platform/page-exit';
 import { onSecretChangedElsewhere } from '@/platform/secret-storage';
 import { api } from './api';
@@ -16,9 +15,9 @@ function probe(): void {
   http.get('/health', { timeout: 10_000 }).catch(() => undefined);
 }
 
-function watchConnection(): () => void {
+function watchConnection(serverUrl: string): () => void {
   NetInfo.configure({
-    reachabilityUrl: `${API_URL}/health`,
+    reachabilityUrl: `${serverUrl}/health`,
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });
@@ -53,9 +52,9 @@ async function followOtherTab(): Promise<void> {
 }
 
 /** Keeps the store in step with the network, the foreground and other tabs, until the result is called. */
-export function watchDevice(): () => void {
+export function watchDevice(serverUrl: string): () => void {
   const stops = [
-    watchConnection(),
+    watchConnection(serverUrl),
     watchForeground(),
     onSecretChangedElsewhere(authStorage.keyPrefix + authStorage.key, () => void followOtherTab()),
   ];

@@ -77,8 +77,11 @@ jest.mock('@/platform/local-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
+jest.mock('@/platform/api-url', () => ({ FIXED_API_URL: 'http://localhost:4000', DEFAULT_API_URL: null }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `yardline://${path}`,

@@ -53,6 +53,7 @@ export const standIn = {
     if (!standIn.reachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const call = {
       route: `${config.method.toUpperCase()} ${config.url}`,
+      server: config.baseURL,
       params: config.params ?? {},
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       token: config.headers.Authorization?.replace('Bearer ', ''),

@@ -1,13 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SignedIn } from '@/features/shell/signed-in';
+import { STACK_OPTIONS } from '@/features/shell/stack-options';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
 export default function SignedInStack(): ReactNode {
   return (
     <SignedIn>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
     </SignedIn>
   );
 }

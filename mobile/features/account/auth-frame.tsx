@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardSpace } from '@/components/keyboard-space';
 import { color, layout, radius, space, text } from '@/constants/theme';
 
 /** The frame of the screens that come before signing in. */
@@ -16,10 +16,10 @@ export function AuthFrame({
 }): ReactNode {
   return (
     <SafeAreaView style={layout.fill}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <KeyboardSpace style={layout.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.brand}>
-            <Image source={require('@/assets/splash.png')} accessibilityLabel="" style={styles.mark} />
+            <Image source={require('@/assets/splash.png')} aria-hidden style={styles.mark} />
             <Text role="heading" aria-level={1} style={[text.title, styles.centred]}>
               {title}
             </Text>
@@ -27,7 +27,7 @@ export function AuthFrame({
           </View>
           <View style={styles.card}>{children}</View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardSpace>
     </SafeAreaView>
   );
 }

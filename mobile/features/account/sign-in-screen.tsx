@@ -4,6 +4,7 @@ import { Notice } from '@/components/notice';
 import { text } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { AuthFrame } from './auth-frame';
+import { ServerStep } from './server-step';
 import { SignInForm } from './sign-in-form';
 
 export function SignInScreen(): ReactNode {
@@ -13,8 +14,10 @@ export function SignInScreen(): ReactNode {
       {expired && (
         <Notice message="You were signed out. Anything unsent is kept, and is sent when you sign in." />
       )}
-      <SignInForm />
-      <Text style={text.muted}>No account, or lost your password? Ask your admin for a link.</Text>
+      <ServerStep>
+        <SignInForm />
+        <Text style={text.muted}>No account, or lost your password? Ask your admin for a link.</Text>
+      </ServerStep>
     </AuthFrame>
   );
 }

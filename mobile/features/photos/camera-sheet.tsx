@@ -3,7 +3,7 @@ import { CameraView } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Spinner } from '@/components/states';
@@ -18,6 +18,9 @@ import { NoCamera } from './no-camera';
 import { PhotoViewer } from './photo-viewer';
 import { useCameraAccess } from './use-camera-access';
 import { useTakePhotos } from './use-take-photos';
+
+/** An iPhone would take frames of 16:9 video. Android takes its largest size by itself, and has no such name. */
+const PICTURE_SIZE = Platform.OS === 'ios' ? 'Photo' : undefined;
 
 interface CameraSheetProps {
   draft: DraftPhotos;
@@ -113,6 +116,9 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
         <CameraView
           ref={camera}
           facing="back"
+          pictureSize={PICTURE_SIZE}
+          // Otherwise an iPhone with rotation lock stores a landscape photo on its side.
+          responsiveOrientationWhenOrientationLocked
           enableTorch={isTorchOn}
           style={layout.fill}
           onCameraReady={() => void previewReady().then(() => setReady(true))}

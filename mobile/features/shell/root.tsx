@@ -9,10 +9,11 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { Overlays } from '@/components/overlays';
 import { color } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
-import { persistor, selectProfile, store } from '@/store/store';
+import { persistor, selectProfile, selectServerUrl, store } from '@/store/store';
 import { watchDevice } from '@/store/watch';
 import { BackgroundTasks } from './background-tasks';
 import { LinkAfterSignIn } from './link-after-sign-in';
+import { STACK_OPTIONS } from './stack-options';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -28,10 +29,11 @@ const NAVIGATION_THEME: Theme = {
 
 function Routes(): ReactNode {
   const userId = useAppSelector((state) => selectProfile(state)?.id);
-  useEffect(watchDevice, []);
+  const serverUrl = useAppSelector(selectServerUrl);
+  useEffect(() => (serverUrl ? watchDevice(serverUrl) : undefined), [serverUrl]);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, title: 'Yardline' }}>
+      <Stack screenOptions={{ ...STACK_OPTIONS, title: 'Yardline' }}>
         <Stack.Protected guard={userId !== undefined}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="(details)" />

@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Amsterdam',
     permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+    // Storing the app costs each new browser a second. A file that needs it says `serviceWorkers: 'allow'`.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: LEAN_CHROMIUM,

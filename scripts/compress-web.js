@@ -7,7 +7,7 @@ import { ROOT } from './run.js';
 
 const web = join(ROOT, 'dist/web');
 const names = (await readdir(web, { recursive: true })).filter((name) =>
-  /\.(js|css|html|ttf|svg|ico)$/.test(name),
+  /\.(js|css|html|ttf|svg|ico|webmanifest)$/.test(name),
 );
 
 await Promise.all(

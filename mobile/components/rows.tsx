@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '45%', color: color.muted, fontSize: 16 },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
-  valueText: { flexShrink: 1, textAlign: 'right' },
+  valueText: { flexShrink: 1, minWidth: 0, textAlign: 'right' },
 });

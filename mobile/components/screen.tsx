@@ -5,6 +5,7 @@ import { color, layout, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { Header, OfflineBanner, TabTools, type HeaderProps } from './header';
 import { KeyboardSpace } from './keyboard-space';
+import { UpdateBanner } from './update-banner';
 
 export interface ScreenProps extends HeaderProps {
   /** Fixed under the header, on its colour: a search box, pills. */
@@ -40,8 +41,9 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isTab = Boolean(useContext(TabTools));
   // A tab bar keeps clear of the home bar by itself.
-  const bottom = useContext(TabTools) ? 0 : insets.bottom;
+  const bottom = isTab ? 0 : insets.bottom;
   const width = wide || (!scroll && !narrow) ? layout.pageWidth : layout.formWidth;
   const [refresh, refreshing] = useAction(async () => onRefresh?.());
   const band = (content: ReactNode): ReactNode =>
@@ -55,6 +57,8 @@ export function Screen({
     <KeyboardSpace style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...header} />
       <OfflineBanner />
+      {/* Only on the tabs, which hold no form. */}
+      {isTab && <UpdateBanner />}
       {band(top)}
       {scroll ? (
         <ScrollView

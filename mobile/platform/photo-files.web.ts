@@ -1,7 +1,10 @@
-import { createStore, del, entries, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { failAsUnreadable } from '@/outbox/errors';
 import type { PhotoFiles } from '@/outbox/ports';
 import { fittedSize, JPEG_QUALITY } from './photo-fit';
+
+/** Bytes, because Safari stores no file in a private window. Release 0.1 stored files. */
+type StoredPhoto = { bytes: ArrayBuffer; lastModified: number } | File;
 
 const store = createStore('yardline-outbox', 'photos');
 const objectUrls = new Map<string, string>();
@@ -19,17 +22,24 @@ async function fit(sourceUri: string): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
+/** Always a copy: from Safari 26.5, a file straight from IndexedDB uploads as empty (WebKit bug 319985). */
+async function read(id: string): Promise<File | null> {
+  const stored = await get<StoredPhoto>(id, store);
+  if (!stored) return null;
+  const bytes = stored instanceof Blob ? await stored.arrayBuffer() : stored.bytes;
+  return new File([bytes], `${id}.jpg`, { type: 'image/jpeg' });
+}
+
 export const photoFiles: PhotoFiles = {
   async keep(id, sourceUri) {
     // Asks the browser not to evict the photos when space runs low. Plain HTTP has no such call.
     void navigator.storage?.persist();
     const jpeg = await fit(sourceUri).catch(failAsUnreadable);
-    await set(id, new File([jpeg], `${id}.jpg`, { type: jpeg.type }), store);
+    const photo: StoredPhoto = { bytes: await jpeg.arrayBuffer(), lastModified: Date.now() };
+    await set(id, photo, store);
   },
 
-  async uploadPart(id) {
-    return (await get<File>(id, store)) ?? null;
-  },
+  uploadPart: read,
 
   async remove(id) {
     await del(id, store);
@@ -38,13 +48,18 @@ export const photoFiles: PhotoFiles = {
   },
 
   async idsOlderThan(ageMs) {
-    const files = await entries<string, File>(store);
-    return files.filter(([, file]) => file.lastModified < Date.now() - ageMs).map(([id]) => id);
+    const old: string[] = [];
+    // One at a time, since each brings its bytes into memory.
+    for (const id of await keys<string>(store)) {
+      const stored = await get<StoredPhoto>(id, store);
+      if (stored && stored.lastModified < Date.now() - ageMs) old.push(id);
+    }
+    return old;
   },
 };
 
 export async function localPhotoUri(id: string): Promise<string | null> {
-  const file = await get<File>(id, store);
+  const file = objectUrls.has(id) ? null : await read(id);
   if (file && !objectUrls.has(id)) objectUrls.set(id, URL.createObjectURL(file));
   return objectUrls.get(id) ?? null;
 }

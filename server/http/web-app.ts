@@ -1,4 +1,4 @@
-import { extname } from 'node:path';
+import { basename, extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_DIRECTORY } from '../paths';
@@ -16,6 +16,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     setHeaders: (response, path) => {
       const isHashed = HASHED.test(path.slice(WEB_DIRECTORY.length - 1));
       response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // The worker also answers for "/" when there is no signal.
+      if (basename(path).startsWith('sw.js')) response.setHeader('service-worker-allowed', '/');
     },
   });
   for (const path of ['/', '/app'])

@@ -6,6 +6,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SignOutButton } from '@/features/account/sign-out-button';
 import { useMay, useProfile } from '@/store/hooks';
+import { DeviceSettings } from './device-settings';
 import { NotificationSettings } from './notification-settings';
 import { NameSheet, OrganisationSheet, PasswordSheet } from './settings-sheets';
 
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow title="Change password" onPress={() => setSheet('password')} />
         </Rows>
       </Section>
+      <DeviceSettings />
       <NotificationSettings />
       <Section
         title="Organisation"

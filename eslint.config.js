@@ -138,6 +138,7 @@ export default defineConfig(
   foldersInOrder('server/models', MODEL_ORDER),
   boundary('mobile', [...APP, NO_FEATURES]),
   boundary('mobile/{app,features}', APP),
+  { ...boundary('mobile', APP), files: ['mobile/index.ts'] },
   boundary('mobile/outbox', [...APP, NO_FEATURES, NO_REACT]),
   foldersInOrder('mobile/features', FEATURE_ORDER),
   {

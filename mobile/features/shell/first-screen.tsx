@@ -35,7 +35,7 @@ function Frame({ children }: { children: ReactNode }): ReactNode {
 function SignInOrRouter(): ReactNode {
   const isSignedIn = useAppSelector((state) => selectProfile(state) !== null);
   // Once the router is needed it stays, and shows the sign-in itself after a sign-out.
-  const [needsRouter, setNeedsRouter] = useState(location.pathname === '/app/invite');
+  const [needsRouter, setNeedsRouter] = useState(/\/invite\/?$/.test(location.pathname));
   if (isSignedIn && !needsRouter) setNeedsRouter(true);
 
   const [loaded, setLoaded] = useState<typeof import('./router') | 'failed'>();

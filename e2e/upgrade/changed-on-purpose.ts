@@ -1,7 +1,5 @@
 // Where today's answers differ from a release's on purpose. The changelog names each.
 
-const NEW_ACTIONS = ['undo', 'settle'];
-
 /** Lines of 0.1's PDFs that are now worded or placed differently. */
 const REWORDED_LINES = [
   /Page \d+ of \d+$/,
@@ -27,8 +25,17 @@ export function lostLines(before: string[][], now: string[][]) {
   );
 }
 
-export function withoutNewActions(answer: unknown) {
-  return JSON.parse(JSON.stringify(answer), (key, value) =>
-    key === 'actions' ? value.filter((action) => !NEW_ACTIONS.includes(action)) : value,
+/** What a user may do since 0.2, by the record that offers it. Each comes last among that user's actions. */
+function newActionsOn(record: any, { org_id, role }: { org_id: string; role: string }): string[] {
+  if (record.status === 'submitted' && record.supplier_org_id === org_id) return ['withdraw'];
+  if (record.status === 'paid' && record.issuer_org_id === org_id) return ['mark_unpaid'];
+  const hasTakenStep = record.loaded_at || (record.cancelled_at && 'window_start' in record);
+  return hasTakenStep && ['admin', 'planner'].includes(role) ? ['undo'] : [];
+}
+
+/** A stored answer, with the actions that its records have gained for this reader. */
+export function withNewActions(answer: object, reader: { org_id: string; role: string }) {
+  return JSON.parse(JSON.stringify(answer), (_, value) =>
+    value?.actions ? { ...value, actions: [...value.actions, ...newActionsOn(value, reader)] } : value,
   );
 }

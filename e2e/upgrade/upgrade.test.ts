@@ -7,7 +7,7 @@ import { Client } from '../../server/testing/client';
 import { scratchPostgres } from '../../server/testing/scratch-database';
 import { breaksBetween, callsOf } from './api-breaks';
 import { answerTo, send, signInAll } from './calls';
-import { lostLines, withoutNewActions } from './changed-on-purpose';
+import { lostLines, withNewActions } from './changed-on-purpose';
 import { runCommand, startServer } from '../processes/program';
 import { filesIn, folderOf, readJson, RELEASES, unpackFolder } from './release-files';
 
@@ -48,9 +48,10 @@ describe.for([...new Set(['0.1', ...RELEASES])])('release %s', (release) => {
   /** New fields are allowed. Every old one keeps its value, and every list its length and order. */
   async function expectSameAnswers({ users }) {
     await pLimit(4).map(answers, async ({ user, path, ...answer }) => {
-      expect
-        .soft(await answerTo(users[user], path), `GET ${path} as ${user}`)
-        .toMatchObject(withBoxesFilled(answer));
+      const [now, name] = [await answerTo(users[user], path), `GET ${path} as ${user}`];
+      if (release !== '0.1') expect.soft(now, name).toMatchObject(answer);
+      else if (answer.body.pages) expect.soft(lostLines(answer.body.pages, now.body.pages), name).toEqual([]);
+      else expect.soft(now, name).toMatchObject(withNewActions(answer, users[user].user));
     });
   }
 
@@ -64,6 +65,27 @@ describe.for([...new Set(['0.1', ...RELEASES])])('release %s', (release) => {
 
     test('is served by an API that breaks no client of that release', async () => {
       expect(breaksBetween(openapi, await server.anonymous.get('/openapi.json'))).toEqual([]);
+    });
+
+    test('keeps as signed the changes that each inspection showed, and every step as a handover', async () => {
+      const { admin } = server.users;
+      const listed = (path) => answers.find((each) => each.user === 'admin' && each.path === path).body.items;
+      const compared = listed('/inspections').filter(({ comparison }) => comparison);
+      expect(compared.length).toBeGreaterThan(3);
+      for (const { id, comparison, as_signed = comparison } of compared)
+        expect((await admin.get(`/inspections/${id}`)).as_signed).toMatchObject(as_signed);
+
+      for (const { id, loaded_at } of listed('/transports')) {
+        const { loading_inferred, proofs } = await admin.get(`/transports/${id}`);
+        const { handovers } = await admin.get(`/transports/${id}/handovers`);
+        const loadings = handovers.filter(
+          ({ kind, standing }) => kind === 'loading' && standing === 'counts',
+        );
+        expect(loadings[0]?.performed_at ?? null).toBe(loading_inferred ? null : loaded_at);
+        expect(handovers.map((each) => each.id)).toEqual(
+          expect.arrayContaining(proofs.map((each) => each.id)),
+        );
+      }
     });
 
     test('takes each request again as a repeat, which changes nothing', async () => {

@@ -1,9 +1,11 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, layout, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { Header, OfflineBanner, TabTools, type HeaderProps } from './header';
+import { KeyboardSpace } from './keyboard-space';
+import { UpdateBanner } from './update-banner';
 
 export interface ScreenProps extends HeaderProps {
   /** Fixed under the header, on its colour: a search box, pills. */
@@ -39,8 +41,9 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isTab = Boolean(useContext(TabTools));
   // A tab bar keeps clear of the home bar by itself.
-  const bottom = useContext(TabTools) ? 0 : insets.bottom;
+  const bottom = isTab ? 0 : insets.bottom;
   const width = wide || (!scroll && !narrow) ? layout.pageWidth : layout.formWidth;
   const [refresh, refreshing] = useAction(async () => onRefresh?.());
   const band = (content: ReactNode): ReactNode =>
@@ -51,12 +54,11 @@ export function Screen({
     ) : null;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
+    <KeyboardSpace style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...header} />
       <OfflineBanner />
+      {/* Only on the tabs, which hold no form. */}
+      {isTab && <UpdateBanner />}
       {band(top)}
       {scroll ? (
         <ScrollView
@@ -84,7 +86,7 @@ export function Screen({
           </View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSpace>
   );
 }
 

@@ -15,6 +15,14 @@ export function readIdentity({ db }: EffectsTx, id: string): Promise<VehicleIden
   return db.selectFrom('vehicle').select(IDENTITY_COLUMNS).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
+/** The copies that follow a change. An ended transport, a submitted quote and a sent invoice keep their words. */
+const FOLLOWING = {
+  transport: sql<boolean>`is_open`,
+  work_order: sql<boolean>`true`,
+  quote: sql<boolean>`status = 'requested'`,
+  invoice: sql<boolean>`status = 'draft'`,
+};
+
 export async function updateIdentityCopies(
   { db }: EffectsTx,
   id: string,
@@ -25,8 +33,7 @@ export async function updateIdentityCopies(
       .updateTable(table)
       .set({ vehicle: jsonb(identityOf(vehicle)) })
       .where('vehicle_id', '=', id)
-      // An ended transport keeps what it showed.
-      .$if(table === 'transport', (update) => update.where(sql<boolean>`is_open`))
+      .where(FOLLOWING[table])
       .execute();
   }
 }

@@ -14,7 +14,8 @@ const REWORDED_LINES = [
   /^(Photos \(1\)|Photo 1|No earlier photo of damage here|Odometer .* \(lower than .*)$/,
 ];
 
-const squeezed = (text: string) => text.replace(/[\s\0]+/g, ' ').trim();
+/** Where a PDF of 0.1 printed a box, it now prints the character. */
+const squeezed = (text: string) => text.replace(/[\s\0\p{Script=Han}]+/gu, ' ').trim();
 
 /** The lines of a release's PDF that today's lacks. */
 export function lostLines(before: string[][], now: string[][]) {

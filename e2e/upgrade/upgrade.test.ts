@@ -11,14 +11,6 @@ import { lostLines, withNewActions } from './changed-on-purpose';
 import { runCommand, startServer } from '../processes/program';
 import { filesIn, folderOf, readJson, RELEASES, unpackFolder } from './release-files';
 
-/** A deliberate change: where a PDF of 0.1 printed a box, it now prints the character. */
-function withBoxesFilled(answer) {
-  const filled = (line: string) =>
-    line.includes('\0') ? expect.stringMatching(`^${line.replaceAll('\0', '[\u4E00-\u9FFF]')}$`) : line;
-  const pages = answer.body.pages?.map((lines) => lines.map(filled));
-  return pages ? { ...answer, body: { pages } } : answer;
-}
-
 describe.for([...new Set(['0.1', ...RELEASES])])('release %s', (release) => {
   const files = filesIn(folderOf(release));
   const answers = readJson(files.answers);

@@ -46,15 +46,16 @@ export async function reportProblem(
   input: TransportProblemInput,
 ): Promise<Created<EvidenceAnswer>> {
   const job = await lockLateJob(tx, transportId);
-  return createOnce(tx, {
+  const { isNew, record } = await createOnce(tx, {
     kind: `note on ${transportId}`,
     input,
     insert: (id) => storeReport(job, id, input),
-    async read(id) {
-      const receipt = await receiptFor(job.effects, id, input.photo_ids ?? []);
-      return answerEvidence(tx, transportId, { ...receipt, standing: 'counts', reason: null });
-    },
+    read: (id) => receiptFor(job.effects, id, input.photo_ids ?? []),
   });
+  return {
+    isNew,
+    record: await answerEvidence(tx, transportId, { ...record, standing: 'counts', reason: null }),
+  };
 }
 
 /** Tells the planner of a handover that took no step. Of the carriers, only the one that made it sees this. */

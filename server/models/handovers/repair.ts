@@ -53,12 +53,13 @@ export async function addRepair(
 ): Promise<Created<VehicleCondition>> {
   await lockVehicles(tx, tx.actor.org_id, [vehicleId]);
   await openVehicle(tx, vehicleId);
-  return createOnce(tx, {
+  const { isNew } = await createOnce(tx, {
     kind: `repair on ${vehicleId}`,
     input,
     insert: (id) => storeRepair(tx, id, vehicleId, input),
-    read: () => readCondition(tx, vehicleId),
+    read: async (id) => ({ id }),
   });
+  return { isNew, record: await readCondition(tx, vehicleId) };
 }
 
 export async function takeBackRepair(tx: Tx, id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
 import type { HandoverInput } from '@yardline/domain/transport-input';
 import { v7 as newId } from 'uuid';
-import { invalid } from '../../api-error';
+import { found, invalid } from '../../api-error';
 import { createOnce } from '../../db/create-once';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import type { Named } from '../activity/events';
@@ -104,9 +104,10 @@ async function receiveStep(job: LateJob, step: Step): Promise<void> {
 
 async function readReceipt(effects: EffectsTx, id: string): Promise<JobReceipt> {
   const query = effects.db.selectFrom('handover').select(['photo_ids', 'standing', 'remarks', 'deleted_at']);
-  const { photo_ids, standing, remarks, deleted_at } = await query
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+  const { photo_ids, standing, remarks, deleted_at } = found(
+    await query.where('id', '=', id).executeTakeFirst(),
+    'Handover',
+  );
   const receipt = await receiptFor(effects, id, photo_ids);
   return { ...receipt, standing: deleted_at ? 'withdrawn' : standing, reason: remarks.at(-1)?.text ?? null };
 }

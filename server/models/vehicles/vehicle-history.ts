@@ -30,7 +30,7 @@ export const VEHICLE_HISTORY = sql<VehicleEvent[]>`(
       case type when 'pickup' then to_location_id end, null, true, null
     from transport where vehicle_id = vehicle.id and status = 'delivered'
     union all
-    select 'order_done', id, updated_at, null, null, null, true, null
+    select 'order_done', id, updated_at, updated_at, null, null, null, true, null
     from work_order where vehicle_id = vehicle.id and status = 'done'
   ) as event)`;
 

@@ -1,4 +1,5 @@
 import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
+import { END_OF_STEP } from '@yardline/domain/transport';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
 import type { HandoverInput } from '@yardline/domain/transport-input';
 import { v7 as newId } from 'uuid';
@@ -29,11 +30,12 @@ async function carrierFor(
   input: HandoverInput,
 ): Promise<Named | null> {
   const { db, actor } = effects;
-  if (actor.role === 'external') return { id: actor.org_id, name: actor.org_name };
+  const isCarrier = actor.role === 'external';
   const id = input.carrier_org_id;
+  const hadJob = isCarrier ? id === actor.org_id : stints.some(({ carrier_org_id }) => carrier_org_id === id);
+  if (id && !hadJob) throw invalid('carrier_org_id', 'Name the carrier that this handover was made for');
+  if (isCarrier) return { id: actor.org_id, name: actor.org_name };
   if (!id || id === transport.row.carrier_org_id) return carrierOf(transport.row);
-  if (!stints.some(({ carrier_org_id }) => carrier_org_id === id))
-    throw invalid('carrier_org_id', 'This carrier never had the job');
   return db.selectFrom('organisation').select(['id', 'name']).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
@@ -54,10 +56,18 @@ function timeFor({ effects: { actor }, transport: { row }, stints }: LateJob, in
   return takeover && at < takeover ? takeover : at;
 }
 
+async function demandOwnersYard({ db }: EffectsTx, id: string): Promise<void> {
+  const yard = await db.selectFrom('location').select('id').where('id', '=', id).executeTakeFirst();
+  if (!yard) throw invalid('location_id', 'Name the yard at that end of the job');
+}
+
 async function stepOf(job: LateJob, id: string, input: HandoverInput): Promise<Step> {
   const { handover: kind, ...evidence } = input;
   const { row } = job.transport;
   const vehicleId = vehicleFor(job, input.vehicle_id);
+  const yardId = input.location_id;
+  if (yardId && yardId !== row[`${END_OF_STEP[kind]}_location_id`])
+    await demandOwnersYard(job.effects, yardId);
   return {
     ...{ id, kind, evidence, vehicleId, at: timeFor(job, input) },
     author: await findAuthor(job.effects, input.recorded_by, 'recorded_by'),

@@ -46,7 +46,7 @@ export interface NumberBoxProps extends Omit<TextBoxProps, 'value' | 'onChange'>
 }
 
 /** Reads digits, with or without thousands separators: "41.200" is 41200. */
-function readWholeNumber(typed: string): number | null {
+export function readWholeNumber(typed: string): number | null {
   const trimmed = typed.trim();
   if (trimmed === '') return null;
   return /^-?(\d+|\d{1,3}([\s.,']\d{3})+)$/.test(trimmed) ? Number(trimmed.replace(/[^\d-]/g, '')) : NaN;
@@ -54,7 +54,7 @@ function readWholeNumber(typed: string): number | null {
 
 export function NumberBox({ value, onChange, ...props }: NumberBoxProps): ReactNode {
   const [typed, setTyped] = useState('');
-  const shown = Object.is(readWholeNumber(typed), value) ? typed : String(value ?? '');
+  const shown = Object.is(readWholeNumber(typed), value) || Number.isNaN(value) ? typed : String(value ?? '');
   function change(next: string): void {
     setTyped(next);
     onChange(readWholeNumber(next));

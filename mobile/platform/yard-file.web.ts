@@ -1,10 +1,13 @@
 import { createStore, del, get, set } from 'idb-keyval';
+import type { SnapshotFile } from './yard-file';
 
 const store = createStore('yardline-yard', 'snapshots');
-const KEY = 'yard';
 
-export const yardFile = {
-  read: (): Promise<unknown> => get(KEY, store),
-  write: (snapshot: object): Promise<void> => set(KEY, snapshot, store),
-  remove: (): Promise<void> => del(KEY, store),
-};
+const snapshotFile = (key: string): SnapshotFile => ({
+  read: () => get(key, store),
+  write: (snapshot) => set(key, snapshot, store),
+  remove: () => del(key, store),
+});
+
+export const yardFile = snapshotFile('yard');
+export const jobsFile = snapshotFile('jobs');

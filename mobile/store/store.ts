@@ -6,7 +6,7 @@ import { API_URL } from '@/platform/api-url';
 import { forgetImages } from '@/platform/image-source';
 import { secretStorage } from '@/platform/secret-storage';
 import { forgetSharedFiles } from '@/platform/share';
-import { yardFile } from '@/platform/yard-file';
+import { jobsFile, yardFile } from '@/platform/yard-file';
 import { api } from './api';
 import { accountReducer, authReducer, signedIn, signedOut } from './auth';
 import { boundedCache, cacheUpgrades, keepUnusedAnswers } from './cache';
@@ -100,5 +100,5 @@ export async function endSession({ expired }: { expired: boolean }): Promise<voi
   store.dispatch(signedOut({ expired }));
   store.dispatch(api.util.resetApiState());
   forgetSharedFiles();
-  await Promise.all([persistor.flush(), forgetImages(), yardFile.remove()]);
+  await Promise.all([persistor.flush(), forgetImages(), yardFile.remove(), jobsFile.remove()]);
 }

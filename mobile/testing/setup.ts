@@ -85,9 +85,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove() {} }),
 }));
 jest.mock('@/platform/photo-files', () => require('./photo-device').photoFilesModule);
-jest.mock('@/platform/yard-file', () => ({
-  yardFile: { read: async () => undefined, write: async () => undefined, remove: async () => undefined },
-}));
+jest.mock('@/platform/yard-file', () => require('./snapshot-files'));
 jest.mock('expo-camera', () => require('./photo-device').cameraModule);
 jest.mock('@/platform/share', () => ({ shareFile: jest.fn(), forgetSharedFiles: jest.fn() }));
 

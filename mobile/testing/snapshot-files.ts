@@ -1,0 +1,12 @@
+function memoryFile() {
+  const file = {
+    stored: undefined,
+    read: async () => file.stored,
+    write: async (snapshot) => void (file.stored = JSON.parse(JSON.stringify(snapshot))),
+    remove: async () => void (file.stored = undefined),
+  };
+  return file;
+}
+
+/** Where the yard and the jobs are kept in tests. Signing in empties both. */
+export const [yardFile, jobsFile] = [memoryFile(), memoryFile()];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius, size, space } from '@/constants/theme';
 import { useOnline } from '@/store/hooks';
+import { useAreButtonsResting } from './double-tap';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
@@ -38,6 +39,7 @@ export function Button({
   return (
     <Touchable
       onPress={props.onPress}
+      resting={useAreButtonsResting()}
       disabled={props.disabled || busy || isBlockedOffline}
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}

@@ -1,19 +1,38 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { layout } from '@/constants/theme';
+import { restButtons } from './double-tap';
 
 type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress?: () => unknown;
+  /** Takes no taps for a moment, and looks as always. */
+  resting?: boolean;
 };
 
+/** A browser counts no clicks for a key. Its user would lose the focus to a resting button. */
+function isByKeyboard(event: GestureResponderEvent | undefined): boolean {
+  return (event?.nativeEvent as { detail?: number } | undefined)?.detail === 0;
+}
+
 /** A button that shows when it is pressed or disabled. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, role = 'button', resting, ...props }: TouchableProps): ReactNode {
+  function press(event?: GestureResponderEvent): void {
+    if (role === 'button' && !isByKeyboard(event)) restButtons();
+    void onPress?.();
+  }
   return (
     <Pressable
-      role="button"
       {...props}
-      onPress={() => void onPress?.()}
+      role={role}
+      disabled={props.disabled || resting}
+      onPress={press}
       style={({ pressed }) => [style, pressed && layout.pressed, props.disabled && layout.disabled]}
     />
   );

@@ -22,12 +22,14 @@ const FEATURE_ORDER = [
   'outbox',
   'photos',
   'sign-off',
+  'sync',
   'condition',
   'notifications',
   'account',
   // Subjects
   'vehicles',
   'yard',
+  'handover',
   'transports',
   'inspections',
   'orders',
@@ -37,7 +39,6 @@ const FEATURE_ORDER = [
   'users',
   'network',
   'data',
-  'sync',
   'settings',
   // Screens that join subjects
   'fleet',

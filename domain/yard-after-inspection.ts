@@ -1,4 +1,4 @@
-import { conditionAfter, listedAsSent } from './sent-findings';
+import { conditionAfter, listedAsSent, type SentFindings } from './sent-findings';
 import { STATUS_AFTER_INSPECTION, type InspectionInput } from './inspection';
 import { vehicleState, type VehicleEvent } from './vehicle-state';
 import type { Yard, YardVehicle } from './yard';
@@ -56,5 +56,31 @@ export function yardAfter(yard: Yard, inspection: InspectionInput): Yard {
     vehicles: yard.vehicles.map((vehicle) => vehicleAfter(vehicle, inspection)),
     arrivals: yard.arrivals.filter(({ transport_id }) => transport_id !== inspection.transport_id),
     to_inspect: yard.to_inspect.filter(({ vehicle_id }) => vehicle_id !== inspection.vehicle_id),
+  };
+}
+
+/** The yard with a loading or delivery from this phone applied. A delivered pickup still has to be inspected. */
+export function yardAfterStep(
+  yard: Yard,
+  step: SentFindings & { vehicle_id: string; transport_id: string },
+): Yard {
+  const vehicles = yard.vehicles.map((vehicle) =>
+    vehicle.id === step.vehicle_id
+      ? { ...vehicle, condition: conditionAfter(vehicle.condition, step) }
+      : vehicle,
+  );
+  const own = yard.arrivals.find(
+    ({ transport_id, vehicle_id }) => transport_id === step.transport_id && vehicle_id === step.vehicle_id,
+  );
+  if (!own) return { ...yard, vehicles };
+  if (step.kind === 'loading') {
+    const moving = { ...own, status: 'in_transit' } as const;
+    return { ...yard, vehicles, arrivals: yard.arrivals.map((other) => (other === own ? moving : other)) };
+  }
+  return {
+    ...yard,
+    vehicles,
+    arrivals: yard.arrivals.filter((other) => other !== own),
+    to_inspect: [...yard.to_inspect, { ...own, status: 'delivered', delivered_at: step.performed_at }],
   };
 }

@@ -22,6 +22,7 @@ describe('linking a pickup', () => {
     ['overdue', { window_start: '2027-02-20T08:00:00Z' }, true],
     ['due just after local midnight', { window_start: '2027-03-01T23:30:00Z' }, false],
     ['early but in transit', { window_start: '2027-03-05T08:00:00Z', status: 'in_transit' }, true],
+    ['delivered early', { window_start: '2027-03-05T08:00:00Z', status: 'delivered' }, true],
     ['to another location', { to_location_id: 'south' }, false],
     ['of another vehicle', { vehicle_id: 'van' }, false],
   ] as const)('%s', (_name, detail, isLinked) => {

@@ -74,17 +74,29 @@ interface Inspecting {
   now: Date;
 }
 
-/** The pickup that an inspection links by itself: to the inspector's location, and in transit or due by today. */
-export function pickupToLink(
-  arrivals: readonly Arrival[],
-  { vehicleId, locationIds, zone, now }: Inspecting,
-): Arrival | null {
+type Pickup = Pick<Arrival, 'status' | 'window_start' | 'from_location_id'>;
+
+/** Whether the snapshot lists such a pickup. */
+export function isDue(
+  { status, window_start }: Pickup,
+  { zone, now }: Pick<Inspecting, 'zone' | 'now'>,
+): boolean {
+  return status === 'in_transit' || status === 'delivered' || dayIn(zone, window_start) <= dayIn(zone, now);
+}
+
+/** The pickup that an inspection offers to link: to the inspector's location, and on its way, there, or due. */
+export function pickupToLink(arrivals: readonly Arrival[], inspecting: Inspecting): Arrival | null {
+  const { vehicleId, locationIds } = inspecting;
   const candidates = arrivals
     .filter((arrival) => arrival.vehicle_id === vehicleId && locationIds.includes(arrival.to_location_id))
+    .filter((arrival) => isDue(arrival, inspecting))
     .sort((a, b) => Date.parse(a.window_start) - Date.parse(b.window_start));
-  return (
-    candidates.find(({ status }) => status === 'in_transit') ??
-    candidates.find(({ window_start }) => dayIn(zone, window_start) <= dayIn(zone, now)) ??
-    null
-  );
+  const having = (wanted: Arrival['status']): Arrival | undefined =>
+    candidates.findLast(({ status }) => status === wanted);
+  return having('in_transit') ?? having('delivered') ?? candidates[0] ?? null;
+}
+
+/** A move between two yards that has not been loaded. A car that is inspected then is most likely at its start. */
+export function isYetToLeave({ status, from_location_id }: Pickup): boolean {
+  return from_location_id !== null && status !== 'in_transit' && status !== 'delivered';
 }

@@ -18,6 +18,7 @@ const never = new Promise<never>(() => {});
 export class Phone {
   outbox!: Outbox;
   signIn: SignIn | null = null;
+  isOnline = true;
   private run = { isOver: true, end: () => {}, ended: Promise.resolve() };
   private readonly clock = new FakeClock();
 
@@ -81,6 +82,7 @@ export class Phone {
       http: killable(http),
       clock: this.clock,
       newId: randomUUID,
+      isOnline: () => this.isOnline,
     });
     await Promise.race([this.outbox.setUser(this.signIn?.user ?? null), run.ended]);
   }

@@ -27,11 +27,11 @@ test('saving takes along a photo that is still being stored, and leaves no draft
   const draft = outbox.draft(subject);
   const photo = draft.addPhoto('camera.jpg');
 
-  await draft.queueInspection(answersWith('damage'));
+  await draft.queue({ type: 'inspection', body: answersWith('damage') });
 
   expect(outbox.view).toMatchObject({
     drafts: [],
-    queue: [{ inspection: { photo_ids: [(await photo).id] } }],
+    queue: [{ record: { body: { photo_ids: [(await photo).id] } } }],
   });
   expect(bench.disk.texts.size).toBe(1);
 });
@@ -43,18 +43,23 @@ test('a removed photo leaves the phone and the damage that named it', async () =
   const removed = await draft.addPhoto('camera.jpg');
   await draft.removePhoto(removed.id);
 
-  await draft.queueInspection({
-    ...answersWith('damage'),
-    damages: [{ panel: 'bonnet', kind: 'dent', size: 'small', photo_ids: [kept.id, removed.id] }],
+  await draft.queue({
+    type: 'inspection',
+    body: {
+      ...answersWith('damage'),
+      damages: [{ panel: 'bonnet', kind: 'dent', size: 'small', photo_ids: [kept.id, removed.id] }],
+    },
   });
 
-  expect(outbox.view.queue[0]?.inspection?.photo_ids).toEqual([kept.id]);
+  expect(outbox.view.queue[0]?.record?.body.photo_ids).toEqual([kept.id]);
   expect([...bench.disk.photos.keys()]).toEqual([kept.id]);
 });
 
 test('damage without a photo and a 31st photo are refused on the phone', async () => {
   const draft = (await bench.open()).draft(subject);
-  await expect(draft.queueInspection(answersWith('damage'))).rejects.toThrow(DAMAGE_NEEDS_PHOTO);
+  await expect(draft.queue({ type: 'inspection', body: answersWith('damage') })).rejects.toThrow(
+    DAMAGE_NEEDS_PHOTO,
+  );
 
   await Promise.all(Array.from({ length: 30 }, () => draft.addPhoto('camera.jpg')));
   await expect(draft.addPhoto('camera.jpg')).rejects.toThrow(TOO_MANY_PHOTOS);
@@ -70,12 +75,14 @@ test('on a full disk nothing claims to be saved, and what was saved stays', asyn
 
   await expect(draft.saveForm({ fuel: 50 })).rejects.toThrow(STORAGE_FULL);
   await expect(draft.addPhoto('camera.jpg')).rejects.toThrow(STORAGE_FULL);
-  await expect(draft.queueInspection(answersWith('damage'))).rejects.toThrow(STORAGE_FULL);
+  await expect(draft.queue({ type: 'inspection', body: answersWith('damage') })).rejects.toThrow(
+    STORAGE_FULL,
+  );
   expect(outbox.view).toEqual(before);
   expect(bench.calls).toEqual([]);
 
   bench.disk.isFull = false;
-  await draft.queueInspection(answersWith('damage'));
+  await draft.queue({ type: 'inspection', body: answersWith('damage') });
   expect(outbox.view.queue).toHaveLength(1);
 });
 
@@ -86,7 +93,7 @@ describe('with two browser tabs', () => {
     const second = (await bench.open()).draft(subject);
     await first.addPhoto('camera.jpg');
     await second.addPhoto('camera.jpg');
-    await first.queueInspection(answersWith('damage'));
+    await first.queue({ type: 'inspection', body: answersWith('damage') });
 
     await second.saveForm({ fuel: 75 });
     await second.discard();
@@ -98,7 +105,7 @@ describe('with two browser tabs', () => {
   test('only old files that no entry names are cleared', async () => {
     const idle = await bench.open(colleague);
     const inDraft = await (await bench.open()).draft(subject).addPhoto('camera.jpg');
-    bench.disk.texts.set('yardline.outbox.later', '{"format":2,"pictures":["of-a-later-release"]}');
+    bench.disk.texts.set('yardline.outbox.later', '{"format":99,"pictures":["of-a-later-release"]}');
     await bench.disk.files.keep('of-a-later-release', 'camera.jpg');
     await bench.disk.files.keep('stray', 'camera.jpg');
     bench.disk.ageByADay();

@@ -1,24 +1,17 @@
-import { inspectionInput } from '@yardline/domain/inspection';
-import type { InspectionBody, InspectionInput } from '@yardline/domain/inspection';
 import { LIMITS } from '@yardline/domain/limits';
 import { TOO_MANY_PHOTOS } from '@yardline/domain/photo';
 import { FORMAT } from './entry';
-import type { Draft, DraftPhoto, QueueItem } from './entry';
+import type { Draft, DraftPhoto, QueuedRecord, QueueItem } from './entry';
 import { failAsStorageFull, OutboxError } from './errors';
 import type { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
+import { recordOf, type RecordAnswers } from './records';
 import { UNTRIED } from './steps';
 
 /** What a draft is about. A user has one draft in a `slot`, and `href` is the screen that resumes it. */
 export type DraftSubject = Pick<Draft, 'slot' | 'vehicle' | 'title' | 'href'> & {
   transport_id?: string | null;
 };
-
-/** What the form knows of an inspection. The draft supplies the rest. */
-export type InspectionAnswers = Omit<
-  InspectionBody,
-  'id' | 'vehicle_id' | 'photo_ids' | 'performed_at' | 'inspector_id'
->;
 
 /** One user's changes to one draft. Each resolves once it is in storage, and rejects with an OutboxError. */
 export class DraftEditor {
@@ -58,51 +51,35 @@ export class DraftEditor {
     return this.edit((draft) => this.ledger.remove(draft));
   }
 
-  /** Resolves to the inspection's id. */
-  async queueInspection(answers: InspectionAnswers): Promise<string> {
+  /** Resolves to the record's id. */
+  async queue(answers: RecordAnswers): Promise<string> {
     const id = await this.edit(async (draft) => {
-      await this.ledger.write(queueItemOf(draft, inspectionOf(draft, answers)));
+      await this.ledger.write(queueItemOf(draft, recordOf(draft, answers)));
       return draft.id;
     });
     this.onQueued();
     return id;
   }
 
-  /** Queues only the photos. The proof itself was sent with the loading or delivery. */
-  async queueProof(): Promise<void> {
-    await this.edit((draft) =>
-      draft.photos.length > 0
-        ? this.ledger.write(queueItemOf({ ...draft, vehicle: this.currentVehicle() }, null))
-        : this.ledger.remove(draft),
-    );
-    this.onQueued();
-  }
-
   private edit<Result>(work: (draft: Draft) => Promise<Result>): Promise<Result> {
     return this.ledger.inTurn(async () => work(await this.current())).catch(failAsStorageFull);
   }
 
-  /** The subject's vehicle. A stored draft keeps its first one, even if its transport now has another. */
-  private currentVehicle(): Draft['vehicle'] {
-    const { id, plate, vin } = this.subject.vehicle;
-    return { id, plate, vin };
-  }
-
   /** The stored draft, or a blank one if there is none or another tab has finished it. */
   private async current(): Promise<Draft> {
-    const { slot, title, href, transport_id = null } = this.subject;
+    const { slot, title, href, vehicle, transport_id = null } = this.subject;
     const known = draftsOf(this.ledger, this.author.id).find((draft) => draft.slot === slot);
     const stored = known && (await this.ledger.read(known.id));
-    const { id, vehicle, form, photos } =
+    const { id, form, photos, performed_at } =
       stored?.stage === 'draft'
         ? stored
-        : { id: this.ports.newId(), vehicle: this.currentVehicle(), form: null, photos: [] };
+        : { id: this.ports.newId(), form: null, photos: [], performed_at: null };
     return {
       format: FORMAT,
       stage: 'draft',
       id,
       author: this.author,
-      vehicle,
+      vehicle: { id: vehicle.id, plate: vehicle.plate, vin: vehicle.vin },
       title,
       transport_id,
       slot,
@@ -110,6 +87,7 @@ export class DraftEditor {
       form,
       photos,
       changed_at: this.ports.clock.now().toISOString(),
+      performed_at,
     };
   }
 }
@@ -122,39 +100,17 @@ export function draftsOf(ledger: Ledger, userId: string | undefined): Draft[] {
     .sort((a, b) => b.changed_at.localeCompare(a.changed_at));
 }
 
-function inspectionOf(draft: Draft, answers: InspectionAnswers): InspectionInput {
-  const photoIds = draft.photos.map(({ id }) => id);
-  const parsed = inspectionInput.safeParse({
-    ...answers,
-    // Leaves out removed photos, which the server would otherwise wait for forever.
-    damages: answers.damages?.map((damage) => ({
-      ...damage,
-      photo_ids: damage.photo_ids?.filter((id) => photoIds.includes(id)),
-    })),
-    id: draft.id,
-    vehicle_id: draft.vehicle.id,
-    photo_ids: photoIds,
-    performed_at: draft.changed_at,
-    inspector_id: draft.author.id,
-  });
-  if (!parsed.success) throw new OutboxError(parsed.error.issues[0]?.message);
-  return parsed.data;
-}
-
-function queueItemOf(draft: Draft, inspection: InspectionInput | null): QueueItem {
-  const { format, id, author, vehicle, title, transport_id } = draft;
+function queueItemOf(draft: Draft, record: QueuedRecord): QueueItem {
+  const { slot, href, form, changed_at, performed_at, ...entry } = draft;
   return {
-    format,
+    ...entry,
     stage: 'queued',
-    id,
-    author,
-    vehicle,
-    title,
-    transport_id: inspection ? null : transport_id,
-    inspection,
-    inspection_progress: UNTRIED,
+    record,
+    record_progress: UNTRIED,
     photos: draft.photos.map((photo) => ({ ...photo, progress: UNTRIED })),
-    queued_at: draft.changed_at,
+    queued_at: changed_at,
     adopted_by: null,
+    draft: { slot, href, form },
+    remark: null,
   };
 }

@@ -1,12 +1,14 @@
 import type { User } from '@yardline/domain/account';
+import type { TransportDetail } from '@yardline/domain/transport';
 import { DraftEditor, draftsOf } from './draft-editor';
 import type { DraftSubject } from './draft-editor';
-import type { Draft, QueueItem } from './entry';
+import type { Draft, QueueItem, Remark } from './entry';
 import { OutboxError } from './errors';
 import { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
 import { Sender } from './sender';
 import { withTriesReset } from './steps';
+import { mayDiscard, reopened } from './undo';
 
 export type OutboxUser = Pick<User, 'id' | 'name' | 'org_id' | 'role'>;
 
@@ -19,16 +21,22 @@ export interface OutboxView {
   queue: QueueItem[];
   /** For an admin: what colleagues left on this phone. */
   leftByColleagues: QueueItem[];
+  /** Records of this user that the server stored without taking their step. */
+  remarks: Remark[];
   sendingId: string | null;
 }
 
 export interface OutboxListener {
   onChange?(view: OutboxView): void;
-  /** The server now has an item's inspection, or the last of its photos. */
-  onStored?(item: QueueItem): void;
+  /** `transport` is the record's, as the server answered it. */
+  onRecordStored?(item: QueueItem, transport: TransportDetail | undefined): void;
+  /** The server has the last of an item's photos. */
+  onAllStored?(): void;
 }
 
-/** Drafts and the queue of inspections and photos. They belong to their author and outlive a sign-out. */
+const TOO_LATE = 'It is already on its way to the server.';
+
+/** Drafts, and the queue of handovers, problems and photos. They belong to their author and outlive a sign-out. */
 export class Outbox {
   private user: OutboxUser | null = null;
   private readonly ledger: Ledger;
@@ -43,7 +51,8 @@ export class Outbox {
     this.sender = new Sender(ports, this.ledger, {
       queue: () => this.view.queue,
       onChange,
-      onStored: (item) => listener.onStored?.(item),
+      onRecordStored: (item, transport) => listener.onRecordStored?.(item, transport),
+      onAllStored: () => listener.onAllStored?.(),
     });
   }
 
@@ -59,6 +68,9 @@ export class Outbox {
       drafts: draftsOf(this.ledger, this.user?.id),
       queue: items.filter(isMine),
       leftByColleagues: items.filter((item) => !isMine(item)),
+      remarks: this.ledger.entries
+        .filter((entry) => entry.stage === 'remark')
+        .filter(({ sender_id }) => sender_id === this.user?.id),
       sendingId: this.sender.sendingId,
     };
   }
@@ -96,9 +108,34 @@ export class Outbox {
     await this.sender.drain();
   }
 
-  /** Deletes an item that was not sent. Ask the user first. */
+  /** Deletes an item that has failed or could be reopened. Ask the user first. */
   discard(id: string): Promise<void> {
-    return this.changeItem(id, (item) => this.ledger.remove(item));
+    return this.changeItem(id, async (item) => {
+      if (!mayDiscard(item)) throw new OutboxError(TOO_LATE);
+      await this.ledger.remove(item);
+    });
+  }
+
+  /** Turns an item back into its author's draft. */
+  reopen(id: string): Promise<Draft> {
+    return this.ledger.inTurn(async () => {
+      const item = await this.ledger.read(id);
+      const isOwn = item?.stage === 'queued' && item.author.id === this.user?.id;
+      const draft = isOwn && reopened(item, this.ports.clock.now());
+      if (!draft) throw new OutboxError(TOO_LATE);
+      if (this.view.drafts.some(({ slot }) => slot === draft.slot))
+        throw new OutboxError('Finish or discard the newer draft for this vehicle first.');
+      await this.ledger.write(draft);
+      return draft;
+    });
+  }
+
+  /** Forgets a remark that its sender has read. */
+  dismiss(id: string): Promise<void> {
+    return this.ledger.inTurn(async () => {
+      const entry = await this.ledger.read(id);
+      if (entry?.stage === 'remark' && entry.sender_id === this.user?.id) await this.ledger.remove(entry);
+    });
   }
 
   clearStrayFiles(): Promise<void> {

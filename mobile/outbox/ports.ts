@@ -34,4 +34,6 @@ export interface OutboxPorts {
   http: Pick<AxiosInstance, 'post'>;
   clock: Clock;
   newId: () => string;
+  /** Nothing is sent while this is false. Call `wake` when it turns true. */
+  isOnline: () => boolean;
 }

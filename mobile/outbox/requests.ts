@@ -1,6 +1,8 @@
 import { apiErrorSchema } from '@yardline/domain/api-error';
 import { receiptSchema } from '@yardline/domain/handover';
 import { photoReceiptSchema } from '@yardline/domain/photo';
+import { transportDetailSchema } from '@yardline/domain/transport';
+import { receiptOnlySchema } from '@yardline/domain/transport-handovers';
 import { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import type { QueueItem } from './entry';
@@ -22,6 +24,7 @@ const NO_ACCESS: Outcome = {
   reason: 'You no longer have access to this vehicle or transport. Ask an admin, then retry.',
 };
 const FILE_GONE: Outcome = { result: 'refused', reason: 'A photo is no longer on this device.' };
+const NO_STEP = 'It is stored, and it has not changed the transport.';
 
 function outcomeOfError(error: unknown): Outcome {
   if (!isAxiosError(error) || !error.response) return NO_ANSWER;
@@ -35,15 +38,30 @@ function outcomeOfError(error: unknown): Outcome {
   return { result: 'refused', reason: Object.values(apiError.fields ?? {})[0] ?? apiError.message };
 }
 
-async function sendInspection(
+const TRANSPORT_CALLS = { step: 'proofs', problem: 'problems' } as const;
+
+async function sendRecord(
   { http }: OutboxPorts,
-  item: QueueItem,
+  { id, record, transport_id }: QueueItem,
   config: AxiosRequestConfig,
 ): Promise<Outcome> {
-  const answer = await http.post('/inspections', item.inspection, config);
-  const receipt = receiptSchema.safeParse(answer.data).data;
-  if (receipt?.id !== item.id) return NOT_OUR_SERVER;
-  return { result: 'stored', missingPhotoIds: receipt.missing_photo_ids };
+  if (!record) return { result: 'stored' };
+  if (record.type === 'inspection') {
+    const receipt = receiptSchema.safeParse((await http.post('/inspections', record.body, config)).data).data;
+    return receipt?.id === id
+      ? { result: 'stored', missingPhotoIds: receipt.missing_photo_ids }
+      : NOT_OUR_SERVER;
+  }
+  const url = `/transports/${transport_id}/${TRANSPORT_CALLS[record.type]}`;
+  const { data } = await http.post<unknown>(url, record.body, config);
+  const receipt = receiptOnlySchema.safeParse(data).data?.receipt;
+  if (receipt?.id !== id) return NOT_OUR_SERVER;
+  return {
+    result: 'stored',
+    missingPhotoIds: receipt.missing_photo_ids,
+    remark: receipt.standing === 'counts' ? undefined : (receipt.reason ?? NO_STEP),
+    transport: transportDetailSchema.safeParse(data).data,
+  };
 }
 
 async function sendPhoto(
@@ -96,7 +114,7 @@ export async function send(
     },
   };
   try {
-    return await (photo ? sendPhoto(ports, item, photo, config) : sendInspection(ports, item, config));
+    return await (photo ? sendPhoto(ports, item, photo, config) : sendRecord(ports, item, config));
   } catch (error) {
     return outcomeOfError(error);
   } finally {

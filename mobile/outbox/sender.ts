@@ -1,3 +1,4 @@
+import type { TransportDetail } from '@yardline/domain/transport';
 import type { QueueItem } from './entry';
 import type { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
@@ -18,7 +19,8 @@ interface SenderHost {
   /** What the signed-in user may send, oldest first. */
   queue(): QueueItem[];
   onChange(): void;
-  onStored(item: QueueItem): void;
+  onRecordStored(item: QueueItem, transport: TransportDetail | undefined): void;
+  onAllStored(): void;
 }
 
 interface Request {
@@ -75,8 +77,9 @@ export class Sender {
   private startNext(): void {
     const [first, second] = this.underWay.keys();
     if (second || (first && !(first.isSent && this.isLinkQuick))) return;
-    const unpaused = this.host.queue().filter(({ id }) => !this.pauses.has(id));
-    const step = nextStep(unpaused, first?.step);
+    // A request that gets no answer may still have arrived, so trying would end the chance to reopen an item.
+    if (!this.ports.isOnline()) return;
+    const step = nextStep(this.host.queue(), (id) => this.pauses.has(id), first?.step);
     if (!step) return;
 
     const request = { step, controller: new AbortController(), isSent: false, isInterrupted: false };
@@ -95,8 +98,7 @@ export class Sender {
   private async perform(request: Request): Promise<void> {
     const { step } = request;
     const { id } = step.item;
-    // Another browser tab may have sent or discarded it.
-    if (!(await this.ledger.inTurn(() => this.ledger.read(id)))) return;
+    if (!(await this.ledger.inTurn(() => this.takeForSending(step.item)))) return;
     const startedAt = this.ports.clock.now().getTime();
     const outcome = await send(this.ports, step, request.controller, () => {
       request.isSent = true;
@@ -113,9 +115,26 @@ export class Sender {
       const before = await this.ledger.read(id);
       if (before?.stage !== 'queued') return;
       const item = withOutcome(before, step, outcome);
-      await (isFullyStored(item) ? this.ledger.remove(item) : this.ledger.writeOrRemember(item));
-      if (isFullyStored(item) || (outcome.result === 'stored' && !step.photo)) this.host.onStored(item);
+      await (isFullyStored(item) ? this.finish(item) : this.ledger.writeOrRemember(item));
+      if (outcome.result === 'stored' && !step.photo) this.host.onRecordStored(item, outcome.transport);
+      else if (isFullyStored(item)) this.host.onAllStored();
     });
+  }
+
+  /** False if it has been reopened, or sent or discarded in another browser tab. */
+  private async takeForSending({ id, queued_at }: QueueItem): Promise<boolean> {
+    const item = await this.ledger.read(id);
+    if (item?.stage !== 'queued' || item.queued_at !== queued_at) return false;
+    if (item.draft) await this.ledger.writeOrRemember({ ...item, draft: null });
+    return true;
+  }
+
+  private async finish(item: QueueItem): Promise<void> {
+    const { format, id, author, vehicle, title, transport_id, remark, adopted_by } = item;
+    if (remark === null) return this.ledger.remove(item);
+    const entry = { format, id, author, vehicle, title, transport_id, remark, photos: [] };
+    await this.ledger.writeOrRemember({ ...entry, stage: 'remark', sender_id: adopted_by ?? author.id });
+    await this.ledger.removeFiles(item.photos.map((photo) => photo.id));
   }
 
   private pause(id: string): void {

@@ -1,24 +1,33 @@
 import { needsPhoto } from '@yardline/domain/inspection';
+import type { TransportDetail } from '@yardline/domain/transport';
 import type { Progress, QueueItem } from './entry';
 
 const MAX_REFUSALS = 3;
 
 export const UNTRIED: Progress = { stored: false, attempts: 0, refusals: 0, reason: null };
 
-/** One request: a photo, or with `photo` null the inspection itself. */
+/** One request: a photo, or with `photo` null the record itself. */
 export interface Step {
   item: QueueItem;
   photo: QueueItem['photos'][number] | null;
 }
 
-export type Outcome =
-  { result: 'stored'; missingPhotoIds?: string[] } | { result: 'refused' | 'postponed'; reason: string };
+interface Stored {
+  result: 'stored';
+  missingPhotoIds?: string[];
+  /** Why the record took no step. */
+  remark?: string;
+  /** The record's transport as it is now, if the sender may still read it. */
+  transport?: TransportDetail;
+}
+
+export type Outcome = Stored | { result: 'refused' | 'postponed'; reason: string };
 
 const isGivenUp = ({ refusals }: Progress): boolean => refusals >= MAX_REFUSALS;
 const needsSending = (progress: Progress): boolean => !progress.stored && !isGivenUp(progress);
 
-export function awaitsInspection(item: QueueItem): boolean {
-  return item.inspection !== null && !item.inspection_progress.stored;
+export function awaitsRecord(item: QueueItem): boolean {
+  return item.record !== null && !item.record_progress.stored;
 }
 
 export function storedPhotoCount(item: QueueItem): number {
@@ -26,7 +35,7 @@ export function storedPhotoCount(item: QueueItem): number {
 }
 
 export function isFullyStored(item: QueueItem): boolean {
-  return !awaitsInspection(item) && storedPhotoCount(item) === item.photos.length;
+  return !awaitsRecord(item) && storedPhotoCount(item) === item.photos.length;
 }
 
 /** The least tried photo goes first, so that one bad file holds up nothing else. */
@@ -37,21 +46,46 @@ function nextPhoto(item: QueueItem, busyPhotoId?: string): Step | null {
   return photo ? { item, photo } : null;
 }
 
-/** With damage, photos until one is stored; then the inspection; then the other photos. */
+/** For an inspection with damage, photos until one is stored; then the record; then the other photos. */
 function nextStepOf(item: QueueItem, busyPhotoId?: string): Step | null {
-  if (!item.inspection || item.inspection_progress.stored) return nextPhoto(item, busyPhotoId);
-  if (needsPhoto(item.inspection.items) && storedPhotoCount(item) === 0) return nextPhoto(item);
-  return needsSending(item.inspection_progress) ? { item, photo: null } : null;
+  const { record } = item;
+  if (!awaitsRecord(item)) return nextPhoto(item, busyPhotoId);
+  if (record?.type === 'inspection' && needsPhoto(record.body.items) && storedPhotoCount(item) === 0)
+    return nextPhoto(item);
+  return needsSending(item.record_progress) ? { item, photo: null } : null;
+}
+
+export const happenedAt = ({ record, queued_at }: QueueItem): string =>
+  record?.body.performed_at ?? queued_at;
+
+/** The transport that its record is for, or that its inspection completes. */
+function transportOf({ record, transport_id }: QueueItem): string | null {
+  return record?.type === 'inspection' ? (record.body.transport_id ?? null) : transport_id;
+}
+
+/** One transport's records leave in the order that they happened. One that has failed holds up no other. */
+function waitsItsTurn(item: QueueItem, queue: QueueItem[]): boolean {
+  if (!awaitsRecord(item) || transportOf(item) === null) return false;
+  const [first] = queue
+    .filter((other) => transportOf(other) === transportOf(item) && awaitsRecord(other) && !hasFailed(other))
+    .sort((a, b) => happenedAt(a).localeCompare(happenedAt(b)));
+  return first !== item;
 }
 
 /**
- * Every waiting inspection goes before any remaining photo, since it tells the office where a car is. For the
- * same reason nothing starts while an inspection, or the photo that it needs, is under way.
+ * Every waiting record goes before any remaining photo, since it tells the office where a car is. For the same
+ * reason nothing starts while a record, or the photo that it needs, is under way.
  */
-export function nextStep(oldestFirst: QueueItem[], underWay?: Step): Step | null {
-  if (underWay && awaitsInspection(underWay.item)) return null;
-  const steps = oldestFirst.flatMap((item) => nextStepOf(item, underWay?.photo?.id) ?? []);
-  return steps.find(({ item }) => awaitsInspection(item)) ?? steps[0] ?? null;
+export function nextStep(
+  oldestFirst: QueueItem[],
+  isPaused: (id: string) => boolean,
+  underWay?: Step,
+): Step | null {
+  if (underWay && awaitsRecord(underWay.item)) return null;
+  const steps = oldestFirst
+    .filter((item) => !isPaused(item.id) && !waitsItsTurn(item, oldestFirst))
+    .flatMap((item) => nextStepOf(item, underWay?.photo?.id) ?? []);
+  return steps.find(({ item }) => awaitsRecord(item)) ?? steps[0] ?? null;
 }
 
 export function hasFailed(item: QueueItem): boolean {
@@ -60,20 +94,21 @@ export function hasFailed(item: QueueItem): boolean {
 
 /** Why the item is still here, if anything went wrong. */
 export function holdUpReason(item: QueueItem): string | null {
-  const all = [item.inspection_progress, ...item.photos.map(({ progress }) => progress)];
+  const all = [item.record_progress, ...item.photos.map(({ progress }) => progress)];
   return (all.find(isGivenUp) ?? all.find(({ reason }) => reason !== null))?.reason ?? null;
 }
 
 function mapProgress(item: QueueItem, change: (progress: Progress, photoId?: string) => Progress): QueueItem {
   return {
     ...item,
-    inspection_progress: change(item.inspection_progress),
+    record_progress: change(item.record_progress),
     photos: item.photos.map((photo) => ({ ...photo, progress: change(photo.progress, photo.id) })),
   };
 }
 
 export function withOutcome(item: QueueItem, { photo }: Step, outcome: Outcome): QueueItem {
-  return mapProgress(item, (progress, photoId) => {
+  const remark = (outcome.result === 'stored' && outcome.remark) || item.remark;
+  return mapProgress({ ...item, remark }, (progress, photoId) => {
     if (photoId !== photo?.id) {
       // Send the photo again if the server says that it is missing: it may have been restored from a backup.
       const isMissing = outcome.result === 'stored' && outcome.missingPhotoIds?.some((id) => id === photoId);
@@ -89,7 +124,7 @@ export function withOutcome(item: QueueItem, { photo }: Step, outcome: Outcome):
   });
 }
 
-/** Resets the tries. While the inspection is unsent, stored photos go again too: the server may have lost them. */
+/** Resets the tries. While the record is unsent, stored photos go again too: the server may have lost them. */
 export function withTriesReset(item: QueueItem): QueueItem {
-  return mapProgress(item, (progress) => (progress.stored && !awaitsInspection(item) ? progress : UNTRIED));
+  return mapProgress(item, (progress) => (progress.stored && !awaitsRecord(item) ? progress : UNTRIED));
 }

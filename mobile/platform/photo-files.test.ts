@@ -170,7 +170,7 @@ describe("with React Native's own FormData", () => {
     bench.intercept = noAnswer;
     const draft = (await bench.open(undefined, photoFiles)).draft(subject);
     const { id } = await draft.addPhoto(shoot());
-    await draft.queueInspection(answersWith('damage'));
+    await draft.queue({ type: 'inspection', body: answersWith('damage') });
     await bench.settle();
     expect([...bench.disk.texts.values()].join()).not.toContain('file:');
 

@@ -4,7 +4,14 @@ import { signedOut } from './auth';
 
 export const outboxChanged = createAction<OutboxView>('outbox/changed');
 
-const UNREAD: OutboxView = { ready: false, drafts: [], queue: [], leftByColleagues: [], sendingId: null };
+const UNREAD: OutboxView = {
+  ready: false,
+  drafts: [],
+  queue: [],
+  leftByColleagues: [],
+  remarks: [],
+  sendingId: null,
+};
 
 /** A mirror for the screens. The outbox stores itself, because it has to await each write. */
 export const outboxReducer = createReducer(UNREAD, (on) =>

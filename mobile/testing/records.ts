@@ -87,6 +87,7 @@ export function transportOf(serial, more = {}) {
     carrier_name: 'Delta Haul',
     scheduled_at: '2026-03-01T08:00:00.000Z',
     awaits_confirmation: false,
+    loading_inferred: false,
     flags: [],
     actions: ['load', 'edit', 'cancel'],
     version: 1,
@@ -95,3 +96,28 @@ export function transportOf(serial, more = {}) {
     ...more,
   };
 }
+
+/** A vehicle of the yard snapshot. */
+export const parkedOf = (more = {}, condition = {}) =>
+  vehicleOf({ last_inspection: null, condition: { damages: [], missing: [], ...condition }, ...more });
+
+export function arrivalOf(serial, more = {}) {
+  const { id, ...pickup } = transportOf(serial, more);
+  return { ...pickup, transport_id: id, suggested_kind: 'receive' };
+}
+
+export const yardOf = (more = {}) => ({
+  vehicles: [],
+  arrivals: [],
+  to_inspect: [],
+  truncated: false,
+  ...more,
+});
+
+/** A confirmed job, as its carrier gets it. */
+export const jobOf = (serial, more = {}) => ({
+  ...transportOf(serial, { actions: ['load', 'report_problem', 'comment'] }),
+  proofs: [],
+  condition: { damages: [], missing: [] },
+  ...more,
+});

@@ -1,6 +1,6 @@
 import { API_ERROR_STATUS } from '@yardline/domain/api-error';
 import { AxiosError, CanceledError } from 'axios';
-import { northYard } from './records';
+import { northYard, yardOf } from './records';
 
 class Refusal {
   constructor(public body) {}
@@ -27,7 +27,8 @@ export const standIn = {
     standIn.on('GET /home', { open_orders: 0, pending_quotes: 0, transports_today: 0 });
     standIn.on('GET /notifications', page([], { unread_count: 0 }));
     standIn.on('GET /locations', page([northYard]));
-    standIn.on('GET /yard', { vehicles: [], arrivals: [], truncated: false });
+    standIn.on('GET /yard', yardOf());
+    standIn.on('GET /jobs', { items: [], truncated: false });
   },
 
   /** `route` is like "GET /vehicles"; `answer` is a body, or a function of `{body, params, token}`. */

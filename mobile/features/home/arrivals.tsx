@@ -10,13 +10,11 @@ import { Section } from '@/components/section';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
-import { useLocations } from '@/features/directory/api';
 import { TransportStatusTag } from '@/features/transports/transport-parts';
 import { driverOf } from '@/features/transports/wording';
 import { useYard } from '@/features/yard/use-yard';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { useMay } from '@/store/hooks';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_MORE = 20;
@@ -24,21 +22,21 @@ const SHOWN_MORE = 20;
 interface ArrivalCardProps {
   arrival: Arrival;
   vehicle: YardVehicle;
-  destination: string | undefined;
 }
 
-function ArrivalCard({ arrival, vehicle, destination }: ArrivalCardProps): ReactNode {
-  const { transport_id, suggested_kind: kind, eta, window_start, window_end } = arrival;
+function ArrivalCard({ arrival, vehicle }: ArrivalCardProps): ReactNode {
+  const { transport_id, suggested_kind: kind, eta, delivered_at, window_start, window_end } = arrival;
   const format = useTimeFormat();
   const hours = `${format.clock(window_start)}–${format.clock(window_end)}`;
+  const expected = eta ? `ETA ${format.clock(eta)}` : hours;
   return (
     <Card
       onPress={() => router.push(hrefOf('transport', transport_id))}
       footer={
         <>
           <CardFact
-            label={format.day(eta ?? window_start)}
-            value={eta ? `ETA ${format.clock(eta)}` : hours}
+            label={format.day(delivered_at ?? eta ?? window_start)}
+            value={delivered_at ? `Arrived ${format.clock(delivered_at)}` : expected}
           />
           <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
           <Button
@@ -55,25 +53,31 @@ function ArrivalCard({ arrival, vehicle, destination }: ArrivalCardProps): React
         <TransportStatusTag status={arrival.status} />
       </VehicleTitle>
       <Text style={text.muted} numberOfLines={2}>
-        {[arrival.from_address, destination].filter(Boolean).join(' → ')}
+        {[arrival.from_location_name ?? arrival.from_address, arrival.to_location_name]
+          .filter(Boolean)
+          .join(' → ')}
       </Text>
     </Card>
   );
 }
 
-function ArrivalList(): ReactNode {
-  const { yard } = useYard();
-  const locations = useLocations();
+function ArrivalList({
+  title,
+  arrivals,
+  vehicles,
+}: {
+  title: string;
+  arrivals: Arrival[];
+  vehicles: YardVehicle[];
+}): ReactNode {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  if (!yard?.arrivals.length) return <YardNotices />;
-  const hidden = yard.arrivals.length - shown;
+  if (arrivals.length === 0) return null;
+  const hidden = arrivals.length - shown;
   return (
-    <Section title="Arriving today">
-      <YardNotices />
-      {yard.arrivals.slice(0, shown).map((arrival) => {
-        const vehicle = yard.vehicles.find(({ id }) => id === arrival.vehicle_id);
-        const destination = locations.find(({ id }) => id === arrival.to_location_id)?.name;
-        return vehicle && <ArrivalCard key={arrival.transport_id} {...{ arrival, vehicle, destination }} />;
+    <Section title={title}>
+      {arrivals.slice(0, shown).map((arrival) => {
+        const vehicle = vehicles.find(({ id }) => id === arrival.vehicle_id);
+        return vehicle && <ArrivalCard key={arrival.transport_id} arrival={arrival} vehicle={vehicle} />;
       })}
       {hidden > 0 && (
         <Button
@@ -86,6 +90,15 @@ function ArrivalList(): ReactNode {
   );
 }
 
+/** The cars that wait for an inspection, and those on their way to one. */
 export function Arrivals(): ReactNode {
-  return useMay('inspect') && <ArrivalList />;
+  const { yard } = useYard();
+  if (!yard) return null;
+  return (
+    <>
+      <YardNotices />
+      <ArrivalList title="Delivered, to inspect" arrivals={yard.to_inspect} vehicles={yard.vehicles} />
+      <ArrivalList title="Arriving today" arrivals={yard.arrivals} vehicles={yard.vehicles} />
+    </>
+  );
 }

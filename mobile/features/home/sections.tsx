@@ -4,12 +4,14 @@ import { CarrierJobs } from '@/features/transports/carrier-jobs';
 import { Arrivals } from './arrivals';
 import { Drafts } from './drafts';
 import { FirstSteps } from './first-steps';
+import { Remarks } from './remarks';
 
 /** Home's sections, top to bottom. Each decides who sees it, and draws nothing when it has nothing to show. */
 export function HomeSections(): ReactNode {
   return (
     <>
       <FirstSteps />
+      <Remarks />
       <Drafts />
       <Arrivals />
       <CarrierJobs />

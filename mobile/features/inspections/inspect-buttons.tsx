@@ -11,7 +11,8 @@ export function InspectButtons({
 }: {
   vehicle: Pick<Vehicle, 'id' | 'status'>;
 }): ReactNode {
-  const arrival = useYard().yard?.arrivals.find(({ vehicle_id }) => vehicle_id === id);
+  const { yard } = useYard();
+  const arrival = yard && [...yard.arrivals, ...yard.to_inspect].find(({ vehicle_id }) => vehicle_id === id);
   const likely = arrival?.suggested_kind ?? suggestedKind(status);
   return INSPECTION_KINDS.map((kind) => (
     <Button

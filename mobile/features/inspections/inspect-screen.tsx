@@ -1,20 +1,22 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { INSPECTION_KINDS, type InspectionKind } from '@yardline/domain/handover';
 import { yardVehicleSchema, type YardVehicle } from '@yardline/domain/yard';
-import { vehicleAfter } from '@yardline/domain/yard-after-inspection';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pending, readableData } from '@/components/loaded';
+import { Pending, readableData, type QueryResult } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
-import { useDrafts } from '@/features/outbox/hooks';
+import { useConditionQuery } from '@/features/condition/api';
+import { useStoredDraft, useUnsentItems } from '@/features/outbox/hooks';
 import { useVehicleQuery } from '@/features/vehicles/api';
-import { useQueuedInspections, useYard } from '@/features/yard/use-yard';
+import { useYard } from '@/features/yard/use-yard';
+import { yardAfterItem } from '@/outbox/effects';
 import { itemsOf } from '@/store/api';
-import { useAppSelector, useMay } from '@/store/hooks';
+import { useAppSelector, useMay, useProfile } from '@/store/hooks';
 import { useInspectionsInfiniteQuery } from './api';
-import { inspectionSlot, type Answers } from './form/answers';
 import { InspectionForm } from './form/inspection-form';
+import { inspectionSlot } from './form/subject';
+import { readInspectionDraft } from './form/upgrade';
 import { YardSearchScreen } from './yard-search-screen';
 
 interface VehicleFormProps {
@@ -27,35 +29,51 @@ interface VehicleFormProps {
 function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
   const { yard, ready } = useYard();
   const draftsRead = useAppSelector((state) => state.outbox.ready);
-  const draftAnswers = useDrafts().find(({ slot }) => slot === inspectionSlot(id))?.form as
-    Answers | null | undefined;
+  const draftAnswers = readInspectionDraft(useStoredDraft(inspectionSlot(id)), useProfile());
   const onDevice = yard?.vehicles.find((vehicle) => vehicle.id === id);
-  const record = useVehicleQuery(onDevice ? skipToken : id);
-  const history = useInspectionsInfiniteQuery(onDevice ? skipToken : { vehicle_id: id, limit: 1 });
-  const queued = useQueuedInspections();
+  const toLoad = ready && !onDevice ? id : skipToken;
+  const record = useVehicleQuery(toLoad);
+  const history = useInspectionsInfiniteQuery(
+    toLoad === skipToken ? skipToken : { vehicle_id: id, limit: 1 },
+  );
+  const condition = useConditionQuery(toLoad);
+  const unsent = useUnsentItems();
 
   function loaded(): YardVehicle | undefined {
-    const [vehicle, inspections] = [readableData(record), readableData(history)];
-    if (!vehicle || !inspections) return undefined;
-    return queued.reduce(
-      vehicleAfter,
-      yardVehicleSchema.parse({ ...vehicle, last_inspection: itemsOf(inspections)[0] ?? null }),
-    );
+    const [vehicle, inspections, open] = [
+      readableData(record),
+      readableData(history),
+      readableData(condition),
+    ];
+    if (!vehicle || !inspections || !open) return undefined;
+    // An answer that release 0.1 cached has no ids for its damages, and is passed over.
+    const { data } = yardVehicleSchema.safeParse({
+      ...vehicle,
+      last_inspection: itemsOf(inspections)[0] ?? null,
+      condition: open,
+    });
+    const alone = data && { vehicles: [data], arrivals: [], to_inspect: [], truncated: false };
+    return alone && unsent.reduce(yardAfterItem, alone).vehicles[0];
   }
 
-  const vehicle = onDevice ?? loaded() ?? draftAnswers?.vehicle;
+  const queries: QueryResult<unknown>[] = [record, history];
+  const vehicle = onDevice ?? loaded() ?? draftAnswers.vehicle;
   if (vehicle && draftsRead)
     return (
       <InspectionForm
         vehicle={vehicle}
         urlKind={kind}
-        draftKind={draftAnswers?.kind}
+        draftKind={draftAnswers.kind}
         transportId={transportId}
       />
     );
   return (
     <Screen title="Inspection">
-      {ready && draftsRead ? <Pending query={readableData(record) ? history : record} /> : <Spinner />}
+      {ready && draftsRead ? (
+        <Pending query={queries.find((query) => !readableData(query)) ?? condition} />
+      ) : (
+        <Spinner />
+      )}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { YardNotices } from '@/features/yard/yard-notices';
 import { itemsOf } from '@/store/api';
 import { useOnline } from '@/store/hooks';
 
-type Listed = Omit<YardVehicle, 'last_inspection'>;
+type Listed = Omit<YardVehicle, 'last_inspection' | 'condition'>;
 
 function NothingFound({ hasYard, isSearch }: { hasYard: boolean; isSearch: boolean }): ReactNode {
   if (!useOnline() && !hasYard) {

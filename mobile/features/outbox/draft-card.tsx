@@ -5,7 +5,6 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { layout, text } from '@/constants/theme';
 import { plural } from '@/format/numbers';
-import { useAction } from '@/hooks/use-action';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import type { Draft } from '@/outbox/entry';
 import { DiscardButton, EntryTitle, nameOf } from './entry-parts';
@@ -14,7 +13,6 @@ import { outbox } from './outbox';
 export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const changed = useTimeFormat().ago(draft.changed_at);
   const photos = draft.photos.length;
-  const [sendPhotos] = useAction(() => outbox.draft(draft).queueProof());
   return (
     <Card>
       <EntryTitle entry={draft} label="Draft" tone="neutral" />
@@ -22,15 +20,10 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
       <View style={[layout.wrap, styles.buttons]}>
         <DiscardButton
           entry={draft}
-          loses={{ inspection: draft.transport_id === null, photos }}
+          loses={{ record: true, photos }}
           onDiscard={() => outbox.draft(draft).discard()}
         />
-        {/* The app may have closed between the server taking a proof and its photos being queued. */}
-        {draft.transport_id !== null && photos > 0 && (
-          <Button size="small" variant="outlined" label="Send photos" onPress={sendPhotos} />
-        )}
         <Button
-          size="small"
           label="Resume"
           accessibilityLabel={`Resume ${nameOf(draft)}`}
           onPress={() => router.push(draft.href as Href)}

@@ -19,29 +19,37 @@ export function EntryTitle({ entry, label, tone }: { entry: Entry; label: string
   );
 }
 
+/** What only this device holds. */
+interface Loss {
+  record: boolean;
+  photos: number;
+}
+
+export function askToDiscard(entry: Entry, { record, photos }: Loss): Promise<boolean> {
+  const name = entry.transport_id === null ? 'The inspection' : 'The record';
+  const lost = [record && name, photos > 0 && plural(photos, 'photo')].filter(Boolean).join(' and ');
+  return confirm({
+    title: `Discard ${nameOf(entry)}?`,
+    message: `${lost} will be lost for good: only this device has a copy.`,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+    danger: true,
+  });
+}
+
 interface DiscardButtonProps {
   entry: Entry;
-  /** What only this device holds. */
-  loses: { inspection: boolean; photos: number };
+  loses: Loss;
   onDiscard: () => Promise<void>;
 }
 
 export function DiscardButton({ entry, loses, onDiscard }: DiscardButtonProps): ReactNode {
-  const lost = [loses.inspection && 'The inspection', loses.photos > 0 && plural(loses.photos, 'photo')];
   const [discard, busy] = useAction(async () => {
-    const confirmed = await confirm({
-      title: `Discard ${nameOf(entry)}?`,
-      message: `${lost.filter(Boolean).join(' and ') || 'What you entered'} will be lost for good: only this device has a copy.`,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep',
-      danger: true,
-    });
-    if (confirmed) await onDiscard();
+    if (await askToDiscard(entry, loses)) await onDiscard();
   });
   return (
     <Button
       danger
-      size="small"
       variant="plain"
       label="Discard"
       accessibilityLabel={`Discard ${nameOf(entry)}`}

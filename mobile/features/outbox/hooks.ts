@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { Draft, QueueItem } from '@/outbox/entry';
+import type { Draft, QueueItem, Remark } from '@/outbox/entry';
+import { awaitsRecord, happenedAt } from '@/outbox/steps';
 import { useAppSelector } from '@/store/hooks';
 
 /** The signed-in user's unfinished work, latest first. */
@@ -7,9 +9,23 @@ export function useDrafts(): Draft[] {
   return useAppSelector((state) => state.outbox.drafts, shallowEqual);
 }
 
+export function useStoredDraft(slot: string): Draft | undefined {
+  return useAppSelector((state) => state.outbox.drafts.find((draft) => draft.slot === slot));
+}
+
+export function useRemarks(): Remark[] {
+  return useAppSelector((state) => state.outbox.remarks, shallowEqual);
+}
+
 /** What the signed-in user has saved and the server does not fully have, oldest first. */
 export function useQueue(): QueueItem[] {
   return useAppSelector((state) => state.outbox.queue, shallowEqual);
+}
+
+/** The items whose record the server does not have yet, in the order that they happened. */
+export function useUnsentItems(): QueueItem[] {
+  const unsent = useAppSelector((state) => state.outbox.queue.filter(awaitsRecord), shallowEqual);
+  return useMemo(() => [...unsent].sort((a, b) => happenedAt(a).localeCompare(happenedAt(b))), [unsent]);
 }
 
 export function useUnsentCount(): number {

@@ -3,12 +3,9 @@ import { Outbox } from '@/outbox/outbox';
 import type { Clock } from '@/outbox/ports';
 import { newId } from '@/platform/new-id';
 import { photoFiles } from '@/platform/photo-files';
-import { api, type Tag } from '@/store/api';
 import { outboxChanged } from '@/store/outbox';
 import { http, serverNow, store } from '@/store/store';
-import { yardSnapshot } from '@/store/yard-snapshot';
-
-const CHANGED_BY_SYNC: Tag[] = ['Activity', 'Home', 'Inspection', 'Photo', 'Search', 'Transport', 'Vehicle'];
+import { afterRecordStored, refreshAfterSending } from './after-sending';
 
 const clock: Clock = {
   now: serverNow,
@@ -19,12 +16,17 @@ const clock: Clock = {
 };
 
 export const outbox = new Outbox(
-  { storage: AsyncStorage, files: photoFiles, http, clock, newId },
+  {
+    storage: AsyncStorage,
+    files: photoFiles,
+    http,
+    clock,
+    newId,
+    isOnline: () => store.getState().serverLink.online,
+  },
   {
     onChange: (view) => store.dispatch(outboxChanged(view)),
-    onStored: ({ inspection }) => {
-      if (inspection) yardSnapshot.applyInspection(inspection);
-      store.dispatch(api.util.invalidateTags(CHANGED_BY_SYNC));
-    },
+    onRecordStored: afterRecordStored,
+    onAllStored: refreshAfterSending,
   },
 );

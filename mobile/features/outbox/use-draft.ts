@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
-import type { DraftEditor, DraftSubject, InspectionAnswers } from '@/outbox/draft-editor';
+import type { DraftEditor, DraftSubject } from '@/outbox/draft-editor';
 import type { Draft, DraftPhoto } from '@/outbox/entry';
+import type { RecordAnswers } from '@/outbox/records';
 import { failureOf } from '@/store/failure';
 import { useAppSelector } from '@/store/hooks';
+import { useStoredDraft } from './hooks';
 import { outbox } from './outbox';
 
 export interface DraftPhotos {
@@ -16,33 +18,37 @@ export interface DraftHandle<Form> extends DraftPhotos {
   /** False until storage has been read. */
   ready: boolean;
   /** Nothing is stored before the first change or photo. */
-  exists: boolean;
-  /** The vehicle that the draft was started for, if the transport now has another. */
-  formerVehicle: Draft['vehicle'] | undefined;
+  stored: Draft | undefined;
+  /** The draft as it was when the screen opened, unless it is a new one. */
+  resumed: Draft | undefined;
   form: Form;
   change: (change: Partial<Form> | ((form: Form) => Form)) => void;
   /** Why the last change is not in storage. */
   error: string | null;
   discard: () => Promise<void>;
-  /** Resolves to the inspection's id once it is safely queued, and rejects with a message for the user. */
-  queueInspection: (answers: InspectionAnswers) => Promise<string>;
-  /** Queues a proof's photos. Call it after the server has accepted the proof. */
-  queueProof: () => Promise<void>;
+  /** Resolves once the record is safely queued, and rejects with a message for the user. */
+  queue: (answers: RecordAnswers) => Promise<unknown>;
 }
 
 const NO_PHOTOS: DraftPhoto[] = [];
 
-/** A form and its photos, stored at every change. `Form` must survive JSON. */
-export function useDraft<Form extends object>(subject: DraftSubject, initial: Form): DraftHandle<Form> {
-  const { slot } = subject;
+/**
+ * A form and its photos, stored at every change. `read` gives the form of a stored draft, whichever release wrote
+ * it, or a blank one. `Form` must survive JSON.
+ */
+export function useDraft<Form extends object>(
+  subject: DraftSubject,
+  read: (stored: Draft | undefined) => Form,
+): DraftHandle<Form> {
   const ready = useAppSelector((state) => state.outbox.ready);
-  const stored = useAppSelector((state) => state.outbox.drafts.find((draft) => draft.slot === slot));
+  const stored = useStoredDraft(subject.slot);
+  const [resumed, setResumed] = useState(stored);
   const [error, setError] = useState<string | null>(null);
   // Storage is too slow for typing, so after the first change the form is read from this state.
-  const [edited, setEdited] = useState<Record<string, Form>>({});
+  const [edited, setEdited] = useState<Form>();
   const latest = useRef(edited);
-  const queueing = useRef(new Map<string, Promise<unknown>>());
-  const form = edited[slot] ?? (stored?.form ? { ...initial, ...(stored.form as Form) } : initial);
+  const queueing = useRef<Promise<unknown>>(undefined);
+  const form = edited ?? read(stored);
 
   const edit = async <Result>(work: (editor: DraftEditor) => Promise<Result>): Promise<Result> =>
     work(outbox.draft(subject));
@@ -56,42 +62,36 @@ export function useDraft<Form extends object>(subject: DraftSubject, initial: Fo
 
   function change(update: Partial<Form> | ((form: Form) => Form)): void {
     // A field that loses focus as the form closes must not start a new draft.
-    if (!ready || queueing.current.has(slot)) return;
-    const before = latest.current[slot] ?? form;
+    if (!ready || queueing.current) return;
+    const before = latest.current ?? form;
     const next = typeof update === 'function' ? update(before) : { ...before, ...update };
-    latest.current = { [slot]: next };
-    setEdited(latest.current);
+    latest.current = next;
+    setEdited(next);
     void report(edit((editor) => editor.saveForm(next)));
   }
 
   /** A second tap gets the first tap's promise, and queues nothing more. */
-  function queueOnce<Result>(work: (editor: DraftEditor) => Promise<Result>): Promise<Result> {
-    const underWay = queueing.current.get(slot) as Promise<Result> | undefined;
-    if (underWay) return underWay;
-    const queued = edit(work);
-    queueing.current.set(slot, queued);
-    queued.catch(() => queueing.current.delete(slot));
-    setEdited({ [slot]: latest.current[slot] ?? form });
+  function queue(answers: RecordAnswers): Promise<unknown> {
+    if (queueing.current) return queueing.current;
+    const queued = edit((editor) => editor.queue(answers));
+    queueing.current = queued;
+    queued.catch(() => (queueing.current = undefined));
+    setEdited(latest.current ?? form);
     return queued;
   }
 
+  async function discard(): Promise<void> {
+    await edit((editor) => editor.discard());
+    latest.current = undefined;
+    setEdited(undefined);
+    setResumed(undefined);
+    setError(null);
+  }
+
   return {
-    ready,
-    exists: stored !== undefined,
-    formerVehicle: stored?.vehicle.id === subject.vehicle.id ? undefined : stored?.vehicle,
-    form,
-    change,
-    error,
+    ...{ ready, stored, resumed, form, change, error, discard, queue },
     photos: stored?.photos ?? NO_PHOTOS,
     addPhoto: (uri, tag) => edit((editor) => editor.addPhoto(uri, tag)),
     removePhoto: (id) => report(edit((editor) => editor.removePhoto(id))),
-    async discard() {
-      await edit((editor) => editor.discard());
-      latest.current = {};
-      setEdited(latest.current);
-      setError(null);
-    },
-    queueInspection: (answers) => queueOnce((editor) => editor.queueInspection(answers)),
-    queueProof: () => queueOnce((editor) => editor.queueProof()),
   };
 }

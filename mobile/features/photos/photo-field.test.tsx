@@ -17,7 +17,7 @@ jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 function Form() {
   useOutboxRunner();
-  const draft = useDraft(subject, {});
+  const draft = useDraft(subject, () => ({}));
   return draft.ready && <PhotoField draft={draft} />;
 }
 

@@ -2,7 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useProfileRefresh } from '@/features/account/api';
 import { usePush } from '@/features/notifications/use-push';
 import { useOutboxRunner } from '@/features/outbox/use-outbox-runner';
-import { useYardRunner } from '@/features/yard/use-yard-runner';
+import { useJobsRunner } from '@/features/transports/use-jobs-runner';
+import { useSnapshotRunner } from '@/hooks/use-snapshot-runner';
+import { useMay } from '@/store/hooks';
 import { startPolling } from '@/store/poll';
 
 /** What runs in the background while a user is signed in. It is mounted afresh for each user. */
@@ -11,6 +13,7 @@ export function BackgroundTasks(): ReactNode {
   usePush();
   useEffect(startPolling, []);
   useOutboxRunner();
-  useYardRunner();
+  useSnapshotRunner('yard', useMay('inspect'));
+  useJobsRunner();
   return null;
 }

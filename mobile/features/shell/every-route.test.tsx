@@ -51,6 +51,8 @@ const VISITS = [
   ['/transports/[id]', DRIVING, 'Timeline', transport],
   ['/transports/[id]/edit', OFFICE, 'Window', transport],
   ['/transports/[id]/proof?handover=delivery', DRIVING, 'Add photos', transport],
+  ['/transports/[id]/proof?handover=delivery&check=1', DRIVING, 'Rest is OK', transport],
+  ['/transports/[id]/problem', DRIVING, 'What is wrong?', transport],
   ['/transports/[id]/record?handover=[handover]', DRIVING, 'Recorded by', loading],
   ['/work-orders/new', STAFF, 'Assignee'],
   ['/work-orders/[id]', [...BILLING, 'employee'], 'Due date', order],

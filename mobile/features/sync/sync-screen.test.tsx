@@ -14,7 +14,7 @@ import { page, refusal, standIn } from '@/testing/stand-in';
 const receipt = ({ body }) => ({ id: body.id, missing_photo_ids: [] });
 
 async function saveInspection(about = subject) {
-  await act(() => outbox.draft(about).queueInspection(answersWith('ok')));
+  await act(() => outbox.draft(about).queue({ type: 'inspection', body: answersWith('ok') }));
 }
 
 async function failAnInspection() {

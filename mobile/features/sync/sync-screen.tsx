@@ -6,21 +6,25 @@ import { EmptyState, Spinner } from '@/components/states';
 import { text } from '@/constants/theme';
 import { DraftCard } from '@/features/outbox/draft-card';
 import { outbox } from '@/features/outbox/outbox';
+import { RemarkCard } from '@/features/outbox/remark-card';
 import { useAppSelector } from '@/store/hooks';
 import { ColleagueCard, QueueCard } from './queue-card';
 
 export function SyncScreen(): ReactNode {
-  const { ready, queue, drafts, leftByColleagues } = useAppSelector((state) => state.outbox);
+  const { ready, queue, drafts, leftByColleagues, remarks } = useAppSelector((state) => state.outbox);
   return (
     <Screen title="Waiting to sync" onRefresh={() => void outbox.wake()}>
       {!ready && <Spinner />}
-      {ready && queue.length + drafts.length + leftByColleagues.length === 0 && (
+      {ready && queue.length + drafts.length + leftByColleagues.length + remarks.length === 0 && (
         <EmptyState
           icon="cloud-done-outline"
           title="Everything is synced"
-          message="Inspections and photos wait here until the server has them."
+          message="Inspections, loadings, deliveries and photos wait here until the server has them."
         />
       )}
+      {remarks.map((remark) => (
+        <RemarkCard key={remark.id} remark={remark} />
+      ))}
       {queue.map((item) => (
         <QueueCard key={item.id} item={item} />
       ))}

@@ -1,6 +1,6 @@
+import type { Page } from '@yardline/domain/fields';
 import type { Transport, TransportDetail } from '@yardline/domain/transport';
 import type { BoardCounts, BoardQuery, RecentPlaces, TransportQuery } from '@yardline/domain/transport-board';
-import type { HandoverInput } from '@yardline/domain/transport-input';
 import type {
   Booking,
   BookingInput,
@@ -10,7 +10,6 @@ import type {
   ConfirmInput,
   DeclineInput,
   ResolutionInput,
-  TransportProblemInput,
   TransportPatch,
 } from '@yardline/domain/transport-input';
 import { api, pagedQuery, type Tag } from '@/store/api';
@@ -20,9 +19,7 @@ interface PostBodies {
   confirm: ConfirmInput;
   decline: DeclineInput;
   comments: CommentInput;
-  problems: TransportProblemInput;
   resolve: ResolutionInput;
-  proofs: HandoverInput;
 }
 type TransportPost = {
   [Path in keyof PostBodies]: { id: string; path: Path; body: PostBodies[Path] };
@@ -37,6 +34,7 @@ export const {
   useLazyTransportQuery,
   useTransportCountsQuery,
   useRecentPlacesQuery,
+  useLazyLastInspectionTimeQuery,
   useBookTransportsMutation,
   useEditTransportMutation,
   useEditTransportsMutation,
@@ -56,6 +54,11 @@ export const {
     }),
     recentPlaces: build.query<RecentPlaces, void>({
       query: () => ({ url: '/transports/places', quiet: true }),
+    }),
+    lastInspectionTime: build.query<string | null, string>({
+      // A step must not wait long for this on a poor link.
+      query: (vehicle_id) => ({ url: '/inspections', params: { vehicle_id, limit: 1 }, timeout: 5000 }),
+      transformResponse: ({ items }: Page<{ performed_at: string }>) => items[0]?.performed_at ?? null,
     }),
     bookTransports: build.mutation<Booking, BookingInput>({
       query: (body) => ({ url: '/transports/batch', method: 'POST', body }),

@@ -1,30 +1,29 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { placeName, type Transport, type TransportEnd } from '@yardline/domain/transport';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
-import { ShowMore } from '@/components/paged-list';
 import { Section } from '@/components/section';
+import { Spinner } from '@/components/states';
 import { Tag } from '@/components/tag';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, layout, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { itemsOf } from '@/store/api';
-import { failureOf } from '@/store/failure';
 import { useProfile } from '@/store/hooks';
 import { StepButton } from './actions/step-button';
 import { useTransportActions, type TransportActions } from './actions/use-transport-actions';
-import { useTransportsInfiniteQuery } from './api';
 import { call } from './call';
+import { QueuedNotices } from './handover/queued-notices';
 import { openTransport } from './open-transport';
 import { Flags, TransportStatusTag } from './transport-parts';
+import { useAfterQueue, useJobs } from './use-jobs';
 import { arrivalInWords, streetOf } from './wording';
+
+const SHOWN_AT_ONCE = 10;
 
 function Stop({ job, end, isNext }: { job: Transport; end: TransportEnd; isNext: boolean }): ReactNode {
   return (
@@ -44,7 +43,7 @@ function Stop({ job, end, isNext }: { job: Transport; end: TransportEnd; isNext:
 function JobCard({ job, actions }: { job: Transport; actions: TransportActions }): ReactNode {
   const format = useTimeFormat(job.timezone);
   const isNew = job.actions.includes('confirm');
-  const nextStop = job.status === 'in_transit' ? 'to' : 'from';
+  const nextStop = job.loaded_at ? 'to' : 'from';
   const phone = job[`${nextStop}_contact_phone`];
   const secondButton = isNew ? (
     <Button
@@ -73,10 +72,12 @@ function JobCard({ job, actions }: { job: Transport; actions: TransportActions }
       outlined={isNew}
       onPress={() => openTransport(job)}
       footer={
-        <View style={styles.buttons}>
-          {secondButton}
-          <StepButton large transport={job} actions={actions} />
-        </View>
+        job.status !== 'delivered' && (
+          <View style={styles.buttons}>
+            {secondButton}
+            <StepButton large transport={job} actions={actions} />
+          </View>
+        )
       }
     >
       <VehicleTitle vehicle={job.vehicle}>
@@ -87,24 +88,28 @@ function JobCard({ job, actions }: { job: Transport; actions: TransportActions }
       <Stop job={job} end="to" isNext={nextStop === 'to'} />
       <Text style={text.caption}>{joined(job.number, job.org_name, arrivalInWords(job, format))}</Text>
       <Flags transport={job} />
+      <QueuedNotices transport={job} />
     </Card>
   );
 }
 
 function Jobs(): ReactNode {
-  // A separate query, so that a loaded car is on top however many jobs are due before it.
-  const onTheRoad = useTransportsInfiniteQuery({ status: 'in_transit', sort: 'earliest' });
-  const open = useTransportsInfiniteQuery({ open: true, limit: 10 });
-  // Also separate, so that no job that awaits confirmation is hidden behind Show more.
-  const toConfirm = useTransportsInfiniteQuery(open.hasNextPage ? { to_confirm: true } : skipToken);
+  const { data, ready, unsaved } = useJobs();
+  const afterQueue = useAfterQueue();
   const actions = useTransportActions();
-  useKeptFresh(onTheRoad);
-  useKeptFresh(open);
-  useKeptFresh(toConfirm);
-  const all = [onTheRoad.data, open.data, toConfirm.currentData].flatMap(itemsOf);
-  const jobs = all.filter((job, index) => all.findIndex(({ id }) => id === job.id) === index);
-  const failure = open.error && !open.data ? failureOf(open.error) : undefined;
-  if (failure) return <Notice message={`Your transports could not be loaded. ${failure.message}`} />;
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  if (!ready) return <Spinner />;
+  if (!data)
+    return <Notice message="Your transports could not be loaded. They follow once the server answers." />;
+  // Sorted by the server's status, so that no card moves under the finger while its step is queued.
+  const isOnTheRoad = ({ status }: Transport): boolean => status === 'in_transit';
+  const all = [...data.items]
+    .sort(
+      (a, b) =>
+        Number(isOnTheRoad(b)) - Number(isOnTheRoad(a)) || a.window_start.localeCompare(b.window_start),
+    )
+    .map(afterQueue);
+  const jobs = all.filter((job, index) => index < shown || isOnTheRoad(job) || job.awaits_confirmation);
   return (
     <>
       {jobs.length > 0 && (
@@ -118,7 +123,19 @@ function Jobs(): ReactNode {
           {jobs.map((job) => (
             <JobCard key={job.id} job={job} actions={actions} />
           ))}
-          <ShowMore query={open} />
+          {all.length > jobs.length && (
+            <Button
+              variant="plain"
+              label={`Show more (${all.length - jobs.length})`}
+              onPress={() => setShown(shown + SHOWN_AT_ONCE)}
+            />
+          )}
+          {data.truncated && (
+            <Notice message="There are more than this device holds. See all needs a connection." />
+          )}
+          {unsaved && (
+            <Notice message="Your transports could not be stored for offline use. Free some space." />
+          )}
         </Section>
       )}
       {actions.sheet}

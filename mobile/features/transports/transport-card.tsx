@@ -6,6 +6,7 @@ import { VehicleTitle } from '@/components/vehicle-title';
 import { layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { QueuedNotices } from './handover/queued-notices';
 import { openTransport } from './open-transport';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
 import { useOtherParty } from './use-other-party';
@@ -51,6 +52,7 @@ export function TransportCard({ transport, action, onPress, ...card }: Transport
         </Text>
       </View>
       <Flags transport={transport} />
+      <QueuedNotices transport={transport} />
     </Card>
   );
 }

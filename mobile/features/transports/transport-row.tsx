@@ -5,6 +5,7 @@ import { Touchable } from '@/components/touchable';
 import { layout, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { QueuedNotices } from './handover/queued-notices';
 import { openTransport } from './open-transport';
 import { Flags, Route, TransportStatusTag } from './transport-parts';
 import { driverOf } from './wording';
@@ -24,6 +25,7 @@ export function TransportRow({ transport }: { transport: Transport }): ReactNode
       <Route transport={transport} />
       <Text style={text.muted}>{joined(format.window(window_start, window_end), driverOf(transport))}</Text>
       <Flags transport={transport} />
+      <QueuedNotices transport={transport} />
     </Touchable>
   );
 }

@@ -1,22 +1,16 @@
-import type { InspectionInput } from '@yardline/domain/inspection';
-import { yardAfter } from '@yardline/domain/yard-after-inspection';
+import type { Yard } from '@yardline/domain/yard';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useQueue } from '@/features/outbox/hooks';
-import { awaitsInspection } from '@/outbox/steps';
-import { yardSnapshot, type YardState } from '@/store/yard-snapshot';
+import { useUnsentItems } from '@/features/outbox/hooks';
+import { yardAfterItem } from '@/outbox/effects';
+import type { SnapshotState } from '@/store/snapshot';
+import { yardSnapshot } from '@/store/yard-snapshot';
 
-/** Saved on this device and not yet on the server, oldest first. */
-export function useQueuedInspections(): InspectionInput[] {
-  const queue = useQueue();
-  return useMemo(() => queue.filter(awaitsInspection).flatMap(({ inspection }) => inspection ?? []), [queue]);
-}
-
-/** The snapshot, with what the queued inspections have changed. */
-export function useYard(): YardState {
+/** The snapshot, with what the queued handovers have changed. */
+export function useYard(): Omit<SnapshotState<Yard>, 'data'> & { yard: Yard | null } {
   const state = useSyncExternalStore(yardSnapshot.subscribe, yardSnapshot.state);
-  const queued = useQueuedInspections();
-  return useMemo(
-    () => ({ ...state, yard: state.yard && queued.reduce(yardAfter, state.yard) }),
-    [state, queued],
-  );
+  const unsent = useUnsentItems();
+  return useMemo(() => {
+    const { data, ...rest } = state;
+    return { ...rest, yard: data && unsent.reduce(yardAfterItem, data) };
+  }, [state, unsent]);
 }

@@ -1,5 +1,5 @@
-import type { InspectionAnswers } from '../draft-editor';
 import type { Clock, KeyValueStorage, PhotoFiles } from '../ports';
+import type { InspectionAnswers } from '../records';
 import { AREAS } from '@yardline/domain/findings';
 
 /** What survives a restart of the app. */

@@ -2,29 +2,27 @@ import { HANDOVER_DONE_LABELS, HANDOVER_LABELS, type InspectionKind } from '@yar
 import { plateOrVin } from '@yardline/domain/vehicle';
 import { suggestedKind, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { choicesByName } from '@/components/choice';
 import { Checkbox } from '@/components/form/options';
 import { Select } from '@/components/form/select';
-import { goBack } from '@/components/header';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { DetailRow, Rows } from '@/components/rows';
 import { VehicleTitle } from '@/components/vehicle-title';
+import { text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
+import type { Answers, Pickup } from '@/features/handover/answers';
+import { findingsOf, hasNewDamage, type Findings } from '@/features/handover/findings';
+import { HandoverForm } from '@/features/handover/handover-form';
+import { sentDamages } from '@/features/handover/sent-damages';
+import { useKeepInDraft } from '@/features/handover/use-keep-in-draft';
 import { useDraft } from '@/features/outbox/use-draft';
-import { useAction } from '@/hooks/use-action';
-import { failureOf } from '@/store/failure';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import { BLANK_ANSWERS, inspectionSlot, type Answers } from './answers';
-import { ConditionStep } from './condition-step';
-import { confirmReading } from './confirm-reading';
-import { findingsOf, withRestOk } from './findings';
-import { ReadingsStep } from './readings-step';
-import { ReviewStep } from './review-step';
-import { stepError } from './step-errors';
+import { inspectionSlot, locationOf, mayInspectAt, subjectOf } from './subject';
+import { readInspectionDraft } from './upgrade';
 import { usePickup } from './use-pickup';
 
 interface InspectionFormProps {
@@ -34,108 +32,81 @@ interface InspectionFormProps {
   transportId: string | undefined;
 }
 
+const linkTo = ({ transport_id }: Pickup, is_linked: boolean): Answers['link'] => ({
+  transport_id,
+  is_linked,
+});
+
 export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: InspectionFormProps): ReactNode {
+  const [inspector, online, format] = [useProfile(), useOnline(), useTimeFormat()];
   const [firstKind] = useState(draftKind ?? suggestedKind(vehicle.status));
   const kind = urlKind ?? firstKind;
   const otherKind = kind === 'receive' ? 'return' : 'receive';
-  const title = HANDOVER_LABELS[kind];
-  const draft = useDraft<Answers>(
-    { slot: inspectionSlot(vehicle.id), vehicle, title, href: `/inspect?vehicle=${vehicle.id}` },
-    BLANK_ANSWERS,
+  const draft = useDraft(
+    {
+      slot: inspectionSlot(vehicle.id),
+      vehicle,
+      title: HANDOVER_LABELS[kind],
+      href: `/inspect?vehicle=${vehicle.id}`,
+    },
+    (stored) => readInspectionDraft(stored, inspector),
   );
-  const { form, change, exists } = draft;
-  const { step } = form;
-  const pickup = usePickup(vehicle.id, transportId, form.pickup);
-  const linked = form.unlinked ? null : pickup;
-  const { role, location_ids } = useProfile();
-  const mayUseLocation = (id: string): boolean => role === 'admin' || location_ids.includes(id);
-  const locations = useLocations().filter(({ id }) => mayUseLocation(id));
-  const locationId = [form.location_id, linked?.to_location_id, vehicle.location_id, ...location_ids].find(
-    (id) => id && mayUseLocation(id),
-  );
-  const online = useOnline();
-  const scroller = useRef<ScrollView>(null);
-  const [showErrors, setShowErrors] = useState(false);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const { form, photos, change, stored } = draft;
+  const { pickup, isLinked } = usePickup(vehicle.id, transportId, form);
+  const linked = isLinked ? pickup : null;
+  const inspected = { kind, vehicle, linked, form, inspector };
+  const [subject, locationId] = [subjectOf(inspected), locationOf(inspected)];
+  const locations = useLocations().filter(({ id }) => mayInspectAt(inspector, id));
 
-  // Stored in the draft, because a resumed draft has no URL parameters and may have no yard snapshot.
-  const isDraftOutdated = form.kind !== kind || form.pickup?.transport_id !== pickup?.transport_id;
-  useEffect(() => {
-    if (exists && isDraftOutdated) change({ kind, pickup, vehicle });
-  });
+  // A resumed draft has no URL parameters and may have no yard snapshot, so it keeps what those gave.
+  const link = pickup && pickup.transport_id === transportId ? linkTo(pickup, isLinked) : form.link;
+  useKeepInDraft(draft, { kind, vehicle, pickup, link });
 
-  function goTo(next: Answers['step'], more: Partial<Answers> = {}): void {
-    Keyboard.dismiss();
-    change({ ...more, vehicle, step: next });
-    setShowErrors(false);
-    setRefusal(null);
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }
-
-  async function confirmOdometer(reading: number): Promise<void> {
-    const confirmed = form.confirmed_km === reading || (await confirmReading(reading, vehicle));
-    if (confirmed !== false) goTo(3, { confirmed_km: confirmed ? reading : null });
-  }
-
-  async function save(fuel_pct: number): Promise<void> {
-    await draft.queueInspection({
-      ...findingsOf(form, draft.photos, vehicle.last_inspection),
-      kind,
-      fuel_pct,
-      signature: form.signature,
-      transport_id: linked?.transport_id,
-      location_id: locationId,
-      confirm: form.confirmed_km === form.odometer_km,
+  async function save(findings: Findings): Promise<void> {
+    const { items, odometer_km, fuel_pct, as_signed } = findings;
+    await draft.queue({
+      type: 'inspection',
+      body: {
+        ...sentDamages(findings),
+        kind,
+        items,
+        odometer_km: odometer_km ?? NaN,
+        fuel_pct: fuel_pct ?? NaN,
+        signature: form.signature,
+        transport_id: linked?.transport_id,
+        location_id: locationId,
+        performed_at: stored?.performed_at ?? undefined,
+        confirm: form.confirmed_km === odometer_km,
+        happened_in_transport: subject.terms.in_transport === true && hasNewDamage(findings),
+        shown: as_signed ?? undefined,
+      },
     });
     const done = `${plateOrVin(vehicle)} ${HANDOVER_DONE_LABELS[kind].toLowerCase()}`;
     toast.success(online ? done : `${done}. It syncs when you are back online.`);
-    goBack();
   }
 
-  const [proceed, busy] = useAction(
-    async () => {
-      setRefusal(null);
-      if (stepError(draft)) setShowErrors(true);
-      else if (step === 1) goTo(2);
-      else if (step === 2) await confirmOdometer(form.odometer_km ?? NaN);
-      else await save(form.fuel_pct ?? NaN);
-    },
-    (error) => setRefusal(failureOf(error).message),
-  );
+  function chooseLocation(location_id: string | null): void {
+    const isElsewhere = pickup && location_id !== pickup.to_location_id;
+    change({ location_id, link: isElsewhere ? linkTo(pickup, false) : form.link });
+  }
 
-  const message = draft.error ?? refusal ?? (showErrors && step !== 2 ? stepError(draft) : undefined);
-  const stepProps = { draft, vehicle, showErrors };
   const pickupLink = pickup && (
     <Checkbox
-      label={`Completes pickup ${pickup.number}`}
-      value={!form.unlinked}
-      onChange={(isLinked) => change({ unlinked: !isLinked })}
+      label={`${pickup.status === 'delivered' ? 'Came with' : 'Completes'} pickup ${pickup.number}`}
+      hint={[pickup.from_location_name ?? pickup.from_address, pickup.to_location_name]
+        .filter(Boolean)
+        .join(' → ')}
+      value={isLinked}
+      onChange={(isTicked) => change({ link: linkTo(pickup, isTicked) })}
     />
   );
-  const back = (): void => goTo(step === 3 ? 2 : 1);
   return (
-    <Screen
-      title={`${title} ${plateOrVin(vehicle)} (${step}/3)`}
-      onBack={step === 1 ? undefined : back}
-      scrollRef={scroller}
-      actionsNote={message ? <Notice tone="danger" message={message} /> : null}
-      actions={
-        <>
-          {step === 1 ? (
-            <Button
-              grow
-              variant="outlined"
-              label="Rest is OK"
-              onPress={() => goTo(2, { ratings: withRestOk(form) })}
-            />
-          ) : (
-            <Button grow variant="outlined" label="Previous" disabled={busy} onPress={back} />
-          )}
-          <Button grow label={step === 3 ? 'Save' : 'Next'} busy={busy && step === 3} onPress={proceed} />
-        </>
-      }
-    >
-      {step === 1 && (
+    <HandoverForm
+      draft={draft}
+      subject={subject}
+      saveLabel="Save"
+      onSave={save}
+      heading={
         <>
           <VehicleTitle vehicle={vehicle}>
             <Button
@@ -146,24 +117,40 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
               onPress={() => router.setParams({ kind: otherKind })}
             />
           </VehicleTitle>
-          {pickupLink}
-          <ConditionStep {...stepProps} />
+          {form.step === 1 && pickupLink}
         </>
-      )}
-      {step === 2 && <ReadingsStep {...stepProps} />}
-      {step === 3 && (
-        <ReviewStep {...stepProps}>
-          {locations.length > 1 && (
+      }
+      terms={
+        <>
+          {locations.length > 1 ? (
             <Select
               label="Location"
               choices={choicesByName(locations)}
               value={locationId}
-              onChange={(location_id) => change({ location_id })}
+              onChange={chooseLocation}
             />
+          ) : (
+            <Rows>
+              <DetailRow label="Location" value={locations[0]?.name} />
+            </Rows>
           )}
           {pickupLink}
-        </ReviewStep>
+          {linked && hasNewDamage(findingsOf({ form, photos, subject })) && (
+            <Checkbox
+              label="Happened in transport"
+              hint="The planner and the carrier are told."
+              value={form.happened_in_transport === true}
+              onChange={(happened_in_transport) => change({ happened_in_transport })}
+            />
+          )}
+        </>
+      }
+    >
+      {stored?.performed_at && (
+        <Text
+          style={text.muted}
+        >{`It keeps the time of its first save: ${format.dateTime(stored.performed_at)}.`}</Text>
       )}
-    </Screen>
+    </HandoverForm>
   );
 }

@@ -1,40 +1,60 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { isOpen } from '@yardline/domain/transport';
-import { pickupToLink } from '@yardline/domain/yard';
+import type { Transport } from '@yardline/domain/transport';
+import { isDue, isYetToLeave, pickupToLink } from '@yardline/domain/yard';
+import { readableData } from '@/components/loaded';
+import type { Answers, Pickup } from '@/features/handover/answers';
 import { useTransportQuery } from '@/features/transports/api';
 import { useYard } from '@/features/yard/use-yard';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useProfile } from '@/store/hooks';
 import { serverNow } from '@/store/store';
-import type { Pickup } from './answers';
+import { mayInspectAt } from './subject';
 
-/** The pickup that the inspection completes: the one in the URL, else the draft's, else one that is due here. */
+function asPickup(transport: Transport, vehicleId: string): Pickup | null {
+  const { id, number, type, status, vehicle_id, window_start, to_location_id, to_location_name } = transport;
+  if (type !== 'pickup' || vehicle_id !== vehicleId || !to_location_id) return null;
+  if (status === 'cancelled' || status === 'delivered') return null;
+  const { from_address, from_location_id, from_location_name } = transport;
+  return {
+    ...{ transport_id: id, number, status, window_start, from_address, from_location_id, from_location_name },
+    to_location_id,
+    to_location_name: to_location_name ?? '',
+  };
+}
+
+/**
+ * The pickup that the inspection can complete, and whether it does. The one in the URL comes first. A draft's own
+ * gives way to one that is on the road, and is dropped once it has ended.
+ */
 export function usePickup(
   vehicleId: string,
   urlTransportId: string | undefined,
-  fromDraft: Pickup | null,
-): Pickup | null {
-  const { role, location_ids, organisation } = useProfile();
-  const arrivals = (useYard().yard?.arrivals ?? []).filter(({ vehicle_id }) => vehicle_id === vehicleId);
-  const listed = arrivals.find(({ transport_id }) => transport_id === urlTransportId);
-  const query = useTransportQuery(urlTransportId && !listed ? urlTransportId : skipToken);
+  form: Answers,
+): { pickup: Pickup | null; isLinked: boolean } {
+  const profile = useProfile();
+  const { yard } = useYard();
+  const today = { zone: profile.organisation.timezone, now: serverNow() };
+  const arrivals = [...(yard?.arrivals ?? []), ...(yard?.to_inspect ?? [])].filter(
+    ({ vehicle_id }) => vehicle_id === vehicleId,
+  );
+  const wantedId = urlTransportId ?? form.pickup?.transport_id;
+  const listed = arrivals.find(({ transport_id }) => transport_id === wantedId);
+  const kept = form.pickup?.transport_id === wantedId ? form.pickup : null;
+  // The snapshot lists every pickup that is due, so only an early one has to be asked for.
+  const hasEnded = !listed && yard !== null && kept && isDue(kept, today);
+  const query = useTransportQuery(wantedId && !listed && !hasEnded ? wantedId : skipToken);
   useKeptFresh(query);
-  const fromUrl = query.currentData;
-  if (listed) return listed;
-  if (
-    fromUrl?.type === 'pickup' &&
-    fromUrl.vehicle_id === vehicleId &&
-    fromUrl.to_location_id &&
-    isOpen(fromUrl.status)
-  ) {
-    return { transport_id: fromUrl.id, number: fromUrl.number, to_location_id: fromUrl.to_location_id };
-  }
-  if (fromDraft)
-    return arrivals.find(({ transport_id }) => transport_id === fromDraft.transport_id) ?? fromDraft;
-  return pickupToLink(arrivals, {
-    vehicleId,
-    locationIds: role === 'admin' ? arrivals.map(({ to_location_id }) => to_location_id) : location_ids,
-    zone: organisation.timezone,
-    now: serverNow(),
-  });
+  const answered = readableData(query);
+  const wanted = listed ?? (hasEnded ? null : answered ? asPickup(answered, vehicleId) : kept);
+
+  const destinations = arrivals.map(({ to_location_id }) => to_location_id);
+  const due = pickupToLink(arrivals, { vehicleId, locationIds: destinations, ...today });
+  const isOvertaken = !urlTransportId && due?.status === 'in_transit';
+  const pickup = (isOvertaken ? due : (wanted ?? due)) ?? null;
+  if (!pickup || !mayInspectAt(profile, pickup.to_location_id)) return { pickup: null, isLinked: false };
+  if (form.link?.transport_id === pickup.transport_id) return { pickup, isLinked: form.link.is_linked };
+
+  const mayBeAtItsStart = isYetToLeave(pickup) && mayInspectAt(profile, pickup.from_location_id ?? '');
+  const isAtItsEnd = form.location_id ? form.location_id === pickup.to_location_id : !mayBeAtItsStart;
+  return { pickup, isLinked: pickup.transport_id === urlTransportId || isAtItsEnd };
 }

@@ -1,16 +1,13 @@
-import { TRANSPORT_PROBLEM_LABELS } from '@yardline/domain/transport';
 import {
   commentInput,
   declineInput,
   resolutionInput,
-  transportProblemInput,
   transportPatch,
 } from '@yardline/domain/transport-input';
 import type { ReactNode } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
-import { choicesOf } from '@/components/choice';
-import { OptionsField, TextField } from '@/components/form/fields';
+import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
 import { useSchemaForm, type Form } from '@/components/form/use-form';
 import { newId } from '@/platform/new-id';
@@ -79,31 +76,6 @@ export function CommentSheet(props: ActionSheetProps): ReactNode {
       send={(body) => post({ id, path: 'comments', body }).unwrap()}
       done="Comment added"
     />
-  );
-}
-
-export function ProblemSheet(props: ActionSheetProps): ReactNode {
-  const [post] = usePostToTransportMutation();
-  return (
-    <NoteSheet
-      {...props}
-      title="Report a problem"
-      submitLabel="Report"
-      schema={transportProblemInput}
-      initial={{ id: newId(), note: '' }}
-      field={{ name: 'note', label: 'Details' }}
-      send={(body) => post({ id: props.transport.id, path: 'problems', body }).unwrap()}
-      done="Problem reported"
-    >
-      {({ control }) => (
-        <OptionsField
-          control={control}
-          name="kind"
-          label="What is wrong?"
-          choices={choicesOf(TRANSPORT_PROBLEM_LABELS)}
-        />
-      )}
-    </NoteSheet>
   );
 }
 

@@ -1,11 +1,13 @@
 import type { Transport } from '@yardline/domain/transport';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
 import { useEditTransportMutation, usePostToTransportMutation } from '../api';
+import { problemHref } from '../handover/handover';
 import { HandoverSheet } from '../handover/handover-sheet';
 import { DriverSheet, ReassignSheet, RescheduleSheet, ScheduleSheet } from './edit-sheets';
-import { CancelSheet, CommentSheet, DeclineSheet, ProblemSheet, ResolveSheet } from './note-sheets';
+import { CancelSheet, CommentSheet, DeclineSheet, ResolveSheet } from './note-sheets';
 import type { ActionSheetProps } from './transport-summary';
 
 const SHEETS = {
@@ -16,14 +18,13 @@ const SHEETS = {
   load: (props: ActionSheetProps): ReactNode => <HandoverSheet {...props} handover="loading" />,
   deliver: (props: ActionSheetProps): ReactNode => <HandoverSheet {...props} handover="delivery" />,
   comment: CommentSheet,
-  report_problem: ProblemSheet,
   resolve_problem: ResolveSheet,
   decline: DeclineSheet,
   cancel: CancelSheet,
 };
 type SheetName = keyof typeof SHEETS;
 
-export type ActionName = SheetName | 'confirm';
+export type ActionName = SheetName | 'confirm' | 'report_problem';
 
 export interface TransportActions {
   start: (action: ActionName, transport: Transport) => Promise<void>;
@@ -58,6 +59,7 @@ export function useTransportActions(onDeclined?: () => void): TransportActions {
 
   async function start(action: ActionName, transport: Transport): Promise<void> {
     const { id, version, flags } = transport;
+    if (action === 'report_problem') return router.push(problemHref(transport));
     if (action === 'confirm') {
       return runWithoutSheet(
         transport,

@@ -16,7 +16,7 @@ import { plural } from '@/format/numbers';
 import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
-import { ActualTimeField, actualTimeField, type ActualTime } from '../handover/actual-time';
+import { ActualTimeField, actualTimeField, type ActualTime } from '@/features/handover/actual-time';
 import { useCarriers } from '../plan/use-carriers';
 import type { SaveResult } from '../save-unless-conflict';
 import { driverOf, OWN_DRIVER } from '../wording';

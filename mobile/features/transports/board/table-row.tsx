@@ -7,6 +7,7 @@ import { Plate } from '@/components/vehicle-title';
 import { color, layout, radius, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { QueuedNotices } from '../handover/queued-notices';
 import { openTransport } from '../open-transport';
 import { Flags, Route, TransportStatusTag } from '../transport-parts';
 import { useOtherParty } from '../use-other-party';
@@ -47,6 +48,7 @@ export function TableRow({ transport, tick, action }: TableRowProps): ReactNode 
         <View style={styles.route}>
           <Route transport={transport} />
           <Flags transport={transport} />
+          <QueuedNotices transport={transport} />
         </View>
         <View style={styles.carrier}>
           <Text style={styles.plain} numberOfLines={1}>

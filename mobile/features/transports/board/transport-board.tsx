@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, FloatingAddButton } from '@/components/button';
+import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { color, layout, space } from '@/constants/theme';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -12,8 +13,9 @@ import { itemsOf } from '@/store/api';
 import { useMay, useOnline } from '@/store/hooks';
 import { StepButton } from '../actions/step-button';
 import { useTransportActions } from '../actions/use-transport-actions';
-import { useTransportCountsQuery, useTransportsInfiniteQuery } from '../api';
+import { useTransportCountsQuery } from '../api';
 import { TransportCard } from '../transport-card';
+import { useAfterQueue } from '../use-jobs';
 import { BoardControls } from './board-controls';
 import { queryOf } from './board-view';
 import { BulkBar } from './bulk-bar';
@@ -21,6 +23,7 @@ import { DayHeading } from './day-heading';
 import { EmptyBoard } from './empty-board';
 import { TableRow } from './table-row';
 import { Tick } from './tick';
+import { useBoardList } from './use-board-list';
 import { useBoardView } from './use-board-view';
 import { useSelection } from './use-selection';
 
@@ -31,7 +34,8 @@ const dayOf = ({ timezone, window_start }: Transport): string => dayIn(timezone,
 export function TransportBoard(): ReactNode {
   const [view, changeView] = useBoardView();
   const query = queryOf(view);
-  const transports = useTransportsInfiniteQuery(query);
+  const { transports, isFromDevice } = useBoardList(query);
+  const afterQueue = useAfterQueue();
   const counts = useTransportCountsQuery(query);
   useKeptFresh(counts);
   const listed = itemsOf(transports.currentData);
@@ -55,8 +59,9 @@ export function TransportBoard(): ReactNode {
     );
   }
 
-  function entry(transport: Transport): ReactNode {
-    const toggle = (): void => selection.toggle([transport]);
+  function entry(answered: Transport): ReactNode {
+    const transport = afterQueue(answered);
+    const toggle = (): void => selection.toggle([answered]);
     const tick = { label: `Select ${transport.number}`, checked: selection.has(transport), onPress: toggle };
     const step = <StepButton transport={transport} actions={actions} />;
     if (wide) return <TableRow transport={transport} tick={tick} action={step} />;
@@ -82,18 +87,31 @@ export function TransportBoard(): ReactNode {
         query={transports}
         gap={wide ? space.xs : space.md}
         header={
-          <BoardControls key={view.resetCount} view={view} counts={counts.data?.pills} onChange={changeView}>
-            {/* The floating "+" would cover the table's column of buttons. */}
-            {wide && mayBook && <Button {...BOOK} icon="add" disabled={!online} style={styles.book} />}
-            {!wide && (
-              <IconButton
-                icon="checkbox-outline"
-                label="Select several"
-                tint={selecting ? color.accent : color.text}
-                onPress={() => (selecting ? finishSelecting([]) : setAskedToSelect(true))}
+          <>
+            <BoardControls
+              key={view.resetCount}
+              view={view}
+              counts={counts.data?.pills}
+              onChange={changeView}
+            >
+              {/* The floating "+" would cover the table's column of buttons. */}
+              {wide && mayBook && <Button {...BOOK} icon="add" disabled={!online} style={styles.book} />}
+              {!wide && (
+                <IconButton
+                  icon="checkbox-outline"
+                  label="Select several"
+                  tint={selecting ? color.accent : color.text}
+                  onPress={() => (selecting ? finishSelecting([]) : setAskedToSelect(true))}
+                />
+              )}
+            </BoardControls>
+            {isFromDevice && (
+              <Notice
+                icon="cloud-offline"
+                message="These are the open transports on this device. Filters need a connection."
               />
             )}
-          </BoardControls>
+          </>
         }
         renderItem={(transport, previous) => (
           <>

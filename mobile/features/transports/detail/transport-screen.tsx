@@ -25,6 +25,7 @@ import {
   type ActionName,
   type TransportActions,
 } from '../actions/use-transport-actions';
+import { KnownDamage } from '../handover/known-damage';
 import { OnThisDevice } from '../handover/on-this-device';
 import { Flags, TransportStatusTag } from '../transport-parts';
 import { useTransport } from '../use-transport';
@@ -127,6 +128,7 @@ function Detail({
             <DamageReports transport={transport} evidence={evidence} onComment={() => start('comment')} />
           )}
           <Facts transport={transport} start={start} />
+          <KnownDamage transport={transport} />
           {!wide && <Progress transport={transport} evidence={evidence} />}
           <MoreActions transport={transport} start={start} />
         </>

@@ -1,100 +1,50 @@
-import { STEP_KINDS, type StepKind } from '@yardline/domain/handover';
-import { type TransportDetail } from '@yardline/domain/transport';
-import { TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
+import { HANDOVER_LABELS, STEP_KINDS, type StepKind } from '@yardline/domain/handover';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Button, IconButton } from '@/components/button';
-import { NumberBox, TextBox } from '@/components/form/text-box';
-import { Loaded } from '@/components/loaded';
-import { Notice } from '@/components/notice';
+import { useState, type ReactNode } from 'react';
+import { Pending, readableData } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { Spinner } from '@/components/states';
-import { hrefOf } from '@/constants/links';
-import { PhotoField } from '@/features/photos/photo-field';
-import { SignOffField } from '@/features/sign-off/sign-off-field';
-import { TransportSummary } from '../actions/transport-summary';
-import { useTransportQuery } from '../api';
-import { ActualTimeField, actualTimeField, type ActualTime } from './actual-time';
-import { HANDOVER_STEPS } from './handover';
-import { useProofForm } from './use-proof-form';
+import { actualTimeField } from '@/features/handover/actual-time';
+import { BLANK_ANSWERS, type Answers, type SeenJob } from '@/features/handover/answers';
+import { useStoredDraft } from '@/features/outbox/hooks';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
+import { useAppSelector } from '@/store/hooks';
+import { useTransport } from '../use-transport';
+import { proofSlot, seenJobOf } from './handover';
+import { jobOfEntry, readStepDraft, UNEXAMINED } from './step-draft';
+import { StepForm } from './step-form';
 
-interface ProofFormProps {
-  transport: TransportDetail;
-  handover: StepKind;
-  time: ActualTime;
-}
+function Proof({ id, handover, blank }: { id: string; handover: StepKind; blank: Answers }): ReactNode {
+  const query = useTransport(id);
+  useKeptFresh(query);
+  const transport = readableData(query);
+  const draftsRead = useAppSelector((state) => state.outbox.ready);
+  const draft = useStoredDraft(proofSlot({ id }, handover));
 
-function ProofForm({ transport, handover, time }: ProofFormProps): ReactNode {
-  const { draft, hasHappened, errors, failure, change, save, saving, discard } = useProofForm(
-    transport,
-    handover,
-    time,
-  );
+  function jobAtOpening(): SeenJob | undefined {
+    const latest = transport && seenJobOf(transport, handover);
+    if (!draft) return latest;
+    return (
+      readStepDraft(draft, handover)?.job ??
+      (latest?.vehicle.id === draft.vehicle.id ? latest : jobOfEntry(draft))
+    );
+  }
+  // Held from here on: a poll may change the job while the camera covers the screen, and saving ends the draft.
+  const [begunFor, setBegunFor] = useState<SeenJob>();
+  const opening = begunFor ?? (draftsRead ? jobAtOpening() : undefined);
+  if (opening !== begunFor) setBegunFor(opening);
+
+  if (opening) return <StepForm {...{ id, handover, transport, blank }} begunFor={opening} />;
   return (
-    <Screen
-      title={`Proof of ${handover}`}
-      backTo={hrefOf('transport', transport.id)}
-      tools={draft.exists && <IconButton icon="trash-outline" label="Discard proof" onPress={discard} />}
-      actionsNote={failure && <Notice tone="danger" message={failure} />}
-      actions={
-        <Button
-          grow
-          needsConnection
-          size="large"
-          label={hasHappened ? 'Save proof' : TRANSPORT_ACTION_LABELS[HANDOVER_STEPS[handover].step]}
-          disabled={!draft.ready}
-          busy={saving}
-          onPress={save}
-        />
-      }
-    >
-      <TransportSummary transport={transport} />
-      {draft.ready ? (
-        <>
-          <PhotoField draft={draft} label="Photos (optional)" error={errors.photo_ids} />
-          <SignOffField
-            value={draft.form.signature}
-            onChange={(signature) => change({ signature })}
-            error={errors.signature}
-          />
-          <NumberBox
-            label="Odometer in km (optional)"
-            hint="A record only: it does not change the vehicle's mileage."
-            value={draft.form.odometer_km}
-            onChange={(odometer_km) => change({ odometer_km })}
-            error={errors.odometer_km}
-          />
-          <TextBox
-            multiline
-            label="Note (optional)"
-            maxLength={2000}
-            value={draft.form.note}
-            onChange={(note) => change({ note })}
-            error={errors.note}
-          />
-          {!hasHappened && (
-            <ActualTimeField
-              value={draft.form.occurred_at}
-              onChange={(occurred_at) => change({ occurred_at })}
-              zone={transport.timezone}
-              error={errors.occurred_at}
-            />
-          )}
-        </>
-      ) : (
-        <Spinner />
-      )}
-    </Screen>
+    <Screen title={HANDOVER_LABELS[handover]}>{draftsRead ? <Pending query={query} /> : <Spinner />}</Screen>
   );
 }
 
+/** With `check`, a new draft starts at the car's condition. `at` is the time that was chosen in the sheet. */
 export function ProofScreen(): ReactNode {
-  const params = useLocalSearchParams<{ id: string; handover?: string; at?: string }>();
+  const params = useLocalSearchParams<{ id: string; handover?: string; check?: string; at?: string }>();
   const handover = STEP_KINDS.find((name) => name === params.handover) ?? 'loading';
-  const time = actualTimeField.safeParse(params.at).data ?? null;
-  return (
-    <Loaded query={useTransportQuery(params.id)} screen={{ title: `Proof of ${handover}` }}>
-      {(transport) => <ProofForm transport={transport} handover={handover} time={time} />}
-    </Loaded>
-  );
+  const occurred_at = actualTimeField.safeParse(params.at).data;
+  const blank = { ...(params.check ? BLANK_ANSWERS : UNEXAMINED), occurred_at };
+  return <Proof key={`${params.id} ${handover}`} id={params.id} handover={handover} blank={blank} />;
 }

@@ -33,7 +33,7 @@ interface ActualTimeProps {
 
 /** When a handover took place, since drivers often tap late. */
 export function ActualTimeField({ value, onChange, zone, error }: ActualTimeProps): ReactNode {
-  // The server refuses "now" for a vehicle that has been inspected since, and then asks for the real time.
+  // When "now" cannot be right, the error asks for the real time.
   const isEarlier = value !== null || error !== undefined;
   return (
     <View style={layout.stack}>

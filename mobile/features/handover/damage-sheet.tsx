@@ -1,10 +1,11 @@
+import type { OpenDamage } from '@yardline/domain/condition';
+import { sizeRank } from '@yardline/domain/damage-pairing';
 import {
   areaOfPanel,
   DAMAGE_KIND_LABELS,
   DAMAGE_SIZE_LABELS,
   damagePlace,
   PANEL_LABELS,
-  type Damage,
 } from '@yardline/domain/findings';
 import { LIMITS } from '@yardline/domain/limits';
 import { useState, type ReactNode } from 'react';
@@ -18,44 +19,49 @@ import { Sheet } from '@/components/sheet';
 import { layout, text } from '@/constants/theme';
 import { CameraSheet } from '@/features/photos/camera-sheet';
 import { PhotoField } from '@/features/photos/photo-field';
-import { type ListedDamage, type StepProps } from './answers';
-import { withDamage } from './findings';
+import type { FreshMark, StepProps } from './answers';
+import { withMark } from './damages';
 
-export type DamageStart = Pick<ListedDamage, 'key' | 'area' | 'panel'> & Partial<Damage>;
+export type DamageStart = Omit<FreshMark, 'kind' | 'size'> & Partial<FreshMark>;
 
 interface DamageSheetProps {
   draft: StepProps['draft'];
-  /** A place, to add a damage there, or an existing damage, to edit it. */
+  /** Without a size, the damage is still to be added. */
   start: DamageStart;
+  /** The open damage that has grown worse. Its place and kind stay. */
+  known: OpenDamage | undefined;
   onClose: () => void;
 }
 
-export function DamageSheet({ draft, start, onClose }: DamageSheetProps): ReactNode {
+export function DamageSheet({ draft, start, known, onClose }: DamageSheetProps): ReactNode {
   const [damage, setDamage] = useState(start);
   const [isCameraOpen, setCameraOpen] = useState(false);
-  const isEdit = start.kind !== undefined;
-  const { key, area } = damage;
+  const isEdit = start.size !== undefined;
+  const { id, area } = damage;
   const panels = choicesOf(PANEL_LABELS).filter(({ value }) => areaOfPanel(value) === area);
+  const sizes = choicesOf(DAMAGE_SIZE_LABELS).filter(
+    ({ value }) => !known || sizeRank({ size: value }) > sizeRank(known),
+  );
 
-  function change(update: Partial<Damage>): void {
-    const next = { note: '', photo_ids: [], earlier_photo_ids: [], ...damage, ...update };
+  function change(update: Partial<FreshMark>): void {
+    const next = { ...damage, ...update };
     setDamage(next);
     const { kind, size } = next;
     if (!kind || !size) return;
-    draft.change((form) => withDamage(form, { ...next, kind, size }));
+    draft.change((form) => withMark(form, { ...next, kind, size }));
     if (isEdit) return;
     if (draft.photos.length < LIMITS.photosPerRecord) setCameraOpen(true);
     else onClose();
   }
 
   function remove(): void {
-    draft.change((form) => ({ ...form, found: form.found.filter((other) => other.key !== key) }));
+    draft.change((form) => ({ ...form, found: form.found.filter((other) => other.id !== id) }));
     onClose();
   }
 
   // The camera replaces the sheet, because iOS cannot close two modals at once.
   if (isCameraOpen)
-    return <CameraSheet draft={draft} tag={key} title={damagePlace(damage)} onClose={onClose} />;
+    return <CameraSheet draft={draft} tag={id} title={damagePlace(damage)} onClose={onClose} />;
   return (
     <Sheet
       title={damagePlace(damage)}
@@ -63,13 +69,19 @@ export function DamageSheet({ draft, start, onClose }: DamageSheetProps): ReactN
       footer={
         isEdit && (
           <View style={layout.row}>
-            <Button grow danger variant="outlined" label="Remove damage" onPress={remove} />
+            <Button
+              grow
+              danger
+              variant="outlined"
+              label={known ? 'Not worse' : 'Remove damage'}
+              onPress={remove}
+            />
             <Button grow label="Done" onPress={onClose} />
           </View>
         )
       }
     >
-      {panels.length > 0 && (isEdit || !start.panel) && (
+      {!known && panels.length > 0 && (isEdit || !start.panel) && (
         <Select
           label="Panel"
           none="No particular panel"
@@ -78,30 +90,27 @@ export function DamageSheet({ draft, start, onClose }: DamageSheetProps): ReactN
           onChange={(panel) => change({ panel })}
         />
       )}
+      {!known && (
+        <Options
+          label="Kind"
+          choices={choicesOf(DAMAGE_KIND_LABELS)}
+          value={damage.kind}
+          onChange={(kind) => change({ kind })}
+        />
+      )}
       <Options
-        label="Kind"
-        choices={choicesOf(DAMAGE_KIND_LABELS)}
-        value={damage.kind}
-        onChange={(kind) => change({ kind })}
-      />
-      <Options
-        label="Size"
-        choices={choicesOf(DAMAGE_SIZE_LABELS)}
+        label={known ? 'Its size now' : 'Size'}
+        choices={sizes}
         value={damage.size}
         onChange={(size) => change({ size })}
       />
       {isEdit ? (
         <>
-          <TextBox
-            label="Note"
-            maxLength={1000}
-            value={damage.note ?? ''}
-            onChange={(note) => change({ note })}
-          />
-          <PhotoField draft={draft} tag={key} />
+          <TextBox label="Note" maxLength={1000} value={damage.note} onChange={(note) => change({ note })} />
+          <PhotoField draft={draft} tag={id} />
         </>
       ) : (
-        <Text style={text.muted}>The camera opens once both are chosen.</Text>
+        <Text style={text.muted}>{`The camera opens once ${known ? 'it is' : 'both are'} chosen.`}</Text>
       )}
     </Sheet>
   );

@@ -1,13 +1,13 @@
 import { odometerDoubt } from '@yardline/domain/odometer';
-import type { YardVehicle } from '@yardline/domain/yard';
 import { confirm } from '@/components/dialog';
 import { formatKm } from '@/format/numbers';
 import { serverNow } from '@/store/store';
+import type { Subject } from './answers';
 
 /** Asks the user to confirm an unlikely odometer reading. Null when the reading needs no question. */
 export async function confirmReading(
   reading: number,
-  { mileage_km, last_inspection: last }: YardVehicle,
+  { mileage_km, previous: last }: Subject,
 ): Promise<boolean | null> {
   const at = last && last.odometer_km === mileage_km ? last.performed_at : null;
   const doubt = odometerDoubt(reading, { mileage_km, at }, serverNow());

@@ -1,0 +1,1 @@
+export { ProblemScreen as default } from '@/features/transports/handover/problem-screen';

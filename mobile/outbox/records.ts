@@ -1,0 +1,41 @@
+import { inspectionInput, type InspectionBody } from '@yardline/domain/inspection';
+import { handoverInput, transportProblemInput, type HandoverBody } from '@yardline/domain/transport-input';
+import type * as z from 'zod';
+import type { Draft, QueuedRecord } from './entry';
+import { OutboxError } from './errors';
+
+type FromDraft = 'id' | 'vehicle_id' | 'photo_ids' | 'inspector_id' | 'recorded_by';
+
+export type InspectionAnswers = Omit<InspectionBody, FromDraft>;
+
+/** What a form knows of a record. The draft supplies the rest, and without a `performed_at` it happened now. */
+export type RecordAnswers =
+  | { type: 'inspection'; body: InspectionAnswers }
+  | { type: 'step'; number: string; body: Omit<HandoverBody, FromDraft> }
+  | { type: 'problem'; number: string; body: Omit<z.input<typeof transportProblemInput>, FromDraft> };
+
+function checked<Body>(schema: z.ZodType<Body>, body: object): Body {
+  const parsed = schema.safeParse(body);
+  if (!parsed.success) throw new OutboxError(parsed.error.issues[0]?.message);
+  return parsed.data;
+}
+
+/** The record as it will be sent. Throws an OutboxError for one that the server would refuse. */
+export function recordOf(draft: Draft, answers: RecordAnswers): QueuedRecord {
+  const { id, author, vehicle } = draft;
+  const photo_ids = draft.photos.map((photo) => photo.id);
+  const performed_at = answers.body.performed_at ?? draft.changed_at;
+  const body = { ...answers.body, id, photo_ids, performed_at };
+  if (answers.type === 'problem')
+    return { ...answers, body: checked(transportProblemInput, { ...body, recorded_by: author.id }) };
+
+  // Leaves out removed photos, which the server would otherwise wait for forever.
+  const damages = answers.body.damages?.map((damage) => ({
+    ...damage,
+    photo_ids: damage.photo_ids?.filter((photoId) => photo_ids.includes(photoId)),
+  }));
+  const handover = { ...body, damages, vehicle_id: vehicle.id };
+  return answers.type === 'step'
+    ? { ...answers, body: checked(handoverInput, { ...handover, recorded_by: author.id }) }
+    : { ...answers, body: checked(inspectionInput, { ...handover, inspector_id: author.id }) };
+}

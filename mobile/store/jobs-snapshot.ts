@@ -1,0 +1,10 @@
+import { jobsSchema, type Jobs } from '@yardline/domain/transport-handovers';
+import { jobsFile } from '@/platform/yard-file';
+import { Snapshot } from './snapshot';
+
+export const jobsSnapshot = new Snapshot<Jobs>({
+  url: '/jobs',
+  file: jobsFile,
+  format: 1,
+  parse: (answer) => jobsSchema.parse(answer),
+});

@@ -1,0 +1,144 @@
+import type { SnapshotFile } from '@/platform/yard-file';
+import { http, selectProfile, store } from './store';
+
+const NOT_MODIFIED = 304;
+
+interface Source<Data> {
+  url: string;
+  file: SnapshotFile;
+  /** Raise it when the shape changes. */
+  format: number;
+  /** Throws unless this is our server's answer. */
+  parse: (answer: unknown) => Data;
+  /** What an earlier release stored, in today's shape. Without it, such a file is ignored. */
+  upgrade?: (stored: Record<string, unknown>) => Data | undefined;
+}
+
+interface Stored<Data> extends Record<string, unknown> {
+  format: number;
+  user_id: string;
+  etag: string | null;
+  data: Data;
+}
+
+/** A new object for each sign-in, so that a late answer can tell that it belongs to an earlier one. */
+interface OpenSession {
+  userId: string;
+  read: Promise<void>;
+  fetching: boolean;
+  refreshWanted: boolean;
+  localChanges: number;
+}
+
+export interface SnapshotState<Data> {
+  data: Data | null;
+  /** False until storage or the server has given the data, or both have failed to. */
+  ready: boolean;
+  /** The device refused to store it, so it will be gone after a restart. */
+  unsaved: boolean;
+}
+
+const UNREAD = { data: null, ready: false, unsaved: false };
+
+/** One answer of the server, kept whole on the device for the signed-in user and refreshed by its ETag. */
+export class Snapshot<Data> {
+  private held: SnapshotState<Data> = UNREAD;
+  private etag: string | null = null;
+  private session: OpenSession | null = null;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly source: Source<Data>) {}
+
+  readonly state = (): SnapshotState<Data> => this.held;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Holds this user's data until the result is called. */
+  open(userId: string): () => void {
+    const session = {
+      userId,
+      read: Promise.resolve(),
+      fetching: false,
+      refreshWanted: false,
+      localChanges: 0,
+    };
+    this.session = session;
+    session.read = this.read(session);
+    void this.refresh();
+    return () => {
+      this.session = null;
+      this.etag = null;
+      this.publish(UNREAD);
+    };
+  }
+
+  /** Runs one fetch at a time. Calls during a fetch cause one more. A failure leaves the data as it was. */
+  readonly refresh = async (): Promise<void> => {
+    const { session } = this;
+    if (!session) return;
+    session.refreshWanted = true;
+    if (session.fetching) return;
+    session.fetching = true;
+    await session.read;
+    while (session.refreshWanted && this.isCurrent(session)) {
+      session.refreshWanted = false;
+      await this.download(session).catch(() => undefined);
+    }
+    session.fetching = false;
+    if (this.isCurrent(session) && !this.held.ready) this.publish({ ready: true });
+  };
+
+  /** Applies what was just sent, because the signal may be gone before the next fetch. */
+  apply(change: (data: Data) => Data): void {
+    const { session } = this;
+    if (!session || !this.isCurrent(session)) return;
+    session.localChanges++;
+    if (this.held.data) void this.save(session, change(this.held.data), null);
+  }
+
+  private isCurrent(session: OpenSession): boolean {
+    return this.session === session && selectProfile(store.getState())?.id === session.userId;
+  }
+
+  private publish(change: Partial<SnapshotState<Data>>): void {
+    this.held = { ...this.held, ...change };
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private async save(session: OpenSession, data: Data, etag: string | null): Promise<void> {
+    this.etag = etag;
+    this.publish({ data, ready: true });
+    const stored: Stored<Data> = { format: this.source.format, user_id: session.userId, etag, data };
+    const unsaved = await this.source.file.write(stored).then(
+      () => false,
+      () => true,
+    );
+    if (this.isCurrent(session) && unsaved !== this.held.unsaved) this.publish({ unsaved });
+  }
+
+  private async read(session: OpenSession): Promise<void> {
+    const { file, format, upgrade } = this.source;
+    const stored = (await file.read().catch(() => undefined)) as Stored<Data> | undefined;
+    if (!this.isCurrent(session) || stored?.user_id !== session.userId) return;
+    const data = stored.format === format ? stored.data : upgrade?.(stored);
+    if (!data) return;
+    this.etag = stored.format === format ? stored.etag : null;
+    this.publish({ data, ready: true });
+  }
+
+  private async download(session: OpenSession): Promise<void> {
+    const { localChanges } = session;
+    const { status, data, headers } = await http.get<unknown>(this.source.url, {
+      headers: this.etag ? { 'If-None-Match': this.etag } : {},
+      validateStatus: (code) => code === 200 || code === NOT_MODIFIED,
+    });
+    if (!this.isCurrent(session)) return;
+    // This answer may be older than a record that was sent meanwhile, and would undo it. Fetch again.
+    if (localChanges !== session.localChanges) session.refreshWanted = true;
+    else if (status !== NOT_MODIFIED) await this.save(session, this.source.parse(data), headers.etag ?? null);
+    else if (this.held.unsaved && this.held.data) await this.save(session, this.held.data, this.etag);
+  }
+}

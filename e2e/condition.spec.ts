@@ -272,7 +272,10 @@ test('the carrier answers a damage flag, and a planner settles it against a coll
     title: 'Repair damage',
     description: 'Roof: large dent',
   };
-  const order = await company.planner.post('/work-orders', repair);
+  const order = await company.planner.post('/work-orders', {
+    ...repair,
+    assignee_user_id: company.admin.user.id,
+  });
   for (const status of ['in_progress', 'done'])
     await company.admin.patch(`/work-orders/${order.id}`, { status });
   await page.goto(`/app/work-orders/${order.id}`);

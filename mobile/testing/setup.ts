@@ -88,9 +88,9 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove() {} }),
 }));
 jest.mock('@/platform/photo-files', () => require('./photo-device').photoFilesModule);
-jest.mock('@/platform/yard-file', () => ({
-  yardFile: { read: async () => undefined, write: async () => undefined, remove: async () => undefined },
-}));
+jest.mock('@/platform/yard-file', () => require('./snapshot-files'));
+// Tests tap faster than any finger. Those about double taps undo this.
+jest.mock('@/components/double-tap', () => ({ restButtons() {}, useAreButtonsResting: () => false }));
 jest.mock('expo-camera', () => require('./photo-device').cameraModule);
 jest.mock('@/platform/share', () => ({ shareFile: jest.fn(), forgetSharedFiles: jest.fn() }));
 

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { seedDemo } from '../server/demo/seed';
 import { DEMO_PASSWORD } from '../server/demo/visitor';
 import { Client } from '../server/testing/client';
+import { addPhoto, inspectionOf, pickupOf, rated } from '../server/testing/inspections';
 import { button } from './support/controls';
 import { enterReadings, radio, rate } from './support/inspections';
 import { saveScreen } from './support/screens';
@@ -11,6 +12,21 @@ import { storeSession } from './support/session';
 import { test as base, expect } from './support/test';
 
 const LONG = 'Internationale Autotransporte und Fahrzeugaufbereitung Müller-Lüdenscheidt';
+
+/** A pickup with the damage flag. */
+async function damagedPickup(admin: Client, location_id: string): Promise<string> {
+  const car = await admin.post('/vehicles', { vin: 'WVWZZZ1KZAW000777', location_id });
+  const { id } = await admin.post('/transports', pickupOf(car.id, location_id));
+  const inspection = inspectionOf(car.id, {
+    transport_id: id,
+    happened_in_transport: true,
+    items: rated({ exterior: 'damage' }),
+    damages: [{ panel: 'right_front_wing', kind: 'scratch', size: 'medium', note: LONG }],
+  });
+  const photo = await addPhoto(admin, car.id, { inspection_id: inspection.id });
+  await admin.post('/inspections', { ...inspection, photo_ids: [photo.id] });
+  return id;
+}
 
 /** The demo data, with names too long for a small phone. Gives the ids that the routes below use. */
 const test = base.extend<object, { ids: Record<string, string> }>({
@@ -30,12 +46,14 @@ const test = base.extend<object, { ids: Record<string, string> }>({
       });
       await admin.patch(`/transports/${transport}`, { from_address: LONG, from_contact_name: LONG });
       await admin.patch(`/work-orders/${order}`, { title: LONG });
-      await admin.patch(`/locations/${await first('/locations?q=north')}`, { name: LONG });
+      const north = await first('/locations?q=north');
+      await admin.patch(`/locations/${north}`, { name: LONG });
       await admin.patch(`/users/${await first('/users?role=employee')}`, { name: LONG });
       await provide({
         vehicle,
         arriving: await first('/vehicles?q=KX482P'),
         transport,
+        damaged: await damagedPickup(admin, north),
         loading: (await admin.get(`/transports/${transport}/handovers`)).handovers[0].id,
         order,
         inspection: await first(`/inspections?vehicle_id=${vehicle}`),
@@ -105,6 +123,7 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
     ['/planning', 'Filter'],
     ['/transports/:transport', 'Report problem'],
     ['/transports/:transport', 'Undo last step'],
+    ['/transports/:damaged', 'Settle damage'],
     ['/transports/:transport/record?handover=:loading'],
     ['/transports/:transport/edit'],
     ['/transports/new', 'Choose a vehicle'],
@@ -121,6 +140,7 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
   carrier: [
     ['/'],
     ['/transports/:transport'],
+    ['/transports/:transport/problem'],
     ['/transports/:transport/proof?handover=delivery', 'Add photos'],
   ],
   supplier: [['/'], ['/quotes/new?order=:order']],

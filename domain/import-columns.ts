@@ -1,113 +1,108 @@
-import { excerpt, type ImportColumn, type ImportField, type MileageUnit } from './import';
-import { CURRENCY_CODES, unitNamed } from './import-values';
+import { columnLetter, excerpt, IMPORT_FIELD_LABELS } from './import';
+import type { ImportColumn, ImportField, ImportOptions } from './import';
+import { isBarePrice, spellingOf, type Spelling } from './import-headers';
+import { readerFor, type ImportSettings, type Reader } from './import-readers';
+import { isPrice, sourceOf, withoutRowOfUnits, type Sheet, type SheetRow } from './import-sheet';
 
-/** English, Dutch, German and French. Of two columns for one field, the earlier spelling wins. */
-const SPELLINGS: Record<ImportField, string> = {
-  vin: `vin, vin number, vin no, vin nr, vin code, vehicle vin, vehicle identification number, chassis number,
-    chassis no, chassis nr, chassisnummer, vin nummer, voertuigidentificatienummer, fahrgestellnummer,
-    fahrgestellnr, fahrzeugidentifikationsnummer, fahrzeugidentifizierungsnummer, fin, numéro de châssis,
-    n° de châssis, n° châssis, numéro vin, n° vin, niv, numéro de série, n° de série, chassis`,
-  plate: `plate, licence plate, license plate, number plate, plate number, licence plate number,
-    license plate number, registration number, registration plate, reg no, vrm, kenteken, nummerplaat,
-    kennzeichen, amtliches kennzeichen, kfz kennzeichen, kontrollschild, immatriculation, plaque,
-    plaque d'immatriculation, immat, registration, reg`,
-  make: 'make, vehicle make, brand, manufacturer, merk, marke, hersteller, fabrikat, marque, constructeur',
-  model: 'model, vehicle model, model name, handelsbenaming, modell, modèle',
-  year: `year, model year, vehicle year, build year, year of manufacture, bouwjaar, jaar, modeljaar, baujahr,
-    jahr, modelljahr, jahrgang, année, année modèle, millésime, first registration, first registered,
-    registration date, datum eerste toelating, eerste toelating, erstzulassung, ez, mise en circulation,
-    date de mise en circulation`,
-  mileage_km: `mileage, odometer, odometer reading, odo, kilometerstand, km stand, tellerstand, laufleistung,
-    tachostand, kilométrage, compteur, odomètre, km, kms, kilometres, kilometers, kilometer, miles, mi`,
-  location_id: `location, location name, yard, site, branch, locatie, vestiging, standplaats, standort, filiale,
-    emplacement, lieu`,
-  purchase_price: `purchase price, buying price, buy price, cost price, purchase cost, inkoopprijs, aankoopprijs,
-    aanschafprijs, einkaufspreis, ankaufspreis, ek preis, prix d'achat, prix achat`,
-  sale_price: `sale price, sales price, selling price, sell price, asking price, retail price, verkoopprijs,
-    vraagprijs, verkaufspreis, vk preis, prix de vente, prix vente`,
-  status: 'status, statut',
-  stage_id: 'stage, pipeline stage, fase, phase, étape',
-  customer_org_id: 'customer, klant, kunde, client',
-};
-
-const BARE_PRICE = new Set(['price', 'prijs', 'preis', 'prix']);
-
-function wordsOf(text: string): string[] {
-  const unaccented = text.slice(0, 200).normalize('NFKD').replace(/\p{M}/gu, '');
-  return unaccented.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
-/** What is left of a name without its case, accents, spaces and punctuation. */
-export function foldName(text: string): string {
-  return wordsOf(text).join('');
-}
-
-interface Spelling {
+/** A column that fills a field. */
+export interface UsedColumn extends Reader {
   field: ImportField;
-  rank: number;
+  index: number;
+  cells: string[];
 }
 
-const BY_SPELLING = new Map<string, Spelling>(
-  (Object.keys(SPELLINGS) as ImportField[]).flatMap((field) =>
-    SPELLINGS[field].split(',').map((spelling, rank) => [foldName(spelling), { field, rank }] as const),
-  ),
-);
-
-/** "Mileage (in km)" and "Einkaufspreis CHF" without their unit. */
-function withoutUnit(header: string): string {
-  const isUnit = (word: string): boolean =>
-    word === 'in' || word === 'en' || CURRENCY_CODES.includes(word) || unitNamed(word) !== undefined;
-  return wordsOf(header)
-    .filter((word) => !isUnit(word))
-    .join('');
+export interface MatchedSheet {
+  rows: SheetRow[];
+  columns: ImportColumn[];
+  used: UsedColumn[];
 }
 
-function spellingOf(header: string): Spelling | undefined {
-  const folded = foldName(header);
-  // "MileageMiles" has no gap before its unit.
-  const spaced = header.slice(0, 200).replace(/([a-z])([A-Z])/g, '$1 $2');
-  return (
-    BY_SPELLING.get(folded) ?? BY_SPELLING.get(withoutUnit(spaced)) ?? BY_SPELLING.get(withoutUnit(header))
-  );
-}
+type Claim = Spelling & { index: number };
 
-export function fieldOfHeader(header: string): ImportField | undefined {
-  return spellingOf(header)?.field;
-}
+/** Other systems use these headers for other things. */
+const SHARED_HEADERS: readonly ImportField[] = ['status', 'stage_id', 'customer_org_id'];
+/** Trying a column reads all its cells, and a file may have a thousand columns with one name. */
+const MOST_TRIES = 24;
 
-export function unitOfHeader(header: string): MileageUnit {
-  const words = wordsOf(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
-  return [...words, foldName(header)].some((word) => unitNamed(word) === 'miles') ? 'miles' : 'km';
-}
-
-/** Gives each field at most one column. A column with values is preferred to an empty one. */
-export function matchColumns(
-  headers: readonly string[],
-  isEmpty: (index: number) => boolean,
-): ImportColumn[] {
-  const spellings = headers.map(spellingOf);
-  const winners = new Map<ImportField, number>();
-  const claims = spellings
-    .flatMap((spelling, index) => (spelling ? [{ ...spelling, index, empty: isEmpty(index) }] : []))
-    .sort((a, b) => Number(a.empty) - Number(b.empty) || a.rank - b.rank);
-  for (const { field, index } of claims) if (!winners.has(field)) winners.set(field, index);
-
-  return headers.map((text, index) => {
-    const header = excerpt(text);
-    const field = spellings[index]?.field;
-    if (!field) {
-      const isPrice = BARE_PRICE.has(withoutUnit(text));
-      const note = isPrice ? 'Could be either price. Name it “Purchase price” or “Sale price”' : null;
-      return { header, field: null, note };
-    }
-    const winner = winners.get(field) ?? index;
-    if (winner === index) return { header, field, note: null };
-    return { header, field: null, note: `Column ${columnLetter(winner)} is used for this` };
+/** The complaint about the first cell that cannot be read, if most cells cannot. */
+function mostlyUnreadable({ cells, read }: UsedColumn): string | undefined {
+  const filled = cells.filter(Boolean);
+  const complaints = filled.flatMap((cell) => {
+    const reading = read(cell);
+    return 'complaint' in reading ? `“${excerpt(cell)}” ${reading.complaint}` : [];
   });
+  return 2 * complaints.length > filled.length ? complaints[0] : undefined;
 }
 
-/** A column as a spreadsheet names it: A, B, … AA. */
-function columnLetter(index: number): string {
-  const letter = String.fromCharCode(65 + (index % 26));
-  return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
+/** Gives each field the best column that it can read, and says why a better one was passed over. */
+function settleClaims(
+  claims: readonly Claim[],
+  open: (index: number, field: ImportField) => UsedColumn,
+): { winners: UsedColumn[]; objections: Map<number, string> } {
+  const winners = new Map<ImportField, UsedColumn>();
+  const objections = new Map<number, string>();
+  let tries = 0;
+  for (const { field, index, isPartial } of claims) {
+    if (winners.has(field) || tries++ >= MOST_TRIES) continue;
+    const column = open(index, field);
+    const mustProve = isPartial || SHARED_HEADERS.includes(field);
+    const objection = column.objection ?? (mustProve ? mostlyUnreadable(column) : undefined);
+    if (objection) objections.set(index, objection);
+    else winners.set(field, column);
+  }
+  return { winners: [...winners.values()].sort((a, b) => a.index - b.index), objections };
+}
+
+/** Decides which column fills which field: as the admin chose, or else by the headers. */
+export function matchColumns(
+  file: Sheet,
+  settings: ImportSettings,
+  chosen: ImportOptions['columns'],
+): MatchedSheet {
+  const spellings = file.headers.map(spellingOf);
+  const fields = spellings.map((spelling, index) => chosen?.get(columnLetter(index)) ?? spelling?.field);
+  const sheet = withoutRowOfUnits(file, fields);
+  const examples = fields.map((_, index) => sheet.rows.find(({ cells }) => cells[index])?.cells[index]);
+  const priceColumns = fields.flatMap((field, index) => (isPrice(field) ? index : [])).slice(0, MOST_TRIES);
+  const allPrices = sheet.rows.flatMap(({ cells }) => priceColumns.map((index) => cells[index] ?? ''));
+
+  function open(index: number, field: ImportField): UsedColumn {
+    const source = sourceOf(sheet, index, field);
+    return { field, index, cells: source.cells, ...readerFor(field, source, settings, allPrices) };
+  }
+
+  // A whole name is better than the start of one, and a column with values better than an empty one.
+  const weakness = ({ isPartial, index }: Claim): number => (isPartial ? 2 : 0) + (examples[index] ? 0 : 1);
+  const claims = spellings
+    .flatMap((spelling, index) => (spelling ? { ...spelling, index } : []))
+    .sort((a, b) => weakness(a) - weakness(b) || a.rank - b.rank);
+  const { winners, objections } = settleClaims(claims, open);
+  const used = chosen
+    ? fields.flatMap((field, index) => (field && chosen.has(columnLetter(index)) ? open(index, field) : []))
+    : winners;
+
+  function noteOn(header: string, index: number): string | undefined {
+    const column = used.find((each) => each.index === index);
+    if (column) {
+      const isGuess = !chosen && spellings[index]?.isPartial;
+      const guess = isGuess && `Taken for ${IMPORT_FIELD_LABELS[column.field]}, by the start of its name`;
+      return [guess, column.assumption].filter(Boolean).join('. ') || undefined;
+    }
+    if (isBarePrice(header)) return 'Could be either the purchase price or the sale price';
+    const rival = used.find(({ field }) => field === spellings[index]?.field);
+    // Beside "Model", nobody expects "Model description" to be read.
+    const isNoRival = !rival || (spellings[index]?.isPartial && !spellings[rival.index]?.isPartial);
+    return (
+      objections.get(index) ??
+      (isNoRival ? undefined : `Column ${columnLetter(rival.index)} is used for this`)
+    );
+  }
+
+  const columns = file.headers.map((header, index) => ({
+    header: excerpt(header),
+    field: used.find((column) => column.index === index)?.field ?? null,
+    note: noteOn(header, index) ?? null,
+    example: examples[index] && excerpt(examples[index]),
+  }));
+  return { rows: sheet.rows, columns, used };
 }

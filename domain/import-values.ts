@@ -1,12 +1,9 @@
+import Big from 'big.js';
 import type { MileageUnit } from './import';
+import { withoutCurrency } from './import-currency';
 
 const KM_PER_MILE = 1.609344;
 const LONGEST_VALUE = 60;
-
-export const CURRENCY_CODES =
-  'eur euro euros usd cad aud nzd gbp chf fr sfr pln zł czk huf sek nok dkk kr'.split(' ');
-const CURRENCY = `(?:(?:us|ca?|au?|nz)?\\p{Sc}|(?:${CURRENCY_CODES.join('|')})\\.?)`;
-const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY} ?|(?: ?${CURRENCY}){1,2}$`, 'giu');
 
 export function unitNamed(word: string): MileageUnit | undefined {
   if (/^(kms?|kilomet(er|re)s?)$/i.test(word)) return 'km';
@@ -21,15 +18,37 @@ const NUMBER_FORMS = [
   /^(\d+)(?:[.,](\d*))?$/,
 ];
 
+/** 1.8534E+04 has all its whole digits. 1.85E+04 may be the same number, cut short by a narrow column. */
+function exponentNumber(written: string): string | undefined {
+  const [, decimals, exponent] = /^\d[.,](\d+)E\+?(\d\d?)$/i.exec(written) ?? [];
+  const isComplete = decimals !== undefined && decimals.length >= Number(exponent);
+  return isComplete ? new Big(written.replace(',', '.').replace('+', '')).toFixed() : undefined;
+}
+
 /** A written number as a plain decimal. Three digits after a mark are thousands. */
 function plainNumber(written: string): string | undefined {
   const text = written.replace(/[’`´]/g, "'").replace(/[.,][-–—]{1,2}$/, '');
   const sign = /^[-−]/.test(text) ? '-' : '';
   const digits = text.replace(/^[-−+]/, '');
   const [, whole, fraction = ''] = NUMBER_FORMS.find((form) => form.test(digits))?.exec(digits) ?? [];
-  if (whole === undefined) return undefined;
+  if (whole === undefined) return exponentNumber(text);
   const decimals = fraction.replace(/0+$/, '');
   return sign + whole.replace(/\D/g, '') + (decimals && `.${decimals}`);
+}
+
+const digitsAndMarks = (cell: string): string => /\d(?:.*\d)?/.exec(tidy(cell))?.[0] ?? '';
+
+/** The mark of a number such as 826.446, which could stand before decimals or before thousands. */
+export function doubtfulMarkOf(cell: string): string | undefined {
+  return /^[1-9]\d{0,2}([.,])\d{3}$/.exec(digitsAndMarks(cell))?.[1];
+}
+
+/** The decimal mark of a number that leaves no doubt, such as 12500.50 or 1.250,00. */
+export function decimalMarkOf(cell: string): string | undefined {
+  if (!/[.,]/.test(cell) || doubtfulMarkOf(cell)) return undefined;
+  const digits = digitsAndMarks(cell);
+  const fraction = NUMBER_FORMS.find((form) => form.test(digits))?.exec(digits)?.[2];
+  return fraction && digits.at(-fraction.length - 1);
 }
 
 /** Non-breaking and thin spaces, and full-width digits, as their plain forms. */
@@ -38,7 +57,7 @@ function tidy(cell: string): string {
 }
 
 export function readPrice(cell: string): string | undefined {
-  return plainNumber(tidy(cell).replace(CURRENCY_AT_AN_END, ''));
+  return plainNumber(withoutCurrency(tidy(cell)));
 }
 
 /** Whole kilometres. A unit in the cell wins over the column's unit. */

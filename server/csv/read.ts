@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { excerpt } from '@yardline/domain/import';
-import { fieldOfHeader } from '@yardline/domain/import-columns';
-import type { Sheet, SheetRow } from '@yardline/domain/import-rows';
+import { spellingOf } from '@yardline/domain/import-headers';
+import type { Sheet, SheetRow } from '@yardline/domain/import-sheet';
 import { LIMITS } from '@yardline/domain/limits';
 import Papa from 'papaparse';
 import { invalid, ApiError } from '../api-error';
@@ -40,9 +40,15 @@ function findHeader(text: string): Header {
     }).data.map((cells, index) => ({ separator, row: index + 1, cells: cells.map(readCell) })),
   );
   const [best] = candidates
-    .map((header) => ({ header, fields: new Set(header.cells.flatMap((cell) => fieldOfHeader(cell) ?? [])) }))
+    .map((header) => {
+      const spellings = header.cells.slice(0, MOST_COLUMNS).flatMap((cell) => spellingOf(cell) ?? []);
+      const fields = new Set(spellings.map(({ field }) => field));
+      // A title such as "VIN list" only starts like a header.
+      const exact = new Set(spellings.flatMap(({ field, isPartial }) => (isPartial ? [] : field))).size;
+      return { header, fields, score: fields.size + exact };
+    })
     .filter(({ fields }) => fields.has('vin'))
-    .sort((a, b) => b.fields.size - a.fields.size || b.header.cells.length - a.header.cells.length);
+    .sort((a, b) => b.score - a.score || b.header.cells.length - a.header.cells.length);
   if (best) return best.header;
   const firstLine = excerpt(start.trim().split('\n', 1)[0] ?? '');
   throw invalid(

@@ -7,7 +7,7 @@ import { useServer } from '../testing/use-server';
 const server = await useServer();
 const { admin, planner, employee, supplier, north, south, addVehicle } = await server.addCompany();
 const vins = (count: number) => Array.from({ length: count }, nextVin);
-const preview = (lines: string[]) => admin.post('/imports', csvBody(lines.join('\n')));
+const preview = (lines: string[], query = '') => admin.post(`/imports${query}`, csvBody(lines.join('\n')));
 const withVin = (vin: string) => admin.list(`/vehicles?vin=${vin}`);
 
 function multipart(content: string | Buffer, name = 'fleet.csv') {
@@ -74,12 +74,66 @@ describe('preview and commit', () => {
     ]);
   });
 
-  test('a VIN that is in the fleet, deleted or not, is a row error', async () => {
+  test('the first rows are shown as they are then stored', async () => {
+    const [present, cars] = [await addVehicle(), vins(7)];
+    const job = await preview([
+      'vin,plate,miles,location,sale price,colour',
+      present.vin,
+      'SHORT',
+      `${cars[0]},ab 12,100,south yard,"9,500.5",Red`,
+      ...cars.slice(1),
+    ]);
+    const stored = {
+      vin: cars[0],
+      plate: 'AB12',
+      mileage_km: 161,
+      sale_price: '9500.50',
+      status: 'incoming',
+    };
+    const [arrival] = await admin.list('/stages');
+    expect(job.first_rows).toHaveLength(5);
+    expect(job.first_rows.slice(0, 2)).toMatchObject([
+      { ...stored, row: 4, location_name: south.name, stage_name: arrival.name },
+      { row: 5, plate: null, location_name: north.name },
+    ]);
+    expect(job.columns.at(-1)).toEqual({ header: 'colour', field: null, note: null, example: 'Red' });
+    expect(await admin.get(`/imports/${job.id}`)).toEqual(job);
+
+    expect((await admin.post(`/imports/${job.id}/commit`)).first_rows).toEqual([]);
+    expect(await withVin(cars[0])).toMatchObject([
+      { ...stored, location_id: south.id, stage_id: arrival.id },
+    ]);
+  });
+
+  test('cars that are in the fleet are counted apart from errors, and a deleted one is an error', async () => {
     const [present, deleted] = [await addVehicle(), await addVehicle()];
     await admin.delete(`/vehicles/${deleted.id}`);
-    expect((await preview(['vin', present.vin, deleted.vin])).error_rows.map(({ errors }) => errors)).toEqual(
-      [['VIN: Vehicle already exists'], [expect.stringMatching(/already exists.*restored/)]],
-    );
+    expect(await preview(['vin', present.vin, deleted.vin, 'SHORT', nextVin()])).toMatchObject({
+      row_count: 4,
+      valid_count: 1,
+      in_fleet_count: 1,
+      error_count: 2,
+      error_rows: [
+        { row: 2, in_fleet: true, errors: ['VIN: Vehicle already exists'] },
+        { row: 3, in_fleet: false, errors: [expect.stringMatching(/already exists.*restored/)] },
+        { row: 4, in_fleet: false },
+      ],
+    });
+  });
+
+  test('a mended file adds only the mended row, and a third time nothing', async () => {
+    const cars = vins(3);
+    const file = (year: string) => ['vin,year', `${cars[0]},2020`, `${cars[1]},${year}`, cars[2]].join('\n');
+    expect([
+      await importCsv(admin, file('soon')),
+      await importCsv(admin, file('2021')),
+      await importCsv(admin, file('2022')),
+    ]).toMatchObject([
+      { inserted_count: 2, in_fleet_count: 0, error_count: 1 },
+      { inserted_count: 1, in_fleet_count: 2, error_count: 0 },
+      { inserted_count: 0, in_fleet_count: 3, error_count: 0 },
+    ]);
+    expect(await withVin(cars[1])).toMatchObject([{ year: 2021 }]);
   });
 
   test('what changed after the preview becomes row errors', async () => {
@@ -96,6 +150,8 @@ describe('preview and commit', () => {
     expect(await admin.post(`/imports/${id}/commit`)).toMatchObject({
       status: 'committed',
       inserted_count: 1,
+      in_fleet_count: 1,
+      error_count: 1,
       error_rows: [
         { row: 2, errors: ['VIN: Vehicle already exists'] },
         { row: 3, errors: ['Location: Removed since the preview'] },
@@ -123,6 +179,69 @@ describe('preview and commit', () => {
   test('characters that the database cannot hold are a row error', async () => {
     const { error_rows } = await preview(['vin,make,\0', `${nextVin()},K\0ia,`, `\0${'x'.repeat(58)}🚗,,`]);
     expect(error_rows.map(({ row }) => row)).toEqual([2, 3]);
+  });
+});
+
+describe("the admin's choices", () => {
+  test('a price in another currency is stored only when chosen, and the mileage can be miles', async () => {
+    const vin = nextVin();
+    const file = ['VIN,Sale price (GBP),Mileage', `${vin},15000,42000`];
+    expect(await preview(file)).toMatchObject({
+      columns: [{}, { field: null, note: 'It is in GBP, and your prices are in EUR' }, {}],
+      first_rows: [{ sale_price: null, mileage_km: 42000 }],
+    });
+    expect(await preview(file, '?mileage_unit=miles')).toMatchObject({
+      mileage_unit: 'miles',
+      first_rows: [{ sale_price: null, mileage_km: 67592 }],
+    });
+
+    const job = await preview(file, '?columns=A:vin,B:sale_price,C:mileage_km&mileage_unit=miles');
+    expect(job.columns[1].note).toBe('Amounts in GBP are stored as EUR, without converting');
+    await admin.post(`/imports/${job.id}/commit`);
+    expect(await withVin(vin)).toMatchObject([{ sale_price: '15000.00', mileage_km: 67592 }]);
+  });
+
+  test('only the listed columns are read, whatever their headers say', async () => {
+    const job = await preview(
+      ['Tag,VIN,Price,Make,Status', `ab1,${nextVin()},900,Kia,Sold`],
+      '?columns=A:plate,B:vin,C:purchase_price',
+    );
+    expect(job.columns.map(({ field }) => field)).toEqual(['plate', 'vin', 'purchase_price', null, null]);
+    expect(job.first_rows).toMatchObject([{ plate: 'AB1', purchase_price: '900.00', make: null }]);
+  });
+
+  test('a chosen column that cannot be read gives row errors', async () => {
+    const job = await preview(['VIN,Status', `${nextVin()},Sold`], '?columns=A:vin,B:status');
+    expect(job.error_rows).toMatchObject([{ errors: ['Status: “Sold” is not a Yardline status'] }]);
+  });
+
+  test('two previews of one file add its cars once, as the committed one showed them', async () => {
+    const vin = nextVin();
+    const file = ['VIN,Mileage', `${vin},100`];
+    const [inKm, inMiles] = [await preview(file), await preview(file, '?mileage_unit=miles')];
+    await admin.post(`/imports/${inMiles.id}/commit`);
+    expect(await admin.post(`/imports/${inKm.id}/commit`)).toMatchObject({
+      inserted_count: 0,
+      in_fleet_count: 1,
+    });
+    expect(await withVin(vin)).toMatchObject([{ mileage_km: 161 }]);
+  });
+
+  test.each([
+    ['columns=B:plate', /column with the VIN/],
+    ['columns=A:vin,B:vin', /each field one column/],
+    ['columns=A:vin,A:plate', /each column one field/],
+    ['columns=A:vin,C:plate', /no column C/],
+    ['columns=A:vin,B:colour', /as in A:vin/],
+    ['mileage_unit=leagues', /miles/],
+  ])('%s is refused with its cause', async (query, message) => {
+    const { status, body } = await admin.try(
+      'POST',
+      `/imports?${query}`,
+      csvBody(`vin,plate\n${nextVin()},A`),
+    );
+    expect(status).toBe(422);
+    expect(JSON.stringify(body.fields)).toMatch(message);
   });
 });
 

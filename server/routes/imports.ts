@@ -1,8 +1,10 @@
 import { idParams, pageOf } from '@yardline/domain/fields';
 import {
+  columnLetter,
   excerpt,
   FILE_TOO_LARGE,
   importJobSchema,
+  importOptions,
   importQuery,
   importSummarySchema,
 } from '@yardline/domain/import';
@@ -14,7 +16,7 @@ import { failAtLimit } from '../http/file-part';
 import type { Routes } from '../http/routes';
 import {
   commitImport,
-  importChoices,
+  importSettings,
   listImports,
   readImport,
   storePreview,
@@ -64,7 +66,8 @@ export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
     {
       schema: {
         description:
-          'Previews a CSV of vehicles, sent as the multipart field `file` or as a `text/csv` body.',
+          'Previews a CSV of vehicles, sent as the multipart field `file` or as a `text/csv` body. `columns`, such as `A:vin,C:plate`, lists all the columns to read, whatever their headers say.',
+        querystring: importOptions,
         response: { 201: importJobSchema },
       },
       errorHandler(error) {
@@ -72,9 +75,14 @@ export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
       },
     },
     async (request, reply) => {
-      const choices = await request.transact(importChoices);
+      const { columns, mileage_unit } = request.query;
+      const settings = await request.transact(importSettings);
       const { bytes, name } = await uploadOf(request);
-      const sheet = checkSheet(readSheet(bytes), choices);
+      const file = readSheet(bytes);
+      const letters = file.headers.map((_, index) => columnLetter(index));
+      const missing = [...(columns?.keys() ?? [])].find((letter) => !letters.includes(letter));
+      if (missing) throw invalid('columns', `The file has no column ${missing}`);
+      const sheet = checkSheet(file, { ...settings, mileage_unit }, columns);
       const job = await request.transact((tx) => storePreview(tx, sheet, name));
       reply.statusCode = 201;
       return job;

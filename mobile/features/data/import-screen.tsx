@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ErrorRow, ImportJob } from '@yardline/domain/import';
+import { LIMITS } from '@yardline/domain/limits';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -10,22 +11,38 @@ import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { EmptyState } from '@/components/states';
 import { layout, space, text } from '@/constants/theme';
 import { plural } from '@/format/numbers';
 import { failureOf } from '@/store/failure';
-import { useCommitImportMutation, useImportJobQuery } from './api';
-import { ImportColumns } from './import-columns';
+import { useMay } from '@/store/hooks';
+import { useCommitImportMutation, useImportDetailQuery } from './api';
+import { ColumnsSheet } from './columns-sheet';
+import { FirstRows } from './first-rows';
+import { ColumnNotes, IgnoredColumns, ImportColumns } from './import-columns';
+import { someOf } from './some-of';
 
 const HEADER = { title: 'Import vehicles', backTo: '/data' } as const;
+/** More would push the first rows out of sight. */
+const ERRORS_AT_FIRST = 3;
 
-function headline({ status, valid_count, inserted_count }: ImportJob): string {
+function headline({ status, valid_count, inserted_count, error_count }: ImportJob): string {
   if (status === 'committed') return `${plural(inserted_count, 'vehicle')} added`;
   if (status === 'failed') return 'No vehicles were added';
-  return valid_count > 0 ? `${plural(valid_count, 'vehicle')} ready to add` : 'No row can be added';
+  if (valid_count > 0) return `${plural(valid_count, 'vehicle')} ready to add`;
+  return error_count > 0 ? 'No row can be added' : 'Nothing new to add';
+}
+
+function AlreadyInFleet({ job }: { job: ImportJob }): ReactNode {
+  const rows = job.error_rows.flatMap(({ row, in_fleet }) => (in_fleet ? row : []));
+  if (rows.length === 0) return null;
+  const which = `${rows.length === 1 ? 'row' : 'rows'} ${someOf(rows, 3)}`;
+  const message = `${plural(rows.length, 'vehicle')} already in the fleet, and not changed (${which})`;
+  return <Notice tone="neutral" icon="car-outline" message={message} />;
 }
 
 function Summary({ job }: { job: ImportJob }): ReactNode {
-  const errors = job.error_rows.length;
+  const errors = job.error_count;
   return (
     <View style={styles.summary}>
       <Card>
@@ -42,6 +59,8 @@ function Summary({ job }: { job: ImportJob }): ReactNode {
         ) : (
           <Notice tone="success" icon="checkmark-circle" message="No errors" />
         )}
+        <AlreadyInFleet job={job} />
+        <ColumnNotes job={job} />
       </Card>
       {errors > 0 && (
         <Section title="Rows with errors">
@@ -77,6 +96,10 @@ function BadRow({ row, vin, errors }: ErrorRow): ReactNode {
 function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
   const [commit, commitState] = useCommitImportMutation();
   const job = commitState.data ?? loaded;
+  const [isChoosingColumns, setChoosingColumns] = useState(false);
+  const [showsAllErrors, setShowsAllErrors] = useState(false);
+  const errors = job.error_rows.filter(({ in_fleet }) => !in_fleet);
+  const shownErrors = showsAllErrors ? errors : errors.slice(0, ERRORS_AT_FIRST);
   const vehicles = plural(job.valid_count, 'vehicle');
   const canCommit = job.status === 'preview' && job.valid_count > 0;
 
@@ -99,19 +122,44 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
     <Screen
       {...HEADER}
       scroll={false}
-      actions={mainAction()}
+      actions={
+        <>
+          {job.status === 'preview' && (
+            <Button
+              variant="outlined"
+              label="Columns"
+              accessibilityLabel="Choose columns"
+              disabled={commitState.isLoading}
+              onPress={() => setChoosingColumns(true)}
+            />
+          )}
+          {mainAction()}
+        </>
+      }
       actionsNote={
-        canCommit &&
-        commitState.error && <Notice tone="danger" message={failureOf(commitState.error).message} />
+        canCommit && (
+          <>
+            <IgnoredColumns job={job} />
+            {commitState.error && <Notice tone="danger" message={failureOf(commitState.error).message} />}
+          </>
+        )
       }
     >
       <FlashList
-        data={job.error_rows}
+        data={shownErrors}
         keyExtractor={({ row }) => String(row)}
         renderItem={({ item }) => <BadRow {...item} />}
         ListHeaderComponent={<Summary job={job} />}
         ListFooterComponent={
           <View style={[styles.summary, styles.columns]}>
+            {shownErrors.length < errors.length && (
+              <Button
+                variant="plain"
+                label={`Show all ${plural(errors.length, 'row')} with errors`}
+                onPress={() => setShowsAllErrors(true)}
+              />
+            )}
+            <FirstRows job={job} />
             <ImportColumns job={job} />
           </View>
         }
@@ -119,14 +167,30 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
         contentContainerStyle={styles.list}
         tabIndex={0}
       />
+      {isChoosingColumns && <ColumnsSheet job={job} onClose={() => setChoosingColumns(false)} />}
+    </Screen>
+  );
+}
+
+function Gone(): ReactNode {
+  const message = `A preview is kept for ${LIMITS.importPreviewHours} hours. Choose the file again for a new one.`;
+  return (
+    <Screen {...HEADER}>
+      <EmptyState icon="time-outline" title="This preview has expired" message={message}>
+        <Button label="Choose the file again" onPress={() => goBack('/data')} />
+      </EmptyState>
     </Screen>
   );
 }
 
 export function ImportScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useImportDetailQuery(id);
+  // Other roles get the same answer, but never had a preview.
+  const mayImport = useMay('administer');
+  if (mayImport && query.error && failureOf(query.error).code === 'not_found') return <Gone />;
   return (
-    <Loaded query={useImportJobQuery(id)} screen={HEADER}>
+    <Loaded query={query} screen={HEADER}>
       {(job) => <Preview key={job.id} loaded={job} />}
     </Loaded>
   );

@@ -5,8 +5,10 @@ import {
   type ImportJob,
   type ImportQuery,
   type ImportSummary,
+  type PreviewRow,
 } from '@yardline/domain/import';
-import type { CheckedSheet, ImportChoices, ValidRow } from '@yardline/domain/import-rows';
+import type { ImportChoices, ImportSettings } from '@yardline/domain/import-readers';
+import type { CheckedSheet, ValidRow } from '@yardline/domain/import-rows';
 import { LIMITS } from '@yardline/domain/limits';
 import { DUPLICATE_VIN } from '@yardline/domain/vehicle';
 import type { SelectQueryBuilder } from 'kysely';
@@ -18,11 +20,16 @@ import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found } from '../../api-error';
 import { defaultLocationId, holdLocations } from '../accounts/location';
+import { readOrganisation } from '../accounts/organisation';
 import { demand } from '../accounts/permission';
 import { holdStage } from '../vehicles/stage';
 import { addVehiclesInBulk } from '../vehicles/vehicle-bulk';
 
 const REFERENCES = ['location_id', 'stage_id', 'customer_org_id'] as const;
+const IN_FLEET = fieldError('vin', DUPLICATE_VIN);
+const FIRST_ROWS = 5;
+
+type StoredJob = ImportSummary & Pick<CheckedSheet, 'columns' | 'mileage_unit' | 'error_rows'>;
 
 function summaries({ db }: Tx): SelectQueryBuilder<DB, 'import_job', ImportSummary> {
   return db
@@ -39,12 +46,46 @@ function summaries({ db }: Tx): SelectQueryBuilder<DB, 'import_job', ImportSumma
     ]);
 }
 
-function jobWithId(tx: Tx, id: string): SelectQueryBuilder<DB, 'import_job', ImportJob> {
+function jobWithId(tx: Tx, id: string): SelectQueryBuilder<DB, 'import_job', StoredJob> {
   return summaries(tx).select(['columns', 'mileage_unit', 'error_rows']).where('id', '=', id);
 }
 
+/** The first rows as a commit would store them now, with names in place of ids. */
+async function previewOf(tx: Tx, rows: readonly ValidRow[]): Promise<PreviewRow[]> {
+  if (rows.length === 0) return [];
+  const choices = await importChoices(tx);
+  const defaultLocation = await defaultLocationId(tx);
+  const nameOf = (field: keyof ImportChoices, id: string | null | undefined): string | null =>
+    choices[field].find((choice) => choice.id === id)?.name ?? null;
+  return rows.slice(0, FIRST_ROWS).map((row) => ({
+    row: row.row,
+    vin: row.vin,
+    plate: row.plate ?? null,
+    make: row.make ?? null,
+    model: row.model ?? null,
+    year: row.year ?? null,
+    mileage_km: row.mileage_km ?? null,
+    purchase_price: row.purchase_price ?? null,
+    sale_price: row.sale_price ?? null,
+    status: row.status ?? 'incoming',
+    location_name: nameOf('location_id', row.location_id ?? defaultLocation),
+    stage_name: nameOf('stage_id', row.stage_id ?? choices.stage_id[0]?.id),
+    customer_name: nameOf('customer_org_id', row.customer_org_id),
+  }));
+}
+
+function answerFor(job: StoredJob, first_rows: PreviewRow[] = []): ImportJob {
+  const error_rows = job.error_rows.map((row) => ({ ...row, in_fleet: row.errors[0] === IN_FLEET }));
+  const in_fleet_count = error_rows.filter((row) => row.in_fleet).length;
+  return { ...job, first_rows, error_rows, in_fleet_count, error_count: error_rows.length - in_fleet_count };
+}
+
 export async function readImport(tx: Tx, id: string): Promise<ImportJob> {
-  return found(await jobWithId(tx, id).executeTakeFirst(), 'Import');
+  const { valid_rows, ...job } = found(
+    await jobWithId(tx, id).select('valid_rows').executeTakeFirst(),
+    'Import',
+  );
+  return answerFor(job, await previewOf(tx, JSON.parse(valid_rows) as ValidRow[]));
 }
 
 export function listImports(tx: Tx, { status, q, ...page }: ImportQuery): Promise<Page<ImportSummary>> {
@@ -55,20 +96,27 @@ export function listImports(tx: Tx, { status, q, ...page }: ImportQuery): Promis
   return paginate(query, NEWEST_FIRST, page);
 }
 
-export async function importChoices(tx: Tx): Promise<ImportChoices> {
-  demand(tx, 'administer', 'import');
-  const live = (table: 'location' | 'stage'): Promise<ImportChoices['stage_id']> =>
-    tx.db.selectFrom(table).select(['id', 'name']).where('deleted_at', 'is', null).execute();
+async function importChoices(tx: Tx): Promise<ImportChoices> {
+  const live = (
+    table: 'location' | 'stage',
+  ): SelectQueryBuilder<DB, typeof table, { id: string; name: string }> =>
+    tx.db.selectFrom(table).select(['id', 'name']).where('deleted_at', 'is', null);
   const customers = tx.db
     .selectFrom('connection')
     .select(['org_b as id', 'name'])
     .where((eb) => eb.and({ type: 'customer', status: 'active' }))
     .$narrowType<{ id: string }>();
   return {
-    location_id: await live('location'),
-    stage_id: await live('stage'),
+    location_id: await live('location').execute(),
+    stage_id: await live('stage').orderBy('position').execute(),
     customer_org_id: await customers.execute(),
   };
+}
+
+export async function importSettings(tx: Tx): Promise<ImportSettings> {
+  demand(tx, 'administer', 'import');
+  const { currency } = await readOrganisation(tx, tx.actor.org_id);
+  return { ...(await importChoices(tx)), currency };
 }
 
 /** Turns a valid row into an error row when `reasonFor` gives a reason. */
@@ -101,7 +149,7 @@ export async function storePreview(
   const reasons = new Map(
     inFleet.map(({ vin, deleted_at }) => [
       vin,
-      fieldError('vin', deleted_at ? `${DUPLICATE_VIN}. It is deleted, and can be restored` : DUPLICATE_VIN),
+      deleted_at ? `${IN_FLEET}. It is deleted, and can be restored` : IN_FLEET,
     ]),
   );
   const { valid_rows, error_rows } = withRefusals(sheet, ({ vin }) => reasons.get(vin));
@@ -122,7 +170,7 @@ export async function storePreview(
       valid_rows: JSON.stringify(valid_rows),
     })
     .execute();
-  return readImport(tx, id);
+  return answerFor(await jobWithId(tx, id).executeTakeFirstOrThrow(), await previewOf(tx, valid_rows));
 }
 
 /** Adds the rows that are still valid. Sent again, it answers with the job as the first commit left it. */
@@ -131,7 +179,7 @@ export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
   found(await summaries(tx).where('id', '=', id).executeTakeFirst(), 'Import');
   const locked = jobWithId(tx, id).select('valid_rows').forUpdate();
   const { valid_rows: stored, ...job } = found(await locked.executeTakeFirst(), 'Import');
-  if (job.status !== 'preview') return job;
+  if (job.status !== 'preview') return answerFor(job);
 
   // Neither a stage nor a location can be deleted from here until the vehicles stand in it.
   const firstStage = await holdStage(tx);
@@ -148,9 +196,7 @@ export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
 
   const defaults = { location_id: await defaultLocationId(tx), stage_id: firstStage.id };
   const added = await addVehiclesInBulk(tx, placed.valid_rows, defaults);
-  const { error_rows } = withRefusals(placed, ({ vin }) =>
-    added.has(vin) ? undefined : fieldError('vin', DUPLICATE_VIN),
-  );
+  const { error_rows } = withRefusals(placed, ({ vin }) => (added.has(vin) ? undefined : IN_FLEET));
   const outcome = {
     status: added.size > 0 ? 'committed' : 'failed',
     valid_count: added.size,
@@ -161,7 +207,7 @@ export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
     .set({ ...outcome, error_rows: jsonb(error_rows), valid_rows: '[]' })
     .where('id', '=', id)
     .execute();
-  return { ...job, ...outcome, error_rows };
+  return answerFor({ ...job, ...outcome, error_rows });
 }
 
 /** A preview that is being committed is locked, and so is left alone. */

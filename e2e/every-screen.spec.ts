@@ -97,7 +97,7 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
     ['/network'],
     ['/stages'],
     ['/data'],
-    ['/imports/:import'],
+    ['/imports/:import', 'Choose columns'],
   ],
   planner: [
     ['/planning', 'Filter'],

@@ -3,7 +3,7 @@ import { emailField, flagParam, idField, instantSchema, pageQuery, requiredText,
 import { NOTICE_TOPICS } from './notification';
 import { currencyField, organisationName, organisationSchema } from './organisation';
 import { ROLES } from './permissions';
-import { zoneField } from './time';
+import { zoneField } from './zone';
 
 const personName = requiredText(120, 'Enter your name');
 const typedPassword = z.string('Enter your password').min(1, 'Enter your password').max(200);

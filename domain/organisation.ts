@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emailField, flagParam, idField, instantSchema, pageQuery, requiredText, textField } from './fields';
-import { zoneField } from './time';
+import { zoneField } from './zone';
 
 export const PARTNER_TYPES = ['supplier', 'contractor', 'customer'] as const;
 export const ORGANISATION_TYPES = ['owner', ...PARTNER_TYPES] as const;

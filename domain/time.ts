@@ -1,16 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
-import * as z from 'zod';
-
-/** An abbreviation is refused, because it may name another place: BST is read as Bangladesh. */
-const isPlaceOrUtc = (zone: string): boolean => zone.includes('/') || zone === 'UTC';
-
-export const zoneField = z
-  .string()
-  .max(64)
-  .refine(
-    (zone) => isPlaceOrUtc(zone) && IANAZone.isValidZone(zone),
-    'Use a time zone such as Europe/Amsterdam',
-  );
+import { DateTime } from 'luxon';
 
 /** The calendar day (YYYY-MM-DD) that a moment falls on in a zone. */
 export function dayIn(zone: string, moment: Date | string = new Date()): string {

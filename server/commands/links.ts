@@ -1,6 +1,6 @@
 import { emailField } from '@yardline/domain/fields';
 import { currencyField, organisationName } from '@yardline/domain/organisation';
-import { zoneField } from '@yardline/domain/time';
+import { zoneField } from '@yardline/domain/zone';
 import * as z from 'zod';
 import { inviteUrl, publicUrlOf, type Config } from '../config';
 import type { AccountsDb } from '../db/connection';

@@ -1,4 +1,4 @@
-import { zoneField } from '@yardline/domain/time';
+import { zoneField } from '@yardline/domain/zone';
 import { expect, test } from 'vitest';
 import { acceptLink, PASSWORD, tokenOf } from '../testing/client';
 import { addColleague, addPartner, uniqueEmail } from '../testing/company';

@@ -1,7 +1,7 @@
 import { loginInput } from '@yardline/domain/account';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
-import { TextField } from '@/components/form/fields';
+import { TextField } from '@/components/form/text-field';
 import { useSchemaForm, useSubmit } from '@/components/form/use-form';
 import { Notice } from '@/components/notice';
 import { accountApi } from './api';

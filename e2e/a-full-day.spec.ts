@@ -201,7 +201,7 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
     await markDamage(employee, 'left_front_door', 'Dent', 'Large');
     await finishInspection(employee, 41_300);
     await expect(employee.getByRole('img', { name: 'Photo of the vehicle' }).first()).toBeVisible();
-    await shown(employee, 'New damage').click();
+    await shown(employee, /^Returned · /).click();
     await expect(shown(employee, '1 new damage')).toBeVisible();
     await press(employee, 'New order');
     await press(employee, 'Save');

@@ -91,7 +91,7 @@ async function subjectOf({ kind }: Job): Promise<DraftSubject> {
   const vehicle = await company.addVehicle();
   const subject = { slot: vehicle.id, vehicle, title: 'Job', href: '/' };
   if (kind !== 'proof') return subject;
-  const transport = await transportsOf(company).book({ vehicle_id: vehicle.id });
+  const transport = await transportsOf(company).book({ vehicle_id: vehicle.id, status: 'scheduled' });
   return { ...subject, transport_id: transport.id };
 }
 
@@ -104,7 +104,11 @@ async function doJob(phone: Phone, job: Job) {
   let isQueued = false;
 
   const save = (editor: DraftEditor) =>
-    job.kind === 'proof' ? editor.queueProof() : editor.queueInspection(answersWith(job.kind));
+    editor.queue(
+      job.kind === 'proof'
+        ? { type: 'step', number: 'TR', body: { handover: 'loading' } }
+        : { type: 'inspection', body: answersWith(job.kind) },
+    );
 
   for (let round = 0; !isQueued; round++) {
     expect(round).toBeLessThan(MOST_ROUNDS);
@@ -139,7 +143,10 @@ async function expectStoredOnce({ id, kind, author, photoIds, subject }: Awaited
     photoIds.map((photoId, index) => ({ id: photoId, width: widthOf(index), ...parent })),
   );
   for (const photoId of photoIds) expect((await admin.try('GET', `/photos/${photoId}`)).status).toBe(200);
-  if (kind === 'proof') return;
+  if (kind === 'proof') {
+    const { handovers } = await admin.get(`/transports/${subject.transport_id}/handovers`);
+    return expect(handovers).toMatchObject([{ id, standing: 'counts', missing_photo_ids: [] }]);
+  }
 
   expect(await admin.list(`/inspections?vehicle_id=${vehicleId}`)).toMatchObject([
     { id, inspector_id: authors[author]!.user.id, missing_photo_ids: [] },
@@ -180,7 +187,7 @@ async function play(schedule: Schedule) {
   expect(disk.photos.size).toBe(0);
 }
 
-test(`every inspection and photo is stored once, through ${SCHEDULES} schedules of faults`, async () => {
+test(`every handover and photo is stored once, through ${SCHEDULES} schedules of faults`, async () => {
   const failures: string[] = [];
   await pLimit(6).map(schedules, (schedule, index) =>
     play(schedule).catch((error) =>

@@ -26,7 +26,7 @@ test('a receive with damage is blocked without a photo, and saved with one', asy
   await expect(shown(page, 'In stock')).toBeVisible();
   const [photo] = await company.admin.list(`/vehicles/${vehicle.id}/photos`);
   expect(await company.admin.list('/inspections')).toMatchObject([
-    { damages: [], photos: [{ id: photo.id }] },
+    { damages: [{ area: 'exterior', photo_ids: [photo.id] }], photos: [{ id: photo.id }] },
   ]);
   await expect
     .poll(() =>

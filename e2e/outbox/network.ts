@@ -21,12 +21,12 @@ export interface RequestPlan {
 }
 
 /** A loopback proxy in front of the test's server, which asks `plan` what to do with each request. */
-export async function startNetwork(serverUrl: string, plan: () => Promise<RequestPlan>) {
+export async function startNetwork(serverUrl: string, plan: (body: Buffer) => Promise<RequestPlan>) {
   async function relay(request: IncomingMessage, response: ServerResponse) {
     const body = await buffer(request);
     const answer = (status: number, type: string, text: string) =>
       void response.writeHead(status, { 'content-type': type }).end(text);
-    const { fault, meanwhile } = await plan();
+    const { fault, meanwhile } = await plan(body);
 
     if (fault === 'dropped request') return void response.destroy();
     if (fault === '5xx before the server') return answer(503, 'text/html', '<h1>Service unavailable</h1>');

@@ -33,7 +33,7 @@ export async function storedQueueOf(company: Company) {
 export async function storedDraftsOf(company: Company) {
   const { ids, storage, photo_files } = fixtureOf(company).signed_drafts;
   const { book } = transportsOf(company);
-  await company.addVehicle({ id: ids.returned_vehicle, plate: 'KX482P' });
+  await company.addVehicle({ id: ids.returned_vehicle, plate: 'KX482P', vin: 'WVWZZZ1K049217863' });
   const damages = [
     { panel: 'bonnet', kind: 'scratch', size: 'small' },
     { panel: 'boot', kind: 'dent', size: 'medium' },

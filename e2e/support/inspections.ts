@@ -37,18 +37,18 @@ export async function finishInspection(page: Page, odometer: number): Promise<vo
   await save(page);
 }
 
-export const storedYard = (page: Page): Promise<unknown> =>
-  page.evaluate(async () => {
+export const storedYard = (page: Page, name = 'yard'): Promise<unknown> =>
+  page.evaluate(async (key) => {
     if (!(await indexedDB.databases()).some(({ name }) => name === 'yardline-yard')) return undefined;
     const done = (request: IDBRequest) =>
       new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await done(indexedDB.open('yardline-yard'));
-    return done(database.transaction('snapshots').objectStore('snapshots').get('yard'));
-  });
+    return done(database.transaction('snapshots').objectStore('snapshots').get(key));
+  }, name);
 
-/** Goes offline, once the device has stored the yard's vehicles. */
-export async function loseSignal(page: Page): Promise<void> {
-  await expect.poll(() => storedYard(page)).toBeTruthy();
+/** Goes offline, once the device has stored the yard's vehicles or the driver's jobs. */
+export async function loseSignal(page: Page, snapshot: 'yard' | 'jobs' = 'yard'): Promise<void> {
+  await expect.poll(() => storedYard(page, snapshot)).toBeTruthy();
   await page.context().setOffline(true);
   await expect(page.getByText('Offline — changes will sync').filter({ visible: true })).toBeVisible();
 }

@@ -50,8 +50,8 @@ export interface Answers {
   confirmed_km: number | null;
   fuel_pct: number | null;
   signature: SignOff | null;
-  /** The strokes, what stood above them when they were drawn, and when that was. */
-  signed: { strokes: string; content: string; at: string } | null;
+  /** What stood above the signature when it was drawn, and when that was. */
+  signed: { content: string; at: string } | null;
 
   // An inspection
   kind?: InspectionKind;

@@ -21,6 +21,7 @@ export function OdometerBox({ draft, filled, showErrors }: StepProps): ReactNode
     <TextBox
       inputMode="numeric"
       maxLength={20}
+      autoFocus={isInspectionKind(kind) && cameBackTo === ''}
       label={isInspectionKind(kind) ? 'Odometer (km)' : 'Odometer in km (optional)'}
       hint={isInspectionKind(kind) ? lastReading : "A record only: it does not change the vehicle's mileage."}
       value={odometer}

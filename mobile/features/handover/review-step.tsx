@@ -39,7 +39,6 @@ export function ReviewStep({ children, ...props }: StepProps & { children: React
       )}
       {children}
       <SignOffField
-        allowRefused
         value={signature}
         onChange={(next) =>
           draft.change((latest) => withSignOff({ ...filled, form: latest }, next, serverNow().toISOString()))

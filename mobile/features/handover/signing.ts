@@ -1,5 +1,5 @@
 import { describeDamage } from '@yardline/domain/findings';
-import type { SignOff } from '@yardline/domain/sign-off';
+import type { SignOff, Strokes } from '@yardline/domain/sign-off';
 import type { Answers, Filled } from './answers';
 import { findingsOf } from './findings';
 
@@ -19,27 +19,30 @@ function contentOf(filled: Filled): string {
   ]);
 }
 
-function strokesOf(signature: SignOff | null): string | null {
-  return signature?.outcome === 'signed' && signature.strokes.length > 0
-    ? JSON.stringify(signature.strokes)
-    : null;
+const strokesOf = (signature: SignOff | null): Strokes =>
+  signature?.outcome === 'signed' ? signature.strokes : [];
+
+/** Binds the form's signature to what the form shows now. */
+export function signedAsShown(filled: Filled, at: string): Answers {
+  return { ...filled.form, signed: { content: contentOf(filled), at } };
 }
 
-/** New strokes are for what the form shows now. Strokes that were drawn before stay bound to what it showed then. */
+/** Only drawing signs. Strokes that come back after another choice stay bound to what was shown when they were drawn. */
 export function withSignOff(filled: Filled, signature: SignOff | null, at: string): Answers {
-  const { form } = filled;
-  const strokes = strokesOf(signature);
-  if (!strokes || strokes === form.signed?.strokes) return { ...form, signature };
-  return { ...form, signature, signed: { strokes, content: contentOf(filled), at } };
+  const before = filled.form.signature;
+  const strokesShown = needsNewSignature(filled) ? 0 : strokesOf(before).length;
+  const isDrawn = before?.outcome === 'signed' && strokesOf(signature).length > strokesShown;
+  const form = { ...filled.form, signature };
+  return isDrawn ? signedAsShown({ ...filled, form }, at) : form;
 }
 
 /** A signature must not end up under something that the signer never saw. */
 export function needsNewSignature(filled: Filled): boolean {
-  return strokesOf(filled.form.signature) !== null && filled.form.signed?.content !== contentOf(filled);
+  return strokesOf(filled.form.signature).length > 0 && filled.form.signed?.content !== contentOf(filled);
 }
 
 /** When the signature that still stands was drawn. */
 export function signedAt(filled: Filled): string | undefined {
   const { signature, signed } = filled.form;
-  return strokesOf(signature) !== null && !needsNewSignature(filled) ? signed?.at : undefined;
+  return strokesOf(signature).length > 0 && !needsNewSignature(filled) ? signed?.at : undefined;
 }

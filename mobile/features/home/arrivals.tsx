@@ -10,11 +10,13 @@ import { Section } from '@/components/section';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
+import { useLocations } from '@/features/directory/api';
 import { TransportStatusTag } from '@/features/transports/transport-parts';
 import { driverOf } from '@/features/transports/wording';
 import { useYard } from '@/features/yard/use-yard';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { useMay } from '@/store/hooks';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_MORE = 20;
@@ -90,9 +92,10 @@ function ArrivalList({
   );
 }
 
-/** The cars that wait for an inspection, and those on their way to one. */
-export function Arrivals(): ReactNode {
+function YardLists(): ReactNode {
   const { yard } = useYard();
+  // Loaded here, so that the form can name and offer them without a signal.
+  useLocations();
   if (!yard) return null;
   return (
     <>
@@ -101,4 +104,9 @@ export function Arrivals(): ReactNode {
       <ArrivalList title="Arriving today" arrivals={yard.arrivals} vehicles={yard.vehicles} />
     </>
   );
+}
+
+/** The cars that wait for an inspection, and those on their way to one. */
+export function Arrivals(): ReactNode {
+  return useMay('inspect') && <YardLists />;
 }

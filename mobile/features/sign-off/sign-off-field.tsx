@@ -1,5 +1,5 @@
 import { SIGN_OFF_LABELS, type SignOff } from '@yardline/domain/sign-off';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import type { Choice } from '@/components/choice';
 import { Options } from '@/components/form/options';
@@ -20,7 +20,6 @@ interface SignOffFieldProps {
   /** A signature may still lack its name or strokes: check it with `signOffSchema` before saving. */
   value: SignOff | null;
   onChange: (value: SignOff | null) => void;
-  allowRefused?: boolean;
   label?: string;
   error?: string;
 }
@@ -29,14 +28,17 @@ interface SignOffFieldProps {
 export function SignOffField({
   value,
   onChange,
-  allowRefused,
   label = 'Sign-off (optional)',
   error,
 }: SignOffFieldProps): ReactNode {
   // Keeps the name and signature if another choice is tapped by mistake: the signer may have left by then.
   const entered = useRef<Omit<Extract<SignOff, { outcome: 'signed' }>, 'outcome'>>({ name: '', strokes: [] });
 
+  // A draft that opens on a signature must not raise the keyboard.
+  const [hasChosen, setChosen] = useState(false);
+
   function choose(outcome: Outcome): void {
+    setChosen(true);
     const { name, strokes } = { ...entered.current, ...value };
     entered.current = { name, strokes };
     if (outcome === 'signed') onChange({ outcome, name, strokes });
@@ -46,15 +48,11 @@ export function SignOffField({
 
   return (
     <View style={layout.stack}>
-      <Options
-        label={label}
-        choices={CHOICES.filter((choice) => allowRefused || choice.value !== 'refused')}
-        value={value?.outcome ?? 'none'}
-        onChange={choose}
-      />
+      <Options label={label} choices={CHOICES} value={value?.outcome ?? 'none'} onChange={choose} />
       {value && value.outcome !== 'nobody_present' && (
         <TextBox
           label={value.outcome === 'signed' ? 'Name of the signer' : 'Who refused (optional)'}
+          autoFocus={hasChosen && value.outcome === 'signed' && value.name === ''}
           autoCapitalize="words"
           autoCorrect={false}
           maxLength={120}

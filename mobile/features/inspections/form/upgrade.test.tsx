@@ -81,6 +81,14 @@ test('a photo added to a signed draft asks for a new signature', async () => {
   await screen.findByText(CHANGED_AFTER_SIGNING);
 });
 
+test('a second scratch that was signed for as known asks for a new signature', async () => {
+  const draft = JSON.stringify(inspection).replaceAll('roof', 'bonnet');
+  await update([JSON.parse(draft.replace(/dent(\\?",\\?"size)/g, 'scratch$1'))]);
+  await press('Resume Return KX482P');
+  await screen.findByText('1 new damage');
+  await screen.findByText(CHANGED_AFTER_SIGNING);
+});
+
 test('the stored yard serves a new inspection offline, which repairs nothing by itself', async () => {
   await update([]);
   await press('Receive KX482P');

@@ -1,7 +1,8 @@
 import type { OpenDamage } from '@yardline/domain/condition';
+import { sizeRank } from '@yardline/domain/damage-pairing';
 import { AREAS, describeDamage, type Damage } from '@yardline/domain/findings';
 import { answersOf, BLANK_ANSWERS, type Answers, type Pickup } from '@/features/handover/answers';
-import { withSignOff } from '@/features/handover/signing';
+import { signedAsShown } from '@/features/handover/signing';
 import type { Draft } from '@/outbox/entry';
 import { upgradeVehicle, type VehicleOf01 } from '@/store/yard-upgrade';
 import { subjectOf, type Inspector } from './subject';
@@ -51,6 +52,25 @@ function isAsSigned({
   return signed?.findings === JSON.stringify([areas, found, [...repaired].sort(), odometer_km, fuel_pct]);
 }
 
+/** Release 0.1 showed some new damage as known, and its signer did not sign for that as new. */
+function hidNewDamage({ vehicle, found = [], ratings }: FormOf01): boolean {
+  const { damages = [], items = [] } = vehicle?.last_inspection ?? {};
+  const passedForKnown = found.some((mark) =>
+    damages.some(
+      (old) =>
+        old.area === mark.area &&
+        old.panel === mark.panel &&
+        old.kind === mark.kind &&
+        sizeRank(old) >= sizeRank(mark),
+    ),
+  );
+  const damagedBefore = [...damages, ...items.filter(({ rating }) => rating === 'damage')];
+  const isRatedAgain = damagedBefore.some(
+    ({ area }) => ratings?.[area] === 'damage' && !found.some((mark) => mark.area === area),
+  );
+  return passedForKnown || isRatedAgain;
+}
+
 function upgraded(draft: Draft, inspector: Inspector): Answers {
   const old = draft.form as FormOf01;
   const {
@@ -82,10 +102,10 @@ function upgraded(draft: Draft, inspector: Inspector): Answers {
     repaired: tickedAmong(vehicle?.condition.damages ?? [], repaired),
     odometer: String(odometer_km ?? ''),
   };
-  if (!vehicle || !form.kind || !isAsSigned(old)) return form;
+  if (!vehicle || !form.kind || !isAsSigned(old) || hidNewDamage(old)) return form;
   // The signature stands for the draft as it was stored, so it still holds if nothing has changed since.
   const subject = subjectOf({ kind: form.kind, vehicle, linked: unlinked ? null : pickup, form, inspector });
-  return withSignOff({ form, photos: draft.photos, subject }, form.signature, draft.changed_at);
+  return signedAsShown({ form, photos: draft.photos, subject }, draft.changed_at);
 }
 
 /** The form of an inspection's draft, whichever release stored it. */

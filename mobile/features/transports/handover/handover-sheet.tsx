@@ -77,9 +77,10 @@ export function HandoverSheet({
     return (
       <Sheet title={`Mark as ${done}`} onClose={onClose} footer={buttons}>
         <TransportSummary transport={transport} />
-        <Text style={text.body}>
-          {`You have a draft of this ${handover} (${format.ago(draft.changed_at)}, ${plural(photos, 'photo')}). Finish it, or discard it first.`}
-        </Text>
+        <Text
+          style={text.body}
+        >{`You have a draft of this ${handover}. Finish it, or discard it first.`}</Text>
+        <Text style={text.muted}>{`${format.ago(draft.changed_at)} · ${plural(photos, 'photo')}`}</Text>
       </Sheet>
     );
   }

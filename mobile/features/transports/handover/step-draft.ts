@@ -7,7 +7,7 @@ import {
   type SeenJob,
   type Subject,
 } from '@/features/handover/answers';
-import { withSignOff } from '@/features/handover/signing';
+import { signedAsShown } from '@/features/handover/signing';
 import type { Draft } from '@/outbox/entry';
 
 export const UNEXAMINED: Answers = { ...BLANK_ANSWERS, is_examined: false, step: 3 };
@@ -40,14 +40,11 @@ export function readStepDraft(draft: Draft | undefined, handover: StepKind): Ans
   const form = {
     ...UNEXAMINED,
     job,
+    signature,
     note,
     odometer,
     occurred_at: occurred_at ?? undefined,
     begun_at: draft.changed_at,
   };
-  return withSignOff(
-    { form, photos: draft.photos, subject: stepSubject(handover, job) },
-    signature,
-    draft.changed_at,
-  );
+  return signedAsShown({ form, photos: draft.photos, subject: stepSubject(handover, job) }, draft.changed_at);
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { hasFailed } from '../mobile/outbox/steps';
 import { FakeDisk } from '../mobile/outbox/testing/fake-phone';
-import { JPEG } from '../server/testing/inspections';
+import { inspectionOf, JPEG } from '../server/testing/inspections';
 import { useServer } from '../server/testing/use-server';
 import { Phone } from './outbox/phone';
 import { storedQueueOf } from './outbox/stored-queue';
@@ -30,4 +30,22 @@ test("release 0.1's phone queue opens, and all of it reaches the server", async 
     { kind: 'receive', odometer_km: 41000 },
   ]);
   expect(await admin.list(`/vehicles/${vehicleId}/photos`)).toHaveLength(3);
+});
+
+test("a phone with release 0.1's yard lists known damage without ids, and repairs by a complete list", async () => {
+  const { admin, addVehicle } = await server.addCompany();
+  const { id } = await addVehicle();
+  const [scratch, dent] = [
+    { panel: 'bonnet', kind: 'scratch', size: 'small' },
+    { panel: 'boot', kind: 'dent', size: 'medium' },
+  ];
+  const inspect = async (fields: object) => {
+    await admin.post('/inspections', inspectionOf(id, fields));
+    return (await admin.get(`/vehicles/${id}/condition`)).damages;
+  };
+  const found = await inspect({ damages: [scratch, dent] });
+  const known = { ...scratch, known: true };
+
+  expect(await inspect({ damages: [known], repaired_damage_ids: [] })).toEqual(found);
+  expect(await inspect({ damages: [known] })).toEqual([found[0]]);
 });

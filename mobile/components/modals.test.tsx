@@ -50,6 +50,7 @@ describe('in an inspection', () => {
 
   beforeEach(() => {
     standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
+    standIn.on(`GET /vehicles/${vehicle.id}/condition`, { damages: [], missing: [] });
     standIn.emptyLists('/inspections');
   });
 

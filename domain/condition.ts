@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { pairMarks, sizeRank } from './damage-pairing';
 import { AREAS, damageSchema, itemSchema } from './findings';
 import type { Area, Damage, Item } from './findings';
+import type { HandoverKind } from './handover';
 
 export const openDamageSchema = damageSchema.omit({ known: true, earlier_photo_ids: true });
 /** Its `photo_ids` are the latest photos of it. */
@@ -20,6 +21,8 @@ export type Mark = Damage & { own_id?: string };
 export interface ConditionEntry {
   id: string;
   at: string;
+  /** Settles a tie in time. A proof without a time, and a loading that was inferred, share another record's. */
+  kind?: HandoverKind;
   /** Null for a repair, in which nobody examines the car. */
   items: Item[] | null;
   damages: Mark[];
@@ -74,6 +77,12 @@ export interface ConditionHistory {
 const ratingMarkId = (entryId: string, area: Area): string =>
   entryId.slice(0, 14) + 'abcde'.charAt(AREAS.indexOf(area)) + entryId.slice(15);
 
+/** The same for a mark without an id of its own, with its place in the list in two of the digits. */
+export const markIdAt = (entryId: string, index: number): string =>
+  `${entryId.slice(0, 14)}f${index.toString(16).padStart(2, '0')}${entryId.slice(17)}`;
+
+const tieRank = ({ kind }: ConditionEntry): number => (kind === 'loading' ? 0 : kind === 'delivery' ? 1 : 2);
+
 const isFresh = (mark: Mark): boolean => !mark.known || mark.own_id !== undefined;
 
 /** An area that is rated Damage, with no fresh mark in it, counts as a mark without a size. */
@@ -119,6 +128,8 @@ class DamageTracker {
   remember(entry: ConditionEntry): void {
     for (const mark of [...entry.damages, ...ratingMarks(entry)]) {
       const before = this.listed.get(mark.id);
+      // A listing that was not believed is not believed for being repeated.
+      if (!before && !isFresh(mark) && !entry.vouches && !this.byId.has(mark.id)) continue;
       if (!before || sizeRank(before) < sizeRank(mark)) this.listed.set(mark.id, mark);
     }
   }
@@ -146,7 +157,7 @@ class DamageTracker {
       for (const [mark, damage] of pairMarks(marks, unmentioned())) decide(this.merge(entry, mark, damage));
     }
     if (!entry.repaired_ids) for (const damage of unmentioned()) damage.repaired_in = entry.id;
-    const newlyRated = undecided(rated).filter((mark) => !this.repeatsRating(mark));
+    const newlyRated = undecided(rated).filter((mark) => !this.repeatsRating(mark, mentioned));
     for (const mark of [...undecided(entry.damages), ...newlyRated]) decide(this.leftOver(entry, mark));
 
     const changes = {
@@ -218,17 +229,21 @@ class DamageTracker {
     return { mark, verdict: isWorse ? 'new' : 'known', damage };
   }
 
-  /** Whether a rating only says again what the area's open damage was rated and noted as. */
-  private repeatsRating({ area, note }: Mark): boolean {
+  /** Whether a rating only says again what the area's open damage was rated and noted as, or what the list says. */
+  private repeatsRating({ area, note }: Mark, mentioned: Set<TrackedDamage | null>): boolean {
     const inArea = this.open.filter((damage) => damage.area === area);
+    if (!note && inArea.some((damage) => mentioned.has(damage))) return true;
     const isItsNote = (damage: TrackedDamage): boolean => damage.size === null && damage.note === note;
     return inArea.some(isItsNote) || (inArea.length > 0 && this.lastDamageNotes.get(area) === note);
   }
 
   private leftOver(entry: ConditionEntry, mark: Mark): MarkVerdict {
     const id = mark.own_id ?? mark.id;
-    if (!mark.known || this.byId.has(mark.id)) {
-      return { mark, verdict: 'new', damage: this.add({ ...mark, id }, entry.id) };
+    if (!mark.known || mark.own_id === mark.id || this.byId.has(mark.id)) {
+      // A form could not list two open damages that share an id.
+      const isTaken = this.open.some(({ ids }) => ids.includes(id));
+      const freeId = isTaken ? markIdAt(entry.id, entry.damages.indexOf(mark)) : id;
+      return { mark, verdict: 'new', damage: this.add({ ...mark, id: freeId }, entry.id) };
     }
     // Listing a damage is not finding it.
     const isFounded = !this.idsOfOtherCars.has(mark.id) && (entry.vouches || this.listed.has(mark.id));
@@ -269,7 +284,9 @@ export function traceCondition(
   );
   const tracker = new DamageTracker(start, new Set(foundElsewhere.map(({ id }) => id)));
   const changes = new Map<string, EntryChanges>();
-  const inOrder = [...entries].sort((a, b) => Date.parse(a.at) - Date.parse(b.at) || (a.id < b.id ? -1 : 1));
+  const inOrder = [...entries].sort(
+    (a, b) => Date.parse(a.at) - Date.parse(b.at) || tieRank(a) - tieRank(b) || (a.id < b.id ? -1 : 1),
+  );
   for (const entry of inOrder) {
     if (!entry.removal) changes.set(entry.id, tracker.apply(entry));
     if (entry.removal !== 'moved') tracker.remember(entry);

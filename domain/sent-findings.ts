@@ -1,4 +1,4 @@
-import { conditionOf, traceCondition, type Condition } from './condition';
+import { conditionOf, markIdAt, traceCondition, type Condition } from './condition';
 import type { Damage, Item, SentDamage } from './findings';
 import { isInspectionKind, type HandoverKind } from './handover';
 
@@ -22,12 +22,10 @@ export function repairedIdsOf({ kind, damages = [], repaired_damage_ids }: SentF
   return repaired_damage_ids ?? (damages.some(({ id }) => id) ? [] : null);
 }
 
-/** A damage without an id gets its handover's, with its place in the list in two of the digits. */
 export function listedAsSent(handoverId: string, damages: SentDamage[] = []): Damage[] {
   return damages.map((damage, index) => ({
     ...damage,
-    id:
-      damage.id ?? `${handoverId.slice(0, 14)}f${index.toString(16).padStart(2, '0')}${handoverId.slice(17)}`,
+    id: damage.id ?? markIdAt(handoverId, index),
     known: damage.known ?? false,
   }));
 }

@@ -104,6 +104,17 @@ describe('new or known', () => {
     ]);
   });
 
+  it('another damage under an open one’s id gets its own, so that the next form can list both', async () => {
+    const car = await addVehicle();
+    const [first] = (await inspect(car, { damages: [fresh()] })).damages;
+    await inspect(car, { damages: [{ ...asListed(first), kind: 'scratch' }] });
+    const { damages } = await conditionOf(car);
+    const next = await inspect(car, { damages: damages.map(asListed) });
+    expect(next.comparison).toMatchObject({ new_damages: [], known_damages: [{}, {}] });
+    const left = await planner.post(`/vehicles/${car.id}/repairs`, { damage_ids: [damages[1].id] });
+    expect(left.damages).toMatchObject([{ id: first.id, kind: 'dent' }]);
+  });
+
   it('refuses one damage listed twice', async () => {
     const mark = fresh();
     const answer = await employee.try(

@@ -58,6 +58,15 @@ describe('with nothing in between', () => {
     expect((await vehicleOf(job)).mileage_km).toBeNull();
   });
 
+  it('takes a proof that is sent again under the id that the server gave it as a repeat', async () => {
+    const job = await book({ status: 'scheduled' });
+    const loading = { handover: 'loading', signature: SIGNED };
+    const first = await send(job, loading);
+    expect(await send(job, { ...loading, id: first.receipt.id })).toEqual(first);
+    const other = { ...loading, id: first.receipt.id, note: 'Other' };
+    expect((await carrier.try('POST', pathOf(job, 'proofs'), other)).status).toBe(409);
+  });
+
   it('infers a skipped loading, which the real one then replaces', async () => {
     const job = await book({ status: 'scheduled' });
     expect(await send(job, queued('delivery', -1))).toMatchObject({
@@ -122,6 +131,43 @@ describe('after someone else has recorded the step', () => {
   });
 });
 
+describe('after a takeover', () => {
+  it('a carrier that gets the job back dates nothing in the other one’s time', async () => {
+    const job = await book({ status: 'scheduled' });
+    await giveToRival(job);
+    const performed_at = hoursFromNow(0);
+    const { loaded_at } = await rivalCarrier.patch(pathOf(job), { status: 'in_transit' });
+    await planner.patch(pathOf(job), { carrier_org_id: carrier.user.org_id });
+    expect(await send(job, queued('loading', 0, { performed_at }))).toMatchObject({ loaded_at });
+  });
+
+  it('a problem is of the carrier of its moment', async () => {
+    const job = await book({ status: 'scheduled' });
+    const problem = { kind: 'other', note: 'The driver came late', performed_at: hoursFromNow(-1) };
+    await giveToRival(job);
+    await employee.post(pathOf(job, 'problems'), problem);
+    expect((await read(job, rivalCarrier)).problem).toBeNull();
+    const answer = await rivalCarrier.post(pathOf(job, 'problems'), problem);
+    expect(answer.problem.reported_at > hoursFromNow(-0.1)).toBe(true);
+  });
+
+  it('the former carrier’s proof without a time does not get the next one’s', async () => {
+    const job = await book({ status: 'scheduled' });
+    await giveToRival(job);
+    const { loaded_at } = await rivalCarrier.patch(pathOf(job), { status: 'in_transit' });
+    await send(job, { handover: 'loading', signature: SIGNED });
+    expect((await read(job)).proofs[0].performed_at > loaded_at).toBe(true);
+  });
+
+  it('the former carrier’s stray photos leave room for the next one’s', async () => {
+    const job = await book({ status: 'scheduled' });
+    for (let count = 0; count < 30; count++)
+      await addPhoto(carrier, job.vehicle_id, { transport_id: job.id });
+    await giveToRival(job);
+    expect((await tryPhoto(rivalCarrier, job.vehicle_id, { transport_id: job.id })).status).toBe(201);
+  });
+});
+
 describe('that cannot fit', () => {
   const cases = {
     'the car is in transit on another transport': async () => {
@@ -162,6 +208,12 @@ describe('that cannot fit', () => {
     });
     expect((await carrier.try('POST', pathOf(job, 'resolve'))).status).toBe(403);
     expect((await planner.post(pathOf(job, 'resolve'))).problem).toBeNull();
+  });
+
+  it('keeps the place where it was made, when the route was changed', async () => {
+    const [job, body] = await cases['the route was changed']();
+    await send(job, body);
+    expect((await handoversOf(job)).find(({ id }) => id === body.id).place_name).toBe('North Yard');
   });
 
   it('is refused by PATCH when it is past the 7 days', async () => {
@@ -229,12 +281,7 @@ describe('for a job that has moved on', () => {
     expect(answers.map(Object.keys)).toEqual([['receipt'], ['receipt']]);
     expect((await planner.get(pathOf(job, 'handovers'))).problems).toHaveLength(3);
 
-    const paths = [
-      pathOf(job),
-      pathOf(job, 'handovers'),
-      '/notifications',
-      `/activity?target_id=${job.id}`,
-    ];
+    const paths = [pathOf(job), pathOf(job, 'handovers'), '/notifications', `/activity?target_id=${job.id}`];
     const seen = JSON.stringify(await Promise.all(paths.map((path) => rivalCarrier.get(path))));
     expect(seen).not.toMatch(/Delta|Gate office/);
     expect(await read(job, rivalCarrier)).toMatchObject({ status: 'scheduled', problem: null, proofs: [] });
@@ -273,6 +320,28 @@ describe('for a job that has moved on', () => {
       occurred_at: problem.performed_at,
     });
   });
+});
+
+it('proofs by PATCH and by POST do not wait for each other on a job that has had two cars', async () => {
+  const [former, present] = [await addVehicle(), await addVehicle()];
+  const job = await book({ status: 'scheduled', vehicle_id: former.id });
+  await planner.patch(pathOf(job), { vehicle_id: present.id, status: 'in_transit' });
+  const answers = await Promise.all(
+    ['A', 'B', 'C', 'D'].flatMap((note) => [
+      carrier.try('PATCH', pathOf(job), { status: 'in_transit', proof: { note } }),
+      carrier.try('POST', pathOf(job, 'proofs'), { handover: 'loading', note }),
+    ]),
+  );
+  expect(answers.filter(({ status }) => status !== 200)).toEqual([]);
+  expect((await read(job)).proofs).toHaveLength(4);
+});
+
+it('a loading by our own people shows the carrier no note of an earlier record', async () => {
+  const job = await book({ status: 'scheduled' });
+  const { known, ...damage } = fresh({ note: 'Secret' });
+  await employee.post('/inspections', inspectionOf(job.vehicle_id, { damages: [damage] }));
+  await send(job, queued('loading', 0, { damages: [damage] }), employee);
+  expect(JSON.stringify(await read(job, carrier))).not.toContain('Secret');
 });
 
 it('an admin sends a colleague’s queue, which stays the colleague’s', async () => {

@@ -103,6 +103,75 @@ describe('the flag', () => {
     expect([await isFlagged(job), (await planner.get(pathOf(job))).status]).toEqual([true, 'in_transit']);
   });
 
+  it('is raised although the driver has twice listed the dent as known, which nobody had found', async () => {
+    const [job, damages] = [await scheduled(), [roofDent({ known: true })]];
+    await examine(job, -3, { damages });
+    await hand(job, 'delivery', -1, { damages });
+    await receive(job);
+    expect(await groundsOf(job)).toEqual(['loading_examined']);
+  });
+
+  it('is not raised by a dent that the driver marked too, when its first finder is deleted', async () => {
+    const job = await scheduled();
+    const first = await inspect(job, { performed_at: hoursFromNow(-9), damages: [roofDent()] });
+    await examine(job, -3, { damages: [roofDent({ known: undefined })] });
+    await admin.delete(`/inspections/${first.id}`);
+    await receive(job);
+    expect(await isFlagged(job)).toBe(false);
+  });
+
+  it('is not raised by a driver who lists a known dent and rates its area Damage', async () => {
+    const job = await scheduled();
+    const items = rated({ exterior: 'damage' });
+    const { damages } = await inspect(job, {
+      performed_at: hoursFromNow(-9),
+      items: items.map((item) => ({ ...item, note: 'A note that no carrier sees' })),
+      damages: [fresh({ photo_ids: [(await addPhoto(employee, job.vehicle_id)).id] })],
+    });
+    await examine(job, -3, { items, damages: damages.map(asListed), signature: null });
+    expect(await isFlagged(job)).toBe(false);
+    expect((await admin.get(`/vehicles/${job.vehicle_id}/condition`)).damages).toHaveLength(1);
+  });
+
+  it('does not rest on a loading that was examined after the damage was found', async () => {
+    const job = await scheduled();
+    await receive(job, { performed_at: hoursFromNow(-2) });
+    await examine(job, -1);
+    await inspect(job, { performed_at: hoursFromNow(-9) });
+    expect(await isFlagged(job)).toBe(false);
+  });
+
+  it('takes a loading before an arrival of the same moment', async () => {
+    const job = await scheduled();
+    await receive(job, { id: `0000${randomUUID().slice(4)}` });
+    await carrier.post(pathOf(job, 'proofs'), { handover: 'loading', damages: [roofDent()] });
+    expect(await isFlagged(job)).toBe(false);
+    expect((await admin.get(`/vehicles/${job.vehicle_id}/condition`)).damages).toMatchObject([
+      { first_found: { kind: 'loading' } },
+    ]);
+  });
+
+  it('is not laid on a carrier whose loading was undone', async () => {
+    const job = await scheduled();
+    await examine(job);
+    await planner.post(pathOf(job, 'undo'), { reason: 'It never left' });
+    await planner.patch(pathOf(job), { carrier_org_id: rivalCarrier.user.org_id });
+    await hand(job, 'loading', 0, { damages: [roofDent()], signature: SIGNED }, rivalCarrier);
+    expect(await isFlagged(job)).toBe(false);
+  });
+
+  it('is raised by an unsigned, late report at a takeover too', async () => {
+    const job = await scheduled();
+    await hand(job, 'loading', -5);
+    await planner.patch(pathOf(job), { carrier_org_id: rivalCarrier.user.org_id });
+    await server.sql(`update transport_past set ended_at = $2 where transport_id = $1`, [
+      job.id,
+      hoursFromNow(-4),
+    ]);
+    await hand(job, 'loading', -3, { damages: [roofDent()] }, rivalCarrier);
+    expect(await groundsOf(job)).toEqual(['reported_late']);
+  });
+
   it('for damage found at a takeover is not the new carrier’s to see', async () => {
     const job = await scheduled();
     await examine(job);
@@ -127,6 +196,44 @@ describe('the inspection that received a pickup', () => {
     expect((await custodyOf(job)).arrival).toMatchObject({ id: first.id, is_excerpt: false });
     expect(await isFlagged(job)).toBe(true);
     expect((await waiting()).filter((id) => [job.id, leaving.id].includes(id))).toEqual([]);
+  });
+
+  it('is that of the job that brought the car, when a phone still names a cancelled one', async () => {
+    const cancelled = await book({ status: 'cancelled' });
+    const job = await scheduled({
+      vehicle_id: cancelled.vehicle_id,
+      carrier_org_id: rivalCarrier.user.org_id,
+    });
+    await hand(job, 'loading', -3, { items: rated() }, rivalCarrier);
+    const arrival = await receive(cancelled, {
+      ...{ kind: 'return', performed_at: hoursFromNow(-1), happened_in_transport: true },
+    });
+    await hand(job, 'delivery', 0, {}, rivalCarrier);
+
+    expect(await custodyOf(cancelled, carrier)).toMatchObject({ arrival: null, damage_reports: [] });
+    const seen = await custodyOf(job, rivalCarrier);
+    expect(seen).toMatchObject({ arrival: { id: arrival.id }, damage_reports: [{}] });
+    expect(JSON.stringify(seen)).not.toMatch(new RegExp(`${cancelled.id}|${cancelled.number}`));
+    expect((await admin.get(`/vehicles/${job.vehicle_id}`)).status).toBe('returned');
+  });
+
+  it('stands in the way of undoing the cancellation of the pickup that it names', async () => {
+    const job = await book({ status: 'cancelled' });
+    await receive(job, { performed_at: hoursFromNow(-1) });
+    const undo = await planner.try('POST', pathOf(job, 'undo'), { reason: 'Oops' });
+    expect(undo.body.message).toContain('was received at North Yard');
+  });
+
+  it('moves nothing when it is dated long before the plan, and offers the planner the step', async () => {
+    const job = await book({ status: 'in_transit' });
+    await receive(job, { performed_at: hoursFromNow(-24 * 365), damages: [] });
+    expect(await planner.get(pathOf(job))).toMatchObject({
+      status: 'in_transit',
+      loaded_at: job.loaded_at,
+      problem: { note: expect.stringContaining('more than 7 days'), offered_step: { kind: 'delivery' } },
+    });
+    await planner.patch(pathOf(job), { status: 'delivered' });
+    expect((await admin.get(`/vehicles/${job.vehicle_id}`)).status).toBe('in_stock');
   });
 
   it('is none after 7 days', async () => {
@@ -194,6 +301,16 @@ describe('settling', () => {
     await inspect(job, { performed_at: hoursFromNow(-9) });
     expect((await custodyOf(job, carrier)).damage_reports).toMatchObject([{ outcome: 'ours' }]);
     expect((await settle(await scheduled(), { outcome: 'ours' })).status).toBe(409);
+  });
+
+  it('tells the present carrier, also when a report of the one before is settled with its own', async () => {
+    const job = await scheduled();
+    await examine(job);
+    await planner.patch(pathOf(job), { carrier_org_id: rivalCarrier.user.org_id });
+    await hand(job, 'loading', 0, { damages: [fresh()], signature: SIGNED }, rivalCarrier);
+    await receive(job);
+    await settle(job, { outcome: 'no_claim' });
+    expect((await noticesOf(rivalCarrier, job)).at(-1)).toContain('damage settled');
   });
 
   it('does not cover damage that was found after the planner looked', async () => {

@@ -4,7 +4,7 @@ import { handoverAt } from '@yardline/domain/transport-steps';
 import { ApiError, invalid } from '../api-error';
 import type { Tx } from '../db/transaction';
 import { demandVersion } from '../models/accounts/permission';
-import { addHandover } from '../models/handovers/step-late';
+import { addProof } from '../models/handovers/step-late';
 import { deliverTransport, loadTransport } from '../models/handovers/step-now';
 import { hasEvidence } from '../models/handovers/step-store';
 import { setDriver } from '../models/transports/carrier';
@@ -66,7 +66,7 @@ export async function patchTransport(tx: Tx, id: string, patch: TransportPatch):
   await changeDetails(tx, transport, patch);
   if (status && status !== transport.row.status) await takeStep(tx, transport, status, patch);
   else if (handover && proof && hasEvidence(proof)) {
-    await addHandover(tx, id, { ...proof, handover });
+    await addProof(tx, transport, { ...proof, handover });
     return readTransport(tx, id);
   }
   return asDetail(tx, transport.row);

@@ -48,12 +48,12 @@ export const countsFindings = ({ deleted_at, standing }: PastHandover): boolean 
   !deleted_at && standing !== 'void';
 
 function asEntry(handover: PastHandover, vehicleId: string): ConditionEntry {
-  const { id, performed_at, items, damages, repaired_ids, by_carrier, former_vehicle_ids } = handover;
+  const { id, kind, performed_at, items, damages, repaired_ids, by_carrier, former_vehicle_ids } = handover;
   // The known damage that it lists is that of the car that it was signed for.
   const vouches = !by_carrier && (former_vehicle_ids[0] ?? vehicleId) === vehicleId;
 
   const removal = handover.vehicle_id !== vehicleId ? 'moved' : countsFindings(handover) ? null : 'deleted';
-  return { id, at: performed_at, items, damages, repaired_ids, vouches, removal };
+  return { id, kind, at: performed_at, items, damages, repaired_ids, vouches, removal };
 }
 
 function historyOf(vehicleId: string, handovers: PastHandover[], repairs: PastRepair[]): CarHistory {

@@ -32,6 +32,15 @@ function wasLoadedBetween(jobs: ReviewedJob[], after: string, until: string, exc
   );
 }
 
+/** A phone without a signal may name a cancelled pickup, which did not bring the car. */
+function linkOf({ transport_id, performed_at }: PastHandover, jobs: ReviewedJob[]): string | null {
+  const named = jobs.find(({ id }) => id === transport_id);
+  if (named?.status !== 'cancelled') return transport_id;
+  return named.loaded_at && !wasLoadedBetween(jobs, named.loaded_at, performed_at, named.id)
+    ? named.id
+    : null;
+}
+
 /** The linked one, or else the first at the destination near the delivery and before the car's next loading. */
 export function receivingInspection(
   job: ReviewedJob,
@@ -41,11 +50,11 @@ export function receivingInspection(
   if (job.type !== 'pickup') return undefined;
   const { loaded_at, delivered_at } = job;
   const inspections = inspectionsOf(history);
-  const linked = inspections.find(({ transport_id }) => transport_id === job.id);
+  const linked = inspections.find((inspection) => linkOf(inspection, jobs) === job.id);
   if (linked || !loaded_at || !delivered_at) return linked;
-  return inspections.find(
-    ({ transport_id, location_id, performed_at }) =>
-      !transport_id &&
+  const unlinked = inspections.filter((inspection) => !linkOf(inspection, jobs));
+  return unlinked.find(
+    ({ location_id, performed_at }) =>
       location_id === job.to_location_id &&
       performed_at >= loaded_at &&
       Math.abs(Date.parse(performed_at) - Date.parse(delivered_at)) <= GRACE_MS &&
@@ -89,10 +98,11 @@ export function suspectFindings(
 ): Suspect[] {
   const steps = history.handovers.filter((step) => step.transport_id === job.id && countsFindings(step));
   const loadings = steps.filter(({ kind }) => kind === 'loading');
-  const [firstLoading] = loadings;
 
   function inTransport(handover: PastHandover, carrierId: string | null): Suspect[] {
-    const isExamined = loadings.some((loading) => loading.shown && loading !== handover);
+    const isExamined = loadings.some(
+      (loading) => loading.shown && loading !== handover && loading.performed_at <= handover.performed_at,
+    );
     const grounds = [
       isExamined && 'loading_examined',
       leftAfterInspection(job, jobs, handover, history) && 'inspected_before',
@@ -104,11 +114,14 @@ export function suspectFindings(
 
   function atLoading(loading: PastHandover): Suspect[] {
     // A carrier that takes the car over finds what happened while the one before had it.
-    const isTakeover =
-      firstLoading &&
-      loading.carrier_org_id !== firstLoading.carrier_org_id &&
-      isBefore(firstLoading, loading);
-    if (isTakeover) return inTransport(loading, firstLoading.carrier_org_id);
+    const takenFrom = loadings.findLast(
+      (other) =>
+        other.standing === 'counts' &&
+        other.carrier_org_id !== loading.carrier_org_id &&
+        isBefore(other, loading),
+    );
+    const atTakeover = takenFrom ? inTransport(loading, takenFrom.carrier_org_id) : [];
+    if (atTakeover.length > 0) return atTakeover;
     const isLate = Date.parse(loading.created_at) - Date.parse(loading.performed_at) > LATE_REPORT_MS;
     return isLate && !loading.is_signed
       ? [{ handover: loading, ground: 'reported_late', carrierId: loading.carrier_org_id }]

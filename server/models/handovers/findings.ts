@@ -56,7 +56,7 @@ export function recogniseFindings(
   sent: ArrivingFindings,
   vouches: boolean,
 ): StoredFindings {
-  const { id, performed_at, damages = [] } = sent;
+  const { id, kind, performed_at, damages = [] } = sent;
   const earlier = history.entries.filter(({ at }) => at <= performed_at);
   const open = traceCondition(earlier).damages;
   const claims = damages.map((damage) => claimOf(damage, sent.shown !== undefined, open));
@@ -66,10 +66,18 @@ export function recogniseFindings(
     known: claims[index] ?? open.some(({ ids }) => damage.id && ids.includes(damage.id)),
   }));
   const repaired_ids = repairedIdsOf(sent);
-  const entry = { id, at: performed_at, items: sent.items ?? [], damages: marks, repaired_ids, vouches };
+  const entry = {
+    id,
+    kind,
+    at: performed_at,
+    items: sent.items ?? [],
+    damages: marks,
+    repaired_ids,
+    vouches,
+  };
   const changes = found(traceCondition([...history.entries, entry]).changes.get(id), 'Handover');
 
-  const previous = isInspectionKind(sent.kind) ? inspectionBefore(history, sent) : undefined;
+  const previous = isInspectionKind(kind) ? inspectionBefore(history, sent) : undefined;
   const distance = previous ? (sent.odometer_km ?? 0) - (previous.odometer_km ?? 0) : null;
   const { distance_km, repaired_damages, newly_damaged, newly_missing } = compare(changes, distance, true);
   return {

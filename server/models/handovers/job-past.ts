@@ -5,6 +5,7 @@ import type { LockedTransport } from '../transports/lock';
 import { asDetail, liveTransports, rowsOf, type TransportRow } from '../transports/read';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
 import { lockVehicles } from '../vehicles/vehicle-lock';
+import { noLaterThanNow } from './custody';
 
 // Evidence is taken from whoever has, or ever had, the job.
 
@@ -35,17 +36,23 @@ export async function readStints({ db }: EffectsTx, row: TransportRow): Promise<
   return [...past, { carrier_org_id, vehicle_id, was_loaded: loaded_at !== null, ended_at: null }];
 }
 
-/** When this carrier first got the job, if another carrier or an own driver had it before. */
-export function takeoverTime(stints: Stint[], carrierId: string): string | null {
-  const before = stints.slice(
-    0,
-    Math.max(
-      0,
-      stints.findIndex(({ carrier_org_id }) => carrier_org_id === carrierId),
-    ),
-  );
-  const wasAnothers = before.some(({ carrier_org_id, was_loaded }) => carrier_org_id || was_loaded);
+/** When this carrier next got the job after `at`, if another carrier or an own driver had it until then. */
+export function takeoverAfter(stints: Stint[], carrierId: string, at: string): string | null {
+  const since = stints.filter(({ ended_at }) => !ended_at || ended_at > at);
+  const next = since.findIndex(({ carrier_org_id }) => carrier_org_id === carrierId);
+  if (next < 1) return null;
+  const before = stints.slice(0, stints.length - since.length + next);
+  const lastOwn = before.findLastIndex(({ carrier_org_id }) => carrier_org_id === carrierId);
+  const wasAnothers = before
+    .slice(lastOwn + 1)
+    .some(({ carrier_org_id, was_loaded }) => carrier_org_id || was_loaded);
   return (wasAnothers && before.at(-1)?.ended_at) || null;
+}
+
+/** A record's time: not in the future, and for a carrier not before it took the job over. */
+export function timeOnJob({ effects: { actor }, stints }: LateJob, named: string | undefined): string {
+  const at = noLaterThanNow(named);
+  return (actor.role === 'external' && takeoverAfter(stints, actor.org_id, at)) || at;
 }
 
 /** The transport's owner, if the caller ever had this job, and with this car if one is named. */

@@ -96,7 +96,7 @@ async function storedBefore({ db }: EffectsTx, photo: Arriving): Promise<PhotoRe
 
 /** Refuses a photo past the limit. One that its inspection or proof lists is always taken. */
 async function demandRoom(
-  { db }: EffectsTx,
+  { db, actor }: EffectsTx,
   photo: Arriving,
   inspection: PhotoInspection | undefined,
 ): Promise<void> {
@@ -120,8 +120,9 @@ async function demandRoom(
     .select('id')
     .where('vehicle_id', '=', inspection?.vehicle_id ?? photo.vehicle_id)
     .where(transport_id ? 'transport_id' : 'inspection_id', '=', recordId)
+    .where('uploader_org_id', '=', actor.org_id)
     .execute();
-  // A transport's photos that no proof lists yet count towards its next proof.
+  // A transport's photos that no proof lists yet count towards their sender's next proof.
   const taken = stored.filter(({ id }) => !named.includes(id)).length + (inspection ? named.length : 0);
   if (taken >= LIMITS.photosPerRecord) throw invalid('file', TOO_MANY_PHOTOS);
 }

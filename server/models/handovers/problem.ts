@@ -7,21 +7,19 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import { updateProblemFlag } from '../transports/notes';
 import type { TransportRow } from '../transports/read';
 import { findAuthor } from './author';
-import { noLaterThanNow } from './custody';
-import { answerEvidence, lockLateJob, type LateJob } from './job-past';
+import { answerEvidence, lockLateJob, timeOnJob, type LateJob } from './job-past';
 import { receiptFor } from './photo';
 import type { Misfit, Step } from './step-store';
 
-async function storeReport(
-  { effects, transport: { row } }: LateJob,
-  id: string,
-  input: TransportProblemInput,
-): Promise<void> {
+async function storeReport(job: LateJob, id: string, input: TransportProblemInput): Promise<void> {
+  const { effects, stints } = job;
+  const { row } = job.transport;
   const { db, actor } = effects;
   const { kind, note, photo_ids = [] } = input;
   const author = await findAuthor(effects, input.recorded_by, 'recorded_by');
-  const carrierId = actor.role === 'external' ? actor.org_id : row.carrier_org_id;
-  const at = noLaterThanNow(input.performed_at);
+  const at = timeOnJob(job, input.performed_at);
+  const then = stints.find(({ ended_at }) => ended_at && ended_at > at);
+  const carrierId = actor.role === 'external' ? actor.org_id : (then?.carrier_org_id ?? row.carrier_org_id);
   await db
     .insertInto('transport_problem')
     .values({
@@ -62,7 +60,7 @@ export async function reportProblem(
 export async function raiseMisfit(
   effects: EffectsTx,
   job: TransportRow,
-  step: Step,
+  step: Pick<Step, 'kind' | 'at'>,
   { standing, text }: Misfit,
 ): Promise<void> {
   const carrierId = effects.actor.role === 'external' ? effects.actor.org_id : null;

@@ -30,7 +30,7 @@ function aboutMark({ mark, verdict, damage }: MarkVerdict, history: CarHistory, 
   }
   const but = {
     new: 'no earlier record that counts has it',
-    known: damage?.found_in ? null : 'the record that found it no longer counts. Its origin is unknown',
+    known: damage?.found_in ? null : 'no record that counts has found it. Its origin is unknown',
     repaired: 'had been marked repaired before',
     unfounded: 'no record of this car has found it',
   }[verdict];

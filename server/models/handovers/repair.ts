@@ -24,7 +24,11 @@ async function storeRepair(
   const effects = tx.asEffects(actor.org_id);
   const { entries, condition } = await readCarHistory(effects, vehicleId);
   const marks = entries.flatMap((entry) => [...entry.damages, ...ratingMarks(entry)]);
-  if (!damage_ids.every((wanted) => marks.some((mark) => mark.id === wanted || mark.own_id === wanted)))
+  const carsIds = [
+    ...marks.flatMap((mark) => [mark.id, mark.own_id]),
+    ...condition.damages.flatMap(({ ids }) => ids),
+  ];
+  if (!damage_ids.every((wanted) => carsIds.includes(wanted)))
     throw invalid('damage_ids', 'One of these damages is not on this car');
   const damages = condition.damages
     .filter(({ ids }) => ids.some((each) => damage_ids.includes(each)))

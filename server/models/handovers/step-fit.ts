@@ -1,12 +1,14 @@
-import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
+import { HANDOVER_DONE_LABELS, type HandoverKind } from '@yardline/domain/handover';
 import { END_OF_STEP } from '@yardline/domain/transport';
 import { GRACE_DAYS, isTooEarly } from '@yardline/domain/transport-handovers';
-import { plateOrVin } from '@yardline/domain/vehicle';
+import { plateOrVin, type VehicleIdentity } from '@yardline/domain/vehicle';
 import { DateTime } from 'luxon';
 import type { TransportRow } from '../transports/read';
 import type { Misfit, Step } from './step-store';
 
 // Whether a loading or delivery that arrives now still fits its transport. The words name no other carrier or job.
+
+const LONG_BEFORE = `that is more than ${GRACE_DAYS} days before both the booking and the window`;
 
 function whyVoid(job: TransportRow, { carrier, vehicleId }: Step): string | false {
   if (job.deleted_at) return 'the job was deleted';
@@ -17,8 +19,7 @@ function whyVoid(job: TransportRow, { carrier, vehicleId }: Step): string | fals
 
 function whyUnfit(job: TransportRow, { kind, at, evidence }: Step): string | false {
   const { loaded_at, loading_inferred, delivered_at } = job;
-  if (isTooEarly(at, job))
-    return `that is more than ${GRACE_DAYS} days before both the booking and the window`;
+  if (isTooEarly(at, job)) return LONG_BEFORE;
   if (kind === 'loading' && delivered_at && at > delivered_at) return 'that is after the delivery';
   if (kind === 'delivery' && loaded_at && !loading_inferred && at < loaded_at)
     return 'that is before the loading';
@@ -29,13 +30,28 @@ function whyUnfit(job: TransportRow, { kind, at, evidence }: Step): string | fal
   return isToBeTaken && isRerouted && 'the route was changed';
 }
 
+function deedInWords(
+  job: TransportRow,
+  name: string,
+  kind: HandoverKind,
+  vehicle: VehicleIdentity,
+  at: string,
+): string {
+  const when = DateTime.fromISO(at, { zone: job.timezone }).setLocale('en').toFormat("HH:mm 'on' d LLL yyyy");
+  return `${name} ${HANDOVER_DONE_LABELS[kind].toLowerCase()} ${plateOrVin(vehicle)} at ${when}`;
+}
+
 export function misfitOf(job: TransportRow, step: Step, senderName: string): Misfit | undefined {
   const voidCause = whyVoid(job, step);
   const cause = voidCause || whyUnfit(job, step);
   if (!cause) return undefined;
-  const when = DateTime.fromISO(step.at, { zone: job.timezone })
-    .setLocale('en')
-    .toFormat("HH:mm 'on' d LLL yyyy");
-  const deed = `${senderName} ${HANDOVER_DONE_LABELS[step.kind].toLowerCase()} ${plateOrVin(step.vehicle)} at ${when}`;
+  const deed = deedInWords(job, senderName, step.kind, step.vehicle, step.at);
   return { standing: voidCause ? 'void' : 'unfit', text: `${deed}, but ${cause}` };
+}
+
+/** For the inspection that would complete this pickup. */
+export function misfitOfArrival(job: TransportRow, inspectorName: string, at: string): Misfit | undefined {
+  if (!isTooEarly(at, job)) return undefined;
+  const deed = deedInWords(job, inspectorName, 'receive', job.vehicle, at);
+  return { standing: 'unfit', text: `${deed}, but ${LONG_BEFORE}` };
 }

@@ -7,14 +7,14 @@ import { found, invalid } from '../../api-error';
 import { createOnce } from '../../db/create-once';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import type { Named } from '../activity/events';
+import type { LockedTransport } from '../transports/lock';
 import { carrierOf } from '../transports/read';
 import { markDelivered, markLoaded, retimeStep } from '../transports/steps';
 import { readIdentity } from '../vehicles/vehicle-identity';
 import { settleVehicleAfter } from '../vehicles/vehicle-state';
 import { findAuthor } from './author';
-import { noLaterThanNow } from './custody';
 import { announceFindings } from './findings';
-import { answerEvidence, lockLateJob, takeoverTime, type LateJob } from './job-past';
+import { answerEvidence, lockLateJob, readStints, timeOnJob, type LateJob } from './job-past';
 import { receiptFor } from './photo';
 import { raiseMisfit } from './problem';
 import { misfitOf } from './step-fit';
@@ -48,31 +48,34 @@ function vehicleFor({ effects: { actor }, stints }: LateJob, named: string | und
   return stint.vehicle_id;
 }
 
-/** A proof without a time is of the step that was taken, if one was. */
-function timeFor({ effects: { actor }, transport: { row }, stints }: LateJob, input: HandoverInput): string {
-  const taken = input.handover === 'loading' ? row.loaded_at : row.delivered_at;
-  const at = noLaterThanNow(input.performed_at ?? taken ?? undefined);
-  const takeover = actor.role === 'external' && takeoverTime(stints, actor.org_id);
-  return takeover && at < takeover ? takeover : at;
-}
-
-async function demandOwnersYard({ db }: EffectsTx, id: string): Promise<void> {
-  const yard = await db.selectFrom('location').select('id').where('id', '=', id).executeTakeFirst();
+/** The yard that the sender saw at that end of the job, if the job now has another. */
+async function formerPlace(
+  { effects, transport }: LateJob,
+  input: HandoverInput,
+): Promise<string | undefined> {
+  const id = input.location_id;
+  if (id === undefined || id === transport.row[`${END_OF_STEP[input.handover]}_location_id`])
+    return undefined;
+  if (id === null) return 'An address that is no longer on the job';
+  const yard = await effects.db.selectFrom('location').select('name').where('id', '=', id).executeTakeFirst();
   if (!yard) throw invalid('location_id', 'Name the yard at that end of the job');
+  return yard.name;
 }
 
 async function stepOf(job: LateJob, id: string, input: HandoverInput): Promise<Step> {
   const { handover: kind, ...evidence } = input;
   const { row } = job.transport;
   const vehicleId = vehicleFor(job, input.vehicle_id);
-  const yardId = input.location_id;
-  if (yardId && yardId !== row[`${END_OF_STEP[kind]}_location_id`])
-    await demandOwnersYard(job.effects, yardId);
+  const carrier = await carrierFor(job, input);
+  // A proof without a time is of the step that was taken, if that was its own car's and carrier's.
+  const isOwnJob = vehicleId === row.vehicle_id && (carrier?.id ?? null) === row.carrier_org_id;
+  const taken = isOwnJob ? (kind === 'loading' ? row.loaded_at : row.delivered_at) : null;
   return {
-    ...{ id, kind, evidence, vehicleId, at: timeFor(job, input) },
+    ...{ id, kind, evidence, vehicleId, carrier },
+    at: timeOnJob(job, input.performed_at ?? taken ?? undefined),
+    place: await formerPlace(job, input),
     author: await findAuthor(job.effects, input.recorded_by, 'recorded_by'),
     vehicle: vehicleId === row.vehicle_id ? row.vehicle : await readIdentity(job.effects, vehicleId),
-    carrier: await carrierFor(job, input),
   };
 }
 
@@ -130,6 +133,18 @@ async function receiveUnlessSame(job: LateJob, input: HandoverInput): Promise<st
   return sameId ?? step.id;
 }
 
+/** A sender may repeat a record under the id that the server gave it. */
+async function receiveUnderId(job: LateJob, id: string, input: HandoverInput): Promise<void> {
+  const step = await stepOf(job, id, input);
+  if ((await findSameStep(job.effects, job.transport.row, step)) !== id) await receiveStep(job, step);
+}
+
+/** For a caller that holds the lock of the present car. To lock the job's earlier cars after it could deadlock. */
+export async function addProof(tx: Tx, transport: LockedTransport, input: HandoverInput): Promise<void> {
+  const effects = tx.asEffects(transport.row.org_id);
+  await receiveUnlessSame({ effects, transport, stints: await readStints(effects, transport.row) }, input);
+}
+
 export async function addHandover(
   tx: Tx,
   transportId: string,
@@ -145,7 +160,7 @@ export async function addHandover(
   const { record } = await createOnce(tx, {
     kind: `handover on ${transportId}`,
     input,
-    insert: async (id) => receiveStep(job, await stepOf(job, id, input)),
+    insert: (id) => receiveUnderId(job, id, input),
     read: (id) => readReceipt(job.effects, id),
   });
   return answerEvidence(tx, transportId, record);

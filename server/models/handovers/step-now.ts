@@ -12,7 +12,7 @@ import { demandAction } from '../transports/permission';
 import { carrierOf, readRow, type TransportRow } from '../transports/read';
 import { markDelivered, markLoaded } from '../transports/steps';
 import { settleVehicleAfter } from '../vehicles/vehicle-state';
-import { readStints, takeoverTime } from './job-past';
+import { readStints, takeoverAfter } from './job-past';
 import { hasEvidence, storeStep } from './step-store';
 import { reviewTransports } from './transport-review';
 
@@ -47,8 +47,8 @@ function stillInTransit({ vehicle }: TransportRow, other: string): ApiError {
 
 async function demandAfterTakeover(effects: EffectsTx, row: TransportRow, at: string): Promise<void> {
   if (effects.actor.role !== 'external') return;
-  const takeover = takeoverTime(await readStints(effects, row), effects.actor.org_id);
-  if (takeover && at < takeover)
+  const takeover = takeoverAfter(await readStints(effects, row), effects.actor.org_id, at);
+  if (takeover)
     throw invalid(
       'occurred_at',
       `This is before you were given the job, at ${momentInWords(takeover, row.timezone)}`,

@@ -24,6 +24,8 @@ export interface Step {
   vehicleId: string;
   vehicle: VehicleIdentity;
   carrier: Named | null;
+  /** Where it was made, if the job has since been rerouted. */
+  place?: string;
   evidence: Evidence;
 }
 
@@ -45,17 +47,15 @@ export function hasEvidence(evidence: Evidence): boolean {
 async function findingsOf(effects: EffectsTx, step: Step): Promise<StoredFindings | null> {
   const { id, kind, at, evidence } = step;
   if (!isExamined(evidence)) return null;
-  const damages = evidence.damages?.map((damage) => ({
-    ...damage,
-    note: damage.known ? '' : damage.note,
+  const history = await readCarHistory(effects, step.vehicleId);
+  const sent = { ...evidence, id, kind, performed_at: at };
+  const findings = recogniseFindings(history, sent, effects.actor.role !== 'external');
+  const damages = findings.damages.map((mark) => ({
+    ...mark,
+    note: mark.known && !mark.own_id ? '' : mark.note,
     earlier_photo_ids: [],
   }));
-  const history = await readCarHistory(effects, step.vehicleId);
-  return recogniseFindings(
-    history,
-    { ...evidence, id, kind, performed_at: at, damages },
-    effects.actor.role !== 'external',
-  );
+  return { ...findings, damages };
 }
 
 /** Keeps `transport.proven` true to the handovers, so that a list need not ask them. */
@@ -84,7 +84,7 @@ export async function storeStep(
       vehicle: jsonb(step.vehicle),
       transport_id: job.id,
       transport_number: job.number,
-      place_name: placeName(job, END_OF_STEP[kind]),
+      place_name: step.place ?? placeName(job, END_OF_STEP[kind]),
       carrier_org_id: carrier?.id ?? null,
       carrier_name: carrier?.name ?? null,
       by_carrier: effects.actor.role === 'external',

@@ -50,7 +50,7 @@ function asHandover(
 }
 
 /** Of the inspection that received its job, a carrier gets the new damage, those photos and the sign-off. */
-function asExcerpt(arrival: Handover, { arrival_photo_ids, vehicle }: TransportRow): Handover {
+function asExcerpt(arrival: Handover, { id: jobId, arrival_photo_ids, vehicle }: TransportRow): Handover {
   const isShared = (id: string): boolean => arrival_photo_ids.includes(id);
   const withoutEarlier = (damages: Handover['damages']): Handover['damages'] =>
     damages.map((damage) => ({ ...damage, earlier_photo_ids: [] }));
@@ -80,6 +80,8 @@ function asExcerpt(arrival: Handover, { arrival_photo_ids, vehicle }: TransportR
       new_damages: damages,
       newly_damaged: arrival.as_signed?.newly_damaged ?? [],
     },
+    // It may name a cancelled pickup, which was another carrier's.
+    ...(arrival.transport_id !== jobId && { transport_id: null, transport_number: null }),
     photo_ids: arrival_photo_ids,
     missing_photo_ids: arrival.missing_photo_ids.filter(isShared),
     is_excerpt: true,

@@ -45,7 +45,7 @@ async function obstacleTo({ db }: EffectsTx, row: TransportRow): Promise<string 
     .select(['kind', 'place_name', 'performed_at', 'is_inspection', 'transport_number'])
     .where((eb) => eb.and({ vehicle_id: row.vehicle_id, standing: 'counts' }))
     .where(sql<boolean>`deleted_at is null and (is_inspection or transport_id <> ${row.id})`)
-    .where(sql<boolean>`(id = ${row.received_by} or performed_at > ${stepAt})`)
+    .where(sql<boolean>`(id = ${row.received_by} or transport_id = ${row.id} or performed_at > ${stepAt})`)
     .orderBy('performed_at', 'desc')
     .executeTakeFirst();
   if (!later) return null;

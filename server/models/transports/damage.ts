@@ -47,7 +47,7 @@ export async function settleDamage(tx: Tx, id: string, input: SettlementInput): 
     )
     .execute();
   await db.updateTable('transport').set({ has_damage: false }).where('id', '=', id).execute();
-  const isOfCarrier = settled.every(({ carrier_org_id }) => carrier_org_id === row.carrier_org_id);
+  const isOfCarrier = settled.some(({ carrier_org_id }) => carrier_org_id === row.carrier_org_id);
   tx.emit({
     type: 'transport.damage_settled',
     record: row,

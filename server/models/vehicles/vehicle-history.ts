@@ -20,7 +20,7 @@ export const VEHICLE_HISTORY = sql<VehicleEvent[]>`(
     union all
     select 'inspection', id, performed_at, created_at, ${jsonb(STATUS_AFTER_INSPECTION)} ->> kind,
       location_id, odometer_km, odometer_confirmed,
-      coalesce(transport_id, (select id from transport where vehicle_id = vehicle.id and received_by = handover.id limit 1))
+      coalesce((select id from transport where vehicle_id = vehicle.id and received_by = handover.id limit 1), transport_id)
     from handover where vehicle_id = vehicle.id and is_inspection and deleted_at is null
     union all
     select 'loading', id, loaded_at, updated_at, 'in_transport', null, null, true, null

@@ -117,12 +117,13 @@ cross join lateral (values
   ('loading', 'Loaded', loaded_at, coalesce(from_location_name, from_address)),
   ('delivery', 'Delivered', delivered_at, coalesce(to_location_name, to_address))
 ) as step (kind, summary, at, place)
-left join transport_proof as proof on proof.transport_id = job.id and proof.handover = step.kind
 left join (
   select distinct on (target_id, summary) * from activity
   where action = 'status_changed' and target_type = 'transport' and summary in ('Loaded', 'Delivered')
   order by target_id, summary, created_at
 ) as line on line.target_id = job.id and line.summary = step.summary
+left join transport_proof as proof on proof.transport_id = job.id and proof.handover = step.kind
+  and (line.id is null or proof.carrier_org_id is not distinct from line.partner_org_id)
 join app_user as author on author.id = coalesce(proof.recorded_by, line.actor_id, job.booked_by)
 left join organisation as carrier on carrier.id = case
   when proof.transport_id is not null then proof.carrier_org_id
@@ -130,6 +131,19 @@ left join organisation as carrier on carrier.id = case
   else job.carrier_org_id end
 -- Only a step that an inspection completed has a note.
 where step.at is not null and (proof.transport_id is not null or line.note is null);
+
+-- A proof of loading by a carrier that took the car over is a handover of its own, and not the first carrier's.
+insert into handover (id, org_id, vehicle_id, vehicle, kind, items, repaired_ids, photo_ids, signature, odometer_km,
+  note, place_name, transport_id, transport_number, carrier_org_id, carrier_name, by_carrier, recorded_by,
+  recorded_by_name, performed_at, created_at)
+select gen_random_uuid(), step.org_id, step.vehicle_id, step.vehicle, step.kind, '[]', '{}', proof.photo_ids,
+  proof.signature, proof.odometer_km, proof.note, step.place_name, step.transport_id, step.transport_number, carrier.id,
+  carrier.name, author.org_id <> step.org_id, author.id, proof.recorded_by_name, proof.created_at, proof.created_at
+from transport_proof as proof
+join handover as step on step.transport_id = proof.transport_id and step.kind = proof.handover
+  and step.carrier_org_id is distinct from proof.carrier_org_id
+join app_user as author on author.id = proof.recorded_by
+left join organisation as carrier on carrier.id = proof.carrier_org_id;
 
 alter table handover
   add is_inspection boolean not null generated always as (kind in ('receive', 'return')) stored,
@@ -150,9 +164,19 @@ create index on handover (vehicle_id) where has_findings;
 create index on handover (org_id) where was_moved;
 
 -- The linked inspection, or else the first at the destination within a week and before the car's next loading.
+-- A link to a cancelled pickup holds only if that pickup was the last to load the car.
+with inspection as not materialized (
+  select id, vehicle_id, location_id, performed_at, (
+    select id from transport as named
+    where id = handover.transport_id and (status <> 'cancelled' or (loaded_at is not null and not exists (
+      select from transport where vehicle_id = named.vehicle_id and status in ('in_transit', 'delivered')
+        and loaded_at > named.loaded_at and loaded_at <= performed_at)))
+  ) as transport_id
+  from handover where is_inspection and deleted_at is null
+)
 update transport as job set received_by = (
-  select id from handover
-  where vehicle_id = job.vehicle_id and is_inspection and deleted_at is null and (transport_id = job.id or (
+  select id from inspection
+  where vehicle_id = job.vehicle_id and (transport_id = job.id or (
     transport_id is null and job.status = 'delivered' and location_id = job.to_location_id
     and performed_at >= job.loaded_at
     and performed_at between job.delivered_at - interval '7 days' and job.delivered_at + interval '7 days'

@@ -244,7 +244,7 @@ describe('for a job that has moved on', () => {
       damages: [fresh({ photo_ids: [photo.id] })],
       signature: SIGNED,
     });
-    for (const _time of [1, 2])
+    for (let time = 0; time < 2; time++)
       expect((await send(job, loading)).receipt).toMatchObject({
         id: loading.id,
         standing: 'void',

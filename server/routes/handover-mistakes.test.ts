@@ -27,7 +27,7 @@ describe('receiving the wrong arrival', () => {
       const carBefore = await vehicleOf(job);
       const wrong = await receive(job);
       expect(wrong.completed_pickup).toBe(true);
-      for (const _time of [1, 2]) await admin.delete(`/inspections/${wrong.id}?undo_pickup=true`);
+      for (let time = 0; time < 2; time++) await admin.delete(`/inspections/${wrong.id}?undo_pickup=true`);
 
       const { version, updated_at, actions, ...asBefore } = job;
       expect(await planner.get(pathOf(job))).toMatchObject(asBefore);
@@ -157,7 +157,7 @@ describe('undo', () => {
     await carrier.post(pathOf(job, 'proofs'), { handover: 'loading', signature: SIGNED, damages: [fresh()] });
     await carrier.patch(pathOf(job), { status: 'delivered' });
     const once = { id: randomUUID() };
-    for (const _time of [1, 2])
+    for (let time = 0; time < 2; time++)
       expect((await undo(job, once)).body).toMatchObject({ status: 'in_transit', delivered_at: null });
     expect(await vehicleOf(job)).toMatchObject({ status: 'in_transport', location_id: south.id });
     expect((await undo(job, { version: job.version })).body.code).toBe('stale_version');
@@ -222,7 +222,7 @@ it('a withdrawn proof stays on the timeline, and its findings and time count for
     });
   const { receipt } = await load(carrier, -0.9, { damages: [fresh()], signature: SIGNED });
   const right = (await load(planner, -0.5, { note: 'Seen off' })).proofs.at(-1);
-  for (const _time of [1, 2])
+  for (let time = 0; time < 2; time++)
     await admin.post(`/handovers/${receipt.id}/withdraw`, { reason: 'Another car' });
 
   expect(await carrier.get(pathOf(job))).toMatchObject({

@@ -290,7 +290,7 @@ describe('settling', () => {
   it('ends the flag once, tells the carrier, and asks before it changes a colleague’s outcome', async () => {
     const job = await flagged();
     await carrier.post(pathOf(job, 'comments'), { note: 'It was like that' });
-    for (const _time of [1, 2])
+    for (let time = 0; time < 2; time++)
       expect((await settle(job, { outcome: 'carrier', note: 'Claim 7' })).body.flags).toEqual([]);
     expect((await noticesOf(carrier, job)).filter((text) => text.includes('settled'))).toHaveLength(1);
     expect((await settle(job, { outcome: 'ours' }, admin)).body).toMatchObject({

@@ -16,8 +16,13 @@ interface Question {
 
 const openQuestion = observable<(Question & { answer: (confirmed: boolean) => void }) | null>(null);
 
-export function confirm(question: Question): Promise<boolean> {
+/** Answers no to the open question, if there is one. */
+export function dismissQuestion(): void {
   openQuestion.get()?.answer(false);
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       openQuestion.set(null);
@@ -40,6 +45,11 @@ export function confirmDiscard(): Promise<boolean> {
 /** The user answered no to a question. Forms and `useAction` then stop without showing an error. */
 export class CancelledByUser extends Error {}
 
+/** Goes on only after a yes. */
+export async function confirmOrStop(question: Question): Promise<void> {
+  if (!(await confirm(question))) throw new CancelledByUser();
+}
+
 /** Sends a call; if the server answers with a warning, asks the user and sends it again, confirmed. */
 export async function withConfirmation<Answer>(
   call: (confirmed: true | undefined) => Promise<Answer>,
@@ -50,7 +60,7 @@ export async function withConfirmation<Answer>(
   } catch (error) {
     const { code, message } = failureOf(error);
     if (code !== 'confirmation_required') throw error;
-    if (!(await confirm({ title: 'Are you sure?', message, confirmLabel }))) throw new CancelledByUser();
+    await confirmOrStop({ title: 'Are you sure?', message, confirmLabel });
     return call(true);
   }
 }

@@ -1,8 +1,9 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, layout, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
+import { FieldScroll } from './form/field-errors';
 import { Header, OfflineBanner, TabTools, type HeaderProps } from './header';
 import { KeyboardSpace } from './keyboard-space';
 import { UpdateBanner } from './update-banner';
@@ -61,10 +62,9 @@ export function Screen({
       {isTab && <UpdateBanner />}
       {band(top)}
       {scroll ? (
-        <ScrollView
+        <FieldScroll
           ref={scrollRef}
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && (
               <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={color.accent} />
@@ -74,7 +74,7 @@ export function Screen({
         >
           {band(hero)}
           <View style={[width, styles.content]}>{children}</View>
-        </ScrollView>
+        </FieldScroll>
       ) : (
         <View style={[layout.fill, !wide && width, !actions && { paddingBottom: bottom }]}>{children}</View>
       )}

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { usePanGestureContext } from 'react-native-actions-sheet/dist/src/context';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
 import { useModalTurn } from '@/platform/modal-turn';
 import { nameDialog } from '@/platform/name-dialog';
 import { Button, IconButton } from './button';
+import { FieldScroll } from './form/field-errors';
 import { Overlays } from './overlays';
 
 const RESIZE_SETTLED_MS = 100;
@@ -79,9 +80,7 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps): R
         {list ? (
           <View style={layout.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius, size, space, text } from '@/constants/theme';
+import { FieldError } from './field-errors';
 
 export interface FieldProps {
   label: string;
@@ -23,13 +24,7 @@ export function FieldFrame({
     <View style={[styles.field, style]}>
       {!hideLabel && <Text style={text.label}>{label}</Text>}
       {children}
-      {error ? (
-        <Text role="alert" style={text.error}>
-          {error}
-        </Text>
-      ) : hint ? (
-        <Text style={text.caption}>{hint}</Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : hint ? <Text style={text.caption}>{hint}</Text> : null}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import type * as z from 'zod';
 import { useAction } from '@/hooks/use-action';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
+import { revealErrors, useShownErrors } from './field-errors';
 
 export type Form<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
 
@@ -35,6 +36,20 @@ interface Submission {
 
 const CHECK_FIELDS = 'Check the marked fields.';
 
+/** Every message in a form's errors, which are nested like its values. */
+function messagesIn(errors: unknown): string[] {
+  if (typeof errors !== 'object' || errors === null) return [];
+  if ('message' in errors && typeof errors.message === 'string') return [errors.message];
+  return Object.values(errors).flatMap(messagesIn);
+}
+
+/** Points to the fields that show their error, and spells out the errors that have no field on screen. */
+function summaryOf(messages: string[], shown: string[]): string | undefined {
+  const hidden = new Set(messages.filter((message) => !shown.includes(message)));
+  const isAnyMarked = messages.some((message) => shown.includes(message));
+  return [...(isAnyMarked ? [CHECK_FIELDS] : []), ...hidden].join('\n') || undefined;
+}
+
 /** Checks the form and hands its values to `save`. A refusal that `save` throws shows beside its fields. */
 export function useSubmit<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
@@ -43,6 +58,12 @@ export function useSubmit<Values extends FieldValues, Output>(
   const { isDirty, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const [saved, setSaved] = useState(false);
+
+  const shownErrors = useShownErrors();
+  const [attempts, setAttempts] = useState(0);
+  useEffect(() => {
+    if (attempts > 0) revealErrors();
+  }, [attempts]);
 
   const isShown = useRef(false);
   useEffect(() => {
@@ -62,7 +83,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     if (refused.length === 0 || onForm.length < refused.length) setFailure(message);
   }
 
-  const [submit, busy] = useAction(async () => {
+  const [attempt, busy] = useAction(async () => {
     setFailure(undefined);
     setSaved(false);
     await form.handleSubmit(async (values) => {
@@ -71,10 +92,15 @@ export function useSubmit<Values extends FieldValues, Output>(
     })();
   }, showSaveError);
 
+  async function submit(): Promise<void> {
+    await attempt();
+    setAttempts((count) => count + 1);
+  }
+
   return {
     submit,
     busy,
-    failure: failure ?? (Object.keys(errors).length > 0 ? CHECK_FIELDS : undefined),
+    failure: failure ?? summaryOf(messagesIn(errors), shownErrors),
     unsaved: isDirty && !busy && !saved,
   };
 }

@@ -1,4 +1,5 @@
 import { acceptInviteInput, type InviteKind } from '@yardline/domain/account';
+import { zoneField } from '@yardline/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -23,7 +24,8 @@ export function AcceptInviteForm({ token, kind }: { token: string; kind: InviteK
   const form = useSchemaForm(acceptInviteInput, {
     token,
     password: '',
-    timezone: timeZone,
+    // A device may name a zone that the server would refuse. Settings can set it later.
+    timezone: zoneField.safeParse(timeZone).data,
     ...FIELDS_BY_KIND[kind],
   });
   const { control } = form;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { FieldScroll } from '@/components/form/field-errors';
 import { KeyboardSpace } from '@/components/keyboard-space';
 import { color, layout, radius, space, text } from '@/constants/theme';
 
@@ -17,7 +18,7 @@ export function AuthFrame({
   return (
     <SafeAreaView style={layout.fill}>
       <KeyboardSpace style={layout.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScroll contentContainerStyle={styles.content}>
           <View style={styles.brand}>
             <Image source={require('@/assets/splash.png')} aria-hidden style={styles.mark} />
             <Text role="heading" aria-level={1} style={[text.title, styles.centred]}>
@@ -26,7 +27,7 @@ export function AuthFrame({
             {lead && <Text style={[text.body, styles.lead]}>{lead}</Text>}
           </View>
           <View style={styles.card}>{children}</View>
-        </ScrollView>
+        </FieldScroll>
       </KeyboardSpace>
     </SafeAreaView>
   );

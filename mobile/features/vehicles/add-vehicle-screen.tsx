@@ -1,21 +1,27 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/button';
+import { withConfirmation } from '@/components/dialog';
 import { FormScreen } from '@/components/form/form-screen';
+import { useCreate } from '@/components/form/use-create';
 import { useSchemaForm } from '@/components/form/use-form';
 import { hrefOf } from '@/constants/links';
 import { useLocations } from '@/features/directory/api';
-import { newId } from '@/platform/new-id';
 import { failureOf } from '@/store/failure';
 import { useMay, useProfile } from '@/store/hooks';
-import { useAddVehicleMutation } from './api';
+import { useAddVehicleMutation, useEditVehicleMutation } from './api';
 import { RestoreButton } from './restore-button';
 import { formValuesOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
 
 export function AddVehicleScreen(): ReactNode {
-  const [id] = useState(newId);
   const isAdmin = useMay('administer');
   const [addVehicle, { error }] = useAddVehicleMutation();
+  const [editVehicle] = useEditVehicleMutation();
+  const create = useCreate({
+    noun: 'vehicle',
+    add: (input: VehicleValues) => addVehicle(input).unwrap(),
+    edit: (patch) => withConfirmation((confirm) => editVehicle({ ...patch, confirm }).unwrap()),
+  });
   const form = useSchemaForm(vehicleFormSchema, formValuesOf({}, isAdmin));
 
   const firstLocation = useLocations()[0]?.id;
@@ -25,7 +31,7 @@ export function AddVehicleScreen(): ReactNode {
   }, [form, defaultLocation]);
 
   async function save(values: VehicleValues): Promise<void> {
-    await addVehicle({ ...values, id }).unwrap();
+    const { id } = await create(values);
     router.replace(hrefOf('vehicle', id));
   }
 

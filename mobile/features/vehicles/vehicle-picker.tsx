@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { plateOrVin, makeAndModel, type Vehicle } from '@yardline/domain/vehicle';
+import { plateOrVin, makeAndModel, type Vehicle, type VehicleIdentity } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -66,11 +66,23 @@ interface VehiclePickerProps extends FieldProps {
   value: string | null | undefined;
   onChange: (id: string | null, vehicle?: Vehicle) => void;
   clearable?: boolean;
+  /** The record's own copy of its vehicle, for a user who may not open that vehicle. */
+  stored?: { vehicle_id: string | null; vehicle: VehicleIdentity | null };
 }
 
-export function VehiclePicker({ value, onChange, clearable, ...field }: VehiclePickerProps): ReactNode {
+export function VehiclePicker({
+  value,
+  onChange,
+  clearable,
+  stored,
+  ...field
+}: VehiclePickerProps): ReactNode {
   const [choosing, setChoosing] = useState(false);
-  const { currentData: vehicle } = useVehicleQuery(value || skipToken);
+  const [picked, setPicked] = useState<Vehicle>();
+  const known = value === picked?.id ? picked : value === stored?.vehicle_id ? stored?.vehicle : undefined;
+  const { currentData, isError } = useVehicleQuery(value && !known ? value : skipToken);
+  const vehicle = known ?? currentData;
+  const unknown = isError ? 'A vehicle that could not be loaded' : 'Loading…';
   const name = vehicle && `${plateOrVin(vehicle)} ${makeAndModel(vehicle)}`;
   return (
     <FieldFrame {...field}>
@@ -84,15 +96,16 @@ export function VehiclePicker({ value, onChange, clearable, ...field }: VehicleP
         {vehicle ? (
           <VehicleTitle vehicle={vehicle} />
         ) : (
-          <Text style={[text.body, inputStyles.placeholder]}>{value ? '…' : 'Choose a vehicle'}</Text>
+          <Text style={[text.body, inputStyles.placeholder]}>{value ? unknown : 'Choose a vehicle'}</Text>
         )}
       </PickerButton>
       {choosing && (
         <VehicleSheet
           onClose={() => setChoosing(false)}
-          onPick={(picked) => {
+          onPick={(chosen) => {
             setChoosing(false);
-            onChange(picked.id, picked);
+            setPicked(chosen);
+            onChange(chosen.id, chosen);
           }}
         />
       )}

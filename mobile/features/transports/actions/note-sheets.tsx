@@ -5,15 +5,18 @@ import {
   resolutionInput,
   transportProblemInput,
   transportPatch,
+  type CommentInput,
+  type TransportProblemInput,
 } from '@yardline/domain/transport-input';
 import type { ReactNode } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 import { choicesOf } from '@/components/choice';
+import { confirmOrStop } from '@/components/dialog';
 import { OptionsField, TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
+import { useCreateFinal } from '@/components/form/use-create';
 import { useSchemaForm, type Form } from '@/components/form/use-form';
-import { newId } from '@/platform/new-id';
 import { toast } from '@/store/toast';
 import { useEditTransportMutation, usePostToTransportMutation } from '../api';
 import { TransportSummary, type ActionSheetProps } from './transport-summary';
@@ -61,22 +64,33 @@ function NoteSheet<Values extends FieldValues, Output extends FieldValues>({
 
 const readerHint = (name: string | null): string | undefined => (name ? `${name} can read this.` : undefined);
 
+const askToSendAgain = (noun: string) => () =>
+  confirmOrStop({
+    title: `Your ${noun} was already sent`,
+    message: 'It arrived without your last change. Send the changed one as well?',
+    confirmLabel: 'Send it too',
+  });
+
 export function CommentSheet(props: ActionSheetProps): ReactNode {
   const [post] = usePostToTransportMutation();
   const { id, carrier_name, org_name } = props.transport;
+  const send = useCreateFinal(
+    (body: CommentInput) => post({ id, path: 'comments', body }).unwrap(),
+    askToSendAgain('comment'),
+  );
   return (
     <NoteSheet
       {...props}
       title="Comment"
       submitLabel="Send"
       schema={commentInput}
-      initial={{ id: newId(), note: '' }}
+      initial={{ note: '' }}
       field={{
         name: 'note',
         label: 'Your comment',
         hint: readerHint(carrier_name && `${org_name} and ${carrier_name}`),
       }}
-      send={(body) => post({ id, path: 'comments', body }).unwrap()}
+      send={send}
       done="Comment added"
     />
   );
@@ -84,15 +98,19 @@ export function CommentSheet(props: ActionSheetProps): ReactNode {
 
 export function ProblemSheet(props: ActionSheetProps): ReactNode {
   const [post] = usePostToTransportMutation();
+  const send = useCreateFinal(
+    (body: TransportProblemInput) => post({ id: props.transport.id, path: 'problems', body }).unwrap(),
+    askToSendAgain('report'),
+  );
   return (
     <NoteSheet
       {...props}
       title="Report a problem"
       submitLabel="Report"
       schema={transportProblemInput}
-      initial={{ id: newId(), note: '' }}
+      initial={{ note: '' }}
       field={{ name: 'note', label: 'Details' }}
-      send={(body) => post({ id: props.transport.id, path: 'problems', body }).unwrap()}
+      send={send}
       done="Problem reported"
     >
       {({ control }) => (

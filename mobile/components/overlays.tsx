@@ -1,9 +1,16 @@
 import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
-import { DialogHost } from './dialog';
+import { toast } from '@/store/toast';
+import { DialogHost, dismissQuestion } from './dialog';
 import { observable } from './observable';
 import { ToastHost } from './toast-host';
 
 const layers = observable<string[]>([]);
+
+/** At a sign-out: they are about the user who has left. */
+export function closeOverlays(): void {
+  dismissQuestion();
+  toast.hide();
+}
 
 /** Dialogs and toasts. A modal hides those of the screen below, so each has its own. Only the top one draws. */
 export function Overlays(): ReactNode {
@@ -17,7 +24,7 @@ export function Overlays(): ReactNode {
   return (
     <>
       <DialogHost />
-      <ToastHost />
+      <ToastHost isOverModal={layers.get().length > 1} />
     </>
   );
 }

@@ -21,6 +21,10 @@ export const toast = {
   info(message: string): void {
     show({ type: 'info', text1: message }, 4000);
   },
+  /** A tap on it calls `open`. */
+  news(message: string, open: () => void): void {
+    show({ type: 'info', text1: message, props: { open } }, 5000);
+  },
   /** Takes a sentence, or whatever a call threw. */
   error(error: unknown): void {
     const message = typeof error === 'string' ? error : failureOf(error).message;

@@ -1,9 +1,11 @@
 import type { Notification } from '@yardline/domain/notification';
+import { router } from 'expo-router';
 import { systemNotices } from '@/platform/system-notices';
 import { api, type Tag } from '@/store/api';
 import { store } from '@/store/store';
 import { toast } from '@/store/toast';
 import { channel } from './channel';
+import { openAnnounced } from './open-notification';
 
 const REFRESHED_BY_A_MESSAGE: Tag[] = [
   'Notification',
@@ -15,6 +17,8 @@ const REFRESHED_BY_A_MESSAGE: Tag[] = [
   'Quote',
   'Invoice',
   'Activity',
+  'Appointment',
+  'Home',
 ];
 /** Many notifications at once, as from booking fifty vehicles, show only this many system notices. */
 const NOTICES_PER_BURST = 3;
@@ -29,7 +33,9 @@ export async function announce(message: Notification): Promise<void> {
   const messages = burst.splice(0);
   store.dispatch(api.util.invalidateTags(REFRESHED_BY_A_MESSAGE));
   const showInApp = (): void =>
-    toast.info(messages.length === 1 ? message.text : `${messages.length} new notifications`);
+    messages.length === 1
+      ? toast.news(message.text, () => openAnnounced(message))
+      : toast.news(`${messages.length} new notifications`, () => router.push('/notifications'));
   if (permitted)
     await Promise.all(messages.slice(-NOTICES_PER_BURST).map(systemNotices.show)).catch(showInApp);
   else showInApp();

@@ -52,6 +52,12 @@ test('without permission, the badge and the list still work', async () => {
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
+test('without permission, news is a toast that opens its record', async () => {
+  await pushNews('denied');
+  fireEvent.press(await screen.findByLabelText(`Open: ${news.text}`));
+  expect(await screen.findByText(vehicle.vin)).toBeOnTheScreen();
+});
+
 test('the user is asked on an Android phone that says "denied" before it has asked', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
   jest.clearAllMocks();

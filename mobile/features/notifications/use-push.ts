@@ -3,7 +3,7 @@ import { systemNotices } from '@/platform/system-notices';
 import { useProfile } from '@/store/hooks';
 import { announce } from './announce';
 import { channel } from './channel';
-import { openNotification } from './open-notification';
+import { openAnnounced } from './open-notification';
 
 async function askPermissionOnce(): Promise<void> {
   if (systemNotices.mayAskUnprompted && (await channel.permission()) === 'undetermined')
@@ -15,7 +15,7 @@ export function usePush(): void {
   const { id } = useProfile();
   useEffect(() => {
     void askPermissionOnce();
-    const stops = [channel.onMessage(announce), channel.register(id), systemNotices.onOpen(openNotification)];
+    const stops = [channel.onMessage(announce), channel.register(id), systemNotices.onOpen(openAnnounced)];
     return () => {
       stops.forEach((stop) => stop());
       void systemNotices.clear();

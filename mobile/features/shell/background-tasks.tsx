@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { closeOverlays } from '@/components/overlays';
 import { useProfileRefresh } from '@/features/account/api';
 import { usePush } from '@/features/notifications/use-push';
 import { useOutboxRunner } from '@/features/outbox/use-outbox-runner';
@@ -10,6 +11,7 @@ export function BackgroundTasks(): ReactNode {
   useProfileRefresh();
   usePush();
   useEffect(startPolling, []);
+  useEffect(() => closeOverlays, []);
   useOutboxRunner();
   useYardRunner();
   return null;

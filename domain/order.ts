@@ -12,6 +12,7 @@ import {
   wholeNumber,
 } from './fields';
 import { may, type Role } from './permissions';
+import { dayIn } from './time';
 import { vehicleIdentitySchema } from './vehicle';
 
 export const ORDER_STATUSES = ['open', 'assigned', 'in_progress', 'done', 'cancelled'] as const;
@@ -151,6 +152,10 @@ export const orderSchema = orderRecord.extend({
   actions: z.array(z.enum(ORDER_ACTIONS)),
 });
 export type Order = z.infer<typeof orderSchema>;
+
+export function isOverdue({ status, due_date, timezone }: Order, now: Date): boolean {
+  return isOpenOrder(status) && due_date !== null && due_date < dayIn(timezone, now);
+}
 
 export const orderFields = z.object({
   title: requiredText(120, 'Enter a title'),

@@ -89,6 +89,8 @@ export type QuoteInput = z.output<typeof quoteInput>;
 
 export const quotePatch = z.object({
   status: z.enum(['approved', 'rejected', 'withdrawn'], 'A quote can be approved, rejected or withdrawn'),
+  /** The number of the approved quote that the caller knows this one to replace, and needs no warning of. */
+  replaces: numberParam,
   confirm: optInConfirmField.optional(),
 });
 export type QuotePatch = z.output<typeof quotePatch>;

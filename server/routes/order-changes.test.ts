@@ -131,7 +131,11 @@ test('approving a second quote says that it replaces the first, without naming a
     code: 'confirmation_required',
     message: expect.stringContaining(`replaces the approved ${quote.number} from Glass Works`),
   });
-  expect(await newsAfter({ supplier }, () => decide(admin, revised, 'approved'))).toEqual({
+  expect(
+    await newsAfter({ supplier }, () =>
+      decide(admin, revised, 'approved', { replaces: quote.number, confirm: false }),
+    ),
+  ).toEqual({
     supplier: [`${revised.number} was approved, and replaces ${quote.number}: Replace windscreen`],
   });
 

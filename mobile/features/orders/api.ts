@@ -3,7 +3,7 @@ import type { Invoice, InvoiceInput, InvoicePatch, invoiceQuery } from '@yardlin
 import type { Order, OrderInput, OrderPatch, orderQuery } from '@yardline/domain/order';
 import type { Quote, QuoteInput, QuotePatch, quoteQuery } from '@yardline/domain/quote';
 import type { Share, ShareableType, ShareInput, shareQuery } from '@yardline/domain/share';
-import { api, pagedQuery, type Tag } from '@/store/api';
+import { api, itemsOf, pagedQuery, type Tag } from '@/store/api';
 
 type WithId<Patch> = Patch & { id: string };
 
@@ -19,6 +19,7 @@ const invalidatesTags: Tag[] = [
   'Activity',
   'Vehicle',
   'Notification',
+  'Home',
   'Search',
 ];
 
@@ -88,3 +89,8 @@ export const {
     }),
   }),
 });
+
+/** The order's approved quote, if it has one that the user may read. */
+export function useApprovedQuote(order_id: string): Quote | undefined {
+  return itemsOf(useQuotesInfiniteQuery({ order_id, status: 'approved' }).currentData)[0];
+}

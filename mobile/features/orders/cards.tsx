@@ -27,7 +27,7 @@ interface RecordCardProps {
 }
 
 function RecordCard({ type, record, title, brief, outlined, children }: RecordCardProps): ReactNode {
-  const { id, number, status, vehicle } = record;
+  const { id, number, vehicle } = record;
   return (
     <Card testID={number} outlined={outlined} footer={children} onPress={() => router.push(hrefOf(type, id))}>
       <View style={layout.row}>
@@ -37,7 +37,7 @@ function RecordCard({ type, record, title, brief, outlined, children }: RecordCa
             {title}
           </Text>
         </View>
-        <StatusTag status={status} />
+        <StatusTag record={record} />
       </View>
       {vehicle && !brief && <VehicleTitle vehicle={vehicle} />}
     </Card>

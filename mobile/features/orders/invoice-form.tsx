@@ -2,18 +2,19 @@ import { invoiceFields, type Invoice, type InvoicePatch } from '@yardline/domain
 import type { Order } from '@yardline/domain/order';
 import type { Priced } from '@yardline/domain/pricing';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import * as z from 'zod';
 import { choicesByName } from '@/components/choice';
+import { withConfirmation } from '@/components/dialog';
 import { SelectField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
+import { useCreate } from '@/components/form/use-create';
 import { useSchemaForm } from '@/components/form/use-form';
 import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
 import { hrefOf } from '@/constants/links';
 import { usePartners } from '@/features/directory/api';
-import { newId } from '@/platform/new-id';
 import { itemsOf } from '@/store/api';
 import { useMay } from '@/store/hooks';
 import {
@@ -34,6 +35,8 @@ const invoiceForm = z.object({
   recipient_org_id: invoiceFields.shape.recipient_org_id.nullable(),
 });
 
+type DraftValues = Omit<InvoicePatch, 'status' | 'confirm'>;
+
 interface InvoiceFormProps {
   title: string;
   currency: string;
@@ -41,7 +44,7 @@ interface InvoiceFormProps {
   invoice?: Invoice;
   /** What the lines and the VAT rate start from. */
   prices?: Priced;
-  onSave: (values: Omit<InvoicePatch, 'status'>) => Promise<void>;
+  onSave: (values: DraftValues) => Promise<void>;
 }
 
 function InvoiceForm({ title, currency, invoice, prices, onSave }: InvoiceFormProps): ReactNode {
@@ -86,9 +89,23 @@ function InvoiceForm({ title, currency, invoice, prices, onSave }: InvoiceFormPr
   );
 }
 
+/** Asks first if the new recipient is not the vehicle's customer. */
+function useEditDraft(): (patch: DraftValues & { id: string }) => Promise<Invoice> {
+  const [editInvoice] = useEditInvoiceMutation();
+  return (patch) =>
+    withConfirmation((confirm) => editInvoice({ ...patch, confirm: confirm ?? false }).unwrap());
+}
+
 function NewInvoice({ order }: { order: Order }): ReactNode {
-  const [id] = useState(newId);
   const [addInvoice] = useAddInvoiceMutation();
+  const create = useCreate({
+    noun: 'invoice',
+    add: (input: DraftValues) =>
+      withConfirmation((confirm) =>
+        addInvoice({ ...input, order_id: order.id, confirm: confirm ?? false }).unwrap(),
+      ),
+    edit: useEditDraft(),
+  });
   const approved = useQuotesInfiniteQuery({ order_id: order.id, status: 'approved' });
   return (
     <Loaded query={approved} screen={FRAME}>
@@ -96,10 +113,10 @@ function NewInvoice({ order }: { order: Order }): ReactNode {
         <InvoiceForm
           key={itemsOf(data)[0]?.id}
           title={`Invoice for ${order.number}`}
-          currency={order.currency}
+          currency={(itemsOf(data)[0] ?? order).currency}
           prices={itemsOf(data)[0]}
           onSave={async (values) => {
-            await addInvoice({ id, order_id: order.id, ...values }).unwrap();
+            const { id } = await create(values);
             router.replace(hrefOf('invoice', id));
           }}
         />
@@ -119,7 +136,7 @@ export function NewInvoiceScreen(): ReactNode {
 
 export function EditInvoiceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [editInvoice] = useEditInvoiceMutation();
+  const editDraft = useEditDraft();
   return (
     <Loaded query={useInvoiceQuery(id)} screen={FRAME}>
       {(invoice) => (
@@ -129,7 +146,7 @@ export function EditInvoiceScreen(): ReactNode {
           invoice={invoice}
           prices={invoice}
           onSave={async (values) => {
-            await editInvoice({ id, ...values }).unwrap();
+            await editDraft({ id, ...values });
             goBack(hrefOf('invoice', id));
           }}
         />

@@ -39,7 +39,10 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
     <WriteButton
       grow
       label="Mark paid"
-      question={{ title: `Is ${number} paid?`, message: 'The other side is told. This cannot be undone.' }}
+      question={{
+        title: `Is ${number} paid?`,
+        message: `The other side is told. Only ${invoice.issuer_name} can take this back.`,
+      }}
       write={() => editInvoice({ id, status: 'paid' }).unwrap()}
     />
   );
@@ -70,6 +73,14 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
       <PriceTable record={invoice} />
       {can('share') && <Sharing type="invoice" id={id} recipientId={recipient_org_id} />}
       <ActivityList type="invoice" id={id} zone={timezone} />
+      {can('mark_unpaid') && (
+        <WriteButton
+          variant="outlined"
+          label="Mark unpaid"
+          question={{ title: `Is ${number} not paid after all?`, message: `${recipient_name} is told.` }}
+          write={() => editInvoice({ id, status: 'sent', confirm: true }).unwrap()}
+        />
+      )}
       <DeleteRecordButton type="invoice" record={invoice} />
     </Screen>
   );

@@ -1,16 +1,23 @@
-import { isUnstarted, orderFields, type Order, type OrderFields } from '@yardline/domain/order';
+import {
+  isUnstarted,
+  orderFields,
+  type Order,
+  type OrderFields,
+  type OrderPatch,
+} from '@yardline/domain/order';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { withConfirmation } from '@/components/dialog';
 import { DateField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { Select } from '@/components/form/select';
+import { useCreate } from '@/components/form/use-create';
 import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
 import { hrefOf } from '@/constants/links';
 import { VehiclePicker } from '@/features/vehicles/vehicle-picker';
-import { newId } from '@/platform/new-id';
 import { useAddOrderMutation, useEditOrderMutation, useOrderQuery } from './api';
 import { useAssignees } from './assignees';
 
@@ -54,6 +61,7 @@ function Fields({ control, order }: FieldsProps): ReactNode {
         <VehiclePicker
           clearable
           label="Vehicle"
+          stored={order}
           value={field.value}
           onChange={field.onChange}
           error={fieldState.error?.message}
@@ -65,14 +73,28 @@ function Fields({ control, order }: FieldsProps): ReactNode {
   );
 }
 
+/** Asks first if the change would reject an approved quote. */
+function useEditOrder(): (patch: OrderPatch & { id: string }) => Promise<Order> {
+  const [editOrder] = useEditOrderMutation();
+  return (patch) =>
+    withConfirmation(
+      (confirm) => editOrder({ ...patch, confirm: confirm ?? false }).unwrap(),
+      'Reject quote',
+    );
+}
+
 export function NewOrderScreen(): ReactNode {
   const {
     vehicle,
     title = '',
     description = '',
   } = useLocalSearchParams<{ vehicle?: string; title?: string; description?: string }>();
-  const [id] = useState(newId);
   const [addOrder] = useAddOrderMutation();
+  const create = useCreate({
+    noun: 'order',
+    add: (input: OrderFields) => addOrder(input).unwrap(),
+    edit: useEditOrder(),
+  });
   const form = useSchemaForm(orderFields, {
     title,
     description,
@@ -82,7 +104,7 @@ export function NewOrderScreen(): ReactNode {
     due_date: null,
   });
   async function save(values: OrderFields): Promise<void> {
-    await addOrder({ id, ...values }).unwrap();
+    const { id } = await create(values);
     router.replace(hrefOf('order', id));
   }
   return (
@@ -95,11 +117,11 @@ export function NewOrderScreen(): ReactNode {
 /** Sends only what was changed here, so that it undoes nothing that others changed meanwhile. */
 function EditOrder({ order }: { order: Order }): ReactNode {
   const [before] = useState(() => orderFields.parse(order));
-  const [editOrder] = useEditOrderMutation();
+  const editOrder = useEditOrder();
   const form = useSchemaForm(orderFields, before);
   const detail = hrefOf('order', order.id);
   async function save(values: OrderFields): Promise<void> {
-    await editOrder({ id: order.id, ...changedValues(before, values) }).unwrap();
+    await editOrder({ id: order.id, ...changedValues(before, values) });
     goBack(detail);
   }
   return (

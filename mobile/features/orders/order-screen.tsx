@@ -74,7 +74,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
             mayReadQuotes
               ? {
                   title: `Start ${number}?`,
-                  message: 'Once work has started, no quote can be submitted or approved.',
+                  message: 'Quotes and requests that are still open then end, and no new one can be made.',
                 }
               : undefined
           }

@@ -1,4 +1,4 @@
-import { totalsOf, type Priced } from '@yardline/domain/pricing';
+import { lineTotal, totalsOf, type Priced } from '@yardline/domain/pricing';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { DetailRow, ListRow, Rows } from '@/components/rows';
@@ -12,9 +12,10 @@ interface TotalProps {
 }
 
 export function TotalRows({ lines, vat_pct, currency }: TotalProps): ReactNode {
-  const { subtotal, vat, total } = totalsOf(lines, vat_pct);
+  const { rounding, subtotal, vat, total } = totalsOf(lines, vat_pct);
   return (
     <Rows>
+      {Number(rounding) !== 0 && <DetailRow label="Rounding" value={formatMoney(rounding, currency)} />}
       <DetailRow label="Subtotal" value={formatMoney(subtotal, currency)} />
       <DetailRow label={`VAT ${vat_pct}%`} value={formatMoney(vat, currency)} />
       <DetailRow label="Total">
@@ -38,7 +39,7 @@ export function PriceTable({ record }: { record: Priced & { currency: string } }
             title={line.desc}
             subtitle={`${line.qty} × ${formatMoney(line.unit_price, currency)}`}
           >
-            <Text style={text.body}>{formatMoney(totalsOf([line], 0).total, currency)}</Text>
+            <Text style={text.body}>{formatMoney(lineTotal(line), currency)}</Text>
           </ListRow>
         ))}
       </Rows>

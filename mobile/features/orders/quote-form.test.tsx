@@ -16,6 +16,7 @@ const order = {
 
 test('the total follows what is typed, and a refused quote keeps its lines and its id', async () => {
   standIn.on(`GET /work-orders/${order.id}`, order);
+  standIn.emptyLists('/quotes');
   standIn.on('POST /quotes', refusal('conflict', 'WO-10001 is cancelled'));
   await openApp(`/quotes/new?order=${order.id}`, 'external');
 

@@ -3,66 +3,30 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Loaded } from '@/components/loaded';
-import { WriteButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { text } from '@/constants/theme';
 import { ActivityList } from '@/features/activity/activity-list';
-import { formatMoney } from '@/format/numbers';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { useDecideQuoteMutation, useQuoteQuery } from './api';
-import { SubmitQuoteButton } from './cards';
+import { useQuoteQuery } from './api';
 import { PriceTable } from './price-table';
+import { PINNED_ACTIONS, QuoteButtons } from './quote-buttons';
 import { DeleteRecordButton, OrderRow, RecordHeading } from './record-parts';
 import { Sharing } from './sharing';
 
-const PINNED_ACTIONS: QuoteAction[] = ['submit', 'reject', 'approve'];
-
 function QuoteDetail({ quote }: { quote: Quote }): ReactNode {
   const { id, number, supplier_name, valid_until, notes, timezone } = quote;
-  const [decide] = useDecideQuoteMutation();
   const format = useTimeFormat(timezone);
   const can = (action: QuoteAction): boolean => quote.actions.includes(action);
-
-  const actions = (
-    <>
-      {can('submit') && <SubmitQuoteButton orderId={quote.order_id} />}
-      {can('reject') && (
-        <WriteButton
-          grow
-          danger
-          variant="outlined"
-          label={quote.status === 'requested' ? 'Withdraw request' : 'Reject'}
-          question={{
-            title: `Reject ${number}?`,
-            message: `${supplier_name} is told.`,
-            confirmLabel: 'Reject',
-          }}
-          write={() => decide({ id, status: 'rejected' }).unwrap()}
-        />
-      )}
-      {can('approve') && (
-        <WriteButton
-          grow
-          label="Approve"
-          question={{
-            title: `Approve ${formatMoney(quote.total, quote.currency)}?`,
-            message: `${quote.order_number} is assigned to ${supplier_name}, and its other quotes are rejected.`,
-          }}
-          write={() => decide({ id, status: 'approved' }).unwrap()}
-        />
-      )}
-    </>
-  );
 
   return (
     <Screen
       title={number}
       backTo="/orders?segment=quotes"
       onRefresh={useRefreshAll()}
-      actions={PINNED_ACTIONS.some(can) && actions}
+      actions={PINNED_ACTIONS.some(can) && <QuoteButtons quote={quote} />}
     >
       <RecordHeading title={quote.order_title} record={quote} />
       <Rows>

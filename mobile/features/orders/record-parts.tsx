@@ -23,18 +23,19 @@ export function RecordHeading({ title, record }: { title: string; record: AnyRec
         <Text selectable style={[text.title, layout.fill]}>
           {title}
         </Text>
-        <StatusTag status={record.status} />
+        <StatusTag record={record} />
       </View>
       {record.vehicle && <VehicleTitle vehicle={record.vehicle} />}
     </>
   );
 }
 
-/** Links to the order, unless the user is a partner with whom only the quote or invoice was shared. */
+/** Links to the order, except for a partner with whom only this was shared, or whose request was withdrawn. */
 export function OrderRow({ record, authorId }: { record: Quote | Invoice; authorId: string }): ReactNode {
   const { role, org_id } = useProfile();
   const open = (): void => router.navigate(hrefOf('order', record.order_id));
-  const mayOpen = role !== 'external' || org_id === authorId;
+  const isDeadRequest = 'withdrawn_at' in record && record.withdrawn_at !== null && !record.valid_until;
+  const mayOpen = role !== 'external' || (org_id === authorId && !isDeadRequest);
   return <DetailRow label="Order" value={record.order_number} onPress={mayOpen ? open : undefined} />;
 }
 

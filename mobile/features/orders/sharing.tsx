@@ -1,5 +1,5 @@
 import { LIMITS } from '@yardline/domain/limits';
-import { shareInput, type ShareableType } from '@yardline/domain/share';
+import { shareInput, type Share, type ShareableType } from '@yardline/domain/share';
 import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { choicesByName } from '@/components/choice';
@@ -15,6 +15,11 @@ import { usePartners } from '@/features/directory/api';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { itemsOf } from '@/store/api';
 import { useAddShareMutation, useDeleteOrderRecordMutation, useSharesInfiniteQuery } from './api';
+
+const BLOCKED_WORDS: Record<NonNullable<Share['blocked_by']>, string> = {
+  connection_revoked: 'Not working: they are no longer connected',
+  customer_changed: 'Not working: the vehicle is no longer theirs',
+};
 
 interface SharingProps {
   type: ShareableType;
@@ -65,7 +70,11 @@ export function Sharing({ type, id, recipientId }: SharingProps): ReactNode {
   const format = useTimeFormat();
   const shares = itemsOf(query.currentData).filter(({ org_id }) => org_id !== recipientId);
   const rows = shares.map((share) => (
-    <ListRow key={share.id} title={share.org_name} subtitle={`Since ${format.date(share.created_at)}`}>
+    <ListRow
+      key={share.id}
+      title={share.org_name}
+      subtitle={share.blocked_by ? BLOCKED_WORDS[share.blocked_by] : `Since ${format.date(share.created_at)}`}
+    >
       <WriteButton
         variant="plain"
         size="small"

@@ -34,7 +34,11 @@ function changedOrderWarning({ quote, order }: LockedQuote): string | undefined 
   return `${order.number} was changed after this quote was made. It is now “${order.title}”${car}.`;
 }
 
-async function approve(tx: Tx, { quote, order }: LockedQuote, confirm: QuotePatch['confirm']): Promise<void> {
+async function approve(
+  tx: Tx,
+  { quote, order }: LockedQuote,
+  { replaces, confirm }: QuotePatch,
+): Promise<void> {
   const { id, supplier_org_id } = quote;
   if (quote.status === 'approved') return;
   if (quote.status !== 'submitted') throw stateForbids(quote, 'approved');
@@ -49,6 +53,7 @@ async function approve(tx: Tx, { quote, order }: LockedQuote, confirm: QuotePatc
   if (confirm === false) {
     demandConfirmation([
       replaced &&
+        replaced.number !== replaces &&
         `This replaces the approved ${replaced.number} from ${replaced.supplier_name}, who is told.`,
       changedOrderWarning({ quote, order }),
     ]);
@@ -106,14 +111,15 @@ async function withdrawOwnQuote(tx: Tx, { quote }: LockedQuote): Promise<void> {
   tx.emit({ type: 'quote.withdrawn', record: quote, requesterId: requested_by });
 }
 
-export async function decideQuote(tx: Tx, id: string, { status, confirm }: QuotePatch): Promise<Quote> {
+export async function decideQuote(tx: Tx, id: string, patch: QuotePatch): Promise<Quote> {
+  const { status } = patch;
   const seen = await readQuote(tx, id);
   if (status === 'withdrawn' && seen.supplier_org_id === tx.actor.org_id) {
     await withdrawOwnQuote(tx, await lockQuote(tx, seen));
   } else {
     demand(tx, 'administer', 'approve or reject quotes');
     const locked = await lockQuote(tx, seen);
-    await (status === 'approved' ? approve(tx, locked, confirm) : turnDown(tx, locked, status));
+    await (status === 'approved' ? approve(tx, locked, patch) : turnDown(tx, locked, status));
   }
   return readQuote(tx, id);
 }

@@ -1,7 +1,8 @@
 import { PASSWORD } from '../server/testing/client';
-import { uniqueEmail } from '../server/testing/company';
+import { addColleague, addPartner, uniqueEmail } from '../server/testing/company';
 import { answer, button, copyLink, field, fill, shown } from './support/controls';
 import { pollNow } from './support/poll';
+import { screenshot } from './support/screens';
 import { expect, signIn, test } from './support/test';
 
 test.use({ members: ['planner', 'employee'] });
@@ -58,11 +59,17 @@ test('a new role and a deactivation reach a user who is signed in', async ({ ope
   await pollNow(employee);
   await expect(button(employee, 'Receive')).toBeHidden();
 
+  await employee.getByRole('tab', { name: 'Fleet' }).click();
+  await button(employee, 'Add vehicle').last().click();
+  await fill(employee, { Plate: 'UNSAVED' });
+  await button(employee, 'Back').click();
+  await expect(shown(employee, 'Discard your changes?')).toBeVisible();
   await button(admin, 'Deactivate: North employee').click();
   await answer(admin, 'Deactivate');
   await expect(shown(admin, 'Deactivated')).toBeVisible();
   await pollNow(employee);
   await expect(shown(employee, /You were signed out/)).toBeVisible();
+  await expect(employee.getByRole('dialog')).toHaveCount(0);
 });
 
 test('settings are saved, and a wrong current password is refused beside its field', async ({
@@ -75,7 +82,9 @@ test('settings are saved, and a wrong current password is refused beside its fie
   expect((await company.admin.get('/me')).muted_topics).toEqual(['transports']);
 
   await button(page, 'Edit: Organisation').click();
-  await fill(page, { 'Time zone': 'Europe/Warsaw', Currency: 'pln' });
+  await field(page, 'Time zone').selectOption('Europe/Warsaw');
+  await field(page, 'Currency').selectOption({ label: 'PLN – Polish Zloty' });
+  await screenshot(page, 'organisation');
   await button(page, 'Save').click();
   await expect(shown(page, 'PLN')).toBeVisible();
 
@@ -143,9 +152,55 @@ test('an admin adds a location, and cannot delete one that holds vehicles', asyn
   await expect(shown(page, 'Dijk 3, Enschede')).toBeVisible();
 
   await button(page, 'Delete: North Yard').click();
+  await expect(page.getByRole('dialog')).toContainText('will see no vehicles: North employee.');
+  await screenshot(page, 'delete-yard');
   await answer(page, 'Delete');
   await expect(shown(page, /North Yard still has vehicles/)).toBeVisible();
   await button(page, 'Delete: East Yard').click();
   await answer(page, 'Delete');
   await expect(shown(page, 'East Yard')).toBeHidden();
+});
+
+test('an open invite is listed and revoked, and demoting yourself asks first', async ({ open, company }) => {
+  await addColleague(company.admin, 'Deputy', 'admin');
+  const page = await open(company.admin, '/users');
+  await button(page, 'Invite a user').click();
+  await fill(page, { 'E-mail': 'mistyped@exmaple.com' });
+  await page.getByRole('radio', { name: 'Admin' }).click();
+  await button(page, 'Create invite').click();
+  await copyLink(page);
+  await expect(shown(page, /^Admin · the link works until/)).toBeVisible();
+  await screenshot(page, 'open-invite');
+  await button(page, 'Revoke: mistyped@exmaple.com').click();
+  await answer(page, 'Revoke');
+  await expect(shown(page, 'mistyped@exmaple.com')).toBeHidden();
+
+  await button(page, 'Edit: Admin').click();
+  await page.getByRole('radio', { name: 'Planner' }).click();
+  await button(page, 'Save').click();
+  await answer(page, 'Cancel');
+  expect((await company.admin.get('/me')).role).toBe('admin');
+  await button(page, 'Save').click();
+  await answer(page, 'Give them up');
+  await expect(button(page, 'Invite a user')).toBeHidden();
+});
+
+test('a partner’s first user corrects its name, and lets a colleague manage users', async ({
+  open,
+  company,
+}) => {
+  const partner = await addPartner(company.admin, 'Pant Shop', 'supplier');
+  const colleague = await addColleague(partner, 'Painter', 'external');
+  const page = await open(partner, '/settings');
+  await button(page, 'Edit: Organisation').click();
+  await fill(page, { Name: 'Paint Shop' });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Paint Shop')).toBeVisible();
+
+  await button(page, 'Users and roles').click();
+  await button(page, 'Edit: Painter').click();
+  await page.getByRole('switch', { name: 'Manages users' }).click();
+  await screenshot(page, 'partner-manager');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await colleague.get('/me')).manages_users).toBe(true);
 });

@@ -28,6 +28,11 @@ test('an organisation is invited, joins, and is revoked', async ({ open, server,
   await button(admin, 'Revoke: Tyre Centre').click();
   await answer(admin, 'Revoke');
   await expect(shown(admin, 'Revoked')).toBeVisible();
+
+  await button(admin, 'Invite again: Tyre Centre').click();
+  await copyLink(admin);
+  await expect(shown(admin, 'Invited')).toBeVisible();
+  await expect(shown(admin, 'Tyre Centre')).toHaveCount(1);
 });
 
 test('a supplier with an account signs in to join a second owner', async ({ server, company, page }) => {

@@ -11,7 +11,7 @@ jest.unmock('react-native-actions-sheet');
 const openModals = () => screen.UNSAFE_queryAllByType(Modal).length;
 
 async function startInvite() {
-  standIn.emptyLists('/users');
+  standIn.emptyLists('/users', '/invites');
   await openApp('/users');
   await press('Invite a user');
   fireEvent.changeText(await screen.findByLabelText('E-mail'), 'planner@example.test');

@@ -6,7 +6,7 @@ import type {
   ProfilePatch,
   SignIn,
 } from '@yardline/domain/account';
-import type { Organisation, OrganisationPatch } from '@yardline/domain/organisation';
+import type { Organisation, OrganisationChoices, OrganisationPatch } from '@yardline/domain/organisation';
 import { useEffect } from 'react';
 import { api } from '@/store/api';
 import { profileLoaded } from '@/store/auth';
@@ -32,9 +32,10 @@ export const accountApi = api.injectEndpoints({
     changePassword: build.mutation<unknown, PasswordChange>({
       query: (body) => ({ url: '/me/password', method: 'POST', body }),
     }),
+    organisationChoices: build.query<OrganisationChoices, void>({ query: () => '/organisations/choices' }),
     editOrganisation: build.mutation<Organisation, OrganisationPatch & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/organisations/${id}`, method: 'PATCH', body }),
-      invalidatesTags: ['Me', 'Organisation', 'Home', 'Transport'],
+      invalidatesTags: ['Me', 'Organisation', 'Home', 'Transport', 'Order', 'Quote', 'Invoice'],
     }),
   }),
 });

@@ -1,14 +1,23 @@
-import type { Location, LocationInput, LocationPatch } from '@yardline/domain/organisation';
+import type {
+  Location,
+  LocationDependents,
+  LocationInput,
+  LocationPatch,
+} from '@yardline/domain/organisation';
 import { api, pagedQuery } from '@/store/api';
 
 export const {
   useLocationsInfiniteQuery,
+  useLazyLocationDependentsQuery,
   useAddLocationMutation,
   useEditLocationMutation,
   useDeleteLocationMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     locations: pagedQuery<Location, { q: string }>(build, '/locations', ['Location']),
+    locationDependents: build.query<LocationDependents, string>({
+      query: (id) => `/locations/${id}/dependents`,
+    }),
     addLocation: build.mutation<Location, LocationInput>({
       query: (body) => ({ url: '/locations', method: 'POST', body }),
       invalidatesTags: ['Location'],

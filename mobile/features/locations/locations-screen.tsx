@@ -1,25 +1,37 @@
-import { locationInput, type Location } from '@yardline/domain/organisation';
+import {
+  locationInput,
+  type Location,
+  type LocationInput,
+  type LocationPatch,
+} from '@yardline/domain/organisation';
 import { useState, type ReactNode } from 'react';
 import { confirm } from '@/components/dialog';
 import { DirectoryAction, DirectoryCard, DirectoryScreen } from '@/components/directory-screen';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
-import { useSchemaForm } from '@/components/form/use-form';
+import { useCreate } from '@/components/form/use-create';
+import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { PagedList } from '@/components/paged-list';
 import { EmptyState } from '@/components/states';
-import { newId } from '@/platform/new-id';
 import { useMay } from '@/store/hooks';
 import {
   useAddLocationMutation,
   useDeleteLocationMutation,
   useEditLocationMutation,
+  useLazyLocationDependentsQuery,
   useLocationsInfiniteQuery,
 } from './api';
+import { dependentsInWords } from './dependents';
 
 function LocationSheet({ location, onClose }: { location?: Location; onClose: () => void }): ReactNode {
-  const [id] = useState(() => location?.id ?? newId());
   const [addLocation] = useAddLocationMutation();
   const [editLocation] = useEditLocationMutation();
+  const edit = (patch: LocationPatch & { id: string }): Promise<Location> => editLocation(patch).unwrap();
+  const create = useCreate({
+    noun: 'location',
+    add: (input: LocationInput) => addLocation(input).unwrap(),
+    edit,
+  });
   const form = useSchemaForm(locationInput, { name: location?.name ?? '', address: location?.address ?? '' });
   return (
     <FormSheet
@@ -27,7 +39,7 @@ function LocationSheet({ location, onClose }: { location?: Location; onClose: ()
       form={form}
       onClose={onClose}
       onSubmit={async (values) => {
-        await (location ? editLocation({ ...values, id }) : addLocation({ ...values, id })).unwrap();
+        await (location ? edit({ ...changedValues(location, values), id: location.id }) : create(values));
         onClose();
       }}
     >
@@ -48,10 +60,12 @@ export function LocationsScreen(): ReactNode {
   const [sheet, setSheet] = useState<{ location?: Location }>();
   const locations = useLocationsInfiniteQuery({ q });
   const [deleteLocation] = useDeleteLocationMutation();
+  const [readDependents] = useLazyLocationDependentsQuery();
   const isAdmin = useMay('administer');
 
   async function remove({ id, name }: Location): Promise<void> {
-    if (await confirm({ title: `Delete ${name}?`, confirmLabel: 'Delete', danger: true }))
+    const message = dependentsInWords(await readDependents(id).unwrap()) || undefined;
+    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', danger: true }))
       await deleteLocation(id).unwrap();
   }
 

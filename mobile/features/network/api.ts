@@ -9,9 +9,11 @@ import { api, pagedQuery } from '@/store/api';
 export const { useConnectionsInfiniteQuery, useInvitePartnerMutation, useRevokeConnectionMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
-      connections: pagedQuery<Connection, { q: string; type?: PartnerType }>(build, '/connections', [
-        'Connection',
-      ]),
+      connections: pagedQuery<Connection, { q: string; type?: PartnerType; current: true }>(
+        build,
+        '/connections',
+        ['Connection'],
+      ),
       invitePartner: build.mutation<InvitedConnection, ConnectionInput>({
         query: (body) => ({ url: '/connections', method: 'POST', body }),
         invalidatesTags: ['Connection'],

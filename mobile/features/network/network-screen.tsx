@@ -106,7 +106,7 @@ export function NetworkScreen(): ReactNode {
   const [q, setQ] = useState('');
   const [type, setType] = useState<PartnerType>();
   const [sheet, setSheet] = useState<{ invite?: true; link?: LinkToSend }>({});
-  const connections = useConnectionsInfiniteQuery({ q, type });
+  const connections = useConnectionsInfiniteQuery({ q, type, current: true });
   const [invitePartner] = useInvitePartnerMutation();
   const close = (): void => setSheet({});
 

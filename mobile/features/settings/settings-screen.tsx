@@ -5,14 +5,13 @@ import { DetailRow, ListRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SignOutButton } from '@/features/account/sign-out-button';
-import { useMay, useProfile } from '@/store/hooks';
+import { useProfile } from '@/store/hooks';
 import { DeviceSettings } from './device-settings';
 import { NotificationSettings } from './notification-settings';
 import { NameSheet, OrganisationSheet, PasswordSheet } from './settings-sheets';
 
 export function SettingsScreen(): ReactNode {
   const { name, email, role, organisation, manages_users } = useProfile();
-  const isAdmin = useMay('administer');
   const [sheet, setSheet] = useState<'name' | 'password' | 'organisation'>();
   const close = (): void => setSheet(undefined);
   return (
@@ -29,7 +28,7 @@ export function SettingsScreen(): ReactNode {
       <NotificationSettings />
       <Section
         title="Organisation"
-        action={isAdmin ? { label: 'Edit', onPress: () => setSheet('organisation') } : undefined}
+        action={manages_users ? { label: 'Edit', onPress: () => setSheet('organisation') } : undefined}
       >
         <Rows>
           <DetailRow label="Name" value={organisation.name} />

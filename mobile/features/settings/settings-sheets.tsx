@@ -1,9 +1,10 @@
 import { passwordChange, profilePatch } from '@yardline/domain/account';
 import { organisationPatch } from '@yardline/domain/organisation';
 import type { ReactNode } from 'react';
-import { TextField } from '@/components/form/fields';
+import type { Choice } from '@/components/choice';
+import { SelectField, TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
-import { useSchemaForm } from '@/components/form/use-form';
+import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { accountApi } from '@/features/account/api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from '@/features/account/sign-in-form';
 import { useProfile } from '@/store/hooks';
@@ -49,38 +50,59 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
+/** The stored value stays a choice, also under a name that the list spells differently. */
+function including(current: string, choices: Choice[]): Choice[] {
+  return choices.some(({ value }) => value === current)
+    ? choices
+    : [{ value: current, label: current }, ...choices];
+}
+
 export function OrganisationSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { id, name, timezone, currency } = useProfile().organisation;
+  const { id, type, name, timezone, currency } = useProfile().organisation;
+  const isOwner = type === 'owner';
   const [editOrganisation] = accountApi.useEditOrganisationMutation();
-  const form = useSchemaForm(organisationPatch, { name, timezone, currency });
+  const { timezones = [], currencies = [] } = accountApi.useOrganisationChoicesQuery().data ?? {};
+  const before = { name, timezone, ...(isOwner && { currency }) };
+  const form = useSchemaForm(organisationPatch, before);
   return (
     <FormSheet
       title="Organisation"
       form={form}
       onClose={onClose}
       onSubmit={(values) =>
-        editOrganisation({ ...values, id })
+        editOrganisation({ ...changedValues(before, values), id })
           .unwrap()
           .then(onClose)
       }
     >
-      <TextField control={form.control} name="name" label="Name" />
       <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        hint={isOwner ? undefined : 'The fleet owners that you work with are told of a new name.'}
+      />
+      <SelectField
         control={form.control}
         name="timezone"
         label="Time zone"
-        hint="Such as Europe/Amsterdam. It decides what counts as today."
-        autoCapitalize="none"
-        autoCorrect={false}
+        hint="It decides what counts as today."
+        choices={including(
+          timezone,
+          timezones.map((value) => ({ value, label: value.replaceAll('_', ' ') })),
+        )}
       />
-      <TextField
-        control={form.control}
-        name="currency"
-        label="Currency"
-        hint="Such as EUR. Amounts are not converted."
-        autoCapitalize="characters"
-        maxLength={3}
-      />
+      {isOwner && (
+        <SelectField
+          control={form.control}
+          name="currency"
+          label="Currency"
+          hint="Amounts are not converted. Submitted quotes and sent invoices keep their own."
+          choices={including(
+            currency,
+            currencies.map((each) => ({ value: each.code, label: `${each.code} – ${each.name}` })),
+          )}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,8 +1,10 @@
 import { inviteInput, userPatch, type User } from '@yardline/domain/account';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
+import { confirmOrStop } from '@/components/dialog';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
+import { Toggle } from '@/components/form/options';
 import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import type { LinkToSend } from '@/features/account/link-sheet';
 import { EMAIL_INPUT } from '@/features/account/sign-in-form';
@@ -44,12 +46,22 @@ export function InviteUserSheet({ locationIds, onInvited, onClose }: InviteUserS
   );
 }
 
+const GIVE_UP_RIGHTS = {
+  title: 'Give up your own rights?',
+  message:
+    'You can no longer manage users, and only a colleague who can is able to undo this. Invite links that you made stop working.',
+  confirmLabel: 'Give them up',
+  danger: true,
+};
+
 export function EditUserSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
   const [editUser] = useEditUserMutation();
+  const isMe = useProfile().id === user.id;
   const form = useSchemaForm(userPatch, {
     name: user.name,
     role: user.role,
     location_ids: user.location_ids,
+    manages_users: user.manages_users,
   });
   return (
     <FormSheet
@@ -57,11 +69,27 @@ export function EditUserSheet({ user, onClose }: { user: User; onClose: () => vo
       form={form}
       onClose={onClose}
       onSubmit={async (values) => {
-        await editUser({ ...changedValues(user, values), id: user.id }).unwrap();
+        const changes = changedValues(user, values);
+        if (isMe && (changes.role || changes.manages_users === false)) await confirmOrStop(GIVE_UP_RIGHTS);
+        await editUser({ ...changes, id: user.id }).unwrap();
         onClose();
       }}
     >
       <TextField control={form.control} name="name" label="Name" />
+      {user.role === 'external' && (
+        <Controller
+          control={form.control}
+          name="manages_users"
+          render={({ field }) => (
+            <Toggle
+              label="Manages users"
+              hint="Invites, deactivates and resets colleagues, and edits the organisation."
+              value={field.value ?? false}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       <FormProvider {...form}>
         <AccessFields />
       </FormProvider>

@@ -9,8 +9,10 @@ import { EmptyState } from '@/components/states';
 import { Tag } from '@/components/tag';
 import { LinkSheet, type LinkToSend } from '@/features/account/link-sheet';
 import { useLocations } from '@/features/directory/api';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useProfile } from '@/store/hooks';
-import { useEditUserMutation, useResetLinkMutation, useUsersInfiniteQuery } from './api';
+import { useEditUserMutation, useOpenInvitesQuery, useResetLinkMutation, useUsersInfiniteQuery } from './api';
+import { InviteCard } from './invite-card';
 import { EditUserSheet, InviteUserSheet } from './user-sheets';
 
 interface UserCardProps {
@@ -53,7 +55,11 @@ function UserCard({ user, locations, onEdit, onLink }: UserCardProps): ReactNode
           <Tag label="Deactivated" tone="danger" />
         )
       }
-      lines={[email, role === 'employee' && (places.map((place) => place.name).join(', ') || 'No location')]}
+      lines={[
+        email,
+        role === 'external' && user.manages_users && 'Manages users',
+        role === 'employee' && (places.map((place) => place.name).join(', ') || 'No location'),
+      ]}
       actions={
         me.manages_users && (
           <>
@@ -78,17 +84,22 @@ export function UsersScreen(): ReactNode {
   const [q, setQ] = useState('');
   const [sheet, setSheet] = useState<{ invite?: true; edit?: User; link?: LinkToSend }>({});
   const users = useUsersInfiniteQuery({ q });
+  const { manages_users } = useProfile();
+  const openInvites = useOpenInvitesQuery({ q }, { skip: !manages_users });
+  useKeptFresh(openInvites);
+  const invites = (manages_users && openInvites.currentData) || [];
   const locations = useLocations();
   const close = (): void => setSheet({});
   const showLink = (link: LinkToSend): void => setSheet({ link });
-  const add = useProfile().manages_users
+  const add = manages_users
     ? { label: 'Invite a user', onPress: () => setSheet({ invite: true }) }
     : undefined;
   return (
     <DirectoryScreen title="Users and roles" searchHint="Name or e-mail" onSearch={setQ} add={add}>
       <PagedList
         query={users}
-        empty={<EmptyState icon="people-outline" title="Nobody matches" />}
+        header={invites.length > 0 && invites.map((invite) => <InviteCard key={invite.id} invite={invite} />)}
+        empty={invites.length === 0 && <EmptyState icon="people-outline" title="Nobody matches" />}
         renderItem={(user) => (
           <UserCard
             user={user}

@@ -1,3 +1,6 @@
+import { nextVin } from '../server/testing/company';
+import { csvBody } from '../server/testing/imports';
+import { shown } from './support/controls';
 import { centreOf, touchDown } from './support/drag';
 import { DESKTOP, screenshot } from './support/screens';
 import { expect, test } from './support/test';
@@ -77,4 +80,29 @@ test('an admin adds, renames, reorders and deletes stages', async ({ company, op
     'Photos',
     'Delivery',
   ]);
+});
+
+test('a moved card stays in sight in a full column, and its page shows the stage', async ({
+  company,
+  open,
+}) => {
+  const { admin, employee } = company;
+  await company.addVehicle({ plate: 'OLDEST' });
+  const rows = Array.from({ length: 25 }, () => `${nextVin()},Ready`);
+  await admin.post(
+    `/imports/${(await admin.post('/imports', csvBody(`vin,stage\n${rows.join('\n')}`))).id}/commit`,
+  );
+  const page = await open(employee, '/pipeline');
+  await page.getByRole('button', { name: 'Move OLDEST to…' }).click();
+  await page.getByRole('button', { name: 'Ready' }).click();
+  await expect(column(page, 'Ready').getByText('26', { exact: true })).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await expect(column(page, 'Ready').getByTestId('card-OLDEST')).toBeInViewport({ ratio: 0.95 });
+  await screenshot(page, 'pipeline-moved');
+  await column(page, 'Ready').getByText('OLDEST').click();
+  await expect(shown(page, 'Stage').locator('..')).toHaveText('StageReady');
+
+  await page.goto('/app/stages');
+  await expect(shown(page, '26 vehicles')).toBeVisible();
+  await expect(page.getByRole('button', { name: /stage|Ready/ })).toHaveCount(0);
 });

@@ -86,6 +86,6 @@ export const standIn = {
 /** Answers all that a vehicle's page asks for. The vehicle has no history yet. */
 export function answerVehiclePage(vehicle) {
   standIn.on(`GET /vehicles/${vehicle.id}`, vehicle);
-  standIn.emptyLists(`/vehicles/${vehicle.id}/photos`, '/organisations', '/subscriptions');
+  standIn.emptyLists(`/vehicles/${vehicle.id}/photos`, '/organisations', '/subscriptions', '/stages');
   standIn.emptyLists('/inspections', '/transports', '/work-orders', '/activity');
 }

@@ -14,6 +14,7 @@ import { useLocations, usePartners } from '@/features/directory/api';
 import { InspectButtons } from '@/features/inspections/inspect-buttons';
 import { SubscribeToggle } from '@/features/notifications/subscribe-toggle';
 import { VehicleQueuedTag } from '@/features/outbox/queued-badge';
+import { useStagesQuery } from '@/features/pipeline/api';
 import { useDeleteVehicleMutation, useVehicleQuery } from '@/features/vehicles/api';
 import { RestoreButton } from '@/features/vehicles/restore-button';
 import { useYard } from '@/features/yard/use-yard';
@@ -29,6 +30,7 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const showPrices = useMay('readPrices');
   const location = useLocations().find(({ id }) => id === vehicle.location_id);
   const customer = usePartners().find(({ id }) => id === vehicle.customer_org_id);
+  const stage = useStagesQuery().data?.find(({ id }) => id === vehicle.stage_id);
   const price = (amount?: string | null): string | null => (amount ? formatMoney(amount, currency) : null);
   const hasLeft = vehicle.status === 'delivered' || vehicle.status === 'in_transport';
   return (
@@ -37,6 +39,7 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
       <DetailRow label="Year" value={vehicle.year} />
       <DetailRow label="Mileage" value={vehicle.mileage_km === null ? null : formatKm(vehicle.mileage_km)} />
       <DetailRow label={hasLeft ? 'Last location' : 'Location'} value={location?.name} />
+      <DetailRow label="Stage" value={stage?.name} />
       {customer && <DetailRow label="Customer" value={customer.name} />}
       {showPrices && <DetailRow label="Purchase price" value={price(vehicle.purchase_price)} />}
       {showPrices && <DetailRow label="Sale price" value={price(vehicle.sale_price)} />}

@@ -1,12 +1,13 @@
 import type { Page } from '@yardline/domain/fields';
 import type { Stage, StageInput, StagePatch } from '@yardline/domain/stage';
-import type { Vehicle } from '@yardline/domain/vehicle';
+import type { Vehicle, VehicleQuery } from '@yardline/domain/vehicle';
 import { api, pagedQuery } from '@/store/api';
 
 const COLUMN_PAGE = 20;
 
-export const columnOf = (stage_id: string): { stage_id: string; limit: number } => ({
+export const columnOf = (stage_id: string): Pick<VehicleQuery, 'stage_id' | 'sort' | 'limit'> => ({
   stage_id,
+  sort: 'stage_changed_at',
   limit: COLUMN_PAGE,
 });
 

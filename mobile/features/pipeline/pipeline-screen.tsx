@@ -17,19 +17,21 @@ import { BOARD_INSET, COLUMN_WIDTH, useCardDrag } from './use-card-drag';
 function Board({ stages }: { stages: Stage[] }): ReactNode {
   const [moveVehicle] = useMoveVehicleMutation();
   const [choosingFor, setChoosingFor] = useState<Vehicle>();
+  const [arrivals, setArrivals] = useState<Record<string, string>>({});
+  const { drag, held, position, frameRef, scrollRef, onScroll, measure, showColumn } = useCardDrag(
+    stages.length,
+    (vehicle, column) => void move(vehicle, stages[column]),
+  );
 
   async function move(vehicle: Vehicle, stage: Stage | undefined): Promise<void> {
     setChoosingFor(undefined);
     if (!stage || stage.id === vehicle.stage_id) return;
     const { error } = await moveVehicle({ vehicle, stageId: stage.id });
-    if (error) toast.error(`${plateOrVin(vehicle)} was not moved. ${failureOf(error).message}`);
-    else toast.success(`${plateOrVin(vehicle)} moved to ${stage.name}`);
+    if (error) return toast.error(`${plateOrVin(vehicle)} was not moved. ${failureOf(error).message}`);
+    toast.success(`${plateOrVin(vehicle)} moved to ${stage.name}`);
+    setArrivals((before) => ({ ...before, [stage.id]: `${vehicle.id} ${vehicle.version}` }));
+    showColumn(stages.indexOf(stage));
   }
-
-  const { drag, held, position, frameRef, scrollRef, onScroll, measure } = useCardDrag(
-    stages.length,
-    (vehicle, column) => void move(vehicle, stages[column]),
-  );
 
   return (
     <View ref={frameRef} onLayout={measure} style={styles.frame}>
@@ -47,6 +49,7 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
             key={stage.id}
             stage={stage}
             isTarget={held?.column === index}
+            arrival={arrivals[stage.id]}
             renderCard={(vehicle) => (
               <StageCard
                 vehicle={vehicle}

@@ -12,10 +12,12 @@ interface StageColumnProps {
   stage: Stage;
   /** A card would land here if it were let go. */
   isTarget: boolean;
+  /** The card that was last moved here. The column scrolls to its top, where that card stands. */
+  arrival?: string;
   renderCard: (vehicle: Vehicle) => ReactNode;
 }
 
-export function StageColumn({ stage, isTarget, renderCard }: StageColumnProps): ReactNode {
+export function StageColumn({ stage, isTarget, arrival, renderCard }: StageColumnProps): ReactNode {
   const vehicles = useStageVehiclesInfiniteQuery(columnOf(stage.id));
   return (
     <View role="group" aria-label={stage.name} style={[styles.column, isTarget && styles.target]}>
@@ -27,6 +29,7 @@ export function StageColumn({ stage, isTarget, renderCard }: StageColumnProps): 
       </View>
       <PagedList
         query={vehicles}
+        search={arrival}
         gutter={space.sm}
         gap={space.sm}
         renderItem={renderCard}

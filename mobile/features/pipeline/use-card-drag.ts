@@ -38,6 +38,8 @@ interface BoardDrag {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   /** Call it when the frame has been laid out. */
   measure: () => void;
+  /** Scrolls the board just far enough to show all of a column. */
+  showColumn: (column: number) => void;
 }
 
 export function useCardDrag(columns: number, onDrop: (vehicle: Vehicle, column: number) => void): BoardDrag {
@@ -102,5 +104,13 @@ export function useCardDrag(columns: number, onDrop: (vehicle: Vehicle, column: 
     );
   }
 
-  return { drag: { start, move, end }, held, position, frameRef, scrollRef, onScroll, measure };
+  function showColumn(column: number): void {
+    const { width, scrolled } = board.current;
+    const left = column * COLUMN_WIDTH;
+    const x = Math.min(left, Math.max(scrolled, left + COLUMN_WIDTH + 2 * BOARD_INSET - width));
+    // Not under a hand that has picked up the next card.
+    if (x !== scrolled && !dragged.current) scrollRef.current?.scrollTo({ x });
+  }
+
+  return { drag: { start, move, end }, held, position, frameRef, scrollRef, onScroll, measure, showColumn };
 }

@@ -3,12 +3,16 @@ import { api, wholeList } from '@/store/api';
 
 export const {
   useAppointmentsQuery,
+  useLazyAppointmentQuery,
   useAddAppointmentMutation,
   useEditAppointmentMutation,
   useDeleteAppointmentMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     appointments: wholeList<Appointment, { from: string; to: string }>(build, '/appointments', 'Appointment'),
+    appointment: build.query<Appointment, string>({
+      query: (id) => `/appointments/${encodeURIComponent(id)}`,
+    }),
     addAppointment: build.mutation<Appointment, AppointmentInput>({
       query: (body) => ({ url: '/appointments', method: 'POST', body }),
       invalidatesTags: ['Appointment'],

@@ -3,38 +3,44 @@ import {
   appointmentInput,
   mayPlanFor,
   type Appointment,
+  type AppointmentInput,
+  type AppointmentPatch,
 } from '@yardline/domain/appointment';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { choicesByName, choicesOf } from '@/components/choice';
 import { confirm } from '@/components/dialog';
-import { DateField, OptionsField, SelectField, TextField } from '@/components/form/fields';
+import { OptionsField, SelectField, TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
+import { useCreate } from '@/components/form/use-create';
 import { changedValues, useSchemaForm } from '@/components/form/use-form';
 import { DetailRow, Rows } from '@/components/rows';
 import { Sheet } from '@/components/sheet';
+import { VehicleTitle } from '@/components/vehicle-title';
 import { useColleagues, useLocations } from '@/features/directory/api';
 import { VehiclePicker } from '@/features/vehicles/vehicle-picker';
 import { useAction } from '@/hooks/use-action';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { newId } from '@/platform/new-id';
 import { useProfile } from '@/store/hooks';
 import { useAddAppointmentMutation, useDeleteAppointmentMutation, useEditAppointmentMutation } from './api';
+import { SpanFields } from './span-fields';
 
 /** A new one has no id yet. */
 export type OpenAppointment = Omit<Appointment, 'id' | 'org_id'> & { id?: string };
 
 interface AppointmentSheetProps {
   appointment: OpenAppointment;
+  onSaved: (appointment: Appointment) => void;
   onClose: () => void;
 }
 
 function ReadOnlySheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
-  const { title, kind, start, end, user_id, location_id } = appointment;
+  const { title, kind, start, end, user_id, location_id, vehicle } = appointment;
   const format = useTimeFormat();
   return (
     <Sheet title={title} onClose={onClose}>
+      {vehicle && <VehicleTitle vehicle={vehicle} />}
       <Rows>
         <DetailRow label={APPOINTMENT_KIND_LABELS[kind]} value={format.window(start, end)} />
         <DetailRow label="Employee" value={useColleagues().find(({ id }) => id === user_id)?.name} />
@@ -44,16 +50,22 @@ function ReadOnlySheet({ appointment, onClose }: AppointmentSheetProps): ReactNo
   );
 }
 
-function EditSheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
+function EditSheet({ appointment, onSaved, onClose }: AppointmentSheetProps): ReactNode {
   const { id } = appointment;
   const profile = useProfile();
   const people = useColleagues().filter((colleague) => mayPlanFor(profile, colleague.id));
   const locations = useLocations();
-  const [newAppointmentId] = useState(newId);
   const form = useSchemaForm(appointmentInput, appointment);
   const { control } = form;
   const [add] = useAddAppointmentMutation();
-  const [edit] = useEditAppointmentMutation();
+  const [editAppointment] = useEditAppointmentMutation();
+  const edit = (patch: AppointmentPatch & { id: string }): Promise<Appointment> =>
+    editAppointment(patch).unwrap();
+  const create = useCreate({
+    noun: 'appointment',
+    add: (input: AppointmentInput) => add(input).unwrap(),
+    edit,
+  });
   const [deleteAppointment] = useDeleteAppointmentMutation();
   const [remove, removing] = useAction(async () => {
     if (
@@ -71,16 +83,13 @@ function EditSheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
       form={form}
       onClose={onClose}
       onSubmit={async (values) => {
-        await (
-          id ? edit({ ...changedValues(appointment, values), id }) : add({ ...values, id: newAppointmentId })
-        ).unwrap();
+        onSaved(await (id ? edit({ ...changedValues(appointment, values), id }) : create(values)));
         onClose();
       }}
     >
       <TextField control={control} name="title" label="Title" />
       <OptionsField control={control} name="kind" label="Kind" choices={choicesOf(APPOINTMENT_KIND_LABELS)} />
-      <DateField control={control} name="start" label="Start" mode="datetime" />
-      <DateField control={control} name="end" label="End" mode="datetime" />
+      <SpanFields control={control} />
       <SelectField
         control={control}
         name="user_id"
@@ -102,6 +111,7 @@ function EditSheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
           <VehiclePicker
             clearable
             label="Vehicle"
+            stored={appointment}
             value={field.value}
             onChange={(picked) => field.onChange(picked)}
             error={fieldState.error?.message}

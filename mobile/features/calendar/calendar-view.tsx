@@ -1,6 +1,6 @@
 import { mayPlanFor, type Appointment } from '@yardline/domain/appointment';
 import { dayBounds, dayIn } from '@yardline/domain/time';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useCallback, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { IconButton, FloatingAddButton } from '@/components/button';
 import { Loaded } from '@/components/loaded';
@@ -16,7 +16,8 @@ import { AppointmentSheet, type OpenAppointment } from './appointment-sheet';
 import { DayColumn, WeekCell } from './columns';
 import { DaySheet } from './day-sheet';
 import { Grid } from './grid';
-import { hourSlot, onDay, shiftDay, shownHours, USUAL_START, weekOf, type Span } from './period';
+import { hourSlot, lanesOn, onDay, shiftDay, shownHours, USUAL_START, weekOf, type Span } from './period';
+import { useLinkedAppointment } from './use-linked-appointment';
 
 type Grouping = 'user_id' | 'location_id';
 
@@ -48,6 +49,24 @@ export function CalendarView(): ReactNode {
   const [grouping, setGrouping] = useState<Grouping>('user_id');
   const [pickingDay, setPickingDay] = useState(false);
   const [open, setOpen] = useState<OpenAppointment>();
+  const [wanted, setWanted] = useState<Appointment>();
+
+  const bringIntoView = useCallback(
+    (appointment: Appointment) => {
+      setDay(dayIn(zone, appointment.start));
+      setWanted(appointment);
+    },
+    [zone],
+  );
+  useLinkedAppointment(
+    useCallback(
+      (appointment) => {
+        bringIntoView(appointment);
+        setOpen(appointment);
+      },
+      [bringIntoView],
+    ),
+  );
 
   // The day view loads the whole week too, so that the next day shows at once.
   const week = weekOf(day);
@@ -77,12 +96,19 @@ export function CalendarView(): ReactNode {
     return {
       name,
       appointments: shown.filter((appointment) => groupOf(appointment) === id),
+      wanted,
       onOpen: setOpen,
       onNew:
         online && mayPlanFor(profile, newAppointment.user_id)
           ? (slot: Span) => setOpen({ ...newAppointment, ...slot })
           : undefined,
     };
+  }
+
+  function lanesIn(group: Group): number {
+    const { appointments } = columnProps(group);
+    const overlaps = (isWeek ? week : [day]).flatMap((each) => lanesOn(appointments, zone, each));
+    return Math.max(1, ...overlaps.map((lanes) => lanes.length));
   }
 
   const rows = isWeek
@@ -127,12 +153,14 @@ export function CalendarView(): ReactNode {
           />
         </View>
       </View>
-      <Loaded query={query}>{() => <Grid columns={groups} rows={rows} />}</Loaded>
+      <Loaded query={query}>{() => <Grid columns={groups} lanesIn={lanesIn} rows={rows} />}</Loaded>
       <FloatingAddButton
         label="New appointment"
         onPress={() => setOpen({ ...blank, ...hourSlot(zone, day, USUAL_START) })}
       />
-      {open && <AppointmentSheet appointment={open} onClose={() => setOpen(undefined)} />}
+      {open && (
+        <AppointmentSheet appointment={open} onSaved={bringIntoView} onClose={() => setOpen(undefined)} />
+      )}
       {pickingDay && (
         <DaySheet
           day={day}

@@ -1,6 +1,7 @@
-import type { Appointment } from '@yardline/domain/appointment';
+import { overlappingLanes, type Appointment } from '@yardline/domain/appointment';
 import { dayBounds } from '@yardline/domain/time';
 import { DateTime } from 'luxon';
+import type { TimeFormat } from '@/format/time';
 
 export type Span = Pick<Appointment, 'start' | 'end'>;
 
@@ -45,4 +46,29 @@ export function shownHours(appointments: Appointment[], zone: string, day: strin
   const from = Math.floor(Math.min(WORKING_DAY.from, ...spans.map((span) => span.from)));
   const to = Math.ceil(Math.max(WORKING_DAY.to, ...spans.map((span) => span.to)));
   return Array.from({ length: to - from }, (_, index) => from + index);
+}
+
+/** A shorter appointment is drawn this long, so that it can be read and tapped. */
+export const SHORTEST_DRAWN_MINUTES = 45;
+
+/** A day's appointments in groups of lanes, such that none is drawn over another. */
+export function lanesOn(appointments: Appointment[], zone: string, day: string): Appointment[][][] {
+  const { start: midnight } = dayBounds(zone, day);
+  const drawn = onDay(appointments, zone, day).map((appointment) => {
+    const start = Math.max(Date.parse(appointment.start), Date.parse(midnight));
+    const end = Math.max(Date.parse(appointment.end), start + SHORTEST_DRAWN_MINUTES * 60_000);
+    return { appointment, start: new Date(start).toISOString(), end: new Date(end).toISOString() };
+  });
+  return overlappingLanes(drawn).map((lanes) =>
+    lanes.map((lane) => lane.map(({ appointment }) => appointment)),
+  );
+}
+
+/** The part of a span that falls on a day: "09:00–10:00", "From 09:00", "All day" or "Until 10:00". */
+export function timesOn({ start, end }: Span, day: string, { zone, clock }: TimeFormat): string {
+  const bounds = dayBounds(zone, day);
+  const [beganEarlier, endsLater] = [start < bounds.start, end > bounds.end];
+  if (start <= bounds.start && end >= bounds.end) return 'All day';
+  if (beganEarlier) return `Until ${clock(end)}`;
+  return endsLater ? `From ${clock(start)}` : `${clock(start)}–${clock(end)}`;
 }

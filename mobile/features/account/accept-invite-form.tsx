@@ -1,5 +1,5 @@
 import { acceptInviteInput, type InviteKind } from '@yardline/domain/account';
-import { zoneField } from '@yardline/domain/time';
+import { zoneField } from '@yardline/domain/zone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';

@@ -93,6 +93,6 @@ export function answerVehiclePage(vehicle) {
     handovers: [],
     repairs: [],
   });
-  standIn.emptyLists(`/vehicles/${vehicle.id}/photos`, '/organisations', '/subscriptions');
+  standIn.emptyLists(`/vehicles/${vehicle.id}/photos`, '/organisations', '/subscriptions', '/stages');
   standIn.emptyLists('/inspections', '/transports', '/work-orders', '/activity');
 }

@@ -156,7 +156,6 @@ export const findingsSchema = z.object({
   items: z.array(itemSchema),
   damages: z.array(damageSchema),
 });
-export type Findings = z.infer<typeof findingsSchema>;
 
 export function damagePlace({ area, panel }: Pick<Damage, 'area' | 'panel'>): string {
   return panel ? PANEL_LABELS[panel] : AREA_LABELS[area];

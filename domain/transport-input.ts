@@ -97,13 +97,12 @@ export const bookingSchema = z.object({ items: z.array(transportSchema) });
 export type Booking = z.infer<typeof bookingSchema>;
 
 /** The photos follow through `POST /vehicles/:id/photos` with `transport_id`, before or after. */
-export const proofInput = z.object({
+const proofInput = z.object({
   signature: signOffSchema.nullish(),
   odometer_km: mileageField.nullish(),
   note: noteField.optional(),
   photo_ids: photoIdsField.optional(),
 });
-export type ProofInput = z.output<typeof proofInput>;
 
 /** `POST /transports/:id/proofs`: a loading or delivery. It takes the step, if that is still to be taken. */
 export const handoverInput = proofInput

@@ -51,7 +51,17 @@ export function fold(words: string): string {
     .replace(/[^ -~]/g, (letter) => SPELLED_OUT[letter] ?? letter);
 }
 
-/** What a search looks for: a record must hold each of these, in any order. */
+/**
+ * What a search looks for: a record must hold each of these, in any order. A lone character joins the word next to
+ * it, as in "Mazda 3" or "AB 123 C", because nearly every VIN would hold it.
+ */
 export function searchWords(phrase: string): string[] {
-  return phrase.split(/\s+/).filter((word) => fold(word) !== '');
+  const isLone = (word: string): boolean => fold(word).length === 1;
+  const words: string[] = [];
+  for (const word of phrase.split(/\s+/).filter((each) => fold(each) !== '')) {
+    const last = words.at(-1);
+    if (last && (isLone(word) || isLone(last))) words[words.length - 1] = last + word;
+    else words.push(word);
+  }
+  return words;
 }

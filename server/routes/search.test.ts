@@ -138,6 +138,14 @@ test('words match in any order, among few records and among many', async () => {
   expect(await owner.list('/vehicles?q=cactus citroen')).toHaveLength(21);
 });
 
+test('a lone character stays with its word, and does not match the VIN', async () => {
+  const owner = await server.addOwner();
+  const add = (vin: string, model: string) => owner.post('/vehicles', { vin, make: 'Mazda', model });
+  const [three] = [await add('JMZAAAAAAAA000001', '3 Sport'), await add('JMZAAAAAAAA000003', '2 Sport')];
+  for (const q of ['mazda 3', 'sport mazda 3', '3 sport mazda'])
+    expect(await search(owner, q)).toEqual({ vehicles: [three.id] });
+});
+
 test('a location matches by its name, its address or both', async () => {
   for (const q of ['zwolle', 'havenweg north'])
     expect(await admin.list(`/locations?q=${q}`)).toMatchObject([{ name: 'North Yard' }]);

@@ -35,9 +35,9 @@ test('replacing an approved quote, and then its supplier, each ask first, and th
   await expect(cardOf(page, revised)).toContainText('Rejected');
 
   await pollNow(theirs);
-  await theirs.getByRole('button', { name: /^Open: .* is no longer assigned to you/ }).waitFor();
+  await theirs.getByRole('link', { name: /^Open: .* is no longer assigned to you/ }).waitFor();
   await expect(cardOf(theirs, order)).toBeHidden();
-  await theirs.getByRole('button', { name: /^Open: / }).click();
+  await theirs.getByRole('link', { name: /^Open: / }).click();
   await expect(theirs.getByRole('heading', { name: revised.number })).toBeVisible();
   await theirs
     .getByRole('button', { name: order.number })

@@ -39,7 +39,7 @@ function ToastView({ icon, tint, text1, isVisible, props }: ToastViewProps): Rea
   return (
     <View pointerEvents="box-none" style={[styles.place, props.action && styles.underHeader]}>
       {open ? (
-        <Touchable aria-label={`Open: ${text1}`} onPress={press}>
+        <Touchable role="link" aria-label={`Open: ${text1}`} onPress={press}>
           {content}
         </Touchable>
       ) : (

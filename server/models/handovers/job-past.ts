@@ -56,11 +56,7 @@ export function timeOnJob({ effects: { actor }, stints }: LateJob, named: string
 }
 
 /** The transport's owner, if the caller ever had this job, and with this car if one is named. */
-export async function ownerOfJob(
-  { db }: Tx,
-  id: string,
-  vehicleId: string | null = null,
-): Promise<string | null> {
+async function ownerOfJob({ db }: Tx, id: string, vehicleId: string | null = null): Promise<string | null> {
   const owner = sql<string | null>`owner_of_job(${id}, ${vehicleId})`.as('org_id');
   return (await db.selectNoFrom(owner).executeTakeFirstOrThrow()).org_id;
 }

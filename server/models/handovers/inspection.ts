@@ -29,13 +29,17 @@ const FILTER_COLUMNS = {
 
 const DOUBTED = 'The odometer reading does not fit the readings around it, and did not set the mileage.';
 
-/** For a query on `handover`: its pickup is delivered, and no driver has said so. */
+/**
+ * For a query on `handover`: its pickup is delivered, and no driver has said so. `offset 0` has each row ask for its
+ * own pickup, where the planner would gather all of them first.
+ */
 export const COMPLETED_PICKUP = sql<boolean>`exists (
   select from transport
   where id = handover.transport_id and status = 'delivered' and delivered_at = handover.performed_at and deleted_at is null
     and not exists (
       select from handover as step
-      where transport_id = transport.id and kind = 'delivery' and standing = 'counts' and deleted_at is null))`;
+      where transport_id = transport.id and kind = 'delivery' and standing = 'counts' and deleted_at is null)
+  offset 0)`;
 
 function inspections({ db }: Tx): SelectQueryBuilder<DB, 'handover', StoredInspection> {
   return db

@@ -14,6 +14,8 @@ type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress?: () => unknown;
   /** Takes no taps for a moment, and looks as always. */
   resting?: boolean;
+  /** It stays under the finger, as a shutter does, so a second tap cannot press anything else. */
+  repeatable?: boolean;
 };
 
 /** A browser counts no clicks for a key. Its user would lose the focus to a resting button. */
@@ -22,9 +24,16 @@ function isByKeyboard(event: GestureResponderEvent | undefined): boolean {
 }
 
 /** A button that shows when it is pressed or disabled. */
-export function Touchable({ style, onPress, role = 'button', resting, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  onPress,
+  role = 'button',
+  resting,
+  repeatable,
+  ...props
+}: TouchableProps): ReactNode {
   function press(event?: GestureResponderEvent): void {
-    if (role === 'button' && !isByKeyboard(event)) restButtons();
+    if (role === 'button' && !repeatable && !isByKeyboard(event)) restButtons();
     void onPress?.();
   }
   return (

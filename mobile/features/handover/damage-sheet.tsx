@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { choicesOf } from '@/components/choice';
+import { restButtons } from '@/components/double-tap';
 import { Options } from '@/components/form/options';
 import { Select } from '@/components/form/select';
 import { TextBox } from '@/components/form/text-box';
@@ -50,6 +51,8 @@ export function DamageSheet({ draft, start, known, onClose }: DamageSheetProps):
     if (!kind || !size) return;
     draft.change((form) => withMark(form, { ...next, kind, size }));
     if (isEdit) return;
+    // The camera's Done comes to lie where the sizes were.
+    restButtons();
     if (draft.photos.length < LIMITS.photosPerRecord) setCameraOpen(true);
     else onClose();
   }

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { store } from '@/store/store';
 import { press } from '@/testing/controls';
-import { emptyTheOutbox, setSignal, type } from '@/testing/handover-form';
+import { emptyTheOutbox, rate, setSignal, type } from '@/testing/handover-form';
 import { jobOf, parkedOf, yardOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { standIn } from '@/testing/stand-in';
@@ -54,6 +54,23 @@ test('passes one step of the form, and saves nothing', async () => {
 
   await tap('Save');
   expect(queue()).toHaveLength(1);
+});
+
+test('on a size leaves the camera open, and the shutter holds up no tap on Done', async () => {
+  const vehicle = parkedOf();
+  standIn.on('GET /yard', yardOf({ vehicles: [vehicle] }));
+  await openApp(`/inspect?vehicle=${vehicle.id}&kind=return`, 'employee');
+  await rate('Interior', 'Damage');
+  await tap('Add interior damage');
+  await tap('Stain', 'radio');
+  await tap('Large', 'radio');
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Done' }));
+
+  await tap('Take photo');
+  await press('Take photo');
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Done' }));
+  await screen.findByText('Stain · large · 2 photos');
+  expect(screen.queryByLabelText('Take photo')).toBeNull();
 });
 
 test('opens a sheet, and does not answer it', async () => {

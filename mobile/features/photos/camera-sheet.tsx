@@ -97,6 +97,7 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
           </View>
           {access === 'granted' && (
             <Touchable
+              repeatable
               aria-label="Take photo"
               disabled={!isReady || isShooting || isClosing || capture.freePlaces <= 0}
               onPress={shoot}

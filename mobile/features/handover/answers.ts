@@ -40,7 +40,7 @@ export interface Answers {
   ratings: Partial<Record<Area, Rating>>;
   is_rest_ok: boolean;
   notes: Partial<Record<Area, string>>;
-  /** Areas with known damage, in which the user says that something is new. */
+  /** Areas rated Damage without a mark, in which the user says that something is new. */
   new_in: Area[];
   found: FreshMark[];
   repaired: OpenDamage[];

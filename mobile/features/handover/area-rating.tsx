@@ -10,7 +10,7 @@ import { RATING_TONES } from '@/features/condition/findings-view';
 import { plural } from '@/format/numbers';
 import type { StepProps } from './answers';
 import { freshMarks } from './damages';
-import { mayMeanKnownDamage, noteOf, ratingOf, withRating } from './ratings';
+import { noteOf, ratingDoubt, ratingOf, withRating } from './ratings';
 
 const CHOICES = RATINGS.map((value) => ({ value, label: RATING_LABELS[value], tone: RATING_TONES[value] }));
 const IS_IT_NEW = [
@@ -23,6 +23,7 @@ type AreaRatingProps = StepProps & { area: Area; children: ReactNode };
 export function AreaRating({ draft, filled, area, showErrors, children }: AreaRatingProps): ReactNode {
   const label = AREA_LABELS[area];
   const [rating, note] = [ratingOf(filled, area), noteOf(filled, area)];
+  const doubt = ratingDoubt(filled, area);
   const isSomethingNew = filled.form.new_in.includes(area);
   const setNote = (words: string): void =>
     draft.change((form) => ({ ...form, notes: { ...form.notes, [area]: words } }));
@@ -65,9 +66,9 @@ export function AreaRating({ draft, filled, area, showErrors, children }: AreaRa
           style={styles.choices}
         />
       </View>
-      {mayMeanKnownDamage(filled, area) && (
+      {doubt && (
         <Options
-          label="Damage is already known here. Is anything new?"
+          label={`${doubt} Is anything new?`}
           choices={IS_IT_NEW}
           value={isSomethingNew ? 'yes' : null}
           onChange={sayIfNew}

@@ -10,14 +10,14 @@ import { AreaDamages } from './area-damages';
 import { AreaRating } from './area-rating';
 import { DamageSheet, type DamageStart } from './damage-sheet';
 import { markedDamages } from './damages';
-import { ratingOf } from './ratings';
+import { MAP_AREAS, ratingOf } from './ratings';
 
 export function ConditionStep(props: StepProps): ReactNode {
   const { draft, filled } = props;
   const [editing, setEditing] = useState<DamageStart | null>(null);
   const damages = markedDamages(filled);
   const start = (area: Area, panel: Panel | null): void => setEditing({ id: newId(), area, panel, note: '' });
-  const areaWithMap = (['exterior', 'tyres'] as const).find((area) => ratingOf(filled, area) === 'damage');
+  const areaWithMap = MAP_AREAS.find((area) => ratingOf(filled, area) === 'damage');
 
   return (
     <>

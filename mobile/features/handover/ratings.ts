@@ -1,4 +1,4 @@
-import { AREAS, type Area, type Item, type Rating } from '@yardline/domain/findings';
+import { AREA_LABELS, AREAS, type Area, type Item, type Rating } from '@yardline/domain/findings';
 import type { Answers, Filled } from './answers';
 import { hasFreshMark, markedDamages } from './damages';
 
@@ -35,9 +35,16 @@ export function isRatedWithoutMark(filled: Filled, area: Area): boolean {
   return ratingOf(filled, area) === 'damage' && !hasFreshMark(filled, area);
 }
 
-/** The rating may mean only the damage that is already known, so the form asks. */
-export function mayMeanKnownDamage(filled: Filled, area: Area): boolean {
-  return isRatedWithoutMark(filled, area) && markedDamages(filled).some((damage) => damage.area === area);
+/** Rating either of these Damage opens the one map, on which both can be marked. */
+export const MAP_AREAS: readonly Area[] = ['exterior', 'tyres'];
+
+/** Why a Damage rating without a mark may not mean new damage in its area. The form then asks. */
+export function ratingDoubt(filled: Filled, area: Area): string | undefined {
+  if (!isRatedWithoutMark(filled, area)) return undefined;
+  const label = AREA_LABELS[area];
+  if (markedDamages(filled).some((damage) => damage.area === area)) return `${label} has known damage.`;
+  const isMarkedBeside = MAP_AREAS.includes(area) && MAP_AREAS.some((other) => hasFreshMark(filled, other));
+  return isMarkedBeside ? `Nothing is marked under ${label}.` : undefined;
 }
 
 /** OK removes the area's fresh marks, and keeps its note. */

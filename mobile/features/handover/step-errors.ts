@@ -1,4 +1,4 @@
-import { AREA_LABELS, AREAS } from '@yardline/domain/findings';
+import { AREAS } from '@yardline/domain/findings';
 import { isInspectionKind } from '@yardline/domain/handover';
 import { DAMAGE_NEEDS_PHOTO } from '@yardline/domain/inspection';
 import { signOffSchema } from '@yardline/domain/sign-off';
@@ -6,16 +6,15 @@ import { mileageField } from '@yardline/domain/vehicle';
 import { readWholeNumber } from '@/components/form/text-box';
 import type { Answers, Filled } from './answers';
 import { findingsOf, hasNewDamage } from './findings';
-import { mayMeanKnownDamage, ratingOf } from './ratings';
+import { ratingDoubt, ratingOf } from './ratings';
 import { needsNewSignature } from './signing';
 
 export const CHANGED_AFTER_SIGNING = 'Something has changed since it was signed. Ask for a new signature.';
 
 function conditionError(filled: Filled): string | undefined {
-  const unclear = AREAS.find(
-    (area) => mayMeanKnownDamage(filled, area) && !filled.form.new_in.includes(area),
-  );
-  if (unclear) return `${AREA_LABELS[unclear]} has known damage. Say whether anything is new.`;
+  const unanswered = AREAS.filter((area) => !filled.form.new_in.includes(area));
+  const doubt = unanswered.map((area) => ratingDoubt(filled, area)).find(Boolean);
+  if (doubt) return `${doubt} Say whether anything is new.`;
   return AREAS.every((area) => ratingOf(filled, area)) ? undefined : 'Rate every area, or tap “Rest is OK”';
 }
 

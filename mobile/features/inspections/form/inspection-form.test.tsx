@@ -187,6 +187,17 @@ describe('damage', () => {
     expect(standIn.callsTo('POST /inspections')).toEqual([]);
   });
 
+  test('a wheel marked on the map that Exterior opened is one new damage', async () => {
+    await openForm();
+    await rate('Exterior', 'Damage');
+    await markDamage('left_front_wheel', 'Scratch', 'Small');
+    await press('Rest is OK');
+    await screen.findByText('Nothing is marked under Exterior. Say whether anything is new.');
+    await press('Nothing new', 'radio');
+    await goToReview();
+    expect((await save()).damages).toMatchObject([{ panel: 'left_front_wheel' }]);
+  });
+
   test('removing the mark on a wheel leaves the tyres unrated', async () => {
     await openForm();
     await rate('Exterior', 'Damage');

@@ -26,6 +26,7 @@ export interface SeenJob {
   number: string;
   vehicle: VehicleIdentity & { id: string };
   carrier_org_id?: string | null;
+  carrier_name?: string | null;
   /** This end of the route. Null in a draft that did not keep it. */
   place: { location_id: string | null; name: string } | null;
 }

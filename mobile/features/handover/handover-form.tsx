@@ -32,6 +32,8 @@ interface HandoverFormProps {
   terms: ReactNode;
   /** Stands below the signature. */
   children?: ReactNode;
+  /** Stays over the buttons at every step, unless an error stands there. */
+  warning?: string;
   saveLabel: string;
   /** Queues the handover. What it throws is shown, and the draft stays. */
   onSave: (findings: Findings) => Promise<void>;
@@ -123,7 +125,13 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
         stored && <IconButton icon="trash-outline" label="Discard draft" onPress={() => discard(true)} />
       }
       scrollRef={scroller}
-      actionsNote={message ? <Notice tone="danger" message={message} /> : null}
+      actionsNote={
+        message ? (
+          <Notice tone="danger" message={message} />
+        ) : (
+          props.warning && <Notice message={props.warning} />
+        )
+      }
       actions={
         <>
           {step === 1 && <Button grow variant="outlined" label="Rest is OK" onPress={rateRestOk} />}

@@ -219,12 +219,37 @@ describe('a draft', () => {
     await addPhoto();
     serve(null);
     await restart('/');
-    await pressAll('Resume TR-10001 loading KX482P', 'Mark loaded');
+    await press('Resume TR-10001 loading KX482P');
+    await screen.findByText(/^This job is no longer yours/);
+    await press('Mark loaded');
 
     await screen.findByText(reason);
     expect(screen.queryByText('TR-10001 loaded')).toBeNull();
     await press(/^OK: TR-10001/);
     expect(store.getState().outbox).toMatchObject({ queue: [], drafts: [], remarks: [] });
+  });
+
+  test('warns that its job has been cancelled', async () => {
+    await openHome();
+    await beginProof();
+    await addPhoto();
+    serve(null);
+    standIn.on(`GET ${PATH}`, { ...job, status: 'cancelled', version: 2 });
+    await restart(`${PATH}/proof?handover=loading`);
+    expect(await screen.findByText(/^This job has been cancelled/)).toBeOnTheScreen();
+  });
+
+  test('of staff names a change of carrier, and can follow it', async () => {
+    const reassigned = { ...job, carrier_org_id: idOf(78), carrier_name: 'Rival Freight', version: 2 };
+    serve(job);
+    await openApp(PATH, 'employee');
+    await beginProof();
+    await addPhoto();
+    serve(reassigned);
+    await act(() => jobsSnapshot.refresh());
+    await screen.findByText(/changed to Rival Freight. This record is still for Delta Haul/);
+    await pressAll('It is for Rival Freight', 'Mark loaded');
+    expect((await sentTo(PROOFS)).carrier_org_id).toBe(reassigned.carrier_org_id);
   });
 
   describe('whose job gets another car', () => {

@@ -29,6 +29,7 @@ export function seenJobOf(transport: Transport, handover: StepKind): SeenJob {
     number: transport.number,
     vehicle: { ...transport.vehicle, id: transport.vehicle_id },
     carrier_org_id: transport.carrier_org_id,
+    carrier_name: transport.carrier_name,
     place: { location_id: transport[`${end}_location_id`], name: placeName(transport, end) },
   };
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import type { SeenJob } from '@/features/handover/answers';
+import { OWN_DRIVER } from '../wording';
 
 interface JobChangedProps {
   seen: SeenJob;
@@ -11,13 +12,18 @@ interface JobChangedProps {
   onFollow: () => void;
 }
 
-/** The form stays about the car and place that its photos show, unless the user says that it is the new ones. */
+/** The form stays about the car, place and carrier that it was begun for, unless the user says that it is the new ones. */
 export function JobChanged({ seen, latest, onFollow }: JobChangedProps): ReactNode {
   const isOtherCar = seen.vehicle.id !== latest.vehicle.id;
   const isOtherPlace = seen.place !== null && JSON.stringify(seen.place) !== JSON.stringify(latest.place);
-  if (!isOtherCar && !isOtherPlace) return null;
-  const name = ({ vehicle, place }: SeenJob): string =>
-    [isOtherCar && plateOrVin(vehicle), isOtherPlace && place?.name].filter(Boolean).join(' at ');
+  const isOtherCarrier = seen.carrier_org_id !== undefined && seen.carrier_org_id !== latest.carrier_org_id;
+  if (!isOtherCar && !isOtherPlace && !isOtherCarrier) return null;
+  function name({ vehicle, place, carrier_name }: SeenJob): string {
+    const load = [isOtherCar && plateOrVin(vehicle), isOtherPlace && place?.name]
+      .filter(Boolean)
+      .join(' at ');
+    return [load, isOtherCarrier && (carrier_name ?? OWN_DRIVER)].filter(Boolean).join(' with ');
+  }
   return (
     <Card outlined>
       <Notice

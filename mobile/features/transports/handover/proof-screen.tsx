@@ -8,6 +8,7 @@ import { actualTimeField } from '@/features/handover/actual-time';
 import { BLANK_ANSWERS, type Answers, type SeenJob } from '@/features/handover/answers';
 import { useStoredDraft } from '@/features/outbox/hooks';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
+import { failureOf } from '@/store/failure';
 import { useAppSelector } from '@/store/hooks';
 import { useTransport } from '../use-transport';
 import { proofSlot, seenJobOf } from './handover';
@@ -18,6 +19,7 @@ function Proof({ id, handover, blank }: { id: string; handover: StepKind; blank:
   const query = useTransport(id);
   useKeptFresh(query);
   const transport = readableData(query);
+  const isTakenAway = query.error !== undefined && failureOf(query.error).code === 'not_found';
   const draftsRead = useAppSelector((state) => state.outbox.ready);
   const draft = useStoredDraft(proofSlot({ id }, handover));
 
@@ -34,7 +36,7 @@ function Proof({ id, handover, blank }: { id: string; handover: StepKind; blank:
   const opening = begunFor ?? (draftsRead ? jobAtOpening() : undefined);
   if (opening !== begunFor) setBegunFor(opening);
 
-  if (opening) return <StepForm {...{ id, handover, transport, blank }} begunFor={opening} />;
+  if (opening) return <StepForm {...{ id, handover, transport, isTakenAway, blank }} begunFor={opening} />;
   return (
     <Screen title={HANDOVER_LABELS[handover]}>{draftsRead ? <Pending query={query} /> : <Spinner />}</Screen>
   );

@@ -32,6 +32,8 @@ interface StepFormProps {
   handover: StepKind;
   /** Undefined when the user can no longer read it. A draft is then still saved and sent. */
   transport: Transport | undefined;
+  /** The server says that the user can no longer read it. */
+  isTakenAway: boolean;
   /** The job as the draft, or else the screen, first saw it. */
   begunFor: SeenJob;
   /** The form of a new draft. */
@@ -39,8 +41,17 @@ interface StepFormProps {
 }
 
 const NOTHING_TO_ADD = 'Add a signature, a photo, a reading or a note first.';
+const CANCELLED = 'This job has been cancelled. You can still send this record, but it will not count.';
+const TAKEN_AWAY = 'This job is no longer yours. You can still send this record to the office.';
 
-export function StepForm({ id, handover, transport, begunFor, blank }: StepFormProps): ReactNode {
+export function StepForm({
+  id,
+  handover,
+  transport,
+  isTakenAway,
+  begunFor,
+  blank,
+}: StepFormProps): ReactNode {
   const [job, setJob] = useState(begunFor);
   const [openedAt] = useState(() => serverNow().toISOString());
   const draft = useDraft(
@@ -86,6 +97,7 @@ export function StepForm({ id, handover, transport, begunFor, blank }: StepFormP
       draft={draft}
       subject={subject}
       backTo={transport && hrefOf('transport', id)}
+      warning={transport?.status === 'cancelled' ? CANCELLED : isTakenAway ? TAKEN_AWAY : undefined}
       saveLabel={hasHappened ? 'Save proof' : TRANSPORT_ACTION_LABELS[step]}
       onSave={save}
       heading={

@@ -7,7 +7,7 @@ import { Pending, readableData, type QueryResult } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
 import { useConditionQuery } from '@/features/condition/api';
-import { useStoredDraft, useUnsentItems } from '@/features/outbox/hooks';
+import { usePendingItems, useStoredDraft } from '@/features/outbox/hooks';
 import { useVehicleQuery } from '@/features/vehicles/api';
 import { useYard } from '@/features/yard/use-yard';
 import { yardAfterItem } from '@/outbox/effects';
@@ -37,7 +37,7 @@ function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
     toLoad === skipToken ? skipToken : { vehicle_id: id, limit: 1 },
   );
   const condition = useConditionQuery(toLoad);
-  const unsent = useUnsentItems();
+  const pending = usePendingItems();
 
   function loaded(): YardVehicle | undefined {
     const [vehicle, inspections, open] = [
@@ -53,7 +53,7 @@ function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
       condition: open,
     });
     const alone = data && { vehicles: [data], arrivals: [], to_inspect: [], truncated: false };
-    return alone && unsent.reduce(yardAfterItem, alone).vehicles[0];
+    return alone && pending.reduce(yardAfterItem, alone).vehicles[0];
   }
 
   const queries: QueryResult<unknown>[] = [record, history];

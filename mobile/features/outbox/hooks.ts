@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Draft, QueueItem, Remark } from '@/outbox/entry';
-import { awaitsRecord, happenedAt } from '@/outbox/steps';
+import { awaitsRecord, happenedAt, hasFailed } from '@/outbox/steps';
 import { useAppSelector } from '@/store/hooks';
 
 /** The signed-in user's unfinished work, latest first. */
@@ -26,6 +26,12 @@ export function useQueue(): QueueItem[] {
 export function useUnsentItems(): QueueItem[] {
   const unsent = useAppSelector((state) => state.outbox.queue.filter(awaitsRecord), shallowEqual);
   return useMemo(() => [...unsent].sort((a, b) => happenedAt(a).localeCompare(happenedAt(b))), [unsent]);
+}
+
+/** Those that the server is expected to store. What it has refused changes no car, condition or job. */
+export function usePendingItems(): QueueItem[] {
+  const unsent = useUnsentItems();
+  return useMemo(() => unsent.filter((item) => !hasFailed(item)), [unsent]);
 }
 
 export function useUnsentCount(): number {

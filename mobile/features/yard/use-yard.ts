@@ -1,6 +1,6 @@
 import type { Yard } from '@yardline/domain/yard';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useUnsentItems } from '@/features/outbox/hooks';
+import { usePendingItems } from '@/features/outbox/hooks';
 import { yardAfterItem } from '@/outbox/effects';
 import type { SnapshotState } from '@/store/snapshot';
 import { yardSnapshot } from '@/store/yard-snapshot';
@@ -8,9 +8,9 @@ import { yardSnapshot } from '@/store/yard-snapshot';
 /** The snapshot, with what the queued handovers have changed. */
 export function useYard(): Omit<SnapshotState<Yard>, 'data'> & { yard: Yard | null } {
   const state = useSyncExternalStore(yardSnapshot.subscribe, yardSnapshot.state);
-  const unsent = useUnsentItems();
+  const pending = usePendingItems();
   return useMemo(() => {
     const { data, ...rest } = state;
-    return { ...rest, yard: data && unsent.reduce(yardAfterItem, data) };
-  }, [state, unsent]);
+    return { ...rest, yard: data && pending.reduce(yardAfterItem, data) };
+  }, [state, pending]);
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { CHANGED_AFTER_SIGNING } from '@/features/handover/step-errors';
+import { outbox } from '@/features/outbox/outbox';
 import { yardSnapshot } from '@/store/yard-snapshot';
 import { choose, press } from '@/testing/controls';
 import {
@@ -21,7 +22,7 @@ import {
 import { damageOf } from '@/testing/handovers';
 import { arrivalOf, idOf, northYard, parkedOf, yardOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
-import { page, standIn } from '@/testing/stand-in';
+import { page, refusal, standIn } from '@/testing/stand-in';
 
 const CAR = parkedOf().id;
 const FORM = `/inspect?vehicle=${CAR}&kind=return`;
@@ -206,6 +207,22 @@ describe('damage', () => {
     await pressAll(/^Photos and note/, 'Remove damage', 'Next');
     await screen.findByText('Rate the tyres');
   });
+});
+
+test('a refused inspection leaves the car expected, and its dent is not known to the next', async () => {
+  standIn.on('POST /inspections', refusal('forbidden', 'North Yard is not one of your locations'));
+  await openForm({ arrivals: [arrivalOf(10001)] });
+  await rate('Exterior', 'Damage');
+  await markDamage('roof', 'Dent', 'Small');
+  await goToReview();
+  await save();
+  await act(() => outbox.wake());
+  await act(() => outbox.wake());
+  await restart('/');
+  await screen.findByText('1 failed');
+  await press('Receive KX482P');
+  await screen.findByText('Rest is OK');
+  expect(screen.queryByText('Known')).toBeNull();
 });
 
 test('an odometer that is no whole number comes back as typed, with its error', async () => {

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { conditionSchema, type Condition } from '@yardline/domain/condition';
 import { readableData } from '@/components/loaded';
 import { useConditionQuery } from '@/features/condition/api';
-import { useUnsentItems } from '@/features/outbox/hooks';
+import { usePendingItems } from '@/features/outbox/hooks';
 import { useYard } from '@/features/yard/use-yard';
 import { conditionAfterItem } from '@/outbox/effects';
 import { useProfile } from '@/store/hooks';
@@ -15,9 +15,9 @@ export function useKnownCondition(vehicleId: string, isNeeded: boolean): Conditi
   const onDevice = (inYard ?? job)?.condition;
   const mayAsk = useProfile().role !== 'external';
   const answered = readableData(useConditionQuery(isNeeded && mayAsk && !onDevice ? vehicleId : skipToken));
-  const unsent = useUnsentItems();
+  const pending = usePendingItems();
   if (onDevice || !answered) return onDevice;
-  return unsent.reduce(
+  return pending.reduce(
     (before, item) => conditionAfterItem(before, vehicleId, item),
     conditionSchema.parse(answered),
   );

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { CHANGED_AFTER_SIGNING } from '@/features/handover/step-errors';
 import { outbox } from '@/features/outbox/outbox';
+import { serverNow } from '@/store/store';
 import { yardSnapshot } from '@/store/yard-snapshot';
 import { choose, press } from '@/testing/controls';
 import {
@@ -289,11 +290,14 @@ describe('a signature', () => {
     await screen.findByText(CHANGED_AFTER_SIGNING);
   });
 
-  test('holds over a restart when nothing has changed', async () => {
+  test('holds over a restart when nothing has changed, and dates the inspection', async () => {
     await signReturn();
     await restart('/');
+    const resumedAt = serverNow().toISOString();
     await press('Resume Return KX482P');
-    expect(await save()).toMatchObject({ signature: { name: 'Gate office' }, transport_id: idOf(10001) });
+    const sent = await save();
+    expect(sent).toMatchObject({ signature: { name: 'Gate office' }, transport_id: idOf(10001) });
+    expect(sent.performed_at < resumedAt).toBe(true);
   });
 });
 

@@ -16,6 +16,7 @@ import type { Answers, Pickup } from '@/features/handover/answers';
 import { findingsOf, hasNewDamage, type Findings } from '@/features/handover/findings';
 import { HandoverForm } from '@/features/handover/handover-form';
 import { sentDamages } from '@/features/handover/sent-damages';
+import { signedAt } from '@/features/handover/signing';
 import { useKeepInDraft } from '@/features/handover/use-keep-in-draft';
 import { useDraft } from '@/features/outbox/use-draft';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -51,7 +52,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
     },
     (stored) => readInspectionDraft(stored, inspector),
   );
-  const { form, photos, change, stored } = draft;
+  const { form, photos, change, stored, resumed } = draft;
   const { pickup, isLinked } = usePickup(vehicle.id, transportId, form);
   const linked = isLinked ? pickup : null;
   const inspected = { kind, vehicle, linked, form, inspector };
@@ -61,6 +62,14 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
   // A resumed draft has no URL parameters and may have no yard snapshot, so it keeps what those gave.
   const link = pickup && pickup.transport_id === transportId ? linkTo(pickup, isLinked) : form.link;
   useKeepInDraft(draft, { kind, vehicle, pickup, link });
+
+  /** A draft that has waited must not overrule what has happened to the car since it was signed. */
+  function timeOfSigning(): string | undefined {
+    const at = resumed && signedAt({ form, photos, subject });
+    // Dated before the inspection that it was compared with, it would repair nothing that that one found.
+    return at && at > (subject.previous?.performed_at ?? '') ? at : undefined;
+  }
+  const madeAt = stored?.performed_at ?? timeOfSigning();
 
   async function save(findings: Findings): Promise<void> {
     const { items, odometer_km, fuel_pct, as_signed } = findings;
@@ -75,7 +84,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
         signature: form.signature,
         transport_id: linked?.transport_id,
         location_id: locationId,
-        performed_at: stored?.performed_at ?? undefined,
+        performed_at: madeAt,
         confirm: form.confirmed_km === odometer_km,
         happened_in_transport: subject.terms.in_transport === true && hasNewDamage(findings),
         shown: as_signed ?? undefined,
@@ -146,10 +155,10 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
         </>
       }
     >
-      {stored?.performed_at && (
-        <Text
-          style={text.muted}
-        >{`It keeps the time of its first save: ${format.dateTime(stored.performed_at)}.`}</Text>
+      {madeAt && (
+        <Text style={text.muted}>
+          {`It keeps the time of its ${stored?.performed_at ? 'first save' : 'signature'}: ${format.dateTime(madeAt)}.`}
+        </Text>
       )}
     </HandoverForm>
   );

@@ -31,6 +31,10 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
   const format = useTimeFormat(transport.timezone);
   const finder = allRecords(evidence).find(({ id }) => id === handover_id);
   const loadings = recordsAtEnds(transport, evidence).atLoading.filter(({ id }) => id !== handover_id);
+  // Its sender may have known of the damage by then, which whoever settles it must be able to weigh.
+  const sentAfterwards = loadings.filter(
+    ({ has_evidence, created_at }) => has_evidence && created_at > raised_at,
+  );
   const markedAtLoading = loadings.flatMap((loading) => loading.damages);
   const photosAtLoading = (damage: DamageReport['damages'][number]): string[] | null => {
     const ofPlace = photosOfPlace(damage, markedAtLoading);
@@ -65,6 +69,11 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
       <View style={styles.facts}>
         <Text style={text.body}>{DAMAGE_GROUND_LABELS[ground]}.</Text>
         <Text style={text.muted}>{`Found: ${found}`}</Text>
+        {sentAfterwards.map(({ id, created_at }) => (
+          <Text key={id} style={text.muted}>
+            {`A loading record reached the server after this report: ${format.dateTime(created_at)}`}
+          </Text>
+        ))}
       </View>
       {settled_at && (
         <View style={styles.facts}>

@@ -87,6 +87,13 @@ test('a carrier sees the evidence and its part of the inspection, and cannot set
   expect(screen.queryByText('Withdraw proof')).toBeNull();
 });
 
+test('a damage report says that the loading reached the server after it, however soon', async () => {
+  const times = { performed_at: '2026-03-02T10:25:00.000Z', created_at: '2026-03-02T10:35:00.000Z' };
+  const handovers = [handoverOf(501, { damages: [dent], ...times }), handoverOf(503, { damages: [] })];
+  await open({ ...DELIVERED, flags: ['damage'] }, { ...damagedOnTheWay(), handovers });
+  expect(await screen.findByText(/^A loading record reached the server after/)).toHaveTextContent(/11:35/);
+});
+
 describe('settling', () => {
   async function settleAs(answer) {
     const transport = await open({ ...DELIVERED, flags: ['damage'] }, damagedOnTheWay());

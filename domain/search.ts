@@ -52,16 +52,29 @@ export function fold(words: string): string {
 }
 
 /**
- * What a search looks for: a record must hold each of these, in any order. A lone character joins the word next to
- * it, as in "Mazda 3" or "AB 123 C", because nearly every VIN would hold it.
+ * A lone letter or digit, which nearly every VIN would hold. It counts only as a word of the vehicle's model, as in
+ * "Tesla 3", or up against a word that it was typed beside, as in "AB 123 C".
  */
-export function searchWords(phrase: string): string[] {
-  const isLone = (word: string): boolean => fold(word).length === 1;
-  const words: string[] = [];
-  for (const word of phrase.split(/\s+/).filter((each) => fold(each) !== '')) {
-    const last = words.at(-1);
-    if (last && (isLone(word) || isLone(last))) words[words.length - 1] = last + word;
-    else words.push(word);
-  }
-  return words;
+export interface LoneCharacter {
+  character: string;
+  /** The character before and after each of those words. */
+  pairs: string[];
+}
+
+/** What a search looks for, not yet folded. A record must hold all of it, in any order. */
+export interface SearchTerms {
+  words: string[];
+  lone: LoneCharacter[];
+}
+
+export function searchTerms(phrase: string): SearchTerms {
+  const typed = phrase.split(/\s+/).filter((word) => fold(word) !== '');
+  const isLone = (word: string): boolean => /^[a-z0-9]$/.test(fold(word));
+  if (typed.length > 0 && typed.every(isLone)) return { words: [typed.join('')], lone: [] };
+  const lone = typed.flatMap((character, index) => {
+    const beside = [typed[index - 1], typed[index + 1]].flatMap((word) => word ?? []);
+    const pairs = beside.flatMap((word) => [word + character, character + word]);
+    return isLone(character) ? { character, pairs } : [];
+  });
+  return { words: typed.filter((word) => !isLone(word)), lone };
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@yardline/domain/limits';
-import { searchWords } from '@yardline/domain/search';
+import { searchTerms, type SearchTerms } from '@yardline/domain/search';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 /** The driver would send an array as a PostgreSQL array, not as JSON. */
@@ -20,14 +20,28 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<b
 /** Whether these columns between them hold each word of a phrase, ignoring case and accents. It uses no index. */
 export function mentions(columns: string | string[], phrase: string): RawBuilder<boolean> {
   const folded = [columns].flat().map((column) => sql`fold(${sql.ref(column)})`);
-  return foldedTextHolds(sql`concat_ws(' ', ${sql.join(folded)})`, phrase);
+  return foldedTextHolds(sql`concat_ws(' ', ${sql.join(folded)})`, searchTerms(phrase));
 }
 
-/** The same, for a text that is folded already. */
-export function foldedTextHolds(text: RawBuilder<unknown>, phrase: string): RawBuilder<boolean> {
-  const tests = searchWords(phrase).map(
-    (word) => sql`strpos(${text}, (select nullif(fold(${word}), ''))) > 0`,
-  );
+/** The same, for a text that is folded already. `model` is that of the record's vehicle, if it has one. */
+export function foldedTextHolds(
+  text: RawBuilder<unknown>,
+  { words, lone }: SearchTerms,
+  model?: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const holds = (word: string): RawBuilder<boolean> =>
+    sql`strpos(${text}, (select nullif(fold(${word}), ''))) > 0`;
+  const isWordOfModel = (character: string): RawBuilder<boolean> =>
+    model
+      ? sql`(select fold(${character})) = any(string_to_array(translate(lower(${model}), '.-', '  '), ' '))`
+      : sql.lit(false);
+  const tests = [
+    ...words.map(holds),
+    ...lone.map(
+      ({ character, pairs }) =>
+        sql`(${sql.join([...pairs.map(holds), isWordOfModel(character)], sql` or `)})`,
+    ),
+  ];
   return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : sql.lit(false);
 }
 

@@ -1,13 +1,18 @@
-import { searchWords } from '@yardline/domain/search';
+import { searchTerms } from '@yardline/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import { foldedTextHolds, isAnyOf } from './expressions';
 import type { Tx } from './transaction';
 
 type SearchedTable = 'vehicle' | 'transport' | 'work_order' | 'quote' | 'invoice' | 'notification';
 
+function modelOf(table: SearchedTable | 'activity'): RawBuilder<unknown> | undefined {
+  if (table === 'notification' || table === 'activity') return undefined;
+  return table === 'vehicle' ? sql.ref('vehicle.model') : sql`(${sql.ref(`${table}.vehicle`)} ->> 'model')`;
+}
+
 /** Tests each row's `search_key` for the words of a phrase, without an index. */
 export function holdsPhrase(table: SearchedTable | 'activity', phrase: string): RawBuilder<boolean> {
-  return foldedTextHolds(sql.ref(`${table}.search_key`), phrase);
+  return foldedTextHolds(sql.ref(`${table}.search_key`), searchTerms(phrase), modelOf(table));
 }
 
 /**
@@ -19,11 +24,14 @@ export async function searchCondition(
   table: SearchedTable,
   phrase: string,
 ): Promise<RawBuilder<boolean>> {
+  const { words, lone } = searchTerms(phrase);
   const { rows } = await sql<{
     ids: string[] | null;
-  }>`select search_candidates(${table}, ${searchWords(phrase)}::text[]) as ids`.execute(tx.db);
+  }>`select search_candidates(${table}, ${words}::text[]) as ids`.execute(tx.db);
   const ids = rows[0]?.ids;
-  return ids ? isAnyOf(`${table}.id`, ids) : holdsPhrase(table, phrase);
+  if (!ids) return holdsPhrase(table, phrase);
+  const isCandidate = isAnyOf(`${table}.id`, ids);
+  return lone.length > 0 ? sql`(${isCandidate} and ${holdsPhrase(table, phrase)})` : isCandidate;
 }
 
 /** The condition that a record has this number, which only the search index can find quickly. */

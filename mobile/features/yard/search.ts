@@ -1,4 +1,4 @@
-import { fold } from '@yardline/domain/search';
+import { fold, searchTerms, type LoneCharacter } from '@yardline/domain/search';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 
 const preparedKeys = new WeakMap<VehicleIdentity[], string[]>();
@@ -15,18 +15,28 @@ function keysOf(vehicles: VehicleIdentity[]): string[] {
   return keys;
 }
 
+function holdsLone(key: string, model: string | null, { character, pairs }: LoneCharacter): boolean {
+  if (pairs.some((pair) => key.includes(pair))) return true;
+  const modelWords = model?.toLowerCase().split(/[ .-]/) ?? [];
+  return modelWords.includes(character);
+}
+
 /** Ignores case, accents, spaces, hyphens and full stops. Plates that start with the text come first. */
 export function searchVehicles<Found extends VehicleIdentity>(vehicles: Found[], query: string): Found[] {
   if (query === '') return vehicles;
   const whole = fold(query);
-  const words = query.split(/\s+/).map(fold);
+  const { words, lone } = searchTerms(query.split(/\s+/).map(fold).join(' '));
   const first: Found[] = [];
   const rest: Found[] = [];
   const keys = keysOf(vehicles);
   for (const [index, vehicle] of vehicles.entries()) {
     const key = keys[index] ?? '';
     if (key.startsWith(whole)) first.push(vehicle);
-    else if (words.every((word) => key.includes(word))) rest.push(vehicle);
+    else if (
+      words.every((word) => key.includes(word)) &&
+      lone.every((each) => holdsLone(key, vehicle.model, each))
+    )
+      rest.push(vehicle);
   }
   return first.concat(rest);
 }

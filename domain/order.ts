@@ -184,7 +184,7 @@ export type OrderPatch = z.output<typeof orderPatch>;
 export const orderQuery = pageQuery.extend({
   number: numberParam,
   status: z.enum(ORDER_STATUSES).optional(),
-  /** Neither done nor cancelled. For a supplier, also not lost: it has the order, a share or a pending quote. */
+  /** Neither done nor cancelled. For a supplier, also not lost: it has the order, a share or a quote that can still win. */
   open: flagParam.optional(),
   vehicle_id: idField.optional(),
   assignee_user_id: idField.optional(),

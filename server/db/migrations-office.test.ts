@@ -28,6 +28,7 @@ const STORED = `
   values (gen_random_uuid(), ${owner}, ${id('corrected')}, 'in_work', '2026-03-01');
   insert into work_order (id, org_id, title, status, vehicle_id, updated_at) values ${[
     order('open', 'open', 'waiting'),
+    order('awarded', 'assigned'),
     order('started', 'in_progress', 'busy'),
     ...['stuck', 'busy', 'corrected'].map((vehicle) => order(`done on ${vehicle}`, 'done', vehicle)),
   ]};
@@ -40,7 +41,9 @@ const STORED = `
     quote('rejected', 'open', 'rejected', "'2199-01-01'"),
     quote('dead request', 'started', 'requested', 'null'),
     quote('dead quote', 'started', 'submitted', "'2199-01-01'"),
-    quote('lapsed', 'started', 'submitted', "'2020-01-01'"),
+    quote('won', 'awarded', 'approved', "'2199-01-01'"),
+    quote('closed by approval', 'awarded', 'rejected', 'null'),
+    quote('closed by the end', 'done on stuck', 'rejected', 'null'),
   ]};
   insert into invoice (
     id, org_id, number, order_id, order_number, order_title, issuer_org_id, issuer_name, recipient_org_id,
@@ -68,15 +71,17 @@ test('an order gets its creator from its activity', async () => {
   ).toEqual([['open', 'Planner']]);
 });
 
-test('submitted quotes keep today’s currency, and dead requests end', async () => {
+test('quotes keep their status and today’s currency, and only a request that was taken back closes its order', async () => {
   const columns = 'order_title, status, currency, withdrawn_at is not null, opens_order';
   expect(await rowsOf(`select ${columns} from quote order by serial`)).toEqual([
     ['asked', 'requested', null, false, true],
     ['withdrawn', 'rejected', null, true, false],
     ['rejected', 'rejected', 'CHF', false, true],
-    ['dead request', 'rejected', null, true, false],
-    ['dead quote', 'rejected', 'CHF', false, true],
-    ['lapsed', 'submitted', 'CHF', false, true],
+    ['dead request', 'requested', null, false, true],
+    ['dead quote', 'submitted', 'CHF', false, true],
+    ['won', 'approved', 'CHF', false, true],
+    ['closed by approval', 'rejected', null, true, true],
+    ['closed by the end', 'rejected', null, true, true],
   ]);
 });
 

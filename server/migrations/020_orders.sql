@@ -17,12 +17,12 @@ grant update (currency, issuer_name) on invoice to yardline_staff, yardline_exte
 -- A withdrawn request or quote has the status 'rejected'. Once its request is withdrawn, a supplier's earlier quotes
 -- no longer let it read the order.
 alter table quote add column withdrawn_at timestamptz(3), add column opens_order boolean not null default true;
--- Once work has started, a quote can neither be submitted nor approved.
-update quote set status = 'rejected', updated_at = now()
-from work_order job
-where job.id = quote.order_id and job.status = 'in_progress' and quote.is_undecided
-  and coalesce(quote.valid_until >= current_date, true);
-update quote set withdrawn_at = updated_at, opens_order = false where status = 'rejected' and valid_until is null;
+update quote set withdrawn_at = updated_at where status = 'rejected' and valid_until is null;
+-- An order's end or an approval also closed its requests. Only those that an admin took back end the access.
+update quote set opens_order = false
+where withdrawn_at is not null
+  and exists (select from work_order where id = quote.order_id and is_open)
+  and not exists (select from quote won where won.order_id = quote.order_id and won.status = 'approved');
 
 alter policy own_asked_or_shared on work_order
   using (

@@ -1,5 +1,6 @@
 import {
   hasOrderRight,
+  isOpenOrder,
   isUnstarted,
   ORDER_STATUS_LABELS,
   ORDER_STEP_DONE_LABELS,
@@ -212,10 +213,7 @@ async function changeStatus(tx: Tx, { order, standing }: SeenOrder, status: Orde
     const cause = `${order.number}: ${ORDER_STEP_DONE_LABELS[step].toLowerCase()}`;
     await settleVehicleAfter(effects, order.vehicle_id, cause);
   }
-  // After any step, no quote can be submitted or approved.
-  await rejectPendingQuotes(effects, order, {
-    reason: step === 'start' ? 'work has started' : 'the order has ended',
-  });
+  if (!isOpenOrder(status)) await rejectPendingQuotes(effects, order, { reason: 'the order has ended' });
 }
 
 export async function editOrder(tx: Tx, id: string, patch: OrderPatch): Promise<Order> {

@@ -101,8 +101,8 @@ function isOpenFor({ actor }: Tx, owners: Owned[]): RawBuilder<boolean> {
   const isOpen = sql<boolean>`is_open = true`;
   if (actor.role !== 'external' || actor.org_type === 'customer') return isOpen;
   return sql`(${isOpen} and (${IS_ASSIGNED_TO_ME}
-    or exists (
-      select from quote where order_id = work_order.id and supplier_org_id = (select my_org()) and ${isPending(owners)})
+    or (work_order.status <> 'in_progress' and exists (
+      select from quote where order_id = work_order.id and supplier_org_id = (select my_org()) and ${isPending(owners)}))
     or exists (select from share where target_id = work_order.id and share.org_id = (select my_org()) offset 0)))`;
 }
 

@@ -38,7 +38,6 @@ async function reject(
     .set({
       status: 'rejected',
       withdrawn_at: sql`case status when 'requested' then now() end`,
-      opens_order: sql`status <> 'requested'`,
       updated_at: sql`now()`,
     })
     .where('order_id', '=', order.id)

@@ -32,6 +32,15 @@ const isExpired = (owners: Owned[]): RawBuilder<boolean> =>
 export const isPending = (owners: Owned[]): RawBuilder<boolean> =>
   sql`(is_undecided and not ${hasLapsed(owners)})`;
 
+/** Once work has started, a supplier has nothing to answer or wait for. The owner can still reject such a quote. */
+function isLiveFor({ actor }: Tx): RawBuilder<boolean> {
+  if (actor.role !== 'external' || actor.org_type === 'customer') return sql.lit(true);
+  return sql`(select status from work_order where id = order_id) is distinct from 'in_progress'`;
+}
+
+const isPendingFor = (tx: Tx, owners: Owned[]): RawBuilder<boolean> =>
+  sql`(${isPending(owners)} and ${isLiveFor(tx)})`;
+
 /** It ended without the owner's no: it expired, or its supplier withdrew it. */
 export const endedUndecided = (owners: Owned[]): RawBuilder<boolean> =>
   sql`(${isExpired(owners)} or (withdrawn_at is not null and valid_until is not null))`;
@@ -85,8 +94,9 @@ export async function listQuotes(tx: Tx, filters: QuoteQuery): Promise<Page<Quot
   let query = quotes(tx, owners).where(await ownOrSharedRecords(tx, 'quote'));
   if (status === 'expired') query = query.where(isExpired(owners));
   else if (status) query = query.where('status', '=', status).where((eb) => eb.not(hasLapsed(owners)));
+  if (status === 'requested') query = query.where(isLiveFor(tx));
   if (pending !== undefined)
-    query = query.where((eb) => (pending ? isPending(owners) : eb.not(isPending(owners))));
+    query = query.where((eb) => (pending ? isPendingFor(tx, owners) : eb.not(isPendingFor(tx, owners))));
   if (filters.vehicle_id) query = query.where('vehicle_id', '=', filters.vehicle_id);
   if (order_id) query = query.where('order_id', '=', order_id);
   if (supplier_org_id) query = query.where('supplier_org_id', '=', supplier_org_id);
@@ -101,7 +111,7 @@ export async function countPendingQuotes(tx: Tx): Promise<number> {
   const count = cappedCount(
     quotes(tx, owners)
       .where(await ownOrSharedRecords(tx, 'quote'))
-      .where(isPending(owners)),
+      .where(isPendingFor(tx, owners)),
   );
   return (await tx.db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow()).count;
 }

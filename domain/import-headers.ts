@@ -42,7 +42,13 @@ const UNIT_HEADER = wordSet('unit units uom eenheid einheit unite');
 const OTHER_MEANING = wordSet(`id code type date datum expiry expires expiration due renewal until end sold
   state country land pays colour color fee tax status source notes email phone per pro par h l range limit
   allowance service last next previous old k tkm thousands 000 000s 1000 1000s x1000 cents
-  year month price warranty new document documents papers certificate keeper owner holder`);
+  year month price warranty new document documents papers certificate keeper owner holder
+  margin discount commission deposit rate city region`);
+
+/** "Purchase price VAT" is the tax, and "Purchase price excl. VAT" the price. */
+const TAX = wordSet('vat btw mwst ust tva');
+const isBareTax = (rest: string[]): boolean =>
+  TAX.has(rest[0] ?? '') && rest.slice(1).every((word) => word === 'amount' || isCurrencyWord(word));
 
 function wordsOf(text: string): string[] {
   const unaccented = text.slice(0, 200).normalize('NFKD').replace(/\p{M}/gu, '');
@@ -91,7 +97,8 @@ function partialSpellingOf(header: string): Spelling | undefined {
   for (let length = words.length - 1; length > 0; length--) {
     const spelling = BY_SPELLING.get(words.slice(0, length).join(''));
     if (!spelling) continue;
-    const isOther = words.slice(length).some((word) => OTHER_MEANING.has(word));
+    const rest = words.slice(length);
+    const isOther = isBareTax(rest) || rest.some((word) => OTHER_MEANING.has(word));
     return isOther || namesCurrencies(header) || namesUnits(header)
       ? undefined
       : { ...spelling, isPartial: true };

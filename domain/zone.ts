@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-/** An abbreviation is refused, because it may name another place: BST is read as Bangladesh. */
-const isPlaceOrUtc = (zone: string): boolean => zone.includes('/') || zone === 'UTC';
+/** An abbreviation may name another place: BST is read as Bangladesh. An offset has no summer time. */
+const ABBREVIATION_OR_OFFSET = /^(?!utc$)[a-z]{3}$|^[^a-z]/i;
 
 /** Without Luxon, which would otherwise be in the web app's first script. */
 function isKnown(timeZone: string): boolean {
@@ -15,4 +15,7 @@ function isKnown(timeZone: string): boolean {
 export const zoneField = z
   .string()
   .max(64)
-  .refine((zone) => isPlaceOrUtc(zone) && isKnown(zone), 'Use a time zone such as Europe/Amsterdam');
+  .refine(
+    (zone) => !ABBREVIATION_OR_OFFSET.test(zone) && isKnown(zone),
+    'Use a time zone such as Europe/Amsterdam',
+  );

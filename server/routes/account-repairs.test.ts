@@ -99,8 +99,9 @@ test('the current connections are one for each partner, however often it was inv
 
 test('a time zone and a currency come from the lists, and an abbreviation is refused', async () => {
   const edit = (patch: object) => admin.try('PATCH', `/organisations/${orgId}`, patch);
-  for (const timezone of ['BST', 'EST', '+01:00', 'Europe/Atlantis'])
+  for (const timezone of ['BST', 'bst', 'EST', '+01:00', 'Europe/Atlantis'])
     expect((await edit({ timezone })).body.fields, timezone).toHaveProperty('timezone');
+  for (const timezone of ['Singapore', 'utc']) expect((await edit({ timezone })).status, timezone).toBe(200);
   expect((await edit({ currency: 'EUO' })).body.fields).toHaveProperty('currency');
 
   const { timezones, currencies } = await admin.get('/organisations/choices');

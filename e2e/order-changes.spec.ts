@@ -1,3 +1,4 @@
+import { addPartner } from '../server/testing/company';
 import { dayFromNow, offerOf, ordersOf } from '../server/testing/orders';
 import { answer, button, field, shown } from './support/controls';
 import { cardOf, press, pressAndConfirm, totalOn } from './support/orders';
@@ -101,4 +102,19 @@ test('a second invoice asks first, a “paid” is taken back, and a dead share 
   await admin.patch(`/vehicles/${order.vehicle_id}`, { customer_org_id: null });
   await page.goto(`/app/work-orders/${order.id}`);
   await expect(shown(page, 'Not working: the vehicle is no longer theirs')).toBeVisible();
+});
+
+test('sending a draft says that its order has moved to another customer’s vehicle', async ({
+  company,
+  open,
+}) => {
+  const { admin, addVehicle } = company;
+  const order = await ordersOf(company).addOrder();
+  const draft = await admin.post('/invoices', { order_id: order.id, lines: offerOf(order).lines });
+  const other = await addPartner(admin, 'Other Client', 'customer');
+  const vehicle = await addVehicle({ customer_org_id: other.user.org_id });
+  await admin.patch(`/work-orders/${order.id}`, { vehicle_id: vehicle.id });
+  const page = await open(admin, `/invoices/${draft.id}`);
+  await press(page, 'Share with Lease Client');
+  await expect(question(page)).toContainText('Lease Client is not this vehicle’s customer');
 });

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { Invoice, InvoiceAction } from '@yardline/domain/invoice';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { EditButton, WriteButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { ActivityList } from '@/features/activity/activity-list';
+import { useVehicleQuery } from '@/features/vehicles/api';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useAddShareMutation, useEditInvoiceMutation, useInvoiceQuery } from './api';
@@ -16,25 +18,35 @@ import { Sharing } from './sharing';
 
 const backTo = '/orders?segment=invoices';
 
-function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
-  const { id, number, recipient_org_id, recipient_name, sent_at, paid_at, timezone } = invoice;
-  const [editInvoice] = useEditInvoiceMutation();
+function SendButton({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id, number, org_id, issuer_org_id, vehicle_id, recipient_org_id, recipient_name } = invoice;
   const [addShare] = useAddShareMutation();
-  const format = useTimeFormat(timezone);
-  const can = (action: InvoiceAction): boolean => invoice.actions.includes(action);
-
-  const send = can('send') && (
+  // A draft follows its order, so its vehicle or that vehicle's customer may have changed since the form asked.
+  const vehicle = useVehicleQuery(issuer_org_id === org_id && vehicle_id ? vehicle_id : skipToken);
+  const customerId = vehicle.currentData?.customer_org_id ?? recipient_org_id;
+  const warning = customerId === recipient_org_id ? '' : `${recipient_name} is not this vehicle’s customer. `;
+  return (
     <WriteButton
       grow
+      disabled={vehicle.isLoading}
       label={`Share with ${recipient_name}`}
       question={{
         title: `Send ${number}?`,
-        message: 'After that it can no longer be changed.',
+        message: `${warning}Once sent, it can no longer be changed.`,
         confirmLabel: 'Send',
       }}
       write={() => addShare({ target_type: 'invoice', target_id: id, org_id: recipient_org_id }).unwrap()}
     />
   );
+}
+
+function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
+  const { id, number, recipient_org_id, recipient_name, sent_at, paid_at, timezone } = invoice;
+  const [editInvoice] = useEditInvoiceMutation();
+  const format = useTimeFormat(timezone);
+  const can = (action: InvoiceAction): boolean => invoice.actions.includes(action);
+
+  const send = can('send') && <SendButton invoice={invoice} />;
   const markPaid = can('mark_paid') && (
     <WriteButton
       grow

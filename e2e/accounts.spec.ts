@@ -100,7 +100,8 @@ test('settings are saved, and a wrong current password is refused beside its fie
 test('signing out wipes what was loaded, in every tab', async ({ open, company }) => {
   await company.addVehicle({ plate: 'KX482P' });
   const fleet = await open(company.admin, '/fleet');
-  const isStored = () => fleet.evaluate(() => JSON.stringify(localStorage).includes('KX482P'));
+  // Not read through the page, which reloads when another tab signs out.
+  const isStored = async () => JSON.stringify(await fleet.context().storageState()).includes('KX482P');
   await expect.poll(isStored).toBe(true);
 
   const settings = await fleet.context().newPage();

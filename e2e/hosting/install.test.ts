@@ -44,7 +44,10 @@ test.for(Object.keys(SOURCES))(
     const server = await serve(installed);
     const page = (await server.anonymous.get('/app/fleet')).toString();
     const [, bundle] = /<script src="([^"]+)"/.exec(page)!;
-    expect((await server.anonymous.get(bundle!)).toString()).toContain('Waiting to sync');
+    expect((await server.anonymous.get(bundle!)).toString()).toContain('Sign in');
+    const worker = (await server.anonymous.get('/app/sw.js')).toString();
+    const [screens] = /_expo\/[^"]+\/router-\w+\.js/.exec(worker)!;
+    expect((await server.anonymous.get(`/app/${screens}`)).toString()).toContain('Waiting to sync');
 
     const { employee, addVehicle } = await server.firstCompany();
     const car = await addVehicle();

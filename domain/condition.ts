@@ -103,6 +103,8 @@ export function ratingMarks({
     }));
 }
 
+export const marksOf = (entry: ConditionEntry): Mark[] => [...entry.damages, ...ratingMarks(entry)];
+
 /** A car's damages, as one entry after another changes them. */
 class DamageTracker {
   private readonly all: TrackedDamage[] = [];
@@ -126,7 +128,7 @@ class DamageTracker {
   }
 
   remember(entry: ConditionEntry): void {
-    for (const mark of [...entry.damages, ...ratingMarks(entry)]) {
+    for (const mark of marksOf(entry)) {
       const before = this.listed.get(mark.id);
       // A listing that was not believed is not believed for being repeated.
       if (!before && !isFresh(mark) && !entry.vouches && !this.byId.has(mark.id)) continue;
@@ -279,9 +281,7 @@ export function traceCondition(
   start: Condition = NOTHING_WRONG,
 ): ConditionHistory {
   const moved = entries.filter(({ removal }) => removal === 'moved');
-  const foundElsewhere = moved.flatMap((entry) =>
-    [...entry.damages, ...ratingMarks(entry)].filter(({ known }) => !known),
-  );
+  const foundElsewhere = moved.flatMap((entry) => marksOf(entry).filter(({ known }) => !known));
   const tracker = new DamageTracker(start, new Set(foundElsewhere.map(({ id }) => id)));
   const changes = new Map<string, EntryChanges>();
   const inOrder = [...entries].sort(

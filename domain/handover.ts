@@ -81,6 +81,9 @@ export const handoverSummarySchema = handoverRefSchema.extend({
 });
 export type HandoverSummary = z.infer<typeof handoverSummarySchema>;
 
+export const findingsCount = ({ standing }: HandoverSummary): boolean =>
+  standing !== 'void' && standing !== 'withdrawn';
+
 /** What stands above and below a signature. Inspections, loadings and deliveries are all shown from this. */
 export const signedRecordSchema = z.object({
   vehicle: vehicleIdentitySchema,

@@ -100,3 +100,11 @@ export function pickupToLink(arrivals: readonly Arrival[], inspecting: Inspectin
 export function isYetToLeave({ status, from_location_id }: Pickup): boolean {
   return from_location_id !== null && status !== 'in_transit' && status !== 'delivered';
 }
+
+export function pickupRoute(
+  pickup: Pick<Arrival, 'from_location_name' | 'from_address' | 'to_location_name'>,
+): string {
+  return [pickup.from_location_name ?? pickup.from_address, pickup.to_location_name]
+    .filter(Boolean)
+    .join(' → ');
+}

@@ -1,9 +1,7 @@
 import { parseEntry } from './entry';
 import type { Entry } from './entry';
 import { failAsStorageFull } from './errors';
-import type { KeyValueStorage, PhotoFiles } from './ports';
-
-const KEY_PREFIX = 'yardline.outbox.';
+import { ENTRY_KEY_PREFIX, type KeyValueStorage, type PhotoFiles } from './ports';
 
 /** Newer files are kept: a file is stored just before the entry that names it, perhaps by another tab. */
 const STRAY_FILE_AGE_MS = 60 * 60 * 1000;
@@ -45,7 +43,7 @@ export class Ledger {
   }
 
   async read(id: string): Promise<Entry | null> {
-    const text = await this.storage.getItem(KEY_PREFIX + id);
+    const text = await this.storage.getItem(ENTRY_KEY_PREFIX + id);
     const entry = text === null ? null : (this.unsaved.get(id) ?? parseEntry(text));
     if (entry) this.known.set(id, entry);
     else this.known.delete(id);
@@ -53,7 +51,7 @@ export class Ledger {
   }
 
   async write(entry: Entry): Promise<void> {
-    await this.storage.setItem(KEY_PREFIX + entry.id, JSON.stringify(entry)).catch(failAsStorageFull);
+    await this.storage.setItem(ENTRY_KEY_PREFIX + entry.id, JSON.stringify(entry)).catch(failAsStorageFull);
     this.unsaved.delete(entry.id);
     this.known.set(entry.id, entry);
   }
@@ -68,7 +66,7 @@ export class Ledger {
 
   /** The entry goes first, so that a crash leaves stray files and never an entry without its photos. */
   async remove(entry: Entry): Promise<void> {
-    await this.storage.removeItem(KEY_PREFIX + entry.id);
+    await this.storage.removeItem(ENTRY_KEY_PREFIX + entry.id);
     this.known.delete(entry.id);
     this.unsaved.delete(entry.id);
     await this.removeFiles(entry.photos.map(({ id }) => id));
@@ -89,7 +87,7 @@ export class Ledger {
   }
 
   private async storedTexts(): Promise<string[]> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(ENTRY_KEY_PREFIX));
     const texts = await Promise.all(keys.map((key) => this.storage.getItem(key)));
     return texts.filter((text) => text !== null);
   }

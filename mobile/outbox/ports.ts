@@ -1,5 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
+export const ENTRY_KEY_PREFIX = 'yardline.outbox.';
+
 /** The part of AsyncStorage that the outbox uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;

@@ -1,7 +1,5 @@
-import { afterAll, expect, test } from 'vitest';
-import { withClient } from './database';
-import { openEmbedded } from './embedded';
-import { applyMigrations, migrate, migrationNames, withSchemaLock } from './migrate';
+import { expect, test } from 'vitest';
+import { migratedFrom } from '../testing/migrated';
 
 const id = (name: string) => `md5('${name}')::uuid`;
 const [owner, yard, car, admin] = ['owner', 'yard', 'car', 'admin'].map(id);
@@ -38,16 +36,7 @@ const STORED = `
   values (gen_random_uuid(), ${owner}, ${car}, 'receive', '[]', 1, false, 50, ${yard}, ${id('cancelled')}, ${admin},
     '{}', 'Admin', 'Yard', ${at(15)})`;
 
-const embedded = await openEmbedded({});
-afterAll(() => embedded.close());
-await withClient(embedded.poolConfig, async (client) => {
-  const released = (await migrationNames()).filter((name) => name < '014');
-  await withSchemaLock(client, () => applyMigrations(client, released));
-  await client.query(STORED);
-  await migrate(client);
-});
-const rowsOf = (text: string) =>
-  withClient(embedded.poolConfig, async (client) => (await client.query({ text, rowMode: 'array' })).rows);
+const rowsOf = await migratedFrom('014', STORED);
 
 test('a second carrier’s proof of loading does not pass for the first one’s', async () => {
   const columns = `kind, carrier_name, note, to_char(performed_at at time zone 'UTC', 'HH24')`;

@@ -1,7 +1,5 @@
-import { afterAll, expect, test } from 'vitest';
-import { withClient } from './database';
-import { openEmbedded } from './embedded';
-import { applyMigrations, migrate, migrationNames, withSchemaLock } from './migrate';
+import { expect, test } from 'vitest';
+import { migratedFrom } from '../testing/migrated';
 
 const id = (name: string) => `md5('${name}')::uuid`;
 const [owner, supplier] = [id('owner'), id('supplier')];
@@ -54,16 +52,7 @@ const STORED = `
     ...["'INV-10003'", "'INV-20270001'", "'INV-99999999999999'"].map((typed) => invoice(typed, 'sent')),
   ]}`;
 
-const embedded = await openEmbedded({});
-afterAll(() => embedded.close());
-await withClient(embedded.poolConfig, async (client) => {
-  const released = (await migrationNames()).filter((name) => name < '014');
-  await withSchemaLock(client, () => applyMigrations(client, released));
-  await client.query(STORED);
-  await migrate(client);
-});
-const rowsOf = (text: string) =>
-  withClient(embedded.poolConfig, async (client) => (await client.query({ text, rowMode: 'array' })).rows);
+const rowsOf = await migratedFrom('014', STORED);
 
 test('an order gets its creator from its activity', async () => {
   expect(

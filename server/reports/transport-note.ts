@@ -1,5 +1,11 @@
 import { describeDamage } from '@yardline/domain/findings';
-import { HANDOVER_LABELS, STANDING_LABELS, STEP_KINDS, type Handover } from '@yardline/domain/handover';
+import {
+  findingsCount,
+  HANDOVER_LABELS,
+  STANDING_LABELS,
+  STEP_KINDS,
+  type Handover,
+} from '@yardline/domain/handover';
 import {
   TRANSPORT_STATUS_LABELS,
   TRANSPORT_TYPE_LABELS,
@@ -65,11 +71,10 @@ function overviewRow(report: Report, handover: Handover): Row {
   const { kind, standing, examined, new_damages } = handover;
   const found =
     new_damages.length > 0 ? `New damage: ${new_damages.map(describeDamage).join('; ')}` : 'No new damage';
-  const counts = standing !== 'void' && standing !== 'withdrawn';
   const lines = [
     `${report.time(handover.performed_at)} by ${byWhom(handover)}`,
     STANDING_LABELS[standing],
-    counts && (examined ? found : 'Not examined'),
+    findingsCount(handover) && (examined ? found : 'Not examined'),
   ];
   return [
     HANDOVER_LABELS[kind],

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { confirm } from '@/components/dialog';
+import { ENTRY_KEY_PREFIX } from '@/outbox/ports';
 import { selectServerUrl, store } from '@/store/store';
-
-const OUTBOX_KEY = 'yardline.outbox.';
 
 /** Searches the raw text, since the outbox shows nothing before a sign-in. Every entry names its organisation. */
 async function holdsWorkOf(orgId: string): Promise<boolean> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(OUTBOX_KEY));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ENTRY_KEY_PREFIX));
   const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
   return texts.some((text) => text?.includes(orgId));
 }

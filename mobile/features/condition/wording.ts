@@ -1,6 +1,6 @@
 import type { OpenDamage } from '@yardline/domain/condition';
 import { AREA_LABELS, describeDamage, type Area } from '@yardline/domain/findings';
-import { isInspectionKind, STANDING_LABELS } from '@yardline/domain/handover';
+import { findingsCount, isInspectionKind, STANDING_LABELS } from '@yardline/domain/handover';
 import type { HandoverRef, HandoverSummary } from '@yardline/domain/handover';
 import type { Tone } from '@/constants/theme';
 import type { IconName } from '@/components/icon';
@@ -30,9 +30,6 @@ export function lateArrival({ performed_at, created_at }: HandoverRef, format: T
 export function standingLabel({ kind, standing }: HandoverSummary): string | null {
   return standing === 'withdrawn' && isInspectionKind(kind) ? 'Deleted' : STANDING_LABELS[standing];
 }
-
-export const findingsCount = ({ standing }: HandoverSummary): boolean =>
-  standing !== 'void' && standing !== 'withdrawn';
 
 export interface FindingLine {
   message: string;

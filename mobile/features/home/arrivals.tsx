@@ -1,6 +1,6 @@
 import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { plateOrVin } from '@yardline/domain/vehicle';
-import type { Arrival, YardVehicle } from '@yardline/domain/yard';
+import { pickupRoute, type Arrival, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
@@ -55,9 +55,7 @@ function ArrivalCard({ arrival, vehicle }: ArrivalCardProps): ReactNode {
         <TransportStatusTag status={arrival.status} />
       </VehicleTitle>
       <Text style={text.muted} numberOfLines={2}>
-        {[arrival.from_location_name ?? arrival.from_address, arrival.to_location_name]
-          .filter(Boolean)
-          .join(' → ')}
+        {pickupRoute(arrival)}
       </Text>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { asRepaired, compare, newFindings, type ShownChanges } from '@yardline/domain/comparison';
-import { ratingMarks, traceCondition } from '@yardline/domain/condition';
+import { marksOf, traceCondition } from '@yardline/domain/condition';
 import type { EntryChanges, Mark, MarkVerdict, TrackedDamage } from '@yardline/domain/condition';
 import type { Damage, SentDamage } from '@yardline/domain/findings';
 import { isInspectionKind } from '@yardline/domain/handover';
@@ -24,10 +24,12 @@ export interface StoredFindings {
   shown: ShownChanges;
 }
 
+const isAmong = (open: TrackedDamage[], { id }: SentDamage): boolean =>
+  open.some(({ ids }) => id && ids.includes(id));
+
 /** A program that copies damages from an answer also copies `known: false`, and does not mean "found again". */
 function claimOf(damage: SentDamage, isFromForm: boolean, open: TrackedDamage[]): boolean | undefined {
-  const isOpen = open.some(({ ids }) => damage.id && ids.includes(damage.id));
-  return damage.known === false && isOpen && !isFromForm ? undefined : damage.known;
+  return damage.known === false && isAmong(open, damage) && !isFromForm ? undefined : damage.known;
 }
 
 function filledIn(
@@ -42,7 +44,7 @@ function filledIn(
 
 /** A colleague may have repaired one already, but the signer still saw it as repaired here. */
 function namedRepairs(ids: string[], open: TrackedDamage[], { entries }: CarHistory): Damage[] {
-  const everListed = entries.flatMap((entry) => [...entry.damages, ...ratingMarks(entry)]);
+  const everListed = entries.flatMap(marksOf);
   return ids
     .flatMap(
       (id) =>
@@ -63,7 +65,7 @@ export function recogniseFindings(
   const marks = damages.map((damage, index) => ({
     ...damage,
     id: damage.id ?? randomId(),
-    known: claims[index] ?? open.some(({ ids }) => damage.id && ids.includes(damage.id)),
+    known: claims[index] ?? isAmong(open, damage),
   }));
   const repaired_ids = repairedIdsOf(sent);
   const entry = {

@@ -1,4 +1,4 @@
-import { asOpenDamage, ratingMarks } from '@yardline/domain/condition';
+import { asOpenDamage, marksOf } from '@yardline/domain/condition';
 import type { RepairInput, VehicleCondition } from '@yardline/domain/vehicle-condition';
 import { sql } from 'kysely';
 import { found, invalid } from '../../api-error';
@@ -23,7 +23,7 @@ async function storeRepair(
   const { actor } = tx;
   const effects = tx.asEffects(actor.org_id);
   const { entries, condition } = await readCarHistory(effects, vehicleId);
-  const marks = entries.flatMap((entry) => [...entry.damages, ...ratingMarks(entry)]);
+  const marks = entries.flatMap(marksOf);
   const carsIds = [
     ...marks.flatMap((mark) => [mark.id, mark.own_id]),
     ...condition.damages.flatMap(({ ids }) => ids),

@@ -1,3 +1,4 @@
+import { findingsCount } from '@yardline/domain/handover';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Pending, readableData } from '@/components/loaded';
@@ -6,7 +7,7 @@ import { Section } from '@/components/section';
 import { text } from '@/constants/theme';
 import { useConditionQuery } from '@/features/condition/api';
 import { startRepairOrder } from '@/features/condition/repair-order';
-import { findingsCount, NOT_EXAMINED } from '@/features/condition/wording';
+import { NOT_EXAMINED } from '@/features/condition/wording';
 import { useYard } from '@/features/yard/use-yard';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useOnline } from '@/store/hooks';

@@ -1,6 +1,6 @@
 import { HANDOVER_DONE_LABELS, HANDOVER_LABELS, type InspectionKind } from '@yardline/domain/handover';
 import { plateOrVin } from '@yardline/domain/vehicle';
-import { suggestedKind, type YardVehicle } from '@yardline/domain/yard';
+import { pickupRoute, suggestedKind, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
@@ -102,9 +102,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
   const pickupLink = pickup && (
     <Checkbox
       label={`${pickup.status === 'delivered' ? 'Came with' : 'Completes'} pickup ${pickup.number}`}
-      hint={[pickup.from_location_name ?? pickup.from_address, pickup.to_location_name]
-        .filter(Boolean)
-        .join(' → ')}
+      hint={pickupRoute(pickup)}
       value={isLinked}
       onChange={(isTicked) => change({ link: linkTo(pickup, isTicked) })}
     />

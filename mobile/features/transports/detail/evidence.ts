@@ -1,7 +1,6 @@
-import type { Handover, HandoverKind } from '@yardline/domain/handover';
+import { findingsCount, type Handover, type HandoverKind } from '@yardline/domain/handover';
 import type { Transport } from '@yardline/domain/transport';
 import type { TransportHandovers } from '@yardline/domain/transport-handovers';
-import { findingsCount } from '@/features/condition/wording';
 
 /** Loadings and deliveries, then the inspection that received the car. */
 export function allRecords(evidence: TransportHandovers | undefined): Handover[] {

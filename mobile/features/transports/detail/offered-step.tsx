@@ -15,13 +15,9 @@ import { useMay } from '@/store/hooks';
 import { toast } from '@/store/toast';
 import { TransportSummary, type ActionSheetProps } from '../actions/transport-summary';
 import { useEditTransportMutation } from '../api';
+import { HANDOVER_STEPS } from '../handover/handover';
 import { useSaveUnlessConflict } from '../save-unless-conflict';
 import { stepConflict } from './step-conflict';
-
-const STEPS = {
-  loading: { status: 'in_transit', done: 'loaded', time: 'loaded_at' },
-  delivery: { status: 'delivered', done: 'delivered', time: 'delivered_at' },
-} as const;
 
 interface Offer {
   kind: StepKind;
@@ -32,7 +28,7 @@ interface Offer {
 const timeFields = z.object({ occurred_at: z.string('Enter the time').pipe(instantField) });
 
 function OfferedStepSheet({ transport, offer, onClose }: ActionSheetProps & { offer: Offer }): ReactNode {
-  const { status, done, time } = STEPS[offer.kind];
+  const { status, done, at } = HANDOVER_STEPS[offer.kind];
   const [[edit], saveUnlessConflict] = [useEditTransportMutation(), useSaveUnlessConflict()];
   const format = useTimeFormat(transport.timezone);
   const form = useSchemaForm(timeFields, { occurred_at: offer.at });
@@ -40,7 +36,7 @@ function OfferedStepSheet({ transport, offer, onClose }: ActionSheetProps & { of
   async function take({ occurred_at }: z.output<typeof timeFields>): Promise<void> {
     const send = async ({ id, version }: Transport): Promise<void> => {
       const saved = await edit({ id, version, status, occurred_at }).unwrap();
-      toast.success(`${saved.number} ${done}: ${format.dateTime(saved[time] ?? occurred_at)}`);
+      toast.success(`${saved.number} ${done}: ${format.dateTime(saved[at] ?? occurred_at)}`);
     };
     await saveUnlessConflict(transport, send, stepConflict);
     onClose();
@@ -77,7 +73,10 @@ export function OfferedSteps({
   const format = useTimeFormat(transport.timezone);
   if (!useMay('planTransports')) return null;
   const offers = problems.flatMap(({ id, offered_step, resolved_at, note }) =>
-    offered_step && !resolved_at && isOpen(transport.status) && !transport[STEPS[offered_step.kind].time]
+    offered_step &&
+    !resolved_at &&
+    isOpen(transport.status) &&
+    !transport[HANDOVER_STEPS[offered_step.kind].at]
       ? [{ id, ...offered_step, cause: note }]
       : [],
   );

@@ -4,10 +4,10 @@ import type { Href } from 'expo-router';
 import type { SeenJob } from '@/features/handover/answers';
 import type { DraftSubject } from '@/outbox/draft-editor';
 
-/** The step that each handover is, and the field that dates it. */
+/** The step that each handover is, the status that it gives, and the field that dates it. */
 export const HANDOVER_STEPS = {
-  loading: { step: 'load', at: 'loaded_at', done: 'loaded' },
-  delivery: { step: 'deliver', at: 'delivered_at', done: 'delivered' },
+  loading: { step: 'load', status: 'in_transit', at: 'loaded_at', done: 'loaded' },
+  delivery: { step: 'deliver', status: 'delivered', at: 'delivered_at', done: 'delivered' },
 } as const satisfies Record<StepKind, object>;
 
 export function proofHref({ id }: Pick<Transport, 'id'>, handover: StepKind): Extract<Href, string> {

@@ -25,6 +25,8 @@ export const userSchema = z.object({
   active: z.boolean(),
   /** An admin, or a partner's first user and those they chose: may invite, deactivate and reset colleagues. */
   manages_users: z.boolean(),
+  /** A partner's user who sees only the transports that they drive. */
+  drives_only: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -114,6 +116,7 @@ export const userPatch = z
     active: z.boolean(),
     /** For a partner's users. Among staff it follows the role, and is ignored. */
     manages_users: z.boolean(),
+    drives_only: z.boolean(),
   })
   .partial();
 export type UserPatch = z.infer<typeof userPatch>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idField, instantSchema, pageQuery } from './fields';
 
-export const TARGET_TYPES = ['vehicle', 'transport', 'order', 'quote', 'invoice', 'appointment'] as const;
+export const TARGET_TYPES = ['vehicle', 'transport', 'order', 'quote', 'invoice', 'appointment', 'trip'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 /** A change to one field. Places, people and organisations appear by the name that they had then. */

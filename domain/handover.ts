@@ -98,6 +98,8 @@ export const signedRecordSchema = z.object({
   /** Those of `photo_ids` that are still on a phone. */
   missing_photo_ids: z.array(z.string()),
   signature: signOffSchema.nullable(),
+  /** When the signature covers several cars: those of them that the reader may see. */
+  signed_for: z.array(vehicleIdentitySchema),
   remarks: z.array(remarkSchema),
 });
 export type SignedRecord = z.infer<typeof signedRecordSchema>;

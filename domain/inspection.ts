@@ -30,6 +30,9 @@ export const shownField = z.object({
   newly_missing: areasField,
 });
 
+/** The ids of all the handovers that one signature was given for, this one too. */
+export const signedForField = z.array(idField).max(LIMITS.vehiclesPerBooking);
+
 export const inspectionInput = z
   .object({
     id: idField.optional(),
@@ -56,6 +59,7 @@ export const inspectionInput = z
     /** The inspector says that the new damage happened on the pickup that brought the car. */
     happened_in_transport: z.boolean().optional(),
     shown: shownField.optional(),
+    signed_for: signedForField.optional(),
   })
   .transform((input) => ({ ...input, photo_ids: photoIdsOf(input) }))
   .refine(({ photo_ids }) => photo_ids.length <= LIMITS.photosPerRecord, {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { dayField, flagParam, idField, numberParam, pageQuery } from './fields';
 import { TRANSPORT_FLAGS, TRANSPORT_STATUSES, TRANSPORT_TYPES } from './transport';
 
-/** `GET /transports`. Filters combine; `q` finds a number, plate, VIN, make, model or address. */
+/** `GET /transports`. Filters combine; `q` finds a number, a car, a place, a carrier, a driver or a truck. */
 export const transportQuery = pageQuery.extend({
   number: numberParam,
   status: z.enum(TRANSPORT_STATUSES).optional(),
@@ -17,12 +17,24 @@ export const transportQuery = pageQuery.extend({
   flag: z.enum(TRANSPORT_FLAGS).optional(),
   /** The window overlaps this day in the owner's zone. */
   day: dayField.optional(),
+  /** The same for a range of days, with both included. Either end may be left open. */
+  from: dayField.optional(),
+  to: dayField.optional(),
+  /** Delivered on these days. */
+  delivered_from: dayField.optional(),
+  delivered_to: dayField.optional(),
+  /** Delivered by the end of its window, after it, or with damage that was settled as the carrier's. */
+  outcome: z.enum(['on_time', 'late', 'damaged']).optional(),
   type: z.enum(TRANSPORT_TYPES).optional(),
   /** Either end. */
   location_id: idField.optional(),
   from_location_id: idField.optional(),
   to_location_id: idField.optional(),
   carrier_org_id: idField.optional(),
+  /** True for those without a carrier. */
+  without_carrier: flagParam.optional(),
+  driver_user_id: idField.optional(),
+  trip_id: idField.optional(),
   vehicle_id: idField.optional(),
   /** By the window's start. Work to do lists the earliest first, and history the latest. */
   sort: z.enum(['earliest', 'latest']).optional(),
@@ -59,5 +71,9 @@ const recentPlaceSchema = z.object({
 export type RecentPlace = z.infer<typeof recentPlaceSchema>;
 
 /** `GET /transports/places`: the ends of recent bookings, latest first, each with its last contact. */
-export const recentPlacesSchema = z.object({ items: z.array(recentPlaceSchema) });
+export const recentPlacesSchema = z.object({
+  items: z.array(recentPlaceSchema),
+  /** The carriers of those bookings, latest first. */
+  carrier_org_ids: z.array(z.string()),
+});
 export type RecentPlaces = z.infer<typeof recentPlacesSchema>;

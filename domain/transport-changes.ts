@@ -13,6 +13,9 @@ import { plateOrVin } from './vehicle';
 export const TRANSPORT_FIELD_LABELS = {
   status: 'Status',
   vehicle: 'Vehicle',
+  reference: 'Reference',
+  does_not_run: 'Does not run',
+  trip: 'Trip',
   type: 'Type',
   from: 'From',
   from_contact: 'Contact at loading',
@@ -22,6 +25,7 @@ export const TRANSPORT_FIELD_LABELS = {
   carrier: 'Carrier',
   driver: 'Driver',
   truck: 'Truck',
+  loading_eta: 'ETA at loading',
   eta: 'ETA',
   notes: 'Notes',
 } as const;
@@ -37,6 +41,9 @@ export function transportInWords(transport: Described): Record<TransportField, s
   return {
     status: TRANSPORT_STATUS_LABELS[transport.status],
     vehicle: plateOrVin(transport.vehicle),
+    reference: transport.reference,
+    does_not_run: transport.does_not_run ? 'Yes' : null,
+    trip: transport.trip_number,
     type: TRANSPORT_TYPE_LABELS[transport.type],
     from: place('from'),
     from_contact: listed(transport.from_contact_name, transport.from_contact_phone),
@@ -46,6 +53,7 @@ export function transportInWords(transport: Described): Record<TransportField, s
     carrier: transport.carrier_name,
     driver: listed(transport.driver_name, transport.driver_phone),
     truck: transport.truck,
+    loading_eta: transport.loading_eta && momentInWords(transport.loading_eta, transport.timezone),
     eta: transport.eta && momentInWords(transport.eta, transport.timezone),
     notes: transport.notes,
   };

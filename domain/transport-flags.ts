@@ -6,9 +6,14 @@ export const CONFIRM_WITHIN_HOURS = 24;
 
 const withNote = (text: string, note?: string | null): string => (note ? `${text}: ${note}` : text);
 
+/** Once the car is loaded, only the ETA at its destination matters. */
+export function latestEta({ eta, loading_eta, loaded_at }: Pick<Transport, 'eta' | 'loading_eta' | 'loaded_at'>): string | null {
+  return !loaded_at && loading_eta && loading_eta > (eta ?? '') ? loading_eta : eta;
+}
+
 /** Why a transport carries one of its `flags`, in words. */
 export function flagReason(flag: TransportFlag, transport: Transport, now: Date = new Date()): string {
-  const { window_start, window_end, eta, problem } = transport;
+  const { window_start, window_end, problem } = transport;
   switch (flag) {
     case 'problem':
       if (problem?.kind === 'handover' && problem.note) return problem.note;
@@ -16,6 +21,7 @@ export function flagReason(flag: TransportFlag, transport: Transport, now: Date 
     case 'damage':
       return 'New damage, not settled yet';
     case 'late': {
+      const eta = latestEta(transport);
       if (eta && eta > window_end && new Date(window_end) > now) {
         return `Late: expected ${gapInWords(eta, window_end)} after the window`;
       }

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { idField, instantField, requiredText, textField, wholeNumber } from './fields';
+import { dayField, idField, instantField, requiredText, textField, wholeNumber } from './fields';
 import { damagesField, itemsField, photoIdsOf } from './findings';
 import { STEP_KINDS } from './handover';
-import { fuelField, shownField } from './inspection';
+import { fuelField, shownField, signedForField } from './inspection';
 import { LIMITS } from './limits';
 import { photoIdsField, TOO_MANY_PHOTOS } from './photo';
 import { apiErrorSchema } from './api-error';
@@ -23,10 +23,22 @@ function blankable(text: z.ZodString): z.ZodType<string | null, string | null> {
 }
 
 const nameField = blankable(textField(120));
-const phoneField = blankable(textField(40).regex(/^(\+?[\d\s()./-]*\d[\d\s)]*)?$/, 'Enter a phone number'));
+/** A phone's contacts add invisible marks and special hyphens. An extension follows as in `x204` or `ext. 204`. */
+const phoneField = blankable(
+  z
+    .string('Enter text')
+    .overwrite((number) =>
+      number
+        .replace(/\p{Cf}/gu, '')
+        .replace(/\p{Pd}|\u2212/gu, '-')
+        .trim(),
+    )
+    .max(40, 'Use at most 40 characters')
+    .regex(/^(\+?[\d\s()./-]*\d[\s)]*(,?\s*(x|ext\.?|#|[,;])\s*\d+)?)?$/i, 'Enter a phone number'),
+);
 const noteField = blankable(textField(2000));
 const versionField = wholeNumber(1, 2_000_000_000);
-const isDistinct = (ids: string[]): boolean => new Set(ids).size === ids.length;
+export const isDistinct = (ids: string[]): boolean => new Set(ids).size === ids.length;
 
 /** What a planner decides. A location fills in its address. */
 const planFields = z.object({
@@ -71,10 +83,20 @@ function checkPlan(plan: TransportPlan, context: z.RefinementCtx): void {
 
 const bookingFields = planFields.extend({
   status: z.enum(['requested', 'scheduled'], 'A new transport is requested or scheduled').optional(),
-  /** Accepts a window that overlaps another of the same vehicle. */
+  /** Accepts a window that overlaps another of the same vehicle, or a type that does not follow the route. */
   confirm: z.boolean().optional(),
+  /** An own driver. */
+  driver_user_id: idField.nullish(),
 });
-const bookedVehicle = z.object({ id: idField.optional(), vehicle_id: idField });
+
+/** What each car of a booking has of its own. */
+const carFields = z.object({
+  vehicle_id: idField,
+  reference: blankable(textField(60)).optional(),
+  does_not_run: z.boolean().optional(),
+});
+export const CAR_FIELDS = carFields.keyof().options;
+const bookedVehicle = z.object({ id: idField.optional(), ...carFields.shape });
 
 /** `POST /transports` → the transport. */
 export const transportInput = bookingFields.extend(bookedVehicle.shape).superRefine(checkPlan);
@@ -89,6 +111,10 @@ export const bookingInput = bookingFields
       .max(LIMITS.vehiclesPerBooking, `A booking holds at most ${LIMITS.vehiclesPerBooking} vehicles`)
       .refine((all) => isDistinct(all.map(({ vehicle_id }) => vehicle_id)), 'A vehicle is listed twice')
       .refine((all) => isDistinct(all.flatMap(({ id }) => id ?? [])), 'A transport id is used twice'),
+    /** The cars form one trip, or a trip for each `cars_per_truck` of them, or join the trip `trip_id`. */
+    trip: z.boolean().optional(),
+    cars_per_truck: wholeNumber(1, LIMITS.vehiclesPerBooking).optional(),
+    trip_id: idField.optional(),
   })
   .superRefine(checkPlan);
 export type BookingInput = z.output<typeof bookingInput>;
@@ -118,6 +144,7 @@ export const handoverInput = proofInput
     items: itemsField.nullish(),
     damages: damagesField.optional(),
     fuel_pct: fuelField.nullish(),
+    signed_for: signedForField.optional(),
     shown: shownField.pick({ newly_missing: true }).optional(),
     /** Who did it. Only an admin may name someone else, to send that person's queue. */
     recorded_by: idField.optional(),
@@ -154,10 +181,13 @@ export type SettlementInput = z.output<typeof settlementInput>;
 
 export const driverInput = z
   .object({
+    /** Fills in the name, and the phone and truck that this user had last. */
+    driver_user_id: idField.nullable(),
     driver_name: nameField,
     driver_phone: phoneField,
     truck: blankable(textField(60)),
     eta: instantField.nullable(),
+    loading_eta: instantField.nullable(),
   })
   .partial();
 export type DriverInput = z.output<typeof driverInput>;
@@ -167,7 +197,9 @@ export const DRIVER_FIELDS = driverInput.keyof().options;
 export const transportPatch = planFields
   .extend({
     ...driverInput.shape,
-    vehicle_id: idField,
+    ...carFields.shape,
+    /** Moves the window by whole days, so that it starts on this day at the same time. */
+    move_to_day: dayField,
     status: z.enum(TRANSPORT_STATUSES),
     /** When the vehicle was loaded or delivered, if not now. */
     occurred_at: instantField,
@@ -182,7 +214,16 @@ export type TransportPatch = z.output<typeof transportPatch>;
 
 /** `POST /transports/bulk`: one change to several transports, each of which succeeds or fails alone. */
 export const bulkInput = transportPatch
-  .pick({ status: true, carrier_org_id: true, occurred_at: true, reason: true })
+  .pick({
+    status: true,
+    carrier_org_id: true,
+    occurred_at: true,
+    reason: true,
+    move_to_day: true,
+    window_start: true,
+    window_end: true,
+    confirm: true,
+  })
   .extend({
     transports: z
       .array(z.object({ id: idField, version: versionField.optional() }))
@@ -190,9 +231,9 @@ export const bulkInput = transportPatch
       .max(LIMITS.pageItems, `Select at most ${LIMITS.pageItems} transports`)
       .refine((all) => isDistinct(all.map(({ id }) => id)), 'A transport is listed twice'),
   })
-  .refine(({ status, carrier_org_id }) => status !== undefined || carrier_org_id !== undefined, {
+  .refine(({ transports, occurred_at, reason, confirm, ...change }) => Object.keys(change).length > 0, {
     path: ['status'],
-    error: 'Give a status or a carrier',
+    error: 'Give a status, a carrier or a window',
   });
 export type BulkInput = z.output<typeof bulkInput>;
 
@@ -202,6 +243,8 @@ export const bulkOutcomeSchema = z.object({
     z.object({
       id: z.string(),
       transport: transportSchema.nullable(),
+      /** False when it was so already. */
+      changed: z.boolean(),
       error: apiErrorSchema.nullable(),
       /** With a `stale_version` error: the transport as someone else has left it. */
       latest: transportSchema.nullable(),
@@ -216,6 +259,14 @@ export type ConfirmInput = z.output<typeof confirmInput>;
 
 /** `POST /transports/:id/decline` → 204, since a carrier can no longer read what it has declined. */
 export const declineInput = z.object({ reason: reasonField });
+/** The same call from a phone's queue, to leave a car behind. With any of these fields, it is answered with a receipt. */
+export const leaveBehindInput = declineInput.extend({
+  id: idField.optional(),
+  photo_ids: photoIdsField.optional(),
+  performed_at: instantField.optional(),
+  recorded_by: idField.optional(),
+});
+export type LeaveBehindInput = z.output<typeof leaveBehindInput>;
 export type DeclineInput = z.output<typeof declineInput>;
 
 /** `POST /transports/:id/comments`. It appears in `GET /activity` as `commented`, with a `note`. */

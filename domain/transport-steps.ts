@@ -68,12 +68,17 @@ export function handoverAt(status: TransportStatus): StepKind | undefined {
 /** The parts of a transport that decide what can be done with it. */
 export interface Standing extends Pick<
   Transport,
-  'status' | 'carrier_org_id' | 'awaits_confirmation' | 'flags'
+  'status' | 'carrier_org_id' | 'driver_user_id' | 'awaits_confirmation' | 'flags'
 > {
   /** The handovers that have a proof, including proofs that the reader may not see. */
   proven: readonly StepKind[];
   /** It has an open problem that a person reported, which anyone may resolve. */
   has_reported_problem: boolean;
+}
+
+/** An employee may do with a job that they drive what a carrier may. */
+export function roleOnJob(user: { id: string; role: Role }, { driver_user_id }: Pick<Standing, 'driver_user_id'>): Role {
+  return user.role === 'employee' && user.id === driver_user_id ? 'external' : user.role;
 }
 
 export function roleAllows(role: Role, action: TransportAction): boolean {
@@ -91,7 +96,7 @@ export function stateAllows(standing: Standing, action: TransportAction): boolea
     case 'confirm':
       return standing.awaits_confirmation;
     case 'decline':
-      return standing.carrier_org_id !== null && isOpen(status) && status !== 'in_transit';
+      return Boolean(standing.carrier_org_id ?? standing.driver_user_id) && isOpen(status) && status !== 'in_transit';
     case 'edit':
     case 'set_driver':
     case 'report_problem':

@@ -42,6 +42,18 @@ export function windowPresets(zone: string, now: Date = new Date()): WindowPrese
     .filter(({ window_end }) => inZone(window_end, zone) >= today.plus(SHORTEST_OFFER));
 }
 
+/** Answers a function that moves a window by as many days as it takes the earliest of `windows` to start on `day`. */
+export function windowMover(
+  windows: readonly TransportWindow[],
+  day: string,
+  zone: string,
+): (window: TransportWindow) => TransportWindow {
+  const first = DateTime.min(...windows.map(({ window_start }) => inZone(window_start, zone)));
+  const days = first ? Math.round(DateTime.fromISO(day, { zone }).diff(first.startOf('day'), 'days').days) : 0;
+  const moved = (moment: string): string => inZone(moment, zone).plus({ days }).toJSDate().toISOString();
+  return ({ window_start, window_end }) => ({ window_start: moved(window_start), window_end: moved(window_end) });
+}
+
 const DAY_AND_TIME = 'ccc d LLL HH:mm';
 
 /** "Wed 6 Jan 09:00": for text that is kept, where "today" would go stale. */

@@ -52,7 +52,7 @@ export type TransportAction = (typeof TRANSPORT_ACTIONS)[number];
 
 export const REPORTED_PROBLEM_KINDS = ['not_ready', 'wont_start', 'nobody_there', 'other'] as const;
 /** The server raises `handover` for a loading or delivery that took no step. Only a planner resolves that. */
-const TRANSPORT_PROBLEM_KINDS = [...REPORTED_PROBLEM_KINDS, 'handover'] as const;
+const TRANSPORT_PROBLEM_KINDS = [...REPORTED_PROBLEM_KINDS, 'handover', 'left_behind'] as const;
 export type TransportProblemKind = (typeof TRANSPORT_PROBLEM_KINDS)[number];
 export const TRANSPORT_PROBLEM_LABELS: Record<TransportProblemKind, string> = {
   not_ready: 'Vehicle not ready',
@@ -60,6 +60,7 @@ export const TRANSPORT_PROBLEM_LABELS: Record<TransportProblemKind, string> = {
   nobody_there: 'Nobody there',
   other: 'Other problem',
   handover: 'Handover does not fit',
+  left_behind: 'Left behind',
 };
 
 const offeredStepSchema = z.object({ kind: z.enum(STEP_KINDS), at: instantSchema });
@@ -107,6 +108,11 @@ export const transportSchema = z.object({
   timezone: z.string(),
   vehicle_id: z.string(),
   vehicle: vehicleIdentitySchema,
+  /** What the driver needs to collect this car, such as a lot number or a release code. */
+  reference: z.string().nullable(),
+  does_not_run: z.boolean(),
+  trip_id: z.string().nullable(),
+  trip_number: z.string().nullable(),
   type: z.enum(TRANSPORT_TYPES),
   status: z.enum(TRANSPORT_STATUSES),
   from_address: z.string(),
@@ -131,10 +137,14 @@ export const transportSchema = z.object({
   /** Set from a carrier's refusal until someone else is given the job. */
   declined_at: instantSchema.nullable(),
   decline_reason: z.string().nullable(),
+  /** A user of the carrier or the owner. A driver can also be just a name. */
+  driver_user_id: z.string().nullable(),
   driver_name: z.string().nullable(),
   driver_phone: z.string().nullable(),
   truck: z.string().nullable(),
+  /** When the truck is expected at the destination, and where the car is loaded. */
   eta: instantSchema.nullable(),
+  loading_eta: instantSchema.nullable(),
   scheduled_at: instantSchema.nullable(),
   loaded_at: instantSchema.nullable(),
   /** Nobody recorded the loading. `loaded_at` is then the time of arrival, and screens do not show it. */
@@ -173,11 +183,15 @@ export function placeName(
   return transport[`${end}_location_name`] ?? transport[`${end}_address`];
 }
 
+type Move = { type: TransportType } & Partial<Pick<Transport, `${TransportEnd}_location_id`>>;
+
+/** A move to one of the owner's yards is a pickup, and one from a yard to anywhere else a delivery. */
+export function typeByRoute({ type, from_location_id, to_location_id }: Move): TransportType {
+  if (to_location_id) return 'pickup';
+  return from_location_id ? 'delivery' : type;
+}
+
 /** A move between two of the owner's locations is a pickup, whatever was asked for. */
-export function typeOfMove(move: {
-  type: TransportType;
-  from_location_id?: string | null;
-  to_location_id?: string | null;
-}): TransportType {
+export function typeOfMove(move: Move): TransportType {
   return move.from_location_id && move.to_location_id ? 'pickup' : move.type;
 }

@@ -31,6 +31,8 @@ export type YardVehicle = z.infer<typeof yardVehicleSchema>;
 export const arrivalSchema = z.object({
   transport_id: z.string(),
   number: z.string(),
+  trip_id: z.string().nullable(),
+  trip_number: z.string().nullable(),
   vehicle_id: z.string(),
   status: z.enum(['requested', 'scheduled', 'in_transit', 'delivered']),
   from_address: z.string(),

@@ -4,6 +4,7 @@ import type { Href } from 'expo-router';
 const FOLDERS = {
   vehicle: 'vehicles',
   transport: 'transports',
+  trip: 'trips',
   order: 'work-orders',
   quote: 'quotes',
   invoice: 'invoices',

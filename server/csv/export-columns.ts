@@ -97,7 +97,7 @@ export const TRANSPORT_COLUMNS: Columns<Transport> = {
   ...plain<Transport>('carrier_name', 'driver_name', 'truck', 'notes', 'cancel_reason'),
   flags: ({ flags }) => flags.join(' '),
   ...times<Transport>('created_at', 'scheduled_at', 'confirmed_at', 'cancelled_at'),
-  ...plain<Transport>('id'),
+  ...plain<Transport>('id', 'trip_number', 'reference', 'does_not_run'),
 };
 
 export const ORDER_COLUMNS: Columns<Order> = {

@@ -12,6 +12,7 @@ export interface Actor {
   name: string;
   role: Role;
   manages_users: boolean;
+  drives_only: boolean;
   location_ids: string[];
   org_id: string;
   org_name: string;
@@ -25,6 +26,7 @@ export const THE_SERVER: Actor = {
   name: 'Yardline',
   role: 'employee',
   manages_users: false,
+  drives_only: false,
   location_ids: [],
   org_id: NIL,
   org_name: 'Yardline',

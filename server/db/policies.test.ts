@@ -60,7 +60,8 @@ const SERVER_ONLY = [
   'transport_past',
   'vehicle_edit',
 ];
-const RECORD_TABLES = [...new Set(known.map(({ table }) => table))];
+/** A trip is its transports, and has no table. */
+const RECORD_TABLES = [...new Set(known.map(({ table }) => table))].filter((table) => table !== 'trip');
 
 test('every table has row security and an entry here', async () => {
   expect(

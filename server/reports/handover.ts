@@ -3,6 +3,7 @@ import type { SignedComparison } from '@yardline/domain/comparison';
 import { AREA_LABELS, describeDamage, RATING_LABELS, type Area } from '@yardline/domain/findings';
 import type { SignedRecord } from '@yardline/domain/handover';
 import type { Photo } from '@yardline/domain/photo';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { drawDamageMap, MAP_SIZE } from './damage-map';
 import { notePhotosToCome, type PhotoCell } from './photo-grid';
 import { INK, kilometres, type Report, type Row } from './report';
@@ -17,6 +18,7 @@ function drawFacts(report: Report, record: SignedRecord, facts: readonly Row[]):
     ...facts,
     ['Odometer', odometer_km === null ? null : kilometres(odometer_km)],
     ['Fuel or charge', fuel_pct === null ? null : `${fuel_pct}%`],
+    ['Signed for', record.signed_for.map(plateOrVin).join(', ')],
     ['Photos', photo_ids.length > 0 ? String(photo_ids.length) : null],
   ];
   if (!as_signed) return report.rows([...rows, ['Condition', 'Not examined']]);

@@ -36,6 +36,9 @@ function drawJob(report: Report, transport: TransportDetail): void {
     ['Vehicle', makeAndModel(vehicle)],
     ['Plate', vehicle.plate],
     ['VIN', vehicle.vin],
+    ['Reference', words.reference],
+    ['Does not run', words.does_not_run],
+    ['Trip', words.trip],
     ['Carrier', words.carrier ?? (transport.flags.includes('no_carrier') ? 'None yet' : null)],
     ['Driver', words.driver],
     ['Truck', words.truck],
@@ -64,7 +67,7 @@ function drawTimes(report: Report, transport: TransportDetail): void {
   ]);
 }
 
-const byWhom = ({ recorded_by_name, carrier_name }: Handover): string =>
+export const byWhom = ({ recorded_by_name, carrier_name }: Handover): string =>
   carrier_name ? `${recorded_by_name}, for ${carrier_name}` : recorded_by_name;
 
 function overviewRow(report: Report, handover: Handover): Row {
@@ -93,6 +96,18 @@ function damageRow(
       : 'Not settled yet';
   const lines = [damages.map(describeDamage).join('; '), DAMAGE_GROUND_LABELS[ground], settlement, note];
   return ['Damage in transport', lines.filter(Boolean).join('\n'), outcome ? INK.text : INK.danger];
+}
+
+/** Who had the car, what they found, and what came of it. */
+export function custodyRows(
+  report: Report,
+  { handovers, arrival, damage_reports }: TransportNoteData,
+): Row[] {
+  const all = [...handovers, ...(arrival ? [arrival] : [])];
+  return [
+    ...all.map((each) => overviewRow(report, each)),
+    ...damage_reports.map((each) => damageRow(report, each)),
+  ];
 }
 
 async function drawEvidence(
@@ -131,12 +146,9 @@ export async function transportNote(data: TransportNoteData, media: MediaStore):
   });
   drawJob(report, transport);
   drawTimes(report, transport);
-  const all = [...handovers, ...(arrival ? [arrival] : [])];
-  if (all.length > 0) report.section('Loading and arrival');
-  report.rows([
-    ...all.map((each) => overviewRow(report, each)),
-    ...data.damage_reports.map((each) => damageRow(report, each)),
-  ]);
+  const custody = custodyRows(report, data);
+  if (custody.length > 0) report.section('Loading and arrival');
+  report.rows(custody);
 
   for (const kind of STEP_KINDS) {
     const proofs = handovers.filter(

@@ -12,6 +12,7 @@ import {
 } from '../testing/access/cast';
 import { addRecords, secretsOf, type Known } from '../testing/access/records';
 import { operationsOf } from '../testing/openapi';
+import { hoursFromNow } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -42,6 +43,8 @@ const SINGLES = [
   ['/inspections/{id}/report', 'inspection'],
   ['/transports/{id}/report', 'transport'],
   ['/transports/{id}/handovers', 'transport'],
+  ['/trips/{id}', 'trip'],
+  ['/trips/{id}/report', 'trip'],
   ['/photos/{id}', 'photo'],
   ['/photos/{id}/thumbnail', 'photo'],
 ];
@@ -89,6 +92,7 @@ async function expectMatrix(
   expect(actual, path).toEqual(await byKind((kind) => (signedOut.includes(kind) ? 401 : due(kind))));
 }
 
+const isInsider = (kind: Kind) => [...INSIDERS, 'otherOwner'].includes(kind);
 const isAdmin = (kind: Kind) => kind === 'admin' || kind === 'otherOwner';
 
 describe('a record', () => {
@@ -139,6 +143,46 @@ describe('a list', () => {
       );
     }
   });
+
+  entry('/board', () =>
+    expectMatrix(
+      '/board',
+      ({ items }) => namesOf(among(idsOf(items.map(({ transport }) => transport)), inTables('transport'))),
+      (kind) => namesOf(readBy(kind, inTables('transport'))),
+    ),
+  );
+
+  entry('/transports/week', () =>
+    expectMatrix(
+      `/transports/week?from=${hoursFromNow(-48).slice(0, 10)}`,
+      ({ jobs }) => among(idsOf(jobs), inTables('transport', 'trip')).map(({ name }) => name),
+      (kind) => (isInsider(kind) ? readBy(kind, inTables('transport')).map(({ name }) => name) : 403),
+    ),
+  );
+
+  entry('/transports/punctuality', () =>
+    expectMatrix(
+      `/transports/punctuality?from=${hoursFromNow(-48).slice(0, 10)}&to=${hoursFromNow(48).slice(0, 10)}`,
+      ({ items }) => items.some(({ carrier_org_id }) => carrier_org_id === company.carrier.user.org_id),
+      (kind) => inTables('transport')[0].readers.includes(kind),
+    ),
+  );
+
+  entry('/vehicles/bookable', () =>
+    expectMatrix(
+      '/vehicles/bookable',
+      ({ items }) => namesOf(among(idsOf(items), inTables('vehicle'))),
+      (kind) => (isInsider(kind) ? namesOf(readBy(kind, inTables('vehicle'))) : 403),
+    ),
+  );
+
+  entry('/drivers', () =>
+    expectMatrix(
+      '/drivers',
+      ({ items }) => namesOf(among(idsOf(items), inTables('app_user'))),
+      (kind) => namesOf(readBy(kind, inTables('app_user'))),
+    ),
+  );
 
   entry('/jobs', () =>
     expectMatrix(

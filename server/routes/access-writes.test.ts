@@ -75,22 +75,27 @@ describe('an id of another organisation is refused in', async () => {
     [/vehicle_id$/, idIn('vehicle')],
     [/location_ids?$/, idIn('location')],
     [/^damage_ids$/, (await other.admin.get(`/vehicles/${idIn('vehicle')}/condition`)).damages[0].id],
+    [/^trip_id$/, idIn('trip')],
+    [/^import_id$/, idIn('import_job')],
     [/stage_id$/, idIn('stage')],
     [/(user|inspector)_id$|^recorded_by$/, idIn('app_user')],
     [/(customer|recipient)_org_id$/, idIn('organisation', 'customer')],
     [/org_id$/, idIn('organisation', 'supplier')],
-    [/transport_id$|^ids$/, idIn('transport', 'south to north')],
+    [/transport_ids?$|^ids$/, idIn('transport', 'south to north')],
     [/(order|target)_id$/, idIn('work_order')],
   ];
   /** A client makes these up ahead of their records, so nothing can be refused. The test below covers them. */
-  const CLIENT_MADE = /^(id|inspection_id|(earlier_)?photo_ids|repaired_damage_ids|report_ids)$/;
+  const CLIENT_MADE = /^(id|inspection_id|(earlier_)?photo_ids|repaired_damage_ids|report_ids|signed_for)$/;
+
+  /** One of these that names nothing is passed over: a lookup finds no car, and a trip has none to take off. */
+  const PASSED_OVER = /^(vehicle_ids|remove_transport_ids)$/;
 
   const firstEntries = writes.filter((write) => write === writes.find(({ route }) => route === write.route));
   for (const write of firstEntries.filter(({ route }) => route !== 'POST /notifications/read')) {
     const places = placesIn(bodySchemaOf(operations.get(write.route)))
       .filter(({ schema }) => schema.format === 'uuid')
       .map(({ path }) => ({ path, field: path.findLast((key) => typeof key === 'string') as string }))
-      .filter(({ field }) => !CLIENT_MADE.test(field));
+      .filter(({ field }) => !CLIENT_MADE.test(field) && !PASSED_OVER.test(field));
     if (!places.length) continue;
 
     test(`${write.route}: ${places.map(({ field }) => field).join(', ')}`, async () => {
@@ -100,7 +105,7 @@ describe('an id of another organisation is refused in', async () => {
         const id = FOREIGN_IDS.find(([pattern]) => pattern.test(field))?.[1];
         expect(id, `a foreign ${field}`).toBeDefined();
         const body = withValue(call.body, path, id);
-        for (const kind of write.may)
+        for (const kind of write.may.filter((each) => each !== 'otherOwner'))
           expect(await attempt(kind, write.route, { ...call, body }), field).toEqual(REFUSED);
       }
       expect(await contents()).toEqual(before);

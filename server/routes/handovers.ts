@@ -8,15 +8,18 @@ import {
 } from '@yardline/domain/transport-handovers';
 import {
   handoverInput,
+  leaveBehindInput,
   transportProblemInput,
   undoInput,
   withdrawalInput,
 } from '@yardline/domain/transport-input';
+import { handoverBatchInput, handoverReceiptsSchema } from '@yardline/domain/trip-input';
 import * as z from 'zod';
-import { answerCreated, createdOrRepeated, type Routes } from '../http/routes';
+import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { readJobs } from '../models/handovers/jobs';
+import { declineTransport, leaveBehind } from '../models/handovers/leave-behind';
 import { reportProblem } from '../models/handovers/problem';
-import { addHandover } from '../models/handovers/step-late';
+import { addHandover, addHandovers } from '../models/handovers/step-late';
 import { readTransportHandovers, readTransportNote } from '../models/handovers/transport-handovers';
 import { undoStep } from '../models/handovers/undo';
 import { withdrawProof } from '../models/handovers/withdrawal';
@@ -41,6 +44,30 @@ export const handoverRoutes: Routes = async (app, { media }) => {
     '/transports/:id/proofs',
     { schema: { params: idParams, body: handoverInput, response: { 200: evidenceAnswerSchema } } },
     (request) => request.transact((tx) => addHandover(tx, request.params.id, request.body)),
+  );
+  app.post(
+    '/transports/proofs',
+    { schema: { body: handoverBatchInput, response: { 200: handoverReceiptsSchema } } },
+    async (request) => ({ receipts: await request.transact((tx) => addHandovers(tx, request.body)) }),
+  );
+  app.post(
+    '/transports/:id/decline',
+    {
+      schema: {
+        params: idParams,
+        body: leaveBehindInput,
+        response: { 200: evidenceAnswerSchema, ...NO_CONTENT },
+      },
+    },
+    (request, reply) => {
+      const { params, body } = request;
+      const isFromQueue = Object.keys(body).some((field) => field !== 'reason');
+      if (isFromQueue) return request.transact((tx) => leaveBehind(tx, params.id, body));
+      return answerNothing(
+        reply,
+        request.transact((tx) => declineTransport(tx, params.id, body.reason)),
+      );
+    },
   );
   app.post(
     '/transports/:id/problems',

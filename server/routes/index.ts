@@ -15,12 +15,14 @@ import { locationRoutes } from './locations';
 import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
 import { photoRoutes } from './photos';
+import { planningRoutes } from './planning';
 import { quoteRoutes } from './quotes';
 import { searchRoutes } from './search';
 import { shareRoutes } from './shares';
 import { stageRoutes } from './stages';
 import { subscriptionRoutes } from './subscriptions';
 import { transportRoutes } from './transports';
+import { tripRoutes } from './trips';
 import { userRoutes } from './users';
 import { vehicleRoutes } from './vehicles';
 import { workOrderRoutes } from './work-orders';
@@ -43,12 +45,14 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   notificationRoutes,
   organisationRoutes,
   photoRoutes,
+  planningRoutes,
   quoteRoutes,
   searchRoutes,
   shareRoutes,
   stageRoutes,
   subscriptionRoutes,
   transportRoutes,
+  tripRoutes,
   userRoutes,
   vehicleRoutes,
   workOrderRoutes,

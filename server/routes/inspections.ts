@@ -8,13 +8,14 @@ import {
   moveInput,
 } from '@yardline/domain/inspection';
 import { dayIn } from '@yardline/domain/time';
+import { inspectionBatchInput, inspectionReceiptsSchema } from '@yardline/domain/trip-input';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import * as z from 'zod';
 import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { listInspections, readInspection, readInspectionReport } from '../models/handovers/inspection';
 import { deleteInspection, moveInspection } from '../models/handovers/inspection-correction';
-import { addInspection } from '../models/handovers/inspection-write';
+import { addInspection, addInspections } from '../models/handovers/inspection-write';
 import { inspectionReport } from '../reports/inspection';
 import { sendPdf } from '../reports/send';
 
@@ -30,6 +31,11 @@ export const inspectionRoutes: Routes = async (app, { media }) => {
     answerCreated(reply, await request.transact((tx) => addInspection(tx, request.body))),
   );
 
+  app.post(
+    '/inspections/batch',
+    { schema: { body: inspectionBatchInput, response: { 200: inspectionReceiptsSchema } } },
+    async (request) => ({ receipts: await request.transact((tx) => addInspections(tx, request.body)) }),
+  );
   app.delete(
     '/inspections/:id',
     { schema: { params: idParams, querystring: inspectionRemovalQuery, response: NO_CONTENT } },

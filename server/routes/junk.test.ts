@@ -159,7 +159,17 @@ test.each(['jpeg', 'png', 'webp'] as const)('a %s that is cut short or corrupted
 
 test('whatever junk was stored can be read back', async () => {
   const lists = [...operations.keys()].filter((route) => /^GET [^{]+$/.test(route));
-  for (const route of lists) expect((await send(admin, `${route}?limit=200`, {})).status, route).toBe(200);
+  for (const route of lists)
+    expect(
+      (
+        await send(
+          admin,
+          `${route}?limit=200${/week|punctuality/.test(route) ? '&from=2027-01-04&to=2027-12-31' : ''}`,
+          {},
+        )
+      ).status,
+      route,
+    ).toBe(200);
   for (const path of ['/inspections', '/transports']) {
     for (const { id } of (await admin.list(`${path}?limit=200`)).filter((_, index) => index % 10 === 0)) {
       await admin.get(`${path}/${id}/report`);

@@ -1,4 +1,5 @@
-import { fold, RESULTS_PER_TYPE } from '@yardline/domain/search';
+import { fold } from '@yardline/domain/search';
+import { RESULTS_PER_TYPE } from '@yardline/domain/search-results';
 import { expect, test } from 'vitest';
 import { importCsv } from '../testing/imports';
 import { offerOf, ordersOf } from '../testing/orders';
@@ -81,6 +82,7 @@ test('nothing to search for finds nothing, in every group', async () => {
     quotes: [],
     invoices: [],
     transports: [],
+    trips: [],
   });
   expect(await search(admin, ' - ')).toEqual({});
 });

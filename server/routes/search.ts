@@ -1,4 +1,4 @@
-import { searchQuery, searchResultsSchema } from '@yardline/domain/search';
+import { searchQuery, searchResultsSchema } from '@yardline/domain/search-results';
 import type { Routes } from '../http/routes';
 import { searchEverything } from '../models/overview/search';
 

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { expect, test, vi } from 'vitest';
-import { pathOf, SIGNED, transportsOf, windowAt } from '../testing/transports';
+import { rated } from '../testing/inspections';
+import { pathOf, SIGNED, transportsOf, tripPath, windowAt } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
 const company = await server.addCompany();
 const { admin, planner, employee, carrier, north, south, addVehicle } = company;
-const { book, route } = transportsOf(company);
+const { book, bookTrip, route } = transportsOf(company);
 
 /** What one request sends to the database, from `begin` to `commit`. */
 async function costOf(request: () => Promise<unknown>) {
@@ -60,6 +61,30 @@ test('booking 50 cars takes as many statements as booking one', async () => {
   expect(fifty).toEqual(await costOfBooking(1));
   expect(fifty.statements).toBeLessThanOrEqual(20);
   expect(fifty.effectsEntries).toBe(1);
+});
+
+const atStop = ({ transports }) => ({
+  handovers: transports.map(({ id }) => ({
+    id: randomUUID(),
+    transport_id: id,
+    handover: 'loading',
+    signature: SIGNED,
+    items: rated(),
+  })),
+});
+
+test.for(
+  Object.entries({
+    confirming: (trip) => carrier.post(tripPath(trip, 'confirm'), { driver_user_id: carrier.user.id }),
+    rescheduling: (trip) => planner.patch(tripPath(trip), windowAt(96)),
+    reassigning: (trip) => planner.patch(tripPath(trip), { carrier_org_id: null }),
+    loading: (trip) => carrier.patch(tripPath(trip), { status: 'in_transit' }),
+    'loading from a queue': (trip) => carrier.post('/transports/proofs', atStop(trip)),
+    cancelling: (trip) => planner.patch(tripPath(trip), { status: 'cancelled' }),
+  }),
+)('%s takes as many statements for a trip of 8 as for one car', async ([, change]) => {
+  const [eight, one] = [await bookTrip(8), await bookTrip(1)];
+  expect(await costOf(() => change(eight))).toEqual(await costOf(() => change(one)));
 });
 
 test('edits of different fields share their statements, so a connection keeps few plans', async () => {

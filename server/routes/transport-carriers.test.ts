@@ -38,6 +38,7 @@ describe('a carrier', () => {
     const { version } = await carrier.post(pathOf(transport, 'confirm'), driver);
     expect(await planner.patch(pathOf(transport), windowAt(72))).toMatchObject({
       ...driver,
+      eta: null,
       confirmed_at: null,
     });
     expect((await carrier.try('POST', pathOf(transport, 'confirm'), { version })).body.code).toBe(

@@ -1,74 +1,183 @@
-import type { TransportDetail, TransportStatus } from '@yardline/domain/transport';
-import type { BulkOutcome, TransportPatch } from '@yardline/domain/transport-input';
+import { isOpen, type TransportDetail, type TransportStatus } from '@yardline/domain/transport';
+import type { BulkOutcome, ConfirmInput, TransportPatch } from '@yardline/domain/transport-input';
 import { handoverAt } from '@yardline/domain/transport-steps';
+import { ETA_OF_STEP, isWaitingFor, stopKey } from '@yardline/domain/trip-stops';
+import { STEP_KINDS } from '@yardline/domain/handover';
 import { ApiError, invalid } from '../api-error';
 import type { Tx } from '../db/transaction';
 import { demandVersion } from '../models/accounts/permission';
 import { addProof } from '../models/handovers/step-late';
-import { deliverTransport, loadTransport } from '../models/handovers/step-now';
+import { deliverTransports, loadTransports } from '../models/handovers/step-now';
 import { hasEvidence } from '../models/handovers/step-store';
-import { setDriver } from '../models/transports/carrier';
-import { driverChanges, hasChanges, planChanges } from '../models/transports/changes';
-import { lockTransport, type LockedTransport } from '../models/transports/lock';
-import { asDetail, readTransport, withoutProofs } from '../models/transports/read';
+import { confirmTransports, setDriver } from '../models/transports/carrier';
+import { differing, driverChanges, hasChanges, planChanges } from '../models/transports/changes';
+import { lockForPatch, rowsIn, type LockedTransport } from '../models/transports/lock';
+import { demandRole, mayDo } from '../models/transports/permission';
+import { asDetail, readTransport, withoutProofs, type TransportRow } from '../models/transports/read';
 import {
-  editTransport,
+  editTransports,
   movesWindow,
-  reassignTransport,
-  rescheduleTransport,
+  reassignTransports,
+  rescheduleTransports,
+  type Replan,
 } from '../models/transports/replan';
-import { cancelTransport, scheduleTransport } from '../models/transports/steps';
+import type { TransportValues } from '../models/transports/save';
+import { cancelTransports, scheduleTransports } from '../models/transports/steps';
 
 // `PATCH /transports/:id` can ask for several things at once. This chooses the commands, and they do the work.
 
-async function changeDetails(tx: Tx, transport: LockedTransport, patch: TransportPatch): Promise<void> {
-  const { row } = transport;
-  const plan = await planChanges(tx, row, patch);
-  const driver = driverChanges(tx, row, patch);
-  if (!hasChanges(plan)) return setDriver(tx, transport, driver);
-
-  const replan = { changes: { ...plan, ...driver }, acceptsOverlap: patch.confirm };
-  // With a step in the same request, the step is the news, and not that an own driver takes over.
-  const goesToOwnDriver = 'declined_at' in plan && (patch.status ?? row.status) === row.status;
-  if ('carrier_org_id' in plan || goesToOwnDriver) return reassignTransport(tx, transport, replan);
-  return movesWindow(row, plan)
-    ? rescheduleTransport(tx, transport, replan)
-    : editTransport(tx, transport, replan);
+interface Scope {
+  /** The transports are all the open cars of one trip. */
+  isWholeTrip: boolean;
+  /** The ETAs that a car gets from its stops. */
+  etasOf?: (row: TransportRow) => TransportValues;
 }
 
-function takeStep(
+export async function changeDetails(
   tx: Tx,
-  transport: LockedTransport,
+  transports: LockedTransport[],
+  patch: TransportPatch,
+  scope: Scope,
+): Promise<void> {
+  const rows = rowsIn(transports);
+  const plans = await planChanges(tx, rows, patch);
+  const drivers = await driverChanges(tx, rows, patch, patch.carrier_org_id);
+  const asked: Record<'driver' | 'reassign' | 'reschedule' | 'edit', Replan[]> = {
+    driver: [],
+    reassign: [],
+    reschedule: [],
+    edit: [],
+  };
+  for (const [index, transport] of transports.entries()) {
+    const { row } = transport;
+    const plan = plans[index] ?? {};
+    const replan = {
+      transport,
+      changes: { ...plan, ...drivers[index], ...differing(row, scope.etasOf?.(row) ?? {}) },
+    };
+    // With a step in the same request, the step is the news, and not that an own driver takes over.
+    const goesToOwnDriver = 'declined_at' in plan && (patch.status ?? row.status) === row.status;
+    const replanned = movesWindow(replan) ? asked.reschedule : asked.edit;
+    ('carrier_org_id' in plan || goesToOwnDriver
+      ? asked.reassign
+      : hasChanges(plan)
+        ? replanned
+        : asked.driver
+    ).push(replan);
+  }
+  await reassignTransports(tx, asked.reassign, scope.isWholeTrip, patch.confirm);
+  await rescheduleTransports(tx, asked.reschedule, patch.confirm);
+  await editTransports(tx, asked.edit, patch.confirm);
+  await setDriver(tx, asked.driver);
+}
+
+export async function takeStep(
+  tx: Tx,
+  transports: LockedTransport[],
   status: TransportStatus,
   patch: TransportPatch,
 ): Promise<void> {
+  if (!transports[0]) return;
   switch (status) {
     case 'requested':
-      throw new ApiError('conflict', `${transport.row.number} cannot go back to requested`);
+      throw new ApiError('conflict', `${transports[0].row.number} cannot go back to requested`);
     case 'scheduled':
-      return scheduleTransport(tx, transport);
+      return scheduleTransports(tx, transports);
     case 'in_transit':
-      return loadTransport(tx, transport, patch);
+      return loadTransports(tx, transports, patch);
     case 'delivered':
-      return deliverTransport(tx, transport, patch);
+      return deliverTransports(tx, transports, patch);
     case 'cancelled':
-      return cancelTransport(tx, transport, patch.reason);
+      return cancelTransports(tx, transports, patch.reason);
   }
 }
 
-export async function patchTransport(tx: Tx, id: string, patch: TransportPatch): Promise<TransportDetail> {
+/** An ETA belongs to a stop, so a new one also holds for the trip's other cars that wait there. */
+async function shareEtas(
+  tx: Tx,
+  before: TransportRow,
+  after: TransportRow,
+  others: LockedTransport[],
+  patch: TransportPatch,
+): Promise<void> {
+  const given = STEP_KINDS.filter(
+    (kind) => ETA_OF_STEP[kind] in patch && before[ETA_OF_STEP[kind]] !== after[ETA_OF_STEP[kind]],
+  );
+  const replans = others
+    .filter(({ row }) => row.trip_id === after.trip_id && isOpen(row.status) && mayDo(tx, row, 'set_driver'))
+    .map((transport) => {
+      const shared = given.filter(
+        (kind) => isWaitingFor(kind, transport.row) && stopKey(transport.row, kind) === stopKey(after, kind),
+      );
+      const etas = Object.fromEntries(shared.map((kind) => [ETA_OF_STEP[kind], after[ETA_OF_STEP[kind]]]));
+      return { transport, changes: differing(transport.row, etas) };
+    });
+  await setDriver(tx, replans);
+}
+
+async function patchLocked(
+  tx: Tx,
+  id: string,
+  patch: TransportPatch,
+): Promise<{ before: TransportRow; after: TransportDetail }> {
   const { status, proof } = patch;
-  const transport = await lockTransport(tx, id, patch.vehicle_id);
-  demandVersion(transport.row.version, patch.version, 'transport');
+  const { transport, others } = await lockForPatch(
+    tx,
+    id,
+    patch.vehicle_id,
+    'eta' in patch || 'loading_eta' in patch,
+  );
+  const before = transport.row;
+  demandVersion(before.version, patch.version, 'transport');
   const handover = status && handoverAt(status);
   if (proof && !handover) throw invalid('proof', 'A proof goes with loading or delivery');
 
-  await changeDetails(tx, transport, patch);
-  if (status && status !== transport.row.status) await takeStep(tx, transport, status, patch);
+  await changeDetails(tx, [transport], patch, { isWholeTrip: false });
+  await shareEtas(tx, before, transport.row, others, patch);
+  if (status && status !== transport.row.status) await takeStep(tx, [transport], status, patch);
   else if (handover && proof && hasEvidence(proof)) {
     await addProof(tx, transport, { ...proof, handover });
-    return readTransport(tx, id);
+    return { before, after: await readTransport(tx, id) };
   }
+  return { before, after: asDetail(tx, transport.row) };
+}
+
+export async function patchTransport(tx: Tx, id: string, patch: TransportPatch): Promise<TransportDetail> {
+  return (await patchLocked(tx, id, patch)).after;
+}
+
+/** For a job that is confirmed already, this only sets the driver. */
+export async function confirmWithDriver(
+  tx: Tx,
+  transports: LockedTransport[],
+  input: ConfirmInput,
+  scope: Scope,
+): Promise<void> {
+  for (const { row } of transports) demandRole(tx, row, 'confirm');
+  const drivers = await driverChanges(tx, rowsIn(transports), input);
+  const replans = transports.map((transport, index) => ({
+    transport,
+    changes: { ...drivers[index], ...differing(transport.row, scope.etasOf?.(transport.row) ?? {}) },
+  }));
+  const isSettled = ({ transport: { row } }: Replan): boolean =>
+    Boolean(row.confirmed_at ?? (scope.isWholeTrip && row.loaded_at));
+  const [settled, unconfirmed] = [replans.filter(isSettled), replans.filter((replan) => !isSettled(replan))];
+  await confirmTransports(tx, unconfirmed);
+  await setDriver(tx, settled);
+}
+
+export async function confirmTransport(tx: Tx, id: string, input: ConfirmInput): Promise<TransportDetail> {
+  const { transport, others } = await lockForPatch(
+    tx,
+    id,
+    undefined,
+    'eta' in input || 'loading_eta' in input,
+  );
+  const before = transport.row;
+  demandRole(tx, before, 'confirm');
+  demandVersion(before.version, input.version, 'transport');
+  await confirmWithDriver(tx, [transport], input, { isWholeTrip: false });
+  await shareEtas(tx, before, transport.row, others, input);
   return asDetail(tx, transport.row);
 }
 
@@ -79,9 +188,17 @@ export async function patchOneOfMany(
   patch: TransportPatch,
 ): Promise<BulkOutcome['results'][number]> {
   try {
-    return { id, transport: withoutProofs(await patchTransport(tx, id, patch)), error: null, latest: null };
+    const { before, after } = await patchLocked(tx, id, patch);
+    return {
+      id,
+      transport: withoutProofs(after),
+      changed: after.version !== before.version,
+      error: null,
+      latest: null,
+    };
   } catch (error) {
     if (!(error instanceof ApiError) || error.body.code !== 'stale_version') throw error;
-    return { id, transport: null, error: error.body, latest: withoutProofs(await readTransport(tx, id)) };
+    const latest = withoutProofs(await readTransport(tx, id));
+    return { id, transport: null, changed: false, error: error.body, latest };
   }
 }

@@ -13,7 +13,6 @@ import {
   bulkOutcomeSchema,
   commentInput,
   confirmInput,
-  declineInput,
   resolutionInput,
   settlementInput,
   transportInput,
@@ -24,13 +23,12 @@ import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { countBoard, listTransports, recentPlaces } from '../models/transports/board';
 import { bookTransport, bookTransports } from '../models/transports/booking';
-import { confirmTransport, declineTransport } from '../models/transports/carrier';
 import { deleteTransport } from '../models/transports/delete';
 import { addComment, resolveProblems } from '../models/transports/notes';
 import { settleDamage } from '../models/transports/damage';
 import { readTransport } from '../models/transports/read';
 import { ApiError } from '../api-error';
-import { patchOneOfMany, patchTransport } from './transport-patch';
+import { confirmTransport, patchOneOfMany, patchTransport } from './transport-patch';
 
 const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
@@ -47,9 +45,9 @@ export const transportRoutes: Routes = async (app) => {
     { schema: { querystring: boardQuery, response: { 200: boardCountsSchema } } },
     (request) => request.transact((tx) => countBoard(tx, request.query)),
   );
-  app.get('/transports/places', { schema: { response: { 200: recentPlacesSchema } } }, async (request) => ({
-    items: await request.transact(recentPlaces),
-  }));
+  app.get('/transports/places', { schema: { response: { 200: recentPlacesSchema } } }, (request) =>
+    request.transact(recentPlaces),
+  );
 
   app.post(
     '/transports',
@@ -75,7 +73,7 @@ export const transportRoutes: Routes = async (app) => {
           results.push(await request.transact((tx) => patchOneOfMany(tx, id, { ...change, version })));
         } catch (error) {
           if (!(error instanceof ApiError) || error.body.code === 'unauthenticated') throw error;
-          results.push({ id, transport: null, error: error.body, latest: null });
+          results.push({ id, transport: null, changed: false, error: error.body, latest: null });
         }
       }
       return { results };
@@ -94,15 +92,6 @@ export const transportRoutes: Routes = async (app) => {
 
   app.post('/transports/:id/confirm', { schema: { ...ONE, body: confirmInput.nullish() } }, (request) =>
     request.transact((tx) => confirmTransport(tx, request.params.id, request.body ?? {})),
-  );
-  app.post(
-    '/transports/:id/decline',
-    { schema: { params: idParams, body: declineInput, response: NO_CONTENT } },
-    (request, reply) =>
-      answerNothing(
-        reply,
-        request.transact((tx) => declineTransport(tx, request.params.id, request.body)),
-      ),
   );
   app.post(
     '/transports/:id/comments',

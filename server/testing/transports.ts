@@ -35,6 +35,17 @@ export function transportsOf({ planner, admin, carrier, north, addVehicle }: Com
     return transport;
   }
 
+  /** A scheduled trip of new vehicles. */
+  async function bookTrip(count: number, fields: object = {}) {
+    const cars = await Promise.all(Array.from({ length: count }, () => addVehicle()));
+    const vehicles = cars.map(({ id }) => ({ vehicle_id: id }));
+    const { items } = await planner.post(
+      '/transports/batch',
+      route({ vehicles, trip: true, status: 'scheduled', ...fields }),
+    );
+    return planner.get(`/trips/${items[0].trip_id}`);
+  }
+
   /** Oldest first. */
   const timeline = async ({ id }: { id: string }, reader = admin) =>
     (await reader.list(`/activity?target_type=transport&target_id=${id}&limit=200`)).reverse();
@@ -42,12 +53,15 @@ export function transportsOf({ planner, admin, carrier, north, addVehicle }: Com
   return {
     route,
     book,
+    bookTrip,
     timeline,
     vehicleOf: ({ vehicle_id }: { vehicle_id: string }) => admin.get(`/vehicles/${vehicle_id}`),
   };
 }
 
 export const pathOf = ({ id }: { id: string }, call = '') => `/transports/${id}${call && `/${call}`}`;
+
+export const tripPath = ({ id }: { id: string }, call = '') => `/trips/${id}${call && `/${call}`}`;
 
 export const SIGNED = {
   outcome: 'signed',

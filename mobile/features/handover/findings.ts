@@ -34,6 +34,7 @@ export function findingsOf(filled: Filled): Findings {
     fuel_pct: form.fuel_pct,
     photo_ids: photos.map(({ id }) => id),
     missing_photo_ids: [],
+    signed_for: [],
   };
   if (!form.is_examined) return { ...readings, items: [], damages: [], as_signed: null };
 

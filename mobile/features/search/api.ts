@@ -1,4 +1,4 @@
-import type { SearchResults } from '@yardline/domain/search';
+import type { SearchResults } from '@yardline/domain/search-results';
 import { api } from '@/store/api';
 
 export const { useSearchEverythingQuery } = api.injectEndpoints({

@@ -1,4 +1,4 @@
-import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search';
+import { RESULTS_PER_TYPE, type SearchResults } from '@yardline/domain/search-results';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { Text } from 'react-native';

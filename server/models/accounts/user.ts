@@ -20,6 +20,7 @@ const COLUMNS = [
   'location_ids',
   'active',
   'manages_users',
+  'drives_only',
 ] as const;
 
 /** The caller may manage colleagues, and `role` is one that their kind of organisation has. */
@@ -86,10 +87,13 @@ async function demandAnotherManager({ db, actor }: Tx, leavingId: string): Promi
 
 export async function editUser(tx: Tx, id: string, patch: UserPatch): Promise<User> {
   const user = await readUser(tx, id);
-  const { manages_users, ...columns } = patch;
+  const { manages_users, drives_only, ...columns } = patch;
   const { role, location_ids, ...personal } = columns;
   const leads_partner = user.role === 'external' ? manages_users : undefined;
   demandUserManager(tx, role ?? user.role);
+  if (drives_only && user.role !== 'external') throw invalid('drives_only', 'This is for a partner’s users');
+  if ((drives_only ?? user.drives_only) && (leads_partner ?? user.manages_users))
+    throw invalid('drives_only', 'Someone who only drives cannot also manage users');
   await demandLocations(tx, location_ids ?? [], 'location_ids');
   if (patch.active === false || leads_partner === false || (role && role !== 'admin' && role !== 'external'))
     await demandAnotherManager(tx, id);
@@ -98,8 +102,8 @@ export async function editUser(tx: Tx, id: string, patch: UserPatch): Promise<Us
   const changes = user.role === 'external' ? personal : columns;
   if (Object.keys(changes).length)
     await tx.db.updateTable('app_user').set(changes).where('id', '=', id).execute();
-  if (leads_partner !== undefined)
-    await tx.asAccounts().updateTable('app_user').set({ leads_partner }).where('id', '=', id).execute();
+  if (user.role === 'external' && (leads_partner ?? drives_only) !== undefined)
+    await tx.asAccounts().updateTable('app_user').set({ leads_partner, drives_only }).where('id', '=', id).execute();
   if (patch.active === false) await endSessionsOf(tx.asAccounts(), id);
   return readUser(tx, id);
 }

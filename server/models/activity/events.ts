@@ -114,9 +114,11 @@ export interface Events extends ShareEvents {
   'transport.reassigned': TransportChange;
   'transport.rescheduled': TransportChange;
   'transport.edited': TransportChange;
+  /** It joined a trip or left one, and kept its carrier. */
+  'transport.regrouped': TransportChange;
   'transport.driver_set': TransportChange;
   'transport.confirmed': { record: TransportFacts };
-  'transport.declined': TransportChange;
+  'transport.declined': TransportChange & { isLeftBehind: boolean };
   'transport.scheduled': TransportChange;
   'transport.loaded': TransportStep;
   'transport.delivered': TransportStep;

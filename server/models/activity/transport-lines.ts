@@ -79,6 +79,11 @@ export const TRANSPORT_LINES: EventTable<ActivityLine, Extract<keyof Events, `tr
   'transport.reassigned': reassignmentLines,
   'transport.rescheduled': (edit) => editLines(edit, 'Rescheduled'),
   'transport.edited': (edit) => editLines(edit, 'Details changed'),
+  'transport.regrouped': (edit) =>
+    editLines(
+      edit,
+      edit.record.trip_id ? `Added to ${edit.record.trip_number}` : `Taken off ${edit.before.trip_number}`,
+    ),
   'transport.driver_set': (edit) => editLines(edit, newEta(edit) ? 'ETA given' : 'Driver details changed'),
   'transport.confirmed': ({ record }) => [
     forCarrier(record, { action: 'confirmed', summary: `Confirmed by ${record.carrier_name}` }),
@@ -86,7 +91,7 @@ export const TRANSPORT_LINES: EventTable<ActivityLine, Extract<keyof Events, `tr
   'transport.declined': (edit) => [
     forCarrier(edit.before, {
       action: 'declined',
-      summary: `Declined by ${edit.before.carrier_name}`,
+      summary: `${edit.isLeftBehind ? 'Left behind' : 'Declined'} by ${edit.before.carrier_name ?? edit.before.driver_name}`,
       changes: editedFields(edit),
       note: edit.record.decline_reason,
     }),

@@ -19,9 +19,13 @@ export function undoneInWords({ before: { status } }: TransportChange): string {
   return status === 'delivered' ? 'Delivery undone' : 'Loading undone';
 }
 
-export function jobInWords(transport: TransportFacts): string {
+export function routeInWords(transport: TransportFacts): string {
   const route = `${placeName(transport, 'from')} → ${placeName(transport, 'to')}`;
-  return `${plateOrVin(transport.vehicle)}, ${route}, ${windowInWords(transport, transport.timezone)}`;
+  return `${route}, ${windowInWords(transport, transport.timezone)}`;
+}
+
+export function jobInWords(transport: TransportFacts): string {
+  return `${plateOrVin(transport.vehicle)}, ${routeInWords(transport)}`;
 }
 
 /** The status is left out, because a step is an event of its own. */
@@ -31,5 +35,6 @@ export function editedFields({ record, before }: TransportChange): Change[] {
 
 /** The ETA, if this edit gave a new one. */
 export function newEta(edit: TransportChange): string | null {
-  return editedFields(edit).some(({ field }) => field === 'eta') ? edit.record.eta : null;
+  const isEdited = (wanted: string): boolean => editedFields(edit).some(({ field }) => field === wanted);
+  return (isEdited('eta') && edit.record.eta) || (isEdited('loading_eta') && edit.record.loading_eta) || null;
 }

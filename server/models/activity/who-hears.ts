@@ -1,79 +1,16 @@
-import { AREA_LABELS, describeDamages } from '@yardline/domain/findings';
+import { AREA_LABELS } from '@yardline/domain/findings';
 import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import type { Appointment } from '@yardline/domain/appointment';
 import { invoicePartner, type Invoice } from '@yardline/domain/invoice';
-import type { NoticeTopic } from '@yardline/domain/notification';
 import { ORDER_STATUS_LABELS, type Order } from '@yardline/domain/order';
-import { placeName, TRANSPORT_PROBLEM_LABELS, type TransportStatus } from '@yardline/domain/transport';
-import { SETTLEMENT_LABELS } from '@yardline/domain/transport-handovers';
-import { momentInWords, windowInWords } from '@yardline/domain/transport-window';
+import { windowInWords } from '@yardline/domain/transport-window';
 import { plateOrVin, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
 import { listInWords } from '@yardline/domain/words';
 import type { Actor } from '../../db/actor';
-import type {
-  Events,
-  EventTable,
-  InspectionFacts,
-  OfOneCarrier,
-  QuoteFacts,
-  Target,
-  TransportChange,
-  TransportFacts,
-} from './events';
-import { editedFields, jobInWords, newEta, STEP_WORDS, undoneInWords } from './transport-words';
+import type { Events, EventTable, InspectionFacts, QuoteFacts } from './events';
+import { nobody, type Audience, type Notice } from './notice-parts';
+import { TRANSPORT_NOTICES } from './transport-notices';
 import { changedDetails, replacedQuote } from './order-words';
-
-interface Audience {
-  userId?: string | null;
-  /** Every user of this partner. */
-  partnerId?: string | null;
-  admins?: boolean;
-  /** The subscribers to this vehicle or order. */
-  subscribersOf?: string;
-  employeesAt?: string | null;
-  /** Leaves out employees of other locations. They could not open this notice, and may be due another. */
-  readableAt?: (string | null)[];
-}
-
-export interface Notice {
-  text: string;
-  to: Audience;
-  /** `always` cannot be muted, and also reaches the person who acted. */
-  topic: NoticeTopic | 'always';
-  /** What a tap opens, if not the event's record. Whoever cannot read it does not see the notice. */
-  opens?: Target | null;
-  /** Goes only to people who get no other notice of this action. */
-  isMinor?: boolean;
-  /** Goes before any other notice of this action. */
-  isUrgent?: boolean;
-}
-
-const QUOTED_LENGTH = 140;
-
-/** A notice shows the start of what someone wrote. The timeline has all of it. */
-function quoting(news: string, note: string | null | undefined): string {
-  if (!note) return news;
-  const characters = [...note];
-  return `${news}: ${characters.slice(0, QUOTED_LENGTH).join('')}${characters.length > QUOTED_LENGTH ? '…' : ''}`;
-}
-
-/** For those who work on a transport: whoever booked it, its carrier and, once loaded, the yard that awaits it. */
-function toCrew(transport: TransportFacts, news: string, others?: Audience): Notice {
-  const { number, booked_by, carrier_org_id, loaded_at, from_location_id, to_location_id } = transport;
-  const crew = {
-    userId: booked_by,
-    partnerId: carrier_org_id,
-    employeesAt: loaded_at && to_location_id,
-    readableAt: [from_location_id, to_location_id],
-  };
-  return { text: `${number} ${news}`, topic: 'transports', to: { ...crew, ...others } };
-}
-
-/** For the crew, but of the partners only for this carrier, and only while it has the job. */
-function toCrewOf({ record, carrierId }: OfOneCarrier, news: string, others?: Audience): Notice {
-  const partnerId = carrierId === record.carrier_org_id && !record.deleted_at ? carrierId : null;
-  return { ...toCrew(record, news, { partnerId, ...others }), ...(record.deleted_at && { opens: null }) };
-}
 
 /** It opens nothing, because the inspector may no longer see the car. */
 function toInspector({ kind, inspector, signedFor }: InspectionFacts, news: string): Notice {
@@ -89,32 +26,6 @@ function findingNotice(finding: Events['vehicle.damage_found']): Notice {
     : `Missing on ${plateOrVin(record)} ${where}: ${missing}`;
   const to = { admins: true, userId: bookerId, readableAt: [locationId] };
   return { text, topic: 'vehicles', to, isUrgent: true };
-}
-
-/** It opens nothing, because this carrier can no longer read the transport. */
-function toFormerCarrier({ number, carrier_org_id }: TransportFacts): Notice {
-  return {
-    text: `${number} was withdrawn`,
-    topic: 'transports',
-    opens: null,
-    to: { partnerId: carrier_org_id },
-  };
-}
-
-/** The vehicle's subscribers hear of a transport's status too. */
-function transportStatus(transport: TransportFacts, aside = ''): Notice {
-  const [car, destination] = [plateOrVin(transport.vehicle), placeName(transport, 'to')];
-  const details: Partial<Record<TransportStatus, string>> = {
-    in_transit: `${car} is on its way to ${destination}`,
-    delivered: `${car} is at ${destination}`,
-  };
-  const { status, vehicle_id } = transport;
-  const news = `${STEP_WORDS[status].toLowerCase()}${aside}: ${details[status] ?? jobInWords(transport)}`;
-  return toCrew(transport, news, { subscribersOf: vehicle_id });
-}
-
-function transportEdit(edit: TransportChange, news: string): Notice[] {
-  return editedFields(edit).length > 0 ? [{ ...toCrew(edit.record, news), isMinor: true }] : [];
 }
 
 const assigneeOf = (order: Pick<Order, 'assignee_user_id' | 'assignee_org_id'>): Audience => ({
@@ -173,8 +84,6 @@ function shared({ record, share }: Events['order.shared']): Notice[] {
   ];
 }
 
-const nobody = (): Notice[] => [];
-
 /** Who is told of each event, and in what words. */
 export const WHO_HEARS: EventTable<Notice> = {
   'vehicle.added': nobody,
@@ -202,67 +111,7 @@ export const WHO_HEARS: EventTable<Notice> = {
     },
   ],
 
-  'transport.booked': ({ record, bookingSize }) => [
-    transportStatus(record, bookingSize > 1 ? ` (one of ${bookingSize})` : ''),
-  ],
-  'transport.reassigned': ({ record, before }) => {
-    const news = record.carrier_name ? `assigned to ${record.carrier_name}` : 'given to an own driver';
-    const assigned = toCrew(record, `${news}: ${jobInWords(record)}`);
-    if (!before.carrier_org_id) return [assigned];
-    return record.carrier_org_id ? [toFormerCarrier(before), assigned] : [toFormerCarrier(before)];
-  },
-  'transport.rescheduled': (edit) => transportEdit(edit, `rescheduled: ${jobInWords(edit.record)}`),
-  'transport.edited': (edit) => transportEdit(edit, `changed: ${jobInWords(edit.record)}`),
-  'transport.driver_set': (edit) => {
-    const eta = newEta(edit);
-    const news = eta ? `is expected ${momentInWords(eta, edit.record.timezone)}` : 'has new driver details';
-    return transportEdit(edit, `${news}: ${plateOrVin(edit.record.vehicle)}`);
-  },
-  'transport.confirmed': ({ record }) => [
-    toCrew(record, `confirmed by ${record.carrier_name}: ${plateOrVin(record.vehicle)}`),
-  ],
-  'transport.declined': ({ record, before }) => [
-    toCrew(record, quoting(`declined by ${before.carrier_name}`, record.decline_reason)),
-    toFormerCarrier(before),
-  ],
-  'transport.scheduled': ({ record }) => [transportStatus(record)],
-  'transport.loaded': ({ record }) => [transportStatus(record)],
-  'transport.delivered': ({ record }) => [transportStatus(record)],
-  'transport.cancelled': ({ record }) => [transportStatus(record)],
-  'transport.received': ({ record }) => [transportStatus(record)],
-  'transport.step_repeated': nobody,
-  'transport.handover_misfit': (misfit) => [
-    { ...toCrewOf(misfit, `has a problem. ${misfit.text}`, { admins: true }), isUrgent: true },
-  ],
-  'transport.undone': (undo) => {
-    const { record, before, reason } = undo;
-    const news = quoting(`${undoneInWords(undo).toLowerCase()} for ${plateOrVin(record.vehicle)}`, reason);
-    const employeesAt = before.loaded_at && before.to_location_id;
-    return [toCrew(record, news, { subscribersOf: record.vehicle_id, employeesAt })];
-  },
-  'transport.proof_added': nobody,
-  'transport.proof_withdrawn': (withdrawal) => [
-    toCrewOf(withdrawal, quoting(`proof of ${withdrawal.kind} withdrawn`, withdrawal.reason)),
-  ],
-  'transport.damage_flagged': (flag) => {
-    const { number, vehicle } = flag.record;
-    const text = `New damage on ${plateOrVin(vehicle)}, carried on ${number}. ${describeDamages(flag.damages)}`;
-    return [{ ...toCrewOf(flag, '', { admins: true, employeesAt: null }), text, isUrgent: true }];
-  },
-  'transport.damage_settled': (settlement) => {
-    const news = quoting(`damage settled. ${SETTLEMENT_LABELS[settlement.outcome]}`, settlement.note);
-    return [toCrewOf(settlement, news, { admins: true, employeesAt: null })];
-  },
-  'transport.commented': ({ record, note }, actor) => [
-    toCrew(record, quoting(`comment from ${actor.name}`, note)),
-  ],
-  'transport.problem_reported': (problem) => [
-    toCrewOf(problem, quoting(`has a problem. ${TRANSPORT_PROBLEM_LABELS[problem.kind]}`, problem.note)),
-  ],
-  'transport.problem_resolved': ({ record, note, isOfFormerCarrier }) => [
-    toCrew(record, quoting('problem resolved', note), isOfFormerCarrier ? { partnerId: null } : {}),
-  ],
-  'transport.deleted': nobody,
+  ...TRANSPORT_NOTICES,
 
   'order.created': ({ record }) => [
     {

@@ -1,5 +1,6 @@
 import type { Receipt } from '@yardline/domain/handover';
 import type { Inspection, InspectionInput } from '@yardline/domain/inspection';
+import type { InspectionBatchInput } from '@yardline/domain/trip-input';
 import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
@@ -51,6 +52,7 @@ async function storeInspection(effects: EffectsTx, arriving: ArrivingInspection)
       shown: jsonb(findings.shown),
       happened_in_transport: arriving.happened_in_transport ?? false,
       signature: signature ? jsonb(signature) : null,
+      signed_for: arriving.signed_for ?? [],
       odometer_confirmed: arriving.confirm,
       recorded_by: inspector.id,
       recorded_by_name: inspector.name,
@@ -90,4 +92,19 @@ export function addInspection(tx: Tx, sent: InspectionInput): Promise<Created<In
     },
     read: async (id) => (await findInspection(tx, id)) ?? receiptFor(effects, id, input.photo_ids),
   });
+}
+
+/** The cars of an arriving trip, in one transaction, so that people hear of them once. */
+export async function addInspections(tx: Tx, { inspections }: InspectionBatchInput): Promise<Receipt[]> {
+  await lockVehicles(
+    tx,
+    tx.actor.org_id,
+    inspections.map(({ vehicle_id }) => vehicle_id),
+  );
+  const receipts: Receipt[] = [];
+  for (const inspection of inspections) {
+    const { id, missing_photo_ids } = (await addInspection(tx, inspection)).record;
+    receipts.push({ id, missing_photo_ids });
+  }
+  return receipts;
 }

@@ -14,6 +14,7 @@ import type { Tx } from '../../db/transaction';
 import { inspectionBefore, readCarHistories, type CarHistory, type PastHandover } from './car-history';
 import { photos } from './photo';
 import { remarksOn } from './remarks';
+import { SIGNED_FOR } from './signed-for';
 import { asSigned, signedPartOf } from './summary';
 
 type FromHistory = Pick<Inspection, 'damages' | 'as_signed' | 'remarks' | 'previous' | 'comparison'>;
@@ -48,7 +49,7 @@ function inspections({ db }: Tx): SelectQueryBuilder<DB, 'handover', StoredInspe
     .select(['odometer_km', 'odometer_doubted', 'fuel_pct', 'performed_at', 'created_at'])
     .select(['recorded_by as inspector_id', 'recorded_by_name as inspector_name'])
     .select(['location_id', 'place_name as location_name', 'transport_id', 'transport_number'])
-    .select(['happened_in_transport', COMPLETED_PICKUP.as('completed_pickup')])
+    .select(['happened_in_transport', COMPLETED_PICKUP.as('completed_pickup'), SIGNED_FOR.as('signed_for')])
     .where(sql<boolean>`is_inspection and deleted_at is null`)
     .$narrowType<{ kind: InspectionKind; odometer_km: NotNull; fuel_pct: NotNull; location_id: NotNull }>();
 }

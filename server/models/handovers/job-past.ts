@@ -1,17 +1,19 @@
 import { sql } from 'kysely';
-import { ApiError, found } from '../../api-error';
+import { ApiError, found, invalid } from '../../api-error';
+import { isAnyOf } from '../../db/expressions';
+import { lockSelected } from '../../db/locks';
 import type { EffectsTx, Tx } from '../../db/transaction';
-import type { LockedTransport } from '../transports/lock';
+import { asLocked, type LockedTransport } from '../transports/lock';
 import { asDetail, liveTransports, rowsOf, type TransportRow } from '../transports/read';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
-import { lockVehicles } from '../vehicles/vehicle-lock';
 import { noLaterThanNow } from './custody';
 
 // Evidence is taken from whoever has, or ever had, the job.
 
-/** A time in which a transport had one carrier, car and route. */
+/** A time in which a transport had one carrier, driver, car and route. */
 export interface Stint {
   carrier_org_id: string | null;
+  driver_user_id: string | null;
   vehicle_id: string;
   was_loaded: boolean;
   /** Null for the present one. */
@@ -24,16 +26,18 @@ export interface LateJob {
   stints: Stint[];
 }
 
-/** Earliest first. */
-export async function readStints({ db }: EffectsTx, row: TransportRow): Promise<Stint[]> {
+/** Answers a function that gives each of these transports' stints, earliest first. */
+export async function readStints({ db }: EffectsTx, ids: string[]): Promise<(row: TransportRow) => Stint[]> {
   const past = await db
     .selectFrom('transport_past')
-    .select(['carrier_org_id', 'vehicle_id', 'was_loaded', 'ended_at'])
-    .where('transport_id', '=', row.id)
+    .select(['transport_id', 'carrier_org_id', 'driver_user_id', 'vehicle_id', 'was_loaded', 'ended_at'])
+    .where(isAnyOf('transport_id', ids))
     .orderBy('ended_at')
     .execute();
-  const { carrier_org_id, vehicle_id, loaded_at } = row;
-  return [...past, { carrier_org_id, vehicle_id, was_loaded: loaded_at !== null, ended_at: null }];
+  return ({ id, carrier_org_id, driver_user_id, vehicle_id, loaded_at }) => [
+    ...past.filter(({ transport_id }) => transport_id === id),
+    { carrier_org_id, driver_user_id, vehicle_id, was_loaded: loaded_at !== null, ended_at: null },
+  ];
 }
 
 /** When this carrier next got the job after `at`, if another carrier or an own driver had it until then. */
@@ -55,29 +59,35 @@ export function timeOnJob({ effects: { actor }, stints }: LateJob, named: string
   return (actor.role === 'external' && takeoverAfter(stints, actor.org_id, at)) || at;
 }
 
-/** The transport's owner, if the caller ever had this job, and with this car if one is named. */
-async function ownerOfJob({ db }: Tx, id: string, vehicleId: string | null = null): Promise<string | null> {
-  const owner = sql<string | null>`owner_of_job(${id}, ${vehicleId})`.as('org_id');
-  return (await db.selectNoFrom(owner).executeTakeFirstOrThrow()).org_id;
+/** Locks the transports, deleted ones too, and every car that they have had. Answers in the order of `ids`. */
+export async function lockLateJobs(tx: Tx, ids: string[]): Promise<LateJob[]> {
+  const { rows: owners } = await sql<{ id: string | null }>`
+    select distinct owner_of_job(job, null) as id from unnest(${ids}::uuid[]) as job order by 1 desc`.execute(
+    tx.db,
+  );
+  const effects = tx.asEffects(found(owners[0]?.id, 'Transport'));
+  if (owners.length > 1) throw invalid('handovers', 'Send the handovers of one owner at a time');
+  const everyCar = sql`(
+    select org_id, vehicle_id as id from transport where ${isAnyOf('id', ids)}
+    union select org_id, vehicle_id from transport_past where ${isAnyOf('transport_id', ids)})`;
+  const lockedIds = await lockSelected(effects, 'vehicle', everyCar);
+  const rows = await rowsOf(effects.db.selectFrom('transport').where(isAnyOf('id', ids)));
+  // A queue tries again after this answer, and does not count it as a refusal.
+  if (rows.some(({ vehicle_id }) => !lockedIds.includes(vehicle_id)))
+    throw new ApiError('unavailable', 'This transport has just been given another vehicle. Send it again.');
+  const stintsOf = await readStints(effects, ids);
+  return ids
+    .map((id) =>
+      found(
+        rows.find((row) => row.id === id),
+        'Transport',
+      ),
+    )
+    .map((row) => ({ effects, transport: asLocked(row), stints: stintsOf(row) }));
 }
 
-/** Locks the transport, a deleted one too, and every car that it has had. */
 export async function lockLateJob(tx: Tx, id: string): Promise<LateJob> {
-  const effects = tx.asEffects(found(await ownerOfJob(tx, id), 'Transport'));
-  const read = async (): Promise<{ row: TransportRow; stints: Stint[] }> => {
-    const row = found(
-      (await rowsOf(effects.db.selectFrom('transport').where('id', '=', id)))[0],
-      'Transport',
-    );
-    return { row, stints: await readStints(effects, row) };
-  };
-  const vehicleIds = (await read()).stints.map(({ vehicle_id }) => vehicle_id);
-  await lockVehicles(effects, effects.ownerId, vehicleIds);
-  const { row, stints } = await read();
-  // A queue tries again after this answer, and does not count it as a refusal.
-  if (!vehicleIds.includes(row.vehicle_id))
-    throw new ApiError('unavailable', 'This transport has just been given another vehicle. Send it again.');
-  return { effects, transport: { row, nextVersion: row.version + 1 }, stints };
+  return found((await lockLateJobs(tx, [id]))[0], 'Transport');
 }
 
 /** With the transport, if the sender can still read it. */

@@ -20,7 +20,7 @@ function forDriver({ damages, missing }: Condition): Condition {
 
 /** Those in transit first, then by their window. */
 export async function readJobs(tx: Tx): Promise<Jobs> {
-  const { role, timezone } = tx.actor;
+  const { id, role, timezone } = tx.actor;
   const tomorrow = dayBounds(timezone, dayIn(timezone, new Date(Date.now() + DAY_MS)));
   const open = liveTransports(tx)
     .where(ownRecords(tx.actor, 'transport'))
@@ -28,7 +28,9 @@ export async function readJobs(tx: Tx): Promise<Jobs> {
   const due =
     role === 'external'
       ? open
-      : open.where(sql<boolean>`(status = 'in_transit' or window_start < ${tomorrow.end})`);
+      : open.where(
+          sql<boolean>`(status = 'in_transit' or window_start < ${tomorrow.end} or driver_user_id = ${id})`,
+        );
   const inOrder = due
     .orderBy(sql`status = 'in_transit'`, 'desc')
     .orderBy('window_start')

@@ -1,9 +1,11 @@
+import type { TransportProblemKind } from '@yardline/domain/transport';
 import type { EvidenceAnswer } from '@yardline/domain/transport-handovers';
 import type { TransportProblemInput } from '@yardline/domain/transport-input';
 import { v7 as newId } from 'uuid';
 import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
+import type { Events } from '../activity/events';
 import { updateProblemFlag } from '../transports/notes';
 import type { TransportRow } from '../transports/read';
 import { findAuthor } from './author';
@@ -11,7 +13,15 @@ import { answerEvidence, lockLateJob, timeOnJob, type LateJob } from './job-past
 import { receiptFor } from './photo';
 import type { Misfit, Step } from './step-store';
 
-async function storeReport(job: LateJob, id: string, input: TransportProblemInput): Promise<void> {
+type Report = Omit<TransportProblemInput, 'kind'> & { kind: TransportProblemKind };
+
+/** A report that needs no answer is resolved at its own time. */
+export async function insertReport(
+  job: LateJob,
+  id: string,
+  input: Report,
+  isResolved = false,
+): Promise<Events['transport.problem_reported']> {
   const { effects, stints } = job;
   const { row } = job.transport;
   const { db, actor } = effects;
@@ -31,10 +41,16 @@ async function storeReport(job: LateJob, id: string, input: TransportProblemInpu
       note,
       photo_ids,
       reported_at: at,
+      resolved_at: isResolved ? at : null,
     })
     .execute();
-  await updateProblemFlag(effects, row.id);
-  effects.emit({ type: 'transport.problem_reported', record: row, kind, note, at, author, carrierId });
+  return { record: row, kind, note, at, author, carrierId };
+}
+
+export async function storeReport(job: LateJob, id: string, input: Report): Promise<void> {
+  const report = await insertReport(job, id, input);
+  await updateProblemFlag(job.effects, report.record.id);
+  job.effects.emit({ type: 'transport.problem_reported', ...report });
 }
 
 /** A report may come from a phone's queue, so it is taken also when the job has ended or gone to another carrier. */

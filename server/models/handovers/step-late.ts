@@ -1,26 +1,27 @@
-import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
+import { STEP_KINDS } from '@yardline/domain/handover';
 import { END_OF_STEP } from '@yardline/domain/transport';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
 import type { HandoverInput } from '@yardline/domain/transport-input';
+import type { HandoverBatchInput } from '@yardline/domain/trip-input';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { found, invalid } from '../../api-error';
-import { createOnce } from '../../db/create-once';
+import { findRepeats } from '../../db/create-once';
+import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import type { Named } from '../activity/events';
 import type { LockedTransport } from '../transports/lock';
 import { carrierOf } from '../transports/read';
-import { markDelivered, markLoaded, retimeStep } from '../transports/steps';
+import { markTaken, retimeStep } from '../transports/steps';
 import { readIdentity } from '../vehicles/vehicle-identity';
-import { settleVehicleAfter } from '../vehicles/vehicle-state';
 import { findAuthor } from './author';
 import { announceFindings } from './findings';
-import { answerEvidence, lockLateJob, readStints, timeOnJob, type LateJob } from './job-past';
-import { receiptFor } from './photo';
+import { answerEvidence, lockLateJob, lockLateJobs, readStints, timeOnJob, type LateJob } from './job-past';
 import { raiseMisfit } from './problem';
 import { misfitOf } from './step-fit';
 import { findSameStep } from './step-repeat';
-import { storeStep, type Step } from './step-store';
-import { reviewTransports } from './transport-review';
+import { settleAfterSteps, storeSteps, type Step } from './step-store';
+import { reviewCars } from './transport-review';
 
 // A loading or delivery from a phone's queue. It is never refused because the plan has moved on.
 
@@ -71,7 +72,7 @@ async function stepOf(job: LateJob, id: string, input: HandoverInput): Promise<S
   const isOwnJob = vehicleId === row.vehicle_id && (carrier?.id ?? null) === row.carrier_org_id;
   const taken = isOwnJob ? (kind === 'loading' ? row.loaded_at : row.delivered_at) : null;
   return {
-    ...{ id, kind, evidence, vehicleId, carrier },
+    ...{ id, kind, evidence, vehicleId, carrier, transport: job.transport },
     at: timeOnJob(job, input.performed_at ?? taken ?? undefined),
     place: await formerPlace(job, input),
     author: await findAuthor(job.effects, input.recorded_by, 'recorded_by'),
@@ -79,89 +80,141 @@ async function stepOf(job: LateJob, id: string, input: HandoverInput): Promise<S
   };
 }
 
-async function takeStep(
-  { effects, transport }: LateJob,
-  { kind, at, author, evidence }: Step,
-): Promise<void> {
-  const { loaded_at, delivered_at } = transport.row;
-  if (kind === 'loading' && !loaded_at) return markLoaded(effects, transport, at, author);
-  if (kind === 'delivery' && !delivered_at) return markDelivered(effects, transport, at, author);
-  if (!evidence.performed_at) return;
-  const isEarliest = await retimeStep(effects, transport, kind, at);
-  effects.emit({ type: 'transport.step_repeated', record: transport.row, kind, at, author, isEarliest });
+async function takeSteps(effects: EffectsTx, steps: Step[]): Promise<void> {
+  const isTaken = ({ kind, transport: { row } }: Step): boolean =>
+    Boolean(kind === 'loading' ? row.loaded_at : row.delivered_at);
+  const [repeated, untaken] = [steps.filter(isTaken), steps.filter((step) => !isTaken(step))];
+  for (const kind of STEP_KINDS)
+    await markTaken(
+      effects,
+      kind,
+      untaken.filter((step) => step.kind === kind),
+    );
+  for (const { transport, kind, at, author } of repeated.filter(({ evidence }) => evidence.performed_at)) {
+    const isEarliest = await retimeStep(effects, transport, kind, at);
+    effects.emit({ type: 'transport.step_repeated', record: transport.row, kind, at, author, isEarliest });
+  }
 }
 
-async function receiveStep(job: LateJob, step: Step): Promise<void> {
-  const { effects, transport } = job;
+async function receiveSteps(effects: EffectsTx, arrived: Step[]): Promise<void> {
   const { actor } = effects;
-  const { number, loaded_at, booked_by } = transport.row;
-  const misfit = misfitOf(transport.row, step, actor.role === 'external' ? actor.org_name : step.author.name);
-  if (!misfit) await takeStep(job, step);
-  await storeStep(effects, transport.row, step, misfit);
-  if (misfit) await raiseMisfit(effects, transport.row, step, misfit);
-  if (misfit?.standing === 'void') return;
+  const steps = arrived.map((step) => ({
+    ...step,
+    misfit: misfitOf(step.transport.row, step, actor.role === 'external' ? actor.org_name : step.author.name),
+  }));
+  const counting = steps.filter(({ misfit }) => misfit?.standing !== 'void');
+  const changed = counting.map(({ vehicleId, at, transport: { row } }) => ({
+    vehicleId,
+    since: row.loaded_at && row.loaded_at < at ? row.loaded_at : at,
+  }));
+  await takeSteps(
+    effects,
+    steps.filter(({ misfit }) => !misfit),
+  );
+  await storeSteps(effects, steps);
+  for (const step of steps)
+    if (step.misfit) await raiseMisfit(effects, step.transport.row, step, step.misfit);
+  if (counting.length === 0) return;
 
-  const since = loaded_at && loaded_at < step.at ? loaded_at : step.at;
-  const { condition } = await reviewTransports(effects, step.vehicleId, since);
-  const vehicle = { id: step.vehicleId, ...step.vehicle };
-  const finding = {
-    vehicle,
-    where: `at the ${step.kind} of ${number}`,
-    locationId: null,
-    bookerId: booked_by,
-  };
-  announceFindings(effects, condition.changes.get(step.id), finding);
-  const cause = `${number} ${HANDOVER_DONE_LABELS[step.kind].toLowerCase()}`;
-  await settleVehicleAfter(effects, step.vehicleId, cause, step.at);
+  const historyOf = await reviewCars(effects, changed);
+  for (const { id, kind, vehicleId, vehicle, transport } of counting) {
+    const { number, booked_by } = transport.row;
+    const finding = {
+      vehicle: { id: vehicleId, ...vehicle },
+      where: `at the ${kind} of ${number}`,
+      locationId: null,
+    };
+    announceFindings(effects, historyOf(vehicleId).condition.changes.get(id), {
+      ...finding,
+      bookerId: booked_by,
+    });
+  }
+  await settleAfterSteps(effects, counting);
 }
 
-async function readReceipt(effects: EffectsTx, id: string): Promise<JobReceipt> {
-  const query = effects.db.selectFrom('handover').select(['photo_ids', 'standing', 'remarks', 'deleted_at']);
-  const { photo_ids, standing, remarks, deleted_at } = found(
-    await query.where('id', '=', id).executeTakeFirst(),
-    'Handover',
-  );
-  const receipt = await receiptFor(effects, id, photo_ids);
-  return { ...receipt, standing: deleted_at ? 'withdrawn' : standing, reason: remarks.at(-1)?.text ?? null };
+/** In the order of `ids`. */
+async function readReceipts({ db }: EffectsTx, ids: string[]): Promise<JobReceipt[]> {
+  const stored = await db
+    .selectFrom('handover')
+    .select(['id', 'standing', 'remarks', 'deleted_at'])
+    .select(
+      sql<
+        string[]
+      >`array(select unnest(photo_ids) except select id from photo where id = any (photo_ids))`.as(
+        'missing_photo_ids',
+      ),
+    )
+    .where(isAnyOf('id', ids))
+    .execute();
+  return ids.map((id) => {
+    const { standing, remarks, deleted_at, missing_photo_ids } = found(
+      stored.find((each) => each.id === id),
+      'Handover',
+    );
+    return {
+      id,
+      missing_photo_ids,
+      standing: deleted_at ? 'withdrawn' : standing,
+      reason: remarks.at(-1)?.text ?? null,
+    };
+  });
 }
 
 /** Without an id, the content tells a repeat from another record. */
 async function receiveUnlessSame(job: LateJob, input: HandoverInput): Promise<string> {
   const step = await stepOf(job, newId(), input);
   const sameId = await findSameStep(job.effects, job.transport.row, step);
-  if (!sameId) await receiveStep(job, step);
+  if (!sameId) await receiveSteps(job.effects, [step]);
   return sameId ?? step.id;
-}
-
-/** A sender may repeat a record under the id that the server gave it. */
-async function receiveUnderId(job: LateJob, id: string, input: HandoverInput): Promise<void> {
-  const step = await stepOf(job, id, input);
-  if ((await findSameStep(job.effects, job.transport.row, step)) !== id) await receiveStep(job, step);
 }
 
 /** For a caller that holds the lock of the present car. To lock the job's earlier cars after it could deadlock. */
 export async function addProof(tx: Tx, transport: LockedTransport, input: HandoverInput): Promise<void> {
-  const effects = tx.asEffects(transport.row.org_id);
-  await receiveUnlessSame({ effects, transport, stints: await readStints(effects, transport.row) }, input);
+  const { row } = transport;
+  const effects = tx.asEffects(row.org_id);
+  await receiveUnlessSame({ effects, transport, stints: (await readStints(effects, [row.id]))(row) }, input);
+}
+
+/** The handovers of one stop, which take as many statements for eight cars as for one. */
+export async function addHandovers(tx: Tx, { handovers }: HandoverBatchInput): Promise<JobReceipt[]> {
+  const ids = handovers.map(({ id }) => id);
+  const jobs = await lockLateJobs(
+    tx,
+    handovers.map(({ transport_id }) => transport_id),
+  );
+  const repeats = await findRepeats(tx, 'handover', handovers);
+  const { effects } = found(jobs[0], 'Transport');
+  const stored = await effects.db.selectFrom('handover').select('id').where(isAnyOf('id', ids)).execute();
+  const steps: Step[] = [];
+  for (const [index, { transport_id, ...input }] of handovers.entries()) {
+    const job = found(jobs[index], 'Transport');
+    if (repeats.has(input.id)) continue;
+    const step = await stepOf(job, input.id, input);
+    // A sender may repeat a record under the id that the server gave it.
+    const isStored =
+      stored.some(({ id }) => id === step.id) &&
+      (await findSameStep(effects, job.transport.row, step)) === step.id;
+    if (!isStored) steps.push(step);
+  }
+  if (new Set(steps.map(({ vehicleId }) => vehicleId)).size < steps.length)
+    throw invalid('handovers', 'A vehicle is listed twice');
+  await receiveSteps(effects, steps);
+  return readReceipts(effects, ids);
+}
+
+async function addWithoutId(tx: Tx, transportId: string, input: HandoverInput): Promise<JobReceipt[]> {
+  const job = await lockLateJob(tx, transportId);
+  return readReceipts(job.effects, [await receiveUnlessSame(job, input)]);
 }
 
 export async function addHandover(
   tx: Tx,
-  transportId: string,
+  transport_id: string,
   input: HandoverInput,
 ): Promise<EvidenceAnswer> {
-  const job = await lockLateJob(tx, transportId);
-  if (!input.id)
-    return answerEvidence(
-      tx,
-      transportId,
-      await readReceipt(job.effects, await receiveUnlessSame(job, input)),
-    );
-  const { record } = await createOnce(tx, {
-    kind: `handover on ${transportId}`,
-    input,
-    insert: (id) => receiveUnderId(job, id, input),
-    read: (id) => readReceipt(job.effects, id),
-  });
-  return answerEvidence(tx, transportId, record);
+  const { id } = input;
+  const [receipt] = await (id
+    ? addHandovers(tx, { handovers: [{ ...input, id, transport_id }] })
+    : addWithoutId(tx, transport_id, input));
+  return answerEvidence(tx, transport_id, found(receipt, 'Handover'));
 }

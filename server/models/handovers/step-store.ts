@@ -1,32 +1,34 @@
 import { photoIdsOf } from '@yardline/domain/findings';
-import type { HandoverStanding, StepKind } from '@yardline/domain/handover';
+import { HANDOVER_DONE_LABELS, type HandoverStanding, type StepKind } from '@yardline/domain/handover';
 import { isExamined } from '@yardline/domain/sent-findings';
 import { END_OF_STEP, placeName } from '@yardline/domain/transport';
 import type { HandoverInput } from '@yardline/domain/transport-input';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
-import { sql } from 'kysely';
-import { jsonb } from '../../db/expressions';
+import { sql, type Insertable } from 'kysely';
+import { isAnyOf } from '../../db/expressions';
+import { insertAll } from '../../db/insert-all';
+import type { DB } from '../../db/tables';
 import type { EffectsTx } from '../../db/transaction';
 import type { Named } from '../activity/events';
-import type { TransportRow } from '../transports/read';
-import { readCarHistory } from './car-history';
+import type { TakenStep } from '../transports/steps';
+import { settleVehiclesAfter } from '../vehicles/vehicle-state';
+import { readCarHistories, type CarHistory } from './car-history';
 import { recogniseFindings, type StoredFindings } from './findings';
 import { refreshVehicleSummary } from './vehicle-summary';
 
 export type Evidence = Omit<HandoverInput, 'handover'>;
 
 /** A loading or delivery, with the car and the carrier that it was made for. */
-export interface Step {
+export interface Step extends TakenStep {
   id: string;
   kind: StepKind;
-  at: string;
-  author: Named;
   vehicleId: string;
   vehicle: VehicleIdentity;
   carrier: Named | null;
   /** Where it was made, if the job has since been rerouted. */
   place?: string;
   evidence: Evidence;
+  misfit?: Misfit;
 }
 
 /** Why a handover took no step. */
@@ -44,10 +46,8 @@ export function hasEvidence(evidence: Evidence): boolean {
 }
 
 /** The carrier can read this record, and may not read the notes and photos that earlier records have of a damage. */
-async function findingsOf(effects: EffectsTx, step: Step): Promise<StoredFindings | null> {
+function findingsOf(effects: EffectsTx, step: Step, history: CarHistory): StoredFindings {
   const { id, kind, at, evidence } = step;
-  if (!isExamined(evidence)) return null;
-  const history = await readCarHistory(effects, step.vehicleId);
   const sent = { ...evidence, id, kind, performed_at: at };
   const findings = recogniseFindings(history, sent, effects.actor.role !== 'external');
   const damages = findings.damages.map((mark) => ({
@@ -59,57 +59,97 @@ async function findingsOf(effects: EffectsTx, step: Step): Promise<StoredFinding
 }
 
 /** Keeps `transport.proven` true to the handovers, so that a list need not ask them. */
-export async function updateProven({ db }: EffectsTx, transportId: string): Promise<void> {
+export async function updateProven({ db }: EffectsTx, ...transportIds: string[]): Promise<void> {
+  if (transportIds.length === 0) return;
   const proven = sql<StepKind[]>`array(
     select distinct kind from handover where transport_id = transport.id and not is_inspection and has_evidence
       and standing = 'counts' and deleted_at is null)`;
-  await db.updateTable('transport').set({ proven, has_proofs: true }).where('id', '=', transportId).execute();
+  await db
+    .updateTable('transport')
+    .set({ proven, has_proofs: true })
+    .where(isAnyOf('id', transportIds))
+    .execute();
 }
 
-export async function storeStep(
-  effects: EffectsTx,
-  job: TransportRow,
+function asRow(
+  { actor }: EffectsTx,
   step: Step,
-  misfit?: Misfit,
-): Promise<void> {
-  const { id, kind, at, author, carrier, evidence } = step;
-  const { signature = null, odometer_km = null, fuel_pct = null, note = null } = evidence;
-  const photo_ids = photoIdsOf(evidence);
-  const findings = await findingsOf(effects, step);
-  await effects.db
-    .insertInto('handover')
-    .values({
-      ...{ id, kind, odometer_km, fuel_pct, note, photo_ids, performed_at: at, org_id: job.org_id },
-      vehicle_id: step.vehicleId,
-      vehicle: jsonb(step.vehicle),
-      transport_id: job.id,
-      transport_number: job.number,
-      place_name: step.place ?? placeName(job, END_OF_STEP[kind]),
-      carrier_org_id: carrier?.id ?? null,
-      carrier_name: carrier?.name ?? null,
-      by_carrier: effects.actor.role === 'external',
-      recorded_by: author.id,
-      recorded_by_name: author.name,
-      items: jsonb(evidence.items ?? []),
-      damages: jsonb(findings?.damages ?? []),
-      repaired_ids: [],
-      shown: findings && jsonb(findings.shown),
-      signature: signature && jsonb(signature),
-      standing: misfit?.standing ?? 'counts',
-      remarks: jsonb(misfit ? [{ at: new Date().toISOString(), text: misfit.text }] : []),
-    })
-    .execute();
-  if (!hasEvidence(evidence)) return;
-  await updateProven(effects, job.id);
-  if (findings) await refreshVehicleSummary(effects, step.vehicleId);
-  const proof = { signature, note, photo_ids };
-  effects.emit({
-    type: 'transport.proof_added',
-    record: job,
-    kind,
-    proof,
+  findings: StoredFindings | null,
+): Insertable<DB['handover']> {
+  const { id, kind, at, author, carrier, evidence, misfit, vehicle } = step;
+  const { signature = null, odometer_km = null, fuel_pct = null, note = null, signed_for = [] } = evidence;
+  const job = step.transport.row;
+  return {
+    ...{
+      id,
+      kind,
+      vehicle,
+      odometer_km,
+      fuel_pct,
+      note,
+      signature,
+      signed_for,
+      performed_at: at,
+      org_id: job.org_id,
+    },
+    photo_ids: photoIdsOf(evidence),
+    vehicle_id: step.vehicleId,
+    transport_id: job.id,
+    transport_number: job.number,
+    place_name: step.place ?? placeName(job, END_OF_STEP[kind]),
+    carrier_org_id: carrier?.id ?? null,
+    carrier_name: carrier?.name ?? null,
+    by_carrier: actor.role === 'external',
+    recorded_by: author.id,
+    recorded_by_name: author.name,
+    items: evidence.items ?? [],
+    damages: findings?.damages ?? [],
+    repaired_ids: [],
+    shown: findings?.shown ?? null,
+    standing: misfit?.standing ?? 'counts',
+    remarks: misfit ? [{ at: new Date().toISOString(), text: misfit.text }] : [],
+  };
+}
+
+export async function storeSteps(effects: EffectsTx, steps: Step[]): Promise<void> {
+  const examinedIds = steps.filter(({ evidence }) => isExamined(evidence)).map(({ vehicleId }) => vehicleId);
+  const historyOf = examinedIds.length > 0 ? await readCarHistories(effects, examinedIds) : null;
+  const rows = steps.map((step) =>
+    asRow(
+      effects,
+      step,
+      historyOf && isExamined(step.evidence) ? findingsOf(effects, step, historyOf(step.vehicleId)) : null,
+    ),
+  );
+  await insertAll(effects, 'handover', rows);
+  await refreshVehicleSummary(effects, ...examinedIds);
+
+  const proofs = steps.filter(({ evidence }) => hasEvidence(evidence));
+  await updateProven(effects, ...proofs.map(({ transport }) => transport.row.id));
+  for (const { transport, kind, at, author, carrier, evidence } of proofs) {
+    const proof = {
+      signature: evidence.signature ?? null,
+      note: evidence.note ?? null,
+      photo_ids: photoIdsOf(evidence),
+    };
+    effects.emit({
+      type: 'transport.proof_added',
+      record: transport.row,
+      kind,
+      proof,
+      at,
+      author,
+      carrierId: carrier?.id ?? null,
+    });
+  }
+}
+
+/** Stores what follows from steps for their vehicles. Answers each vehicle's state by its id. */
+export function settleAfterSteps(effects: EffectsTx, steps: Step[]): ReturnType<typeof settleVehiclesAfter> {
+  const causes = steps.map(({ transport, vehicleId, kind, at }) => ({
+    vehicleId,
+    cause: `${transport.row.number} ${HANDOVER_DONE_LABELS[kind].toLowerCase()}`,
     at,
-    author,
-    carrierId: carrier?.id ?? null,
-  });
+  }));
+  return settleVehiclesAfter(effects, causes);
 }

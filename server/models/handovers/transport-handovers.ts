@@ -2,16 +2,20 @@ import type { Handover } from '@yardline/domain/handover';
 import type { Photo } from '@yardline/domain/photo';
 import type { TransportDetail } from '@yardline/domain/transport';
 import type { TransportHandovers } from '@yardline/domain/transport-handovers';
+import { roleOnJob } from '@yardline/domain/transport-steps';
+import type { Trip } from '@yardline/domain/trip';
 import type { Selectable } from 'kysely';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
-import { asDetail, readRow, type TransportRow } from '../transports/read';
+import { readTrip } from '../transports/trip';
+import { asDetail, liveTransports, readRow, type TransportRow } from '../transports/read';
 import { readCarHistories, type CarHistory } from './car-history';
 import { photos } from './photo';
 import { remarksOn } from './remarks';
+import { SIGNED_FOR } from './signed-for';
 import { asSigned, signedPartOf, summaryOf } from './summary';
 
-type StoredHandover = Selectable<DB['handover']>;
+type StoredHandover = Selectable<DB['handover']> & { signed_cars: Handover['signed_for'] };
 
 export interface TransportNoteData extends TransportHandovers {
   transport: TransportDetail;
@@ -20,7 +24,7 @@ export interface TransportNoteData extends TransportHandovers {
 }
 
 function asHandover(
-  { actor }: Tx,
+  isDriver: boolean,
   stored: StoredHandover,
   history: CarHistory,
   zone: string,
@@ -41,16 +45,21 @@ function asHandover(
       has_evidence,
       is_excerpt: false,
     },
+    signed_for: stored.signed_cars,
     damages: asSigned(stored.damages),
     as_signed: signedPartOf(stored),
     missing_photo_ids: stored.photo_ids.filter((id) => !arrived.some((photo) => photo.id === id)),
-    // The other remarks tell of the car's earlier records, which a carrier may not read.
-    remarks: actor.role === 'external' ? stored.remarks : remarksOn(past, history, zone),
+    // The other remarks tell of the car's earlier records, which a driver may not read.
+    remarks: isDriver ? stored.remarks : remarksOn(past, history, zone),
   };
 }
 
 /** Of the inspection that received its job, a carrier gets the new damage, those photos and the sign-off. */
-function asExcerpt(arrival: Handover, { id: jobId, arrival_photo_ids, vehicle }: TransportRow): Handover {
+function asExcerpt(
+  arrival: Handover,
+  { id: jobId, arrival_photo_ids, vehicle }: TransportRow,
+  readableVins: string[],
+): Handover {
   const isShared = (id: string): boolean => arrival_photo_ids.includes(id);
   const withoutEarlier = (damages: Handover['damages']): Handover['damages'] =>
     damages.map((damage) => ({ ...damage, earlier_photo_ids: [] }));
@@ -82,6 +91,7 @@ function asExcerpt(arrival: Handover, { id: jobId, arrival_photo_ids, vehicle }:
     },
     // It may name a cancelled pickup, which was another carrier's.
     ...(arrival.transport_id !== jobId && { transport_id: null, transport_number: null }),
+    signed_for: arrival.signed_for.filter(({ vin }) => readableVins.includes(vin)),
     photo_ids: arrival_photo_ids,
     missing_photo_ids: arrival.missing_photo_ids.filter(isShared),
     is_excerpt: true,
@@ -95,6 +105,7 @@ export async function readTransportNote(tx: Tx, id: string): Promise<TransportNo
   const readable = await db
     .selectFrom('handover')
     .selectAll()
+    .select(SIGNED_FOR.as('signed_cars'))
     .where((eb) => eb.or([eb.and({ transport_id: id, is_inspection: false }), eb('id', '=', received_by)]))
     .orderBy('performed_at')
     .orderBy('created_at')
@@ -128,22 +139,36 @@ export async function readTransportNote(tx: Tx, id: string): Promise<TransportNo
     .orderBy('taken_at')
     .execute();
 
+  const onTrip = await liveTransports(tx).select('vehicle').where('trip_id', '=', row.trip_id).execute();
+  const tripVins = onTrip.map(({ vehicle }) => vehicle.vin);
+
   const effects = tx.asEffects(row.org_id);
   const steps = readable.filter(({ is_inspection }) => !is_inspection);
   const inspection = await effects.db
     .selectFrom('handover')
     .selectAll()
+    .select(SIGNED_FOR.as('signed_cars'))
     .where('id', '=', received_by)
     .executeTakeFirst();
   const historyOf = await readCarHistories(effects, [vehicle_id, ...steps.map((step) => step.vehicle_id)]);
   const answer = (stored: StoredHandover): Handover =>
-    asHandover(tx, stored, historyOf(stored.vehicle_id), timezone, arrived);
+    asHandover(
+      roleOnJob(tx.actor, row) === 'external',
+      stored,
+      historyOf(stored.vehicle_id),
+      timezone,
+      arrived,
+    );
   const mayOpen = readable.some((handover) => handover.id === received_by);
   const listed = [...steps, ...problems].flatMap(({ photo_ids }) => photo_ids);
   return {
     transport: asDetail(tx, row),
     handovers: steps.map(answer),
-    arrival: inspection ? (mayOpen ? answer(inspection) : asExcerpt(answer(inspection), row)) : null,
+    arrival: inspection
+      ? mayOpen
+        ? answer(inspection)
+        : asExcerpt(answer(inspection), row, tripVins)
+      : null,
     damage_reports: reports,
     problems,
     added_photo_ids: arrived
@@ -156,4 +181,16 @@ export async function readTransportNote(tx: Tx, id: string): Promise<TransportNo
 export async function readTransportHandovers(tx: Tx, id: string): Promise<TransportHandovers> {
   const { transport, photos: stored, ...handovers } = await readTransportNote(tx, id);
   return handovers;
+}
+
+export interface TripNoteData {
+  trip: Trip;
+  cars: TransportNoteData[];
+}
+
+export async function readTripNote(tx: Tx, id: string): Promise<TripNoteData> {
+  const trip = await readTrip(tx, id);
+  const cars: TransportNoteData[] = [];
+  for (const transport of trip.transports) cars.push(await readTransportNote(tx, transport.id));
+  return { trip, cars };
 }

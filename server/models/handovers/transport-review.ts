@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { asReadNow, newFindings } from '@yardline/domain/comparison';
 import { v7 as newId } from 'uuid';
-import { jsonb } from '../../db/expressions';
+import { isAnyOf, jsonb } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
 import { readRow } from '../transports/read';
-import { readCarHistory, type CarHistory, type PastHandover } from './car-history';
+import { readCarHistories, type CarHistory, type PastHandover } from './car-history';
 import {
   arrivalPhotoIds,
   receivingInspection,
@@ -64,29 +64,41 @@ async function saveArrival(
 }
 
 /**
- * After a locked car's history has changed at the moment `since`: works out which inspection received each of its
- * transports, and flags damage in transport. What was found before that moment is left as it was judged.
+ * After locked cars' histories have changed, each at its moment `since`: works out which inspection received each of
+ * their transports, and flags damage in transport. What was found before that moment is left as it was judged.
  */
+export async function reviewCars(
+  effects: EffectsTx,
+  changed: { vehicleId: string; since: string }[],
+): Promise<(vehicleId: string) => CarHistory> {
+  const ids = changed.map(({ vehicleId }) => vehicleId);
+  const historyOf = await readCarHistories(effects, ids);
+  const allJobs = await effects.db
+    .selectFrom('transport')
+    .select(['id', 'vehicle_id', 'type', 'status', 'carrier_org_id', 'from_location_id', 'to_location_id'])
+    .select(['loaded_at', 'delivered_at', 'deleted_at', 'received_by', 'arrival_photo_ids'])
+    .where(isAnyOf('vehicle_id', ids))
+    .execute();
+  for (const { vehicleId, since } of changed) {
+    const history = historyOf(vehicleId);
+    const jobs = allJobs.filter(({ vehicle_id }) => vehicle_id === vehicleId);
+    for (const job of jobs.filter(({ deleted_at }) => !deleted_at)) {
+      const arrival = receivingInspection(job, jobs, history);
+      if (arrival?.id !== job.received_by || arrival.performed_at >= since)
+        await saveArrival(effects, job, arrival, history);
+      const suspects = suspectFindings(job, jobs, arrival, history).filter(
+        ({ handover }) => handover.performed_at >= since,
+      );
+      if (suspects.length > 0) await flagDamage(effects, job, suspects, history);
+    }
+  }
+  return historyOf;
+}
+
 export async function reviewTransports(
   effects: EffectsTx,
   vehicleId: string,
   since: string,
 ): Promise<CarHistory> {
-  const history = await readCarHistory(effects, vehicleId);
-  const jobs = await effects.db
-    .selectFrom('transport')
-    .select(['id', 'type', 'status', 'carrier_org_id', 'from_location_id', 'to_location_id', 'deleted_at'])
-    .select(['loaded_at', 'delivered_at', 'received_by', 'arrival_photo_ids'])
-    .where('vehicle_id', '=', vehicleId)
-    .execute();
-  for (const job of jobs.filter(({ deleted_at }) => !deleted_at)) {
-    const arrival = receivingInspection(job, jobs, history);
-    if (arrival?.id !== job.received_by || arrival.performed_at >= since)
-      await saveArrival(effects, job, arrival, history);
-    const suspects = suspectFindings(job, jobs, arrival, history).filter(
-      ({ handover }) => handover.performed_at >= since,
-    );
-    if (suspects.length > 0) await flagDamage(effects, job, suspects, history);
-  }
-  return history;
+  return (await reviewCars(effects, [{ vehicleId, since }]))(vehicleId);
 }

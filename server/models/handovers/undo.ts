@@ -91,7 +91,7 @@ export async function undoLatestStep(
 
 export async function undoStep(tx: Tx, id: string, input: UndoInput): Promise<TransportDetail> {
   const transport = await lockTransport(tx, id);
-  demandRole(tx, 'undo');
+  demandRole(tx, transport.row, 'undo');
   const { record } = await createOnce(tx, {
     kind: `undo on ${id}`,
     input,

@@ -6,21 +6,22 @@ import type { EffectsTx } from '../../db/transaction';
  * damage only when there is nothing else. It also tells phones that the condition may have changed. Lock the
  * vehicle first.
  */
-export async function refreshVehicleSummary({ db }: EffectsTx, id: string): Promise<void> {
+export async function refreshVehicleSummary({ db }: EffectsTx, ...ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
   await sql`
     update vehicle set
       condition_version = condition_version + 1,
       last_inspection_id = (
-        select id from handover where vehicle_id = ${id} and is_inspection and deleted_at is null
+        select id from handover where vehicle_id = vehicle.id and is_inspection and deleted_at is null
         order by performed_at desc, id desc limit 1
       ),
       cover_photo_id = (
         select photo.id from photo left join handover on handover.id = photo.inspection_id
-        where photo.vehicle_id = ${id} and photo.transport_id is null and photo.deleted_at is null
+        where photo.vehicle_id = vehicle.id and photo.transport_id is null and photo.deleted_at is null
         order by
           coalesce(damages @> jsonb_build_array(jsonb_build_object('photo_ids', array[photo.id])), false),
           coalesce(performed_at, taken_at) desc, taken_at, photo.id
         limit 1
       )
-    where id = ${id}`.execute(db);
+    where id = any (${ids})`.execute(db);
 }

@@ -48,7 +48,7 @@ async function pickupsWhere({ db, actor }: Tx, condition: RawBuilder<unknown>): 
   const yards = actor.role === 'admin' ? sql`array(select id from location)` : actor.location_ids;
   const { rows } = await sql<Pickup>`
     select * from (
-      select id as transport_id, number, vehicle_id, status, from_address, from_location_id, from_location_name,
+      select id as transport_id, number, trip_id, trip_number, vehicle_id, status, from_address, from_location_id, from_location_name,
         to_location_id, to_location_name, window_start, window_end, eta, scheduled_at, declined_at, delivered_at,
         (select name from organisation where id = carrier_org_id) as carrier_name
       from transport

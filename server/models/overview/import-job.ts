@@ -204,7 +204,12 @@ export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
   } as const;
   await tx.db
     .updateTable('import_job')
-    .set({ ...outcome, error_rows: jsonb(error_rows), valid_rows: '[]' })
+    .set({
+      ...outcome,
+      error_rows: jsonb(error_rows),
+      valid_rows: '[]',
+      vehicle_ids: placed.valid_rows.flatMap(({ vin }) => added.get(vin) ?? []),
+    })
     .where('id', '=', id)
     .execute();
   return answerFor({ ...job, ...outcome, error_rows });

@@ -1,11 +1,18 @@
+import { fold } from '@yardline/domain/search';
 import type { Page } from '@yardline/domain/fields';
 import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
 import { isOpen, OPEN_TRANSPORT_STATUSES, TRANSPORT_ENDS, type Transport } from '@yardline/domain/transport';
-import type { BoardCounts, BoardQuery, RecentPlace, TransportQuery } from '@yardline/domain/transport-board';
+import type {
+  BoardCounts,
+  BoardQuery,
+  RecentPlace,
+  RecentPlaces,
+  TransportQuery,
+} from '@yardline/domain/transport-board';
 import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
-import { cappedCount } from '../../db/expressions';
+import { cappedCount, isAnyOf, mentions } from '../../db/expressions';
 import { ownRecords } from '../../db/own-records';
 import type { JsonRecord } from '../../db/json-record';
 import { paginate, type PageOrder } from '../../db/paging';
@@ -14,13 +21,31 @@ import type { Tx } from '../../db/transaction';
 import { awaitsConfirmation, hasAnyFlag } from './flags';
 import { asAnswer, liveTransports, withFacts, type TransportSelection } from './read';
 
-const EXACT_FILTERS = ['type', 'from_location_id', 'to_location_id', 'carrier_org_id', 'vehicle_id'] as const;
+const EXACT_FILTERS = [
+  'type',
+  'from_location_id',
+  'to_location_id',
+  'carrier_org_id',
+  'driver_user_id',
+  'trip_id',
+  'vehicle_id',
+] as const;
 const PLACE_PARTS = ['address', 'location_id', 'contact_name', 'contact_phone'] as const;
 /** A longer window sets the column `is_long`. */
 const LONGEST_SHORT_WINDOW = { hours: 48 };
 const IDS_IN_TRANSIT = sql`select id from transport where status = 'in_transit' and is_open and deleted_at is null`;
 const RECENT_BOOKINGS = 200;
 const MOST_RECENT_PLACES = 30;
+/** A shorter phrase is more likely the start of a plate than of a carrier's name. */
+const SHORTEST_CARRIER_SEARCH = 3;
+const [FIRST_DAY, LAST_DAY] = ['1970-01-01', '2199-12-31'];
+
+export const IS_LATE_DELIVERY = sql<boolean>`transport.delivered_at > transport.window_end`;
+const OUTCOMES = {
+  on_time: sql<boolean>`not ${IS_LATE_DELIVERY}`,
+  late: IS_LATE_DELIVERY,
+  damaged: sql<boolean>`transport.id in (select transport_id from transport_damage where outcome = 'carrier')`,
+};
 
 interface Owner {
   id: string;
@@ -32,6 +57,30 @@ async function ownersOf({ actor, db }: Tx): Promise<Owner[]> {
   if (actor.role !== 'external') return [{ id: actor.org_id, timezone: actor.timezone }];
   return db.selectFrom('organisation').select(['id', 'timezone']).where('id', '<>', actor.org_id).execute();
 }
+
+function periodIn(zone: string, firstDay: string, lastDay: string): { start: string; end: string } {
+  return { start: dayBounds(zone, firstDay).start, end: dayBounds(zone, lastDay).end };
+}
+
+/** The condition that a transport's moments meet a period, which each owner has in its own zone. */
+function inPeriod(
+  owners: Owner[],
+  [firstDay = FIRST_DAY, lastDay = LAST_DAY]: (string | undefined)[],
+  meets: (start: string, end: string) => RawBuilder<boolean>,
+): RawBuilder<boolean> {
+  const ofOwners = owners.map(({ id, timezone }) => {
+    const { start, end } = periodIn(timezone, firstDay, lastDay);
+    return sql`(transport.org_id = ${id} and ${meets(start, end)})`;
+  });
+  return sql`(${sql.join([...ofOwners, sql`false`], sql` or `)})`;
+}
+
+const overlaps = (start: string, end: string): RawBuilder<boolean> =>
+  sql`transport.window_start < ${end} and transport.window_end > ${start}
+    and (transport.window_start > ${DateTime.fromISO(start).minus(LONGEST_SHORT_WINDOW).toISO()} or transport.is_long)`;
+
+const isDeliveredIn = (start: string, end: string): RawBuilder<boolean> =>
+  sql`transport.delivered_at >= ${start} and transport.delivered_at < ${end}`;
 
 /** The ids of the transports whose window overlaps a day, by default today. */
 function idsOverlapping(owners: Owner[], day?: string): RawBuilder<unknown> {
@@ -47,9 +96,27 @@ function idsOverlapping(owners: Owner[], day?: string): RawBuilder<unknown> {
 }
 
 /** The filters that apply to every count on the board. */
-type Scope = Pick<BoardQuery, 'q' | 'number' | 'location_id' | (typeof EXACT_FILTERS)[number]>;
+type Scope = Pick<
+  BoardQuery,
+  'q' | 'number' | 'location_id' | 'without_carrier' | (typeof EXACT_FILTERS)[number]
+>;
 /** The filters that choose which part of the board is listed. */
 type BoardFilter = Omit<BoardQuery, keyof Scope>;
+
+/** A carrier's name is not in a transport's search key, because the carrier can change it. */
+async function matchesSearch(tx: Tx, q: string): Promise<RawBuilder<boolean>> {
+  const holdsWords = await searchCondition(tx, 'transport', q);
+  if (tx.actor.role === 'external' || fold(q).length < SHORTEST_CARRIER_SEARCH) return holdsWords;
+  const named = tx.db
+    .selectFrom('organisation')
+    .select('id')
+    .where('type', '<>', 'owner')
+    .where(mentions(['name'], q));
+  const carrierIds = (await named.execute()).map(({ id }) => id);
+  return carrierIds.length > 0
+    ? sql`(${holdsWords} or ${isAnyOf('transport.carrier_org_id', carrierIds)})`
+    : holdsWords;
+}
 
 async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
   let transports = liveTransports(tx).where(ownRecords(tx.actor, 'transport'));
@@ -57,14 +124,16 @@ async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
     const value = scope[column];
     if (value) transports = transports.where(column, '=', value);
   }
-  const { number, location_id, q } = scope;
+  const { number, location_id, without_carrier, q } = scope;
+  if (without_carrier !== undefined)
+    transports = transports.where('carrier_org_id', without_carrier ? 'is' : 'is not', null);
   if (number) transports = transports.where(await numberCondition(tx, 'transport', number));
   if (location_id) {
     transports = transports.where((eb) =>
       eb.or({ from_location_id: location_id, to_location_id: location_id }),
     );
   }
-  return q ? transports.where(await searchCondition(tx, 'transport', q)) : transports;
+  return q ? transports.where(await matchesSearch(tx, q)) : transports;
 }
 
 function applyBoardFilter(
@@ -73,6 +142,7 @@ function applyBoardFilter(
   filter: BoardFilter,
 ): TransportSelection {
   const { status, open, today, attention, to_confirm, flag, day } = filter;
+  const { from, to, delivered_from, delivered_to, outcome } = filter;
   const conditions: RawBuilder<boolean>[] = [];
   const filterBy = (wanted: boolean | undefined, condition: RawBuilder<boolean>): void => {
     if (wanted !== undefined) conditions.push(wanted ? condition : sql`not ${condition}`);
@@ -90,6 +160,11 @@ function applyBoardFilter(
   filterBy(to_confirm, sql`(transport.carrier_org_id is not null and ${awaitsConfirmation})`);
   if (flag) conditions.push(hasAnyFlag([flag]));
   if (day) conditions.push(isAmong(idsOverlapping(owners, day)));
+  if (from || to) conditions.push(inPeriod(owners, [from, to], overlaps));
+  if ((from || to) && !status) conditions.push(sql`transport.status <> 'cancelled'`);
+  if (delivered_from || delivered_to)
+    conditions.push(inPeriod(owners, [delivered_from, delivered_to], isDeliveredIn));
+  if (outcome) conditions.push(OUTCOMES[outcome]);
   if (today !== undefined)
     filterBy(today, isAmong(sql`${idsOverlapping(owners)} union all ${IDS_IN_TRANSIT}`));
   return conditions.reduce((transports, condition) => transports.where(condition), scoped);
@@ -104,18 +179,30 @@ function directionOf({
   to_confirm,
   flag,
   day,
+  from,
 }: BoardFilter): PageOrder['direction'] {
   if (sort) return sort === 'earliest' ? 'asc' : 'desc';
-  return open || today || attention || to_confirm || flag || day || (status && isOpen(status))
+  return open || today || attention || to_confirm || flag || day || from || (status && isOpen(status))
     ? 'asc'
     : 'desc';
 }
 
+export const boardOrder = (query: BoardQuery): PageOrder => ({
+  by: ['window_start', 'id'],
+  direction: directionOf(query),
+});
+
+export async function filteredTransports(tx: Tx, query: BoardQuery): Promise<TransportSelection> {
+  const { day, today, from, to, delivered_from, delivered_to } = query;
+  const needsZones = [day, today, from, to, delivered_from, delivered_to].some(
+    (filter) => filter !== undefined,
+  );
+  const owners = needsZones ? await ownersOf(tx) : [];
+  return applyBoardFilter(await inScope(tx, query), owners, query);
+}
+
 export async function listTransports(tx: Tx, query: TransportQuery): Promise<Page<JsonRecord<Transport>>> {
-  const owners = query.day || query.today !== undefined ? await ownersOf(tx) : [];
-  const transports = applyBoardFilter(await inScope(tx, query), owners, query);
-  const order = { by: ['window_start', 'id'], direction: directionOf(query) };
-  const page = await paginate(withFacts(transports), order, query);
+  const page = await paginate(withFacts(await filteredTransports(tx, query)), boardOrder(query), query);
   return { ...page, items: page.items.map((row) => asAnswer(tx, row)) };
 }
 
@@ -173,11 +260,12 @@ export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts
   return { pills, days: await countByDay(tx, scoped, owners, query) };
 }
 
-export async function recentPlaces(tx: Tx): Promise<RecentPlace[]> {
+export async function recentPlaces(tx: Tx): Promise<RecentPlaces> {
   const bookings = await (
     await inScope(tx, {})
   )
     .select(TRANSPORT_ENDS.flatMap((end) => PLACE_PARTS.map((part) => `${end}_${part}` as const)))
+    .select('carrier_org_id')
     .orderBy('serial', 'desc')
     .limit(sql.lit(RECENT_BOOKINGS))
     .execute();
@@ -195,5 +283,6 @@ export async function recentPlaces(tx: Tx): Promise<RecentPlace[]> {
       if (!later?.contact_name && !later?.contact_phone) places.set(key, place);
     }
   }
-  return [...places.values()].slice(0, MOST_RECENT_PLACES);
+  const carrier_org_ids = [...new Set(bookings.flatMap(({ carrier_org_id }) => carrier_org_id ?? []))];
+  return { items: [...places.values()].slice(0, MOST_RECENT_PLACES), carrier_org_ids };
 }

@@ -1,64 +1,84 @@
-import type { TransportDetail } from '@yardline/domain/transport';
-import { DRIVER_FIELDS, type ConfirmInput, type DeclineInput } from '@yardline/domain/transport-input';
+import { DRIVER_FIELDS } from '@yardline/domain/transport-input';
 import { ApiError } from '../../api-error';
-import type { Tx } from '../../db/transaction';
-import { demandVersion } from '../accounts/permission';
-import { driverChanges, hasChanges } from './changes';
-import { lockTransport, type LockedTransport } from './lock';
+import type { EffectsTx, Tx } from '../../db/transaction';
+import { hasChanges } from './changes';
+import { ONLY_DISPATCHERS } from './driver';
+import type { LockedTransport } from './lock';
 import { demandAction, demandRole } from './permission';
-import { asDetail, type TransportRow } from './read';
-import { NO_CARRIER_DETAILS, presentValues, saveTransport, type TransportValues } from './save';
+import type { TransportRow } from './read';
+import type { Replan } from './replan';
+import { NO_CARRIER_DETAILS, NO_TRIP, presentValues, saveTransports } from './save';
 
-// A carrier's answers to a job. A planner may give them on the carrier's behalf.
+// A carrier's answers to a job, or to all the cars of a trip. A planner may give them on the carrier's behalf.
 
-function demandCarrier({ number, carrier_org_id }: TransportRow): void {
-  if (!carrier_org_id) throw new ApiError('conflict', `${number} has no carrier`);
-}
-
-export async function setDriver(tx: Tx, transport: LockedTransport, changes: TransportValues): Promise<void> {
-  if (!hasChanges(changes)) return;
+function demandMaySetDriver(tx: Tx, { transport, changes }: Replan): void {
   demandAction(tx, transport.row, 'set_driver');
-  const values = { ...presentValues(transport.row, DRIVER_FIELDS), ...changes };
-  tx.emit({ type: 'transport.driver_set', ...(await saveTransport(tx, transport, values)) });
+  const onlyDrives = tx.actor.drives_only || tx.actor.role === 'employee';
+  if (onlyDrives && 'driver_user_id' in changes) throw new ApiError('forbidden', ONLY_DISPATCHERS);
 }
 
-/** Also schedules a job that was only requested. For one that is confirmed already, it only sets the driver. */
-export async function confirmTransport(tx: Tx, id: string, input: ConfirmInput): Promise<TransportDetail> {
-  const transport = await lockTransport(tx, id);
-  const { row } = transport;
-  demandRole(tx, 'confirm');
-  demandVersion(row.version, input.version, 'transport');
-  demandCarrier(row);
-  const driver = driverChanges(tx, row, input);
-  if (row.confirmed_at) {
-    await setDriver(tx, transport, driver);
-    return asDetail(tx, transport.row);
-  }
+export async function setDriver(tx: Tx, asked: Replan[]): Promise<void> {
+  const replans = asked.filter(({ changes }) => hasChanges(changes));
+  for (const replan of replans) demandMaySetDriver(tx, replan);
+  const saved = await saveTransports(
+    tx,
+    replans.map(({ transport }) => transport),
+    (row, index) => ({ ...presentValues(row, DRIVER_FIELDS), ...replans[index]?.changes }),
+  );
+  for (const each of saved) tx.emit({ type: 'transport.driver_set', ...each });
+}
+
+function demandConfirmable(tx: Tx, row: TransportRow): void {
+  if (!row.carrier_org_id) throw new ApiError('conflict', `${row.number} has no carrier`);
   if (row.flags.includes('no_carrier'))
     throw new ApiError('conflict', `${row.carrier_name} is no longer connected`);
   demandAction(tx, row, 'confirm');
-
-  const now = new Date().toISOString();
-  const schedule = row.status === 'requested' && ({ status: 'scheduled', scheduled_at: now } as const);
-  const values = { ...presentValues(row, DRIVER_FIELDS), ...driver, confirmed_at: now, ...schedule };
-  const saved = await saveTransport(tx, transport, values);
-  tx.emit({ type: 'transport.confirmed', ...saved });
-  if (hasChanges(driver)) tx.emit({ type: 'transport.driver_set', ...saved });
-  if (schedule) tx.emit({ type: 'transport.scheduled', ...saved });
-  return asDetail(tx, saved.record);
 }
 
-export async function declineTransport(tx: Tx, id: string, { reason }: DeclineInput): Promise<void> {
-  const transport = await lockTransport(tx, id);
-  const { row } = transport;
-  demandRole(tx, 'decline');
-  demandCarrier(row);
+/** Each comes with the changes to its driver. This also schedules a job that was only requested. */
+export async function confirmTransports(tx: Tx, replans: Replan[]): Promise<void> {
+  for (const replan of replans) {
+    demandConfirmable(tx, replan.transport.row);
+    demandMaySetDriver(tx, replan);
+  }
+  const now = new Date().toISOString();
+  const saved = await saveTransports(
+    tx,
+    replans.map(({ transport }) => transport),
+    (row, index) => ({
+      ...presentValues(row, DRIVER_FIELDS),
+      ...replans[index]?.changes,
+      confirmed_at: now,
+      status: 'scheduled',
+      scheduled_at: row.scheduled_at ?? now,
+    }),
+  );
+  for (const each of saved) {
+    tx.emit({ type: 'transport.confirmed', ...each });
+    tx.emit({ type: 'transport.driver_set', ...each });
+    if (each.before.status === 'requested') tx.emit({ type: 'transport.scheduled', ...each });
+  }
+}
+
+export function demandDeclinable(tx: Tx, row: TransportRow): void {
+  demandRole(tx, row, 'decline');
+  if (!row.carrier_org_id && !row.driver_user_id)
+    throw new ApiError('conflict', `${row.number} has no carrier`);
   demandAction(tx, row, 'decline');
+}
+
+/**
+ * A whole trip stays together for its next carrier, and one car leaves its trip. This needs the effects role, because
+ * the write hides the transport from whoever declines it.
+ */
+export async function declineTransports(
+  effects: EffectsTx,
+  transports: LockedTransport[],
+  reason: string,
+  how: 'whole trip' | 'one car' | 'left behind',
+): Promise<void> {
   const declined = { carrier_org_id: null, declined_at: new Date().toISOString(), decline_reason: reason };
-  // The carrier's own policy would refuse this write, because it hides the transport from the carrier.
-  const saved = await saveTransport(tx.asEffects(row.org_id), transport, {
-    ...NO_CARRIER_DETAILS,
-    ...declined,
-  });
-  tx.emit({ type: 'transport.declined', ...saved });
+  const values = { ...NO_CARRIER_DETAILS, ...declined, ...(how !== 'whole trip' && NO_TRIP) };
+  for (const each of await saveTransports(effects, transports, () => values))
+    effects.emit({ type: 'transport.declined', ...each, isLeftBehind: how === 'left behind' });
 }

@@ -12,7 +12,7 @@ import { readTransport } from './read';
 /** Ends the flag `damage`. With no open report, it changes the latest outcome, once the caller has confirmed that. */
 export async function settleDamage(tx: Tx, id: string, input: SettlementInput): Promise<TransportDetail> {
   const { row } = await lockTransport(tx, id);
-  demandRole(tx, 'settle');
+  demandRole(tx, row, 'settle');
   const { db, actor } = tx;
   const { outcome, note = null, report_ids } = input;
   const reports = await db

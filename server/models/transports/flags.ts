@@ -18,7 +18,8 @@ function flagConditions(): Record<TransportFlag, RawBuilder<boolean>> {
       select true from transport_problem where transport_id = transport.id and resolved_at is null limit 1) is true)`,
     damage: sql`(transport.has_damage and (
       select true from transport_damage where transport_id = transport.id and settled_at is null limit 1) is true)`,
-    late: sql`(transport.is_open and transport.window_end < greatest(transport.eta, ${hoursAhead(0)}))`,
+    late: sql`(transport.is_open and transport.window_end < greatest(
+      transport.eta, case when transport.loaded_at is null then transport.loading_eta end, ${hoursAhead(0)}))`,
     no_carrier: sql`(transport.is_open and case when transport.carrier_org_id is null
       then transport.status = 'requested' or transport.declined_at is not null
       else not ${carrierIsConnected} end)`,

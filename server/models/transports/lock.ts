@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { ApiError, found } from '../../api-error';
 import { lockSelected } from '../../db/locks';
 import type { AnyTx } from '../../db/transaction';
-import { liveTransports, readRow, type TransportRow } from './read';
+import { liveTransports, rowsOf, type TransportRow, type TransportSelection } from './read';
 
 /** A transport that nobody else can change until the transaction ends. */
 export interface LockedTransport {
@@ -13,20 +13,43 @@ export interface LockedTransport {
   readonly nextVersion: number;
 }
 
+export const asLocked = (row: TransportRow): LockedTransport => ({ row, nextVersion: row.version + 1 });
+
+export const rowsIn = (transports: readonly LockedTransport[]): TransportRow[] => transports.map(({ row }) => row);
+
 /**
- * A transport's lock is its vehicle's, so its steps also wait for that vehicle's other transports. Name the vehicle
- * that it may be given, to lock that one too.
+ * A transport's lock is its vehicle's, so its steps also wait for that vehicle's other transports. All are taken in
+ * one call, which cannot deadlock with another. Name the vehicles that may join, to lock those too.
  */
-export async function lockTransport(tx: AnyTx, id: string, nextVehicleId?: string): Promise<LockedTransport> {
-  const next = (roleAllows(tx.actor.role, 'edit') && nextVehicleId) || null;
-  const vehicles = liveTransports(tx)
-    .select(['org_id', sql`unnest(array[vehicle_id, ${next}])`.as('id')])
-    .where('id', '=', id);
+export async function lockTransports(
+  tx: AnyTx,
+  selection: TransportSelection,
+  moreVehicleIds: string[] = [],
+): Promise<LockedTransport[]> {
+  const vehicles = selection.select(['org_id', sql`unnest(vehicle_id || ${moreVehicleIds}::uuid[])`.as('id')]).distinct();
   const lockedIds = await lockSelected(tx, 'vehicle', vehicles);
-  found(lockedIds[0], 'Transport');
-  const row = await readRow(tx, id);
-  if (!lockedIds.includes(row.vehicle_id)) {
-    throw new ApiError('stale_version', 'Someone else has just given this transport another vehicle');
-  }
-  return { row, nextVersion: row.version + 1 };
+  if (lockedIds.length === 0) return [];
+  const rows = await rowsOf(selection.orderBy('transport.serial'));
+  const stray = rows.find(({ vehicle_id }) => !lockedIds.includes(vehicle_id));
+  if (stray) throw new ApiError('stale_version', `Someone else has just changed ${stray.number}. Look at it, and try again.`);
+  return rows.map(asLocked);
+}
+
+export async function lockTransport(tx: AnyTx, id: string): Promise<LockedTransport> {
+  return found((await lockTransports(tx, liveTransports(tx).where('id', '=', id)))[0], 'Transport');
+}
+
+/** With `withTrip`, also the other cars of its trip. */
+export async function lockForPatch(
+  tx: AnyTx,
+  id: string,
+  nextVehicleId: string | undefined,
+  withTrip: boolean,
+): Promise<{ transport: LockedTransport; others: LockedTransport[] }> {
+  const ofTrip = sql<boolean>`transport.id = any (${id}::uuid || array(
+    select id from transport where trip_id = (select trip_id from transport where id = ${id})))`;
+  const selection = withTrip ? liveTransports(tx).where(ofTrip) : liveTransports(tx).where('id', '=', id);
+  const all = await lockTransports(tx, selection, nextVehicleId && roleAllows(tx.actor.role, 'edit') ? [nextVehicleId] : []);
+  const transport = found(all.find(({ row }) => row.id === id), 'Transport');
+  return { transport, others: all.filter((other) => other !== transport) };
 }

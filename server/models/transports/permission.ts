@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from '@yardline/domain/permissions';
 import { TRANSPORT_STATUS_LABELS, type TransportAction } from '@yardline/domain/transport';
-import { roleAllows, stateAllows } from '@yardline/domain/transport-steps';
+import { roleAllows, roleOnJob, stateAllows } from '@yardline/domain/transport-steps';
 import { ApiError } from '../../api-error';
 import type { Tx } from '../../db/transaction';
 import type { TransportRow } from './read';
@@ -24,13 +24,17 @@ const VERBS: Record<TransportAction, string> = {
   settle: 'settle damage on',
 };
 
-export function demandRole({ actor }: Tx, action: TransportAction): void {
-  if (roleAllows(actor.role, action)) return;
+export function demandRole({ actor }: Tx, transport: TransportRow, action: TransportAction): void {
+  if (roleAllows(roleOnJob(actor, transport), action)) return;
   throw new ApiError('forbidden', `${ROLE_LABELS[actor.role]}s may not ${VERBS[action]} a transport`);
 }
 
+export function mayDo({ actor }: Tx, transport: TransportRow, action: TransportAction): boolean {
+  return roleAllows(roleOnJob(actor, transport), action) && stateAllows(transport, action);
+}
+
 export function demandAction(tx: Tx, transport: TransportRow, action: TransportAction): void {
-  demandRole(tx, action);
+  demandRole(tx, transport, action);
   if (stateAllows(transport, action)) return;
   const status = TRANSPORT_STATUS_LABELS[transport.status].toLowerCase();
   throw new ApiError('conflict', `You cannot ${VERBS[action]} ${transport.number}: it is ${status}`);

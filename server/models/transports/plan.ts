@@ -1,5 +1,5 @@
 import { may } from '@yardline/domain/permissions';
-import { typeOfMove, type Transport, type TransportEnd } from '@yardline/domain/transport';
+import { placeName, TRANSPORT_ENDS, typeByRoute, typeOfMove, type Transport, type TransportEnd } from '@yardline/domain/transport';
 import { PLAN_FIELDS, planErrors, type TransportPlan } from '@yardline/domain/transport-input';
 import { windowInWords, type TransportWindow } from '@yardline/domain/transport-window';
 import { plateOrVin, type VehicleIdentity } from '@yardline/domain/vehicle';
@@ -22,20 +22,21 @@ interface Place {
 }
 
 /** A new address without a location takes the end away from the location that it had. */
-async function placeAt(
-  tx: Tx,
-  end: TransportEnd,
-  wanted: Partial<TransportPlan>,
-  before: Plan,
-): Promise<Place> {
+function placeAt(end: TransportEnd, wanted: Partial<TransportPlan>, before: Plan, yard: Place | undefined): Place {
   const kept = { id: before[`${end}_location_id`], address: before[`${end}_address`] };
   const address = wanted[`${end}_address`] ?? kept.address;
   const named = wanted[`${end}_location_id`];
   const id = named === undefined && address === kept.address ? kept.id : named;
   if (!id) return { id: null, name: null, address };
-  if (id === kept.id) return { ...kept, name: before[`${end}_location_name`] };
-  const location = found((await demandLocations(tx, [id], `${end}_location_id`))[0], 'Location');
-  return { id, name: location.name, address: location.address || location.name };
+  return id === kept.id ? { ...kept, name: before[`${end}_location_name`] } : found(yard, 'Location');
+}
+
+/** The yard that is asked for at one end, if any of the plans does not have it yet. */
+async function newYard(tx: Tx, end: TransportEnd, wanted: Partial<TransportPlan>, plans: Plan[]): Promise<Place | undefined> {
+  const id = wanted[`${end}_location_id`];
+  if (!id || plans.every((plan) => plan[`${end}_location_id`] === id)) return undefined;
+  const { name, address } = found((await demandLocations(tx, [id], `${end}_location_id`))[0], 'Location');
+  return { id, name, address: address || name };
 }
 
 export const NO_PLAN = {
@@ -53,12 +54,11 @@ export const NO_PLAN = {
   notes: null,
 } satisfies Partial<Plan>;
 
-/** The plan that results from asking for some changes to the one before it. */
-export async function resolvePlan(tx: Tx, before: Plan, wanted: Partial<TransportPlan>): Promise<Plan> {
+function changedPlan(before: Plan, wanted: Partial<TransportPlan>, yards: (Place | undefined)[]): Plan {
   const merged = Object.fromEntries(
     PLAN_FIELDS.map((field) => [field, wanted[field] === undefined ? before[field] : wanted[field]]),
   ) as Pick<Plan, keyof TransportPlan>;
-  const [from, to] = [await placeAt(tx, 'from', wanted, before), await placeAt(tx, 'to', wanted, before)];
+  const [from, to] = [placeAt('from', wanted, before, yards[0]), placeAt('to', wanted, before, yards[1])];
   const plan = {
     ...merged,
     from_location_id: from.id,
@@ -71,10 +71,29 @@ export async function resolvePlan(tx: Tx, before: Plan, wanted: Partial<Transpor
   const fields = planErrors(plan);
   const [message] = Object.values(fields);
   if (message) throw new ApiError('invalid', message, { fields });
-  if (plan.carrier_org_id && plan.carrier_org_id !== before.carrier_org_id) {
-    await demandPartner(tx, plan.carrier_org_id, ['supplier', 'contractor'], 'carrier_org_id');
-  }
   return { ...plan, type: typeOfMove(plan) };
+}
+
+/** The plans that result from asking for the same changes to each of `plans`. */
+export async function resolvePlans(tx: Tx, plans: Plan[], wanted: Partial<TransportPlan>): Promise<Plan[]> {
+  const yards: (Place | undefined)[] = [];
+  for (const end of TRANSPORT_ENDS) yards.push(await newYard(tx, end, wanted, plans));
+  const changed = plans.map((before) => changedPlan(before, wanted, yards));
+  const carrierId = wanted.carrier_org_id;
+  if (carrierId && plans.some(({ carrier_org_id }) => carrier_org_id !== carrierId))
+    await demandPartner(tx, carrierId, ['supplier', 'contractor'], 'carrier_org_id');
+  return changed;
+}
+
+/** Asks for confirmation of a type that would leave the car in the wrong status or place. */
+export function warnOfWrongType(plans: Plan[]): void {
+  const plan = plans.find((each) => each.type !== typeByRoute(each));
+  if (!plan) return;
+  const message =
+    plan.type === 'pickup'
+      ? `This leaves ${placeName(plan, 'from')} for an address, like a delivery. As a pickup, it would keep the car in stock.`
+      : `This goes to ${placeName(plan, 'to')}, like a pickup. As a delivery, it would not put the car in stock there.`;
+  throw new ApiError('confirmation_required', message, { fields: { type: message } });
 }
 
 /** The identities of vehicles that the caller can see, in the order of `ids`, to copy onto transports. */

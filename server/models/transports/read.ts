@@ -4,7 +4,7 @@ import {
   type Transport,
   type TransportDetail,
 } from '@yardline/domain/transport';
-import { actionsFor, type Standing } from '@yardline/domain/transport-steps';
+import { actionsFor, roleOnJob, type Standing } from '@yardline/domain/transport-steps';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { found } from '../../api-error';
 import { isAnyOf, isoMoment } from '../../db/expressions';
@@ -94,7 +94,7 @@ export function withFacts(transports: TransportSelection): TransportSelection<Se
     .leftJoinLateral(owner.as('owner'), (join) => join.onTrue())
     .leftJoinLateral(carrier.as('carrier'), (join) => join.onTrue())
     .select([FACTS, flagsColumn().as('flags'), awaitsConfirmation.as('awaits_confirmation')])
-    .select(['status', 'carrier_org_id', 'proven', HAS_REPORTED_PROBLEM.as('has_reported_problem')]);
+    .select(['status', 'carrier_org_id', 'driver_user_id', 'proven', HAS_REPORTED_PROBLEM.as('has_reported_problem')]);
 }
 
 export function asAnswer({ actor }: AnyTx, row: Selected): JsonRecord<Transport> {
@@ -102,7 +102,7 @@ export function asAnswer({ actor }: AnyTx, row: Selected): JsonRecord<Transport>
   return new JsonRecord(json).with({
     flags,
     awaits_confirmation,
-    actions: actionsFor(row, actor.role),
+    actions: actionsFor(row, roleOnJob(actor, row)),
   });
 }
 
@@ -132,7 +132,7 @@ export async function readRow(tx: AnyTx, id: string): Promise<TransportRow> {
 export function asDetail({ actor }: AnyTx, row: TransportRow): TransportDetail {
   const { booked_by, inferred_from, received_by, arrival_photo_ids, deleted_at, ...rest } = row;
   const { proven, has_reported_problem, in_transit_on, ...detail } = rest;
-  return { ...detail, actions: actionsFor(row, actor.role) };
+  return { ...detail, actions: actionsFor(row, roleOnJob(actor, row)) };
 }
 
 export function carrierOf({ carrier_org_id, carrier_name }: TransportRow): Named | null {

@@ -2,29 +2,34 @@ import type { StepKind } from '@yardline/domain/handover';
 import { isOpen } from '@yardline/domain/transport';
 import type { AnyTx, EffectsTx, Tx } from '../../db/transaction';
 import type { Named } from '../activity/events';
-import { settleVehicleAfter } from '../vehicles/vehicle-state';
+import { settleVehiclesAfter } from '../vehicles/vehicle-state';
 import type { LockedTransport } from './lock';
 import { demandAction } from './permission';
 import type { TransportRow } from './read';
-import { NOT_DECLINED, saveTransport, type TransportValues } from './save';
+import { NOT_DECLINED, saveTransport, saveTransports, type TransportValues } from './save';
 
-export async function scheduleTransport(tx: Tx, transport: LockedTransport): Promise<void> {
-  demandAction(tx, transport.row, 'schedule');
+export async function scheduleTransports(tx: Tx, transports: LockedTransport[]): Promise<void> {
+  for (const { row } of transports) demandAction(tx, row, 'schedule');
   const values = { status: 'scheduled', scheduled_at: new Date().toISOString(), ...NOT_DECLINED } as const;
-  tx.emit({ type: 'transport.scheduled', ...(await saveTransport(tx, transport, values)) });
+  for (const saved of await saveTransports(tx, transports, () => values))
+    tx.emit({ type: 'transport.scheduled', ...saved });
 }
 
 // A loading or delivery is a handover, so `handovers/` checks it, stores it and settles the vehicle around these.
 
-export async function markLoaded(
-  tx: AnyTx,
-  transport: LockedTransport,
-  at: string,
-  author?: Named,
-): Promise<void> {
-  const schedule = transport.row.status === 'requested' && { scheduled_at: at };
-  const values = { status: 'in_transit', loaded_at: at, ...NOT_DECLINED, ...schedule } as const;
-  tx.emit({ type: 'transport.loaded', ...(await saveTransport(tx, transport, values)), author });
+export interface TakenStep {
+  transport: LockedTransport;
+  at: string;
+  author: Named;
+}
+
+function loadedAt({ status }: TransportRow, at: string): TransportValues {
+  return {
+    status: 'in_transit',
+    loaded_at: at,
+    ...NOT_DECLINED,
+    ...(status === 'requested' && { scheduled_at: at }),
+  };
 }
 
 /** A loading that nobody recorded is inferred. */
@@ -35,14 +40,17 @@ function deliveredAt({ status, scheduled_at, loaded_at }: TransportRow, at: stri
   return { ...delivered, loaded_at: loaded_at && loaded_at < at ? loaded_at : at };
 }
 
-export async function markDelivered(
-  tx: AnyTx,
-  transport: LockedTransport,
-  at: string,
-  author?: Named,
-): Promise<void> {
-  const saved = await saveTransport(tx, transport, deliveredAt(transport.row, at));
-  tx.emit({ type: 'transport.delivered', ...saved, author });
+export async function markTaken(tx: AnyTx, kind: StepKind, steps: TakenStep[]): Promise<void> {
+  const values = steps.map(({ transport, at }) =>
+    (kind === 'loading' ? loadedAt : deliveredAt)(transport.row, at),
+  );
+  const saved = await saveTransports(
+    tx,
+    steps.map(({ transport }) => transport),
+    (_row, index) => values[index] ?? {},
+  );
+  const type = kind === 'loading' ? 'transport.loaded' : 'transport.delivered';
+  for (const [index, each] of saved.entries()) tx.emit({ type, ...each, author: steps[index]?.author });
 }
 
 /** For a step that was taken already: the earliest time counts, and replaces an inferred one. Says if this one does. */
@@ -74,24 +82,24 @@ export async function completePickup(
   effects.emit({ type: 'transport.received', ...saved, author: inspector });
 }
 
-export async function cancelTransport(
+export async function cancelTransports(
   tx: Tx,
-  transport: LockedTransport,
-  reason?: string | null,
+  transports: LockedTransport[],
+  reason: string | null = null,
 ): Promise<void> {
-  const { row } = transport;
-  demandAction(tx, row, 'cancel');
-  const values = {
+  for (const { row } of transports) demandAction(tx, row, 'cancel');
+  const at = new Date().toISOString();
+  const saved = await saveTransports(tx, transports, () => ({
     status: 'cancelled',
-    cancelled_at: new Date().toISOString(),
-    cancel_reason: reason ?? null,
-  } as const;
-  tx.emit({ type: 'transport.cancelled', ...(await saveTransport(tx, transport, values)) });
-  if (!row.loaded_at) return;
-  await settleVehicleAfter(
-    tx.asEffects(row.org_id),
-    row.vehicle_id,
-    `${row.number} cancelled`,
-    values.cancelled_at,
-  );
+    cancelled_at: at,
+    cancel_reason: reason,
+  }));
+  for (const each of saved) tx.emit({ type: 'transport.cancelled', ...each });
+  const loaded = saved.map(({ record }) => record).filter(({ loaded_at }) => loaded_at);
+  const causes = loaded.map(({ vehicle_id, number }) => ({
+    vehicleId: vehicle_id,
+    cause: `${number} cancelled`,
+    at,
+  }));
+  await settleVehiclesAfter(tx.asEffects(tx.actor.org_id), causes);
 }

@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Tx } from '../../db/transaction';
 
-/** Adds those of the vehicles whose VIN is free, and returns their VINs. */
+/** Adds those of the vehicles whose VIN is free, and answers their ids by VIN. */
 export async function addVehiclesInBulk(
   tx: Tx,
   vehicles: readonly ValidRow[],
   defaults: { location_id: string; stage_id: string },
-): Promise<Set<string>> {
+): Promise<Map<string, string>> {
   const { org_id } = tx.actor;
   const given = JSON.stringify(vehicles.map((vehicle) => ({ ...vehicle, id: newId() })));
   const { rows: added } = await sql<{ id: string; vin: string }>`
@@ -40,5 +40,5 @@ export async function addVehiclesInBulk(
     select id, vin from added`.execute(tx.db);
 
   for (const { id } of added) tx.emit({ type: 'vehicle.imported', record: { id, org_id } });
-  return new Set(added.map(({ vin }) => vin));
+  return new Map(added.map(({ vin, id }) => [vin, id]));
 }

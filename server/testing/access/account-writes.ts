@@ -33,7 +33,12 @@ export function accountWrites({ admin, supplier, north, south, orgId }: Company)
     create('POST /notifications/read', SIGNED_IN, {}),
     create('POST /invites', ADMIN, invite('employee', [north.id]), 'to a yard'),
     create('POST /invites', ANY_ADMIN, invite('admin'), 'an admin'),
-    create('POST /invites', PARTNERS.flatMap(withRevoked), invite('external'), 'a partner’s colleague'),
+    create(
+      'POST /invites',
+      PARTNERS.flatMap(withRevoked).filter((kind) => kind !== 'idleDriver'),
+      invite('external'),
+      'a partner’s colleague',
+    ),
     colleague('PATCH /users/{id}', ADMIN, { role: 'admin', location_ids: [south.id] }),
     colleague('DELETE /users/{id}', ADMIN),
     colleague('POST /users/{id}/reset-link', ADMIN),

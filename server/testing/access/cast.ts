@@ -9,6 +9,8 @@ export const AT_SOUTH = [...STAFF, 'southEmployee'] as const;
 export const INSIDERS = [...AT_NORTH, 'southEmployee', 'unplacedEmployee'] as const;
 export const PARTNERS = [
   'carrier',
+  /** The carrier's user who only drives, and has no job. */
+  'idleDriver',
   'rivalCarrier',
   'supplier',
   'rivalSupplier',
@@ -35,9 +37,13 @@ export type Kinds = readonly Kind[];
 
 /** A partner and its revoked version, for calls that still work after the connection is revoked. */
 export const withRevoked = (partner: Kind): Kinds => [
-  partner,
+  ...usersOf(partner),
   ...KINDS.filter((kind) => REVOKED[kind] === partner),
 ];
+
+/** A partner's users. */
+export const usersOf = (partner: Kind): Kinds =>
+  partner === 'carrier' ? [partner, 'idleDriver'] : [partner];
 
 /** One of each kind of user around `company`, and an unconnected company beside it. */
 export async function castOf(server: TestServer) {
@@ -49,12 +55,14 @@ export async function castOf(server: TestServer) {
   const users = {
     ...company,
     unplacedEmployee: await addColleague(admin, 'Employee without a location', 'employee'),
+    idleDriver: await addColleague(company.carrier, 'Idle driver', 'external'),
     otherCustomer: await addPartner(admin, 'Second Client', 'customer'),
     otherOwner: other.admin,
     deactivated: await addColleague(admin, 'Former admin', 'admin'),
     nobody: new Client(server.url),
   };
   await admin.patch(`/users/${users.deactivated.user.id}`, { active: false });
+  await company.carrier.patch(`/users/${users.idleDriver.user.id}`, { drives_only: true });
 
   async function as<Result>(kind: Kind, work: (client: Client) => Promise<Result>) {
     const user = users[REVOKED[kind] ?? kind];

@@ -78,6 +78,7 @@ export function fleetWrites(company: Company) {
       ({ id, vehicle_id }) => inspectionOf(vehicle_id, { transport_id: id }),
       'an arrival',
     ),
+    aboutVehicle('POST /inspections/batch', inspectors, ({ id }) => ({ inspections: [inspectionOf(id)] })),
     inspection('DELETE /inspections/{id}', ADMIN),
     inspection('POST /inspections/{id}/move', ADMIN, async () => ({ vehicle_id: (await addVehicle()).id })),
     dented('POST /vehicles/{id}/repairs', AT_NORTH, ({ damage_ids }) => ({ damage_ids })),

@@ -5,7 +5,17 @@ import { csvBody } from '../imports';
 import { addPhoto, inspectionOf } from '../inspections';
 import { ordersOf } from '../orders';
 import { hoursFromNow, pathOf, transportsOf, windowAt } from '../transports';
-import { AT_NORTH, AT_SOUTH, INSIDERS, PARTNERS, STAFF, withRevoked, type Kind, type Kinds } from './cast';
+import {
+  AT_NORTH,
+  AT_SOUTH,
+  INSIDERS,
+  PARTNERS,
+  STAFF,
+  usersOf,
+  withRevoked,
+  type Kind,
+  type Kinds,
+} from './cast';
 
 export interface Known {
   name: string;
@@ -79,7 +89,13 @@ export async function addRecords(company: Company) {
   const fromSouth = { from_location_id: south.id, ...windowAt(-1) };
   const outbound = { ...fromSouth, type: 'delivery', to_location_id: null, to_address: 'Zuidplein 3, Gouda' };
   const delivery = book({ ...outbound, vehicle_id: southCar.id, carrier_org_id: rivalId });
-  await add('transport', 'from south', [...AT_SOUTH, 'rivalCarrier'], delivery);
+  const { id: deliveryId } = await add('transport', 'from south', [...AT_SOUTH, 'rivalCarrier'], delivery);
+  await add(
+    'trip',
+    'from south',
+    [...AT_SOUTH, 'rivalCarrier'],
+    planner.post('/trips', { transport_ids: [deliveryId] }),
+  );
   const transfer = book({ ...fromSouth, vehicle_id: dueCar.id, carrier_org_id: null });
   await add('transport', 'south to north', bothYards, transfer);
 
@@ -119,7 +135,7 @@ export async function addRecords(company: Company) {
     const { user, connectionId } = company[kind];
     await add('app_user', kind, withRevoked(kind), user);
     await add('organisation', kind, [...INSIDERS, ...withRevoked(kind)], user.organisation);
-    await add('connection', kind, [...INSIDERS, kind], { id: connectionId });
+    await add('connection', kind, [...INSIDERS, ...usersOf(kind)], { id: connectionId });
   }
   return known;
 }

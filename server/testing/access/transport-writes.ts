@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { Company } from '../company';
 import { dent } from '../handovers';
 import { photoForm, rated } from '../inspections';
 import { pathOf, SIGNED, transportsOf } from '../transports';
-import { AT_NORTH, STAFF } from './cast';
-import { ADMIN, entries } from './calls';
+import { AT_NORTH, INSIDERS, STAFF } from './cast';
+import { ADMIN, create, entries } from './calls';
 
 export function transportWrites(company: Company) {
   const { planner, rivalCarrier, addVehicle } = company;
-  const { book, route } = transportsOf(company);
+  const { book, bookTrip, route } = transportsOf(company);
   const hands = [...AT_NORTH, 'carrier'] as const;
   const dispatchers = [...STAFF, 'carrier'] as const;
   const [requested, scheduled, moving, delivered] = ['requested', 'scheduled', 'in_transit', 'delivered'].map(
@@ -25,6 +26,7 @@ export function transportWrites(company: Company) {
     const path = pathOf(await book({ status: 'scheduled' }), 'proofs');
     return (await planner.post(path, { handover: 'loading', note: 'Wrong' })).receipt;
   });
+  const trip = entries(hands, () => bookTrip(2));
   const aboutVehicle = entries(undefined, addVehicle);
   const aboutTransport = entries(undefined, () => book({ status: 'scheduled' }));
   // A carrier cannot read the vehicle in the path, so access depends on the transport.
@@ -80,6 +82,29 @@ export function transportWrites(company: Company) {
     delivered('POST /transports/{id}/undo', STAFF, { reason: 'Wrong car' }),
     damaged('POST /transports/{id}/settle', STAFF, { outcome: 'ours' }),
     proven('POST /handovers/{id}/withdraw', ADMIN, { reason: 'Wrong car' }),
+    scheduled(
+      'POST /transports/{id}/decline',
+      dispatchers,
+      () => ({ id: randomUUID(), reason: 'No keys' }),
+      'leave behind',
+    ),
+    aboutTransport('POST /transports/proofs', hands, ({ id }) => ({
+      handovers: [{ id: randomUUID(), transport_id: id, handover: 'loading' }],
+    })),
+    aboutTransport('POST /trips', STAFF, ({ id }) => ({ transport_ids: [id] })),
+    trip('PATCH /trips/{id}', STAFF, { window_end: '2199-01-01T00:00:00Z' }, 'reschedule'),
+    trip('PATCH /trips/{id}', STAFF, async () => ({ add_transport_ids: [(await book()).id] }), 'add a car'),
+    trip(
+      'PATCH /trips/{id}',
+      STAFF,
+      ({ transports }) => ({ remove_transport_ids: [transports[0].id] }),
+      'take one off',
+    ),
+    trip('PATCH /trips/{id}', dispatchers, { eta: '2199-01-01T00:00:00Z' }, 'ETA'),
+    trip('PATCH /trips/{id}', hands, { status: 'in_transit' }, 'load'),
+    trip('POST /trips/{id}/confirm', dispatchers, {}),
+    trip('POST /trips/{id}/decline', dispatchers, { reason: 'No truck' }),
+    create('POST /vehicles/lookup', [...INSIDERS, 'otherOwner'], { text: 'AB123C' }),
     delivered('DELETE /transports/{id}', ADMIN),
   ];
 }

@@ -23,8 +23,8 @@ const PAIRS = [
 ] as const;
 
 function valuesOf(transport: Transport): EditValues {
-  const { driver_name, driver_phone, truck, eta } = transport;
-  return { ...planOf(transport), driver_name, driver_phone, truck, eta };
+  const { driver_user_id, driver_name, driver_phone, truck, eta, loading_eta } = transport;
+  return { ...planOf(transport), driver_user_id, driver_name, driver_phone, truck, eta, loading_eta };
 }
 
 function enteredSince(base: Transport, values: EditValues): Partial<EditValues> {

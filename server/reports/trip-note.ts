@@ -1,0 +1,101 @@
+import { describeDamage } from '@yardline/domain/findings';
+import { HANDOVER_LABELS, type Handover } from '@yardline/domain/handover';
+import { placeName, TRANSPORT_STATUS_LABELS } from '@yardline/domain/transport';
+import { tripProgress, type Trip } from '@yardline/domain/trip';
+import { makeAndModel, plateOrVin } from '@yardline/domain/vehicle';
+import type { MediaStore } from '../media/store';
+import type { TransportNoteData, TripNoteData } from '../models/handovers/transport-handovers';
+import { listedPhotos } from './handover';
+import { drawPhotoSection, notePhotosToCome, SMALL } from './photo-grid';
+import { INK, Report } from './report';
+import { byWhom, custodyRows } from './transport-note';
+
+const SIGNATURE_HEIGHT = 150;
+
+const lines = (...parts: (string | null | false)[]): string => [...new Set(parts)].filter(Boolean).join('\n');
+
+function drawTruck(report: Report, trip: Trip): void {
+  report.rows([
+    ['Status', `${TRANSPORT_STATUS_LABELS[trip.status]}, ${tripProgress(trip)}`],
+    ['For', trip.org_name],
+    ['Carrier', trip.carrier_name],
+    ['Driver', lines(trip.driver_name, trip.driver_phone)],
+    ['Truck', trip.truck],
+  ]);
+  report.section('Stops');
+  report.rows(
+    trip.stops.map((stop, index) => [
+      `${index + 1}  ${HANDOVER_LABELS[stop.kind]}`,
+      lines(
+        stop.place,
+        stop.address,
+        [stop.contact_name, stop.contact_phone].filter(Boolean).join(', '),
+        `${report.time(stop.window_start)} – ${report.time(stop.window_end)}`,
+        trip.transports
+          .filter(({ id }) => stop.transport_ids.includes(id))
+          .map(({ vehicle }) => plateOrVin(vehicle))
+          .join(', '),
+      ),
+    ]),
+  );
+}
+
+const evidenceOf = ({ handovers, arrival }: TransportNoteData): Handover[] =>
+  [...handovers, ...(arrival ? [arrival] : [])].filter(
+    ({ standing }) => standing !== 'withdrawn' && standing !== 'void',
+  );
+
+function drawCar(report: Report, car: TransportNoteData): void {
+  const { number, vehicle, status, reference, does_not_run } = car.transport;
+  const known = evidenceOf(car).flatMap(({ damages }) => damages.filter((damage) => damage.known));
+  const foundHere = evidenceOf(car).flatMap(({ new_damages }) => new_damages.map(({ id }) => id));
+  report.section([number, vehicle.plate, makeAndModel(vehicle)].filter(Boolean).join(' · '), 80);
+  report.rows([
+    ['VIN', vehicle.vin],
+    ['Route', `${placeName(car.transport, 'from')} → ${placeName(car.transport, 'to')}`],
+    ['Status', TRANSPORT_STATUS_LABELS[status], status === 'cancelled' ? INK.danger : INK.text],
+    ['Reference', reference],
+    ['Does not run', does_not_run ? 'Yes' : null],
+    ['Known damage', lines(...known.filter(({ id }) => !foundHere.includes(id)).map(describeDamage))],
+    ...custodyRows(report, car),
+  ]);
+}
+
+/** One signature may be stored with several cars, and is printed once. */
+function drawSignatures(report: Report, handovers: Handover[]): void {
+  const printed = new Set<string>();
+  for (const handover of handovers.sort((a, b) => a.performed_at.localeCompare(b.performed_at))) {
+    const { kind, place_name, signature, signed_for, vehicle } = handover;
+    const cars = (signed_for.length > 0 ? signed_for : [vehicle]).map(plateOrVin).sort();
+    const key = JSON.stringify([place_name, signature, cars]);
+    if (!signature || printed.has(key)) continue;
+    printed.add(key);
+    report.section(`${HANDOVER_LABELS[kind]} at ${place_name}`, SIGNATURE_HEIGHT);
+    report.rows([
+      ['Cars', cars.join(', ')],
+      ['Recorded', `${report.time(handover.performed_at)} by ${byWhom(handover)}`],
+    ]);
+    report.signOff(signature);
+  }
+}
+
+export async function tripNote({ trip, cars }: TripNoteData, media: MediaStore): Promise<Buffer> {
+  const report = new Report({
+    organisation: trip.org_name,
+    zone: trip.timezone,
+    title: 'Trip note',
+    subtitle: trip.number,
+  });
+  const handovers = cars.flatMap(evidenceOf);
+  drawTruck(report, trip);
+  for (const car of cars) drawCar(report, car);
+  drawSignatures(report, handovers);
+  notePhotosToCome(report, handovers.flatMap(({ missing_photo_ids }) => missing_photo_ids).length);
+  for (const car of cars) {
+    const photos = evidenceOf(car).flatMap((handover) =>
+      listedPhotos(handover, car.photos, HANDOVER_LABELS[handover.kind]),
+    );
+    await drawPhotoSection(report, media, `Photos of ${plateOrVin(car.transport.vehicle)}`, photos, SMALL);
+  }
+  return report.finish();
+}

@@ -26,7 +26,7 @@ type TransportPost = {
 }[keyof PostBodies];
 
 /** A step also changes the vehicle's status and location. */
-const AFFECTED: Tag[] = ['Transport', 'Activity', 'Vehicle', 'Search'];
+export const AFFECTED: Tag[] = ['Transport', 'Activity', 'Vehicle', 'Search'];
 
 export const {
   useTransportsInfiniteQuery,

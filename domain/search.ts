@@ -1,3 +1,5 @@
+import { correctedVin, withVinDigits } from './vin';
+
 /** What Unicode does not write as a plain letter and an accent. */
 const SPELLED_OUT: Record<string, string> = {
   æ: 'ae',
@@ -45,7 +47,7 @@ export interface SearchTerms {
   lone: LoneCharacter[];
 }
 
-export function searchTerms(phrase: string): SearchTerms {
+function searchTerms(phrase: string): SearchTerms {
   const typed = phrase.split(/\s+/).filter((word) => fold(word) !== '');
   const isLone = (word: string): boolean => /^[a-z0-9]$/.test(fold(word));
   if (typed.length > 0 && typed.every(isLone)) return { words: [typed.join('')], lone: [] };
@@ -55,4 +57,16 @@ export function searchTerms(phrase: string): SearchTerms {
     return isLone(character) ? { character, pairs } : [];
   });
   return { words: typed.filter((word) => !isLone(word)), lone };
+}
+
+/** In a shorter word, or one without a digit, an O or an I is more likely meant as it was typed. */
+const SHORTEST_VIN_PART = 5;
+const mayBeVinPart = (word: string): boolean => fold(word).length >= SHORTEST_VIN_PART && /\d/.test(word);
+
+/** The phrase as it was typed, and as a mistyped VIN if it can be one. A record must hold one of these. */
+export function searchReadings(phrase: string): SearchTerms[] {
+  const asVin =
+    correctedVin(phrase) ??
+    phrase.replace(/\S+/g, (word) => correctedVin(word) ?? (mayBeVinPart(word) ? withVinDigits(word) : word));
+  return (fold(asVin) === fold(phrase) ? [phrase] : [phrase, asVin]).map(searchTerms);
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@yardline/domain/limits';
-import { searchTerms, type SearchTerms } from '@yardline/domain/search';
+import { searchReadings, type SearchTerms } from '@yardline/domain/search';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 /** The driver would send an array as a PostgreSQL array, not as JSON. */
@@ -20,11 +20,20 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<b
 /** Whether these columns between them hold each word of a phrase, ignoring case and accents. It uses no index. */
 export function mentions(columns: string | string[], phrase: string): RawBuilder<boolean> {
   const folded = [columns].flat().map((column) => sql`fold(${sql.ref(column)})`);
-  return foldedTextHolds(sql`concat_ws(' ', ${sql.join(folded)})`, searchTerms(phrase));
+  return foldedTextHolds(sql`concat_ws(' ', ${sql.join(folded)})`, phrase);
 }
 
 /** The same, for a text that is folded already. `model` is that of the record's vehicle, if it has one. */
 export function foldedTextHolds(
+  text: RawBuilder<unknown>,
+  phrase: string,
+  model?: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const tests = searchReadings(phrase).map((terms) => holdsTerms(text, terms, model));
+  return sql`(${sql.join(tests, sql` or `)})`;
+}
+
+function holdsTerms(
   text: RawBuilder<unknown>,
   { words, lone }: SearchTerms,
   model?: RawBuilder<unknown>,

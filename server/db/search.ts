@@ -1,4 +1,4 @@
-import { searchTerms } from '@yardline/domain/search';
+import { searchReadings } from '@yardline/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import { foldedTextHolds, isAnyOf } from './expressions';
 import type { Tx } from './transaction';
@@ -12,7 +12,7 @@ function modelOf(table: SearchedTable | 'activity'): RawBuilder<unknown> | undef
 
 /** Tests each row's `search_key` for the words of a phrase, without an index. */
 export function holdsPhrase(table: SearchedTable | 'activity', phrase: string): RawBuilder<boolean> {
-  return foldedTextHolds(sql.ref(`${table}.search_key`), searchTerms(phrase), modelOf(table));
+  return foldedTextHolds(sql.ref(`${table}.search_key`), phrase, modelOf(table));
 }
 
 /**
@@ -24,14 +24,18 @@ export async function searchCondition(
   table: SearchedTable,
   phrase: string,
 ): Promise<RawBuilder<boolean>> {
-  const { words, lone } = searchTerms(phrase);
-  const { rows } = await sql<{
-    ids: string[] | null;
-  }>`select search_candidates(${table}, ${words}::text[]) as ids`.execute(tx.db);
-  const ids = rows[0]?.ids;
-  if (!ids) return holdsPhrase(table, phrase);
-  const isCandidate = isAnyOf(`${table}.id`, ids);
-  return lone.length > 0 ? sql`(${isCandidate} and ${holdsPhrase(table, phrase)})` : isCandidate;
+  const readings = searchReadings(phrase);
+  const lookups = readings.map(
+    ({ words }) => sql`select search_candidates(${table}, ${words}::text[]) as ids`,
+  );
+  const { rows } = await sql<{ ids: string[] | null }>`${sql.join(lookups, sql` union all `)}`.execute(tx.db);
+  if (rows.some(({ ids }) => !ids)) return holdsPhrase(table, phrase);
+  const isCandidate = isAnyOf(
+    `${table}.id`,
+    rows.flatMap(({ ids }) => ids ?? []),
+  );
+  const hasLone = readings.some(({ lone }) => lone.length > 0);
+  return hasLone ? sql`(${isCandidate} and ${holdsPhrase(table, phrase)})` : isCandidate;
 }
 
 /** The condition that a record has this number, which only the search index can find quickly. */

@@ -166,3 +166,21 @@ test('a location matches by its name, its address or both', async () => {
     expect(await admin.list(`/locations?q=${q}`)).toMatchObject([{ name: 'North Yard' }]);
   expect(await admin.list('/locations?q=zwolle south')).toEqual([]);
 });
+
+test.each([
+  'IWF0AXXGCDA1A70015',
+  'wf0-axxgcd-a1a70015',
+  'WFOAXXGCDAIA7OOI5',
+  'WFO AXX GCD AIA 7OO I5',
+  'a7ooi5',
+])('a VIN entered as %s finds the car in every search', async (q) => {
+  const { admin: owner, addVehicle: add, ...others } = await server.addCompany();
+  const car = await add({ vin: 'WF0AXXGCDA1A70015' });
+  await add({ vin: 'WF0AXXGCDA1A70016' });
+  const job = await transportsOf({ admin: owner, addVehicle: add, ...others }).book({ vehicle_id: car.id });
+  expect(await search(owner, q)).toEqual({ vehicles: [car.id], transports: [job.id] });
+  const { items } = await owner.get(`/vehicles?q=${encodeURIComponent(q)}`);
+  expect(items.map(({ id }) => id)).toEqual([car.id]);
+  const pasted = await owner.post('/vehicles/lookup', { text: q });
+  expect(pasted.items.map(({ id }) => id)).toEqual(q.length < 17 ? [] : [car.id]);
+});

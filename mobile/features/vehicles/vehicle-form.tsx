@@ -1,5 +1,6 @@
 import { VEHICLE_STATUS_LABELS, vehicleInput, vehiclePatch, type Vehicle } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type * as z from 'zod';
 import { choicesByName, choicesOf } from '@/components/choice';
@@ -8,6 +9,7 @@ import type { Form } from '@/components/form/use-form';
 import { layout, space } from '@/constants/theme';
 import { useLocations, usePartners } from '@/features/directory/api';
 import { useMay, useProfile } from '@/store/hooks';
+import { VinCorrection } from './vin-correction';
 
 export const vehicleFormSchema = vehicleInput.extend(
   vehiclePatch.pick({ status: true, version: true }).shape,
@@ -56,6 +58,7 @@ export function VehicleFields({ form: { control }, vehicle, vinNote }: VehicleFi
   const isAdmin = useMay('administer');
   const locations = useLocations().filter(({ id }) => role !== 'employee' || location_ids.includes(id));
   const customers = usePartners().filter(({ type }) => type === 'customer');
+  const vin = useController({ control, name: 'vin' }).field;
   return (
     <>
       <TextField
@@ -65,6 +68,7 @@ export function VehicleFields({ form: { control }, vehicle, vinNote }: VehicleFi
         hint="17 characters, without I, O or Q"
         {...CODE_INPUT}
       />
+      <VinCorrection typed={vin.value} onCorrect={vin.onChange} />
       {vinNote}
       <TextField
         control={control}

@@ -14,6 +14,9 @@ test.each([
   ['new 7', ['NEW7']],
   ['citroen 123 c', ['AB123C']],
   ['tesla 7', []],
+  ['IVF7AAAAAAAA000003', ['AB123C']],
+  ['5yj-aaaaaaaa-OOOOOI', ['NEW7']],
+  ['ooooo7', ['NEW8']],
 ])('“%s” finds what it does on the server', (query, plates) => {
   expect(searchVehicles(FLEET, query).map(({ plate }) => plate)).toEqual(plates);
 });

@@ -1,4 +1,4 @@
-import { fold, searchTerms, type LoneCharacter } from '@yardline/domain/search';
+import { fold, searchReadings, type LoneCharacter } from '@yardline/domain/search';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 
 const preparedKeys = new WeakMap<VehicleIdentity[], string[]>();
@@ -25,7 +25,10 @@ function holdsLone(key: string, model: string | null, { character, pairs }: Lone
 export function searchVehicles<Found extends VehicleIdentity>(vehicles: Found[], query: string): Found[] {
   if (query === '') return vehicles;
   const whole = fold(query);
-  const { words, lone } = searchTerms(query.split(/\s+/).map(fold).join(' '));
+  const readings = searchReadings(query.split(/\s+/).map(fold).join(' ')).map(({ words, lone }) => ({
+    words: words.map(fold),
+    lone,
+  }));
   const first: Found[] = [];
   const rest: Found[] = [];
   const keys = keysOf(vehicles);
@@ -33,8 +36,11 @@ export function searchVehicles<Found extends VehicleIdentity>(vehicles: Found[],
     const key = keys[index] ?? '';
     if (key.startsWith(whole)) first.push(vehicle);
     else if (
-      words.every((word) => key.includes(word)) &&
-      lone.every((each) => holdsLone(key, vehicle.model, each))
+      readings.some(
+        ({ words, lone }) =>
+          words.every((word) => key.includes(word)) &&
+          lone.every((each) => holdsLone(key, vehicle.model, each)),
+      )
     )
       rest.push(vehicle);
   }

@@ -2,6 +2,7 @@ import { pastedEntries } from '@yardline/domain/booking-choice';
 import type { Bookable, BookableQuery, Bookables, LookupInput } from '@yardline/domain/booking-choice';
 import { LIMITS } from '@yardline/domain/limits';
 import { fold } from '@yardline/domain/search';
+import { correctedVin } from '@yardline/domain/vin';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { found, invalid } from '../../api-error';
 import { isAnyOf, isoMoment } from '../../db/expressions';
@@ -71,12 +72,12 @@ async function findPasted(tx: Tx, text: string): Promise<Omit<Bookables, 'trunca
   const keys = [...new Set(entries.flatMap((entry) => [entry, ...wordsOf(entry)]).map(fold))];
   if (entries.length > MOST || keys.length > 5 * MOST)
     throw invalid('text', `Paste at most ${MOST} VINs or plates`);
-  const vins = keys.map((key) => key.toUpperCase());
+  const vins = keys.flatMap((key) => correctedVin(key) ?? []);
   const cars = await bookables(tx)
     .where((eb) => eb.or([isAnyOf('vin', vins), isAnyOf('plate_key', keys)]))
     .execute();
   const named = (name: string): Bookable[] =>
-    cars.filter(({ vin, plate }) => [fold(vin), fold(plate ?? '')].includes(fold(name)));
+    cars.filter(({ vin, plate }) => vin === correctedVin(name) || fold(plate ?? '') === fold(name));
   const names = entries.flatMap((entry) => {
     const words = wordsOf(entry);
     return named(entry).length === 0 && words.some((word) => named(word).length > 0) ? words : [entry];

@@ -9,7 +9,7 @@ import { recordOf, type RecordAnswers } from './records';
 import { UNTRIED } from './steps';
 
 /** What a draft is about. A user has one draft in a `slot`, and `href` is the screen that resumes it. */
-export type DraftSubject = Pick<Draft, 'slot' | 'vehicle' | 'title' | 'href'> & {
+export type DraftSubject = Pick<Draft, 'slot' | 'vehicle' | 'title' | 'href' | 'round'> & {
   transport_id?: string | null;
 };
 
@@ -67,7 +67,7 @@ export class DraftEditor {
 
   /** The stored draft, or a blank one if there is none or another tab has finished it. */
   private async current(): Promise<Draft> {
-    const { slot, title, href, vehicle, transport_id = null } = this.subject;
+    const { slot, title, href, round, vehicle, transport_id = null } = this.subject;
     const known = draftsOf(this.ledger, this.author.id).find((draft) => draft.slot === slot);
     const stored = known && (await this.ledger.read(known.id));
     const { id, form, photos, performed_at } =
@@ -84,6 +84,7 @@ export class DraftEditor {
       transport_id,
       slot,
       href,
+      round,
       form,
       photos,
       changed_at: this.ports.clock.now().toISOString(),

@@ -39,6 +39,8 @@ const entryFields = z.object({
   /** Set for a loading, a delivery or a problem. */
   transport_id: z.string().nullable(),
   photos: z.array(draftPhotoSchema),
+  /** The title of the cars that it is handed over with. Their drafts share an `href`. */
+  round: z.string().optional(),
 });
 
 const formFields = z.object({ slot: z.string(), href: z.string(), form: z.unknown() });

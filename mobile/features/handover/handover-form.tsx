@@ -20,6 +20,7 @@ import { findingsOf, type Findings } from './findings';
 import { ReadingsStep } from './readings-step';
 import { ResumedNote } from './resumed-note';
 import { ReviewStep } from './review-step';
+import type { InRound } from './round/in-round';
 import { needsNewSignature } from './signing';
 import { CHANGED_AFTER_SIGNING, firstError } from './step-errors';
 
@@ -38,6 +39,8 @@ interface HandoverFormProps {
   /** Queues the handover. What it throws is shown, and the draft stays. */
   onSave: (findings: Findings) => Promise<void>;
   backTo?: Href;
+  /** Ends the form without a signature and without `onSave`. */
+  round?: InRound;
 }
 
 /** The one form for a receive, a return, a loading and a delivery. */
@@ -78,6 +81,7 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
       if (error) return error.step === step ? undefined : goTo(error.step);
       if (step === 1) return goTo(2, more);
       if (step === 2) return leaveReadings();
+      if (props.round) return props.round.onDone();
       await props.onSave(findingsOf(filled));
       leave();
     },
@@ -140,7 +144,7 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
           )}
           <Button
             grow
-            label={step === 3 ? props.saveLabel : 'Next'}
+            label={step === 3 ? (props.round?.doneLabel ?? props.saveLabel) : 'Next'}
             busy={busy && step === 3}
             onPress={() => proceed({})}
           />
@@ -153,8 +157,10 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
       {step === 2 && <ReadingsStep {...stepProps} />}
       {step === 3 && (
         <>
-          <ReviewStep {...stepProps}>{terms}</ReviewStep>
-          {props.children}
+          <ReviewStep {...stepProps} isSignedLater={props.round !== undefined && !form.signature}>
+            {terms}
+          </ReviewStep>
+          {!props.round && props.children}
         </>
       )}
     </Screen>

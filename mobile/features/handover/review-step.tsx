@@ -10,7 +10,11 @@ import { needsNewSignature, withSignOff } from './signing';
 import { isPhotoMissing, signOffError } from './step-errors';
 
 /** Shows everything that the other party signs for, above the signature. */
-export function ReviewStep({ children, ...props }: StepProps & { children: ReactNode }): ReactNode {
+export function ReviewStep({
+  children,
+  isSignedLater,
+  ...props
+}: StepProps & { children: ReactNode; isSignedLater: boolean }): ReactNode {
   const { draft, filled, showErrors } = props;
   const { form, subject } = filled;
   const findings = findingsOf(filled);
@@ -38,13 +42,17 @@ export function ReviewStep({ children, ...props }: StepProps & { children: React
         </>
       )}
       {children}
-      <SignOffField
-        value={signature}
-        onChange={(next) =>
-          draft.change((latest) => withSignOff({ ...filled, form: latest }, next, serverNow().toISOString()))
-        }
-        error={showErrors && !isOutdated ? signOffError(filled) : undefined}
-      />
+      {!isSignedLater && (
+        <SignOffField
+          value={signature}
+          onChange={(next) =>
+            draft.change((latest) =>
+              withSignOff({ ...filled, form: latest }, next, serverNow().toISOString()),
+            )
+          }
+          error={showErrors && !isOutdated ? signOffError(filled) : undefined}
+        />
+      )}
     </>
   );
 }

@@ -29,10 +29,21 @@ interface CameraSheetProps {
   title?: string;
   /** Called once every picture taken is in storage. */
   onClose: () => void;
+  /** Stands in the place of Done, to go on to another draft without closing the camera. */
+  next?: { label: string; onPress: () => void };
+  /** Stands over the picture. Its buttons go through `onceStored`, so that no picture is still under way. */
+  header?: (onceStored: (then: () => void) => Promise<void>) => ReactNode;
 }
 
 /** The full-screen camera. Mount it to open it; it stays open from one photo to the next. */
-export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraSheetProps): ReactNode {
+export function CameraSheet({
+  draft,
+  tag,
+  title = 'Photos',
+  onClose,
+  next,
+  header,
+}: CameraSheetProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const { access, askAgain, markAbsent } = useCameraAccess();
   const capture = useTakePhotos(draft, tag);
@@ -61,7 +72,8 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
   const [chooseOnce] = useAction(choose);
 
   // A picture that could not be stored keeps the camera open, so that its message is read.
-  const [close, isClosing] = useAction(async () => (await capture.finish()) && onClose());
+  const [onceStored, isClosing] = useAction(async (then: () => void) => (await capture.finish()) && then());
+  const close = (): Promise<void> => onceStored(onClose);
 
   return (
     <FullScreen
@@ -107,11 +119,17 @@ export function CameraSheet({ draft, tag, title = 'Photos', onClose }: CameraShe
             </Touchable>
           )}
           <View style={styles.done}>
-            <Button label="Done" variant={lastId ? 'filled' : 'outlined'} busy={isClosing} onPress={close} />
+            <Button
+              label={next?.label ?? 'Done'}
+              variant={lastId ? 'filled' : 'outlined'}
+              busy={isClosing}
+              onPress={() => onceStored(next?.onPress ?? onClose)}
+            />
           </View>
         </>
       }
     >
+      {header?.(onceStored)}
       {access === null && <Spinner />}
       {access === 'granted' && (
         <CameraView

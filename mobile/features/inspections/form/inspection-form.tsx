@@ -13,15 +13,16 @@ import { VehicleTitle } from '@/components/vehicle-title';
 import { text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
 import type { Answers, Pickup } from '@/features/handover/answers';
-import { findingsOf, hasNewDamage, type Findings } from '@/features/handover/findings';
+import { findingsOf, hasNewDamage } from '@/features/handover/findings';
 import { HandoverForm } from '@/features/handover/handover-form';
-import { sentDamages } from '@/features/handover/sent-damages';
+import type { InRound } from '@/features/handover/round/in-round';
 import { signedAt } from '@/features/handover/signing';
 import { useKeepInDraft } from '@/features/handover/use-keep-in-draft';
 import { useDraft } from '@/features/outbox/use-draft';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
+import { inspectionBody } from './record';
 import { inspectionSlot, locationOf, mayInspectAt, subjectOf } from './subject';
 import { readInspectionDraft } from './upgrade';
 import { usePickup } from './use-pickup';
@@ -31,6 +32,7 @@ interface InspectionFormProps {
   urlKind: InspectionKind | undefined;
   draftKind: InspectionKind | undefined;
   transportId: string | undefined;
+  round?: InRound;
 }
 
 const linkTo = ({ transport_id }: Pickup, is_linked: boolean): Answers['link'] => ({
@@ -38,7 +40,13 @@ const linkTo = ({ transport_id }: Pickup, is_linked: boolean): Answers['link'] =
   is_linked,
 });
 
-export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: InspectionFormProps): ReactNode {
+export function InspectionForm({
+  vehicle,
+  urlKind,
+  draftKind,
+  transportId,
+  round,
+}: InspectionFormProps): ReactNode {
   const [inspector, online, format] = [useProfile(), useOnline(), useTimeFormat()];
   const [firstKind] = useState(draftKind ?? suggestedKind(vehicle.status));
   const kind = urlKind ?? firstKind;
@@ -49,6 +57,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
       vehicle,
       title: HANDOVER_LABELS[kind],
       href: `/inspect?vehicle=${vehicle.id}`,
+      ...round?.draft,
     },
     (stored) => readInspectionDraft(stored, inspector),
   );
@@ -71,25 +80,9 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
   }
   const madeAt = stored?.performed_at ?? timeOfSigning();
 
-  async function save(findings: Findings): Promise<void> {
-    const { items, odometer_km, fuel_pct, as_signed } = findings;
-    await draft.queue({
-      type: 'inspection',
-      body: {
-        ...sentDamages(findings),
-        kind,
-        items,
-        odometer_km: odometer_km ?? NaN,
-        fuel_pct: fuel_pct ?? NaN,
-        signature: form.signature,
-        transport_id: linked?.transport_id,
-        location_id: locationId,
-        performed_at: madeAt,
-        confirm: form.confirmed_km === odometer_km,
-        happened_in_transport: subject.terms.in_transport === true && hasNewDamage(findings),
-        shown: as_signed ?? undefined,
-      },
-    });
+  async function save(): Promise<void> {
+    const body = { ...inspectionBody(inspected, photos), performed_at: madeAt };
+    await draft.queue({ type: 'inspection', body });
     const done = `${plateOrVin(vehicle)} ${HANDOVER_DONE_LABELS[kind].toLowerCase()}`;
     toast.success(online ? done : `${done}. It syncs when you are back online.`);
   }
@@ -113,6 +106,7 @@ export function InspectionForm({ vehicle, urlKind, draftKind, transportId }: Ins
       subject={subject}
       saveLabel="Save"
       onSave={save}
+      round={round}
       heading={
         <>
           <VehicleTitle vehicle={vehicle}>

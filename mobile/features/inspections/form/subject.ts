@@ -11,7 +11,7 @@ export function mayInspectAt({ role, location_ids }: Inspector, locationId: stri
   return role === 'admin' || location_ids.includes(locationId);
 }
 
-interface Inspected {
+export interface Inspected {
   kind: InspectionKind;
   vehicle: YardVehicle;
   /** The pickup that it completes. */

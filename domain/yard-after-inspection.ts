@@ -55,6 +55,7 @@ export function yardAfter(yard: Yard, inspection: InspectionInput): Yard {
     ...yard,
     vehicles: yard.vehicles.map((vehicle) => vehicleAfter(vehicle, inspection)),
     arrivals: yard.arrivals.filter(({ transport_id }) => transport_id !== inspection.transport_id),
+    upcoming: yard.upcoming?.filter(({ transport_id }) => transport_id !== inspection.transport_id),
     to_inspect: yard.to_inspect.filter(({ vehicle_id }) => vehicle_id !== inspection.vehicle_id),
   };
 }

@@ -60,6 +60,8 @@ export const yardSchema = z.object({
   arrivals: z.array(arrivalSchema),
   /** Pickups that were delivered in the last seven days, and whose car nobody has inspected since. */
   to_inspect: z.array(arrivalSchema),
+  /** The open pickups that are due after today, since a car may come early. Absent when there are none. */
+  upcoming: z.array(arrivalSchema).optional(),
 });
 export type Yard = z.infer<typeof yardSchema>;
 

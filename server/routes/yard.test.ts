@@ -68,7 +68,8 @@ describe('the yard snapshot', () => {
       mileage_km: 1000,
       last_inspection: { odometer_km: 1000 },
     });
-    expect(await entryOf(employee, later)).toBeUndefined();
+    expect((await employee.get('/yard')).upcoming).toMatchObject([{ vehicle_id: later.id }]);
+    expect(await entryOf(employee, later)).toMatchObject({ vin: later.vin });
     expect((await southEmployee.get('/yard')).arrivals).toEqual([]);
   });
 

@@ -20,7 +20,8 @@ interface VehicleRow extends Omit<YardVehicle, 'last_inspection' | 'condition'> 
 }
 type Pickup = Omit<Arrival, 'suggested_kind'>;
 
-const MOST_ARRIVALS = 500;
+const LATEST_PICKUPS = sql`order by status = 'in_transit' desc, window_start desc, id limit 500`;
+const NEXT_PICKUPS = sql`order by window_start, id limit 2000`;
 
 function vehicleRows({ db }: AnyTx): SelectQueryBuilder<DB, 'vehicle', VehicleRow> {
   return db
@@ -43,8 +44,12 @@ async function parkedVehicles(tx: Tx): Promise<VehicleRow[]> {
   return [...present, ...(await gone.limit(most - present.length).execute())];
 }
 
-/** The latest pickups to the caller's yards that meet a condition, earliest window first. */
-async function pickupsWhere({ db, actor }: Tx, condition: RawBuilder<unknown>): Promise<Pickup[]> {
+/** The pickups to the caller's yards that meet a condition, earliest window first. */
+async function pickupsWhere(
+  { db, actor }: Tx,
+  condition: RawBuilder<unknown>,
+  which = LATEST_PICKUPS,
+): Promise<Pickup[]> {
   const yards = actor.role === 'admin' ? sql`array(select id from location)` : actor.location_ids;
   const { rows } = await sql<Pickup>`
     select * from (
@@ -53,14 +58,14 @@ async function pickupsWhere({ db, actor }: Tx, condition: RawBuilder<unknown>): 
         (select name from organisation where id = carrier_org_id) as carrier_name
       from transport
       where type = 'pickup' and deleted_at is null and ${condition} and to_location_id = any (${yards})
-      order by status = 'in_transit' desc, window_start desc, id limit ${sql.lit(MOST_ARRIVALS)}
+      ${which}
     ) due order by window_start, transport_id`.execute(db);
   return rows;
 }
 
-function duePickups(tx: Tx): Promise<Pickup[]> {
-  const endOfToday = dayBounds(tx.actor.timezone, dayIn(tx.actor.timezone)).end;
-  return pickupsWhere(tx, sql`is_open and (status = 'in_transit' or window_start < ${endOfToday})`);
+function isDueToday({ actor }: Tx): RawBuilder<boolean> {
+  const endOfToday = dayBounds(actor.timezone, dayIn(actor.timezone)).end;
+  return sql`(status = 'in_transit' or window_start < ${endOfToday})`;
 }
 
 /** The driver delivered these first. One leaves the list when its car is inspected or moves on. */
@@ -119,36 +124,38 @@ export async function readYard(
   isHeld: (tag: string) => boolean,
 ): Promise<{ tag: string; yard?: Yard }> {
   demand(tx, 'inspect', 'keep a yard offline');
-  const [parked, due, uninspected] = await Promise.all([
+  const [parked, due, later, uninspected] = await Promise.all([
     parkedVehicles(tx),
-    duePickups(tx),
+    pickupsWhere(tx, sql`is_open and ${isDueToday(tx)}`),
+    pickupsWhere(tx, sql`is_open and not ${isDueToday(tx)}`, NEXT_PICKUPS),
     uninspectedPickups(tx),
   ]);
   // An employee cannot read a vehicle that is still elsewhere, but needs its last reading to inspect it.
   const effects = tx.asEffects(tx.actor.org_id);
-  const dueIds = due.map(({ vehicle_id }) => vehicle_id);
+  const dueIds = [...due, ...later].map(({ vehicle_id }) => vehicle_id);
   const arriving = await vehicleRows(effects).where(isAnyOf('id', dueIds)).execute();
   const movingIds = arriving.filter(({ status }) => status === 'in_transport').map(({ id }) => id);
   const histories = await readHistories(effects, [
     ...movingIds,
     ...uninspected.map(({ vehicle_id }) => vehicle_id),
   ]);
+  const arrivingById = new Map(arriving.map((row) => [row.id, row]));
   const asArrival = (pickup: Pickup): Arrival =>
-    toArrival(
-      pickup,
-      arriving.find(({ id }) => id === pickup.vehicle_id),
-      histories.get(pickup.vehicle_id),
-    );
+    toArrival(pickup, arrivingById.get(pickup.vehicle_id), histories.get(pickup.vehicle_id));
   const [arrivals, to_inspect] = [due.map(asArrival), uninspected.map(asArrival)];
+  const upcoming = later.length > 0 ? later.map(asArrival) : undefined;
   const all = [...new Map([...arriving, ...parked].map((row) => [row.id, row])).values()];
   const rows = all.slice(0, LIMITS.yardVehicles);
   const truncated = all.length > rows.length;
 
   // A row's `condition_version` stands for its findings, so the tag needs no tracing.
   const tag = createHash('sha256')
-    .update(JSON.stringify([rows, arrivals, to_inspect, truncated]))
+    .update(JSON.stringify([rows, arrivals, to_inspect, upcoming, truncated]))
     .digest('base64url');
   return isHeld(tag)
     ? { tag }
-    : { tag, yard: { vehicles: await withFindings(effects, rows), truncated, arrivals, to_inspect } };
+    : {
+        tag,
+        yard: { vehicles: await withFindings(effects, rows), truncated, arrivals, to_inspect, upcoming },
+      };
 }

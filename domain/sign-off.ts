@@ -31,6 +31,8 @@ export const signOffSchema = z.discriminatedUnion(
       outcome: z.literal('signed'),
       name: requiredText(120, 'Enter the name of the person who signs'),
       strokes: strokesSchema,
+      /** The sentence that stood above the pad. */
+      statement: textField(400).optional(),
     }),
     z.object({ outcome: z.literal('nobody_present') }),
     z.object({ outcome: z.literal('refused'), name: textField(120).optional() }),

@@ -20,6 +20,8 @@ interface SignOffFieldProps {
   /** A signature may still lack its name or strokes: check it with `signOffSchema` before saving. */
   value: SignOff | null;
   onChange: (value: SignOff | null) => void;
+  /** What a signature says, in one sentence. It stands above the pad, and is stored with what is drawn. */
+  statement?: string;
   label?: string;
   error?: string;
 }
@@ -28,6 +30,7 @@ interface SignOffFieldProps {
 export function SignOffField({
   value,
   onChange,
+  statement,
   label = 'Sign-off (optional)',
   error,
 }: SignOffFieldProps): ReactNode {
@@ -39,9 +42,9 @@ export function SignOffField({
 
   function choose(outcome: Outcome): void {
     setChosen(true);
-    const { name, strokes } = { ...entered.current, ...value };
-    entered.current = { name, strokes };
-    if (outcome === 'signed') onChange({ outcome, name, strokes });
+    const { name, strokes, statement: drawnUnder } = { ...entered.current, ...value };
+    entered.current = { name, strokes, statement: drawnUnder };
+    if (outcome === 'signed') onChange({ outcome, ...entered.current });
     else if (outcome === 'refused') onChange({ outcome, name });
     else onChange(outcome === 'none' ? null : { outcome });
   }
@@ -61,7 +64,13 @@ export function SignOffField({
         />
       )}
       {value?.outcome === 'signed' && (
-        <SignaturePad strokes={value.strokes} onChange={(strokes) => onChange({ ...value, strokes })} />
+        <>
+          {statement ? <Text style={text.body}>{statement}</Text> : null}
+          <SignaturePad
+            strokes={value.strokes}
+            onChange={(strokes) => onChange({ ...value, strokes, statement })}
+          />
+        </>
       )}
       {error ? (
         <Text role="alert" style={text.error}>

@@ -6,6 +6,7 @@ import type { Yard } from '@yardline/domain/yard';
 import { yardAfter, yardAfterStep } from '@yardline/domain/yard-after-inspection';
 import type { QueueItem } from './entry';
 import { happenedAt } from './steps';
+import { walkInOf, yardAfterWalkIn } from './walk-in';
 
 // What the device shows for a queued record, until the server says what it has made of it.
 
@@ -22,6 +23,8 @@ export function jobConditionAfterItem(job: Job, item: QueueItem): Job {
 
 export function yardAfterItem(yard: Yard, item: QueueItem): Yard {
   const { id, record, vehicle, transport_id } = item;
+  const walkIn = walkInOf(item);
+  if (walkIn) return yardAfterWalkIn(yard, vehicle, walkIn);
   if (record?.type === 'inspection') return yardAfter(yard, record.body);
   if (record?.type !== 'step' || !transport_id) return yard;
   const { handover: kind, items, damages } = record.body;

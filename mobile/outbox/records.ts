@@ -35,7 +35,9 @@ export function recordOf(draft: Draft, answers: RecordAnswers): QueuedRecord {
     photo_ids: damage.photo_ids?.filter((photoId) => photo_ids.includes(photoId)),
   }));
   const handover = { ...body, damages, vehicle_id: vehicle.id };
-  return answers.type === 'step'
-    ? { ...answers, body: checked(handoverInput, { ...handover, recorded_by: author.id }) }
-    : { ...answers, body: checked(inspectionInput, { ...handover, inspector_id: author.id }) };
+  if (answers.type === 'step')
+    return { ...answers, body: checked(handoverInput, { ...handover, recorded_by: author.id }) };
+  // A walk-in has no real vehicle id yet, so the check is given another id in its place.
+  const inspection = checked(inspectionInput, { ...handover, vehicle_id: id, inspector_id: author.id });
+  return { ...answers, body: { ...inspection, vehicle_id: vehicle.id } };
 }

@@ -8,6 +8,7 @@ import type { AxiosRequestConfig } from 'axios';
 import type { QueueItem } from './entry';
 import type { OutboxPorts } from './ports';
 import type { Outcome, Step } from './steps';
+import { sendWalkIn, walkInOf } from './walk-in';
 
 /** An upload has no time limit. It is aborted only after this long without progress. */
 const STALLED_MS = 120_000;
@@ -42,10 +43,16 @@ const TRANSPORT_CALLS = { step: 'proofs', problem: 'problems' } as const;
 
 async function sendRecord(
   { http }: OutboxPorts,
-  { id, record, transport_id }: QueueItem,
+  item: QueueItem,
   config: AxiosRequestConfig,
 ): Promise<Outcome> {
+  const { id, record, transport_id } = item;
   if (!record) return { result: 'stored' };
+  const ofWalkIn = walkInOf(item);
+  if (ofWalkIn) {
+    const walkIn = await sendWalkIn(http, item.vehicle, ofWalkIn, config);
+    return walkIn ? { result: 'stored', walkIn } : NOT_OUR_SERVER;
+  }
   if (record.type === 'inspection') {
     const receipt = receiptSchema.safeParse((await http.post('/inspections', record.body, config)).data).data;
     return receipt?.id === id

@@ -116,7 +116,8 @@ export class Sender {
       if (before?.stage !== 'queued') return;
       const item = withOutcome(before, step, outcome);
       await (isFullyStored(item) ? this.finish(item) : this.ledger.writeOrRemember(item));
-      if (outcome.result === 'stored' && !step.photo) this.host.onRecordStored(item, outcome.transport);
+      if (outcome.result === 'stored' && !step.photo && !outcome.walkIn)
+        this.host.onRecordStored(item, outcome.transport);
       else if (isFullyStored(item)) this.host.onAllStored();
     });
   }

@@ -1,6 +1,8 @@
 import { needsPhoto } from '@yardline/domain/inspection';
 import type { TransportDetail } from '@yardline/domain/transport';
+import type { WalkIn } from '@yardline/domain/walk-in';
 import type { Progress, QueueItem } from './entry';
+import { walkInOf, withRealCar } from './walk-in';
 
 const MAX_REFUSALS = 3;
 
@@ -19,6 +21,8 @@ interface Stored {
   remark?: string;
   /** The record's transport as it is now, if the sender may still read it. */
   transport?: TransportDetail;
+  /** Only the walk-in is stored. Its record is still to be sent, for this car. */
+  walkIn?: WalkIn;
 }
 
 export type Outcome = Stored | { result: 'refused' | 'postponed'; reason: string };
@@ -50,8 +54,8 @@ function nextPhoto(item: QueueItem, busyPhotoId?: string): Step | null {
 function nextStepOf(item: QueueItem, busyPhotoId?: string): Step | null {
   const { record } = item;
   if (!awaitsRecord(item)) return nextPhoto(item, busyPhotoId);
-  if (record?.type === 'inspection' && needsPhoto(record.body.items) && storedPhotoCount(item) === 0)
-    return nextPhoto(item);
+  const hasDamage = record?.type === 'inspection' && needsPhoto(record.body.items);
+  if (hasDamage && !walkInOf(item) && storedPhotoCount(item) === 0) return nextPhoto(item);
   return needsSending(item.record_progress) ? { item, photo: null } : null;
 }
 
@@ -107,6 +111,8 @@ function mapProgress(item: QueueItem, change: (progress: Progress, photoId?: str
 }
 
 export function withOutcome(item: QueueItem, { photo }: Step, outcome: Outcome): QueueItem {
+  if (outcome.result === 'stored' && outcome.walkIn)
+    return walkInOf(item) ? { ...withRealCar(item, outcome.walkIn), record_progress: UNTRIED } : item;
   const remark = (outcome.result === 'stored' && outcome.remark) || item.remark;
   return mapProgress({ ...item, remark }, (progress, photoId) => {
     if (photoId !== photo?.id) {

@@ -11,3 +11,15 @@ export function dayBounds(zone: string, day: string): { start: string; end: stri
   const end = start.plus({ days: 1 }).startOf('day');
   return { start: start.toJSDate().toISOString(), end: end.toJSDate().toISOString() };
 }
+
+export function shiftDay(day: string, days: number): string {
+  return DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toFormat('yyyy-MM-dd');
+}
+
+export function sevenDaysFrom(day: string): string[] {
+  return Array.from({ length: 7 }, (_, index) => shiftDay(day, index));
+}
+
+export function mondayOf(day: string): string {
+  return shiftDay(day, 1 - DateTime.fromISO(day, { zone: 'utc' }).weekday);
+}

@@ -45,6 +45,10 @@ export type TransportQuery = z.output<typeof transportQuery>;
 export const boardQuery = transportQuery.omit({ limit: true, cursor: true });
 export type BoardQuery = z.output<typeof boardQuery>;
 
+/** The number of cars that have each flag. */
+export const flagCountsSchema = z.record(z.enum(TRANSPORT_FLAGS), z.number());
+export type FlagCounts = z.infer<typeof flagCountsSchema>;
+
 /** Every count stops one past `LIMITS.count`. */
 export const boardCountsSchema = z.object({
   /** The count on each filter pill. Only search, type, location, carrier and vehicle narrow these. */
@@ -56,7 +60,9 @@ export const boardCountsSchema = z.object({
     scheduled: z.number(),
     in_transit: z.number(),
   }),
-  /** The filtered list by the day its windows start. Days past its first thousand rows are left out. */
+  /** Given with `attention=true`, and narrowed like the pills. */
+  flags: flagCountsSchema.optional(),
+  /** The filtered cars by the day that they, or their trip, start. Days past its first thousand rows are left out. */
   days: z.array(z.object({ day: z.string(), count: z.number() })),
 });
 export type BoardCounts = z.infer<typeof boardCountsSchema>;

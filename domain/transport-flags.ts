@@ -1,8 +1,21 @@
-import { TRANSPORT_PROBLEM_LABELS, type Transport, type TransportFlag } from './transport';
+import { TRANSPORT_FLAGS, TRANSPORT_PROBLEM_LABELS, type Transport, type TransportFlag } from './transport';
 import { gapInWords } from './transport-window';
 
 /** A carrier that has not confirmed this long before the window opens needs a call. */
 export const CONFIRM_WITHIN_HOURS = 24;
+
+export const TRANSPORT_FLAG_LABELS: Record<TransportFlag, string> = {
+  problem: 'Problem',
+  damage: 'Damage',
+  late: 'Late',
+  no_carrier: 'No carrier',
+  unconfirmed: 'Not confirmed',
+};
+
+/** Lower is more urgent, and no flag comes last. */
+export function urgencyRank({ flags: [worst] }: Pick<Transport, 'flags'>): number {
+  return worst ? TRANSPORT_FLAGS.indexOf(worst) : TRANSPORT_FLAGS.length;
+}
 
 const withNote = (text: string, note?: string | null): string => (note ? `${text}: ${note}` : text);
 

@@ -69,11 +69,19 @@ export function windowInWords({ window_start, window_end }: TransportWindow, zon
     : `${start.toFormat(DAY_AND_TIME)} – ${end.toFormat(DAY_AND_TIME)}`;
 }
 
-/** The time between two moments, as "25 min", "3 h" or "2 days". */
 export function gapInWords(one: Date | string, other: Date | string): string {
-  const minutes = Math.abs(new Date(one).getTime() - new Date(other).getTime()) / 60_000;
+  return minutesInWords(Math.abs(new Date(one).getTime() - new Date(other).getTime()) / 60_000);
+}
+
+/** "25 min", "3 h" or "2 days". */
+export function minutesInWords(minutes: number): string {
   if (minutes < 90) return `${Math.max(1, Math.round(minutes))} min`;
   return minutes < 48 * 60 ? `${Math.round(minutes / 60)} h` : `${Math.round(minutes / (24 * 60))} days`;
+}
+
+/** How long after its window a car was delivered, rounded up. It is 0 for any other. */
+export function minutesLate({ delivered_at, window_end }: Pick<Transport, 'delivered_at' | 'window_end'>): number {
+  return delivered_at ? Math.max(0, Math.ceil((Date.parse(delivered_at) - Date.parse(window_end)) / 60_000)) : 0;
 }
 
 /** An actual time against the plan: "on time", "25 min late" or "2 h early". */

@@ -152,6 +152,15 @@ describe('a list', () => {
     ),
   );
 
+  entry('/board/attention', async () => {
+    const flagged = idsOf(await company.admin.list('/transports?attention=true'));
+    await expectMatrix(
+      '/board/attention',
+      ({ items }) => namesOf(among(idsOf(items.map(({ transport }) => transport)), inTables('transport'))),
+      (kind) => namesOf(among(flagged, readBy(kind, inTables('transport')))),
+    );
+  });
+
   entry('/transports/week', () =>
     expectMatrix(
       `/transports/week?from=${hoursFromNow(-48).slice(0, 10)}`,

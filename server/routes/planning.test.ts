@@ -45,11 +45,19 @@ describe('the board and the week', async () => {
     expect(idsOf(rows)).toEqual(idsOf([early, trip, between, nextWeek]));
     expect(rows[1].trip).toMatchObject({ status: 'in_transit', car_count: 3, loaded_count: 1 });
     expect(idsOf(await pages('open=true&sort=latest'))).toEqual(idsOf([nextWeek, trip, between, early]));
-    expect((await planner.get('/transports/counts')).pills.open).toBe(6);
+    expect(await planner.get('/transports/counts?open=true')).toMatchObject({
+      pills: { open: 6 },
+      days: [
+        { day: '2031-05-05', count: 4 },
+        { day: '2031-05-06', count: 1 },
+        { day: '2031-05-12', count: 1 },
+      ],
+    });
   });
 
   it('filters by a range of days, and finds a carrier, a driver or a truck', async () => {
     expect(idsOf(await pages('from=2031-05-06&to=2031-05-11'))).toEqual(idsOf([between, trip]));
+    expect((await pages('from=2031-05-07'))[0].trip.matching_ids).toEqual([trip.transports[2].id]);
     expect(idsOf(await pages('q=rival fre'))).toEqual([between.id]);
     for (const q of ['samira', 'volvo 12']) expect(idsOf(await pages(`q=${q}`))).toEqual([trip.id]);
     expect(idsOf(await pages('without_carrier=true'))).toEqual([nextWeek.id]);
@@ -65,6 +73,28 @@ describe('the board and the week', async () => {
       truncated: false,
     });
   });
+});
+
+it('what needs attention comes worst first, with a trip once and by its worst car', async () => {
+  const company = await server.addCompany();
+  const { planner, carrier, rivalCarrier } = company;
+  const { book, bookTrip } = transportsOf(company);
+  const [unconfirmed, open, late, later] = [
+    await book(windowAt(2)),
+    await book({ carrier_org_id: null }),
+    await book(windowAt(-9)),
+    await book(windowAt(-30)),
+  ];
+  await book(windowAt(3));
+  const trip = await bookTrip(3, windowAt(5));
+  await carrier.post(pathOf(trip.transports[1], 'problems'), { kind: 'wont_start' });
+
+  const { items, flags } = await planner.get('/board/attention');
+  expect(idsOf(items)).toEqual(idsOf([trip, later, late, open, unconfirmed]));
+  expect(items[0].trip).toMatchObject({ flagged: { id: trip.transports[1].id }, flagged_count: 1 });
+  expect(flags).toEqual({ problem: 1, damage: 0, late: 2, no_carrier: 1, unconfirmed: 7 });
+  expect((await planner.get('/transports/counts?attention=true&flag=late')).flags).toEqual(flags);
+  expect(await rivalCarrier.list('/board/attention')).toEqual([]);
 });
 
 it('punctuality counts each carrier’s deliveries, and each count opens its list', async () => {

@@ -1,14 +1,15 @@
 import { bookableQuery, bookablesSchema, lookupInput } from '@yardline/domain/booking-choice';
-import { boardPageSchema, punctualityQuery, punctualitySchema, weekQuery, weekSchema } from '@yardline/domain/planning';
+import { attentionSchema, boardPageSchema, punctualityQuery, punctualitySchema, weekQuery, weekSchema } from '@yardline/domain/planning';
 import { transportQuery } from '@yardline/domain/transport-board';
 import type { Routes } from '../http/routes';
 import { listBookable, lookUpVehicles } from '../models/transports/bookable';
-import { listBoard, readPunctuality, readWeek } from '../models/transports/planning';
+import { listBoard, readAttention, readPunctuality, readWeek } from '../models/transports/planning';
 
 export const planningRoutes: Routes = async (app) => {
   app.get('/board', { schema: { querystring: transportQuery, response: { 200: boardPageSchema } } }, (request) =>
     request.transact((tx) => listBoard(tx, request.query)),
   );
+  app.get('/board/attention', { schema: { response: { 200: attentionSchema } } }, (request) => request.transact(readAttention));
   app.get('/transports/week', { schema: { querystring: weekQuery, response: { 200: weekSchema } } }, (request) =>
     request.transact((tx) => readWeek(tx, request.query.from)),
   );

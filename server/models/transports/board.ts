@@ -2,10 +2,17 @@ import { fold } from '@yardline/domain/search';
 import type { Page } from '@yardline/domain/fields';
 import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
-import { isOpen, OPEN_TRANSPORT_STATUSES, TRANSPORT_ENDS, type Transport } from '@yardline/domain/transport';
+import {
+  isOpen,
+  OPEN_TRANSPORT_STATUSES,
+  TRANSPORT_ENDS,
+  TRANSPORT_FLAGS,
+  type Transport,
+} from '@yardline/domain/transport';
 import type {
   BoardCounts,
   BoardQuery,
+  FlagCounts,
   RecentPlace,
   RecentPlaces,
   TransportQuery,
@@ -221,11 +228,17 @@ async function countByDay(
 ): Promise<BoardCounts['days']> {
   const direction = directionOf(filter);
   const firstRows = applyBoardFilter(scoped, owners, filter)
-    .select(['org_id', 'window_start'])
+    .select(['org_id', 'window_start', 'trip_id'])
     .orderBy('window_start', direction)
     .limit(sql.lit(LIMITS.count + 1));
-  const rows = await tx.db
+  // The board lists a trip where its first car stands, so all its cars count for that day.
+  const startOfRow = sql`case when trip_id is null then window_start
+    else ${sql.raw(direction === 'asc' ? 'min' : 'max')}(window_start) over (partition by trip_id) end`;
+  const listed = tx.db
     .selectFrom(firstRows.as('first_rows'))
+    .select(['org_id', startOfRow.as('window_start')]);
+  const rows = await tx.db
+    .selectFrom(listed.as('listed'))
     .select(['org_id', sql<number[]>`array_agg(date_part('epoch', window_start) * 1000)`.as('starts')])
     .groupBy('org_id')
     .execute();
@@ -244,6 +257,11 @@ async function countByDay(
   return isCutShort && days.length > 1 ? days.slice(0, -1) : days;
 }
 
+export function countFlags({ db }: Tx, transports: TransportSelection): Promise<FlagCounts> {
+  const counts = TRANSPORT_FLAGS.map((flag) => cappedCount(transports.where(hasAnyFlag([flag]))).as(flag));
+  return db.selectNoFrom(counts).executeTakeFirstOrThrow();
+}
+
 export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts> {
   const owners = await ownersOf(tx);
   const scoped = await inScope(tx, query);
@@ -257,7 +275,8 @@ export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts
       ...OPEN_TRANSPORT_STATUSES.map((status) => count({ status }).as(status)),
     ])
     .executeTakeFirstOrThrow();
-  return { pills, days: await countByDay(tx, scoped, owners, query) };
+  const flags = query.attention ? await countFlags(tx, scoped) : undefined;
+  return { pills, flags, days: await countByDay(tx, scoped, owners, query) };
 }
 
 export async function recentPlaces(tx: Tx): Promise<RecentPlaces> {

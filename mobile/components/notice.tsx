@@ -8,13 +8,16 @@ export function Notice({
   message,
   tone = 'warning',
   icon = 'alert-circle',
+  quiet,
 }: {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** Not announced by a screen reader when it appears, as on a list's rows. */
+  quiet?: boolean;
 }): ReactNode {
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={styles.notice}>
+    <View role={tone === 'danger' && !quiet ? 'alert' : undefined} style={styles.notice}>
       <Icon name={icon} size={18} tint={toneColor[tone]} />
       <Text style={[styles.message, { color: toneColor[tone] }]}>{message}</Text>
     </View>

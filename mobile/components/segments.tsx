@@ -40,7 +40,8 @@ export function Segments<Value extends string>({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderBottomWidth: 1, borderColor: color.rule },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     maxWidth: 240,
     minHeight: size.target + space.xs,
     alignItems: 'center',

@@ -16,6 +16,8 @@ export interface TimeFormat {
   day: (momentOrDay: string) => string;
   /** "6 Jan 2027" */
   date: (momentOrDay: string) => string;
+  /** "4 – 10 Jan 2027", from two YYYY-MM-DD days. */
+  days: (first: string, last: string) => string;
   /** "Today 09:00" */
   dateTime: (moment: string) => string;
   /** "Today 09:00–12:00" */
@@ -44,6 +46,13 @@ export function timeFormat(zone: string, now: () => Date): TimeFormat {
     return nearby ?? (then.year === today.year ? then.toFormat('ccc d MMM') : date(moment));
   }
 
+  function days(first: string, last: string): string {
+    if (first === last) return date(first);
+    const [from, to] = [read(first), read(last)];
+    const start = from.hasSame(to, 'month') ? 'd' : from.hasSame(to, 'year') ? 'd MMM' : 'd MMM yyyy';
+    return `${from.toFormat(start)} – ${date(last)}`;
+  }
+
   const time = (moment: string): string => clock(moment) + zoneNote(moment);
   const dateTime = (moment: string): string => `${day(moment)} ${time(moment)}`;
 
@@ -58,5 +67,5 @@ export function timeFormat(zone: string, now: () => Date): TimeFormat {
     return minutes < 60 ? `${minutes} min ago` : dateTime(moment);
   }
 
-  return { zone, clock, time, day, date, dateTime, window, ago, zoneNote };
+  return { zone, clock, time, day, date, days, dateTime, window, ago, zoneNote };
 }

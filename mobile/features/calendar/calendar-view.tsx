@@ -1,12 +1,11 @@
 import { mayPlanFor, type Appointment } from '@yardline/domain/appointment';
-import { dayBounds, dayIn } from '@yardline/domain/time';
+import { dayBounds, dayIn, mondayOf, sevenDaysFrom } from '@yardline/domain/time';
 import { useCallback, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { IconButton, FloatingAddButton } from '@/components/button';
+import { StyleSheet, View } from 'react-native';
+import { FloatingAddButton } from '@/components/button';
 import { Loaded } from '@/components/loaded';
 import { Pill, PillRow } from '@/components/pill';
-import { Touchable } from '@/components/touchable';
-import { layout, size, space, text } from '@/constants/theme';
+import { layout, space } from '@/constants/theme';
 import { useColleagues, useLocations } from '@/features/directory/api';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline, useProfile } from '@/store/hooks';
@@ -14,9 +13,9 @@ import { serverNow } from '@/store/store';
 import { useAppointmentsQuery } from './api';
 import { AppointmentSheet, type OpenAppointment } from './appointment-sheet';
 import { DayColumn, WeekCell } from './columns';
-import { DaySheet } from './day-sheet';
 import { Grid } from './grid';
-import { hourSlot, lanesOn, onDay, shiftDay, shownHours, USUAL_START, weekOf, type Span } from './period';
+import { hourSlot, lanesOn, onDay, shownHours, USUAL_START, type Span } from './period';
+import { PeriodStepper } from './period-stepper';
 import { useLinkedAppointment } from './use-linked-appointment';
 
 type Grouping = 'user_id' | 'location_id';
@@ -41,13 +40,11 @@ function useGroups(grouping: Grouping, appointments: Appointment[]): Group[] {
 export function CalendarView(): ReactNode {
   const profile = useProfile();
   const online = useOnline();
-  const format = useTimeFormat();
-  const { zone } = format;
+  const { zone } = useTimeFormat();
   const today = dayIn(zone, serverNow());
   const [day, setDay] = useState(today);
   const [isWeek, setIsWeek] = useState(false);
   const [grouping, setGrouping] = useState<Grouping>('user_id');
-  const [pickingDay, setPickingDay] = useState(false);
   const [open, setOpen] = useState<OpenAppointment>();
   const [wanted, setWanted] = useState<Appointment>();
 
@@ -69,7 +66,7 @@ export function CalendarView(): ReactNode {
   );
 
   // The day view loads the whole week too, so that the next day shows at once.
-  const week = weekOf(day);
+  const week = sevenDaysFrom(mondayOf(day));
   const [monday = day, sunday = day] = [week[0], week.at(-1)];
   const query = useAppointmentsQuery({
     from: dayBounds(zone, monday).start,
@@ -117,8 +114,6 @@ export function CalendarView(): ReactNode {
         cell: (group: Group) => <WeekCell {...columnProps(group)} day={weekDay} />,
       }))
     : [{ key: day, cell: (group: Group) => <DayColumn {...columnProps(group)} day={day} hours={hours} /> }];
-  const period = isWeek ? `${format.date(monday)} – ${format.date(sunday)}` : format.day(day);
-  const [unit, step] = isWeek ? ['week', 7] : ['day', 1];
 
   return (
     <View style={layout.fill}>
@@ -133,25 +128,7 @@ export function CalendarView(): ReactNode {
             onPress={() => setGrouping('location_id')}
           />
         </PillRow>
-        <View style={layout.row}>
-          <IconButton
-            icon="chevron-back"
-            label={`Previous ${unit}`}
-            onPress={() => setDay(shiftDay(day, -step))}
-          />
-          <Touchable
-            aria-label={`${period}. Choose a day`}
-            onPress={() => setPickingDay(true)}
-            style={styles.period}
-          >
-            <Text style={[text.link, styles.periodText]}>{period + format.zoneNote()}</Text>
-          </Touchable>
-          <IconButton
-            icon="chevron-forward"
-            label={`Next ${unit}`}
-            onPress={() => setDay(shiftDay(day, step))}
-          />
-        </View>
+        <PeriodStepper unit={isWeek ? 'week' : 'day'} day={day} onChange={setDay} />
       </View>
       <Loaded query={query}>{() => <Grid columns={groups} lanesIn={lanesIn} rows={rows} />}</Loaded>
       <FloatingAddButton
@@ -161,23 +138,10 @@ export function CalendarView(): ReactNode {
       {open && (
         <AppointmentSheet appointment={open} onSaved={bringIntoView} onClose={() => setOpen(undefined)} />
       )}
-      {pickingDay && (
-        <DaySheet
-          day={day}
-          today={today}
-          onClose={() => setPickingDay(false)}
-          onPick={(picked) => {
-            setDay(picked);
-            setPickingDay(false);
-          }}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.gutter, paddingTop: space.md },
-  period: { flex: 1, minHeight: size.target, justifyContent: 'center' },
-  periodText: { textAlign: 'center' },
 });

@@ -9,16 +9,6 @@ const WORKING_DAY = { from: 7, to: 19 };
 /** The hour of a new appointment for which only a day was tapped. */
 export const USUAL_START = 9;
 
-export function shiftDay(day: string, days: number): string {
-  return DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toFormat('yyyy-MM-dd');
-}
-
-/** Monday to Sunday around a day. */
-export function weekOf(day: string): string[] {
-  const { weekday } = DateTime.fromISO(day, { zone: 'utc' });
-  return Array.from({ length: 7 }, (_, index) => shiftDay(day, index + 1 - weekday));
-}
-
 export function hourSlot(zone: string, day: string, hour: number): Span {
   const start = DateTime.fromISO(day, { zone }).set({ hour });
   return { start: start.toJSDate().toISOString(), end: start.plus({ hours: 1 }).toJSDate().toISOString() };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { openDamageSchema } from './condition';
 import {
   dayField,
   flagParam,
@@ -11,6 +12,7 @@ import {
   textField,
   wholeNumber,
 } from './fields';
+import { damageIdsField } from './findings';
 import { may, type Role } from './permissions';
 import { dayIn } from './time';
 import { vehicleIdentitySchema } from './vehicle';
@@ -142,6 +144,8 @@ export const orderPaperSchema = orderRecord.extend({
 export const orderSchema = orderRecord.extend({
   title: z.string(),
   description: z.string(),
+  /** What it is to repair. Whoever may read the order may see their photos. */
+  damages: z.array(openDamageSchema),
   /** For a partner these are null, unless that partner is the assignee. */
   assignee_user_id: z.string().nullable(),
   assignee_org_id: z.string().nullable(),
@@ -161,11 +165,18 @@ export const orderFields = z.object({
   title: requiredText(120, 'Enter a title'),
   description: textField(4000),
   vehicle_id: idField.nullable(),
+  damage_ids: damageIdsField,
   assignee_user_id: idField.nullable(),
   assignee_org_id: idField.nullable(),
   due_date: dayField.nullable(),
 });
 export type OrderFields = z.output<typeof orderFields>;
+
+export function orderFieldsOf(order: Order): OrderFields {
+  const { title, description, vehicle_id, damages, assignee_user_id, assignee_org_id, due_date } = order;
+  const damage_ids = damages.map(({ id }) => id);
+  return { title, description, vehicle_id, damage_ids, assignee_user_id, assignee_org_id, due_date };
+}
 
 export const orderInput = orderFields
   .partial()

@@ -10,7 +10,7 @@ import { pollNow } from './support/poll';
 import { screenshot } from './support/screens';
 import { expect, test } from './support/test';
 
-test.use({ members: ['planner', 'employee', 'carrier'] });
+test.use({ members: ['planner', 'employee', 'carrier', 'supplier'] });
 
 const SCRATCH = { panel: 'rear_bumper', kind: 'scratch', size: 'small' };
 const DENT = { panel: 'roof', kind: 'dent', size: 'large', note: 'Above the driver' };
@@ -261,21 +261,25 @@ test('the carrier answers a damage flag, and a planner settles it against a coll
   await answer(page, 'Change it');
   await expect(shown(page, 'Order the repair?')).toBeVisible();
   await answer(page, 'New order');
-  await expect(page.getByLabel('Description')).toHaveValue('Roof: large dent. Above the driver');
+  await expect(page.getByRole('checkbox', { name: /Roof: large dent/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /Rear bumper/ })).not.toBeChecked();
+  await screenshot(page, 'repair-order-form');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Above the driver')).toBeVisible();
   await button(page, 'Back').click();
   await expect(part(page, 'damage-reports')).toContainText('Settled: The carrier’s damage');
   await screenshot(page, 'settled');
   expect((await company.admin.get(pathOf(transport))).flags).toEqual([]);
 
-  const repair = {
-    vehicle_id: transport.vehicle_id,
-    title: 'Repair damage',
-    description: 'Roof: large dent',
-  };
-  const order = await company.planner.post('/work-orders', {
-    ...repair,
-    assignee_user_id: company.admin.user.id,
-  });
+  const [order] = await company.planner.list('/work-orders');
+  await company.planner.patch(`/work-orders/${order.id}`, { assignee_org_id: company.supplier.user.org_id });
+  const bodyShop = await open(company.supplier, `/work-orders/${order.id}`);
+  await expect(shown(bodyShop, '1. Roof')).toBeVisible();
+  await expect(bodyShop.getByRole('button', { name: 'Enlarge photo 1' }).locator('img')).toHaveJSProperty(
+    'complete',
+    true,
+  );
+  await screenshot(bodyShop, 'repair-order');
   for (const status of ['in_progress', 'done'])
     await company.admin.patch(`/work-orders/${order.id}`, { status });
   await page.goto(`/app/work-orders/${order.id}`);

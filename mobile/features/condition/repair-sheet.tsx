@@ -1,17 +1,15 @@
 import type { OpenDamage } from '@yardline/domain/condition';
-import { describeDamage } from '@yardline/domain/findings';
 import { repairInput, type RepairInput } from '@yardline/domain/vehicle-condition';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { FieldFrame } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
-import { Checkbox } from '@/components/form/options';
 import { useSchemaForm } from '@/components/form/use-form';
 import { plural } from '@/format/numbers';
 import { newId } from '@/platform/new-id';
 import { toast } from '@/store/toast';
 import { useMarkRepairedMutation } from './api';
+import { DamageChoices } from './damage-choices';
 
 interface RepairSheetProps {
   vehicleId: string;
@@ -50,19 +48,13 @@ export function RepairSheet({
       onSubmit={save}
       onClose={onClose}
     >
-      <FieldFrame label="Damage" error={fieldState.error?.message}>
-        {damages.map(({ id, ...damage }, index) => (
-          <Checkbox
-            key={id}
-            label={`${index + 1}. ${describeDamage(damage)}`}
-            hint={damage.note}
-            value={field.value.includes(id)}
-            onChange={(ticked) =>
-              field.onChange(ticked ? [...field.value, id] : field.value.filter((other) => other !== id))
-            }
-          />
-        ))}
-      </FieldFrame>
+      <DamageChoices
+        label="Damage"
+        damages={damages}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
       <TextField multiline control={form.control} name="note" label="Note (optional)" maxLength={1000} />
     </FormSheet>
   );

@@ -1,4 +1,3 @@
-import { describeDamage } from '@yardline/domain/findings';
 import type { Order } from '@yardline/domain/order';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -14,8 +13,7 @@ export function RepairedByOrder({ order, vehicleId }: { order: Order; vehicleId:
   const [isMarking, setMarking] = useState(false);
   // An employee may have the order without the car, and is then not asked.
   const damages = readableData(useConditionQuery(vehicleId))?.damages ?? [];
-  // A repair order starts with a line for each damage.
-  const named = damages.filter((damage) => order.description.includes(describeDamage(damage)));
+  const named = damages.filter(({ id }) => order.damages.some((damage) => damage.id === id));
   return (
     <>
       {damages.length > 0 && (

@@ -1,6 +1,7 @@
 import {
   isUnstarted,
   orderFields,
+  orderFieldsOf,
   type Order,
   type OrderFields,
   type OrderPatch,
@@ -20,6 +21,7 @@ import { hrefOf } from '@/constants/links';
 import { VehiclePicker } from '@/features/vehicles/vehicle-picker';
 import { useAddOrderMutation, useEditOrderMutation, useOrderQuery } from './api';
 import { useAssignees } from './assignees';
+import { DamageField } from './damage-field';
 
 interface FieldsProps {
   control: Control<OrderFields, unknown, OrderFields>;
@@ -67,6 +69,7 @@ function Fields({ control, order }: FieldsProps): ReactNode {
           error={fieldState.error?.message}
         />
       )}
+      <DamageField control={control} order={order} />
       <AssigneeField control={control} order={order} />
       <DateField control={control} name="due_date" label="Due date" mode="date" clearable />
     </>
@@ -87,8 +90,8 @@ export function NewOrderScreen(): ReactNode {
   const {
     vehicle,
     title = '',
-    description = '',
-  } = useLocalSearchParams<{ vehicle?: string; title?: string; description?: string }>();
+    damages,
+  } = useLocalSearchParams<{ vehicle?: string; title?: string; damages?: string }>();
   const [addOrder] = useAddOrderMutation();
   const create = useCreate({
     noun: 'order',
@@ -97,8 +100,9 @@ export function NewOrderScreen(): ReactNode {
   });
   const form = useSchemaForm(orderFields, {
     title,
-    description,
+    description: '',
     vehicle_id: vehicle || null,
+    damage_ids: damages ? damages.split(',') : [],
     assignee_user_id: null,
     assignee_org_id: null,
     due_date: null,
@@ -116,7 +120,7 @@ export function NewOrderScreen(): ReactNode {
 
 /** Sends only what was changed here, so that it undoes nothing that others changed meanwhile. */
 function EditOrder({ order }: { order: Order }): ReactNode {
-  const [before] = useState(() => orderFields.parse(order));
+  const [before] = useState(() => orderFieldsOf(order));
   const editOrder = useEditOrder();
   const form = useSchemaForm(orderFields, before);
   const detail = hrefOf('order', order.id);

@@ -18,6 +18,7 @@ import { itemsOf } from '@/store/api';
 import { useMay, useProfile } from '@/store/hooks';
 import { useEditOrderMutation, useInvoicesInfiniteQuery, useOrderQuery } from './api';
 import { SubmitQuoteButton } from './cards';
+import { OrderDamages } from './order-damages';
 import { DeleteRecordButton, RecordHeading } from './record-parts';
 import { RequestQuotesSheet } from './request-quotes';
 import { openNewInvoice, OrderQuotesAndInvoices } from './sections';
@@ -111,6 +112,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         </Text>
       )}
       <OrderFacts order={order} />
+      <OrderDamages order={order} />
       {useMay('editVehicles') && order.status === 'done' && order.vehicle_id && (
         <RepairedByOrder order={order} vehicleId={order.vehicle_id} />
       )}

@@ -14,8 +14,9 @@ import { TRANSPORT_LINES } from './transport-lines';
 const statusChange = (before: Order, after: Order): Change[] =>
   changesBetween({ status: before.status }, { status: after.status });
 
-function orderInWords({ title, vehicle, due_date }: Order): Record<string, string | null> {
-  return { title, vehicle: vehicle && plateOrVin(vehicle), due_date };
+function orderInWords({ title, vehicle, damages, due_date }: Order): Record<string, string | null> {
+  const damage = describeDamages(damages) || null;
+  return { title, vehicle: vehicle && plateOrVin(vehicle), damage, due_date };
 }
 
 /** Of the partners, only a quote's supplier reads its lines, and not those that a rival's action caused. */

@@ -4,6 +4,7 @@ import {
   isUnstarted,
   ORDER_STATUS_LABELS,
   ORDER_STEP_DONE_LABELS,
+  orderFieldsOf,
   stepBetween,
   SUPPLIER_TYPES,
   type Order,
@@ -14,6 +15,7 @@ import {
 } from '@yardline/domain/order';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql, type UpdateObject } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
 import type { DB } from '../../db/tables';
@@ -21,6 +23,7 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
 import { demandPartner } from '../accounts/connection';
 import { readOrder, seeOrder, type SeenOrder } from './order';
+import { damagesForOrder } from './order-damages';
 import { demandOrderAction, lockOrder, statusForbids } from './order-lock';
 import { headingOf } from './order-paper';
 import { demand, demandConfirmation, demandVersion } from '../accounts/permission';
@@ -90,8 +93,9 @@ export function addOrder(tx: Tx, input: OrderInput): Promise<Created<Order>> {
     input,
     read: (id) => readOrder(tx, id),
     async insert(id) {
-      const { title, description, due_date, vehicle_id = null } = input;
+      const { title, description, due_date, vehicle_id = null, damage_ids = [] } = input;
       const columns = { ...(await vehicleColumns(tx, vehicle_id)), ...(await assignment(tx, input)) };
+      const damages = jsonb(await damagesForOrder(tx, vehicle_id, damage_ids));
       await tx.db
         .insertInto('work_order')
         .values({
@@ -101,6 +105,7 @@ export function addOrder(tx: Tx, input: OrderInput): Promise<Created<Order>> {
           created_by: tx.actor.id,
           title,
           description,
+          damages,
           due_date,
         })
         .execute();
@@ -116,8 +121,11 @@ export function addOrder(tx: Tx, input: OrderInput): Promise<Created<Order>> {
 function changedFields(order: Order, patch: Partial<OrderFields>): Partial<OrderFields> {
   const cleared = patch.assignee_user_id || patch.assignee_org_id;
   const wanted = { ...(cleared && { assignee_user_id: null, assignee_org_id: null }), ...patch };
+  const stored = orderFieldsOf(order);
   return Object.fromEntries(
-    Object.entries(wanted).filter(([field, value]) => value !== order[field as keyof OrderFields]),
+    Object.entries(wanted).filter(
+      ([field, value]) => !isDeepStrictEqual(value, stored[field as keyof OrderFields]),
+    ),
   );
 }
 
@@ -165,7 +173,7 @@ async function updateUnsentPapers({ db }: EffectsTx, order: Order): Promise<void
 async function editDetails(
   tx: Tx,
   seen: SeenOrder,
-  fields: Partial<OrderFields>,
+  { damage_ids, ...fields }: Partial<OrderFields>,
   confirm: OrderPatch['confirm'],
 ): Promise<void> {
   const before = seen.order;
@@ -175,6 +183,12 @@ async function editDetails(
   if (fields.vehicle_id !== undefined) {
     if (isStarted) throw statusForbids(before, 'change its vehicle');
     columns = { ...columns, ...(await vehicleColumns(tx, fields.vehicle_id)) };
+  }
+  const { vehicle_id = before.vehicle_id } = fields;
+  const isSameCar = vehicle_id === before.vehicle_id;
+  if (damage_ids || !isSameCar) {
+    const damages = await damagesForOrder(tx, vehicle_id, damage_ids ?? [], isSameCar ? before.damages : []);
+    columns = { ...columns, damages: jsonb(damages) };
   }
   if (fields.assignee_user_id !== undefined || fields.assignee_org_id !== undefined) {
     const { status, assignee_org_id } = await assignment(tx, { ...before, ...fields });

@@ -35,7 +35,7 @@ function orders({ db, actor }: Tx, owners: Owned[]): Rows {
   const query = db
     .selectFrom('work_order')
     .select(['work_order.id', 'work_order.org_id', 'number', 'vehicle_id', 'vehicle', 'title', 'description'])
-    .select(['due_date', 'status', 'version', 'work_order.created_at', 'updated_at'])
+    .select(['damages', 'due_date', 'status', 'version', 'work_order.created_at', 'updated_at'])
     .where('deleted_at', 'is', null);
   if (actor.role !== 'external') {
     return query.select([

@@ -8,6 +8,7 @@ import {
 } from './transport';
 import { momentInWords, windowInWords } from './transport-window';
 import { plateOrVin } from './vehicle';
+import { listInWords } from './words';
 
 /** The `field` of each change on a transport's timeline. */
 export const TRANSPORT_FIELD_LABELS = {
@@ -62,4 +63,22 @@ export function transportInWords(transport: Described): Record<TransportField, s
 /** What differs between two versions: for the timeline, and to explain a refused stale edit. */
 export function transportChanges(before: Described, after: Described): Change[] {
   return changesBetween(transportInWords(before), transportInWords(after));
+}
+
+const PLATES_NAMED = 4;
+
+/** The same for a trip's cars. A change that several of them share is given once. */
+export function changesToCars(before: readonly Described[], after: readonly Described[]): Change[] {
+  const missingFrom = (cars: readonly Described[], others: readonly Described[]): string =>
+    listInWords(
+      others.filter(({ id }) => !cars.some((car) => car.id === id)).map(({ vehicle }) => plateOrVin(vehicle)),
+      PLATES_NAMED,
+    );
+  const ofEachCar = after.flatMap((car) =>
+    before.filter(({ id }) => id === car.id).flatMap((earlier) => transportChanges(earlier, car)),
+  );
+  return [
+    ...changesBetween({ vehicle: missingFrom(after, before) }, { vehicle: missingFrom(before, after) }),
+    ...new Map(ofEachCar.map((change) => [JSON.stringify(change), change])).values(),
+  ];
 }

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import type { StepKind } from './handover';
 import type { Transport } from './transport';
 
 export type TransportWindow = Pick<Transport, 'window_start' | 'window_end'>;
@@ -49,9 +50,35 @@ export function windowMover(
   zone: string,
 ): (window: TransportWindow) => TransportWindow {
   const first = DateTime.min(...windows.map(({ window_start }) => inZone(window_start, zone)));
-  const days = first ? Math.round(DateTime.fromISO(day, { zone }).diff(first.startOf('day'), 'days').days) : 0;
+  const days = first
+    ? Math.round(DateTime.fromISO(day, { zone }).diff(first.startOf('day'), 'days').days)
+    : 0;
   const moved = (moment: string): string => inZone(moment, zone).plus({ days }).toJSDate().toISOString();
-  return ({ window_start, window_end }) => ({ window_start: moved(window_start), window_end: moved(window_end) });
+  return ({ window_start, window_end }) => ({
+    window_start: moved(window_start),
+    window_end: moved(window_end),
+  });
+}
+
+const HOUR_MS = 3_600_000;
+const ETAS_OFFERED = 4;
+
+/** Likely ETAs that are still ahead, an hour apart: a window's first hours for a loading, its last for a delivery. */
+export function etaOffers(
+  { window_start, window_end }: TransportWindow,
+  kind: StepKind,
+  now: Date,
+): string[] {
+  const [start, end] = [Date.parse(window_start), Date.parse(window_end)];
+  const likely = kind === 'loading' ? start : Math.max(start, end - (ETAS_OFFERED - 1) * HOUR_MS);
+  const first = Math.max(likely, Math.ceil(now.getTime() / HOUR_MS) * HOUR_MS);
+  return Array.from({ length: ETAS_OFFERED }, (_, hours) => new Date(first + hours * HOUR_MS).toISOString());
+}
+
+/** The working hours of one day. */
+export function allDayWindow(day: string, zone: string): TransportWindow {
+  const at = (hour: number): string => DateTime.fromISO(day, { zone }).set({ hour }).toJSDate().toISOString();
+  return { window_start: at(ALL_DAY.from), window_end: at(ALL_DAY.until) };
 }
 
 const DAY_AND_TIME = 'ccc d LLL HH:mm';

@@ -1,43 +1,49 @@
-import type { TransportPatch } from '@yardline/domain/transport-input';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { DateField, TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
+import { Notice } from '@/components/notice';
 import { toast } from '@/store/toast';
+import { isTrip, leadCarOf, nounOf, openCarsOf, type Job } from '../job';
 import { CarrierField } from '../plan/carrier-field';
-import { useTransportEdit } from '../plan/use-transport-edit';
-import { WindowField } from '../plan/window-field';
-import { TransportSummary, type ActionSheetProps } from './transport-summary';
+import { DriverFields } from '../plan/driver-fields';
+import { EtaFields } from '../plan/eta-fields';
+import { RescheduleFields } from '../plan/reschedule-fields';
+import { useJobEdit } from '../plan/use-job-edit';
+import type { JobPatch } from '../use-job-calls';
+import { JobSummary, onTheRoad, type JobSheetProps } from './transport-summary';
 
-interface EditSheetProps extends ActionSheetProps {
+interface EditSheetProps extends JobSheetProps {
   title: string;
   submitLabel: string;
-  /** Ends the sentence that starts with the transport's number. */
+  /** Ends the sentence that starts with the job's number. */
   done: string;
-  extra?: (values: TransportPatch) => TransportPatch;
-  children: ReactNode | ((form: ReturnType<typeof useTransportEdit>['form']) => ReactNode);
+  call?: 'confirm';
+  extra?: (values: JobPatch, job: Job) => JobPatch;
+  /** Gets the job as the form knows it, which is newer after a refused save. */
+  children: (job: Job) => ReactNode;
 }
 
-function EditSheet({ transport, done, extra, children, ...sheet }: EditSheetProps): ReactNode {
-  const { form, save, changesNotice } = useTransportEdit(transport);
+function EditSheet({ job: opened, done, call, extra, children, ...sheet }: EditSheetProps): ReactNode {
+  const { job, form, save, changesNotice } = useJobEdit(opened, call);
   return (
     <FormSheet
       {...sheet}
       form={form}
       note={changesNotice}
       onSubmit={async (values) => {
-        await save(values, extra?.(values));
-        toast.success(`${transport.number} ${done}`);
+        const isSent = await save(values, extra?.(values, job));
+        if (isSent) toast.success(`${job.number} ${done}`);
+        else toast.info(`${job.number} is so already. Nothing was changed.`);
         sheet.onClose();
       }}
     >
-      <TransportSummary transport={transport} />
-      <FormProvider {...form}>{typeof children === 'function' ? children(form) : children}</FormProvider>
+      <JobSummary job={job} />
+      <FormProvider {...form}>{children(job)}</FormProvider>
     </FormSheet>
   );
 }
 
-export function ScheduleSheet(props: ActionSheetProps): ReactNode {
+export function ScheduleSheet(props: JobSheetProps): ReactNode {
   return (
     <EditSheet
       {...props}
@@ -46,60 +52,100 @@ export function ScheduleSheet(props: ActionSheetProps): ReactNode {
       done="scheduled"
       extra={() => ({ status: 'scheduled' })}
     >
-      <CarrierField />
+      {() => <CarrierField />}
     </EditSheet>
   );
 }
 
-export function ReassignSheet(props: ActionSheetProps): ReactNode {
-  const { carrier_name, status } = props.transport;
+function reassignHint(job: Job): string {
+  const { carrier_name, trip_number } = leadCarOf(job);
+  const consequences = [
+    carrier_name && `${carrier_name} is told that the ${nounOf(job)} is withdrawn`,
+    !isTrip(job) && trip_number && `the car leaves ${trip_number}`,
+  ].filter(Boolean);
+  return consequences.length > 0 ? `If you choose another, ${consequences.join(', and ')}.` : '';
+}
+
+export function ReassignSheet(props: JobSheetProps): ReactNode {
   return (
     <EditSheet
       {...props}
       title="Who drives it?"
       submitLabel="Assign"
       done="assigned"
-      // Sent even when unchanged: after a carrier has declined, saving with no carrier chooses an own driver.
-      extra={({ carrier_org_id }) => ({ carrier_org_id })}
+      // After a carrier has declined, saving with no carrier chooses an own driver.
+      extra={({ carrier_org_id }, job) => (leadCarOf(job).declined_at ? { carrier_org_id } : {})}
     >
-      <CarrierField
-        none={status === 'requested' ? 'None yet' : undefined}
-        hint={
-          carrier_name
-            ? `If you choose another, ${carrier_name} is told that the job is withdrawn.`
-            : undefined
-        }
-      />
-    </EditSheet>
-  );
-}
-
-export function RescheduleSheet(props: ActionSheetProps): ReactNode {
-  return (
-    <EditSheet {...props} title="Reschedule" submitLabel="Save window" done="rescheduled">
-      <WindowField />
-    </EditSheet>
-  );
-}
-
-export function DriverSheet(props: ActionSheetProps): ReactNode {
-  return (
-    <EditSheet {...props} title="Driver and ETA" submitLabel="Save" done="updated">
-      {({ control }) => (
+      {(job) => (
         <>
-          <DateField
-            clearable
-            control={control}
-            name="eta"
-            label="ETA"
-            mode="datetime"
-            zone={props.transport.timezone}
-          />
-          <TextField nullable control={control} name="driver_name" label="Driver" autoCapitalize="words" />
-          <TextField nullable control={control} name="driver_phone" label="Driver's phone" inputMode="tel" />
-          <TextField nullable control={control} name="truck" label="Truck" autoCorrect={false} />
+          {onTheRoad(job) && (
+            <Notice
+              message={`${onTheRoad(job)}. Another carrier would have to take over from the present driver.`}
+            />
+          )}
+          <CarrierField none={job.status === 'requested' ? 'None yet' : undefined} hint={reassignHint(job)} />
         </>
       )}
+    </EditSheet>
+  );
+}
+
+/** Until a car is loaded, a new window or route takes back what the carrier agreed to. */
+export function AgreementNotice({ job, changing }: { job: Job; changing: string }): ReactNode {
+  const waiting = openCarsOf(job).filter(({ loaded_at }) => !loaded_at);
+  const effects = [
+    waiting.some(({ eta, loading_eta }) => eta ?? loading_eta) && 'clears the ETA',
+    waiting.some(({ confirmed_at }) => confirmed_at) && `asks ${job.carrier_name} to confirm again`,
+  ].filter(Boolean);
+  if (effects.length === 0) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon="information-circle"
+      message={`A new ${changing} ${effects.join(', and ')}.`}
+    />
+  );
+}
+
+export function RescheduleSheet(props: JobSheetProps): ReactNode {
+  return (
+    <EditSheet {...props} title="Reschedule" submitLabel="Save window" done="rescheduled">
+      {(job) => (
+        <>
+          <AgreementNotice job={job} changing="window" />
+          <RescheduleFields job={job} />
+        </>
+      )}
+    </EditSheet>
+  );
+}
+
+const driverAndEtas = (job: Job): ReactNode => (
+  <>
+    <DriverFields />
+    <EtaFields job={job} />
+  </>
+);
+
+export function DriverSheet(props: JobSheetProps): ReactNode {
+  return (
+    <EditSheet {...props} title="Driver and ETA" submitLabel="Save" done="updated">
+      {driverAndEtas}
+    </EditSheet>
+  );
+}
+
+export function ConfirmSheet(props: JobSheetProps): ReactNode {
+  const noun = nounOf(props.job);
+  return (
+    <EditSheet
+      {...props}
+      call="confirm"
+      title={`Confirm this ${noun}`}
+      submitLabel={`Confirm ${noun}`}
+      done="confirmed"
+    >
+      {driverAndEtas}
     </EditSheet>
   );
 }

@@ -5,19 +5,24 @@ import {
   transportPatch,
   type CommentInput,
 } from '@yardline/domain/transport-input';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 import { confirmOrStop } from '@/components/dialog';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
 import { useCreateFinal } from '@/components/form/use-create';
-import { useSchemaForm, type Form } from '@/components/form/use-form';
+import { useSchemaForm } from '@/components/form/use-form';
+import { Notice } from '@/components/notice';
+import { plural } from '@/format/numbers';
 import { toast } from '@/store/toast';
-import { useEditTransportMutation, usePostToTransportMutation } from '../api';
-import { TransportSummary, type ActionSheetProps } from './transport-summary';
+import { usePostToTransportMutation } from '../api';
+import { carsOnTheRoad, isTrip, nounOf, openCarsOf, type Job } from '../job';
+import { useSaveUnlessConflict } from '../save-unless-conflict';
+import { useJobCalls } from '../use-job-calls';
+import { JobSummary, onTheRoad, type JobSheetProps } from './transport-summary';
 
-interface NoteSheetProps<Values extends FieldValues, Output> extends ActionSheetProps {
+interface NoteSheetProps<Values extends FieldValues, Output> extends JobSheetProps {
   title: string;
   submitLabel: string;
   danger?: boolean;
@@ -27,11 +32,11 @@ interface NoteSheetProps<Values extends FieldValues, Output> extends ActionSheet
   field: { name: NoInfer<FieldPath<Values>>; label: string; hint?: string };
   send: (values: Output) => Promise<unknown>;
   done: string;
-  children?: (form: Form<Values, Output>) => ReactNode;
+  children?: ReactNode;
 }
 
 function NoteSheet<Values extends FieldValues, Output extends FieldValues>({
-  transport,
+  job,
   schema,
   initial,
   field,
@@ -51,8 +56,8 @@ function NoteSheet<Values extends FieldValues, Output extends FieldValues>({
         sheet.onClose();
       }}
     >
-      <TransportSummary transport={transport} />
-      {children?.(form)}
+      <JobSummary job={job} />
+      {children}
       <TextField multiline control={form.control} maxLength={2000} {...field} />
     </FormSheet>
   );
@@ -67,9 +72,9 @@ const askToSendAgain = (noun: string) => () =>
     confirmLabel: 'Send it too',
   });
 
-export function CommentSheet(props: ActionSheetProps): ReactNode {
+export function CommentSheet(props: JobSheetProps): ReactNode {
   const [post] = usePostToTransportMutation();
-  const { id, carrier_name, org_name } = props.transport;
+  const { id, carrier_name, org_name } = props.job;
   const send = useCreateFinal(
     (body: CommentInput) => post({ id, path: 'comments', body }).unwrap(),
     askToSendAgain('comment'),
@@ -92,7 +97,7 @@ export function CommentSheet(props: ActionSheetProps): ReactNode {
   );
 }
 
-export function ResolveSheet(props: ActionSheetProps): ReactNode {
+export function ResolveSheet(props: JobSheetProps): ReactNode {
   const [post] = usePostToTransportMutation();
   return (
     <NoteSheet
@@ -102,7 +107,7 @@ export function ResolveSheet(props: ActionSheetProps): ReactNode {
       schema={resolutionInput}
       initial={{ note: '' }}
       field={{ name: 'note', label: 'What was done (optional)' }}
-      send={(body) => post({ id: props.transport.id, path: 'resolve', body }).unwrap()}
+      send={(body) => post({ id: props.job.id, path: 'resolve', body }).unwrap()}
       done="Problem resolved"
     />
   );
@@ -111,47 +116,67 @@ export function ResolveSheet(props: ActionSheetProps): ReactNode {
 export function DeclineSheet({
   onDeclined,
   ...props
-}: ActionSheetProps & { onDeclined?: () => void }): ReactNode {
-  const [post] = usePostToTransportMutation();
-  const { id, number, org_name } = props.transport;
+}: JobSheetProps & { onDeclined?: () => void }): ReactNode {
+  const { decline } = useJobCalls();
+  const { number, org_name } = props.job;
+  const noun = isTrip(props.job) ? 'trip' : 'job';
   return (
     <NoteSheet
       {...props}
       danger
-      title="Decline this job"
-      submitLabel="Decline job"
+      title={`Decline this ${noun}`}
+      submitLabel={`Decline ${noun}`}
       schema={declineInput}
       initial={{ reason: '' }}
       field={{ name: 'reason', label: 'Reason', hint: readerHint(org_name) }}
-      send={(body) => post({ id, path: 'decline', body }).unwrap().then(onDeclined)}
+      send={(body) => decline(props.job, body).then(onDeclined)}
       done={`${number} declined`}
     />
   );
 }
 
-export function CancelSheet(props: ActionSheetProps): ReactNode {
-  const [edit] = useEditTransportMutation();
-  const { id, number, status, carrier_name } = props.transport;
+/** Why a planner must look again before cancelling. Other changes make no difference to that decision. */
+function newsForCancelling(seen: Job, latest: Job): string | undefined {
+  const hasNew = (cars: (job: Job) => { id: string }[]): boolean =>
+    cars(latest).some(({ id }) => !cars(seen).some((car) => car.id === id));
+  if (latest.status === 'cancelled') return undefined;
+  if (latest.status === 'delivered') return `${latest.number} has been delivered meanwhile.`;
+  if (hasNew(carsOnTheRoad))
+    return `${latest.number} has been loaded meanwhile. Cancel again if you still want to.`;
+  return hasNew(openCarsOf)
+    ? `A car has been added to ${latest.number}. Cancel again to include it.`
+    : undefined;
+}
+
+export function CancelSheet({ onClose, ...props }: JobSheetProps): ReactNode {
+  const [job, setJob] = useState(props.job);
+  const [{ edit }, saveUnlessConflict] = [useJobCalls(), useSaveUnlessConflict()];
+  const warning = onTheRoad(job);
   const consequences = [
-    status === 'in_transit' && 'The vehicle is on the road, and will show as if it had never been loaded.',
-    'This cannot be undone.',
-    carrier_name && `${carrier_name} is told.`,
+    isTrip(job) && `This cancels ${plural(openCarsOf(job).length, 'transport')}.`,
+    job.carrier_name && `${job.carrier_name} is told.`,
   ];
+
+  function findConflict(seen: Job, latest: Job): Error | null {
+    setJob(latest);
+    const news = newsForCancelling(seen, latest);
+    return news ? new Error(`Not cancelled: ${news}`) : null;
+  }
+
   return (
     <NoteSheet
-      {...props}
       danger
-      title="Cancel this transport?"
-      submitLabel={`Cancel ${number}`}
+      job={job}
+      onClose={onClose}
+      title={`Cancel this ${nounOf(job)}?`}
+      submitLabel={`Cancel ${job.number}`}
       schema={transportPatch}
       initial={{ status: 'cancelled', reason: '' }}
-      field={{
-        name: 'reason',
-        label: 'Reason (optional)',
-        hint: consequences.filter(Boolean).join(' '),
-      }}
-      send={(patch) => edit({ ...patch, id }).unwrap()}
-      done={`${number} cancelled`}
-    />
+      field={{ name: 'reason', label: 'Reason (optional)', hint: consequences.filter(Boolean).join(' ') }}
+      send={(patch) => saveUnlessConflict(job, (sent) => edit(sent, patch), findConflict)}
+      done={`${job.number} cancelled`}
+    >
+      {warning && <Notice message={`${warning}, and will show as never loaded.`} />}
+    </NoteSheet>
   );
 }

@@ -1,12 +1,22 @@
 import type { Transport } from '@yardline/domain/transport';
+import { tripProgress } from '@yardline/domain/trip';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { space, text } from '@/constants/theme';
+import { joined } from '@/format/words';
+import { carsOnTheRoad, isTrip, type Job } from '../job';
+import { TripRoute } from '../trip/trip-route';
 import { Route } from '../transport-parts';
 
 export interface ActionSheetProps {
   transport: Transport;
+  onClose: () => void;
+}
+
+export interface JobSheetProps {
+  job: Job;
   onClose: () => void;
 }
 
@@ -20,6 +30,23 @@ export function TransportSummary({ transport }: { transport: Transport }): React
       <Route transport={transport} />
     </View>
   );
+}
+
+export function JobSummary({ job }: { job: Job }): ReactNode {
+  if (!isTrip(job)) return <TransportSummary transport={job} />;
+  return (
+    <View style={styles.summary}>
+      <Text style={text.strong}>{joined(job.number, tripProgress(job))}</Text>
+      <TripRoute trip={job} />
+    </View>
+  );
+}
+
+/** Starts a warning, if any car is loaded: "KX482P is on the road". */
+export function onTheRoad(job: Job): string | undefined {
+  const [first, ...others] = carsOnTheRoad(job);
+  if (!first) return undefined;
+  return `${others.length > 0 ? `${others.length + 1} cars are` : `${plateOrVin(first.vehicle)} is`} on the road`;
 }
 
 const styles = StyleSheet.create({ summary: { gap: space.sm } });

@@ -1,54 +1,56 @@
-import type { Transport } from '@yardline/domain/transport';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
-import { useEditTransportMutation, usePostToTransportMutation } from '../api';
 import { problemHref } from '../handover/handover';
 import { HandoverSheet } from '../handover/handover-sheet';
-import { DriverSheet, ReassignSheet, RescheduleSheet, ScheduleSheet } from './edit-sheets';
+import { isTrip, leadCarOf, type Job, type ListedJob } from '../job';
+import { useJobCalls } from '../use-job-calls';
+import { ConfirmSheet, DriverSheet, ReassignSheet, RescheduleSheet, ScheduleSheet } from './edit-sheets';
 import { CancelSheet, CommentSheet, DeclineSheet, ResolveSheet } from './note-sheets';
-import type { ActionSheetProps } from './transport-summary';
+import type { JobSheetProps } from './transport-summary';
+
+const stepSheet = (handover: 'loading' | 'delivery') =>
+  function StepSheet({ job, onClose }: JobSheetProps): ReactNode {
+    return <HandoverSheet transport={leadCarOf(job)} handover={handover} onClose={onClose} />;
+  };
 
 const SHEETS = {
   schedule: ScheduleSheet,
+  confirm: ConfirmSheet,
   reassign: ReassignSheet,
   reschedule: RescheduleSheet,
   set_driver: DriverSheet,
-  load: (props: ActionSheetProps): ReactNode => <HandoverSheet {...props} handover="loading" />,
-  deliver: (props: ActionSheetProps): ReactNode => <HandoverSheet {...props} handover="delivery" />,
-  comment: CommentSheet,
-  resolve_problem: ResolveSheet,
+  load: stepSheet('loading'),
+  deliver: stepSheet('delivery'),
   decline: DeclineSheet,
   cancel: CancelSheet,
+  // These two, and reporting a problem, are for one transport.
+  comment: CommentSheet,
+  resolve_problem: ResolveSheet,
 };
 type SheetName = keyof typeof SHEETS;
 
-export type ActionName = SheetName | 'confirm' | 'report_problem';
+export type ActionName = SheetName | 'report_problem';
 
 export interface TransportActions {
-  start: (action: ActionName, transport: Transport) => Promise<void>;
-  /** The transports with a one-tap step under way. */
+  /** For a transport or a trip. A trip that comes without its cars is read first. */
+  start: (action: ActionName, job: ListedJob | Job) => Promise<void>;
+  /** The jobs with a call under way. */
   busyIds: string[];
-  /** Render this once, outside any list: a recycled row would hand an open sheet to another transport. */
+  /** Render this once, outside any list: a recycled row would hand an open sheet to another job. */
   sheet: ReactNode;
 }
 
 export function useTransportActions(onDeclined?: () => void): TransportActions {
-  const [open, setOpen] = useState<{ name: SheetName; transport: Transport }>();
+  const [open, setOpen] = useState<{ name: SheetName; job: Job }>();
   const [busyIds, setBusyIds] = useState<string[]>([]);
-  const [edit] = useEditTransportMutation();
-  const [post] = usePostToTransportMutation();
+  const { read, edit, confirm } = useJobCalls();
 
-  async function runWithoutSheet(
-    { id, number }: Transport,
-    done: string,
-    call: Promise<unknown>,
-  ): Promise<void> {
+  async function whileBusy({ id, number }: ListedJob, work: Promise<unknown>): Promise<void> {
     setBusyIds((ids) => [...ids, id]);
     try {
-      await call;
-      toast.success(`${number} ${done}`);
+      await work;
     } catch (error) {
       const isStale = failureOf(error).code === 'stale_version';
       toast.error(isStale ? `${number} has just been changed. Check it, then try again.` : error);
@@ -57,25 +59,26 @@ export function useTransportActions(onDeclined?: () => void): TransportActions {
     }
   }
 
-  async function start(action: ActionName, transport: Transport): Promise<void> {
-    const { id, version, flags } = transport;
-    if (action === 'report_problem') return router.push(problemHref(transport));
-    if (action === 'confirm') {
-      return runWithoutSheet(
-        transport,
-        'confirmed',
-        post({ id, path: 'confirm', body: { version } }).unwrap(),
+  async function start(action: ActionName, job: ListedJob | Job): Promise<void> {
+    const inOneTap = (done: string, call: Promise<unknown>): Promise<void> =>
+      whileBusy(
+        job,
+        call.then(() => toast.success(`${job.number} ${done}`)),
       );
-    }
-    if (action === 'schedule' && !flags.includes('no_carrier')) {
-      return runWithoutSheet(transport, 'scheduled', edit({ id, version, status: 'scheduled' }).unwrap());
-    }
-    setOpen({ name: action, transport });
+    if (action === 'report_problem') return isTrip(job) ? undefined : router.push(problemHref(job));
+    if (action === 'confirm' && !isTrip(job)) return inOneTap('confirmed', confirm(job, {}));
+    if (action === 'schedule' && !job.flags.includes('no_carrier'))
+      return inOneTap('scheduled', edit(job, { status: 'scheduled' }));
+    if (!isTrip(job) || 'transports' in job) return setOpen({ name: action, job });
+    return whileBusy(
+      job,
+      read(job).then((trip) => setOpen({ name: action, job: trip })),
+    );
   }
 
   const OpenSheet = open && SHEETS[open.name];
   const sheet = OpenSheet && (
-    <OpenSheet transport={open.transport} onClose={() => setOpen(undefined)} onDeclined={onDeclined} />
+    <OpenSheet job={open.job} onClose={() => setOpen(undefined)} onDeclined={onDeclined} />
   );
   return { start, busyIds, sheet };
 }

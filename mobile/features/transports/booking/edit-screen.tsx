@@ -10,11 +10,11 @@ import { hrefOf } from '@/constants/links';
 import { toast } from '@/store/toast';
 import { useTransportQuery } from '../api';
 import { PlanFields } from '../plan/plan-fields';
-import { useTransportEdit } from '../plan/use-transport-edit';
+import { useJobEdit } from '../plan/use-job-edit';
 import { driverOf } from '../wording';
 
 function EditForm({ transport }: { transport: Transport }): ReactNode {
-  const { form, save, changesNotice } = useTransportEdit(transport);
+  const { form, save, changesNotice } = useJobEdit(transport);
   const detail = hrefOf('transport', transport.id);
   return (
     <FormProvider {...form}>

@@ -1,4 +1,4 @@
-import type { Transport, TransportEnd } from '@yardline/domain/transport';
+import { typeByRoute, type Transport, type TransportEnd } from '@yardline/domain/transport';
 import { PLAN_FIELDS, planErrors, type TransportPlan } from '@yardline/domain/transport-input';
 import { useFormContext, useFormState, useWatch, type FieldPath } from 'react-hook-form';
 import * as z from 'zod';
@@ -49,24 +49,30 @@ export function planFormSchema<Values extends PlanValues, Output>(
   });
 }
 
-interface PlanHandle {
-  plan: PlanValues;
-  change: (values: Partial<PlanValues>) => void;
-  errorOf: (field: keyof PlanValues) => string | undefined;
+interface PlanHandle<Values> {
+  plan: Values;
+  /** What the form started with. */
+  initial: Values;
+  /** A new route also sets the type that follows from it. */
+  change: (values: Partial<Values>) => void;
+  errorOf: (field: keyof Values) => string | undefined;
 }
 
 /** For inputs that set several fields at once, inside a `FormProvider`. */
-export function usePlan(): PlanHandle {
-  const { control, setValue, trigger } = useFormContext<PlanValues>();
-  const { errors, isSubmitted } = useFormState({ control });
+export function usePlan<More = unknown>(): PlanHandle<PlanValues & More> {
+  const { control, getValues, setValue, trigger } = useFormContext<PlanValues>();
+  const { errors, isSubmitted, defaultValues } = useFormState({ control });
   return {
-    plan: useWatch({ control }) as PlanValues,
+    plan: useWatch({ control }) as PlanValues & More,
+    initial: defaultValues as PlanValues & More,
     change(values) {
-      for (const [field, value] of Object.entries(values)) {
+      const changesRoute = 'from_location_id' in values || 'to_location_id' in values;
+      const type = changesRoute && { type: typeByRoute({ ...getValues(), ...values }) };
+      for (const [field, value] of Object.entries({ ...values, ...type })) {
         setValue(field as FieldPath<PlanValues>, value, { shouldDirty: true });
       }
       if (isSubmitted) void trigger();
     },
-    errorOf: (field) => errors[field]?.message,
+    errorOf: (field) => errors[field as keyof PlanValues]?.message,
   };
 }

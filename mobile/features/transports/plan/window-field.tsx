@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { DateBox } from '@/components/form/date-box';
 import { FieldFrame } from '@/components/form/field-frame';
+import { useEndAfterStart } from '@/components/form/use-end-after-start';
 import { Pill, PillRow } from '@/components/pill';
 import { layout, text } from '@/constants/theme';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -15,6 +16,7 @@ export function WindowField(): ReactNode {
   const { zone } = useTimeFormat();
   const wide = useWide();
   const [now] = useState(serverNow);
+  const endAfter = useEndAfterStart(plan.window_start, plan.window_end);
   const presets = windowPresets(zone, now).map(({ label, ...window }) => (
     <Pill
       key={label}
@@ -28,7 +30,9 @@ export function WindowField(): ReactNode {
       mode="datetime"
       label={label}
       value={plan[field]}
-      onChange={(moment) => change({ [field]: moment })}
+      onChange={(moment) =>
+        change({ ...(field === 'window_start' && { window_end: endAfter(moment) }), [field]: moment })
+      }
       error={errorOf(field)}
       style={wide && layout.fill}
     />

@@ -10,6 +10,8 @@ export const LIMITS = {
   photoPixels: 64_000_000,
   /** The phone cuts a photo's longer side to this before storing it. */
   photoEdge: 2048,
+  /** A PDF's photos are made smaller to stay within this, so that it can be mailed. */
+  reportBytes: 5_000_000,
   vehiclesPerBooking: 50,
   linesPerQuote: 200,
   jsonBytes: MEGABYTE,

@@ -19,6 +19,7 @@ import type { Services } from './http/routes';
 import { serializeAnswer } from './http/serialize';
 import { serveWebApp } from './http/web-app';
 import type { MediaStore } from './media/store';
+import { printDocument } from './reports/documents';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes';
 
 /** Log lines are written in batches, within 200 ms and at exit, because a write for each slows every request. */
@@ -59,6 +60,7 @@ export async function startApp(
   const services: Services = {
     accounts: new Accounts(database, tokens),
     media,
+    print: (kind, data) => printDocument(kind, data, (key) => media.read(key)),
     linkTo: (token) => inviteUrl(url(), token),
     ping: database.ping,
     afterBulkWrite: database.afterBulkWrite,

@@ -8,6 +8,9 @@ import { invalid, ApiError } from '../api-error';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const STORED_EDGE = 4096;
 const THUMBNAIL_EDGE = 480;
+const LEAST_LEGIBLE_EDGE = 240;
+/** Table 3 is mozjpeg's own, which keeps more detail in a small file than the standard one. */
+const FOR_A_PAGE = { quality: 62, quantisationTable: 3 };
 
 // No image is decoded twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -68,7 +71,12 @@ export function preparePhoto(readUpload: () => Promise<Buffer>): Promise<Prepare
   });
 }
 
-/** A stored photo at the size that a page needs. */
-export function shrinkPhoto(bytes: Buffer, edge: number): Promise<Buffer> {
-  return inTurn(() => fitted(bytes, edge).jpeg({ quality: 75 }).toBuffer());
+/** A stored photo for a page, with as many pixels as fit in `mostBytes`. It does not wait for the uploads' turn. */
+export async function shrinkPhoto(bytes: Buffer, edge: number, mostBytes: number): Promise<Buffer> {
+  const { data, info } = await fitted(bytes, edge).jpeg(FOR_A_PAGE).toBuffer({ resolveWithObject: true });
+  const reached = Math.max(info.width, info.height);
+  if (data.length <= mostBytes || reached <= LEAST_LEGIBLE_EDGE) return data;
+  // Bytes go with the area. Aiming a little lower saves another round.
+  const smaller = Math.floor(0.95 * reached * Math.sqrt(Math.max(0, mostBytes) / data.length));
+  return shrinkPhoto(bytes, Math.max(smaller, LEAST_LEGIBLE_EDGE), mostBytes);
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { SignedComparison } from '@yardline/domain/comparison';
 import { AREA_LABELS, describeDamage, RATING_LABELS, type Area } from '@yardline/domain/findings';
 import type { SignedRecord } from '@yardline/domain/handover';
@@ -52,7 +51,7 @@ function drawChanges(report: Report, signed: SignedComparison, isRated: boolean)
   ]);
 }
 
-async function drawFindings(report: Report, { items, damages }: SignedRecord): Promise<void> {
+function drawFindings(report: Report, { items, damages }: SignedRecord): void {
   report.section('Checklist and marked damage');
   report.rows(
     items.map(({ area, rating, note }) => [
@@ -66,22 +65,16 @@ async function drawFindings(report: Report, { items, damages }: SignedRecord): P
     report.rows([
       [`${index + 1}  ${damage.known ? 'Known' : 'New'}`, words, damage.known ? INK.text : INK.danger],
     ]);
-    // Other requests must not wait while a hundred long notes are laid out.
-    await setImmediate();
   }
 }
 
 /** `facts` say who, where and when. */
-export async function drawHandover(
-  report: Report,
-  record: SignedRecord,
-  facts: readonly Row[],
-): Promise<void> {
+export function drawHandover(report: Report, record: SignedRecord, facts: readonly Row[]): void {
   const { as_signed, signature, remarks } = record;
   drawFacts(report, record, facts);
   if (as_signed) {
     drawChanges(report, as_signed, record.items.length > 0);
-    if (record.items.length + record.damages.length > 0) await drawFindings(report, record);
+    if (record.items.length + record.damages.length > 0) drawFindings(report, record);
   }
   report.pdf.y += 10;
   report.signOff(signature);

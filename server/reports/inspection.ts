@@ -2,7 +2,6 @@ import { photosOfPlace } from '@yardline/domain/comparison';
 import { describeDamage } from '@yardline/domain/findings';
 import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
-import type { MediaStore } from '../media/store';
 import type { InspectionReportData } from '../models/handovers/inspection';
 import { addedLater, drawHandover, listedPhotos } from './handover';
 import { drawPhotoSection, type PhotoCell } from './photo-grid';
@@ -26,7 +25,7 @@ function beforeAndAfter({ inspection, earlierPhotos }: InspectionReportData): Ph
   });
 }
 
-export async function inspectionReport(data: InspectionReportData, media: MediaStore): Promise<Buffer> {
+export function inspectionReport(data: InspectionReportData): Report {
   const { inspection, earlierPhotos, organisation, zone } = data;
   const { vehicle, photos, previous, as_signed } = inspection;
   const report = new Report({
@@ -35,7 +34,7 @@ export async function inspectionReport(data: InspectionReportData, media: MediaS
     title: `${HANDOVER_LABELS[inspection.kind]} inspection`,
     subtitle: [plateOrVin(vehicle), makeAndModel(vehicle)].filter(Boolean).join(' · '),
   });
-  await drawHandover(report, inspection, [
+  drawHandover(report, inspection, [
     ['Vehicle', makeAndModel(vehicle)],
     ['Plate', vehicle.plate],
     ['VIN', vehicle.vin],
@@ -48,13 +47,13 @@ export async function inspectionReport(data: InspectionReportData, media: MediaS
 
   const listed = listedPhotos(inspection, photos, 'Photo');
   const unlisted = photos.filter(({ id }) => !inspection.photo_ids.includes(id));
-  await drawPhotoSection(report, media, 'New damage, before and now', beforeAndAfter(data));
-  await drawPhotoSection(report, media, `Photos (${listed.length})`, listed);
-  await drawPhotoSection(report, media, 'Photos added later', addedLater(report, unlisted));
+  drawPhotoSection(report, 'New damage, before and now', beforeAndAfter(data));
+  drawPhotoSection(report, `Photos (${listed.length})`, listed);
+  drawPhotoSection(report, 'Photos added later', addedLater(report, unlisted));
   if (previous && as_signed.new_damages.length + as_signed.newly_damaged.length > 0) {
     const earlier = earlierPhotos.filter(({ id }) => previous.photo_ids.includes(id));
     const cells = earlier.map((photo, index) => ({ ...photo, caption: `Earlier photo ${index + 1}` }));
-    await drawPhotoSection(report, media, 'Photos of the previous inspection', cells);
+    drawPhotoSection(report, 'Photos of the previous inspection', cells);
   }
-  return report.finish();
+  return report;
 }

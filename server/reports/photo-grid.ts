@@ -1,7 +1,8 @@
+import { LIMITS } from '@yardline/domain/limits';
 import { shrinkPhoto } from '../media/images';
 import type { MediaStore } from '../media/store';
 import { INK } from './report';
-import type { Report } from './report';
+import type { PhotoPlace, Report } from './report';
 
 interface ReportPhoto {
   storage_key: string;
@@ -12,6 +13,11 @@ interface ReportPhoto {
 
 const GAP = 14;
 const CAPTION_HEIGHT = 44;
+const LINE = { oneLine: true, size: 8.5, colour: INK.muted };
+/** The rest is for text and fonts. */
+const PHOTOS_SHARE_OF_FILE = 0.9;
+
+type Box = Pick<PhotoPlace, 'x' | 'y' | 'width' | 'height'>;
 
 interface Grid {
   columns: number;
@@ -27,26 +33,17 @@ export const SMALL: Grid = { columns: 4, height: 88, edge: 384 };
 /** One place in the grid: a photo, or the words that stand in for one. */
 export type PhotoCell = ReportPhoto | string;
 
-async function drawCell(
-  report: Report,
-  media: MediaStore,
-  grid: Grid,
-  cell: PhotoCell,
-  x: number,
-  y: number,
-): Promise<void> {
-  const width = (report.width + GAP) / grid.columns - GAP;
-  const line = { width, oneLine: true, size: 8.5, colour: INK.muted };
-  const stored = typeof cell === 'string' ? null : await media.read(cell.storage_key);
-  report.pdf.rect(x, y, width, grid.height).fill(INK.wash);
-  if (stored) {
-    const picture = await shrinkPhoto(stored, grid.edge);
-    report.pdf.image(picture, x, y, { fit: [width, grid.height], align: 'center', valign: 'center' });
-  } else {
-    const words = typeof cell === 'string' ? cell : 'The file of this photo is missing from the server';
-    report.text(words, { ...line, align: 'center' }).draw(x, y + grid.height / 2 - 5);
-  }
-  if (typeof cell === 'string') return;
+function drawStandIn(report: Report, words: string, { x, y, width, height }: Box): void {
+  report.text(words, { ...LINE, width, align: 'center' }).draw(x, y + height / 2 - 5);
+}
+
+function drawCell(report: Report, grid: Grid, cell: PhotoCell, x: number, y: number): void {
+  const box = { x, y, width: (report.width + GAP) / grid.columns - GAP, height: grid.height };
+  const line = { ...LINE, width: box.width };
+  report.pdf.rect(x, y, box.width, box.height).fill(INK.wash);
+  if (typeof cell === 'string') return drawStandIn(report, cell, box);
+  const page = report.pdf.bufferedPageRange().count - 1;
+  report.photoPlaces.push({ ...box, page, storageKey: cell.storage_key, edge: grid.edge });
   const below = y + grid.height + 4;
   report.text(cell.caption ?? 'Photo', { ...line, colour: INK.text }).draw(x, below);
   const taken = `Taken ${report.time(cell.taken_at)}`;
@@ -56,36 +53,52 @@ async function drawCell(
 }
 
 /** Photos uncropped, each with the time it was taken. Large ones also have the SHA-256 of the stored file. */
-export async function drawPhotos(
-  report: Report,
-  media: MediaStore,
-  cells: readonly PhotoCell[],
-  grid: Grid = LARGE,
-): Promise<void> {
+export function drawPhotos(report: Report, cells: readonly PhotoCell[], grid: Grid = LARGE): void {
   const step = (report.width + GAP) / grid.columns;
   for (let first = 0; first < cells.length; first += grid.columns) {
     const top = report.reserve(grid.height + CAPTION_HEIGHT);
     for (const [column, cell] of cells.slice(first, first + grid.columns).entries()) {
-      await drawCell(report, media, grid, cell, report.left + column * step, top);
+      drawCell(report, grid, cell, report.left + column * step, top);
     }
     report.pdf.y = top + grid.height + CAPTION_HEIGHT;
   }
 }
 
-export async function drawPhotoSection(
+export function drawPhotoSection(
   report: Report,
-  media: MediaStore,
   title: string,
   cells: PhotoCell[],
   grid: Grid = LARGE,
-): Promise<void> {
+): void {
   if (cells.length === 0) return;
   report.section(title, grid.height + CAPTION_HEIGHT);
-  await drawPhotos(report, media, cells, grid);
+  drawPhotos(report, cells, grid);
 }
 
 export function notePhotosToCome(report: Report, count: number): void {
   if (count === 0) return;
   const photos = count === 1 ? '1 photo is' : `${count} photos are`;
   report.notice(`${photos} still to come from the phone. A later copy of this document will be complete.`);
+}
+
+/** The photos share the file's size, and what one leaves over goes to the next. A repeated one is stored once. */
+export async function fillPhotoPlaces(report: Report, read: MediaStore['read']): Promise<void> {
+  const { pdf, photoPlaces } = report;
+  const keys = [...new Set(photoPlaces.map(({ storageKey }) => storageKey))];
+  let bytesLeft = LIMITS.reportBytes * PHOTOS_SHARE_OF_FILE;
+  for (const [index, key] of keys.entries()) {
+    const places = photoPlaces.filter(({ storageKey }) => storageKey === key);
+    const edge = Math.max(...places.map((place) => place.edge));
+    const stored = await read(key);
+    const jpeg = stored && (await shrinkPhoto(stored, edge, bytesLeft / (keys.length - index)));
+    bytesLeft -= jpeg?.length ?? 0;
+    // pdfkit knows a picture again only when it is given as text.
+    const picture = jpeg && `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+    for (const { page, ...box } of places) {
+      pdf.switchToPage(page);
+      if (!picture) drawStandIn(report, 'The file of this photo is missing from the server', box);
+      else
+        pdf.image(picture, box.x, box.y, { fit: [box.width, box.height], align: 'center', valign: 'center' });
+    }
+  }
 }

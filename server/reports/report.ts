@@ -33,11 +33,24 @@ export interface ReportHeading {
 /** A row whose value is null or empty is left out. */
 export type Row = readonly [label: string, value: string | null | undefined, colour?: string];
 
+/** Where a photo goes. It is drawn last, when the number of photos says how large each may be. */
+export interface PhotoPlace {
+  storageKey: string;
+  /** The most pixels on its longer side. */
+  edge: number;
+  page: number;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 /** An A4 document that is written from top to bottom and breaks its own pages. */
 export class Report {
   readonly pdf: PDFKit.PDFDocument;
   readonly left = MARGIN;
   readonly width: number;
+  readonly photoPlaces: PhotoPlace[] = [];
   private readonly fonts = new Fonts();
 
   constructor(private readonly heading: ReportHeading) {

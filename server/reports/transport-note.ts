@@ -20,7 +20,6 @@ import {
 } from '@yardline/domain/transport-handovers';
 import { punctuality } from '@yardline/domain/transport-window';
 import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
-import type { MediaStore } from '../media/store';
 import type { TransportNoteData } from '../models/handovers/transport-handovers';
 import { addedLater, drawHandover, listedPhotos } from './handover';
 import { drawPhotos, drawPhotoSection } from './photo-grid';
@@ -110,16 +109,10 @@ export function custodyRows(
   ];
 }
 
-async function drawEvidence(
-  report: Report,
-  media: MediaStore,
-  data: TransportNoteData,
-  title: string,
-  handover: Handover,
-): Promise<void> {
+function drawEvidence(report: Report, data: TransportNoteData, title: string, handover: Handover): void {
   const { vehicle, performed_at, created_at } = handover;
   report.section(title, HANDOVER_HEIGHT);
-  await drawHandover(report, handover, [
+  drawHandover(report, handover, [
     ['Vehicle', plateOrVin(vehicle)],
     ['Place', handover.place_name],
     ['Recorded', `${report.time(performed_at)} by ${byWhom(handover)}`],
@@ -127,14 +120,10 @@ async function drawEvidence(
     ['Note', handover.note],
   ]);
   report.pdf.y += 6;
-  await drawPhotos(
-    report,
-    media,
-    listedPhotos(handover, data.photos, `${HANDOVER_LABELS[handover.kind]}, photo`),
-  );
+  drawPhotos(report, listedPhotos(handover, data.photos, `${HANDOVER_LABELS[handover.kind]}, photo`));
 }
 
-export async function transportNote(data: TransportNoteData, media: MediaStore): Promise<Buffer> {
+export function transportNote(data: TransportNoteData): Report {
   const { transport, handovers, arrival, photos } = data;
   const report = new Report({
     organisation: transport.org_name,
@@ -154,18 +143,18 @@ export async function transportNote(data: TransportNoteData, media: MediaStore):
     const proofs = handovers.filter(
       (each) => each.kind === kind && each.has_evidence && each.standing !== 'withdrawn',
     );
-    for (const proof of proofs) await drawEvidence(report, media, data, `Proof of ${kind}`, proof);
+    for (const proof of proofs) drawEvidence(report, data, `Proof of ${kind}`, proof);
     if (proofs.length > 0 || (kind === 'delivery' && arrival)) continue;
     report.section(`Proof of ${kind}`, 20);
     report.paragraph('None on record.');
   }
   if (arrival) {
     const title = arrival.is_excerpt ? 'From the inspection on arrival' : 'Inspection on arrival';
-    await drawEvidence(report, media, data, title, arrival);
+    drawEvidence(report, data, title, arrival);
   }
   const ofProblems = photos.filter(({ id }) => data.problems.some(({ photo_ids }) => photo_ids.includes(id)));
-  await drawPhotoSection(report, media, 'Photos of problems', ofProblems);
+  drawPhotoSection(report, 'Photos of problems', ofProblems);
   const unlisted = photos.filter(({ id }) => data.added_photo_ids.includes(id));
-  await drawPhotoSection(report, media, 'Photos added later', addedLater(report, unlisted));
-  return report.finish();
+  drawPhotoSection(report, 'Photos added later', addedLater(report, unlisted));
+  return report;
 }

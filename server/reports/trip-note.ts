@@ -3,7 +3,6 @@ import { HANDOVER_LABELS, type Handover } from '@yardline/domain/handover';
 import { placeName, TRANSPORT_STATUS_LABELS } from '@yardline/domain/transport';
 import { tripProgress, type Trip } from '@yardline/domain/trip';
 import { makeAndModel, plateOrVin } from '@yardline/domain/vehicle';
-import type { MediaStore } from '../media/store';
 import type { TransportNoteData, TripNoteData } from '../models/handovers/transport-handovers';
 import { listedPhotos } from './handover';
 import { drawPhotoSection, notePhotosToCome, SMALL } from './photo-grid';
@@ -79,7 +78,7 @@ function drawSignatures(report: Report, handovers: Handover[]): void {
   }
 }
 
-export async function tripNote({ trip, cars }: TripNoteData, media: MediaStore): Promise<Buffer> {
+export function tripNote({ trip, cars }: TripNoteData): Report {
   const report = new Report({
     organisation: trip.org_name,
     zone: trip.timezone,
@@ -95,7 +94,7 @@ export async function tripNote({ trip, cars }: TripNoteData, media: MediaStore):
     const photos = evidenceOf(car).flatMap((handover) =>
       listedPhotos(handover, car.photos, HANDOVER_LABELS[handover.kind]),
     );
-    await drawPhotoSection(report, media, `Photos of ${plateOrVin(car.transport.vehicle)}`, photos, SMALL);
+    drawPhotoSection(report, `Photos of ${plateOrVin(car.transport.vehicle)}`, photos, SMALL);
   }
-  return report.finish();
+  return report;
 }

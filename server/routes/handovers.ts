@@ -24,12 +24,11 @@ import { readTransportHandovers, readTransportNote } from '../models/handovers/t
 import { undoStep } from '../models/handovers/undo';
 import { withdrawProof } from '../models/handovers/withdrawal';
 import { sendPdf } from '../reports/send';
-import { transportNote } from '../reports/transport-note';
 
 const ANSWERS_TRANSPORT = { params: idParams, response: { 200: transportDetailSchema } };
 
 /** A transport's loadings and deliveries, and what a driver's phone sends and keeps. */
-export const handoverRoutes: Routes = async (app, { media }) => {
+export const handoverRoutes: Routes = async (app, { print }) => {
   app.get('/jobs', { schema: { response: { 200: jobsSchema, 304: z.void() } } }, async (request, reply) => {
     const jobs = await request.transact(readJobs);
     const tag = `"${createHash('sha256').update(JSON.stringify(jobs)).digest('base64url')}"`;
@@ -103,7 +102,7 @@ export const handoverRoutes: Routes = async (app, { media }) => {
     { schema: { params: idParams, produces: ['application/pdf'] } },
     async (request, reply) => {
       const note = await request.transact((tx) => readTransportNote(tx, request.params.id));
-      return sendPdf(reply, note.transport.number, await transportNote(note, media));
+      return sendPdf(reply, note.transport.number, await print('transport', note));
     },
   );
 };

@@ -16,10 +16,9 @@ import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Route
 import { listInspections, readInspection, readInspectionReport } from '../models/handovers/inspection';
 import { deleteInspection, moveInspection } from '../models/handovers/inspection-correction';
 import { addInspection, addInspections } from '../models/handovers/inspection-write';
-import { inspectionReport } from '../reports/inspection';
 import { sendPdf } from '../reports/send';
 
-export const inspectionRoutes: Routes = async (app, { media }) => {
+export const inspectionRoutes: Routes = async (app, { print }) => {
   serveResource(app, '/inspections', {
     record: inspectionSchema,
     list: [inspectionQuery, listInspections],
@@ -58,7 +57,7 @@ export const inspectionRoutes: Routes = async (app, { media }) => {
       const data = await request.transact((tx) => readInspectionReport(tx, request.params.id));
       const { kind, vehicle, performed_at } = data.inspection;
       const name = `${kind}-${plateOrVin(vehicle)}-${dayIn(data.zone, performed_at)}`;
-      return sendPdf(reply, name, await inspectionReport(data, media));
+      return sendPdf(reply, name, await print('inspection', data));
     },
   );
 };

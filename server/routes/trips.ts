@@ -8,12 +8,11 @@ import { listDrivers } from '../models/transports/driver';
 import { readTrip } from '../models/transports/trip';
 import { addTrip } from '../models/transports/trip-members';
 import { sendPdf } from '../reports/send';
-import { tripNote } from '../reports/trip-note';
 import { confirmTrip, declineTrip, patchTrip } from './trip-patch';
 
 const ONE = { params: idParams, response: { 200: tripSchema } };
 
-export const tripRoutes: Routes = async (app, { media }) => {
+export const tripRoutes: Routes = async (app, { print }) => {
   app.get('/drivers', { schema: { response: { 200: driversSchema } } }, (request) => request.transact(listDrivers));
 
   app.post('/trips', { schema: { body: tripInput, response: createdOrRepeated(tripSchema) } }, async (request, reply) =>
@@ -31,6 +30,6 @@ export const tripRoutes: Routes = async (app, { media }) => {
   );
   app.get('/trips/:id/report', { schema: { params: idParams, produces: ['application/pdf'] } }, async (request, reply) => {
     const note = await request.transact((tx) => readTripNote(tx, request.params.id));
-    return sendPdf(reply, note.trip.number, await tripNote(note, media));
+    return sendPdf(reply, note.trip.number, await print('trip', note));
   });
 };

@@ -81,19 +81,39 @@ export function allDayWindow(day: string, zone: string): TransportWindow {
   return { window_start: at(ALL_DAY.from), window_end: at(ALL_DAY.until) };
 }
 
-const DAY_AND_TIME = 'ccc d LLL HH:mm';
+interface WordedMoment {
+  year: number;
+  day: string;
+  time: string;
+}
+
+const MOMENTS_KEPT = 1000;
+/** Reading a time in a zone is slow, and a trip's cars all have the same few times. */
+const wordedMoments = new Map<string, WordedMoment>();
+
+function partsInWords(moment: string, zone: string): WordedMoment {
+  const key = `${moment} ${zone}`;
+  const known = wordedMoments.get(key);
+  if (known) return known;
+  const at = inZone(moment, zone);
+  const parts = { day: at.toFormat('ccc d LLL'), time: at.toFormat('HH:mm'), year: at.year };
+  if (wordedMoments.size >= MOMENTS_KEPT) wordedMoments.clear();
+  wordedMoments.set(key, parts);
+  return parts;
+}
 
 /** "Wed 6 Jan 09:00": for text that is kept, where "today" would go stale. */
 export function momentInWords(moment: string, zone: string): string {
-  return inZone(moment, zone).toFormat(DAY_AND_TIME);
+  const { day, time } = partsInWords(moment, zone);
+  return `${day} ${time}`;
 }
 
 /** "Wed 6 Jan 09:00–12:00", or with both days when it runs past midnight. */
 export function windowInWords({ window_start, window_end }: TransportWindow, zone: string): string {
-  const [start, end] = [inZone(window_start, zone), inZone(window_end, zone)];
-  return start.hasSame(end, 'day')
-    ? `${start.toFormat(DAY_AND_TIME)}–${end.toFormat('HH:mm')}`
-    : `${start.toFormat(DAY_AND_TIME)} – ${end.toFormat(DAY_AND_TIME)}`;
+  const [start, end] = [partsInWords(window_start, zone), partsInWords(window_end, zone)];
+  const until =
+    start.day === end.day && start.year === end.year ? `–${end.time}` : ` – ${end.day} ${end.time}`;
+  return `${start.day} ${start.time}${until}`;
 }
 
 export function gapInWords(one: Date | string, other: Date | string): string {
@@ -107,8 +127,13 @@ export function minutesInWords(minutes: number): string {
 }
 
 /** How long after its window a car was delivered, rounded up. It is 0 for any other. */
-export function minutesLate({ delivered_at, window_end }: Pick<Transport, 'delivered_at' | 'window_end'>): number {
-  return delivered_at ? Math.max(0, Math.ceil((Date.parse(delivered_at) - Date.parse(window_end)) / 60_000)) : 0;
+export function minutesLate({
+  delivered_at,
+  window_end,
+}: Pick<Transport, 'delivered_at' | 'window_end'>): number {
+  return delivered_at
+    ? Math.max(0, Math.ceil((Date.parse(delivered_at) - Date.parse(window_end)) / 60_000))
+    : 0;
 }
 
 /** An actual time against the plan: "on time", "25 min late" or "2 h early". */

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
 
 const folder = (): Directory => new Directory(Paths.cache, 'shared');
 
@@ -12,4 +13,10 @@ export async function shareFile(bytes: ArrayBuffer, name: string, mimeType: stri
 
 export function forgetSharedFiles(): void {
   if (folder().exists) folder().delete();
+}
+
+/** Only a browser that has no share sheet answers `copied`. */
+export async function shareText(message: string): Promise<'offered' | 'copied'> {
+  await Share.share({ message });
+  return 'offered';
 }

@@ -1,8 +1,9 @@
+import { dialString } from '@yardline/domain/phone';
 import { Linking } from 'react-native';
 import { toast } from '@/store/toast';
 
-/** Opens the dialler. The "(0)" that people write after a country code is not dialled. */
 export async function call(phone: string): Promise<void> {
-  const digits = phone.replace(/^(\+[\d\s]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
-  await Linking.openURL(`tel:${digits}`).catch(() => toast.error(`This device cannot call ${phone}`));
+  await Linking.openURL(`tel:${dialString(phone)}`).catch(() =>
+    toast.error(`This device cannot call ${phone}`),
+  );
 }

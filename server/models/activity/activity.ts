@@ -1,5 +1,6 @@
 import type { Activity, activityQuery } from '@yardline/domain/activity';
 import type { Page } from '@yardline/domain/fields';
+import { sql } from 'kysely';
 import type * as z from 'zod';
 import { NEWEST_FIRST, paginate } from '../../db/paging';
 import { holdsPhrase } from '../../db/search';
@@ -13,8 +14,20 @@ export function listActivity(
     .selectFrom('activity')
     .select(['id', 'target_type', 'target_id', 'actor_id', 'actor_name', 'action', 'summary', 'changes'])
     .select(['note', 'occurred_at', 'created_at']);
-  if (target_type) query = query.where('target_type', '=', target_type);
-  if (target_id) query = query.where('target_id', '=', target_id);
+  if (target_type === 'trip' && target_id) {
+    // A trip's history is that of its cars.
+    const cars = tx.db
+      .selectFrom('transport')
+      .select('id')
+      .where('trip_id', '=', target_id)
+      .where('deleted_at', 'is', null);
+    query = query
+      .where('target_type', '=', 'transport')
+      .where(sql<boolean>`target_id = any (array(${cars}))`);
+  } else {
+    if (target_type) query = query.where('target_type', '=', target_type);
+    if (target_id) query = query.where('target_id', '=', target_id);
+  }
   if (q) query = query.where(holdsPhrase('activity', q));
   return paginate(query, NEWEST_FIRST, page);
 }

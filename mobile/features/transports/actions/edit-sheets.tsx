@@ -16,7 +16,7 @@ interface EditSheetProps extends JobSheetProps {
   title: string;
   submitLabel: string;
   /** Ends the sentence that starts with the job's number. */
-  done: string;
+  done: string | ((values: JobPatch, job: Job) => string);
   call?: 'confirm';
   extra?: (values: JobPatch, job: Job) => JobPatch;
   /** Gets the job as the form knows it, which is newer after a refused save. */
@@ -32,7 +32,7 @@ function EditSheet({ job: opened, done, call, extra, children, ...sheet }: EditS
       note={changesNotice}
       onSubmit={async (values) => {
         const isSent = await save(values, extra?.(values, job));
-        if (isSent) toast.success(`${job.number} ${done}`);
+        if (isSent) toast.success(`${job.number} ${typeof done === 'string' ? done : done(values, job)}`);
         else toast.info(`${job.number} is so already. Nothing was changed.`);
         sheet.onClose();
       }}
@@ -72,7 +72,10 @@ export function ReassignSheet(props: JobSheetProps): ReactNode {
       {...props}
       title="Who drives it?"
       submitLabel="Assign"
-      done="assigned"
+      done={({ carrier_org_id, driver_name }, { status }) => {
+        if (carrier_org_id) return 'assigned';
+        return status === 'requested' && !driver_name ? 'now has no carrier' : 'goes to your own driver';
+      }}
       // After a carrier has declined, saving with no carrier chooses an own driver.
       extra={({ carrier_org_id }, job) => (leadCarOf(job).declined_at ? { carrier_org_id } : {})}
     >

@@ -1,15 +1,20 @@
 import { isOpen, placeName, type Transport, type TransportEnd } from '@yardline/domain/transport';
+import { nextStop, stopsOf } from '@yardline/domain/trip-stops';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { DetailRow, Rows } from '@/components/rows';
+import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
+import { hrefOf } from '@/constants/links';
 import { color, layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline } from '@/store/hooks';
 import type { ActionName } from '../actions/use-transport-actions';
 import { call } from '../call';
+import { carsOf, isTrip, leadCarOf, type Job } from '../job';
 import { useOtherParty } from '../use-other-party';
 import { streetOf } from '../wording';
 
@@ -45,61 +50,91 @@ function Place({ transport, end }: { transport: Transport; end: TransportEnd }):
 interface ChangeableRowProps {
   label: string;
   value: string | null;
+  /** A small line under the value. */
+  note?: string | null;
   onChange: (() => unknown) | false;
 }
 
-function ChangeableRow({ label, value, onChange }: ChangeableRowProps): ReactNode {
-  const online = useOnline();
-  if (!onChange || !online) return <DetailRow label={label} value={value} />;
+function ChangeableRow({ label, value, note, onChange }: ChangeableRowProps): ReactNode {
+  const change = (useOnline() && onChange) || undefined;
   return (
-    <DetailRow label={label} onPress={onChange}>
-      <Text style={[text.strong, styles.right]}>
-        {value ? `${value}  ` : ''}
-        <Text style={text.link}>{value ? 'Change' : 'Add'}</Text>
-      </Text>
+    <DetailRow label={label} onPress={change}>
+      <View style={styles.lines}>
+        <Text style={[text.strong, styles.right]}>
+          {value ?? (change ? '' : '—')}
+          {change && <Text style={text.link}>{value ? '  Change' : 'Add'}</Text>}
+        </Text>
+        {note ? <Text style={text.muted}>{note}</Text> : null}
+      </View>
     </DetailRow>
   );
 }
 
-export function Facts({
-  transport,
-  start,
-}: {
-  transport: Transport;
-  start: (action: ActionName) => unknown;
-}): ReactNode {
-  const { status, actions, window_start, window_end, driver_name, driver_phone, truck, eta, notes } =
-    transport;
-  const format = useTimeFormat(transport.timezone);
-  const otherParty = useOtherParty(transport);
+type Start = (action: ActionName) => unknown;
+
+/** The rows that a transport and a trip both have, for one `Rows`: when, who carries it, and who drives. */
+export function usePlanRows(job: Job, start: Start): ReactNode[] {
+  const { actions, window_start, window_end, driver_name, driver_phone, truck } = job;
+  const car = leadCarOf(job);
+  const format = useTimeFormat(job.timezone);
+  const otherParty = useOtherParty(car);
   const mayEdit = actions.includes('edit');
   const setDriver = actions.includes('set_driver') && ((): unknown => start('set_driver'));
   const driverAndTruck = joined(driver_name, truck) || null;
+  const next = nextStop(carsOf(job));
+  // An ETA for the destination is worth showing before there is one for the loading.
+  const etaStop = [next, ...stopsOf(carsOf(job))].find((stop) => stop?.eta) ?? next;
+  const etaLabel = etaStop?.eta && etaStop.kind === 'loading' ? 'ETA at loading' : 'ETA';
+  const confirmation = job.awaits_confirmation ? 'Not confirmed yet' : car.confirmed_at && 'Confirmed';
+  return [
+    <ChangeableRow
+      key="window"
+      label="Window"
+      value={format.window(window_start, window_end)}
+      onChange={mayEdit && (() => start('reschedule'))}
+    />,
+    <ChangeableRow
+      key="party"
+      label={otherParty.label}
+      value={otherParty.value === '—' ? null : otherParty.value}
+      note={isTrip(job) && job.loaded_count === 0 && isOpen(job.status) ? confirmation : null}
+      onChange={mayEdit && (() => start('reassign'))}
+    />,
+    (driverAndTruck || setDriver) && (
+      <ChangeableRow key="driver" label="Driver" value={driverAndTruck} onChange={setDriver} />
+    ),
+    driver_phone && (
+      <DetailRow key="phone" label="Driver's phone">
+        <CallLink name={null} phone={driver_phone} />
+      </DetailRow>
+    ),
+    etaStop && (etaStop.eta || setDriver) && (
+      <ChangeableRow
+        key="eta"
+        label={etaLabel}
+        value={etaStop.eta && format.dateTime(etaStop.eta)}
+        onChange={setDriver}
+      />
+    ),
+  ];
+}
+
+export function Facts({ transport, start }: { transport: Transport; start: Start }): ReactNode {
+  const { trip_id, trip_number, reference, does_not_run, notes } = transport;
   return (
     <Rows>
-      <Place transport={transport} end="from" />
-      <Place transport={transport} end="to" />
-      <ChangeableRow
-        label="Window"
-        value={format.window(window_start, window_end)}
-        onChange={mayEdit && (() => start('reschedule'))}
-      />
-      <ChangeableRow
-        label={otherParty.label}
-        value={otherParty.value === '—' ? null : otherParty.value}
-        onChange={mayEdit && (() => start('reassign'))}
-      />
-      {(driverAndTruck || setDriver) && (
-        <ChangeableRow label="Driver" value={driverAndTruck} onChange={setDriver} />
-      )}
-      {driver_phone && (
-        <DetailRow label="Driver's phone">
-          <CallLink name={null} phone={driver_phone} />
+      {does_not_run && (
+        <DetailRow label="Vehicle">
+          <Tag label="Does not run" tone="warning" />
         </DetailRow>
       )}
-      {isOpen(status) && (eta || setDriver) && (
-        <ChangeableRow label="ETA" value={eta && format.dateTime(eta)} onChange={setDriver} />
+      <Place transport={transport} end="from" />
+      <Place transport={transport} end="to" />
+      {reference && <DetailRow label="Reference" value={reference} />}
+      {trip_id && (
+        <DetailRow label="Trip" value={trip_number} onPress={() => router.push(hrefOf('trip', trip_id))} />
       )}
+      {usePlanRows(transport, start)}
       <DetailRow label="VIN" value={transport.vehicle.vin} />
       {notes && (
         <View style={styles.notes}>

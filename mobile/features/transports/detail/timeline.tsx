@@ -1,7 +1,8 @@
 import type { Activity } from '@yardline/domain/activity';
 import type { Transport } from '@yardline/domain/transport';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
 import { ListSection } from '@/components/list-section';
 import { color, radius, space, text } from '@/constants/theme';
@@ -31,7 +32,14 @@ const MARKS: Record<string, { name: IconName; tint?: string }> = {
 /** A step that was entered this much after it happened shows both times. */
 const LATE_ENTRY_MS = 5 * 60_000;
 
-function Entry({ entry, format }: { entry: Activity; format: TimeFormat }): ReactNode {
+interface EntryProps {
+  entry: Activity;
+  format: TimeFormat;
+  /** The cars that it is about, on a trip. */
+  subject?: string;
+}
+
+export function TimelineEntry({ entry, format, subject }: EntryProps): ReactNode {
   const { action, summary, changes, note, actor_name, occurred_at, created_at } = entry;
   const wasEnteredLater = Date.parse(created_at) - Date.parse(occurred_at) > LATE_ENTRY_MS;
   return (
@@ -39,11 +47,13 @@ function Entry({ entry, format }: { entry: Activity; format: TimeFormat }): Reac
       <Icon size={20} {...(MARKS[action] ?? { name: 'create-outline' })} />
       <View style={styles.words}>
         {action !== 'commented' && <Text style={text.strong}>{summary}</Text>}
-        {changes.map((change) => (
-          <Text key={change.field} style={styles.change}>
-            {changeInWords(change)}
-          </Text>
-        ))}
+        {changes
+          .filter(({ field }) => action !== 'status_changed' || field !== 'status')
+          .map((change) => (
+            <Text key={change.field} style={styles.change}>
+              {changeInWords(change)}
+            </Text>
+          ))}
         {note ? (
           <Text selectable style={[text.body, styles.note]}>
             {note}
@@ -51,6 +61,7 @@ function Entry({ entry, format }: { entry: Activity; format: TimeFormat }): Reac
         ) : null}
         <Text style={text.muted}>
           {joined(
+            subject,
             actor_name,
             format.dateTime(occurred_at),
             wasEnteredLater && `entered ${format.dateTime(created_at)}`,
@@ -61,14 +72,51 @@ function Entry({ entry, format }: { entry: Activity; format: TimeFormat }): Reac
   );
 }
 
-export function Timeline({ transport }: { transport: Transport }): ReactNode {
+/** Progress, Handovers and Problems tell of these. A step with a reason, as when it is undone, is news all the same. */
+const TOLD_ELSEWHERE = [
+  'created',
+  'status_changed',
+  'confirmed',
+  'proof_added',
+  'problem_reported',
+  'damage_flagged',
+];
+const isNews = ({ action, note }: Activity): boolean =>
+  !TOLD_ELSEWHERE.includes(action) || (action === 'status_changed' && Boolean(note));
+
+/** Comments and changes. The full timeline also says who took each step. */
+export function Timeline({
+  transport,
+  onComment,
+}: {
+  transport: Transport;
+  onComment?: () => unknown;
+}): ReactNode {
   const activity = useActivityInfiniteQuery({ target_type: 'transport', target_id: transport.id, limit: 20 });
   const format = useTimeFormat(transport.timezone);
+  const [isFull, setFull] = useState(false);
+  const pages = activity.currentData?.pages.map((page) => ({
+    ...page,
+    items: isFull ? page.items : page.items.filter(isNews),
+  }));
   return (
     <View testID="timeline">
-      <ListSection title="Timeline" query={activity} empty="Nothing has happened yet.">
-        {(entry) => <Entry entry={entry} format={format} />}
+      <ListSection
+        title="Timeline"
+        action={onComment && { label: 'Comment', onPress: onComment }}
+        query={{ ...activity, currentData: pages && { pages } }}
+        empty="No comments or changes."
+      >
+        {(entry) => <TimelineEntry entry={entry} format={format} />}
       </ListSection>
+      {pages && (
+        <Button
+          variant="plain"
+          size="small"
+          label={isFull ? 'Show only comments and changes' : 'Show every step'}
+          onPress={() => setFull(!isFull)}
+        />
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { TRANSPORT_TYPE_LABELS, type TransportDetail } from '@yardline/domain/tr
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { Button, IconButton } from '@/components/button';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { goBack } from '@/components/header';
@@ -19,7 +19,7 @@ import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
-import { StepButton, useMainAction } from '../actions/step-button';
+import { usePinnedActions } from '../actions/use-pinned-actions';
 import {
   useTransportActions,
   type ActionName,
@@ -51,7 +51,6 @@ function Detail({
   const evidenceQuery = useHandoversQuery(id);
   useKeptFresh(evidenceQuery);
   const evidence = readableData(evidenceQuery);
-  const action = useMainAction(transport);
   const start = (chosen: ActionName): Promise<void> => actions.start(chosen, transport);
   const title = (
     <VehicleTitle large vehicle={vehicle}>
@@ -67,33 +66,10 @@ function Detail({
       tools={
         <>
           <QueuedBadge />
-          {transport.actions.includes('edit') && (
-            <IconButton
-              icon="create-outline"
-              label="Edit"
-              tint={color.text}
-              disabled={!online}
-              onPress={() => router.push(`/transports/${id}/edit`)}
-            />
-          )}
+          <MoreActions transport={transport} start={start} />
         </>
       }
-      actions={
-        action && (
-          <>
-            {action === 'confirm' && (
-              <Button
-                needsConnection
-                size="large"
-                variant="outlined"
-                label="Decline"
-                onPress={() => start('decline')}
-              />
-            )}
-            <StepButton large transport={transport} actions={actions} />
-          </>
-        )
-      }
+      actions={usePinnedActions(transport, actions)}
     >
       <Columns>
         <>
@@ -130,7 +106,6 @@ function Detail({
           <Facts transport={transport} start={start} />
           <KnownDamage transport={transport} />
           {!wide && <Progress transport={transport} evidence={evidence} />}
-          <MoreActions transport={transport} start={start} />
         </>
         <>
           {wide && <Progress transport={transport} evidence={evidence} />}
@@ -150,7 +125,10 @@ function Detail({
               )}
             </Section>
           )}
-          <Timeline transport={transport} />
+          <Timeline
+            transport={transport}
+            onComment={online && transport.actions.includes('comment') ? () => start('comment') : undefined}
+          />
         </>
       </Columns>
     </Screen>

@@ -1,0 +1,59 @@
+import type { Activity } from '@yardline/domain/activity';
+import type { Page } from '@yardline/domain/fields';
+import { LIMITS } from '@yardline/domain/limits';
+import type { Trip } from '@yardline/domain/trip';
+import { plateOrVin } from '@yardline/domain/vehicle';
+import { listInWords } from '@yardline/domain/words';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListSection } from '@/components/list-section';
+import { useActivityInfiniteQuery } from '@/features/activity/api';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { itemsOf } from '@/store/api';
+import { TimelineEntry } from '../detail/timeline';
+
+const PLATES_NAMED = 3;
+
+type SharedEntry = Activity & { carIds: string[] };
+
+/** One save writes a line for each car. Those that read the same become one. */
+function merged(data: { pages: Page<Activity>[] }): Page<SharedEntry> {
+  const entries = new Map<string, SharedEntry>();
+  for (const entry of itemsOf(data)) {
+    const key = JSON.stringify([entry.created_at, entry.actor_id, entry.summary, entry.changes, entry.note]);
+    const shared = entries.get(key) ?? { ...entry, carIds: [] };
+    entries.set(key, { ...shared, carIds: [...shared.carIds, entry.target_id] });
+  }
+  return { items: [...entries.values()], next_cursor: null };
+}
+
+export function TripTimeline({ trip }: { trip: Trip }): ReactNode {
+  const activity = useActivityInfiniteQuery({
+    target_type: 'trip',
+    target_id: trip.id,
+    limit: LIMITS.pageItems,
+  });
+  const format = useTimeFormat(trip.timezone);
+
+  function carsIn({ carIds }: SharedEntry): string {
+    const plates = trip.transports
+      .filter(({ id }) => carIds.includes(id))
+      .map(({ vehicle }) => plateOrVin(vehicle));
+    return plates.length > PLATES_NAMED ? `${plates.length} cars` : listInWords(plates);
+  }
+
+  return (
+    <View testID="timeline">
+      <ListSection
+        title="Timeline"
+        query={{
+          ...activity,
+          currentData: activity.currentData && { pages: [merged(activity.currentData)] },
+        }}
+        empty="Nothing has happened yet."
+      >
+        {(entry) => <TimelineEntry entry={entry} format={format} subject={carsIn(entry)} />}
+      </ListSection>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { tripOf, type Trip } from '@yardline/domain/trip';
+import { readableData, type QueryResult } from '@/components/loaded';
+import { useAfterQueue, useJobs } from '../use-jobs';
+import { useTripQuery } from './api';
+
+/** A trip as this device knows it: the server's last answer or the stored jobs, with its queued steps. */
+export function useTrip(id: string): QueryResult<Trip> {
+  const query = useTripQuery(id);
+  const stored = useJobs().data?.items.filter(({ trip_id }) => trip_id === id) ?? [];
+  const afterQueue = useAfterQueue();
+  const [first, ...others] = (readableData(query)?.transports ?? stored)
+    .map((car) => stored.find((job) => job.id === car.id && job.version > car.version) ?? car)
+    .map(afterQueue);
+  return { ...query, currentData: first && tripOf([first, ...others]) };
+}

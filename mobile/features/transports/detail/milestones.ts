@@ -14,7 +14,7 @@ export interface Milestone {
   /** The actual time once reached, and until then the plan. */
   detail: string;
   state: 'reached' | 'current' | 'ahead' | 'stopped';
-  /** Set when the actual time missed the window. */
+  /** Set when the actual time was after the window. */
   deviation?: string;
   /** Set when something was found wrong with the car at this step. */
   finding?: string;
@@ -56,17 +56,17 @@ export function milestonesOf(
           `${recorded_by_name} recorded ${format.dateTime(performed_at)}`,
       );
     const timing = at && punctuality(transport, at);
-    const isOnTime = timing === 'on time';
+    const isLate = at !== null && at > transport.window_end;
     const milestone = step(
       title,
       at,
       plan,
-      isOnTime ? timing : null,
+      isLate ? null : timing,
       signature ? describeSignOff(signature) : null,
       photos > 0 ? plural(photos, 'photo') : null,
       ...otherTimes,
     );
-    return { ...milestone, finding, deviation: timing && !isOnTime ? timing : undefined };
+    return { ...milestone, finding, deviation: timing && isLate ? timing : undefined };
   }
 
   const arrival = evidence?.arrival;

@@ -53,3 +53,11 @@ export function pastedEntries(text: string): string[] {
   const entries = text.split(/[\n\r\t,;|]+/).map((entry) => entry.replace(/^[\s"'•*]+|[\s"']+$/g, ''));
   return [...new Set(entries.filter((entry) => fold(entry) !== ''))];
 }
+
+/** A booking's cars, in full trucks in their own order. Without a usable number they share one truck. */
+export function inTrucks<Car>(cars: readonly Car[], perTruck?: number): Car[][] {
+  const size = perTruck !== undefined && perTruck >= 1 ? perTruck : cars.length;
+  return Array.from({ length: Math.ceil(cars.length / size) }, (_, truck) =>
+    cars.slice(truck * size, (truck + 1) * size),
+  );
+}

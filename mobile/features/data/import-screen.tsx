@@ -104,8 +104,22 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
   const canCommit = job.status === 'preview' && job.valid_count > 0;
 
   function mainAction(): ReactNode {
-    if (job.status === 'committed')
-      return <Button grow label="Open fleet" onPress={() => router.dismissTo('/fleet')} />;
+    if (job.status === 'committed') {
+      return (
+        <>
+          {job.inserted_count > 0 && (
+            <Button
+              grow
+              needsConnection
+              variant="outlined"
+              label="Book transport"
+              onPress={() => router.push(`/transports/new?import=${job.id}`)}
+            />
+          )}
+          <Button grow label="Open fleet" onPress={() => router.dismissTo('/fleet')} />
+        </>
+      );
+    }
     if (!canCommit) return <Button grow label="Choose another file" onPress={() => goBack('/data')} />;
     return (
       <Button

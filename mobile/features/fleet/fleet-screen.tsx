@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, FloatingAddButton } from '@/components/button';
+import { Button, FloatingAddButton, IconButton } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { EmptyState } from '@/components/states';
-import { layout, size } from '@/constants/theme';
+import { color, layout, size } from '@/constants/theme';
 import { useVehiclesInfiniteQuery, type VehicleFilters } from '@/features/vehicles/api';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { useMay, useProfile } from '@/store/hooks';
 import { FleetFilters } from './fleet-filters';
+import { TickedBar } from './ticked-bar';
 import { useOfflineFleet } from './use-offline-fleet';
 import { VehicleTile, type TileVehicle } from './vehicle-tile';
 
@@ -57,9 +58,26 @@ export function FleetScreen(): ReactNode {
   const onDevice = useOfflineFleet(q, filters);
   const width = Math.min(useWindowDimensions().width, size.page);
   const isFiltered = q !== '' || Object.values(filters).some((value) => value !== undefined);
+  const mayBook = useMay('requestTransports');
+  // Ticks stay when the search changes, so that a load can be picked plate by plate.
+  const [ticked, setTicked] = useState<string[]>();
+  const toggle = (id: string): void =>
+    setTicked((ids = []) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
   return (
     <Screen
       title="Fleet"
+      tools={
+        mayBook &&
+        !ticked && (
+          <IconButton
+            icon="checkbox-outline"
+            label="Select cars to book"
+            tint={color.text}
+            onPress={() => setTicked([])}
+          />
+        )
+      }
+      actions={ticked && <TickedBar ids={ticked} onDone={() => setTicked(undefined)} />}
       scroll={false}
       top={
         <>
@@ -73,7 +91,13 @@ export function FleetScreen(): ReactNode {
         query={onDevice && (q !== '' || !vehicles.currentData) ? onDevice : vehicles}
         search={q}
         columns={Math.max(2, Math.floor(width / TILE_WIDTH))}
-        renderItem={(vehicle) => <VehicleTile vehicle={vehicle} />}
+        renderItem={(vehicle) => (
+          <VehicleTile
+            vehicle={vehicle}
+            ticked={ticked?.includes(vehicle.id)}
+            onTick={mayBook && !vehicle.deleted_at ? () => toggle(vehicle.id) : undefined}
+          />
+        )}
         empty={
           isFiltered ? (
             <EmptyState
@@ -86,7 +110,7 @@ export function FleetScreen(): ReactNode {
           )
         }
       />
-      {useMay('editVehicles') && <FloatingAddButton label="Add vehicle" onPress={addVehicle} />}
+      {useMay('editVehicles') && !ticked && <FloatingAddButton label="Add vehicle" onPress={addVehicle} />}
     </Screen>
   );
 }

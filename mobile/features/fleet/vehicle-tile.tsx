@@ -4,6 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { TickBox } from '@/components/icon';
 import { Photo } from '@/components/photo';
 import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
@@ -18,10 +19,25 @@ import { joined } from '@/format/words';
 export type TileVehicle = Omit<YardVehicle, 'last_inspection' | 'condition'> &
   Partial<Pick<Vehicle, 'deleted_at'>>;
 
-export function VehicleTile({ vehicle }: { vehicle: TileVehicle }): ReactNode {
+interface VehicleTileProps {
+  vehicle: TileVehicle;
+  /** Set while cars are being ticked. A tap then ticks, as a long press always does. */
+  ticked?: boolean;
+  onTick?: () => void;
+}
+
+export function VehicleTile({ vehicle, ticked, onTick }: VehicleTileProps): ReactNode {
   const facts = joined(vehicle.year, vehicle.mileage_km !== null && formatKm(vehicle.mileage_km));
+  const isTicking = ticked !== undefined;
   return (
-    <Touchable onPress={() => router.push(hrefOf('vehicle', vehicle.id))} style={styles.tile}>
+    <Touchable
+      role={isTicking ? 'checkbox' : 'button'}
+      aria-checked={ticked}
+      disabled={isTicking && !onTick}
+      onPress={isTicking ? onTick : () => router.push(hrefOf('vehicle', vehicle.id))}
+      onLongPress={onTick}
+      style={styles.tile}
+    >
       <Photo id={vehicle.cover_photo_id} style={styles.photo} />
       <View style={styles.status}>
         {vehicle.deleted_at ? (
@@ -49,6 +65,13 @@ export function VehicleTile({ vehicle }: { vehicle: TileVehicle }): ReactNode {
           {vehicle.vin}
         </Text>
       </LinearGradient>
+      {isTicking && (
+        <View style={[styles.overlay, ticked && styles.ticked]}>
+          <View style={styles.tick}>
+            <TickBox checked={ticked} />
+          </View>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -60,6 +83,20 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: color.black,
+  },
+  overlay: {
+    ...StyleSheet.absoluteFillObject,
+    borderRadius: radius.card,
+    borderWidth: 3,
+    borderColor: 'transparent',
+  },
+  ticked: { borderColor: color.accent },
+  tick: {
+    alignSelf: 'flex-start',
+    margin: space.xs,
+    padding: 2,
+    borderRadius: radius.small,
+    backgroundColor: color.page,
   },
   photo: { position: 'absolute', top: 0, left: 0, right: 0, height: 165 },
   status: { alignItems: 'flex-end', gap: space.xs, margin: space.sm },

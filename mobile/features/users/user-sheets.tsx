@@ -1,6 +1,6 @@
 import { inviteInput, userPatch, type User } from '@yardline/domain/account';
 import type { ReactNode } from 'react';
-import { Controller, FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { confirmOrStop } from '@/components/dialog';
 import { TextField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/form-screen';
@@ -56,13 +56,23 @@ const GIVE_UP_RIGHTS = {
 
 export function EditUserSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
   const [editUser] = useEditUserMutation();
-  const isMe = useProfile().id === user.id;
+  const { id, organisation } = useProfile();
+  const isMe = id === user.id;
   const form = useSchemaForm(userPatch, {
     name: user.name,
     role: user.role,
     location_ids: user.location_ids,
     manages_users: user.manages_users,
+    drives_only: user.drives_only,
   });
+  const rights = useWatch({ control: form.control });
+
+  /** Someone who only drives cannot manage users, so turning one on turns the other off. */
+  function switchTo(field: 'manages_users' | 'drives_only', on: boolean): void {
+    if (on) form.setValue(field === 'drives_only' ? 'manages_users' : 'drives_only', false);
+    form.setValue(field, on, { shouldDirty: true });
+  }
+
   return (
     <FormSheet
       title="Edit user"
@@ -77,18 +87,22 @@ export function EditUserSheet({ user, onClose }: { user: User; onClose: () => vo
     >
       <TextField control={form.control} name="name" label="Name" />
       {user.role === 'external' && (
-        <Controller
-          control={form.control}
-          name="manages_users"
-          render={({ field }) => (
+        <>
+          <Toggle
+            label="Manages users"
+            hint="Invites, deactivates and resets colleagues, and edits the organisation."
+            value={rights.manages_users ?? false}
+            onChange={(on) => switchTo('manages_users', on)}
+          />
+          {organisation.type !== 'customer' && (
             <Toggle
-              label="Manages users"
-              hint="Invites, deactivates and resets colleagues, and edits the organisation."
-              value={field.value ?? false}
-              onChange={field.onChange}
+              label="Drives only"
+              hint="Sees only the jobs that they drive, and no orders, quotes or invoices."
+              value={rights.drives_only ?? false}
+              onChange={(on) => switchTo('drives_only', on)}
             />
           )}
-        />
+        </>
       )}
       <FormProvider {...form}>
         <AccessFields />

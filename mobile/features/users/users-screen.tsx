@@ -58,6 +58,7 @@ function UserCard({ user, locations, onEdit, onLink }: UserCardProps): ReactNode
       lines={[
         email,
         role === 'external' && user.manages_users && 'Manages users',
+        user.drives_only && 'Drives only',
         role === 'employee' && (places.map((place) => place.name).join(', ') || 'No location'),
       ]}
       actions={

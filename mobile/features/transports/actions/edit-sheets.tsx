@@ -66,6 +66,15 @@ function reassignHint(job: Job): string {
   return consequences.length > 0 ? `If you choose another, ${consequences.join(', and ')}.` : '';
 }
 
+export function OnTheRoadNotice({ job }: { job: Job }): ReactNode {
+  const warning = onTheRoad(job);
+  return (
+    warning && (
+      <Notice message={`${warning}. Another carrier would have to take over from the present driver.`} />
+    )
+  );
+}
+
 export function ReassignSheet(props: JobSheetProps): ReactNode {
   return (
     <EditSheet
@@ -81,11 +90,7 @@ export function ReassignSheet(props: JobSheetProps): ReactNode {
     >
       {(job) => (
         <>
-          {onTheRoad(job) && (
-            <Notice
-              message={`${onTheRoad(job)}. Another carrier would have to take over from the present driver.`}
-            />
-          )}
+          <OnTheRoadNotice job={job} />
           <CarrierField none={job.status === 'requested' ? 'None yet' : undefined} hint={reassignHint(job)} />
         </>
       )}

@@ -1,116 +1,49 @@
-import { bookingInput, type BookingInput } from '@yardline/domain/transport-input';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
-import { Button } from '@/components/button';
-import { withConfirmation } from '@/components/dialog';
-import { useSchemaForm, useSubmit } from '@/components/form/use-form';
-import { goBack } from '@/components/header';
+import type { LookupInput } from '@yardline/domain/booking-choice';
+import { dayField, idField } from '@yardline/domain/fields';
+import { LIMITS } from '@yardline/domain/limits';
+import { allDayWindow } from '@yardline/domain/transport-window';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { Loaded } from '@/components/loaded';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { hrefOf } from '@/constants/links';
-import { useVehicleQuery } from '@/features/vehicles/api';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useMay } from '@/store/hooks';
+import { plural } from '@/format/numbers';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { serverNow } from '@/store/store';
-import { toast } from '@/store/toast';
-import { useBookTransportsMutation, useTransportQuery } from '../api';
-import { PlanFields } from '../plan/plan-fields';
-import { planFormSchema } from '../plan/plan-form';
-import { BLANK_BOOKING, bookingFor, copyOf, returnOf, type BookingValues } from './booking-values';
-import { VehiclesField } from './vehicles-field';
+import { useTransportQuery } from '../api';
+import { useTripQuery } from '../trip/api';
+import { useBookingCarsQuery } from './api';
+import { BOOKING_HEADER, BookingForm } from './booking-form';
+import { BLANK_BOOKING, bookingFor, bookingOnto, copyOf, returnOf } from './booking-values';
 
-const HEADER = { title: 'Book a transport', backTo: '/planning' } as const;
-const schema = planFormSchema<BookingValues, BookingInput>(bookingInput);
+const MOST = LIMITS.vehiclesPerBooking;
 
-type BookedStatus = NonNullable<BookingInput['status']>;
-
-interface BookingFormProps {
-  initial: BookingValues;
-  /** Opens the new transport after saving. Going back would show the one that it was copied from. */
-  opensResult?: boolean;
-}
-
-function BookingForm({ initial, opensResult }: BookingFormProps): ReactNode {
-  const mayPlan = useMay('planTransports');
-  const form = useSchemaForm(schema, { ...initial, ...(!mayPlan && { carrier_org_id: null }) });
-  const [book] = useBookTransportsMutation();
-  const scroll = useRef<ScrollView>(null);
-  const wanted = useRef<BookedStatus>('requested');
-  const [pressed, setPressed] = useState<BookedStatus>();
-
-  const { submit, busy, failure, unsaved } = useSubmit(form, async (values) => {
-    const status = wanted.current;
-    const { items } = await withConfirmation(
-      (confirm) => book({ ...values, status, confirm }).unwrap(),
-      'Book anyway',
-    );
-    const only = items.length === 1 ? items[0] : undefined;
-    toast.success(`${only?.number ?? `${items.length} transports`} ${status}`);
-    if (only && opensResult) router.replace(hrefOf('transport', only.id));
-    else goBack(HEADER.backTo);
-  });
-  useLeaveGuard(unsaved);
-
-  async function saveAs(status: BookedStatus): Promise<void> {
-    wanted.current = status;
-    setPressed(status);
-    await submit();
-    const firstFields = [
-      'vehicles',
-      'from_address',
-      'to_address',
-      'from_location_id',
-      'to_location_id',
-    ] as const;
-    if (firstFields.some((field) => form.getFieldState(field).invalid)) scroll.current?.scrollTo({ y: 0 });
-  }
-
-  const button = (status: BookedStatus, label: string, variant: 'filled' | 'outlined'): ReactNode => (
-    <Button
-      grow
-      needsConnection
-      variant={variant}
-      label={label}
-      busy={busy && pressed === status}
-      disabled={busy}
-      onPress={() => saveAs(status)}
-    />
-  );
-
+function ForCars(lookup: LookupInput): ReactNode {
+  const query = useBookingCarsQuery(lookup);
+  const [openedAt] = useState(Date.now);
+  // A form that started from a stored answer would call a car free that has been booked since.
+  const isStored = query.isFetching && (query.fulfilledTimeStamp ?? 0) < openedAt;
   return (
-    <FormProvider {...form}>
-      <Screen
-        {...HEADER}
-        scrollRef={scroll}
-        actionsNote={failure && <Notice tone="danger" message={failure} />}
-        actions={
-          <>
-            {button('requested', 'Request', mayPlan ? 'outlined' : 'filled')}
-            {mayPlan && button('scheduled', 'Schedule', 'filled')}
-          </>
-        }
-      >
-        <VehiclesField />
-        <PlanFields noCarrierLabel="None (own driver once scheduled)" />
-      </Screen>
-    </FormProvider>
-  );
-}
-
-function ForVehicle({ id }: { id: string }): ReactNode {
-  return (
-    <Loaded query={useVehicleQuery(id)} screen={HEADER}>
-      {(vehicle) => <BookingForm initial={bookingFor(vehicle)} />}
+    <Loaded query={isStored ? { ...query, currentData: undefined } : query} screen={BOOKING_HEADER}>
+      {({ items, truncated }) => {
+        const free = items.filter(({ open_transports }) => open_transports.length === 0);
+        const cars = lookup.import_id ? free : items;
+        const notes = [
+          cars.length < items.length &&
+            `Left out as booked already: ${plural(items.length - cars.length, 'car')}.`,
+          cars.length > MOST && `A booking holds ${MOST} cars. Book these, then come back for the others.`,
+          truncated &&
+            `Only the import’s first ${items.length} cars are offered here. Paste a list for the rest.`,
+        ];
+        return (
+          <BookingForm initial={bookingFor(cars.slice(0, MOST))} note={notes.filter(Boolean).join(' ')} />
+        );
+      }}
     </Loaded>
   );
 }
 
 function FromTransport({ id, isReturn }: { id: string; isReturn?: boolean }): ReactNode {
   return (
-    <Loaded query={useTransportQuery(id)} screen={HEADER}>
+    <Loaded query={useTransportQuery(id)} screen={BOOKING_HEADER}>
       {(transport) => (
         <BookingForm opensResult initial={isReturn ? returnOf(transport) : copyOf(transport, serverNow())} />
       )}
@@ -118,9 +51,32 @@ function FromTransport({ id, isReturn }: { id: string; isReturn?: boolean }): Re
   );
 }
 
+function OntoTrip({ id }: { id: string }): ReactNode {
+  return (
+    <Loaded query={useTripQuery(id)} screen={BOOKING_HEADER}>
+      {(trip) => <BookingForm initial={bookingOnto(trip)} trip={trip} />}
+    </Loaded>
+  );
+}
+
+type Start = 'vehicle' | 'import' | 'copy' | 'back' | 'trip' | 'day' | 'carrier_org_id' | 'driver_user_id';
+
+/** `vehicle` is one id, or several with commas between them. */
 export function BookingScreen(): ReactNode {
-  const params = useLocalSearchParams<{ vehicle?: string; copy?: string; back?: string }>();
+  const params = useLocalSearchParams<Partial<Record<Start, string>>>();
+  const { zone } = useTimeFormat();
   if (params.copy) return <FromTransport id={params.copy} />;
   if (params.back) return <FromTransport isReturn id={params.back} />;
-  return params.vehicle ? <ForVehicle id={params.vehicle} /> : <BookingForm initial={BLANK_BOOKING} />;
+  if (params.trip) return <OntoTrip id={params.trip} />;
+  if (params.import) return <ForCars import_id={params.import} />;
+  if (params.vehicle) return <ForCars vehicle_ids={params.vehicle.split(',')} />;
+  const day = dayField.safeParse(params.day).data;
+  const [carrier_org_id = null, driver_user_id] = [params.carrier_org_id, params.driver_user_id].map(
+    (id) => idField.safeParse(id).data,
+  );
+  return (
+    <BookingForm
+      initial={{ ...BLANK_BOOKING, ...(day && allDayWindow(day, zone)), carrier_org_id, driver_user_id }}
+    />
+  );
 }

@@ -1,15 +1,25 @@
-import type { Transport } from '@yardline/domain/transport';
-import type { Vehicle, VehicleIdentity } from '@yardline/domain/vehicle';
+import type { Bookable } from '@yardline/domain/booking-choice';
+import { typeByRoute, type Transport } from '@yardline/domain/transport';
+import type { Trip } from '@yardline/domain/trip';
+import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { newId } from '@/platform/new-id';
+import { leadCarOf } from '../job';
 import { planOf, reversedRoute, type PlanValues } from '../plan/plan-form';
 
-/** `id` is the transport's own, made here so that a save can be sent twice. */
-export interface BookedVehicle {
+export interface BookedVehicle extends Pick<Transport, 'vehicle_id' | 'reference' | 'does_not_run'> {
+  /** The transport's own, made here so that a save can be sent twice. */
   id: string;
-  vehicle_id: string;
   vehicle: VehicleIdentity;
+  /** The car's other open transports, as far as they are known. */
+  open_transports: Bookable['open_transports'];
 }
-export type BookingValues = PlanValues & { vehicles: BookedVehicle[] };
+
+export type BookingValues = PlanValues & {
+  vehicles: BookedVehicle[];
+  driver_user_id?: string | null;
+  cars_per_truck?: number;
+  trip_id?: string;
+};
 
 const NO_WINDOW = { window_start: null, window_end: null };
 
@@ -29,38 +39,52 @@ export const BLANK_BOOKING: BookingValues = {
   notes: null,
 };
 
-export function bookedVehicle(vehicle_id: string, vehicle: VehicleIdentity): BookedVehicle {
-  return { id: newId(), vehicle_id, vehicle };
+export function bookedVehicle(car: Bookable): BookedVehicle {
+  const { id: vehicle_id, open_transports } = car;
+  return { id: newId(), vehicle_id, vehicle: car, open_transports, reference: null, does_not_run: false };
 }
 
-/** Suggests a delivery from the yard for a vehicle that is there, and a pickup to the yard for any other. */
-export function likelyRoute(
-  { status, location_id }: Vehicle,
-  type: PlanValues['type'] = ['incoming', 'delivered'].includes(status) ? 'pickup' : 'delivery',
-): Partial<PlanValues> {
-  return { type, [type === 'pickup' ? 'to_location_id' : 'from_location_id']: location_id };
+function sameCarAgain({ vehicle_id, vehicle, does_not_run }: Transport): BookedVehicle {
+  return { id: newId(), vehicle_id, vehicle, open_transports: [], reference: null, does_not_run };
 }
 
-export function bookingFor(vehicle: Vehicle): BookingValues {
-  return { ...BLANK_BOOKING, ...likelyRoute(vehicle), vehicles: [bookedVehicle(vehicle.id, vehicle)] };
+/** Suggests a delivery from the yard for cars that are there, and a pickup to the yard for any others. */
+export function likelyRoute(cars: Bookable[], chosenType?: PlanValues['type']): Partial<PlanValues> {
+  const areAway = cars.every(({ status }) => status === 'incoming' || status === 'delivered');
+  const type = chosenType ?? (areAway ? 'pickup' : 'delivery');
+  const [yardId = null, ...otherYards] = new Set(cars.map(({ location_id }) => location_id));
+  return {
+    type,
+    [type === 'pickup' ? 'to_location_id' : 'from_location_id']: otherYards.length === 0 ? yardId : null,
+  };
+}
+
+export function bookingFor(cars: Bookable[]): BookingValues {
+  return { ...BLANK_BOOKING, ...likelyRoute(cars), vehicles: cars.map(bookedVehicle) };
+}
+
+/** For cars that join a trip: the route and window of its first open car. The trip gives the carrier and driver. */
+export function bookingOnto(trip: Trip): BookingValues {
+  return { ...planOf(leadCarOf(trip)), carrier_org_id: null, vehicles: [], trip_id: trip.id };
 }
 
 export function copyOf(transport: Transport, now: Date): BookingValues {
   return {
     ...planOf(transport),
+    type: typeByRoute(transport),
     ...(new Date(transport.window_end) < now && NO_WINDOW),
-    vehicles: [bookedVehicle(transport.vehicle_id, transport.vehicle)],
+    vehicles: [sameCarAgain(transport)],
   };
 }
 
 export function returnOf(transport: Transport): BookingValues {
   const plan = planOf(transport);
+  const back = { ...plan, ...reversedRoute(plan) };
   return {
-    ...plan,
-    ...reversedRoute(plan),
+    ...back,
     ...NO_WINDOW,
-    type: plan.type === 'pickup' ? 'delivery' : 'pickup',
+    type: typeByRoute({ ...back, type: plan.type === 'pickup' ? 'delivery' : 'pickup' }),
     notes: null,
-    vehicles: [bookedVehicle(transport.vehicle_id, transport.vehicle)],
+    vehicles: [sameCarAgain(transport)],
   };
 }

@@ -8,13 +8,21 @@ import { Loaded } from '@/components/loaded';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
 import { toast } from '@/store/toast';
+import { AgreementNotice, OnTheRoadNotice } from '../actions/edit-sheets';
 import { useTransportQuery } from '../api';
 import { PlanFields } from '../plan/plan-fields';
+import { usePlan } from '../plan/plan-form';
 import { useJobEdit } from '../plan/use-job-edit';
 import { driverOf } from '../wording';
+import { CarDetailFields, type CarDetails } from './car-details';
+
+function CarFields(): ReactNode {
+  const { plan, change } = usePlan<CarDetails>();
+  return <CarDetailFields car={plan} onChange={change} />;
+}
 
 function EditForm({ transport }: { transport: Transport }): ReactNode {
-  const { form, save, changesNotice } = useJobEdit(transport);
+  const { job, form, save, changesNotice } = useJobEdit(transport);
   const detail = hrefOf('transport', transport.id);
   return (
     <FormProvider {...form}>
@@ -24,12 +32,14 @@ function EditForm({ transport }: { transport: Transport }): ReactNode {
         form={form}
         note={changesNotice}
         onSubmit={async (values) => {
-          await save(values);
-          toast.success(`${transport.number} saved`);
+          if (await save(values)) toast.success(`${transport.number} saved`);
           goBack(detail);
         }}
       >
         <VehicleTitle large vehicle={transport.vehicle} />
+        <AgreementNotice job={job} changing="window or route" />
+        <OnTheRoadNotice job={job} />
+        <CarFields />
         <PlanFields noCarrierLabel={driverOf(transport) ? undefined : 'None yet'} />
       </FormScreen>
     </FormProvider>

@@ -1,75 +1,150 @@
-import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
+import type { Bookable, Bookables } from '@yardline/domain/booking-choice';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { FieldFrame, inputStyles } from '@/components/form/field-frame';
-import { Icon } from '@/components/icon';
+import { Icon, type IconName } from '@/components/icon';
+import { Notice } from '@/components/notice';
 import { Rows } from '@/components/rows';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
-import { color, size, space, text } from '@/constants/theme';
-import { VehicleSheet } from '@/features/vehicles/vehicle-picker';
+import { color, layout, size, space, text } from '@/constants/theme';
+import { useWide } from '@/hooks/use-wide';
+import { CarMarks } from '../car-marks';
 import { usePlan } from '../plan/plan-form';
-import { bookedVehicle, likelyRoute, type BookingValues } from './booking-values';
+import { bookedVehicle, likelyRoute, type BookedVehicle, type BookingValues } from './booking-values';
+import { CarDetailFields, type CarDetails } from './car-details';
+import { BookedMark, CarPicker, PasteSheet } from './car-sheets';
+
+/** A longer list would push the route off a phone's screen. */
+const SHOWN_AT_FIRST = { phone: 3, desk: 8 };
+
+function LinkRow({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[inputStyles.button, styles.link]}>
+      <Icon name={icon} size={20} tint={color.accent} />
+      <Text style={[text.link, layout.fill]}>{label}</Text>
+    </Touchable>
+  );
+}
+
+interface CarRowProps {
+  car: BookedVehicle;
+  onChange: (details: Partial<CarDetails>) => void;
+  onRemove: () => void;
+}
+
+function CarRow({ car, onChange, onRemove }: CarRowProps): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const plate = plateOrVin(car.vehicle);
+  return (
+    <View style={styles.car}>
+      <View style={styles.title}>
+        <View style={styles.words}>
+          <VehicleTitle vehicle={car.vehicle} />
+          <BookedMark {...car} />
+          {!isOpen && <CarMarks {...car} />}
+        </View>
+        <IconButton
+          icon={isOpen ? 'chevron-up' : 'create-outline'}
+          label={`Reference and condition of ${plate}`}
+          onPress={() => setOpen(!isOpen)}
+        />
+        <IconButton icon="close-circle" label={`Remove ${plate}`} onPress={onRemove} />
+      </View>
+      {isOpen && <CarDetailFields car={car} onChange={onChange} />}
+    </View>
+  );
+}
 
 export function VehiclesField(): ReactNode {
   const { control, getFieldState } = useFormContext<BookingValues>();
   const { field, fieldState } = useController({ control, name: 'vehicles' });
   const { plan, change } = usePlan();
   // Most bookings are for one car, so the first choice closes the sheet by itself.
-  const [choosing, setChoosing] = useState<'first' | 'more'>();
-  const pickedIds = field.value.map(({ vehicle_id }) => vehicle_id);
-  const error = fieldState.error?.message;
+  const [sheet, setSheet] = useState<'first' | 'more' | 'paste'>();
+  const [pasted, setPasted] = useState<Bookables>();
+  const [showsAll, setShowsAll] = useState(false);
+  const cars = field.value;
+  const pickedIds = cars.map(({ vehicle_id }) => vehicle_id);
+  const atFirst = SHOWN_AT_FIRST[useWide() ? 'desk' : 'phone'];
+  const shown = showsAll || cars.length <= atFirst + 1 ? cars : cars.slice(0, atFirst);
+  const close = (): void => setSheet(undefined);
 
-  const remove = (id: string): void =>
-    field.onChange(field.value.filter(({ vehicle_id }) => vehicle_id !== id));
+  const remove = (id: string): void => field.onChange(cars.filter(({ vehicle_id }) => vehicle_id !== id));
 
-  function pick(vehicle: Vehicle): void {
-    if (pickedIds.includes(vehicle.id)) return remove(vehicle.id);
-    field.onChange([...field.value, bookedVehicle(vehicle.id, vehicle)]);
-    if (choosing !== 'first') return;
-    setChoosing(undefined);
+  function add(found: Bookable[]): void {
+    field.onChange([...cars, ...found.filter(({ id }) => !pickedIds.includes(id)).map(bookedVehicle)]);
     const hasRoute = plan.from_location_id || plan.from_address || plan.to_location_id || plan.to_address;
-    if (!hasRoute) change(likelyRoute(vehicle, getFieldState('type').isDirty ? plan.type : undefined));
+    if (!hasRoute && cars.length === 0)
+      change(likelyRoute(found, getFieldState('type').isDirty ? plan.type : undefined));
   }
 
-  const label = pickedIds.length === 0 ? 'Choose a vehicle' : 'Add vehicles to this route';
+  function pick(car: Bookable): void {
+    if (pickedIds.includes(car.id)) return remove(car.id);
+    add([car]);
+    if (sheet === 'first') close();
+  }
+
+  function addPasted(found: Bookables): void {
+    add(found.items);
+    setPasted(found);
+    close();
+  }
+
   return (
-    <FieldFrame label={pickedIds.length > 1 ? `Vehicles (${pickedIds.length})` : 'Vehicle'} error={error}>
+    <FieldFrame
+      label={cars.length > 1 ? `Vehicles (${cars.length})` : 'Vehicle'}
+      error={fieldState.error?.message}
+    >
+      {pasted && pasted.not_found.length > 0 && (
+        <Notice message={`Not found: ${pasted.not_found.join(', ')}`} />
+      )}
+      {pasted && pasted.ambiguous.length > 0 && (
+        <Notice message={`Several cars have this plate, so use the VIN: ${pasted.ambiguous.join(', ')}`} />
+      )}
       <Rows>
-        {field.value.map(({ vehicle_id, vehicle }) => (
-          <View key={vehicle_id} style={styles.vehicle}>
-            <VehicleTitle vehicle={vehicle}>
-              <IconButton
-                icon="close-circle"
-                label={`Remove ${plateOrVin(vehicle)}`}
-                onPress={() => remove(vehicle_id)}
-              />
-            </VehicleTitle>
-          </View>
+        {shown.map((car) => (
+          <CarRow
+            key={car.id}
+            car={car}
+            onChange={(details) =>
+              field.onChange(cars.map((each) => (each.id === car.id ? { ...car, ...details } : each)))
+            }
+            onRemove={() => remove(car.vehicle_id)}
+          />
         ))}
-        <Touchable
-          aria-label={label}
-          onPress={() => setChoosing(pickedIds.length === 0 ? 'first' : 'more')}
-          style={[inputStyles.button, styles.add]}
-        >
-          <Icon name={pickedIds.length === 0 ? 'search' : 'add'} size={20} tint={color.accent} />
-          <Text style={text.link}>{label}</Text>
-        </Touchable>
+        {shown.length < cars.length && (
+          <LinkRow icon="chevron-down" label={`Show all ${cars.length}`} onPress={() => setShowsAll(true)} />
+        )}
+        {cars.length === 0 ? (
+          <LinkRow icon="search" label="Choose a vehicle" onPress={() => setSheet('first')} />
+        ) : (
+          <LinkRow icon="add" label="Add vehicles to this route" onPress={() => setSheet('more')} />
+        )}
+        <LinkRow icon="clipboard-outline" label="Paste a list" onPress={() => setSheet('paste')} />
       </Rows>
-      {choosing && (
-        <VehicleSheet
-          pickedIds={choosing === 'more' ? pickedIds : undefined}
-          onPick={pick}
-          onClose={() => setChoosing(undefined)}
-        />
+      {sheet === 'paste' && <PasteSheet onFound={addPasted} onClose={close} />}
+      {(sheet === 'first' || sheet === 'more') && (
+        <CarPicker pickedIds={sheet === 'more' ? pickedIds : undefined} onPick={pick} onClose={close} />
       )}
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  vehicle: { marginRight: -space.md, paddingVertical: space.xs },
-  add: { minHeight: size.field },
+  car: { paddingVertical: space.xs },
+  title: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  words: { ...layout.fill, gap: space.xs, paddingVertical: space.xs },
+  link: { minHeight: size.field },
 });

@@ -18,8 +18,14 @@ import { WindowField } from './window-field';
 
 const TYPES = choicesOf(TRANSPORT_TYPE_LABELS);
 
+interface PlanFieldsProps {
+  noCarrierLabel?: string;
+  /** False for cars that get the carrier of the trip that they join. */
+  hasCarrier?: boolean;
+}
+
 /** All that booking and editing have in common. */
-export function PlanFields({ noCarrierLabel }: { noCarrierLabel?: string }): ReactNode {
+export function PlanFields({ noCarrierLabel, hasCarrier = true }: PlanFieldsProps): ReactNode {
   const { plan, change, errorOf } = usePlan();
   const locations = useLocations();
   const recent = useRecentPlacesQuery().data?.items ?? [];
@@ -45,7 +51,7 @@ export function PlanFields({ noCarrierLabel }: { noCarrierLabel?: string }): Rea
         <PlaceField key={end} end={end} locations={locations} recent={recent} />
       ))}
       <WindowField />
-      {useMay('planTransports') && <CarrierField none={noCarrierLabel} />}
+      {useMay('planTransports') && hasCarrier && <CarrierField none={noCarrierLabel} />}
       <TextBox
         multiline
         label="Notes for the driver"

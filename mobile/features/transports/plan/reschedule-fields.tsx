@@ -1,3 +1,4 @@
+import { shiftDay } from '@yardline/domain/time';
 import { windowMover } from '@yardline/domain/transport-window';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
@@ -24,8 +25,8 @@ function DayPills({
   onChoose: (day: string) => void;
 }): ReactNode {
   const format = useTimeFormat();
-  const today = DateTime.fromJSDate(serverNow(), { zone: format.zone });
-  const days = Array.from({ length: DAYS_OFFERED }, (_, days) => today.plus({ days }).toFormat('yyyy-MM-dd'));
+  const today = DateTime.fromJSDate(serverNow(), { zone: format.zone }).toFormat('yyyy-MM-dd');
+  const days = Array.from({ length: DAYS_OFFERED }, (_, days) => shiftDay(today, days));
   return (
     <FieldFrame label="Move to">
       <View style={layout.wrap}>

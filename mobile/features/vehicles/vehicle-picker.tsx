@@ -2,10 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { plateOrVin, makeAndModel, type Vehicle, type VehicleIdentity } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/components/button';
 import { FieldFrame, inputStyles, type FieldProps } from '@/components/form/field-frame';
 import { PickerButton } from '@/components/form/picker-button';
-import { TickBox } from '@/components/icon';
 import { PagedList } from '@/components/paged-list';
 import { SearchBox } from '@/components/search-box';
 import { Sheet } from '@/components/sheet';
@@ -18,20 +16,13 @@ import { useVehicleQuery, useVehiclesInfiniteQuery } from './api';
 interface VehicleSheetProps {
   onPick: (vehicle: Vehicle) => void;
   onClose: () => void;
-  /** For choosing several: these are ticked, and the sheet gets a Done button. */
-  pickedIds?: readonly string[];
 }
 
-export function VehicleSheet({ onPick, onClose, pickedIds }: VehicleSheetProps): ReactNode {
+function VehicleSheet({ onPick, onClose }: VehicleSheetProps): ReactNode {
   const [q, setQ] = useState('');
   const vehicles = useVehiclesInfiniteQuery({ q });
   return (
-    <Sheet
-      list
-      title={pickedIds ? 'Choose vehicles' : 'Choose a vehicle'}
-      onClose={onClose}
-      footer={pickedIds && <Button label={`Done (${pickedIds.length})`} onPress={onClose} />}
-    >
+    <Sheet list title="Choose a vehicle" onClose={onClose}>
       <View style={styles.search}>
         <SearchBox placeholder="Plate, VIN, make or model" onSearch={setQ} />
       </View>
@@ -39,24 +30,15 @@ export function VehicleSheet({ onPick, onClose, pickedIds }: VehicleSheetProps):
         query={vehicles}
         gap={0}
         empty={<EmptyState icon="car-outline" title={q ? 'No vehicle matches' : 'No vehicles yet'} />}
-        renderItem={(vehicle) => {
-          const picked = pickedIds?.includes(vehicle.id);
-          return (
-            <Touchable
-              role={pickedIds ? 'checkbox' : 'button'}
-              aria-checked={picked}
-              onPress={() => onPick(vehicle)}
-              style={styles.choice}
-            >
-              {pickedIds && <TickBox checked={picked === true} />}
-              <View style={layout.fill}>
-                <VehicleTitle vehicle={vehicle}>
-                  <VehicleStatusTag status={vehicle.status} />
-                </VehicleTitle>
-              </View>
-            </Touchable>
-          );
-        }}
+        renderItem={(vehicle) => (
+          <Touchable onPress={() => onPick(vehicle)} style={styles.choice}>
+            <View style={layout.fill}>
+              <VehicleTitle vehicle={vehicle}>
+                <VehicleStatusTag status={vehicle.status} />
+              </VehicleTitle>
+            </View>
+          </Touchable>
+        )}
       />
     </Sheet>
   );

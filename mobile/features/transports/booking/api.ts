@@ -7,11 +7,11 @@ export const { useBookableQuery, useBookingCarsQuery, useLookUpCarsMutation } = 
       query: (params) => ({ url: '/vehicles/bookable', params }),
       providesTags: ['Vehicle'],
     }),
-    /** The cars that a booking starts with. */
-    bookingCars: build.query<Bookables, LookupInput>({
-      query: (body) => ({ url: '/vehicles/lookup', method: 'POST', body }),
+    /** The cars that a booking starts with. `openedAt` keeps it from an older answer, in which a booked car is free. */
+    bookingCars: build.query<Bookables, LookupInput & { openedAt: number }>({
+      query: ({ openedAt, ...body }) => ({ url: '/vehicles/lookup', method: 'POST', body }),
     }),
-    /** The same call, for an answer that must not be an old one. */
+    /** The same call, for a pasted list and for the check before a save. */
     lookUpCars: build.mutation<Bookables, LookupInput>({
       query: (body) => ({ url: '/vehicles/lookup', method: 'POST', body }),
     }),

@@ -17,12 +17,9 @@ import { BLANK_BOOKING, bookingFor, bookingOnto, copyOf, returnOf } from './book
 const MOST = LIMITS.vehiclesPerBooking;
 
 function ForCars(lookup: LookupInput): ReactNode {
-  const query = useBookingCarsQuery(lookup);
   const [openedAt] = useState(Date.now);
-  // A form that started from a stored answer would call a car free that has been booked since.
-  const isStored = query.isFetching && (query.fulfilledTimeStamp ?? 0) < openedAt;
   return (
-    <Loaded query={isStored ? { ...query, currentData: undefined } : query} screen={BOOKING_HEADER}>
+    <Loaded query={useBookingCarsQuery({ ...lookup, openedAt })} screen={BOOKING_HEADER}>
       {({ items, truncated }) => {
         const free = items.filter(({ open_transports }) => open_transports.length === 0);
         const cars = lookup.import_id ? free : items;

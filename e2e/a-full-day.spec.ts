@@ -165,6 +165,7 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
 
     await press(planner, 'In transit 4');
     await openCard(planner, CANCELLED);
+    await press(planner, 'More actions');
     await press(planner, 'Cancel transport');
     await fill(planner, { 'Reason (optional)': 'The seller wants it back' });
     await planner.getByRole('button', { name: /^Cancel TR-/ }).click();

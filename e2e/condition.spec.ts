@@ -4,7 +4,7 @@ import type { Client } from '../server/testing/client';
 import type { Company } from '../server/testing/company';
 import { addPhoto, inspectionOf, picture, rated } from '../server/testing/inspections';
 import { hoursFromNow, pathOf, SIGNED, transportsOf, windowAt } from '../server/testing/transports';
-import { answer, button, fill, shown } from './support/controls';
+import { answer, button, fill, fromMenu, shown } from './support/controls';
 import { radio } from './support/inspections';
 import { pollNow } from './support/poll';
 import { screenshot } from './support/screens';
@@ -183,7 +183,7 @@ test('an undo takes back the step that it named, once, or says why not', async (
     await open(company.admin, pathOf(transport)),
   ];
   for (const each of [late, page]) {
-    await button(each, 'Undo last step').click();
+    await fromMenu(each, 'Undo last step');
     await fill(each, { Reason: 'Tapped on the wrong car' });
   }
   await screenshot(page, 'undo');
@@ -200,7 +200,7 @@ test('an undo takes back the step that it named, once, or says why not', async (
   await inspect(company, transport.vehicle_id, [], { transport_id: transport.id });
   await pollNow(page);
   await expect(part(page, 'progress')).toContainText('Inspected');
-  await button(page, 'Undo last step').click();
+  await fromMenu(page, 'Undo last step');
   await fill(page, { Reason: 'Again' });
   await button(page, 'Undo delivery').click();
   await expect(dialog(page)).toContainText(/cannot be undone: .* was received at North Yard/);

@@ -53,6 +53,7 @@ const test = base.extend<object, { ids: Record<string, string> }>({
         vehicle,
         arriving: await first('/vehicles?q=KX482P'),
         transport,
+        trip: (await admin.post('/trips', { transport_ids: [transport], confirm: true })).id,
         damaged: await damagedPickup(admin, north),
         loading: (await admin.get(`/transports/${transport}/handovers`)).handovers[0].id,
         order,
@@ -121,12 +122,14 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
   ],
   planner: [
     ['/planning', 'Filter'],
-    ['/transports/:transport', 'Report problem'],
-    ['/transports/:transport', 'Undo last step'],
+    ['/transports/:transport', 'More actions', 'Report problem'],
+    ['/transports/:transport', 'More actions', 'Undo last step'],
     ['/transports/:damaged', 'Settle damage'],
     ['/transports/:transport/record?handover=:loading'],
     ['/transports/:transport/edit'],
     ['/transports/new', 'Choose a vehicle'],
+    ['/transports/new?trip=:trip', 'Paste a list'],
+    ['/trips/:trip', 'Add a car: Cars'],
     ['/planning?segment=calendar', 'Week', 'New appointment'],
   ],
   employee: [
@@ -140,6 +143,7 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
   carrier: [
     ['/'],
     ['/transports/:transport'],
+    ['/trips/:trip', 'More actions'],
     ['/transports/:transport/problem'],
     ['/transports/:transport/proof?handover=delivery', 'Add photos'],
   ],

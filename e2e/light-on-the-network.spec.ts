@@ -61,6 +61,7 @@ test('a poll leaves hidden screens alone, and they catch up on return', async ({
   const page = await open(company.planner);
   await openTab(page, 'Planning');
   await page.getByTestId(first.number).click({ position: { x: 20, y: 20 } });
+  await page.getByRole('button', { name: 'Show every step' }).click();
   await expect(page.getByTestId('timeline').getByText(company.planner.user.name).first()).toBeVisible();
   const second = await transports.book();
 

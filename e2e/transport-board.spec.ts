@@ -1,5 +1,5 @@
 import { transportsOf, windowAt } from '../server/testing/transports';
-import { answer, button, field, shown } from './support/controls';
+import { answer, button, field, fromMenu, shown } from './support/controls';
 import { pollNow } from './support/poll';
 import { DESKTOP } from './support/screens';
 import { expect, test } from './support/test';
@@ -137,11 +137,11 @@ test('a planner reschedules and cancels, and an admin deletes what has ended', a
   await button(page, 'Save window').click();
   await expect(page.getByTestId('timeline')).toContainText(/Window: .* → /);
 
-  await button(page, 'Cancel transport').click();
+  await fromMenu(page, 'Cancel transport');
   await field(page, 'Reason (optional)').fill('Sold elsewhere');
   await button(page, `Cancel ${number}`).click();
   await expect(page.getByTestId('progress')).toContainText('Sold elsewhere');
-  await button(page, 'Delete').click();
+  await fromMenu(page, 'Delete');
   await answer(page, 'Delete');
   await expect(shown(page, `${number} deleted`)).toBeVisible();
   expect(await company.planner.list('/transports')).toEqual([]);

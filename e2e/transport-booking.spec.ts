@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { transportsOf, windowAt } from '../server/testing/transports';
-import { answer, button, field, fill, shown } from './support/controls';
+import { answer, button, field, fill, fromMenu, shown } from './support/controls';
+import { screenshot } from './support/screens';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
@@ -69,12 +70,12 @@ test('an empty form names every gap, and an overlap is booked for all vehicles o
 test('the return trip turns the route round, and a duplicate keeps it', async ({ company, open }) => {
   const { id, window_start } = await transportsOf(company).book({ status: 'delivered' });
   const page = await open(company.planner, `/transports/${id}`);
-  await button(page, 'Book return trip').click();
+  await fromMenu(page, 'Book return trip');
   await button(page, 'Tomorrow morning').click();
   await button(page, 'Request').click();
   await expect(page.getByRole('heading', { name: /· Delivery/ })).toBeVisible();
   await button(page, 'Back').click();
-  await button(page, 'Duplicate').click();
+  await fromMenu(page, 'Duplicate');
   await button(page, 'Request').click();
   await expect
     .poll(() => company.planner.list('/transports?open=true'))
@@ -100,4 +101,35 @@ test('a stale edit is refused, shows what changed and keeps what was typed', asy
       notes: 'Ring twice',
       from_address: 'Markt 1, Delft',
     });
+});
+
+test('the type follows the route, and a booking that cannot work as planned is asked about', async ({ company, open }) => {
+  const car = await company.addVehicle({ plate: 'KX482P' });
+  const carrierId = company.carrier.user.org_id;
+  const page = await open(company.planner, `/transports/new?day=2026-03-02&carrier_org_id=${carrierId}`);
+  await expect(field(page, 'Carrier')).toHaveValue(carrierId);
+  await fill(page, { Earliest: '2026-03-03T10:00' });
+  await expect(field(page, 'Latest')).toHaveValue('2026-03-03T19:00');
+  await button(page, 'From South Yard').click();
+  await expect(page.getByRole('radio', { name: 'Delivery' })).toBeChecked();
+  await fill(page, { To: 'Markt 1, Delft' });
+  await button(page, 'Add contact at delivery').click();
+  await fill(page, { 'Phone at delivery': '\u202a555\u20110100 x204\u202c' });
+  await button(page, 'Choose a vehicle').click();
+  await page.getByRole('button', { name: /KX482P/ }).click();
+  await button(page, 'Schedule').click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    /KX482P is at North Yard, with no transport to South Yard before this one\.\s+The window ended \d+ days ago/,
+  );
+  expect(await company.planner.list('/transports')).toEqual([]);
+  await answer(page, 'Book anyway');
+  await expect(shown(page, /^TR-\d+ scheduled$/)).toBeVisible();
+  const booked = await company.planner.list('/transports');
+  expect(booked).toMatchObject([{ vehicle_id: car.id, type: 'delivery', to_contact_phone: '555-0100 x204' }]);
+  await page.goto(`/app/transports/${booked[0].id}`);
+  await button(page, 'Call 555-0100 x204').waitFor();
+  await screenshot(page, 'transport');
+  await button(page, 'More actions').click();
+  await screenshot(page, 'transport-menu');
 });

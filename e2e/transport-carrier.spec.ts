@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { transportsOf, windowAt } from '../server/testing/transports';
-import { button, field, fill, shown } from './support/controls';
+import { button, field, fill, fromMenu, shown } from './support/controls';
 import { loseSignal, queuedBadge, storedYard } from './support/inspections';
 import { drawSignature, takePhotos } from './support/photos';
 import { pollNow } from './support/poll';
@@ -53,7 +53,7 @@ test('a planner, a carrier and a yard employee take a transport from booking to 
   );
   await expect(planner.getByTestId('progress')).toContainText('Gate office · 2 photos');
   const download = planner.waitForEvent('download');
-  await button(planner, 'Share note').click();
+  await fromMenu(planner, 'Share transport note');
   const note = await extractText(new Uint8Array(await readFile(await (await download).path())), {
     mergePages: true,
   });
@@ -198,7 +198,7 @@ test('a carrier names the driver, reports and resolves a problem, and comments',
   await page.getByRole('button', { name: /^Driver/ }).click();
   await fill(page, { Driver: 'Night shift', Truck: 'Truck 12' });
   await button(page, 'Save').click();
-  await button(page, 'Report problem').click();
+  await fromMenu(page, 'Report problem');
   await page.getByRole('radio', { name: /start/ }).click();
   await button(page, 'Add photos').click();
   await takePhotos(page, 1);

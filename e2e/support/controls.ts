@@ -28,3 +28,9 @@ export async function copyLink(page: Page): Promise<string> {
   await button(page, 'Close').click();
   return link;
 }
+
+/** Chooses from the menu of a transport's or trip's screen. */
+export async function fromMenu(page: Page, name: string): Promise<void> {
+  await button(page, 'More actions').click();
+  await answer(page, name);
+}

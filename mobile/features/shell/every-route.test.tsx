@@ -18,6 +18,11 @@ const transport = () => first('/transports?status=in_transit');
 const order = () => first('/work-orders');
 const invoice = () => first('/invoices');
 
+async function trip() {
+  const { id, trip_id } = await transport();
+  return trip_id ? { id: trip_id } : (await http.post('/trips', { transport_ids: [id] })).data;
+}
+
 async function loading() {
   const { id } = await transport();
   return { id, handover: (await http.get(`/transports/${id}/handovers`)).data.handovers[0].id };
@@ -48,6 +53,7 @@ const VISITS = [
   ['/inspect?vehicle=[id]', INSPECTORS, 'Rest is OK', vehicle],
   ['/inspections/[id]', STAFF, 'Condition', () => first('/inspections')],
   ['/transports/new?vehicle=[id]', STAFF, 'Window', vehicle],
+  ['/trips/[id]', DRIVING, 'Stops', trip],
   ['/transports/[id]', DRIVING, 'Timeline', transport],
   ['/transports/[id]/edit', OFFICE, 'Window', transport],
   ['/transports/[id]/proof?handover=delivery', DRIVING, 'Add photos', transport],

@@ -5,7 +5,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
 import { ListSection } from '@/components/list-section';
-import { color, radius, space, text } from '@/constants/theme';
+import { color, layout, radius, space, text } from '@/constants/theme';
 import { useActivityInfiniteQuery } from '@/features/activity/api';
 import type { TimeFormat } from '@/format/time';
 import { joined } from '@/format/words';
@@ -103,25 +103,28 @@ export function Timeline({
     <View testID="timeline">
       <ListSection
         title="Timeline"
-        action={onComment && { label: 'Comment', onPress: onComment }}
         query={{ ...activity, currentData: pages && { pages } }}
         empty="No comments or changes."
       >
         {(entry) => <TimelineEntry entry={entry} format={format} />}
       </ListSection>
+      <View style={styles.buttons}>
+{onComment && <Button needsConnection variant="outlined" size="small" icon="chatbubble-outline" label="Comment" onPress={onComment} />}
       {pages && (
         <Button
           variant="plain"
           size="small"
-          label={isFull ? 'Show only comments and changes' : 'Show every step'}
+          label={isFull ? 'Hide the steps' : 'Show every step'}
           onPress={() => setFull(!isFull)}
         />
       )}
+</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { ...layout.wrap, justifyContent: 'space-between', marginTop: space.md },
   entry: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
   change: { color: color.mutedBright, fontSize: 14 },

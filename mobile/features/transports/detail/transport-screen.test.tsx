@@ -127,6 +127,7 @@ describe('settling', () => {
 describe('undoing the delivery', () => {
   async function undoAfter(change) {
     const latest = { ...(await open(DELIVERED, {})), ...change, version: 2 };
+    await press('More actions');
     await press('Undo last step');
     await type('Reason', 'Wrong car');
     standIn.on(`GET ${path}`, latest);

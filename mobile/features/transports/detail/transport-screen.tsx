@@ -127,7 +127,7 @@ function Detail({
           )}
           <Timeline
             transport={transport}
-            onComment={online && transport.actions.includes('comment') ? () => start('comment') : undefined}
+            onComment={transport.actions.includes('comment') ? () => start('comment') : undefined}
           />
         </>
       </Columns>

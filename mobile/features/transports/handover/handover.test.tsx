@@ -137,7 +137,7 @@ describe('without a signal', () => {
     standIn.on(`POST ${PATH}/problems`, ({ body }) => ({ receipt: receiptOf(body) }));
     await openHome();
     await setSignal(false);
-    await pressAll(/KX482P/, 'Report problem', 'Report');
+    await pressAll(/KX482P/, 'More actions', 'Report problem', 'Report');
     await screen.findByText('Choose what is wrong');
     await press("Won't start", 'radio');
     await addPhoto();

@@ -6,12 +6,28 @@ const on = (day: number) => ({
   window_start: `2027-01-${day}T09:00:00.000Z`,
   window_end: `2027-01-${day}T12:00:00.000Z`,
 });
-const pickup = (to_location_id: string, day: number) => ({ number: 'TR-1', type: 'pickup', to_location_id, ...on(day) });
+const pickup = (to_location_id: string, day: number) => ({
+  number: 'TR-1',
+  type: 'pickup',
+  to_location_id,
+  ...on(day),
+});
 const delivery = (day: number) => ({ number: 'TR-2', type: 'delivery', to_location_id: null, ...on(day) });
 
 function doubts(cars: object[], plan: object = {}) {
-  const full: any = cars.map((car, index) => ({ plate: `CAR${index}`, status: 'in_stock', location_id: 'North', open_transports: [], ...car }));
-  return bookingDoubts(full, { type: 'delivery', from_location_id: 'North', ...on(15), ...plan }, (id) => id, NOW);
+  const full: any = cars.map((car, index) => ({
+    plate: `CAR${index}`,
+    status: 'in_stock',
+    location_id: 'North',
+    open_transports: [],
+    ...car,
+  }));
+  return bookingDoubts(
+    full,
+    { type: 'delivery', from_location_id: 'North', ...on(15), ...plan },
+    (id) => id,
+    NOW,
+  );
 }
 
 test.each([

@@ -103,7 +103,10 @@ test('a stale edit is refused, shows what changed and keeps what was typed', asy
     });
 });
 
-test('the type follows the route, and a booking that cannot work as planned is asked about', async ({ company, open }) => {
+test('the type follows the route, and a booking that cannot work as planned is asked about', async ({
+  company,
+  open,
+}) => {
   const car = await company.addVehicle({ plate: 'KX482P' });
   const carrierId = company.carrier.user.org_id;
   const page = await open(company.planner, `/transports/new?day=2026-03-02&carrier_org_id=${carrierId}`);

@@ -12,7 +12,8 @@ import { expect, test } from './support/test';
 
 test.use({ members: ['planner', 'carrier', 'rivalCarrier'] });
 
-const row = (page: Page, label: string) => page.getByRole('button', { name: new RegExp(`^${label}`) }).first();
+const row = (page: Page, label: string) =>
+  page.getByRole('button', { name: new RegExp(`^${label}`) }).first();
 const dialog = (page: Page) => page.getByRole('dialog').last();
 
 /** Answers the titles of the notices that a user gets from now on. */
@@ -27,7 +28,10 @@ async function type(page: Page, label: string, text: string) {
   await field(page, label).fill(text);
 }
 
-test('24 imported cars go onto three trucks in at most 25 taps, with one notice for each truck', async ({ company, open }) => {
+test('24 imported cars go onto three trucks in at most 25 taps, with one notice for each truck', async ({
+  company,
+  open,
+}) => {
   const rows = Array.from({ length: 24 }, (_, index) => `${nextVin()},YL-${index + 10}-N,Kia,Niro`);
   const { id } = await importCsv(company.admin, ['VIN,Plate,Make,Model', ...rows].join('\n'));
   const page = await open(company.admin, `/imports/${id}`);
@@ -52,13 +56,20 @@ test('24 imported cars go onto three trucks in at most 25 taps, with one notice 
   await expect(shown(page, 'Left out as booked already: 24 cars.')).toBeVisible();
 });
 
-test('a dispatcher confirms 8 cars with driver, truck and ETA in 7 taps, and a planner moves them to Friday in 5', async ({ company, open }) => {
+test('a dispatcher confirms 8 cars with driver, truck and ETA in 7 taps, and a planner moves them to Friday in 5', async ({
+  company,
+  open,
+}) => {
   const { carrier, planner } = company;
   const { book, bookTrip } = transportsOf(company);
   const driver = await addColleague(carrier, 'Dana Driver', 'external');
   const earlier = await book({ status: 'scheduled' });
   await carrier.patch(pathOf(earlier), { driver_user_id: driver.user.id, driver_phone: '555-0100 x204' });
-  const trip = await bookTrip(8, { ...windowAt(24 * 9), from_contact_name: 'Gate office', from_contact_phone: '555-0199' });
+  const trip = await bookTrip(8, {
+    ...windowAt(24 * 9),
+    from_contact_name: 'Gate office',
+    from_contact_phone: '555-0199',
+  });
   await planner.patch(pathOf(trip.transports[1]), { reference: 'Lot 4471', does_not_run: true });
 
   const office = await open(carrier, '/search');
@@ -73,13 +84,21 @@ test('a dispatcher confirms 8 cars with driver, truck and ETA in 7 taps, and a p
   await button(office, 'Dana Driver').click();
   await expect(field(office, "Driver's phone")).toHaveValue('555-0100 x204');
   await type(office, 'Truck', 'Truck 12');
-  await office.getByRole('button', { name: /^ETA at loading .*:/ }).first().click();
+  await office
+    .getByRole('button', { name: /^ETA at loading .*:/ })
+    .first()
+    .click();
   await screenshot(office, 'trip-confirm');
   await button(office, 'Confirm trip').click();
   await expect(shown(office, `${trip.number} confirmed`)).toBeVisible();
   expect(await taps()).toBeLessThanOrEqual(7);
   expect((await planner.get(tripPath(trip))).transports).toMatchObject(
-    Array(8).fill({ awaits_confirmation: false, driver_user_id: driver.user.id, truck: 'Truck 12', loading_eta: trip.window_start }),
+    Array(8).fill({
+      awaits_confirmation: false,
+      driver_user_id: driver.user.id,
+      truck: 'Truck 12',
+      loading_eta: trip.window_start,
+    }),
   );
   expect([(await toPlanner()).length, (await toDriver()).length]).toEqual([1, 1]);
 
@@ -91,23 +110,35 @@ test('a dispatcher confirms 8 cars with driver, truck and ETA in 7 taps, and a p
   await expect(page.getByTestId('timeline')).toContainText(/Confirmed by Delta Haul.*8 cars/);
   await screenshot(page, 'trip');
   await row(page, 'Window').click();
-  await expect(dialog(page)).toContainText('A new window clears the ETA, and asks Delta Haul to confirm again.');
+  await expect(dialog(page)).toContainText(
+    'A new window clears the ETA, and asks Delta Haul to confirm again.',
+  );
   const today = DateTime.now().setZone('Europe/Amsterdam');
   const days = (5 - today.weekday + 7) % 7 || 7;
   const friday = today.plus({ days });
-  await answer(page, days === 1 ? 'Tomorrow' : friday.toFormat(friday.year === today.year ? 'ccc d MMM' : 'd MMM yyyy', { locale: 'en-US' }));
+  await answer(
+    page,
+    days === 1
+      ? 'Tomorrow'
+      : friday.toFormat(friday.year === today.year ? 'ccc d MMM' : 'd MMM yyyy', { locale: 'en-US' }),
+  );
   await screenshot(page, 'trip-reschedule');
   await button(page, 'Save window').click();
   await expect(shown(page, `${trip.number} rescheduled`)).toBeVisible();
   expect(await taps()).toBeLessThanOrEqual(5);
   const moved = await planner.get(tripPath(trip));
   expect(DateTime.fromISO(moved.window_start, { zone: today.zone }).toISODate()).toBe(friday.toISODate());
-  expect(moved.transports).toMatchObject(Array(8).fill({ window_start: moved.window_start, loading_eta: null }));
+  expect(moved.transports).toMatchObject(
+    Array(8).fill({ window_start: moved.window_start, loading_eta: null }),
+  );
   await expect(shown(page, 'Not confirmed yet')).toBeVisible();
   expect(await toCarrier()).toHaveLength(1);
 });
 
-test('ticked and pasted cars make a trip, and what is changed after a lost answer is applied', async ({ company, open }) => {
+test('ticked and pasted cars make a trip, and what is changed after a lost answer is applied', async ({
+  company,
+  open,
+}) => {
   const { planner, addVehicle } = company;
   for (const plate of ['AA-111-A', 'BB-222-B', 'CC-333-C', 'DD-444-D']) await addVehicle({ plate });
   const page = await open(planner, '/fleet');
@@ -139,7 +170,11 @@ test('ticked and pasted cars make a trip, and what is changed after a lost answe
   await button(page, 'Schedule').click();
   await expect(page.getByText(/scheduled: 3 cars\. It had arrived already/)).toBeVisible();
   const booked = await planner.list('/transports?open=true');
-  const onTrip = { status: 'scheduled', from_address: 'Auction, Breda', trip_id: booked[0].trip_id ?? 'a trip' };
+  const onTrip = {
+    status: 'scheduled',
+    from_address: 'Auction, Breda',
+    trip_id: booked[0].trip_id ?? 'a trip',
+  };
   expect(booked.sort((a, b) => a.vehicle.plate.localeCompare(b.vehicle.plate))).toMatchObject([
     { ...onTrip, vehicle: { plate: 'AA-111-A' }, reference: 'Lot 8', does_not_run: true },
     { ...onTrip, vehicle: { plate: 'CC-333-C' }, reference: null },
@@ -147,17 +182,32 @@ test('ticked and pasted cars make a trip, and what is changed after a lost answe
   ]);
 });
 
-test('a trip gains and loses cars, shares its status, and warns of a car that was loaded meanwhile', async ({ company, open }) => {
+test('a trip gains and loses cars, shares its status, and warns of a car that was loaded meanwhile', async ({
+  company,
+  open,
+}) => {
   const { planner, carrier, addVehicle } = company;
   const { book, bookTrip } = transportsOf(company);
-  const trip = await bookTrip(3, { to_location_id: null, to_address: 'Markt 1, Delft', from_location_id: company.north.id, type: 'delivery' });
-  const loose = await book({ vehicle_id: (await addVehicle({ plate: 'LOOSE1' })).id, carrier_org_id: company.rivalCarrier.user.org_id });
+  const trip = await bookTrip(3, {
+    to_location_id: null,
+    to_address: 'Markt 1, Delft',
+    from_location_id: company.north.id,
+    type: 'delivery',
+  });
+  const loose = await book({
+    vehicle_id: (await addVehicle({ plate: 'LOOSE1' })).id,
+    carrier_org_id: company.rivalCarrier.user.org_id,
+  });
   await addVehicle({ plate: 'FRESH1' });
   const page = await open(planner, tripPath(trip));
   await button(page, 'Add a car: Cars').click();
-  await dialog(page).getByRole('button', { name: /LOOSE1/ }).waitFor();
+  await dialog(page)
+    .getByRole('button', { name: /LOOSE1/ })
+    .waitFor();
   await screenshot(page, 'trip-add-car');
-  await dialog(page).getByRole('button', { name: /LOOSE1/ }).click();
+  await dialog(page)
+    .getByRole('button', { name: /LOOSE1/ })
+    .click();
   await expect(page.getByText(`${loose.number} will be withdrawn from Rival Freight.`)).toBeVisible();
   await answer(page, 'Add it');
   await button(page, 'Take off LOOSE1').click();
@@ -193,7 +243,11 @@ test('a trip gains and loses cars, shares its status, and warns of a car that wa
   await field(page, 'Own driver').selectOption({ label: 'Planner' });
   await answer(page, 'Assign');
   await expect(shown(page, `${trip.number} goes to your own driver`)).toBeVisible();
-  expect(await planner.get(tripPath(trip))).toMatchObject({ carrier_org_id: null, driver_name: 'Planner', car_count: 4 });
+  expect(await planner.get(tripPath(trip))).toMatchObject({
+    carrier_org_id: null,
+    driver_name: 'Planner',
+    car_count: 4,
+  });
   await fromMenu(page, 'Cancel trip');
   await answer(page, `Cancel ${trip.number}`);
   await expect(page.getByTestId('trip-progress')).toContainText('Cancelled');

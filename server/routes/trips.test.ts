@@ -337,3 +337,15 @@ it('a trip is found by search, and named in the export', async () => {
   ]);
   expect((await admin.get('/export/transports')).toString()).toContain(trip.number);
 });
+
+it('gives the timelines of a trip’s cars as its own, to those who may read them', async () => {
+  const [trip] = [await bookTrip(2), await book()];
+  await carrier.post(tripPath(trip, 'confirm'), {});
+  const timelineFor = (user) => user.list(`/activity?target_type=trip&target_id=${trip.id}`);
+  const lines = await timelineFor(planner);
+  expect(new Set(lines.map(({ target_id }) => target_id))).toEqual(
+    new Set(trip.transports.map(({ id }) => id)),
+  );
+  expect(lines.filter(({ action }) => action === 'confirmed')).toHaveLength(2);
+  expect(await timelineFor(rivalCarrier)).toEqual([]);
+});

@@ -8,6 +8,7 @@ import { text } from '@/constants/theme';
 import { InvoiceCard, OrderCard, QuoteCard } from '@/features/orders/cards';
 import { TransportCard } from '@/features/transports/transport-card';
 import { FoundVehicle } from '@/features/vehicles/found-vehicle';
+import { FoundTrip } from './found-trip';
 
 interface GroupProps<Item> {
   title: string;
@@ -36,6 +37,9 @@ export function ResultGroups({ results }: { results: SearchResults }): ReactNode
         {(vehicle) => (
           <FoundVehicle vehicle={vehicle} onPress={() => router.push(hrefOf('vehicle', vehicle.id))} />
         )}
+      </Group>
+      <Group title="Trips" items={results.trips}>
+        {(trip) => <FoundTrip trip={trip} />}
       </Group>
       <Group title="Transports" items={results.transports}>
         {(transport) => <TransportCard transport={transport} />}

@@ -109,16 +109,25 @@ export function Timeline({
         {(entry) => <TimelineEntry entry={entry} format={format} />}
       </ListSection>
       <View style={styles.buttons}>
-{onComment && <Button needsConnection variant="outlined" size="small" icon="chatbubble-outline" label="Comment" onPress={onComment} />}
-      {pages && (
-        <Button
-          variant="plain"
-          size="small"
-          label={isFull ? 'Hide the steps' : 'Show every step'}
-          onPress={() => setFull(!isFull)}
-        />
-      )}
-</View>
+        {onComment && (
+          <Button
+            needsConnection
+            variant="outlined"
+            size="small"
+            icon="chatbubble-outline"
+            label="Comment"
+            onPress={onComment}
+          />
+        )}
+        {pages && (
+          <Button
+            variant="plain"
+            size="small"
+            label={isFull ? 'Hide the steps' : 'Show every step'}
+            onPress={() => setFull(!isFull)}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -24,9 +24,13 @@ function clusterOwner() {
   return process.getuid!() === 0 ? { uid: id('-u'), gid: id('-g') } : undefined;
 }
 
-/** A new PostgreSQL that the test may stop, whose one user has only the rights that the manual asks for. */
+/**
+ * A new PostgreSQL that the test may stop, whose one user has only the rights that the manual asks for.
+ * POSTGRES_PROGRAMS can name the folder of another version than Debian's.
+ */
 export async function startCluster() {
-  const programs = join(VERSIONS, readdirSync(VERSIONS).sort().at(-1)!, 'bin');
+  const programs =
+    process.env.POSTGRES_PROGRAMS ?? join(VERSIONS, readdirSync(VERSIONS).sort().at(-1)!, 'bin');
   const [folder, port, owner] = [scratchFolder(), await freePort(), clusterOwner()];
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const env = { PGDATA: join(folder, 'cluster'), PGHOST: folder, PGPORT: String(port), PGUSER: 'postgres' };
@@ -56,11 +60,16 @@ export async function startCluster() {
     '--auth-host=scram-sha-256',
   );
   start();
-  run('psql', '-c', `create role yardline login createrole password '${DATABASE_PASSWORD}'`);
-  run('psql', '-c', 'create database yardline owner yardline');
-  const store: Settings = {
-    DATA_DIR: join(scratchFolder(), 'data'),
-    DATABASE_URL: `postgres://yardline:${DATABASE_PASSWORD}@127.0.0.1:${port}/yardline`,
-  };
-  return { store, start, stop };
+  const asSuperuser = (statement: string) => String(run('psql', '-Atc', statement)).trim();
+
+  /** A user and its database, both of this name. */
+  function addStore(name: string, { rights = 'createrole', database = '' } = {}): Settings {
+    asSuperuser(`create role ${name} login ${rights} password '${DATABASE_PASSWORD}'`);
+    asSuperuser(`create database ${name} owner ${name} ${database}`);
+    return {
+      DATA_DIR: join(scratchFolder(), 'data'),
+      DATABASE_URL: `postgres://${name}:${DATABASE_PASSWORD}@127.0.0.1:${port}/${name}`,
+    };
+  }
+  return { store: addStore('yardline'), start, stop, run, folder, asSuperuser, addStore };
 }

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../paths';
+import { demandAccessRules, demandUnicode } from './fitness';
 import { ensureRoles } from './roles';
 
 export async function migrationNames(): Promise<string[]> {
@@ -15,6 +16,7 @@ export async function appliedMigrations(client: pg.ClientBase): Promise<string[]
 
 /** One transaction for changing the schema, under a lock that makes other starting servers wait. */
 export async function withSchemaLock(client: pg.ClientBase, work: () => Promise<void>): Promise<void> {
+  await demandUnicode(client);
   await ensureRoles(client);
   try {
     await client.query(`
@@ -45,5 +47,8 @@ export async function applyMigrations(client: pg.ClientBase, wanted: string[]): 
 }
 
 export function migrate(client: pg.ClientBase): Promise<void> {
-  return withSchemaLock(client, async () => applyMigrations(client, await migrationNames()));
+  return withSchemaLock(client, async () => {
+    await demandAccessRules(client);
+    await applyMigrations(client, await migrationNames());
+  });
 }

@@ -13,22 +13,41 @@ export const DATABASE_ROLES = [
 export type DatabaseRole = (typeof DATABASE_ROLES)[number];
 
 const ALREADY_THERE = ['42710', '23505'];
+const ALL_ROLES = [USER_GROUP, ...DATABASE_ROLES];
+const NOT_ALLOWED = '42501';
 
-/** Roles belong to the whole cluster, so another server may be creating them at this moment. */
-async function unlessAlreadyThere(client: pg.ClientBase, statement: string): Promise<void> {
-  await client.query(statement).catch((error: unknown) => {
-    if (!(isDatabaseError(error) && ALREADY_THERE.includes(error.code))) throw error;
-  });
+/** From PostgreSQL 16 on, having a role's rights does not yet allow switching to it. */
+const ROLES_HELD = `
+  select rolname as role, pg_has_role(oid, 'usage') and pg_has_role(oid,
+    case when current_setting('server_version_num')::integer >= 160000 then 'set' else 'member' end) as is_held
+  from pg_roles where rolname = any($1)`;
+
+/** The statements that would give the connected user every role. */
+async function missingSteps(client: pg.ClientBase): Promise<string[]> {
+  const { rows } = await client.query<{ role: string; is_held: boolean }>(ROLES_HELD, [ALL_ROLES]);
+  const [user] = (await client.query<{ name: string }>('select quote_ident(current_user) as name')).rows;
+  const absent = ALL_ROLES.filter((name) => !rows.some(({ role }) => role === name));
+  const notHeld = ALL_ROLES.filter((name) => !rows.some(({ role, is_held }) => role === name && is_held));
+  const group = (role: string): string =>
+    AUDIENCES.some((each) => each === role) ? ` in role ${USER_GROUP}` : '';
+  return [
+    ...absent.map((role) => `create role ${role} nologin${group(role)}`),
+    ...notHeld.map((role) => `grant ${role} to ${user?.name}`),
+  ];
 }
 
 export async function ensureRoles(client: pg.ClientBase): Promise<void> {
-  for (const role of [USER_GROUP, ...DATABASE_ROLES]) {
-    const { rows } = await client.query<{ usable: boolean }>(
-      "select pg_has_role(oid, 'usage') as usable from pg_roles where rolname = $1",
-      [role],
-    );
-    const group = AUDIENCES.some((audience) => audience === role) ? `in role ${USER_GROUP}` : '';
-    if (!rows[0]) await unlessAlreadyThere(client, `create role ${role} nologin ${group}`);
-    if (!rows[0]?.usable) await unlessAlreadyThere(client, `grant ${role} to current_user`);
+  const steps = await missingSteps(client);
+  for (const [index, step] of steps.entries()) {
+    await client.query(step).catch((error: unknown) => {
+      // Roles belong to the whole cluster, so another server may be creating them at this moment.
+      if (isDatabaseError(error) && ALREADY_THERE.includes(error.code)) return;
+      if (!isDatabaseError(error) || error.code !== NOT_ALLOWED) throw error;
+      const cause = step.startsWith('create')
+        ? "The user of DATABASE_URL may not create Yardline's roles."
+        : "The user of DATABASE_URL may not join Yardline's roles, which another user of this cluster has created.";
+      const commands = steps.slice(index).map((each) => `  ${each};`);
+      throw new Error([cause, 'Run this as a superuser, and start again:', ...commands].join('\n'));
+    });
   }
 }

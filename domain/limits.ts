@@ -15,6 +15,13 @@ export const LIMITS = {
   vehiclesPerBooking: 50,
   linesPerQuote: 200,
   jsonBytes: MEGABYTE,
+  /** A connection on which no byte moves for this long is closed. */
+  idleSeconds: 60,
+  /** For each person. A driver who reports a problem for each car at each stop of a long day stays far below. */
+  commentsPerHour: 300,
+  problemsPerHour: 250,
+  /** For each organisation: invites to colleagues and partners, and password links. */
+  invitesPerHour: 150,
   pageItems: 200,
   yardVehicles: 5000,
   /** Counts stop one past this, and the app shows "999+". */

@@ -4,11 +4,17 @@ import { API_ERROR_STATUS, type ApiErrorBody, type ApiErrorCode } from '@yardlin
 export class ApiError extends Error {
   readonly status: number;
   readonly body: ApiErrorBody;
+  readonly headers: Record<string, string> = {};
 
   constructor(code: ApiErrorCode, message: string, detail: Pick<ApiErrorBody, 'fields' | 'existing'> = {}) {
     super(message);
     this.status = API_ERROR_STATUS[code];
     this.body = { code, message, ...detail };
+  }
+
+  retryAfter(seconds: number): this {
+    this.headers['retry-after'] = String(seconds);
+    return this;
   }
 }
 

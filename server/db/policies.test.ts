@@ -58,6 +58,7 @@ const SERVER_ONLY = [
   'session',
   'sign_in_attempt',
   'transport_past',
+  'usage_count',
   'vehicle_edit',
 ];
 /** A trip is its transports, and has no table. */

@@ -47,8 +47,10 @@ function toApiError(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (isDatabaseError(error)) return fromDatabase(error.code);
   if (error.code === 'ENOSPC' || error.code === 'EDQUOT') return DISK_FULL;
+  // A caller who breaks off in the middle of a body gives such a code too, but with a status.
+  if (error.statusCode) return fromRequest(error);
   if (CONNECTION_LOST.test(error.code) || DRIVER_GAVE_UP.test(error.message)) return DATABASE_AWAY;
-  return fromRequest(error);
+  return undefined;
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
@@ -57,5 +59,9 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const cause = { code: error.code, stack: error.stack };
   if (apiError.status >= 500) request.log.error({ cause }, error.message);
   else if (isDatabaseError(error)) request.log.warn({ cause }, error.message);
-  void reply.code(apiError.status).type('application/json').send(JSON.stringify(apiError.body));
+  void reply
+    .code(apiError.status)
+    .headers(apiError.headers)
+    .type('application/json')
+    .send(JSON.stringify(apiError.body));
 }

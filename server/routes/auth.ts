@@ -11,6 +11,8 @@ import { answerNothing, NO_CONTENT, type Routes } from '../http/routes';
 const signsIn = { security: [], response: { 200: signInSchema } };
 
 export const authRoutes: Routes = async (app, { accounts }) => {
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+
   app.post('/auth/login', { schema: { ...signsIn, body: loginInput } }, ({ body, ip }) =>
     accounts.signIn(body, ip),
   );

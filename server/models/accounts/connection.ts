@@ -13,6 +13,7 @@ import { paginate } from '../../db/paging';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { found, invalid, ApiError } from '../../api-error';
+import { demandWithinHourlyLimit } from './hourly-limit';
 import { activateConnection, issueInvite, useInvite } from './invite';
 import { demand } from './permission';
 import { readUser } from './user';
@@ -73,6 +74,7 @@ export async function invitePartner(
   const { db, actor } = tx;
   const { email, name, type } = input;
   demand(tx, 'administer', 'invite organisations');
+  await demandWithinHourlyLimit(tx, 'invites');
   const created = await createOnce(tx, {
     kind: 'connection',
     input,

@@ -6,6 +6,7 @@ import type { AppUser, Invite } from '../../db/tables';
 import type { AccountsDb } from '../../db/connection';
 import type { Tx } from '../../db/transaction';
 import { invalid, ApiError } from '../../api-error';
+import { demandWithinHourlyLimit } from './hourly-limit';
 import { demandLocations } from './location';
 import { createOwner, readOrganisation, type NewOwner } from './organisation';
 import { liftSignInLock } from './sign-in-attempt';
@@ -81,6 +82,7 @@ export async function inviteColleague(
 ): Promise<string> {
   const { actor } = tx;
   demandUserManager(tx, role);
+  await demandWithinHourlyLimit(tx, 'invites');
   await demandLocations(tx, location_ids, 'location_ids');
   const accounts = tx.asAccounts();
   if (await findUser(accounts, email)) throw invalid('email', HAS_ACCOUNT);
@@ -97,6 +99,7 @@ export async function inviteColleague(
 export async function resetColleague(tx: Tx, userId: string): Promise<string> {
   const { email, role } = await readUser(tx, userId);
   demandUserManager(tx, role);
+  await demandWithinHourlyLimit(tx, 'invites');
   return issueResetInvite(tx.asAccounts(), email, tx.actor.id);
 }
 

@@ -5,6 +5,7 @@ import { v7 as newId } from 'uuid';
 import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
+import { demandWithinHourlyLimit } from '../accounts/hourly-limit';
 import type { Events } from '../activity/events';
 import { updateProblemFlag } from '../transports/notes';
 import type { TransportRow } from '../transports/read';
@@ -26,6 +27,7 @@ export async function insertReport(
   const { row } = job.transport;
   const { db, actor } = effects;
   const { kind, note, photo_ids = [] } = input;
+  await demandWithinHourlyLimit(effects, 'problems');
   const author = await findAuthor(effects, input.recorded_by, 'recorded_by');
   const at = timeOnJob(job, input.performed_at);
   const then = stints.find(({ ended_at }) => ended_at && ended_at > at);

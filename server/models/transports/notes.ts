@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { ApiError } from '../../api-error';
 import { createOnce, type Created } from '../../db/create-once';
 import type { EffectsTx, Tx } from '../../db/transaction';
+import { demandWithinHourlyLimit } from '../accounts/hourly-limit';
 import { lockTransport } from './lock';
 import { readTransport } from './read';
 
@@ -12,8 +13,10 @@ import { readTransport } from './read';
 
 export async function addComment(tx: Tx, id: string, input: CommentInput): Promise<Created<TransportDetail>> {
   const { row } = await lockTransport(tx, id);
-  const insert = async (): Promise<void> =>
+  async function insert(): Promise<void> {
+    await demandWithinHourlyLimit(tx, 'comments');
     tx.emit({ type: 'transport.commented', record: row, note: input.note });
+  }
   return createOnce(tx, { kind: `note on ${id}`, input, insert, read: () => readTransport(tx, id) });
 }
 

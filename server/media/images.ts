@@ -1,12 +1,15 @@
 import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import type { Sharp } from 'sharp';
+import type { Metadata, Sharp } from 'sharp';
 import { LIMITS } from '@yardline/domain/limits';
 import { invalid, ApiError } from '../api-error';
+import { withoutMetadata } from './jpeg';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const STORED_EDGE = 4096;
+/** Tried in turn, until the photo is no larger than it came. */
+const STORED_QUALITIES = [85, 75, 65, 50, 35];
 const THUMBNAIL_EDGE = 480;
 const LEAST_LEGIBLE_EDGE = 240;
 /** Table 3 is mozjpeg's own, which keeps more detail in a small file than the standard one. */
@@ -16,8 +19,10 @@ const FOR_A_PAGE = { quality: 62, quantisationTable: 3 };
 sharp.cache(false);
 sharp.concurrency(1);
 
-/** Two at a time leaves half of Node's thread pool to file reads and password checks. */
-const inTurn = pLimit(2);
+// Reports have a queue of their own, so that they never wait behind uploads. The last of Node's four pool threads is
+// left to file reads and password checks.
+const uploadsInTurn = pLimit(2);
+const pagesInTurn = pLimit(1);
 
 export interface PreparedPhoto {
   bytes: Buffer;
@@ -34,7 +39,7 @@ function fitted(bytes: Buffer, edge: number): Sharp {
     .flatten({ background: 'white' });
 }
 
-async function checkHeader(upload: Buffer): Promise<void> {
+async function checkHeader(upload: Buffer): Promise<Metadata> {
   const header = await (async () => sharp(upload, { limitInputPixels: false }).metadata())().catch(
     () => null,
   );
@@ -44,6 +49,38 @@ async function checkHeader(upload: Buffer): Promise<void> {
   if (header.width * header.height > LIMITS.photoPixels) {
     throw new ApiError('too_large', `A photo has at most ${LIMITS.photoPixels / 1e6} megapixels`);
   }
+  return header;
+}
+
+type Picture = Pick<PreparedPhoto, 'bytes' | 'width' | 'height'>;
+
+/** What the app sends is upright and small already. Encoding it again would only lose detail. */
+function asItCame(
+  upload: Buffer,
+  { format, space, orientation = 1, width, height }: Metadata,
+): Picture | undefined {
+  const isReady = format === 'jpeg' && space === 'srgb' && orientation === 1;
+  const bytes = isReady && Math.max(width, height) <= LIMITS.photoEdge && withoutMetadata(upload);
+  return bytes ? { bytes, width, height } : undefined;
+}
+
+/** A PNG or WebP can be smaller than any JPEG of it that is worth keeping, so those get the best quality. */
+async function encodedAgain(
+  upload: Buffer,
+  header: Metadata,
+  [quality, ...lower] = STORED_QUALITIES,
+): Promise<Picture> {
+  const { data, info } = await fitted(upload, STORED_EDGE)
+    // Optimised coding saves 3% of the file, but holds the whole image in memory to do it.
+    .jpeg({ quality, optimiseCoding: false })
+    .toBuffer({ resolveWithObject: true });
+  if (header.format === 'jpeg' && data.length > upload.length && lower.length > 0)
+    return encodedAgain(upload, header, lower);
+  return { bytes: data, width: info.width, height: info.height };
+}
+
+function refuseDamaged(): never {
+  throw invalid('file', 'The image is cut short or damaged');
 }
 
 /**
@@ -51,29 +88,26 @@ async function checkHeader(upload: Buffer): Promise<void> {
  * that waiting uploads take no memory.
  */
 export function preparePhoto(readUpload: () => Promise<Buffer>): Promise<PreparedPhoto> {
-  return inTurn(async () => {
+  return uploadsInTurn(async () => {
     const upload = await readUpload();
-    await checkHeader(upload);
-    const { data, info } = await fitted(upload, STORED_EDGE)
-      // Optimised coding saves 3% of the file, but holds the whole image in memory to do it.
-      .jpeg({ quality: 85, optimiseCoding: false })
-      .toBuffer({ resolveWithObject: true })
-      .catch(() => {
-        throw invalid('file', 'The image is cut short or damaged');
-      });
+    const header = await checkHeader(upload);
+    const picture = asItCame(upload, header) ?? (await encodedAgain(upload, header).catch(refuseDamaged));
     return {
-      bytes: data,
-      thumbnail: await fitted(data, THUMBNAIL_EDGE).jpeg({ quality: 72 }).toBuffer(),
-      width: info.width,
-      height: info.height,
-      sha256: createHash('sha256').update(data).digest('hex'),
+      ...picture,
+      thumbnail: await fitted(picture.bytes, THUMBNAIL_EDGE)
+        .jpeg({ quality: 72 })
+        .toBuffer()
+        .catch(refuseDamaged),
+      sha256: createHash('sha256').update(picture.bytes).digest('hex'),
     };
   });
 }
 
-/** A stored photo for a page, with as many pixels as fit in `mostBytes`. It does not wait for the uploads' turn. */
+/** A stored photo for a page, with as many pixels as fit in `mostBytes`. */
 export async function shrinkPhoto(bytes: Buffer, edge: number, mostBytes: number): Promise<Buffer> {
-  const { data, info } = await fitted(bytes, edge).jpeg(FOR_A_PAGE).toBuffer({ resolveWithObject: true });
+  const { data, info } = await pagesInTurn(() =>
+    fitted(bytes, edge).jpeg(FOR_A_PAGE).toBuffer({ resolveWithObject: true }),
+  );
   const reached = Math.max(info.width, info.height);
   if (data.length <= mostBytes || reached <= LEAST_LEGIBLE_EDGE) return data;
   // Bytes go with the area. Aiming a little lower saves another round.

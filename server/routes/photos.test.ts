@@ -2,7 +2,16 @@ import { createHash, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { clearOrphans } from '../media/orphans';
-import { addPhoto, inspectionOf, JPEG, photoForm, picture, rated, tryPhoto } from '../testing/inspections';
+import {
+  addPhoto,
+  inspectionOf,
+  JPEG,
+  noisyPicture,
+  photoForm,
+  picture,
+  rated,
+  tryPhoto,
+} from '../testing/inspections';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -39,6 +48,39 @@ describe('a photo', () => {
     expect(await employee.list(`/vehicles/${car.id}/photos`)).toMatchObject([
       { id, sha256, upload_state: 'uploaded' },
     ]);
+  });
+
+  it.each([{}, { progressive: true }])(
+    'from the app keeps its pixels, and loses all else (%o)',
+    async (coding) => {
+      const tagged = await noisyPicture(1600, 1200)
+        .withExif({
+          IFD0: { ImageDescription: 'SECRET' },
+          IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 22/1 0/1' },
+        })
+        .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">SECRET</x:xmpmeta>')
+        .withIccProfile('p3')
+        .jpeg({ quality: 80, ...coding })
+        .toBuffer();
+      const comment = Buffer.from('\xff\xfe\x00\x08SECRET', 'latin1');
+      // Phones put a second picture or a film behind the first, with a position of its own.
+      const sent = Buffer.concat([tagged.subarray(0, -2), comment, tagged.subarray(-2), tagged]);
+      const { id } = await addPhoto(employee, (await addVehicle()).id, {}, sent);
+
+      const stored: Buffer = await employee.get(`/photos/${id}`);
+      expect(stored.length).toBeLessThan(tagged.length);
+      expect([stored.includes('SECRET'), stored.includes('Exif')]).toEqual([false, false]);
+      const [before, after] = await Promise.all([tagged, stored].map((jpeg) => sharp(jpeg).raw().toBuffer()));
+      expect(after!.equals(before!)).toBe(true);
+    },
+  );
+
+  it.each([80, 55])('that has to be turned is no larger than it came, at quality %i', async (quality) => {
+    const sent = await noisyPicture(900, 600).withMetadata({ orientation: 8 }).jpeg({ quality }).toBuffer();
+    const { id } = await addPhoto(employee, (await addVehicle()).id, {}, sent);
+    const stored: Buffer = await employee.get(`/photos/${id}`);
+    expect(await sharp(stored).metadata()).toMatchObject({ width: 600, height: 900 });
+    expect(stored.length).toBeLessThanOrEqual(sent.length);
   });
 
   it('sent ten times at once is stored once, and another under its id is refused', async () => {
@@ -80,17 +122,7 @@ describe('a photo', () => {
 
 describe('a refused upload', async () => {
   const car = await addVehicle();
-  const noise = await sharp({
-    create: {
-      width: 400,
-      height: 400,
-      channels: 3,
-      background: 'black',
-      noise: { type: 'gaussian', mean: 128, sigma: 40 },
-    },
-  })
-    .jpeg()
-    .toBuffer();
+  const noise = await noisyPicture(400, 400).jpeg().toBuffer();
   const vast = Buffer.from(JPEG);
   const frame = vast.indexOf(Buffer.from([0xff, 0xc0]));
   vast.writeUInt16BE(8001, frame + 5);

@@ -7,6 +7,18 @@ import { hoursFromNow } from './transports';
 export const picture = (width = 64, height = 48, background = '#88a') =>
   sharp({ create: { width, height, channels: 3, background } });
 
+/** No photograph takes more bytes than this. */
+export const noisyPicture = (width: number, height: number) =>
+  sharp({
+    create: {
+      width,
+      height,
+      channels: 3,
+      background: 'black',
+      noise: { type: 'gaussian', mean: 128, sigma: 40 },
+    },
+  });
+
 export const JPEG = await picture().jpeg().toBuffer();
 
 export function photoForm(fields: Record<string, string> = {}, bytes: Buffer = JPEG) {

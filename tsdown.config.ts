@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsdown';
 
 export default defineConfig({
-  entry: 'server/cli.ts',
+  entry: { cli: 'server/cli.ts', thread: 'server/threads/thread.ts' },
   platform: 'node',
   target: 'node20',
   fixedExtension: false,

@@ -13,14 +13,17 @@ import { inviteUrl, publicUrlOf, type Config } from './config';
 import type { Database } from './db/database';
 import { requireSignIn } from './http/authenticate';
 import { answerError } from './http/errors';
+import { givingWay } from './http/give-way';
+import { closeIdleConnections } from './http/idle-connections';
 import { acceptEmptyJson } from './http/json-body';
 import { describeApi } from './http/openapi';
 import type { Services } from './http/routes';
 import { serializeAnswer } from './http/serialize';
 import { serveWebApp } from './http/web-app';
+import { picturesFrom } from './media/photo-files';
 import type { MediaStore } from './media/store';
-import { printDocument } from './reports/documents';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes';
+import { onOtherThreads } from './threads/pool';
 
 /** Log lines are written in batches, within 200 ms and at exit, because a write for each slows every request. */
 const LOG_BUFFER = { sync: false, minLength: 8192, periodicFlush: 200 };
@@ -35,6 +38,8 @@ export interface Store {
 export interface AppOptions extends Pick<Config, 'host' | 'port' | 'publicUrl' | 'trustProxy' | 'logLevel'> {
   /** Lets tests check each answer against its schema. In production, the types do that. */
   serializer?: (route: { schema: z.ZodType }) => typeof serializeAnswer;
+  /** Where long tasks run. A thread needs the built server, which tests of the source do not have. */
+  tasks?: typeof onOtherThreads;
 }
 
 export interface RunningApp {
@@ -60,12 +65,14 @@ export async function startApp(
   const services: Services = {
     accounts: new Accounts(database, tokens),
     media,
-    print: (kind, data) => printDocument(kind, data, (key) => media.read(key)),
+    runTask: (options.tasks ?? onOtherThreads)(picturesFrom(media)),
+    step: givingWay(app.server),
     linkTo: (token) => inviteUrl(url(), token),
     ping: database.ping,
     afterBulkWrite: database.afterBulkWrite,
   };
 
+  closeIdleConnections(app.server);
   acceptEmptyJson(app);
   app.setValidatorCompiler(validatorCompiler);
   // Fastify also takes bytes, though its types name only text.

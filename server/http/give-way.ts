@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 
-type Step = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type Step = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /**
  * Runs the steps of a long job. After a step during which another request came in, it rests for as long as the step

@@ -4,13 +4,15 @@ import * as z from 'zod';
 import type { Accounts } from '../auth/accounts';
 import type { Created } from '../db/create-once';
 import type { MediaStore } from '../media/store';
-import type { DocumentData, DocumentKind } from '../reports/documents';
+import type { RunTask } from '../threads/tasks';
+import type { Step } from './give-way';
 
 /** What routes may use beside `request.transact`. They get no direct access to the database. */
 export type Services = {
   accounts: Accounts;
   media: MediaStore;
-  print<Kind extends DocumentKind>(kind: Kind, data: DocumentData[Kind]): Promise<Buffer>;
+  runTask: RunTask;
+  step: Step;
   linkTo(token: string): string;
   ping(): Promise<void>;
   afterBulkWrite(): Promise<void>;

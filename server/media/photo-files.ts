@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { PreparedPhoto } from './images';
+import type { ReadPicture } from '../reports/photo-grid';
+import { shrinkPhoto, type PreparedPhoto } from './images';
 import type { MediaStore } from './store';
 
 /** Every attempt at an upload gets a key of its own, so that none can overwrite or clear another's file. */
@@ -19,4 +20,11 @@ export async function writePhotoFiles(media: MediaStore, key: string, photo: Pre
 
 export async function removePhotoFiles(media: MediaStore, key: string): Promise<void> {
   await Promise.all([media.remove(key), media.remove(thumbnailKey(key))]);
+}
+
+export function picturesFrom(media: MediaStore): ReadPicture {
+  return async (key, edge, mostBytes) => {
+    const stored = await media.read(key);
+    return stored && shrinkPhoto(stored, edge, mostBytes);
+  };
 }

@@ -1,6 +1,4 @@
 import { LIMITS } from '@yardline/domain/limits';
-import { shrinkPhoto } from '../media/images';
-import type { MediaStore } from '../media/store';
 import { INK } from './report';
 import type { PhotoPlace, Report } from './report';
 
@@ -16,6 +14,9 @@ const CAPTION_HEIGHT = 44;
 const LINE = { oneLine: true, size: 8.5, colour: INK.muted };
 /** The rest is for text and fonts. */
 const PHOTOS_SHARE_OF_FILE = 0.9;
+
+/** A stored photo as a JPEG within both limits, or null if its file is missing. */
+export type ReadPicture = (key: string, edge: number, mostBytes: number) => Promise<Uint8Array | null>;
 
 type Box = Pick<PhotoPlace, 'x' | 'y' | 'width' | 'height'>;
 
@@ -82,18 +83,17 @@ export function notePhotosToCome(report: Report, count: number): void {
 }
 
 /** The photos share the file's size, and what one leaves over goes to the next. A repeated one is stored once. */
-export async function fillPhotoPlaces(report: Report, read: MediaStore['read']): Promise<void> {
+export async function fillPhotoPlaces(report: Report, read: ReadPicture): Promise<void> {
   const { pdf, photoPlaces } = report;
   const keys = [...new Set(photoPlaces.map(({ storageKey }) => storageKey))];
   let bytesLeft = LIMITS.reportBytes * PHOTOS_SHARE_OF_FILE;
   for (const [index, key] of keys.entries()) {
     const places = photoPlaces.filter(({ storageKey }) => storageKey === key);
     const edge = Math.max(...places.map((place) => place.edge));
-    const stored = await read(key);
-    const jpeg = stored && (await shrinkPhoto(stored, edge, bytesLeft / (keys.length - index)));
+    const jpeg = await read(key, edge, bytesLeft / (keys.length - index));
     bytesLeft -= jpeg?.length ?? 0;
     // pdfkit knows a picture again only when it is given as text.
-    const picture = jpeg && `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+    const picture = jpeg && `data:image/jpeg;base64,${Buffer.from(jpeg).toString('base64')}`;
     for (const { page, ...box } of places) {
       pdf.switchToPage(page);
       if (!picture) drawStandIn(report, 'The file of this photo is missing from the server', box);

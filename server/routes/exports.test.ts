@@ -3,7 +3,7 @@ import { addPartner, nextVin } from '../testing/company';
 import { exportedRows, importCsv } from '../testing/imports';
 import { inspectionOf, rated } from '../testing/inspections';
 import { offerOf, ordersOf } from '../testing/orders';
-import { transportsOf } from '../testing/transports';
+import { hoursFromNow, transportsOf, windowAt } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -158,6 +158,49 @@ describe('the other records', async () => {
     expect(await exportedRows(admin, 'appointments')).toMatchObject([
       { ...identity, employee: 'North employee', location: 'North Yard', start: '2026-01-05T09:00:00+01:00' },
     ]);
+  });
+});
+
+describe('records that are moved in time during an export come once each', async () => {
+  const company = await server.addCompany();
+  const { admin } = company;
+
+  /** Runs `meanwhile` between the first page and the second. */
+  async function exportedAround(entity: string, meanwhile: () => Promise<unknown>) {
+    const { asUser } = server.database;
+    const transactions = vi.spyOn(server.database, 'asUser').mockImplementationOnce(asUser);
+    transactions.mockImplementationOnce((...call) => meanwhile().then(() => asUser(...call)));
+    return exportedRows(admin, entity).finally(() => transactions.mockRestore());
+  }
+
+  test('transports', async () => {
+    await importCsv(admin, ['vin', ...Array.from({ length: 150 }, nextVin)].join('\n'));
+    const cars = (await admin.list('/vehicles?limit=150')).map(({ id }) => ({ vehicle_id: id }));
+    for (const hours of [10, 20, 30]) {
+      const booking = { vehicles: cars.splice(0, 50), ...windowAt(hours) };
+      await admin.post('/transports/batch', transportsOf(company).route(booking));
+    }
+    const before = await admin.list('/transports?limit=150');
+    const rows = await exportedAround('transports', async () => {
+      await admin.patch(`/transports/${before[0].id}`, windowAt(1));
+      await admin.patch(`/transports/${before[149].id}`, windowAt(99));
+      const [deleted] = before.splice(120, 1);
+      await admin.patch(`/transports/${deleted.id}`, { status: 'cancelled' });
+      await admin.delete(`/transports/${deleted.id}`);
+    });
+    expect(rows.map(({ number }) => number)).toEqual(before.map(({ number }) => number));
+  });
+
+  test('appointments', async () => {
+    const at = (hours: number) => ({ start: hoursFromNow(hours), end: hoursFromNow(hours + 1) });
+    const before = [];
+    for (let hour = 10; hour < 115; hour++)
+      before.push(await admin.post('/appointments', { title: `At ${hour}`, ...at(hour) }));
+    const rows = await exportedAround('appointments', async () => {
+      await admin.patch(`/appointments/${before[0].id}`, at(200));
+      await admin.patch(`/appointments/${before[104].id}`, at(1));
+    });
+    expect(rows.map(({ title }) => title)).toEqual(before.map(({ title }) => title));
   });
 });
 

@@ -28,7 +28,7 @@ import { sendPdf } from '../reports/send';
 const ANSWERS_TRANSPORT = { params: idParams, response: { 200: transportDetailSchema } };
 
 /** A transport's loadings and deliveries, and what a driver's phone sends and keeps. */
-export const handoverRoutes: Routes = async (app, { print }) => {
+export const handoverRoutes: Routes = async (app, { runTask }) => {
   app.get('/jobs', { schema: { response: { 200: jobsSchema, 304: z.void() } } }, async (request, reply) => {
     const jobs = await request.transact(readJobs);
     const tag = `"${createHash('sha256').update(JSON.stringify(jobs)).digest('base64url')}"`;
@@ -102,7 +102,7 @@ export const handoverRoutes: Routes = async (app, { print }) => {
     { schema: { params: idParams, produces: ['application/pdf'] } },
     async (request, reply) => {
       const note = await request.transact((tx) => readTransportNote(tx, request.params.id));
-      return sendPdf(reply, note.transport.number, await print('transport', note));
+      return sendPdf(reply, note.transport.number, await runTask('printDocument', { transport: note }));
     },
   );
 };

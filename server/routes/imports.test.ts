@@ -1,5 +1,6 @@
 import { LIMITS } from '@yardline/domain/limits';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { clearStalePreviews } from '../models/overview/import-job';
 import { nextVin } from '../testing/company';
 import { csvBody, importCsv } from '../testing/imports';
 import { useServer } from '../testing/use-server';
@@ -170,10 +171,33 @@ describe('preview and commit', () => {
     const same = vins(300);
     const jobs = [await preview(['vin', ...same]), await preview(['vin', ...same.toReversed()])];
     const answers = await Promise.all(jobs.map(({ id }) => admin.post(`/imports/${id}/commit`)));
-    expect(answers.map(({ status, inserted_count }) => [status, inserted_count]).sort()).toEqual([
-      ['committed', 300],
-      ['failed', 0],
-    ]);
+    expect(answers[0].inserted_count + answers[1].inserted_count).toBe(300);
+    for (const job of answers) expect(job.inserted_count + job.in_fleet_count).toBe(300);
+  });
+
+  test('a commit that is cut short says so, outlives the clearing of previews, and goes on when sent again', async () => {
+    const all = vins(350);
+    const { id } = await preview(['vin', ...all, 'short']);
+    for (const vin of [all[5], all[320]]) await admin.post('/vehicles', { vin });
+    const { asUser } = server.database;
+    const transactions = vi.spyOn(server.database, 'asUser');
+    for (let count = 0; count < 3; count++) transactions.mockImplementationOnce(asUser);
+    transactions.mockRejectedValueOnce(Object.assign(new Error('no space'), { code: 'ENOSPC' }));
+    const cut = await admin.try('POST', `/imports/${id}/commit`);
+    transactions.mockRestore();
+    expect([cut.status, cut.body.message]).toEqual([503, expect.stringContaining('after adding some')]);
+
+    await server.sql("update import_job set created_at = now() - interval '2 days' where id = $1", [id]);
+    await clearStalePreviews(server.database);
+    expect(await admin.get(`/imports/${id}`)).toMatchObject({ status: 'preview', inserted_count: 199 });
+    const answers = await Promise.all([1, 2].map(() => admin.post(`/imports/${id}/commit`)));
+    const error_rows = [{ row: 7 }, { row: 322 }, { row: 352 }];
+    expect(answers).toMatchObject(Array(2).fill({ status: 'committed', inserted_count: 348, error_rows }));
+    const added =
+      'select vin from import_job job, unnest(vehicle_ids) with ordinality added (id, place) join vehicle using (id) where job.id = $1 order by place';
+    expect((await server.sql(added, [id])).map(({ vin }) => vin)).toEqual(
+      all.filter((_, index) => index !== 5 && index !== 320),
+    );
   });
 
   test('characters that the database cannot hold are a row error', async () => {

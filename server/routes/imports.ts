@@ -1,6 +1,5 @@
 import { idParams, pageOf } from '@yardline/domain/fields';
 import {
-  columnLetter,
   excerpt,
   FILE_TOO_LARGE,
   importJobSchema,
@@ -8,18 +7,18 @@ import {
   importQuery,
   importSummarySchema,
 } from '@yardline/domain/import';
-import { checkSheet } from '@yardline/domain/import-rows';
 import { LIMITS } from '@yardline/domain/limits';
 import type { FastifyRequest } from 'fastify';
-import { readSheet } from '../csv/read';
 import { failAtLimit } from '../http/file-part';
 import type { Routes } from '../http/routes';
 import {
-  commitImport,
+  commitNextRows,
   importSettings,
   listImports,
   readImport,
+  rowsToCommit,
   storePreview,
+  type CommitProgress,
 } from '../models/overview/import-job';
 import { invalid, ApiError } from '../api-error';
 
@@ -52,7 +51,7 @@ async function uploadOf(request: FastifyRequest): Promise<{ bytes: Buffer; name:
   throw invalid('file', 'Send the CSV as the multipart field “file”, or as a text/csv body');
 }
 
-export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
+export const importRoutes: Routes = async (app, { afterBulkWrite, runTask, step }) => {
   // Clients label a CSV in many ways, and its bytes must arrive undecoded under each.
   app.removeContentTypeParser('text/plain');
   app.addContentTypeParser(
@@ -75,14 +74,9 @@ export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
       },
     },
     async (request, reply) => {
-      const { columns, mileage_unit } = request.query;
       const settings = await request.transact(importSettings);
       const { bytes, name } = await uploadOf(request);
-      const file = readSheet(bytes);
-      const letters = file.headers.map((_, index) => columnLetter(index));
-      const missing = [...(columns?.keys() ?? [])].find((letter) => !letters.includes(letter));
-      if (missing) throw invalid('columns', `The file has no column ${missing}`);
-      const sheet = checkSheet(file, { ...settings, mileage_unit }, columns);
+      const sheet = await runTask('previewSheet', { ...request.query, bytes, settings });
       const job = await request.transact((tx) => storePreview(tx, sheet, name));
       reply.statusCode = 201;
       return job;
@@ -99,9 +93,23 @@ export const importRoutes: Routes = async (app, { afterBulkWrite }) => {
   app.get('/imports/:id', oneJob, (request) => request.transact((tx) => readImport(tx, request.params.id)));
 
   app.post('/imports/:id/commit', oneJob, async (request, reply) => {
-    const job = await request.transact((tx) => commitImport(tx, request.params.id));
+    const { id } = request.params;
+    const rows = await step(() => request.transact((tx) => rowsToCommit(tx, id)));
+    let progress: CommitProgress = { status: 'preview', inserted_count: 0 };
+    try {
+      while (progress.status === 'preview')
+        progress = await step(() => request.transact((tx) => commitNextRows(tx, id, rows)));
+    } catch (error) {
+      if (progress.inserted_count === 0 || error instanceof ApiError) throw error;
+      // The fault's own answer may say that nothing was saved.
+      request.log.error(String(error));
+      throw new ApiError(
+        'unavailable',
+        'The import stopped after adding some of its vehicles. Try again to add the rest.',
+      );
+    }
     // After the answer: the embedded database does nothing else while it tidies up.
     reply.raw.once('close', () => void afterBulkWrite());
-    return job;
+    return request.transact((tx) => readImport(tx, id));
   });
 };

@@ -18,7 +18,7 @@ import { deleteInspection, moveInspection } from '../models/handovers/inspection
 import { addInspection, addInspections } from '../models/handovers/inspection-write';
 import { sendPdf } from '../reports/send';
 
-export const inspectionRoutes: Routes = async (app, { print }) => {
+export const inspectionRoutes: Routes = async (app, { runTask }) => {
   serveResource(app, '/inspections', {
     record: inspectionSchema,
     list: [inspectionQuery, listInspections],
@@ -57,7 +57,7 @@ export const inspectionRoutes: Routes = async (app, { print }) => {
       const data = await request.transact((tx) => readInspectionReport(tx, request.params.id));
       const { kind, vehicle, performed_at } = data.inspection;
       const name = `${kind}-${plateOrVin(vehicle)}-${dayIn(data.zone, performed_at)}`;
-      return sendPdf(reply, name, await print('inspection', data));
+      return sendPdf(reply, name, await runTask('printDocument', { inspection: data }));
     },
   );
 };

@@ -33,7 +33,7 @@ import { confirmTransport, patchOneOfMany, patchTransport } from './transport-pa
 const ONE = { params: idParams, response: { 200: transportDetailSchema } };
 const ADDED_TO_ONE = { params: idParams, response: createdOrRepeated(transportDetailSchema) };
 
-export const transportRoutes: Routes = async (app) => {
+export const transportRoutes: Routes = async (app, { step }) => {
   serveResource(app, '/transports', {
     record: transportSchema,
     detail: transportDetailSchema,
@@ -70,7 +70,9 @@ export const transportRoutes: Routes = async (app) => {
       const results: BulkOutcome['results'] = [];
       for (const { id, version } of transports) {
         try {
-          results.push(await request.transact((tx) => patchOneOfMany(tx, id, { ...change, version })));
+          results.push(
+            await step(() => request.transact((tx) => patchOneOfMany(tx, id, { ...change, version }))),
+          );
         } catch (error) {
           if (!(error instanceof ApiError) || error.body.code === 'unauthenticated') throw error;
           results.push({ id, transport: null, changed: false, error: error.body, latest: null });

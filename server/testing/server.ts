@@ -5,6 +5,7 @@ import { startApp, type AppOptions } from '../app';
 import { serializeAnswer } from '../http/serialize';
 import { inviteOwner } from '../models/accounts/invite';
 import { openThrowawayStore } from '../store';
+import { onThisThread } from '../threads/tasks';
 import { acceptLink, Client } from './client';
 import { staffCompany, uniqueEmail, type Member } from './company';
 import { scratchDatabase } from './scratch-database';
@@ -24,7 +25,7 @@ export async function startTestServer(options: Partial<AppOptions> = {}) {
   const place = await scratchDatabase();
   const store = await openThrowawayStore(place);
   const defaults = { host: '127.0.0.1', port: 0, logLevel: 'error', serializer: checkingSerializer };
-  const { app, services, url } = await startApp(store, { ...defaults, ...options });
+  const { app, services, url } = await startApp(store, { ...defaults, tasks: onThisThread, ...options });
 
   /** The admin of a new, empty owner organisation. */
   async function addOwner({ name = 'Yard Co', timezone = 'Europe/Amsterdam' } = {}) {

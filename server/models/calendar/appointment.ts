@@ -42,9 +42,12 @@ async function withVehicles(tx: Tx, rows: Row[]): Promise<Appointment[]> {
   return rows.map((row) => ({ ...row, vehicle: identities.get(row.vehicle_id ?? '') ?? null }));
 }
 
+export async function readAppointments(tx: Tx, ids: string[]): Promise<Appointment[]> {
+  return withVehicles(tx, await appointments(tx).where(isAnyOf('id', ids)).execute());
+}
+
 export async function readAppointment(tx: Tx, id: string): Promise<Appointment> {
-  const [appointment] = await withVehicles(tx, await appointments(tx).where('id', '=', id).execute());
-  return found(appointment, 'Appointment');
+  return found((await readAppointments(tx, [id]))[0], 'Appointment');
 }
 
 /** For someone who may change it. */

@@ -11,7 +11,7 @@ import type { ImportChoices, ImportSettings } from '@yardline/domain/import-read
 import type { CheckedSheet, ValidRow } from '@yardline/domain/import-rows';
 import { LIMITS } from '@yardline/domain/limits';
 import { DUPLICATE_VIN } from '@yardline/domain/vehicle';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Database } from '../../db/database';
 import { isAnyOf, jsonb, mentions } from '../../db/expressions';
@@ -28,6 +28,8 @@ import { addVehiclesInBulk } from '../vehicles/vehicle-bulk';
 const REFERENCES = ['location_id', 'stage_id', 'customer_org_id'] as const;
 const IN_FLEET = fieldError('vin', DUPLICATE_VIN);
 const FIRST_ROWS = 5;
+/** On the embedded database, every other request waits while this many are added. */
+const ROWS_AT_ONCE = 100;
 
 type StoredJob = ImportSummary & Pick<CheckedSheet, 'columns' | 'mileage_unit' | 'error_rows'>;
 
@@ -75,7 +77,9 @@ async function previewOf(tx: Tx, rows: readonly ValidRow[]): Promise<PreviewRow[
 }
 
 function answerFor(job: StoredJob, first_rows: PreviewRow[] = []): ImportJob {
-  const error_rows = job.error_rows.map((row) => ({ ...row, in_fleet: row.errors[0] === IN_FLEET }));
+  const error_rows = job.error_rows
+    .map((row) => ({ ...row, in_fleet: row.errors[0] === IN_FLEET }))
+    .sort((a, b) => a.row - b.row);
   const in_fleet_count = error_rows.filter((row) => row.in_fleet).length;
   return { ...job, first_rows, error_rows, in_fleet_count, error_count: error_rows.length - in_fleet_count };
 }
@@ -131,7 +135,7 @@ function withRefusals(
     if (reason) refused.push({ row: valid.row, vin: valid.vin, errors: [reason] });
     else kept.push(valid);
   }
-  return { valid_rows: kept, error_rows: [...error_rows, ...refused].sort((a, b) => a.row - b.row) };
+  return { valid_rows: kept, error_rows: [...error_rows, ...refused] };
 }
 
 export async function storePreview(
@@ -173,52 +177,63 @@ export async function storePreview(
   return answerFor(await jobWithId(tx, id).executeTakeFirstOrThrow(), await previewOf(tx, valid_rows));
 }
 
-/** Adds the rows that are still valid. Sent again, it answers with the job as the first commit left it. */
-export async function commitImport(tx: Tx, id: string): Promise<ImportJob> {
-  // Looked up before it is locked: most roles may not lock, and are owed a 404.
-  found(await summaries(tx).where('id', '=', id).executeTakeFirst(), 'Import');
-  const locked = jobWithId(tx, id).select('valid_rows').forUpdate();
-  const { valid_rows: stored, ...job } = found(await locked.executeTakeFirst(), 'Import');
-  if (job.status !== 'preview') return answerFor(job);
+export async function rowsToCommit(tx: Tx, id: string): Promise<ValidRow[]> {
+  const job = tx.db.selectFrom('import_job').select('valid_rows').where('id', '=', id);
+  return JSON.parse(found(await job.executeTakeFirst(), 'Import').valid_rows) as ValidRow[];
+}
 
+/** Adds those of the rows that are still valid. Answers their ids, and the others as errors. */
+async function addRows(tx: Tx, rows: ValidRow[]): Promise<{ ids: string[]; refused: ErrorRow[] }> {
   // Neither a stage nor a location can be deleted from here until the vehicles stand in it.
   const firstStage = await holdStage(tx);
   await holdLocations(tx);
   const choices = await importChoices(tx);
   const known = new Set(REFERENCES.flatMap((field) => choices[field].map((choice) => choice.id)));
-  const placed = withRefusals(
-    { valid_rows: JSON.parse(stored) as ValidRow[], error_rows: job.error_rows },
-    (row) => {
-      const gone = REFERENCES.find((field) => row[field] && !known.has(row[field]));
-      return gone && fieldError(gone, 'Removed since the preview');
-    },
-  );
+  const placed = withRefusals({ valid_rows: rows, error_rows: [] }, (row) => {
+    const gone = REFERENCES.find((field) => row[field] && !known.has(row[field]));
+    return gone && fieldError(gone, 'Removed since the preview');
+  });
 
   const defaults = { location_id: await defaultLocationId(tx), stage_id: firstStage.id };
   const added = await addVehiclesInBulk(tx, placed.valid_rows, defaults);
-  const { error_rows } = withRefusals(placed, ({ vin }) => (added.has(vin) ? undefined : IN_FLEET));
-  const outcome = {
-    status: added.size > 0 ? 'committed' : 'failed',
-    valid_count: added.size,
-    inserted_count: added.size,
-  } as const;
-  await tx.db
-    .updateTable('import_job')
-    .set({
-      ...outcome,
-      error_rows: jsonb(error_rows),
-      valid_rows: '[]',
-      vehicle_ids: placed.valid_rows.flatMap(({ vin }) => added.get(vin) ?? []),
-    })
-    .where('id', '=', id)
-    .execute();
-  return answerFor({ ...job, ...outcome, error_rows });
+  return {
+    ids: placed.valid_rows.flatMap(({ vin }) => added.get(vin) ?? []),
+    refused: withRefusals(placed, ({ vin }) => (added.has(vin) ? undefined : IN_FLEET)).error_rows,
+  };
 }
 
-/** A preview that is being committed is locked, and so is left alone. */
+export type CommitProgress = Pick<ImportSummary, 'status' | 'inserted_count'>;
+
+/**
+ * Commits the next few of the job's `rows`. The job stays a preview until the last, and its counts say how far it has
+ * come, so a commit that is repeated or was cut short goes on from there.
+ */
+export async function commitNextRows(tx: Tx, id: string, rows: ValidRow[]): Promise<CommitProgress> {
+  const job = found(await summaries(tx).where('id', '=', id).forUpdate().executeTakeFirst(), 'Import');
+  if (job.status !== 'preview') return job;
+  const start = rows.length - (job.valid_count - job.inserted_count);
+  const { ids, refused } = await addRows(tx, rows.slice(start, start + ROWS_AT_ONCE));
+  const inserted_count = job.inserted_count + ids.length;
+  const isLast = start + ROWS_AT_ONCE >= rows.length;
+  return tx.db
+    .updateTable('import_job')
+    .set({
+      inserted_count,
+      valid_count: job.valid_count - refused.length,
+      vehicle_ids: sql`vehicle_ids || ${ids}::uuid[]`,
+      ...(refused.length > 0 && { error_rows: sql`error_rows || ${jsonb(refused)}` }),
+      ...(isLast && { status: inserted_count > 0 ? 'committed' : 'failed', valid_rows: '[]' }),
+    })
+    .where('id', '=', id)
+    .returning(['status', 'inserted_count'])
+    .executeTakeFirstOrThrow();
+}
+
+/** A preview that is being committed is locked or has added vehicles, and so is left alone. */
 const DELETE_STALE_PREVIEWS = `
   delete from import_job where id = any (array(
-    select id from import_job where status = 'preview' and created_at < now() - make_interval(hours => $1)
+    select id from import_job where status = 'preview' and inserted_count = 0
+      and created_at < now() - make_interval(hours => $1)
     order by created_at limit 100 for update skip locked))`;
 
 export async function clearStalePreviews(database: Database): Promise<void> {

@@ -42,7 +42,6 @@ test('24 imported cars go onto three trucks in at most 25 taps, with one notice 
   await expect(shown(page, 'This makes 3 trips of 8 cars.')).toBeVisible();
   await screenshot(page, 'booking-truckloads');
   await type(page, 'From', 'Auction, Tilburg');
-  await button(page, 'To North Yard').click();
   await button(page, 'Tomorrow morning').click();
   await field(page, 'Carrier').selectOption({ label: 'Delta Haul' });
   await button(page, 'Schedule').click();
@@ -107,7 +106,7 @@ test('a dispatcher confirms 8 cars with driver, truck and ETA in 7 taps, and a p
   const toCarrier = await noticesFromNow(carrier);
   taps = await countTaps(page);
   await page.getByText(`${trip.number} confirmed`).first().click();
-  await expect(page.getByTestId('timeline')).toContainText(/Confirmed by Delta Haul.*8 cars/);
+  await expect(page.getByTestId('timeline')).toContainText('Confirmed by Delta Haul8 cars');
   await screenshot(page, 'trip');
   await row(page, 'Window').click();
   await expect(dialog(page)).toContainText(

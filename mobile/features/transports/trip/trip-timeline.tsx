@@ -13,18 +13,30 @@ import { itemsOf } from '@/store/api';
 import { TimelineEntry } from '../detail/timeline';
 
 const PLATES_NAMED = 3;
+const SAME_SAVE_MS = 5000;
 
 type SharedEntry = Activity & { carIds: string[] };
 
 /** One save writes a line for each car. Those that read the same become one. */
 function merged(data: { pages: Page<Activity>[] }): Page<SharedEntry> {
-  const entries = new Map<string, SharedEntry>();
+  const items: SharedEntry[] = [];
+  const newestByWords = new Map<string, SharedEntry>();
   for (const entry of itemsOf(data)) {
-    const key = JSON.stringify([entry.created_at, entry.actor_id, entry.summary, entry.changes, entry.note]);
-    const shared = entries.get(key) ?? { ...entry, carIds: [] };
-    entries.set(key, { ...shared, carIds: [...shared.carIds, entry.target_id] });
+    const words = JSON.stringify([entry.actor_id, entry.summary, entry.changes, entry.note]);
+    const alike = newestByWords.get(words);
+    const isSameSave =
+      alike &&
+      !alike.carIds.includes(entry.target_id) &&
+      Date.parse(alike.created_at) - Date.parse(entry.created_at) < SAME_SAVE_MS;
+    if (isSameSave) {
+      alike.carIds.push(entry.target_id);
+    } else {
+      const shared = { ...entry, carIds: [entry.target_id] };
+      newestByWords.set(words, shared);
+      items.push(shared);
+    }
   }
-  return { items: [...entries.values()], next_cursor: null };
+  return { items, next_cursor: null };
 }
 
 export function TripTimeline({ trip }: { trip: Trip }): ReactNode {

@@ -54,7 +54,7 @@ function withoutAnswersOf(...endpoints: string[]): (state: PersistedState) => Pe
 /** Stored answers outlive an update. A release whose screens need a new field drops the answers that lack it. */
 export const cacheUpgrades = {
   version: 2,
-  migrate: createMigrate({ 2: withoutAnswersOf('inspection', 'inspections') }),
+  migrate: createMigrate({ 2: withoutAnswersOf('inspection', 'inspections', 'searchEverything') }),
 };
 
 /**

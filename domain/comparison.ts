@@ -20,6 +20,8 @@ export type Comparison = z.infer<typeof comparisonSchema>;
 export const signedComparisonSchema = comparisonSchema.extend({
   /** When the previous inspection was done, if one was known. */
   since: instantSchema.nullable(),
+  /** The device had no record of the car, so nothing was shown as new. */
+  without_history: z.boolean().optional(),
 });
 export type SignedComparison = z.infer<typeof signedComparisonSchema>;
 
@@ -28,10 +30,16 @@ export type ShownChanges = Omit<SignedComparison, 'new_damages' | 'known_damages
 
 export function signedComparison(damages: Damage[], shown: ShownChanges): SignedComparison {
   const [new_damages, known_damages] = [
-    damages.filter(({ known }) => !known),
+    damages.filter(({ known }) => !known && !shown.without_history),
     damages.filter(({ known }) => known),
   ];
   return { ...shown, new_damages, known_damages };
+}
+
+/** How a handover's damage was labelled above the signature. */
+export function labelAsSigned(known: boolean, withoutHistory = false): 'Known' | 'New' | 'Seen' {
+  if (known) return 'Known';
+  return withoutHistory ? 'Seen' : 'New';
 }
 
 export function asRepaired({ id, area, panel, kind, size, note, photo_ids }: OpenDamage): Damage {

@@ -3,13 +3,21 @@ import { pairMarks, sizeRank } from './damage-pairing';
 import { AREAS, damageSchema, itemSchema } from './findings';
 import type { Area, Damage, Item } from './findings';
 import type { HandoverKind } from './handover';
+import { viewsSchema } from './views';
 
 export const openDamageSchema = damageSchema.omit({ known: true, earlier_photo_ids: true });
 /** Its `photo_ids` are the latest photos of it. */
 export type OpenDamage = z.infer<typeof openDamageSchema>;
 
-/** What is wrong with a car now. */
-export const conditionSchema = z.object({ damages: z.array(openDamageSchema), missing: z.array(itemSchema) });
+/** What is wrong with a car now, and what else its next handover starts from. */
+export const conditionSchema = z.object({
+  damages: z.array(openDamageSchema),
+  missing: z.array(itemSchema),
+  /** The latest photo of each view. Absent when there is none. */
+  views: viewsSchema.optional(),
+  /** Its odometer was last read in miles. Absent for kilometres. */
+  reads_miles: z.boolean().optional(),
+});
 export type Condition = z.infer<typeof conditionSchema>;
 
 export const NOTHING_WRONG: Condition = { damages: [], missing: [] };

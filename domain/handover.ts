@@ -4,6 +4,7 @@ import { instantSchema } from './fields';
 import { AREAS, damageSchema, itemSchema } from './findings';
 import { signOffSchema } from './sign-off';
 import { vehicleIdentitySchema } from './vehicle';
+import { viewsSchema } from './views';
 
 export const INSPECTION_KINDS = ['receive', 'return'] as const;
 export type InspectionKind = (typeof INSPECTION_KINDS)[number];
@@ -93,8 +94,12 @@ export const signedRecordSchema = z.object({
   /** Null when it was not examined. */
   as_signed: signedComparisonSchema.nullable(),
   odometer_km: z.number().nullable(),
+  /** The reading as it was read, on an odometer that shows miles. */
+  odometer_mi: z.number().nullable(),
   fuel_pct: z.number().nullable(),
   photo_ids: z.array(z.string()),
+  /** Which of those are the walk-round's. */
+  views: viewsSchema,
   /** Those of `photo_ids` that are still on a phone. */
   missing_photo_ids: z.array(z.string()),
   signature: signOffSchema.nullable(),

@@ -5,10 +5,12 @@ import { areasField, damageIdsField, damagesField, findingsSchema, itemsField, p
 import type { Rating } from './findings';
 import { INSPECTION_KINDS, signedRecordSchema, type InspectionKind } from './handover';
 import { LIMITS } from './limits';
+import { MILES_DIFFER, milesMatchKm } from './odometer';
 import { photoIdsField, photoSchema, TOO_MANY_PHOTOS } from './photo';
 import { signOffSchema } from './sign-off';
 import { mileageField, vehicleIdentitySchema } from './vehicle';
 import type { VehicleStatus } from './vehicle';
+import { viewsField, viewsSchema } from './views';
 
 export const STATUS_AFTER_INSPECTION = {
   receive: 'in_stock',
@@ -28,6 +30,8 @@ export const shownField = z.object({
   since: instantField.nullable(),
   distance_km: z.number().int().nullable(),
   newly_missing: areasField,
+  /** The device had no record of the car. The signer was told so, and was shown nothing as new. */
+  without_history: z.boolean().optional(),
 });
 
 /** The ids of all the handovers that one signature was given for, this one too. */
@@ -60,8 +64,11 @@ export const inspectionInput = z
     happened_in_transport: z.boolean().optional(),
     shown: shownField.optional(),
     signed_for: signedForField.optional(),
+    odometer_mi: mileageField.nullish(),
+    views: viewsField.optional(),
   })
   .transform((input) => ({ ...input, photo_ids: photoIdsOf(input) }))
+  .refine(milesMatchKm, { path: ['odometer_mi'], error: MILES_DIFFER })
   .refine(({ photo_ids }) => photo_ids.length <= LIMITS.photosPerRecord, {
     path: ['photo_ids'],
     error: TOO_MANY_PHOTOS,
@@ -104,6 +111,8 @@ export const inspectionSchema = signedRecordSchema.extend({
   /** Both are as the history reads now, and null when there is nothing earlier. */
   previous: previousInspectionSchema.nullable(),
   comparison: comparisonSchema.nullable(),
+  /** The latest photo of each view from before it, to show beside its new damage. */
+  earlier_views: viewsSchema,
   /** When the server received it. */
   created_at: instantSchema,
 });

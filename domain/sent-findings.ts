@@ -1,15 +1,18 @@
 import { conditionOf, markIdAt, traceCondition, type Condition } from './condition';
 import type { Damage, Item, SentDamage } from './findings';
 import { isInspectionKind, type HandoverKind } from './handover';
+import type { Reading } from './odometer';
+import type { Views } from './views';
 
 /** A handover's findings as a phone or a program sends them. */
-export interface SentFindings {
+export interface SentFindings extends Reading {
   id: string;
   kind: HandoverKind;
   performed_at: string;
   items?: Item[] | null;
   damages?: SentDamage[];
   repaired_damage_ids?: string[];
+  views?: Views;
 }
 
 export function isExamined({ items, damages }: Pick<SentFindings, 'items' | 'damages'>): boolean {
@@ -32,7 +35,9 @@ export function listedAsSent(handoverId: string, damages: SentDamage[] = []): Da
 
 /** What a phone knows of a car once it adds a handover of its own. */
 export function conditionAfter(before: Condition, sent: SentFindings): Condition {
-  if (!isExamined(sent)) return before;
+  const { odometer_km = null, odometer_mi = null } = sent;
+  const reads_miles = odometer_km === null ? before.reads_miles : odometer_mi !== null || undefined;
+  if (!isExamined(sent)) return { ...before, reads_miles };
   const entry = {
     id: sent.id,
     at: sent.performed_at,
@@ -42,5 +47,6 @@ export function conditionAfter(before: Condition, sent: SentFindings): Condition
     // A damage that the server no longer has as open must not come back through an old listing.
     vouches: false,
   };
-  return conditionOf(traceCondition([entry], before));
+  const views = sent.views ? { ...before.views, ...sent.views } : before.views;
+  return { ...conditionOf(traceCondition([entry], before)), views, reads_miles };
 }

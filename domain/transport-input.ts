@@ -4,6 +4,7 @@ import { damagesField, itemsField, photoIdsOf } from './findings';
 import { STEP_KINDS } from './handover';
 import { fuelField, shownField, signedForField } from './inspection';
 import { LIMITS } from './limits';
+import { MILES_DIFFER, milesMatchKm } from './odometer';
 import { photoIdsField, TOO_MANY_PHOTOS } from './photo';
 import { apiErrorSchema } from './api-error';
 import { signOffSchema } from './sign-off';
@@ -16,6 +17,7 @@ import {
 } from './transport';
 import { SETTLEMENTS } from './transport-handovers';
 import { mileageField } from './vehicle';
+import { viewsField } from './views';
 
 /** Text that may be left out. An emptied field is stored as null. */
 function blankable(text: z.ZodString): z.ZodType<string | null, string | null> {
@@ -145,10 +147,13 @@ export const handoverInput = proofInput
     damages: damagesField.optional(),
     fuel_pct: fuelField.nullish(),
     signed_for: signedForField.optional(),
-    shown: shownField.pick({ newly_missing: true }).optional(),
+    shown: shownField.pick({ newly_missing: true, without_history: true }).optional(),
     /** Who did it. Only an admin may name someone else, to send that person's queue. */
     recorded_by: idField.optional(),
+    odometer_mi: mileageField.nullish(),
+    views: viewsField.optional(),
   })
+  .refine(milesMatchKm, { path: ['odometer_mi'], error: MILES_DIFFER })
   .refine((input) => photoIdsOf(input).length <= LIMITS.photosPerRecord, {
     path: ['photo_ids'],
     error: TOO_MANY_PHOTOS,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { openDamageSchema } from './condition';
+import { conditionSchema, openDamageSchema } from './condition';
 import { idField, instantSchema, textField } from './fields';
-import { damageIdsField, itemSchema } from './findings';
+import { damageIdsField } from './findings';
 import { handoverRefSchema, handoverSummarySchema } from './handover';
 
 const repairSchema = z.object({
@@ -25,9 +25,8 @@ const tracedDamageSchema = openDamageSchema.extend({
 export type TracedDamage = z.infer<typeof tracedDamageSchema>;
 
 /** `GET /vehicles/:id/condition`. */
-export const vehicleConditionSchema = z.object({
+export const vehicleConditionSchema = conditionSchema.extend({
   damages: z.array(tracedDamageSchema),
-  missing: z.array(itemSchema),
   /** Latest first. Only an admin gets the deleted inspections, which can still be moved to the right car. */
   handovers: z.array(handoverSummarySchema),
   /** Those marked by staff, latest first. A repair that an inspection names is part of that inspection. */

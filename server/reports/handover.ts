@@ -1,8 +1,10 @@
-import type { SignedComparison } from '@yardline/domain/comparison';
+import { labelAsSigned, type SignedComparison } from '@yardline/domain/comparison';
 import { AREA_LABELS, describeDamage, RATING_LABELS, type Area } from '@yardline/domain/findings';
 import type { SignedRecord } from '@yardline/domain/handover';
+import { readingInWords } from '@yardline/domain/odometer';
 import type { Photo } from '@yardline/domain/photo';
 import { plateOrVin } from '@yardline/domain/vehicle';
+import { VIEW_LABELS, viewOfPhoto } from '@yardline/domain/views';
 import { drawDamageMap, MAP_SIZE } from './damage-map';
 import { notePhotosToCome, type PhotoCell } from './photo-grid';
 import { INK, kilometres, type Report, type Row } from './report';
@@ -12,10 +14,10 @@ import { INK, kilometres, type Report, type Row } from './report';
 const areaList = (areas: Area[]): string => areas.map((area) => AREA_LABELS[area]).join(', ');
 
 function drawFacts(report: Report, record: SignedRecord, facts: readonly Row[]): void {
-  const { odometer_km, fuel_pct, photo_ids, damages, as_signed } = record;
+  const { fuel_pct, photo_ids, damages, as_signed } = record;
   const rows: Row[] = [
     ...facts,
-    ['Odometer', odometer_km === null ? null : kilometres(odometer_km)],
+    ['Odometer', readingInWords(record)],
     ['Fuel or charge', fuel_pct === null ? null : `${fuel_pct}%`],
     ['Signed for', record.signed_for.map(plateOrVin).join(', ')],
     ['Photos', photo_ids.length > 0 ? String(photo_ids.length) : null],
@@ -34,6 +36,10 @@ function distanceInWords(km: number | null): string | null {
 }
 
 function drawChanges(report: Report, signed: SignedComparison, isRated: boolean): void {
+  if (signed.without_history) {
+    report.section('Not compared with earlier records', 20);
+    return report.paragraph('The device had no earlier record of this car, so nothing was shown as new.');
+  }
   const fresh = [...signed.new_damages.map(describeDamage), areaList(signed.newly_damaged)]
     .filter(Boolean)
     .join('\n');
@@ -51,7 +57,7 @@ function drawChanges(report: Report, signed: SignedComparison, isRated: boolean)
   ]);
 }
 
-function drawFindings(report: Report, { items, damages }: SignedRecord): void {
+function drawFindings(report: Report, { items, damages, as_signed }: SignedRecord): void {
   report.section('Checklist and marked damage');
   report.rows(
     items.map(({ area, rating, note }) => [
@@ -62,9 +68,8 @@ function drawFindings(report: Report, { items, damages }: SignedRecord): void {
   );
   for (const [index, damage] of damages.entries()) {
     const words = [describeDamage(damage), damage.note].filter(Boolean).join('\n');
-    report.rows([
-      [`${index + 1}  ${damage.known ? 'Known' : 'New'}`, words, damage.known ? INK.text : INK.danger],
-    ]);
+    const label = labelAsSigned(damage.known, as_signed?.without_history);
+    report.rows([[`${index + 1}  ${label}`, words, label === 'New' ? INK.danger : INK.text]]);
   }
 }
 
@@ -83,12 +88,14 @@ export function drawHandover(report: Report, record: SignedRecord, facts: readon
   notePhotosToCome(report, record.missing_photo_ids.length);
 }
 
-/** The stored photos that the handover lists, each captioned with its damage or else with `label` and its number. */
+/** The stored photos that the handover lists, each captioned with its view, its damage, or else `label` and its number. */
 export function listedPhotos(record: SignedRecord, stored: Photo[], label: string): PhotoCell[] {
   return stored
     .filter(({ id }) => record.photo_ids.includes(id))
     .map((photo, index) => {
       const damage = record.damages.find(({ photo_ids }) => photo_ids.includes(photo.id));
+      const view = viewOfPhoto(record.views, photo.id);
+      if (view) return { ...photo, caption: `${label}: ${VIEW_LABELS[view].toLowerCase()}` };
       return { ...photo, caption: damage ? describeDamage(damage) : `${label} ${index + 1}` };
     });
 }

@@ -10,12 +10,14 @@ import {
 import { dayIn } from '@yardline/domain/time';
 import { inspectionBatchInput, inspectionReceiptsSchema } from '@yardline/domain/trip-input';
 import { plateOrVin } from '@yardline/domain/vehicle';
+import { walkInInput, walkInSchema } from '@yardline/domain/walk-in';
 import * as z from 'zod';
 import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
 import { listInspections, readInspection, readInspectionReport } from '../models/handovers/inspection';
 import { deleteInspection, moveInspection } from '../models/handovers/inspection-correction';
 import { addInspection, addInspections } from '../models/handovers/inspection-write';
+import { walkIn } from '../models/handovers/walk-in';
 import { sendPdf } from '../reports/send';
 
 export const inspectionRoutes: Routes = async (app, { runTask }) => {
@@ -24,6 +26,10 @@ export const inspectionRoutes: Routes = async (app, { runTask }) => {
     list: [inspectionQuery, listInspections],
     read: readInspection,
   });
+
+  app.post('/vehicles/walk-in', { schema: { body: walkInInput, response: { 200: walkInSchema } } }, (request) =>
+    request.transact((tx) => walkIn(tx, request.body)),
+  );
 
   const response = createdOrRepeated(z.union([inspectionSchema, receiptSchema]));
   app.post('/inspections', { schema: { body: inspectionInput, response } }, async (request, reply) =>

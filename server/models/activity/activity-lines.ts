@@ -55,6 +55,14 @@ export const ACTIVITY_LINES: EventTable<ActivityLine> = {
   ],
   'vehicle.deleted': () => [{ action: 'deleted', summary: 'Deleted' }],
   'vehicle.restored': ({ changes }) => [{ action: 'restored', summary: 'Restored', changes }],
+  'vehicle.walked_in': ({ outcome, place, otherPlate, author, at, changes }) => [
+    {
+      action: outcome === 'added' ? 'created' : 'walked_in',
+      summary: `${outcome === 'added' ? 'Added as a walk-in' : 'Came as a walk-in'} at ${place.name}`,
+      note: otherPlate && `The plate on the car was ${otherPlate}`,
+      ...{ author, at, changes },
+    },
+  ],
   'vehicle.inspected': ({ kind, place, inspector, at, changes }) => [
     {
       action: 'inspected',

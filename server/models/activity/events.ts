@@ -81,6 +81,20 @@ export interface Events extends ShareEvents {
   'vehicle.stage_changed': { record: VehicleFacts; from: string; to: string };
   'vehicle.deleted': { record: AnyRecord };
   'vehicle.restored': { record: AnyRecord; changes: Change[] };
+  'vehicle.walked_in': {
+    record: VehicleFacts;
+    outcome: 'added' | 'moved' | 'deleted';
+    place: Named;
+    /** Where the books had it at that time. */
+    formerPlace: string;
+    /** The plate that was seen on it, if that is not the one on record. */
+    otherPlate: string | null;
+    /** The numbers of its open transports. */
+    transports: string[];
+    author: Named;
+    at: string;
+    changes: Change[];
+  };
   'vehicle.inspected': {
     record: AnyRecord;
     kind: InspectionKind;

@@ -28,6 +28,18 @@ function findingNotice(finding: Events['vehicle.damage_found']): Notice {
   return { text, topic: 'vehicles', to, isUrgent: true };
 }
 
+function walkInNotice(walkIn: Events['vehicle.walked_in']): Notice {
+  const { record, outcome, place, formerPlace, transports } = walkIn;
+  const news = {
+    added: 'It was added to the fleet',
+    moved: `It was on the books at ${formerPlace}`,
+    deleted: 'It is deleted: restore it to see what was recorded',
+  }[outcome];
+  const open = transports.length > 0 ? `. Still open: ${transports.join(', ')}` : '';
+  const text = `${plateOrVin(record)} came to ${place.name} as a walk-in. ${news}${open}`;
+  return { text, topic: 'vehicles', to: { admins: true } };
+}
+
 const assigneeOf = (order: Pick<Order, 'assignee_user_id' | 'assignee_org_id'>): Audience => ({
   userId: order.assignee_user_id,
   partnerId: order.assignee_org_id,
@@ -95,6 +107,7 @@ export const WHO_HEARS: EventTable<Notice> = {
   ],
   'vehicle.deleted': nobody,
   'vehicle.restored': nobody,
+  'vehicle.walked_in': (walkIn) => [walkInNotice(walkIn)],
   'vehicle.inspected': nobody,
   'vehicle.damage_found': (finding) => [findingNotice(finding)],
   'vehicle.inspection_deleted': (inspection) => [toInspector(inspection, 'was deleted')],

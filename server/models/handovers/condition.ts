@@ -2,6 +2,7 @@ import { asOpenDamage, conditionOf, NOTHING_WRONG, type Condition } from '@yardl
 import { isInspectionKind, type HandoverRef } from '@yardline/domain/handover';
 import { may } from '@yardline/domain/permissions';
 import type { VehicleCondition } from '@yardline/domain/vehicle-condition';
+import type { Views } from '@yardline/domain/views';
 import { sql } from 'kysely';
 import { found } from '../../api-error';
 import { isAnyOf } from '../../db/expressions';
@@ -9,6 +10,30 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import { readCarHistories, readCarHistory } from './car-history';
 import { isInCare } from './custody';
 import { refOf, summaryOf } from './summary';
+
+interface NotableCar {
+  /** It has had a finding. */
+  isMarked: boolean;
+  start: Pick<Condition, 'views' | 'reads_miles'>;
+}
+
+/** By id, those of these cars whose condition has anything to say. */
+async function notableCars({ db }: EffectsTx, ids: string[]): Promise<Map<string, NotableCar>> {
+  const marked = sql<boolean>`id in (
+    select vehicle_id from handover where has_findings and ${isAnyOf('vehicle_id', ids)})`;
+  const rows = await db
+    .selectFrom('vehicle')
+    .select(['id', sql<Views | null>`nullif(views, '{}')`.as('views'), 'reads_miles', marked.as('isMarked')])
+    .where(isAnyOf('id', ids))
+    .where(sql<boolean>`(views <> '{}' or reads_miles or ${marked})`)
+    .execute();
+  return new Map(
+    rows.map(({ id, views, reads_miles, isMarked }) => [
+      id,
+      { isMarked, start: { views: views ?? undefined, reads_miles: reads_miles || undefined } },
+    ]),
+  );
+}
 
 export async function readCondition(tx: Tx, vehicleId: string): Promise<VehicleCondition> {
   found((await isInCare(tx, vehicleId)) || null, 'Vehicle');
@@ -18,7 +43,9 @@ export async function readCondition(tx: Tx, vehicleId: string): Promise<VehicleC
     .where('vehicle_id', '=', vehicleId)
     .where('deleted_at', 'is', null)
     .execute();
-  const history = await readCarHistory(tx.asEffects(tx.actor.org_id), vehicleId);
+  const effects = tx.asEffects(tx.actor.org_id);
+  const history = await readCarHistory(effects, vehicleId);
+  const notable = await notableCars(effects, [vehicleId]);
   // A link to a transport that the reader cannot open would lead nowhere.
   const withOpenLink = <Ref extends HandoverRef>(ref: Ref): Ref =>
     readable.some(({ id }) => id === ref.transport_id) ? ref : { ...ref, transport_id: null };
@@ -28,6 +55,7 @@ export async function readCondition(tx: Tx, vehicleId: string): Promise<VehicleC
   };
   const seesDeleted = may(tx.actor.role, 'administer');
   return {
+    ...notable.get(vehicleId)?.start,
     damages: history.condition.damages.map((damage) => ({
       ...asOpenDamage(damage),
       first_found: refTo(damage.found_in),
@@ -51,14 +79,12 @@ export async function readConditions(
   effects: EffectsTx,
   ids: string[],
 ): Promise<(vehicleId: string) => Condition> {
-  const marked = await effects.db
-    .selectFrom('handover')
-    .select('vehicle_id')
-    .distinct()
-    .where(isAnyOf('vehicle_id', ids))
-    .where(sql<boolean>`has_findings`)
-    .execute();
-  const markedIds = new Set(marked.map(({ vehicle_id }) => vehicle_id));
-  const historyOf = await readCarHistories(effects, [...markedIds]);
-  return (id) => (markedIds.has(id) ? conditionOf(historyOf(id).condition) : NOTHING_WRONG);
+  const notable = await notableCars(effects, ids);
+  const markedIds = [...notable].filter(([, car]) => car.isMarked).map(([id]) => id);
+  const historyOf = markedIds.length > 0 ? await readCarHistories(effects, markedIds) : null;
+  return (id) => {
+    const car = notable.get(id);
+    if (!car) return NOTHING_WRONG;
+    return { ...(car.isMarked && historyOf ? conditionOf(historyOf(id).condition) : NOTHING_WRONG), ...car.start };
+  };
 }

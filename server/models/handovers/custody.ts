@@ -42,6 +42,17 @@ async function wasDueHere(
   return rows.length > 0;
 }
 
+/** A walk-in is dated when its inspection was saved, and its photos were taken before that. */
+async function walkedInHere({ db, actor }: EffectsTx, vehicleId: string, moment: string): Promise<boolean> {
+  const latest = new Date(Date.parse(moment) + GRACE_MS).toISOString();
+  const { rows } = await sql`
+    select from vehicle_edit
+    where vehicle_id = ${vehicleId} and is_walk_in and location_id = any(${actor.location_ids})
+      and edited_at between ${moment} and ${latest}
+    limit 1`.execute(db);
+  return rows.length > 0;
+}
+
 /**
  * For a vehicle that is no longer in the caller's care. Work on it is still taken, however late it arrives, if it
  * was at or due at one of the employee's locations at that moment. Anything else is a 404. For an arrival, a change
@@ -58,7 +69,8 @@ export async function demandEarlierCare(
   const wasInCare =
     actor.role === 'employee' &&
     (actor.location_ids.includes((await locationAt(effects, vehicleId, moment)) ?? '') ||
-      (await wasDueHere(effects, vehicleId, moment, since)));
+      (await wasDueHere(effects, vehicleId, moment, since)) ||
+      (await walkedInHere(effects, vehicleId, moment)));
   found(wasInCare || null, 'Vehicle');
   const added = await db
     .selectFrom('vehicle')

@@ -48,6 +48,8 @@ async function storeInspection(effects: EffectsTx, arriving: ArrivingInspection)
       vehicle: jsonb(identity),
       items: jsonb(arriving.items),
       damages: jsonb(findings.damages),
+      odometer_mi: arriving.odometer_mi,
+      views: jsonb(arriving.views ?? {}),
       repaired_ids: findings.repaired_ids,
       shown: jsonb(findings.shown),
       happened_in_transport: arriving.happened_in_transport ?? false,

@@ -16,6 +16,7 @@ import { photos } from './photo';
 import { remarksOn } from './remarks';
 import { SIGNED_FOR } from './signed-for';
 import { asSigned, signedPartOf } from './summary';
+import { latestViews } from './views';
 
 type FromHistory = Pick<Inspection, 'damages' | 'as_signed' | 'remarks' | 'previous' | 'comparison'>;
 type StoredInspection = Omit<Inspection, keyof FromHistory | 'photos' | 'missing_photo_ids'>;
@@ -42,11 +43,16 @@ export const COMPLETED_PICKUP = sql<boolean>`exists (
       where transport_id = transport.id and kind = 'delivery' and standing = 'counts' and deleted_at is null)
   offset 0)`;
 
+const EARLIER_VIEWS = latestViews(
+  sql`taken.vehicle_id = handover.vehicle_id and taken.performed_at < handover.performed_at`,
+);
+
 function inspections({ db }: Tx): SelectQueryBuilder<DB, 'handover', StoredInspection> {
   return db
     .selectFrom('handover')
     .select(['id', 'vehicle_id', 'vehicle', 'moved_to', 'kind', 'items', 'photo_ids', 'signature'])
-    .select(['odometer_km', 'odometer_doubted', 'fuel_pct', 'performed_at', 'created_at'])
+    .select(['views', EARLIER_VIEWS.as('earlier_views')])
+    .select(['odometer_km', 'odometer_mi', 'odometer_doubted', 'fuel_pct', 'performed_at', 'created_at'])
     .select(['recorded_by as inspector_id', 'recorded_by_name as inspector_name'])
     .select(['location_id', 'place_name as location_name', 'transport_id', 'transport_number'])
     .select(['happened_in_transport', COMPLETED_PICKUP.as('completed_pickup'), SIGNED_FOR.as('signed_for')])
@@ -134,7 +140,7 @@ export async function listInspections(tx: Tx, filters: InspectionQuery): Promise
 
 export interface InspectionReportData {
   inspection: Inspection;
-  /** The stored photos of the previous inspection, and of the known damage. */
+  /** The stored photos of the previous inspection, of the known damage, and of the earlier views. */
   earlierPhotos: Photo[];
   organisation: string;
   zone: string;
@@ -146,7 +152,7 @@ export async function readInspectionReport(tx: Tx, id: string): Promise<Inspecti
   const named = [...damages, ...inspection.damages].flatMap((damage) => damage.earlier_photo_ids);
   const earlierPhotos = await photos(tx)
     .where('vehicle_id', '=', inspection.vehicle_id)
-    .where(isAnyOf('id', [...photo_ids, ...named]))
+    .where(isAnyOf('id', [...photo_ids, ...named, ...Object.values(inspection.earlier_views)]))
     .orderBy('taken_at')
     .execute();
   return { inspection, earlierPhotos, organisation: tx.actor.org_name, zone: tx.actor.timezone };

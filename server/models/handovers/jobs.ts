@@ -11,8 +11,9 @@ const MOST_JOBS = 500;
 const DAY_MS = 86_400_000;
 
 /** A driver sees the place, kind and size of open damage, and which areas are missing. */
-function forDriver({ damages, missing }: Condition): Condition {
+function forDriver({ damages, missing, reads_miles }: Condition): Condition {
   return {
+    reads_miles,
     damages: damages.map((damage) => ({ ...damage, note: '', photo_ids: [] })),
     missing: missing.map((item) => ({ ...item, note: '' })),
   };

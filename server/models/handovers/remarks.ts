@@ -37,6 +37,13 @@ function aboutMark({ mark, verdict, damage }: MarkVerdict, history: CarHistory, 
   return but && `${name} was shown as known, but ${but}.`;
 }
 
+/** Its signer was shown nothing as new or known, so the remark says which it turned out to be. */
+function aboutUncomparedMark({ mark, verdict, damage }: MarkVerdict, history: CarHistory, zone: string): string {
+  return verdict === 'known' && damage
+    ? `${describeDamage(mark)} was on record. ${originInWords(damage, history, zone)}`
+    : `${describeDamage(mark)} was not on record before.`;
+}
+
 function differences(
   handover: PastHandover,
   changes: EntryChanges,
@@ -44,13 +51,16 @@ function differences(
   zone: string,
 ): string[] {
   const { newly_missing = [], newly_damaged = [], repaired_damages = [] } = handover.shown ?? {};
+  const isUncompared = handover.shown?.without_history;
+  if (isUncompared && changes.isFirst) return [];
+  const about = isUncompared ? aboutUncomparedMark : aboutMark;
   const nowDamaged = changes.ratedOnly.map(({ mark }) => mark.area);
   const only = (these: Area[], those: Area[], words: string): string[] =>
     these.filter((area) => !those.includes(area)).map((area) => `${AREA_LABELS[area]}: ${words}`);
   const isShownRepaired = ({ ids }: TrackedDamage): boolean =>
     repaired_damages.some(({ id }) => ids.includes(id));
   return [
-    ...changes.marks.flatMap((verdict) => aboutMark(verdict, history, zone) ?? []),
+    ...changes.marks.flatMap((verdict) => about(verdict, history, zone) ?? []),
     ...changes.unlisted
       .filter(() => handover.repaired_ids)
       .map(

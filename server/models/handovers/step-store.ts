@@ -92,7 +92,9 @@ function asRow(
       performed_at: at,
       org_id: job.org_id,
     },
+    odometer_mi: evidence.odometer_mi ?? null,
     photo_ids: photoIdsOf(evidence),
+    views: evidence.views ?? {},
     vehicle_id: step.vehicleId,
     transport_id: job.id,
     transport_number: job.number,
@@ -122,7 +124,8 @@ export async function storeSteps(effects: EffectsTx, steps: Step[]): Promise<voi
     ),
   );
   await insertAll(effects, 'handover', rows);
-  await refreshVehicleSummary(effects, ...examinedIds);
+  const readIds = steps.filter(({ evidence }) => typeof evidence.odometer_km === 'number').map(({ vehicleId }) => vehicleId);
+  await refreshVehicleSummary(effects, ...examinedIds, ...readIds);
 
   const proofs = steps.filter(({ evidence }) => hasEvidence(evidence));
   await updateProven(effects, ...proofs.map(({ transport }) => transport.row.id));

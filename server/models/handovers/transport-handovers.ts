@@ -1,3 +1,4 @@
+import { signedComparison } from '@yardline/domain/comparison';
 import type { Handover } from '@yardline/domain/handover';
 import type { Photo } from '@yardline/domain/photo';
 import type { TransportDetail } from '@yardline/domain/transport';
@@ -45,6 +46,8 @@ function asHandover(
       has_evidence,
       is_excerpt: false,
     },
+    odometer_mi: stored.odometer_mi,
+    views: stored.views,
     signed_for: stored.signed_cars,
     damages: asSigned(stored.damages),
     as_signed: signedPartOf(stored),
@@ -65,7 +68,6 @@ function asExcerpt(
     damages.map((damage) => ({ ...damage, earlier_photo_ids: [] }));
   const damages = withoutEarlier(arrival.damages.filter(({ known }) => !known));
   const nothingElse = {
-    known_damages: [],
     repaired_damages: [],
     newly_missing: [],
     since: null,
@@ -77,6 +79,8 @@ function asExcerpt(
       vehicle,
       items: [],
       odometer_km: null,
+      odometer_mi: null,
+      views: {},
       fuel_pct: null,
       remarks: [],
       repaired_damages: [],
@@ -84,11 +88,11 @@ function asExcerpt(
     },
     damages,
     new_damages: withoutEarlier(arrival.new_damages),
-    as_signed: {
+    as_signed: signedComparison(damages, {
       ...nothingElse,
-      new_damages: damages,
       newly_damaged: arrival.as_signed?.newly_damaged ?? [],
-    },
+      without_history: arrival.as_signed?.without_history,
+    }),
     // It may name a cancelled pickup, which was another carrier's.
     ...(arrival.transport_id !== jobId && { transport_id: null, transport_number: null }),
     signed_for: arrival.signed_for.filter(({ vin }) => readableVins.includes(vin)),

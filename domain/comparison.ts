@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { EntryChanges, MarkVerdict, OpenDamage } from './condition';
 import { instantSchema } from './fields';
 import { AREAS, damageSchema, type Damage } from './findings';
+import { overviewsOf, type Views } from './views';
 
 /** A handover beside the car's condition before it. */
 export const comparisonSchema = z.object({
@@ -73,14 +74,14 @@ export function compare(
   };
 }
 
-/** The photos of this damage's place among other damages, to show as "before" beside the present ones. */
-export function photosOfPlace(
+/** The "before" photos of a damage's place: the overviews of that side, then close-ups of other damage there. */
+export function photosBeforeOf(
   place: Pick<Damage, 'area' | 'panel'>,
-  others: readonly (OpenDamage & Partial<Damage>)[],
+  { damages: others, views }: { damages: readonly (OpenDamage & Partial<Damage>)[]; views?: Views },
 ): string[] {
   const there = others.filter(({ area, panel }) => area === place.area && panel === place.panel);
   const latest = there.flatMap(({ photo_ids, earlier_photo_ids = [] }) =>
     earlier_photo_ids.length > 0 && photo_ids.length === 0 ? earlier_photo_ids : photo_ids,
   );
-  return [...new Set(latest)];
+  return [...new Set([...overviewsOf(place, views), ...latest])];
 }

@@ -144,7 +144,11 @@ export const damageIdsField = z.array(idField).max(MAX_DAMAGES, TOO_MANY_DAMAGES
 export const areasField = z.array(areaField).max(AREAS.length);
 
 /** Every photo that a handover took: those that it lists, and those that its damages and views name. */
-export function photoIdsOf(sent: { photo_ids?: string[]; damages?: SentDamage[]; views?: Record<string, string> }): string[] {
+export function photoIdsOf(sent: {
+  photo_ids?: string[];
+  damages?: SentDamage[];
+  views?: Record<string, string>;
+}): string[] {
   const ofDamages = (sent.damages ?? []).flatMap(({ photo_ids }) => photo_ids);
   return [...new Set([...(sent.photo_ids ?? []), ...ofDamages, ...Object.values(sent.views ?? {})])];
 }

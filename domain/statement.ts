@@ -20,7 +20,8 @@ interface SignedCar {
 
 function conditionInWords(cars: readonly SignedCar[]): string {
   const examined = cars.flatMap(({ as_signed }) => as_signed ?? []);
-  if (examined.length === 0) return `as shown above, without a check of ${cars.length > 1 ? 'their' : 'its'} condition`;
+  if (examined.length === 0)
+    return `as shown above, without a check of ${cars.length > 1 ? 'their' : 'its'} condition`;
   if (examined.some(({ without_history }) => without_history))
     return 'in the condition shown above, which was not compared with any earlier record';
   const count = examined.flatMap(({ new_damages }) => new_damages).length;
@@ -33,6 +34,7 @@ function conditionInWords(cars: readonly SignedCar[]): string {
 /** Such as "I confirm that KX482P was returned in the condition shown above, with 1 new damage." */
 export function signingStatement(kind: HandoverKind, cars: readonly SignedCar[]): string {
   const [only] = cars;
-  const subject = only && cars.length === 1 ? `${plateOrVin(only.vehicle)} was` : `these ${cars.length} cars were`;
+  const subject =
+    only && cars.length === 1 ? `${plateOrVin(only.vehicle)} was` : `these ${cars.length} cars were`;
   return `I confirm that ${subject} ${DONE[kind]} ${conditionInWords(cars)}.`;
 }

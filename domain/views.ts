@@ -3,7 +3,14 @@ import { idField } from './fields';
 import type { Damage, Panel } from './findings';
 
 /** The overview photos, in the order of a walk round the car. Left and right are the driver's, facing forward. */
-export const VIEWS = ['front_left', 'rear_left', 'rear_right', 'front_right', 'dashboard', 'interior'] as const;
+export const VIEWS = [
+  'front_left',
+  'rear_left',
+  'rear_right',
+  'front_right',
+  'dashboard',
+  'interior',
+] as const;
 export type View = (typeof VIEWS)[number];
 
 export const VIEW_LABELS: Record<View, string> = {
@@ -47,6 +54,7 @@ function viewsOfPanel(panel: Panel): View[] {
 
 /** The overview photos that show this place, the best first. */
 export function overviewsOf({ area, panel }: Pick<Damage, 'area' | 'panel'>, views: Views = {}): string[] {
-  const ofArea: View[] = area === 'interior' ? ['interior', 'dashboard'] : area === 'exterior' || area === 'tyres' ? CORNERS : [];
+  const ofArea: View[] =
+    area === 'interior' ? ['interior', 'dashboard'] : area === 'exterior' || area === 'tyres' ? CORNERS : [];
   return (panel ? viewsOfPanel(panel) : ofArea).flatMap((view) => views[view] ?? []);
 }

@@ -11,3 +11,12 @@ export function correctedVin(text: string): string | null {
   if (!/^[A-Z0-9]{17}$/.test(withoutLabel) || !/\d/.test(withoutLabel)) return null;
   return withVinDigits(withoutLabel).replaceAll('Q', '0');
 }
+
+/** Whether one character is wrong, missing or extra. */
+export function isOneCharacterOff(vin: string, typed: string): boolean {
+  if (vin === typed || Math.abs(vin.length - typed.length) > 1) return false;
+  let at = 0;
+  while (vin[at] === typed[at]) at++;
+  const restOf = (own: string, other: string): string => own.slice(own.length < other.length ? at : at + 1);
+  return restOf(vin, typed) === restOf(typed, vin);
+}

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { conditionSchema } from './condition';
+import { conditionSchema, type Condition } from './condition';
 import { instantSchema } from './fields';
 import { findingsSchema } from './findings';
 import { INSPECTION_KINDS, type InspectionKind } from './handover';
@@ -74,30 +74,62 @@ interface Inspecting {
   vehicleId: string;
   /** The inspector's locations; for an admin, all of them. */
   locationIds: readonly string[];
-  zone: string;
-  now: Date;
 }
 
 type Pickup = Pick<Arrival, 'status' | 'window_start' | 'from_location_id'>;
 
-/** Whether the snapshot lists such a pickup. */
-export function isDue(
-  { status, window_start }: Pickup,
-  { zone, now }: Pick<Inspecting, 'zone' | 'now'>,
-): boolean {
+/** Whether such a pickup is among today's arrivals. */
+export function isDue({ status, window_start }: Pickup, { zone, now }: { zone: string; now: Date }): boolean {
   return status === 'in_transit' || status === 'delivered' || dayIn(zone, window_start) <= dayIn(zone, now);
 }
 
-/** The pickup that an inspection offers to link: to the inspector's location, and on its way, there, or due. */
-export function pickupToLink(arrivals: readonly Arrival[], inspecting: Inspecting): Arrival | null {
-  const { vehicleId, locationIds } = inspecting;
+/** The pickup that an inspection offers to link: to the inspector's location, and on its way, there, or else the next. */
+export function pickupToLink(
+  arrivals: readonly Arrival[],
+  { vehicleId, locationIds }: Inspecting,
+): Arrival | null {
   const candidates = arrivals
     .filter((arrival) => arrival.vehicle_id === vehicleId && locationIds.includes(arrival.to_location_id))
-    .filter((arrival) => isDue(arrival, inspecting))
     .sort((a, b) => Date.parse(a.window_start) - Date.parse(b.window_start));
   const having = (wanted: Arrival['status']): Arrival | undefined =>
     candidates.findLast(({ status }) => status === wanted);
   return having('in_transit') ?? having('delivered') ?? candidates[0] ?? null;
+}
+
+const allPickups = ({ arrivals, to_inspect, upcoming = [] }: Yard): Arrival[] => [
+  ...arrivals,
+  ...to_inspect,
+  ...upcoming,
+];
+
+/** Today's first. */
+export function pickupsOf(yard: Yard, vehicleId: string): Arrival[] {
+  return allPickups(yard).filter(({ vehicle_id }) => vehicle_id === vehicleId);
+}
+
+/** By the books. An incoming car has its location before it gets there. */
+export function standsAt({ status, location_id }: YardVehicle, locationId: string): boolean {
+  return (
+    location_id === locationId && (status === 'in_stock' || status === 'returned' || status === 'in_work')
+  );
+}
+
+/** At most this many thumbnails are kept on a device. */
+const MOST_SMALL_COPIES = 400;
+
+/** The photos that a gate needs without a signal: the expected cars' open damage, and today's cars' views. */
+export function arrivalPhotoIds(yard: Yard): string[] {
+  const conditions = new Map(yard.vehicles.map(({ id, condition }) => [id, condition]));
+  const of = (pickups: Arrival[]): Condition[] =>
+    pickups.flatMap(({ vehicle_id }) => conditions.get(vehicle_id) ?? []);
+  const damagePhotos = ({ damages }: Condition): string[] => damages.flatMap(({ photo_ids }) => photo_ids);
+  const today = of([...yard.arrivals, ...yard.to_inspect]);
+  const ids = [
+    ...today.flatMap(damagePhotos),
+    ...today.flatMap(({ views = {} }) => Object.values(views)),
+    ...of(yard.upcoming ?? []).flatMap(damagePhotos),
+  ];
+  return [...new Set(ids)].slice(0, MOST_SMALL_COPIES);
 }
 
 /** A move between two yards that has not been loaded. A car that is inspected then is most likely at its start. */

@@ -1,10 +1,11 @@
 import { inspectionInput, type InspectionBody } from '@yardline/domain/inspection';
 import { handoverInput, transportProblemInput, type HandoverBody } from '@yardline/domain/transport-input';
+import { viewsOfTagged } from '@yardline/domain/views';
 import type * as z from 'zod';
 import type { Draft, QueuedRecord } from './entry';
 import { OutboxError } from './errors';
 
-type FromDraft = 'id' | 'vehicle_id' | 'photo_ids' | 'inspector_id' | 'recorded_by';
+type FromDraft = 'id' | 'vehicle_id' | 'photo_ids' | 'views' | 'inspector_id' | 'recorded_by';
 
 export type InspectionAnswers = Omit<InspectionBody, FromDraft>;
 
@@ -34,7 +35,13 @@ export function recordOf(draft: Draft, answers: RecordAnswers): QueuedRecord {
     ...damage,
     photo_ids: damage.photo_ids?.filter((photoId) => photo_ids.includes(photoId)),
   }));
-  const handover = { ...body, damages, vehicle_id: vehicle.id };
+  const views = viewsOfTagged(draft.photos);
+  const handover = {
+    ...body,
+    damages,
+    ...(Object.keys(views).length > 0 && { views }),
+    vehicle_id: vehicle.id,
+  };
   if (answers.type === 'step')
     return { ...answers, body: checked(handoverInput, { ...handover, recorded_by: author.id }) };
   // A walk-in has no real vehicle id yet, so the check is given another id in its place.

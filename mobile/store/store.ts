@@ -6,6 +6,7 @@ import { DEFAULT_API_URL, FIXED_API_URL } from '@/platform/api-url';
 import { forgetImages } from '@/platform/image-source';
 import { secretStorage } from '@/platform/secret-storage';
 import { forgetSharedFiles } from '@/platform/share';
+import { smallCopyFiles } from '@/platform/small-copies';
 import { jobsFile, yardFile } from '@/platform/yard-file';
 import { api } from './api';
 import { accountReducer, authReducer, signedIn, signedOut } from './auth';
@@ -109,5 +110,11 @@ export async function endSession({ expired }: { expired: boolean }): Promise<voi
   store.dispatch(signedOut({ expired }));
   store.dispatch(api.util.resetApiState());
   forgetSharedFiles();
-  await Promise.all([persistor.flush(), forgetImages(), yardFile.remove(), jobsFile.remove()]);
+  await Promise.all([
+    persistor.flush(),
+    forgetImages(),
+    smallCopyFiles.removeAll(),
+    yardFile.remove(),
+    jobsFile.remove(),
+  ]);
 }

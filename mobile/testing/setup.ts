@@ -88,6 +88,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove() {} }),
 }));
 jest.mock('@/platform/photo-files', () => require('./photo-device').photoFilesModule);
+jest.mock('@/platform/small-copies', () => require('./snapshot-files'));
 jest.mock('@/platform/yard-file', () => require('./snapshot-files'));
 // Tests tap faster than any finger. Those about double taps undo this.
 jest.mock('@/components/double-tap', () => ({ restButtons() {}, useAreButtonsResting: () => false }));

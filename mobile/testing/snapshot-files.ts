@@ -10,3 +10,13 @@ function memoryFile() {
 
 /** Where the yard and the jobs are kept in tests. Signing in empties both. */
 export const [yardFile, jobsFile] = [memoryFile(), memoryFile()];
+
+const smallCopies = new Set<string>();
+
+export const smallCopyFiles = {
+  ids: async () => [...smallCopies],
+  write: async (id: string) => void smallCopies.add(id),
+  uri: async (id: string) => (smallCopies.has(id) ? `file:///small-copies/${id}.jpg` : null),
+  remove: async (id: string) => void smallCopies.delete(id),
+  removeAll: async () => smallCopies.clear(),
+};

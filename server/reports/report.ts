@@ -132,7 +132,10 @@ export class Report {
       const top = this.reserve(height + 30) + 2;
       // Beside the signature, where it takes no room from a first page.
       if (signOff.statement)
-        this.text(signOff.statement, { width: this.width - width - 16 }).draw(this.left + width + 16, top + 4);
+        this.text(signOff.statement, { width: this.width - width - 16 }).draw(
+          this.left + width + 16,
+          top + 4,
+        );
       this.pdf.roundedRect(this.left, top, width, height, 5).lineWidth(0.5).stroke(INK.rule);
       this.pdf.save().translate(this.left, top).scale(scale).path(signaturePath(signOff.strokes));
       this.pdf.lineWidth(4).lineCap('round').lineJoin('round').stroke(INK.text).restore();

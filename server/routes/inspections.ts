@@ -27,8 +27,10 @@ export const inspectionRoutes: Routes = async (app, { runTask }) => {
     read: readInspection,
   });
 
-  app.post('/vehicles/walk-in', { schema: { body: walkInInput, response: { 200: walkInSchema } } }, (request) =>
-    request.transact((tx) => walkIn(tx, request.body)),
+  app.post(
+    '/vehicles/walk-in',
+    { schema: { body: walkInInput, response: { 200: walkInSchema } } },
+    (request) => request.transact((tx) => walkIn(tx, request.body)),
   );
 
   const response = createdOrRepeated(z.union([inspectionSchema, receiptSchema]));

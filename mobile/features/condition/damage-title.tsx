@@ -1,3 +1,4 @@
+import { labelAsSigned } from '@yardline/domain/comparison';
 import type { OpenDamage } from '@yardline/domain/condition';
 import { DAMAGE_KIND_LABELS, damagePlace } from '@yardline/domain/findings';
 import type { ReactNode } from 'react';
@@ -12,15 +13,18 @@ interface DamageTitleProps {
   damage: OpenDamage & { known?: boolean };
   /** Its number on the map. A damage without one has been repaired. */
   number?: number;
+  /** It was marked on a device that had no record of the car. */
+  withoutHistory?: boolean;
 }
 
-export function DamageTitle({ damage, number }: DamageTitleProps): ReactNode {
+export function DamageTitle({ damage, number, withoutHistory }: DamageTitleProps): ReactNode {
   const photos = damage.photo_ids.length;
   const kind = damage.size === null && damage.kind === 'other' ? 'Damage' : DAMAGE_KIND_LABELS[damage.kind];
   const statusTag = (): ReactNode => {
     if (!number) return <Tag label="Repaired" tone="success" />;
     if (damage.known === undefined) return null;
-    return damage.known ? <Tag label="Known" /> : <Tag label="New" tone="warning" />;
+    const label = labelAsSigned(damage.known, withoutHistory);
+    return <Tag label={label} tone={label === 'New' ? 'warning' : undefined} />;
   };
   return (
     <View style={layout.row}>

@@ -1,7 +1,8 @@
-import { photosOfPlace, type SignedComparison } from '@yardline/domain/comparison';
-import type { OpenDamage } from '@yardline/domain/condition';
+import { photosBeforeOf, type SignedComparison } from '@yardline/domain/comparison';
+import type { Condition } from '@yardline/domain/condition';
 import { AREA_LABELS, RATING_LABELS, type Damage, type Item, type Rating } from '@yardline/domain/findings';
 import type { SignedRecord } from '@yardline/domain/handover';
+import { readingInWords } from '@yardline/domain/odometer';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Card } from '@/components/card';
@@ -17,7 +18,7 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import { DamageMap } from './damage-map';
 import { DamageTitle } from './damage-title';
 import { PhotoPair } from './photo-pair';
-import { areaNames, NO_NEW_DAMAGE, NOT_EXAMINED } from './wording';
+import { areaNames, NO_HISTORY, NO_NEW_DAMAGE, NOT_EXAMINED } from './wording';
 
 export const RATING_TONES: Record<Rating, Tone> = { ok: 'success', damage: 'warning', missing: 'danger' };
 
@@ -25,6 +26,12 @@ export const RATING_TONES: Record<Rating, Tone> = { ok: 'success', damage: 'warn
 function Changes({ signed }: { signed: SignedComparison | null }): ReactNode {
   const format = useTimeFormat();
   if (!signed) return <Notice {...NOT_EXAMINED} />;
+  if (signed.without_history)
+    return (
+      <Card>
+        <Notice {...NO_HISTORY} />
+      </Card>
+    );
   const { since, distance_km, new_damages, newly_damaged, newly_missing } = signed;
   return (
     <Card>
@@ -48,18 +55,22 @@ function Changes({ signed }: { signed: SignedComparison | null }): ReactNode {
   );
 }
 
+/** What "before" photos are taken from. */
+export type Earlier = Pick<Condition, 'damages' | 'views'>;
+
 interface DamagesProps {
   damages: Damage[];
-  repaired: Damage[];
-  earlier?: readonly OpenDamage[];
+  signed: SignedComparison | null;
+  earlier?: Earlier;
 }
 
-function Damages({ damages, repaired, earlier }: DamagesProps): ReactNode {
+function Damages({ damages, signed, earlier }: DamagesProps): ReactNode {
+  const repaired = signed?.repaired_damages ?? [];
   if (damages.length + repaired.length === 0) return null;
   const photosBefore = (damage: Damage): string[] | null => {
     // A known damage has photos of its own, which others of its panel would only confuse.
     if (damage.earlier_photo_ids.length > 0) return damage.earlier_photo_ids;
-    return earlier ? photosOfPlace(damage, earlier) : null;
+    return earlier ? photosBeforeOf(damage, earlier) : null;
   };
   const newFirst = [...damages.entries()].sort(([, a], [, b]) => Number(a.known) - Number(b.known));
   return (
@@ -67,7 +78,7 @@ function Damages({ damages, repaired, earlier }: DamagesProps): ReactNode {
       {damages.some(({ panel }) => panel) && <DamageMap damages={damages} />}
       {newFirst.map(([index, damage]) => (
         <Card key={index}>
-          <DamageTitle damage={damage} number={index + 1} />
+          <DamageTitle damage={damage} number={index + 1} withoutHistory={signed?.without_history} />
           <PhotoPair earlier={photosBefore(damage)} present={damage.photo_ids} />
         </Card>
       ))}
@@ -98,7 +109,10 @@ function SignedPhotos({ record }: Pick<SignedFindingsProps, 'record'>): ReactNod
   if (photo_ids.length === 0) return null;
   return (
     <Section title="Photos">
-      <PhotoStrip ids={photo_ids.filter((id) => !missing.includes(id) || onThisDevice.includes(id))} />
+      <PhotoStrip
+        views={record.views}
+        ids={photo_ids.filter((id) => !missing.includes(id) || onThisDevice.includes(id))}
+      />
       {missing.length > 0 && (
         <Notice icon="cloud-upload-outline" message={`${plural(missing.length, 'photo')} still to come`} />
       )}
@@ -108,8 +122,7 @@ function SignedPhotos({ record }: Pick<SignedFindingsProps, 'record'>): ReactNod
 
 interface SignedFindingsProps {
   record: Omit<SignedRecord, 'vehicle' | 'signature' | 'remarks'>;
-  /** The damages to take "before" photos from. */
-  earlier?: readonly OpenDamage[];
+  earlier?: Earlier;
   /** Stands in place of the record's photos, in a form that can still take more. */
   photos?: ReactNode;
 }
@@ -121,7 +134,7 @@ export function SignedFindings({ record, earlier, photos }: SignedFindingsProps)
     <>
       <Changes signed={as_signed} />
       {photos}
-      <Damages damages={damages} repaired={as_signed?.repaired_damages ?? []} earlier={earlier} />
+      <Damages damages={damages} signed={as_signed} earlier={earlier} />
       {items.length > 0 && (
         <Section title="Condition">
           <ItemRows items={items} />
@@ -130,7 +143,7 @@ export function SignedFindings({ record, earlier, photos }: SignedFindingsProps)
       {!photos && <SignedPhotos record={record} />}
       {(odometer_km !== null || fuel_pct !== null) && (
         <Rows>
-          {odometer_km !== null && <DetailRow label="Odometer" value={formatKm(odometer_km)} />}
+          {odometer_km !== null && <DetailRow label="Odometer" value={readingInWords(record)} />}
           {fuel_pct !== null && <DetailRow label="Fuel or charge" value={`${fuel_pct}%`} />}
         </Rows>
       )}

@@ -1,4 +1,3 @@
-import type { OpenDamage } from '@yardline/domain/condition';
 import type { SignedRecord } from '@yardline/domain/handover';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -10,11 +9,11 @@ import { space, text } from '@/constants/theme';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { SignedFindings } from './findings-view';
+import { SignedFindings, type Earlier } from './findings-view';
 
 interface SignedRecordProps {
   record: SignedRecord & { note?: string | null };
-  earlier?: readonly OpenDamage[];
+  earlier?: Earlier;
   zone?: string;
 }
 

@@ -48,6 +48,12 @@ export const NO_NEW_DAMAGE: FindingLine = {
   icon: 'checkmark-circle',
 };
 
+export const NO_HISTORY: FindingLine = {
+  message: 'The device had no earlier record of this car, so no damage is shown as new.',
+  tone: 'moving',
+  icon: 'information-circle',
+};
+
 /** What these handovers found, as the history reads now. Those whose findings do not count give no verdict. */
 export function findingLines(handovers: readonly HandoverSummary[]): FindingLine[] {
   if (!handovers.some(({ examined }) => examined)) return [NOT_EXAMINED];

@@ -1,6 +1,7 @@
 import type { Condition, OpenDamage } from '@yardline/domain/condition';
 import type { Area, Rating } from '@yardline/domain/findings';
 import type { HandoverKind, InspectionKind } from '@yardline/domain/handover';
+import type { OdometerUnit } from '@yardline/domain/odometer';
 import type { SignOff } from '@yardline/domain/sign-off';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import type { Arrival, YardVehicle } from '@yardline/domain/yard';
@@ -47,6 +48,8 @@ export interface Answers {
   repaired: OpenDamage[];
   /** As typed. */
   odometer: string;
+  /** Absent until the user types or chooses. `unitOf` gives it then. */
+  odometer_unit?: OdometerUnit;
   /** The unlikely odometer reading that the user has confirmed. */
   confirmed_km: number | null;
   fuel_pct: number | null;
@@ -100,6 +103,8 @@ export interface Subject {
   kind: HandoverKind;
   vehicle: VehicleIdentity & { id: string };
   condition: Condition;
+  /** The device has no record of the car, so it cannot tell new damage from old. */
+  isWithoutHistory?: boolean;
   /** The inspection to compare the odometer with. */
   previous: YardVehicle['last_inspection'];
   mileage_km: number | null;

@@ -29,7 +29,13 @@ export function AreaDamages({ draft, filled, area, onEdit }: AreaDamagesProps): 
 
   function title(damage: OpenDamage): ReactNode {
     const index = marked.findIndex(({ id }) => id === damage.id);
-    return <DamageTitle damage={marked[index] ?? { ...damage, photo_ids: [] }} number={index + 1} />;
+    return (
+      <DamageTitle
+        damage={marked[index] ?? { ...damage, photo_ids: [] }}
+        number={index + 1}
+        withoutHistory={filled.subject.isWithoutHistory}
+      />
+    );
   }
 
   function freshCard(damage: Damage): ReactNode {

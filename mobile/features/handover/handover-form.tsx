@@ -69,7 +69,7 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
   async function leaveReadings(): Promise<void> {
     const reading = findingsOf(filled).odometer_km;
     const confirmed =
-      reading === null ? null : form.confirmed_km === reading || (await confirmReading(reading, subject));
+      reading === null ? null : form.confirmed_km === reading || (await confirmReading(reading, filled));
     if (confirmed !== false) goTo(3, { confirmed_km: confirmed ? reading : null });
   }
 

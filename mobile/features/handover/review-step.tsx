@@ -1,4 +1,6 @@
+import { signingStatement } from '@yardline/domain/statement';
 import type { ReactNode } from 'react';
+import { Notice } from '@/components/notice';
 import { SignedFindings } from '@/features/condition/findings-view';
 import { PhotoField } from '@/features/photos/photo-field';
 import { SignOffField } from '@/features/sign-off/sign-off-field';
@@ -8,6 +10,8 @@ import { findingsOf } from './findings';
 import { OdometerBox } from './readings-step';
 import { needsNewSignature, withSignOff } from './signing';
 import { isPhotoMissing, signOffError } from './step-errors';
+
+const NO_OVERVIEW = 'No overview photos. Damage that is found later will have no picture of today beside it.';
 
 /** Shows everything that the other party signs for, above the signature. */
 export function ReviewStep({
@@ -19,10 +23,14 @@ export function ReviewStep({
   const { form, subject } = filled;
   const findings = findingsOf(filled);
   const photos = (
-    <PhotoField
-      draft={draft}
-      error={showErrors && isPhotoMissing(filled) ? 'Damage needs a photo' : undefined}
-    />
+    <>
+      <PhotoField
+        walkRound
+        draft={draft}
+        error={showErrors && isPhotoMissing(filled) ? 'Damage needs a photo' : undefined}
+      />
+      {form.is_examined && Object.keys(findings.views).length === 0 && <Notice message={NO_OVERVIEW} />}
+    </>
   );
   // The pad is shown empty, so that one more stroke cannot renew an old signature. Undoing the change brings it back.
   const isOutdated = needsNewSignature(filled);
@@ -32,7 +40,7 @@ export function ReviewStep({
       {form.is_examined ? (
         <SignedFindings
           record={findings}
-          earlier={subject.previous ? subject.condition.damages : undefined}
+          earlier={subject.previous || subject.condition.views ? subject.condition : undefined}
           photos={photos}
         />
       ) : (
@@ -45,6 +53,9 @@ export function ReviewStep({
       {!isSignedLater && (
         <SignOffField
           value={signature}
+          statement={signingStatement(subject.kind, [
+            { vehicle: subject.vehicle, as_signed: findings.as_signed },
+          ])}
           onChange={(next) =>
             draft.change((latest) =>
               withSignOff({ ...filled, form: latest }, next, serverNow().toISOString()),

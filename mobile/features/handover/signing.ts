@@ -6,13 +6,23 @@ import { findingsOf } from './findings';
 /** All that stands above the signature, as text. Known damage counts as it reads, since the server may rename it. */
 function contentOf(filled: Filled): string {
   const { kind, vehicle, previous, terms } = filled.subject;
-  const { items, as_signed: changes, odometer_km, fuel_pct, photo_ids } = findingsOf(filled);
+  const {
+    items,
+    damages,
+    as_signed: changes,
+    odometer_km,
+    odometer_mi,
+    fuel_pct,
+    photo_ids,
+  } = findingsOf(filled);
   return JSON.stringify([
     [kind, vehicle.id, vehicle.plate, vehicle.vin, terms],
-    [items, odometer_km, fuel_pct, photo_ids, filled.form.note ?? ''],
+    [items, odometer_km, odometer_mi, fuel_pct, photo_ids, filled.form.note ?? ''],
     changes && [
-      [previous?.id, changes.distance_km, changes.newly_missing],
-      changes.new_damages.map((damage) => [describeDamage(damage), damage.note, damage.photo_ids]),
+      [previous?.id, changes.distance_km, changes.newly_missing, changes.without_history],
+      damages
+        .filter(({ known }) => !known)
+        .map((damage) => [describeDamage(damage), damage.note, damage.photo_ids]),
       changes.known_damages.map(describeDamage).sort(),
       changes.repaired_damages.map(describeDamage).sort(),
     ],

@@ -3,9 +3,9 @@ import { isInspectionKind } from '@yardline/domain/handover';
 import { DAMAGE_NEEDS_PHOTO } from '@yardline/domain/inspection';
 import { signOffSchema } from '@yardline/domain/sign-off';
 import { mileageField } from '@yardline/domain/vehicle';
-import { readWholeNumber } from '@/components/form/text-box';
 import type { Answers, Filled } from './answers';
 import { findingsOf, hasNewDamage } from './findings';
+import { readingOf } from './odometer';
 import { ratingDoubt, ratingOf } from './ratings';
 import { needsNewSignature } from './signing';
 
@@ -19,9 +19,10 @@ function conditionError(filled: Filled): string | undefined {
 }
 
 /** An inspection needs both readings. A loading or delivery needs neither. */
-export function readingErrors({ form, subject }: Filled): { odometer?: string; fuel?: string } {
+export function readingErrors(filled: Filled): { odometer?: string; fuel?: string } {
+  const { form, subject } = filled;
   const isRequired = isInspectionKind(subject.kind);
-  const reading = readWholeNumber(form.odometer);
+  const reading = readingOf(filled).odometer_km;
   const fuel = isRequired && form.fuel_pct === null ? 'Choose the fuel or charge level' : undefined;
   if (reading === null) return { odometer: isRequired ? 'Enter the odometer reading' : undefined, fuel };
   if (Number.isNaN(reading)) return { odometer: 'Enter a whole number', fuel };

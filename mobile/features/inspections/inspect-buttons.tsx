@@ -1,6 +1,6 @@
 import { HANDOVER_LABELS, INSPECTION_KINDS } from '@yardline/domain/handover';
 import type { Vehicle } from '@yardline/domain/vehicle';
-import { suggestedKind } from '@yardline/domain/yard';
+import { pickupsOf, suggestedKind } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -12,7 +12,7 @@ export function InspectButtons({
   vehicle: Pick<Vehicle, 'id' | 'status'>;
 }): ReactNode {
   const { yard } = useYard();
-  const arrival = yard && [...yard.arrivals, ...yard.to_inspect].find(({ vehicle_id }) => vehicle_id === id);
+  const [arrival] = yard ? pickupsOf(yard, id) : [];
   const likely = arrival?.suggested_kind ?? suggestedKind(status);
   return INSPECTION_KINDS.map((kind) => (
     <Button

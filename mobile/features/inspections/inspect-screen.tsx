@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { INSPECTION_KINDS, type InspectionKind } from '@yardline/domain/handover';
+import { walkInVin } from '@yardline/domain/walk-in';
 import { yardVehicleSchema, type YardVehicle } from '@yardline/domain/yard';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ import { useInspectionsInfiniteQuery } from './api';
 import { InspectionForm } from './form/inspection-form';
 import { inspectionSlot } from './form/subject';
 import { readInspectionDraft } from './form/upgrade';
+import { WalkInForm } from './form/walk-in-form';
 import { YardSearchScreen } from './yard-search-screen';
 
 interface VehicleFormProps {
@@ -79,7 +81,12 @@ function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
 }
 
 export function InspectScreen(): ReactNode {
-  const params = useLocalSearchParams<{ vehicle?: string; kind?: string; transport?: string }>();
+  const params = useLocalSearchParams<{
+    vehicle?: string;
+    kind?: string;
+    transport?: string;
+    plate?: string;
+  }>();
   const kind = INSPECTION_KINDS.find((known) => known === params.kind);
   if (!useMay('inspect')) {
     return (
@@ -89,5 +96,7 @@ export function InspectScreen(): ReactNode {
     );
   }
   if (!params.vehicle) return <YardSearchScreen kind={kind} />;
+  const vin = walkInVin(params.vehicle);
+  if (vin) return <WalkInForm key={vin} vin={vin} plate={params.plate} kind={kind} />;
   return <VehicleForm key={params.vehicle} id={params.vehicle} kind={kind} transportId={params.transport} />;
 }

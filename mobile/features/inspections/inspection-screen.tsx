@@ -95,12 +95,24 @@ function Mistakes({ inspection }: InspectionProps): ReactNode {
 }
 
 function InspectionDetail({ inspection }: InspectionProps): ReactNode {
-  const { id, vehicle, vehicle_id, kind, previous, photo_ids, as_signed, moved_to } = inspection;
+  const {
+    id,
+    vehicle,
+    vehicle_id,
+    kind,
+    previous,
+    photo_ids,
+    as_signed,
+    moved_to,
+    earlier_views: views,
+  } = inspection;
   const storedIds = inspection.photos.map((photo) => photo.id);
   const signedIds = photo_ids.filter((photoId) => storedIds.includes(photoId));
   const damages = damagesOf(inspection);
   // `previous` follows today's history, and a record that the signer never saw must not show above the signature.
-  const earlier = previous?.performed_at === as_signed.since ? previous.damages : undefined;
+  const isAsSeen = (previous?.performed_at ?? null) === as_signed.since && !as_signed.without_history;
+  const hasEarlier = previous !== null || Object.keys(views).length > 0;
+  const earlier = isAsSeen && hasEarlier ? { damages: previous?.damages ?? [], views } : undefined;
   const [share, sharing] = useAction(() =>
     downloadAndShare(`/inspections/${id}/report`, `${kind}-${vehicle.vin}.pdf`, 'application/pdf'),
   );

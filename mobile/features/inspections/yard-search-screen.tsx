@@ -1,13 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { HANDOVER_LABELS, type InspectionKind } from '@yardline/domain/handover';
 import type { YardVehicle } from '@yardline/domain/yard';
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Button } from '@/components/button';
+import { View } from 'react-native';
+import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
-import { EmptyState, Spinner } from '@/components/states';
+import { Spinner } from '@/components/states';
+import { layout } from '@/constants/theme';
 import { useVehiclesInfiniteQuery } from '@/features/vehicles/api';
 import { FoundVehicle } from '@/features/vehicles/found-vehicle';
 import { searchVehicles } from '@/features/yard/search';
@@ -16,27 +17,22 @@ import { useYard } from '@/features/yard/use-yard';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { itemsOf } from '@/store/api';
 import { useOnline } from '@/store/hooks';
+import { startInspection, WalkInOffer } from './walk-in-offer';
 
 type Listed = Omit<YardVehicle, 'last_inspection' | 'condition'>;
 
-function NothingFound({ hasYard, isSearch }: { hasYard: boolean; isSearch: boolean }): ReactNode {
-  if (!useOnline() && !hasYard) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title="The yard is not on this device yet"
-        message="Connect once, and it stays available without a signal."
-      />
-    );
-  }
+function NothingFound({ q, kind }: { q: string; kind: InspectionKind | undefined }): ReactNode {
+  const [online, { yard }] = [useOnline(), useYard()];
+  const reason = q === '' ? 'No vehicles at your locations' : 'No vehicle matches';
   return (
-    <EmptyState
-      icon="search"
-      title={isSearch ? 'No vehicle matches' : 'No vehicles at your locations'}
-      message={isSearch ? 'Try fewer letters, or the end of the VIN.' : undefined}
-    >
-      <Button needsConnection size="small" label="Add vehicle" onPress={() => router.push('/vehicles/new')} />
-    </EmptyState>
+    <View style={layout.stack}>
+      <Notice
+        tone="neutral"
+        icon="search"
+        message={online || yard ? reason : 'The yard is not on this device yet'}
+      />
+      <WalkInOffer key={q} searched={q} kind={kind} />
+    </View>
   );
 }
 
@@ -53,6 +49,8 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
     return [...onDevice, ...more];
   }, [onDevice, currentData]);
   const list = useDeviceList(found);
+  // A device that holds the whole yard offers the walk-in at once: a weak signal must not hold up the gate.
+  const isUndecided = !ready || (isFetching && !currentData && (!yard || yard.truncated));
 
   return (
     <Screen
@@ -70,12 +68,9 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
         query={list}
         search={q}
         renderItem={(vehicle) => (
-          <FoundVehicle
-            vehicle={vehicle}
-            onPress={() => router.replace({ pathname: '/inspect', params: { vehicle: vehicle.id, kind } })}
-          />
+          <FoundVehicle vehicle={vehicle} onPress={() => startInspection(vehicle.id, kind)} />
         )}
-        empty={isFetching || !ready ? <Spinner /> : <NothingFound hasYard={!!yard} isSearch={q !== ''} />}
+        empty={isUndecided ? <Spinner /> : <NothingFound q={q} kind={kind} />}
       />
     </Screen>
   );

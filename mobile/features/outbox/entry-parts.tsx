@@ -1,10 +1,11 @@
 import { plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/dialog';
 import { Tag } from '@/components/tag';
-import { VehicleTitle } from '@/components/vehicle-title';
-import type { Tone } from '@/constants/theme';
+import { Plate } from '@/components/vehicle-title';
+import { layout, text, type Tone } from '@/constants/theme';
 import { plural } from '@/format/numbers';
 import { useAction } from '@/hooks/use-action';
 import type { Entry } from '@/outbox/entry';
@@ -13,9 +14,11 @@ export const nameOf = ({ title, vehicle }: Entry): string => `${title} ${plateOr
 
 export function EntryTitle({ entry, label, tone }: { entry: Entry; label: string; tone: Tone }): ReactNode {
   return (
-    <VehicleTitle vehicle={{ ...entry.vehicle, make: null, model: null }} title={entry.title}>
+    <View style={layout.wrap}>
+      <Plate vehicle={entry.vehicle} />
+      <Text style={[text.strong, styles.title]}>{entry.title}</Text>
       <Tag label={label} tone={tone} />
-    </VehicleTitle>
+    </View>
   );
 }
 
@@ -58,3 +61,6 @@ export function DiscardButton({ entry, loses, onDiscard }: DiscardButtonProps): 
     />
   );
 }
+
+// A title that does not fit beside the tag sends the tag to the next line.
+const styles = StyleSheet.create({ title: { flexGrow: 1, maxWidth: '100%' } });

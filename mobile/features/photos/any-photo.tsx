@@ -4,19 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/photo';
 import { useIsPhotoOnDevice } from '@/features/outbox/hooks';
 import { localPhotoUri } from '@/platform/photo-files';
+import { smallCopyFiles } from '@/platform/small-copies';
+import { useOnline } from '@/store/hooks';
+import { useHasSmallCopy } from './small-copies';
 
 type AnyPhotoProps = ComponentProps<typeof Photo> & { id: string };
 
-/** Shows a photo from the device while the outbox holds it, and from the server after that. */
+/** Shows a photo from the device while the outbox holds it or a small copy will do, and else from the server. */
 export function AnyPhoto(props: AnyPhotoProps): ReactNode {
-  return useIsPhotoOnDevice(props.id) ? <DevicePhoto key={props.id} {...props} /> : <Photo {...props} />;
+  const { id, full } = props;
+  const [isUnsent, hasSmallCopy, online] = [useIsPhotoOnDevice(id), useHasSmallCopy(id), useOnline()];
+  if (isUnsent) return <DevicePhoto key={id} {...props} find={localPhotoUri} />;
+  if (hasSmallCopy && !(full && online)) return <DevicePhoto key={id} {...props} find={smallCopyFiles.uri} />;
+  return <Photo {...props} />;
 }
 
-function DevicePhoto({ id, fit = 'cover', label = '', style }: AnyPhotoProps): ReactNode {
+function DevicePhoto({
+  id,
+  fit = 'cover',
+  label = '',
+  style,
+  find,
+}: AnyPhotoProps & { find: typeof localPhotoUri }): ReactNode {
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
-    localPhotoUri(id).then(setUri, () => setUri(null));
-  }, [id]);
+    find(id).then(setUri, () => setUri(null));
+  }, [id, find]);
   return (
     <View style={[styles.frame, style]}>
       {uri && (

@@ -1,4 +1,5 @@
 import { LIMITS } from '@yardline/domain/limits';
+import { VIEWS, type View as CarView } from '@yardline/domain/views';
 import { CameraView } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -18,6 +19,7 @@ import { NoCamera } from './no-camera';
 import { PhotoViewer } from './photo-viewer';
 import { useCameraAccess } from './use-camera-access';
 import { useTakePhotos } from './use-take-photos';
+import { WalkRoundGuide } from './walk-round-guide';
 
 /** An iPhone would take frames of 16:9 video. Android takes its largest size by itself, and has no such name. */
 const PICTURE_SIZE = Platform.OS === 'ios' ? 'Photo' : undefined;
@@ -26,6 +28,8 @@ interface CameraSheetProps {
   draft: DraftPhotos;
   /** Given to every photo taken, such as the key of one damage. */
   tag?: string;
+  /** Asks in turn for each view that the draft lacks, and tags its photo with it. */
+  walkRound?: boolean;
   title?: string;
   /** Called once every picture taken is in storage. */
   onClose: () => void;
@@ -38,7 +42,8 @@ interface CameraSheetProps {
 /** The full-screen camera. Mount it to open it; it stays open from one photo to the next. */
 export function CameraSheet({
   draft,
-  tag,
+  tag: fixedTag,
+  walkRound,
   title = 'Photos',
   onClose,
   next,
@@ -46,12 +51,19 @@ export function CameraSheet({
 }: CameraSheetProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const { access, askAgain, markAbsent } = useCameraAccess();
-  const capture = useTakePhotos(draft, tag);
+  const capture = useTakePhotos(draft);
+  const [skipped, setSkipped] = useState<CarView[]>([]);
   const [isReady, setReady] = useState(false);
   const [isTorchOn, setTorchOn] = useState(false);
   const [isReviewing, setReviewing] = useState(false);
   const ids = draft.photos.map(({ id }) => id);
   const lastId = ids.at(-1);
+  const tags = [...draft.photos.map((photo) => photo.tag), ...capture.storing];
+  const takenViews = VIEWS.filter((each) => tags.includes(each));
+  const view = walkRound
+    ? VIEWS.find((each) => !takenViews.includes(each) && !skipped.includes(each))
+    : undefined;
+  const tag = view ?? fixedTag;
 
   const [shoot, isShooting] = useAction(() =>
     capture.take(async () => {
@@ -59,15 +71,15 @@ export function CameraSheet({
       const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.92 });
       if (!picture) throw new Error('The camera has closed');
       return [picture.uri];
-    }),
+    }, tag),
   );
 
   async function choose(): Promise<void> {
     const { assets } = await launchImageLibraryAsync({
-      allowsMultipleSelection: true,
+      allowsMultipleSelection: !view,
       selectionLimit: capture.freePlaces,
     });
-    await capture.take(async () => assets?.map(({ uri }) => uri) ?? []);
+    await capture.take(async () => assets?.map(({ uri }) => uri) ?? [], tag);
   }
   const [chooseOnce] = useAction(choose);
 
@@ -105,7 +117,9 @@ export function CameraSheet({
                 <AnyPhoto id={lastId} style={styles.last} />
               </Touchable>
             )}
-            {capture.isStoring && <ActivityIndicator color={color.accent} aria-label="Storing photos" />}
+            {capture.storing.length > 0 && (
+              <ActivityIndicator color={color.accent} aria-label="Storing photos" />
+            )}
           </View>
           {access === 'granted' && (
             <Touchable
@@ -121,7 +135,7 @@ export function CameraSheet({
           <View style={styles.done}>
             <Button
               label={next?.label ?? 'Done'}
-              variant={lastId ? 'filled' : 'outlined'}
+              variant={lastId && !view ? 'filled' : 'outlined'}
               busy={isClosing}
               onPress={() => onceStored(next?.onPress ?? onClose)}
             />
@@ -130,6 +144,9 @@ export function CameraSheet({
       }
     >
       {header?.(onceStored)}
+      {walkRound && (
+        <WalkRoundGuide view={view} taken={takenViews} onSkip={(each) => setSkipped([...skipped, each])} />
+      )}
       {access === null && <Spinner />}
       {access === 'granted' && (
         <CameraView

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { closeOverlays } from '@/components/overlays';
 import { useProfileRefresh } from '@/features/account/api';
+import { useArrivalPhotos } from '@/features/inspections/use-arrival-photos';
 import { usePush } from '@/features/notifications/use-push';
 import { useOutboxRunner } from '@/features/outbox/use-outbox-runner';
 import { useJobsRunner } from '@/features/transports/use-jobs-runner';
@@ -16,6 +17,7 @@ export function BackgroundTasks(): ReactNode {
   useEffect(() => closeOverlays, []);
   useOutboxRunner();
   useSnapshotRunner('yard', useMay('inspect'));
+  useArrivalPhotos();
   useJobsRunner();
   return null;
 }

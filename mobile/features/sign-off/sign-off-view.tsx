@@ -7,6 +7,9 @@ import { Signature } from './signature';
 export function SignOffView({ signOff }: { signOff: SignOff }): ReactNode {
   return (
     <View style={styles.signOff}>
+      {signOff.outcome === 'signed' && signOff.statement ? (
+        <Text style={text.body}>{signOff.statement}</Text>
+      ) : null}
       {signOff.outcome === 'signed' && (
         <Signature strokes={signOff.strokes} label={`Signature of ${signOff.name}`} />
       )}

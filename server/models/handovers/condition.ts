@@ -85,6 +85,9 @@ export async function readConditions(
   return (id) => {
     const car = notable.get(id);
     if (!car) return NOTHING_WRONG;
-    return { ...(car.isMarked && historyOf ? conditionOf(historyOf(id).condition) : NOTHING_WRONG), ...car.start };
+    return {
+      ...(car.isMarked && historyOf ? conditionOf(historyOf(id).condition) : NOTHING_WRONG),
+      ...car.start,
+    };
   };
 }

@@ -38,7 +38,11 @@ function aboutMark({ mark, verdict, damage }: MarkVerdict, history: CarHistory, 
 }
 
 /** Its signer was shown nothing as new or known, so the remark says which it turned out to be. */
-function aboutUncomparedMark({ mark, verdict, damage }: MarkVerdict, history: CarHistory, zone: string): string {
+function aboutUncomparedMark(
+  { mark, verdict, damage }: MarkVerdict,
+  history: CarHistory,
+  zone: string,
+): string {
   return verdict === 'known' && damage
     ? `${describeDamage(mark)} was on record. ${originInWords(damage, history, zone)}`
     : `${describeDamage(mark)} was not on record before.`;

@@ -124,7 +124,9 @@ export async function storeSteps(effects: EffectsTx, steps: Step[]): Promise<voi
     ),
   );
   await insertAll(effects, 'handover', rows);
-  const readIds = steps.filter(({ evidence }) => typeof evidence.odometer_km === 'number').map(({ vehicleId }) => vehicleId);
+  const readIds = steps
+    .filter(({ evidence }) => typeof evidence.odometer_km === 'number')
+    .map(({ vehicleId }) => vehicleId);
   await refreshVehicleSummary(effects, ...examinedIds, ...readIds);
 
   const proofs = steps.filter(({ evidence }) => hasEvidence(evidence));

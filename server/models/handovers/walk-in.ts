@@ -52,7 +52,10 @@ interface Sighting {
  * another yard, which arrives later, does not take the car away.
  */
 async function keepSighting({ db, ownerId }: EffectsTx, sighting: Sighting): Promise<boolean> {
-  const same = db.selectFrom('vehicle_edit').select('id').where((eb) => eb.and({ ...sighting }));
+  const same = db
+    .selectFrom('vehicle_edit')
+    .select('id')
+    .where((eb) => eb.and({ ...sighting }));
   if (await same.executeTakeFirst()) return false;
   await db
     .insertInto('vehicle_edit')

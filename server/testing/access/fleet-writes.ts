@@ -49,7 +49,12 @@ export function fleetWrites(company: Company) {
     create('POST /vehicles', ADMIN, atNorth({ sale_price: 1 }), 'with a price'),
     create('POST /vehicles/walk-in', inspectors, atNorth()),
     create('POST /vehicles/walk-in', ADMIN, atNorth({ inspector_id: planner.user.id }), 'for another'),
-    aboutVehicle('POST /vehicles/walk-in', ['admin', 'southEmployee'], ({ vin }) => ({ vin, location_id: south.id }), 'from another yard'),
+    aboutVehicle(
+      'POST /vehicles/walk-in',
+      ['admin', 'southEmployee'],
+      ({ vin }) => ({ vin, location_id: south.id }),
+      'from another yard',
+    ),
     vehicle('PATCH /vehicles/{id}', AT_NORTH, { plate: 'AB-12-C', mileage_km: 10 }),
     vehicle(
       'PATCH /vehicles/{id}',

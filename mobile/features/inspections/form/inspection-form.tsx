@@ -1,5 +1,6 @@
 import { HANDOVER_DONE_LABELS, HANDOVER_LABELS, type InspectionKind } from '@yardline/domain/handover';
 import { plateOrVin } from '@yardline/domain/vehicle';
+import { walkInVin } from '@yardline/domain/walk-in';
 import { pickupRoute, suggestedKind, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -8,9 +9,11 @@ import { Button } from '@/components/button';
 import { choicesByName } from '@/components/choice';
 import { Checkbox } from '@/components/form/options';
 import { Select } from '@/components/form/select';
+import { Notice } from '@/components/notice';
 import { DetailRow, Rows } from '@/components/rows';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { text } from '@/constants/theme';
+import { NO_HISTORY } from '@/features/condition/wording';
 import { useLocations } from '@/features/directory/api';
 import type { Answers, Pickup } from '@/features/handover/answers';
 import { findingsOf, hasNewDamage } from '@/features/handover/findings';
@@ -19,6 +22,7 @@ import type { InRound } from '@/features/handover/round/in-round';
 import { signedAt } from '@/features/handover/signing';
 import { useKeepInDraft } from '@/features/handover/use-keep-in-draft';
 import { useDraft } from '@/features/outbox/use-draft';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useOnline, useProfile } from '@/store/hooks';
 import { toast } from '@/store/toast';
@@ -62,7 +66,7 @@ export function InspectionForm({
     (stored) => readInspectionDraft(stored, inspector),
   );
   const { form, photos, change, stored, resumed } = draft;
-  const { pickup, isLinked } = usePickup(vehicle.id, transportId, form);
+  const { pickup, isLinked, isEarly } = usePickup(vehicle, transportId, form);
   const linked = isLinked ? pickup : null;
   const inspected = { kind, vehicle, linked, form, inspector };
   const [subject, locationId] = [subjectOf(inspected), locationOf(inspected)];
@@ -95,7 +99,7 @@ export function InspectionForm({
   const pickupLink = pickup && (
     <Checkbox
       label={`${pickup.status === 'delivered' ? 'Came with' : 'Completes'} pickup ${pickup.number}`}
-      hint={pickupRoute(pickup)}
+      hint={joined(pickupRoute(pickup), isEarly && `planned for ${format.dateTime(pickup.window_start)}`)}
       value={isLinked}
       onChange={(isTicked) => change({ link: linkTo(pickup, isTicked) })}
     />
@@ -118,6 +122,15 @@ export function InspectionForm({
               onPress={() => router.setParams({ kind: otherKind })}
             />
           </VehicleTitle>
+          {walkInVin(vehicle.id) && (
+            <Text selectable style={text.label}>{`Walk-in · VIN ${vehicle.vin}`}</Text>
+          )}
+          {form.step === 1 && subject.isWithoutHistory && (
+            <Notice
+              {...NO_HISTORY}
+              message="This device has no earlier record of this car. Mark all the damage that you see."
+            />
+          )}
           {form.step === 1 && pickupLink}
         </>
       }

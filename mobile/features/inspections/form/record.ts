@@ -9,12 +9,13 @@ export function inspectionBody(inspected: Inspected, photos: Filled['photos']): 
   const { kind, form, linked } = inspected;
   const subject = subjectOf(inspected);
   const findings = findingsOf({ form, photos, subject });
-  const { items, odometer_km, fuel_pct, as_signed } = findings;
+  const { items, odometer_km, odometer_mi, fuel_pct, as_signed } = findings;
   return {
     ...sentDamages(findings),
     kind,
     items,
     odometer_km: odometer_km ?? NaN,
+    odometer_mi: odometer_mi ?? undefined,
     fuel_pct: fuel_pct ?? NaN,
     signature: form.signature,
     transport_id: linked?.transport_id,

@@ -1,5 +1,6 @@
 import type { Profile } from '@yardline/domain/account';
 import type { InspectionKind } from '@yardline/domain/handover';
+import { walkInVin } from '@yardline/domain/walk-in';
 import type { YardVehicle } from '@yardline/domain/yard';
 import type { Answers, Pickup, Subject } from '@/features/handover/answers';
 
@@ -24,7 +25,7 @@ export interface Inspected {
 export function locationOf({ vehicle, linked, form, inspector }: Inspected): string | undefined {
   return [linked?.to_location_id, form.location_id, vehicle.location_id, ...inspector.location_ids]
     .filter((id) => typeof id === 'string')
-    .find((id) => mayInspectAt(inspector, id));
+    .find((id) => id !== '' && mayInspectAt(inspector, id));
 }
 
 export function subjectOf(inspected: Inspected): Subject {
@@ -33,6 +34,7 @@ export function subjectOf(inspected: Inspected): Subject {
     kind,
     vehicle,
     condition: vehicle.condition,
+    isWithoutHistory: walkInVin(vehicle.id) !== null && !vehicle.last_inspection,
     previous: vehicle.last_inspection,
     mileage_km: vehicle.mileage_km,
     terms: {

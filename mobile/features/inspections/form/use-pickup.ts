@@ -1,6 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Transport } from '@yardline/domain/transport';
-import { isDue, isYetToLeave, pickupToLink } from '@yardline/domain/yard';
+import {
+  isDue,
+  isYetToLeave,
+  pickupsOf,
+  pickupToLink,
+  standsAt,
+  type YardVehicle,
+} from '@yardline/domain/yard';
 import { readableData } from '@/components/loaded';
 import type { Answers, Pickup } from '@/features/handover/answers';
 import { useTransportQuery } from '@/features/transports/api';
@@ -27,20 +34,19 @@ function asPickup(transport: Transport, vehicleId: string): Pickup | null {
  * gives way to one that is on the road, and is dropped once it has ended.
  */
 export function usePickup(
-  vehicleId: string,
+  vehicle: YardVehicle,
   urlTransportId: string | undefined,
   form: Answers,
-): { pickup: Pickup | null; isLinked: boolean } {
+): { pickup: Pickup | null; isLinked: boolean; isEarly?: boolean } {
+  const vehicleId = vehicle.id;
   const profile = useProfile();
   const { yard } = useYard();
   const today = { zone: profile.organisation.timezone, now: serverNow() };
-  const arrivals = [...(yard?.arrivals ?? []), ...(yard?.to_inspect ?? [])].filter(
-    ({ vehicle_id }) => vehicle_id === vehicleId,
-  );
+  const arrivals = yard ? pickupsOf(yard, vehicleId) : [];
   const wantedId = urlTransportId ?? form.pickup?.transport_id;
   const listed = arrivals.find(({ transport_id }) => transport_id === wantedId);
   const kept = form.pickup?.transport_id === wantedId ? form.pickup : null;
-  // The snapshot lists every pickup that is due, so only an early one has to be asked for.
+  // The snapshot lists every pickup that is due, but may leave out one that is far ahead.
   const hasEnded = !listed && yard !== null && kept && isDue(kept, today);
   const query = useTransportQuery(wantedId && !listed && !hasEnded ? wantedId : skipToken);
   useKeptFresh(query);
@@ -48,13 +54,17 @@ export function usePickup(
   const wanted = listed ?? (hasEnded ? null : answered ? asPickup(answered, vehicleId) : kept);
 
   const destinations = arrivals.map(({ to_location_id }) => to_location_id);
-  const due = pickupToLink(arrivals, { vehicleId, locationIds: destinations, ...today });
+  const due = pickupToLink(arrivals, { vehicleId, locationIds: destinations });
   const isOvertaken = !urlTransportId && due?.status === 'in_transit';
   const pickup = (isOvertaken ? due : (wanted ?? due)) ?? null;
   if (!pickup || !mayInspectAt(profile, pickup.to_location_id)) return { pickup: null, isLinked: false };
-  if (form.link?.transport_id === pickup.transport_id) return { pickup, isLinked: form.link.is_linked };
+  const isEarly = !isDue(pickup, today);
+  if (form.link?.transport_id === pickup.transport_id)
+    return { pickup, isEarly, isLinked: form.link.is_linked };
 
   const mayBeAtItsStart = isYetToLeave(pickup) && mayInspectAt(profile, pickup.from_location_id ?? '');
   const isAtItsEnd = form.location_id ? form.location_id === pickup.to_location_id : !mayBeAtItsStart;
-  return { pickup, isLinked: pickup.transport_id === urlTransportId || isAtItsEnd };
+  // A car that is here already has not come early: it has yet to leave before that pickup brings it back.
+  const hasArrived = isAtItsEnd && !(isEarly && standsAt(vehicle, pickup.to_location_id));
+  return { pickup, isEarly, isLinked: pickup.transport_id === urlTransportId || hasArrived };
 }

@@ -77,13 +77,20 @@ export function StepForm({
   const invalidTime = timeError(time, handover, transport);
 
   async function save(findings: Findings): Promise<void> {
-    const { items, odometer_km, fuel_pct, as_signed } = findings;
+    const { items, odometer_km, odometer_mi, fuel_pct, as_signed } = findings;
     const { signature, note } = form;
     const hasEvidence = as_signed || signature || note?.trim() || odometer_km !== null || photos.length > 0;
     if (hasHappened && !hasEvidence) throw new Error(NOTHING_TO_ADD);
     if (invalidTime) throw new Error(invalidTime);
     const examined = as_signed && { items, damages: sentDamages(findings).damages, shown: as_signed };
-    await queueStep(draft.queue, job, time, { ...examined, signature, odometer_km, fuel_pct, note });
+    await queueStep(draft.queue, job, time, {
+      ...examined,
+      signature,
+      odometer_km,
+      odometer_mi,
+      fuel_pct,
+      note,
+    });
   }
 
   function follow(latest: SeenJob): void {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { pickupToLink, type Arrival } from './yard';
+import { isDue, pickupToLink, type Arrival } from './yard';
 
 const arrival = (detail: Partial<Arrival>) =>
   ({
@@ -12,15 +12,19 @@ const arrival = (detail: Partial<Arrival>) =>
 const inspecting = {
   vehicleId: 'car',
   locationIds: ['north'],
-  zone: 'Europe/Amsterdam',
-  now: new Date('2027-03-01T12:00:00Z'),
 };
+
+it("counts a pickup as due by the organisation's day", () => {
+  const today = { zone: 'Europe/Amsterdam', now: new Date('2027-03-01T12:00:00Z') };
+  expect(isDue(arrival({ window_start: '2027-03-01T22:30:00Z' }), today)).toBe(true);
+  expect(isDue(arrival({ window_start: '2027-03-01T23:30:00Z' }), today)).toBe(false);
+});
 
 describe('linking a pickup', () => {
   it.each([
     ['due today', {}, true],
     ['overdue', { window_start: '2027-02-20T08:00:00Z' }, true],
-    ['due just after local midnight', { window_start: '2027-03-01T23:30:00Z' }, false],
+    ['due on a later day', { window_start: '2027-03-01T23:30:00Z' }, true],
     ['early but in transit', { window_start: '2027-03-05T08:00:00Z', status: 'in_transit' }, true],
     ['delivered early', { window_start: '2027-03-05T08:00:00Z', status: 'delivered' }, true],
     ['to another location', { to_location_id: 'south' }, false],

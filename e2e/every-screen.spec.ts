@@ -135,6 +135,7 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
   employee: [
     ['/'],
     ['/inspect?kind=receive'],
+    ['/inspect?vehicle=walk-in-WVWZZZ1KZAW000999&kind=receive'],
     ['/inspect?vehicle=:vehicle&kind=return', 'Rest is OK', enterReadingsAndGoOn],
     ['/inspect?vehicle=:arriving&kind=receive', openDamage],
     ['/sync'],

@@ -53,6 +53,8 @@ export function handoverOf(serial, { damages = null, ...more }: any = {}) {
     repaired_damages: [],
     newly_missing: [],
     odometer_km: null,
+    odometer_mi: null,
+    views: {},
     fuel_pct: null,
     photo_ids: [],
     missing_photo_ids: [],
@@ -81,6 +83,7 @@ export const inspectionOf = (serial, more = {}) =>
     moved_to: null,
     photos: [],
     previous: null,
+    earlier_views: {},
     comparison: null,
     ...more,
   });

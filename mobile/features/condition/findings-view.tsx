@@ -1,5 +1,4 @@
 import { photosBeforeOf, type SignedComparison } from '@yardline/domain/comparison';
-import type { Condition } from '@yardline/domain/condition';
 import { AREA_LABELS, RATING_LABELS, type Damage, type Item, type Rating } from '@yardline/domain/findings';
 import type { SignedRecord } from '@yardline/domain/handover';
 import { readingInWords } from '@yardline/domain/odometer';
@@ -17,6 +16,7 @@ import { formatKm, plural } from '@/format/numbers';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { DamageMap } from './damage-map';
 import { DamageTitle } from './damage-title';
+import type { Earlier } from './earlier';
 import { PhotoPair } from './photo-pair';
 import { areaNames, NO_HISTORY, NO_NEW_DAMAGE, NOT_EXAMINED } from './wording';
 
@@ -54,9 +54,6 @@ function Changes({ signed }: { signed: SignedComparison | null }): ReactNode {
     </Card>
   );
 }
-
-/** What "before" photos are taken from. */
-export type Earlier = Pick<Condition, 'damages' | 'views'>;
 
 interface DamagesProps {
   damages: Damage[];

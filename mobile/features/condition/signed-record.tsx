@@ -9,7 +9,8 @@ import { space, text } from '@/constants/theme';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { SignOffView } from '@/features/sign-off/sign-off-view';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { SignedFindings, type Earlier } from './findings-view';
+import type { Earlier } from './earlier';
+import { SignedFindings } from './findings-view';
 
 interface SignedRecordProps {
   record: SignedRecord & { note?: string | null };

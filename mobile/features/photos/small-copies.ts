@@ -1,22 +1,13 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { observable } from '@/components/observable';
 import { smallCopyFiles } from '@/platform/small-copies';
 import { useOnline } from '@/store/hooks';
 import { http } from '@/store/store';
 
-const held = new Set<string>();
-const listeners = new Set<() => void>();
+const held = observable<string[]>([]);
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-function changeHeld(change: () => unknown): void {
-  change();
-  listeners.forEach((listener) => listener());
-}
-
-export const useHasSmallCopy = (id: string): boolean => useSyncExternalStore(subscribe, () => held.has(id));
+export const useHasSmallCopy = (id: string): boolean =>
+  useSyncExternalStore(held.subscribe, () => held.get().includes(id));
 
 /** Null for a photo that is still on its sender's phone, and for a page that a captive portal sent in its place. */
 async function download(id: string, signal: AbortSignal): Promise<ArrayBuffer | null> {
@@ -31,18 +22,15 @@ async function download(id: string, signal: AbortSignal): Promise<ArrayBuffer | 
 async function keepOnly(wanted: string[], online: boolean, signal: AbortSignal): Promise<void> {
   const stored = await smallCopyFiles.ids();
   if (signal.aborted) return;
-  changeHeld(() => {
-    held.clear();
-    stored.filter((id) => wanted.includes(id)).forEach((id) => held.add(id));
-  });
-  for (const id of stored.filter((other) => !held.has(other))) await smallCopyFiles.remove(id);
+  held.set(stored.filter((id) => wanted.includes(id)));
+  for (const id of stored.filter((other) => !wanted.includes(other))) await smallCopyFiles.remove(id);
   // One at a time, which leaves the link to the queue and the screens.
-  for (const id of online ? wanted.filter((other) => !held.has(other)) : []) {
+  for (const id of online ? wanted.filter((other) => !stored.includes(other)) : []) {
     const jpeg = await download(id, signal);
     if (signal.aborted) return;
     if (!jpeg) continue;
     await smallCopyFiles.write(id, jpeg);
-    changeHeld(() => held.add(id));
+    held.set([...held.get(), id]);
   }
 }
 
@@ -59,7 +47,8 @@ export function useKeepSmallCopies(ids: string[] | null): void {
     let retry: ReturnType<typeof setTimeout> | undefined;
     async function keep(): Promise<void> {
       await keepOnly(wanted, online, stop.signal).catch(() => undefined);
-      if (online && !stop.signal.aborted && held.size < wanted.length) retry = setTimeout(keep, RETRY_MS);
+      if (online && !stop.signal.aborted && held.get().length < wanted.length)
+        retry = setTimeout(keep, RETRY_MS);
     }
     void keep();
     return () => {
@@ -67,5 +56,5 @@ export function useKeepSmallCopies(ids: string[] | null): void {
       clearTimeout(retry);
     };
   }, [list, online]);
-  useEffect(() => () => changeHeld(() => held.clear()), []);
+  useEffect(() => () => held.set([]), []);
 }

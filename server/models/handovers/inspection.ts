@@ -43,8 +43,10 @@ export const COMPLETED_PICKUP = sql<boolean>`exists (
       where transport_id = transport.id and kind = 'delivery' and standing = 'counts' and deleted_at is null)
   offset 0)`;
 
+/** Only what the server had by then, so that a late record changes no picture above the signature. */
 const EARLIER_VIEWS = latestViews(
-  sql`taken.vehicle_id = handover.vehicle_id and taken.performed_at < handover.performed_at`,
+  sql`taken.vehicle_id = handover.vehicle_id and taken.performed_at < handover.performed_at
+    and taken.created_at <= handover.created_at`,
 );
 
 function inspections({ db }: Tx): SelectQueryBuilder<DB, 'handover', StoredInspection> {

@@ -1,4 +1,4 @@
-import { photosOfPlace } from '@yardline/domain/comparison';
+import { photosBeforeOf } from '@yardline/domain/comparison';
 import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import type { Transport } from '@yardline/domain/transport';
 import { DAMAGE_GROUND_LABELS, SETTLEMENT_LABELS } from '@yardline/domain/transport-handovers';
@@ -12,6 +12,7 @@ import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { color, layout, space, text } from '@/constants/theme';
 import { DamageTitle } from '@/features/condition/damage-title';
+import { earlierIn } from '@/features/condition/earlier';
 import { PhotoPair } from '@/features/condition/photo-pair';
 import { startRepairOrder } from '@/features/condition/repair-order';
 import { lateArrival, recorderOf } from '@/features/condition/wording';
@@ -35,9 +36,8 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
   const sentAfterwards = loadings.filter(
     ({ has_evidence, created_at }) => has_evidence && created_at > raised_at,
   );
-  const markedAtLoading = loadings.flatMap((loading) => loading.damages);
   const photosAtLoading = (damage: DamageReport['damages'][number]): string[] | null => {
-    const ofPlace = photosOfPlace(damage, markedAtLoading);
+    const ofPlace = photosBeforeOf(damage, earlierIn(loadings) ?? { damages: [] });
     const ids = ofPlace.length > 0 ? ofPlace : generalPhotos(loadings);
     return ids.length > 0 ? ids : null;
   };

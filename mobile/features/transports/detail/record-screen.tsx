@@ -12,6 +12,7 @@ import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
 import { hrefOf } from '@/constants/links';
+import { earlierIn } from '@/features/condition/earlier';
 import { SignedRecordView } from '@/features/condition/signed-record';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -44,9 +45,9 @@ function RecordDetail({ transport, evidence, record }: RecordProps): ReactNode {
   const mayWithdraw = useMay('administer') && isStep && record.has_evidence && standing !== 'withdrawn';
   const notice = STANDING_NOTICES[standing];
   // Only what the server had by then, so that a late loading does not change what stands above the signature.
-  const earlier = recordsAtEnds(record, evidence)
-    .atLoading.filter(({ created_at }) => kind !== 'loading' && created_at < record.created_at)
-    .flatMap(({ damages }) => damages);
+  const loadings = recordsAtEnds(record, evidence).atLoading.filter(
+    ({ created_at }) => kind !== 'loading' && created_at < record.created_at,
+  );
   return (
     <Screen
       title={`${HANDOVER_DONE_LABELS[kind]} ${plateOrVin(vehicle)}`}
@@ -63,11 +64,7 @@ function RecordDetail({ transport, evidence, record }: RecordProps): ReactNode {
         />
       )}
       <Columns>
-        <SignedRecordView
-          record={record}
-          earlier={earlier.length > 0 ? earlier : undefined}
-          zone={transport.timezone}
-        />
+        <SignedRecordView record={record} earlier={earlierIn(loadings)} zone={transport.timezone} />
         <>
           <Rows>
             <DetailRow label="Done" value={format.dateTime(record.performed_at)} />

@@ -130,6 +130,7 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
     ['/transports/new', 'Choose a vehicle'],
     ['/transports/new?trip=:trip', 'Paste a list'],
     ['/trips/:trip', 'Add a car: Cars'],
+    ['/trips/:trip/edit'],
     ['/planning?segment=calendar', 'Week', 'New appointment'],
   ],
   employee: [

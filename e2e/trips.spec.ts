@@ -219,6 +219,14 @@ test('a trip gains and loses cars, shares its status, and warns of a car that wa
   await button(page, 'Add to trip').click();
   await expect(page.getByTestId('trip-progress')).toContainText('4 cars');
 
+  await fromMenu(page, 'Edit');
+  await fill(page, { 'Notes for the driver': 'Ring twice' });
+  await button(page, 'Save').click();
+  await expect(shown(page, `${trip.number} saved`)).toBeVisible();
+  expect((await planner.get(tripPath(trip))).transports).toMatchObject(
+    Array(4).fill({ notes: 'Ring twice' }),
+  );
+
   await fromMenu(page, 'Share status');
   await expect(page.getByText('Status copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
@@ -250,4 +258,36 @@ test('a trip gains and loses cars, shares its status, and warns of a car that wa
   await fromMenu(page, 'Cancel trip');
   await answer(page, `Cancel ${trip.number}`);
   await expect(page.getByTestId('trip-progress')).toContainText('Cancelled');
+});
+
+test('a carrier marks a colleague as only driving, who then sets an ETA but cannot choose the driver', async ({
+  company,
+  open,
+}) => {
+  const { carrier } = company;
+  const driver = await addColleague(carrier, 'Dana Driver', 'external');
+  const trip = await transportsOf(company).bookTrip(2);
+  await carrier.post(tripPath(trip, 'confirm'), { driver_user_id: driver.user.id });
+  const office = await open(carrier, '/users');
+  await office.getByRole('button', { name: /^Edit.*Dana Driver/ }).click();
+  await office.getByRole('switch', { name: 'Drives only' }).click();
+  await answer(office, 'Save');
+  await expect.poll(() => carrier.get(`/users/${driver.user.id}`)).toMatchObject({ drives_only: true });
+
+  const page = await open(driver, tripPath(trip));
+  await row(page, 'Driver').waitFor();
+  await screenshot(page, 'trip-driver');
+  await row(page, 'Driver').click();
+  await expect(field(page, 'Truck')).toBeVisible();
+  await expect(field(page, 'Driver')).toHaveCount(0);
+  await dialog(page)
+    .getByRole('button', { name: /^ETA (?!at loading).*:/ })
+    .last()
+    .click();
+  await answer(page, 'Save');
+  await expect(shown(page, `${trip.number} updated`)).toBeVisible();
+  expect((await carrier.get(tripPath(trip))).stops).toMatchObject([
+    { eta: null },
+    { eta: expect.any(String) },
+  ]);
 });

@@ -54,6 +54,7 @@ const VISITS = [
   ['/inspections/[id]', STAFF, 'Condition', () => first('/inspections')],
   ['/transports/new?vehicle=[id]', STAFF, 'Window', vehicle],
   ['/trips/[id]', DRIVING, 'Stops', trip],
+  ['/trips/[id]/edit', OFFICE, 'Window', trip],
   ['/transports/[id]', DRIVING, 'Timeline', transport],
   ['/transports/[id]/edit', OFFICE, 'Window', transport],
   ['/transports/[id]/proof?handover=delivery', DRIVING, 'Add photos', transport],

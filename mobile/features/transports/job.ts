@@ -27,3 +27,7 @@ export function leadCarOf(job: Job): Transport {
   if (!lead) throw new Error(`${job.number} has no cars`);
   return lead;
 }
+
+export function hasOneWindow(job: Job): boolean {
+  return new Set(openCarsOf(job).map(({ window_start, window_end }) => window_start + window_end)).size <= 1;
+}

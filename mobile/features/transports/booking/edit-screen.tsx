@@ -1,18 +1,21 @@
-import type { Transport } from '@yardline/domain/transport';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/form-screen';
 import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
+import { plural } from '@/format/numbers';
 import { toast } from '@/store/toast';
 import { AgreementNotice, OnTheRoadNotice } from '../actions/edit-sheets';
 import { useTransportQuery } from '../api';
+import { isTrip, leadCarOf, nounOf, openCarsOf, type Job } from '../job';
 import { PlanFields } from '../plan/plan-fields';
 import { usePlan } from '../plan/plan-form';
 import { useJobEdit } from '../plan/use-job-edit';
+import { useTripQuery } from '../trip/api';
 import { driverOf } from '../wording';
 import { CarDetailFields, type CarDetails } from './car-details';
 
@@ -21,26 +24,34 @@ function CarFields(): ReactNode {
   return <CarDetailFields car={plan} onChange={change} />;
 }
 
-function EditForm({ transport }: { transport: Transport }): ReactNode {
-  const { job, form, save, changesNotice } = useJobEdit(transport);
-  const detail = hrefOf('transport', transport.id);
+function EditForm({ opened }: { opened: Job }): ReactNode {
+  const { job, form, save, changesNotice } = useJobEdit(opened);
+  const detail = hrefOf(nounOf(job), job.id);
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={`Edit ${transport.number}`}
+        title={`Edit ${job.number}`}
         backTo={detail}
         form={form}
         note={changesNotice}
         onSubmit={async (values) => {
-          if (await save(values)) toast.success(`${transport.number} saved`);
+          if (await save(values)) toast.success(`${job.number} saved`);
           goBack(detail);
         }}
       >
-        <VehicleTitle large vehicle={transport.vehicle} />
+        {isTrip(job) ? (
+          <Notice
+            tone="neutral"
+            icon="car-outline"
+            message={`What you change here is changed for ${plural(openCarsOf(job).length, 'car')}.`}
+          />
+        ) : (
+          <VehicleTitle large vehicle={job.vehicle} />
+        )}
         <AgreementNotice job={job} changing="window or route" />
         <OnTheRoadNotice job={job} />
-        <CarFields />
-        <PlanFields noCarrierLabel={driverOf(transport) ? undefined : 'None yet'} />
+        <PlanFields noCarrierLabel={driverOf(leadCarOf(job)) ? undefined : 'None yet'} />
+        {!isTrip(job) && <CarFields />}
       </FormScreen>
     </FormProvider>
   );
@@ -50,7 +61,16 @@ export function EditTransportScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Loaded query={useTransportQuery(id)} screen={{ title: 'Edit transport', backTo: '/planning' }}>
-      {(transport) => <EditForm transport={transport} />}
+      {(transport) => <EditForm opened={transport} />}
+    </Loaded>
+  );
+}
+
+export function EditTripScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Loaded query={useTripQuery(id)} screen={{ title: 'Edit trip', backTo: '/planning' }}>
+      {(trip) => <EditForm opened={trip} />}
     </Loaded>
   );
 }

@@ -5,6 +5,7 @@ import { listInWords } from '@yardline/domain/words';
 import { useRef } from 'react';
 import { confirmOrStop, withConfirmation } from '@/components/dialog';
 import { useLocations } from '@/features/directory/api';
+import { failureOf } from '@/store/failure';
 import { useMay } from '@/store/hooks';
 import { serverNow } from '@/store/store';
 import { useBookTransportsMutation } from '../api';
@@ -22,6 +23,17 @@ export function useSaveBooking(): (booking: BookingInput) => Promise<SavedBookin
   const [[book], [lookUp], amend] = [useBookTransportsMutation(), useLookUpCarsMutation(), useAmendBooking()];
   const [locations, mayPlan] = [useLocations(), useMay('planTransports')];
   const sent = useRef<BookingInput[]>([]);
+  const hasAmended = useRef(false);
+
+  /** The server answers a booking that it has had before, and refuses the same ids with other details. */
+  async function repeat(booking: BookingInput): Promise<Transport[] | undefined> {
+    try {
+      return (await book(booking).unwrap()).items;
+    } catch (error) {
+      if (!failureOf(error).existing) throw error;
+      return undefined;
+    }
+  }
 
   return async (booking) => {
     const earlier = sent.current;
@@ -31,9 +43,11 @@ export function useSaveBooking(): (booking: BookingInput) => Promise<SavedBookin
     }).unwrap();
     const isOwn = ({ id }: { id: string }): boolean => everyCar.some((car) => car.id === id);
     const saved = items.flatMap(({ open_transports }) => open_transports.filter(isOwn));
-    const isRepeat =
-      saved.length > 0 && earlier.every((each) => JSON.stringify(each) === JSON.stringify(booking));
-    if (isRepeat) return { transports: (await book(booking).unwrap()).items, wasAmended: false };
+    const hasSameCars =
+      saved.length === booking.vehicles.length &&
+      saved.every(({ id }) => booking.vehicles.some((car) => car.id === id));
+    const repeated = hasSameCars && !hasAmended.current && (await repeat(booking));
+    if (repeated) return { transports: repeated, wasAmended: false };
     if (saved.length > 0 && !mayPlan) {
       const numbers = listInWords(
         saved.map(({ number }) => number),
@@ -57,7 +71,8 @@ export function useSaveBooking(): (booking: BookingInput) => Promise<SavedBookin
       });
 
     sent.current = [...earlier, booking];
-    if (saved.length > 0)
+    if (saved.length > 0) {
+      hasAmended.current = true;
       return {
         transports: await amend(
           saved.map(({ id }) => id),
@@ -66,8 +81,7 @@ export function useSaveBooking(): (booking: BookingInput) => Promise<SavedBookin
         ),
         wasAmended: true,
       };
-    // None of the earlier saves arrived.
-    sent.current = [booking];
+    }
     const booked = await withConfirmation((confirm) => book({ ...booking, confirm }).unwrap(), 'Book anyway');
     return { transports: booked.items, wasAmended: false };
   };

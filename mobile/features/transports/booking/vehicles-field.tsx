@@ -18,8 +18,8 @@ import { bookedVehicle, likelyRoute, type BookedVehicle, type BookingValues } fr
 import { CarDetailFields, type CarDetails } from './car-details';
 import { BookedMark, CarPicker, PasteSheet } from './car-sheets';
 
-/** A longer list would push the route off a phone's screen. */
-const SHOWN_AT_FIRST = { phone: 3, desk: 8 };
+/** A longer list would push the next fields off the screen. */
+const SHOWN_AT_FIRST = { phone: 3, desk: 6 };
 
 function LinkRow({
   icon,

@@ -119,6 +119,17 @@ export function usePlanRows(job: Job, start: Start): ReactNode[] {
   ];
 }
 
+export function DriverNotes({ notes }: { notes: string }): ReactNode {
+  return (
+    <View style={styles.notes}>
+      <Text style={text.muted}>Notes for the driver</Text>
+      <Text selectable style={text.body}>
+        {notes}
+      </Text>
+    </View>
+  );
+}
+
 export function Facts({ transport, start }: { transport: Transport; start: Start }): ReactNode {
   const { trip_id, trip_number, reference, does_not_run, notes } = transport;
   return (
@@ -136,14 +147,7 @@ export function Facts({ transport, start }: { transport: Transport; start: Start
       )}
       {usePlanRows(transport, start)}
       <DetailRow label="VIN" value={transport.vehicle.vin} />
-      {notes && (
-        <View style={styles.notes}>
-          <Text style={text.muted}>Notes for the driver</Text>
-          <Text selectable style={text.body}>
-            {notes}
-          </Text>
-        </View>
-      )}
+      {notes && <DriverNotes notes={notes} />}
     </Rows>
   );
 }

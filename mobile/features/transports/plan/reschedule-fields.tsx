@@ -9,7 +9,7 @@ import { Pill } from '@/components/pill';
 import { layout } from '@/constants/theme';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { serverNow } from '@/store/store';
-import { leadCarOf, openCarsOf, type Job } from '../job';
+import { hasOneWindow, leadCarOf, type Job } from '../job';
 import { usePlan } from './plan-form';
 import type { EditValues } from './use-job-edit';
 import { WindowField } from './window-field';
@@ -42,10 +42,7 @@ function DayPills({
 export function RescheduleFields({ job }: { job: Job }): ReactNode {
   const { plan, change } = usePlan<EditValues>();
   const [lead, zone] = [leadCarOf(job), job.timezone];
-  const hasOneWindow = openCarsOf(job).every(
-    ({ window_start, window_end }) => window_start === lead.window_start && window_end === lead.window_end,
-  );
-  if (!hasOneWindow) {
+  if (!hasOneWindow(job)) {
     const choose = (day: string | null): void => change({ move_to_day: day ?? undefined });
     return (
       <>

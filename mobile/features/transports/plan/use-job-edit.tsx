@@ -3,6 +3,7 @@ import { windowDoubt } from '@yardline/domain/booking-doubts';
 import { TRANSPORT_ENDS, type Transport } from '@yardline/domain/transport';
 import { changesToCars } from '@yardline/domain/transport-changes';
 import { transportPatch } from '@yardline/domain/transport-input';
+import { windowMover } from '@yardline/domain/transport-window';
 import { tripPatch } from '@yardline/domain/trip-input';
 import { stopsOf, type Stop } from '@yardline/domain/trip-stops';
 import { useState, type ReactNode } from 'react';
@@ -11,13 +12,13 @@ import { confirmOrStop, withConfirmation } from '@/components/dialog';
 import { changedValues, useSchemaForm, type Form } from '@/components/form/use-form';
 import { Notice } from '@/components/notice';
 import { serverNow } from '@/store/store';
-import { carsOf, leadCarOf, nounOf, type Job } from '../job';
+import { carsOf, leadCarOf, nounOf, openCarsOf, type Job } from '../job';
 import { useSaveUnlessConflict } from '../save-unless-conflict';
 import { useJobCalls, type JobPatch } from '../use-job-calls';
 import { changeInWords } from '../wording';
 import { planFormSchema, planOf, type PlanValues } from './plan-form';
 
-export const DRIVER_FIELDS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
+const DRIVER_FIELDS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
 export type DriverValues = Pick<Transport, (typeof DRIVER_FIELDS)[number]>;
 
 export type EditValues = PlanValues &
@@ -83,6 +84,13 @@ function carriedOver(before: Job, latest: Job, values: EditValues): EditValues {
   };
 }
 
+/** A loaded car's window may well be put in the past, to say what happened. */
+function doubtAbout({ window_end, move_to_day }: JobPatch, job: Job): string | undefined {
+  const [lead, cars] = [leadCarOf(job), openCarsOf(job)];
+  const end = move_to_day ? windowMover(cars, move_to_day, job.timezone)(lead).window_end : window_end;
+  return end && !lead.loaded_at ? windowDoubt(end, serverNow()) : undefined;
+}
+
 interface JobEdit {
   /** As the form knows it: when it opened, or after a save that was refused for a newer version. */
   job: Job;
@@ -119,7 +127,7 @@ export function useJobEdit(opened: Job, call: 'edit' | 'confirm' = 'edit'): JobE
   async function save(values: JobPatch, extra?: JobPatch): Promise<boolean> {
     const patch = { ...changedSince(job, values), ...extra };
     if (call === 'edit' && Object.keys(patch).length === 0) return false;
-    const doubt = patch.window_end && !leadCarOf(job).loaded_at && windowDoubt(patch.window_end, serverNow());
+    const doubt = doubtAbout(patch, job);
     if (doubt) await confirmOrStop({ title: 'Are you sure?', message: doubt, confirmLabel: 'Save anyway' });
     const send = (sent: Job): Promise<unknown> =>
       withConfirmation((confirm) => calls[call](sent, { ...patch, confirm }));

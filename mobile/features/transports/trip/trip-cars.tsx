@@ -68,7 +68,9 @@ function CarRow({ trip, car }: { trip: Trip; car: Transport }): ReactNode {
     <View testID={car.number} style={[layout.row, mayTakeOff && styles.withButton]}>
       <Touchable onPress={() => openTransport(car)} style={styles.car}>
         <VehicleTitle vehicle={car.vehicle}>
-          {car.status !== trip.status && <TransportStatusTag status={car.status} />}
+          {trip.transports.some(({ status }) => status !== car.status) && (
+            <TransportStatusTag status={car.status} />
+          )}
         </VehicleTitle>
         <Text style={text.muted}>{route}</Text>
         <CarMarks {...car} />

@@ -1,5 +1,5 @@
 import { tripProgress, type Trip } from '@yardline/domain/trip';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { Card } from '@/components/card';
@@ -22,7 +22,8 @@ import {
   type ActionName,
   type TransportActions,
 } from '../actions/use-transport-actions';
-import { usePlanRows } from '../detail/facts';
+import { DriverNotes, usePlanRows } from '../detail/facts';
+import { hasOneWindow } from '../job';
 import { TransportStatusTag } from '../transport-parts';
 import { AddCarSheet } from './add-car-sheet';
 import { TripCars } from './trip-cars';
@@ -54,6 +55,17 @@ function Detail({ trip, actions }: { trip: Trip; actions: TransportActions }): R
   const start = (action: ActionName): Promise<void> => actions.start(action, trip);
   const { sharing, answers, cancel } = useJobMenu(trip, start);
   const mayAdd = useOnline() && trip.actions.includes('edit');
+  const notes = [...new Set(trip.transports.flatMap((car) => car.notes ?? []))].join('\n');
+  // One form cannot show several routes or windows. Those are changed on each car.
+  const edit =
+    trip.actions.includes('edit') &&
+    trip.stops.length === 2 &&
+    hasOneWindow(trip) &&
+    ({
+      label: 'Edit',
+      icon: 'create-outline',
+      onPress: () => router.push(`/trips/${trip.id}/edit`),
+    } as const);
   return (
     <Screen
       title={trip.number}
@@ -63,7 +75,7 @@ function Detail({ trip, actions }: { trip: Trip; actions: TransportActions }): R
       tools={
         <>
           <QueuedBadge />
-          <ActionMenu title={trip.number} items={[...sharing, ...answers, ...cancel]} />
+          <ActionMenu title={trip.number} items={[edit, ...sharing, ...answers, ...cancel]} />
         </>
       }
       actions={usePinnedActions(trip, actions)}
@@ -71,7 +83,10 @@ function Detail({ trip, actions }: { trip: Trip; actions: TransportActions }): R
       <Columns>
         <>
           <Overview trip={trip} />
-          <Rows>{usePlanRows(trip, start)}</Rows>
+          <Rows>
+            {usePlanRows(trip, start)}
+            {notes ? <DriverNotes notes={notes} /> : null}
+          </Rows>
           <TripStops trip={trip} />
         </>
         <>

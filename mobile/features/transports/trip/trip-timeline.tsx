@@ -51,7 +51,8 @@ export function TripTimeline({ trip }: { trip: Trip }): ReactNode {
     const plates = trip.transports
       .filter(({ id }) => carIds.includes(id))
       .map(({ vehicle }) => plateOrVin(vehicle));
-    return plates.length > PLATES_NAMED ? `${plates.length} cars` : listInWords(plates);
+    const isAll = plates.length > 1 && plates.length === trip.transports.length;
+    return isAll || plates.length > PLATES_NAMED ? `${plates.length} cars` : listInWords(plates);
   }
 
   return (

@@ -23,7 +23,7 @@ test('a planner, a carrier and a yard employee take a transport from booking to 
   await button(planner, 'Tomorrow morning').click();
   await field(planner, 'Carrier').selectOption({ label: 'Delta Haul' });
   await button(planner, 'Request').click();
-  await planner.getByRole('button', { name: /KX482P/ }).click();
+  await planner.getByRole('button', { name: /^KX482P/ }).click();
   const [{ id, number }] = await company.planner.list('/transports');
 
   await pollNow(carrier);
@@ -48,6 +48,7 @@ test('a planner, a carrier and a yard employee take a transport from booking to 
   await expect(shown(yard, `${number} delivered`)).toBeVisible();
 
   await pollNow(planner);
+  await button(planner, 'Show every step').click();
   await expect(planner.getByTestId('timeline')).toContainText(
     /Delivered.*North employee.*Loaded.*Delta Haul.*Planner/s,
   );
@@ -210,6 +211,7 @@ test('a carrier names the driver, reports and resolves a problem, and comments',
   await button(page, 'Comment').click();
   await fill(page, { 'Your comment': 'Leaving soon' });
   await button(page, 'Send').click();
+  await button(page, 'Show every step').click();
   await expect(page.getByTestId('timeline')).toContainText(/Leaving soon.*Jump leads.*start.*Truck 12/s);
 
   await page.context().setOffline(true);

@@ -16,11 +16,11 @@ const row = (page: Page, label: string) =>
   page.getByRole('button', { name: new RegExp(`^${label}`) }).first();
 const dialog = (page: Page) => page.getByRole('dialog').last();
 
-/** Answers the titles of the notices that a user gets from now on. */
+/** Answers the notices that a user gets from now on. */
 async function noticesFromNow(user: Client) {
   const all = () => user.list('/notifications?limit=200');
   const before = (await all()).length;
-  return async () => (await all()).slice(0, (await all()).length - before).map(({ title }) => title);
+  return async () => (await all()).slice(0, (await all()).length - before).map(({ text }) => text);
 }
 
 async function type(page: Page, label: string, text: string) {

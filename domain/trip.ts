@@ -105,7 +105,7 @@ export function byTrip<Car extends Pick<Transport, 'id' | 'trip_id'>>(transports
 }
 
 /** Such as "6 of 8 loaded". */
-export function tripProgress({ car_count, loaded_count, delivered_count }: TripSummary): string {
+export function tripProgress({ car_count, loaded_count, delivered_count }: Pick<TripSummary, `${'car' | 'loaded' | 'delivered'}_count`>): string {
   if (delivered_count > 0) return `${delivered_count} of ${car_count} delivered`;
   if (loaded_count > 0) return `${loaded_count} of ${car_count} loaded`;
   return car_count === 1 ? '1 car' : `${car_count} cars`;

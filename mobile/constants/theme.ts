@@ -18,6 +18,7 @@ export const color = {
   success: '#28A745',
   warning: '#FFC107',
   danger: '#F87171',
+  dangerGround: '#3D2A33',
   moving: '#6CB4FF',
   photoGround: '#46536B',
   black: '#000000',

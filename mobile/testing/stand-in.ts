@@ -25,6 +25,7 @@ export const standIn = {
   reset() {
     Object.assign(standIn, { answers: new Map(), calls: [], reachable: true, headers: {} });
     standIn.on('GET /home', { open_orders: 0, pending_quotes: 0, transports_today: 0 });
+    standIn.on('GET /board/attention', { items: [], flags: {} });
     standIn.on('GET /notifications', page([], { unread_count: 0 }));
     standIn.on('GET /locations', page([northYard]));
     standIn.on('GET /yard', yardOf());

@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
+import { Columns } from '@/components/columns';
 import { Figures } from '@/components/figures';
 import { Icon } from '@/components/icon';
 import { Screen } from '@/components/screen';
 import { searchFrame } from '@/components/search-box';
 import { Touchable } from '@/components/touchable';
-import { color, space, text } from '@/constants/theme';
+import { color, layout, space, text } from '@/constants/theme';
 import { RecentNotifications } from '@/features/notifications/recent-notifications';
+import { boardHref } from '@/features/transports/board/board-view';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
+import { useWide } from '@/hooks/use-wide';
 import { useMay } from '@/store/hooks';
 import { useHomeCountsQuery } from './api';
 import { HomeSections } from './sections';
@@ -18,10 +21,10 @@ import { HomeSections } from './sections';
 const COUNTS = [
   { key: 'open_orders', label: 'Open orders', href: '/orders?segment=orders&filter=open' },
   { key: 'pending_quotes', label: 'Pending quotes', href: '/orders?segment=quotes&filter=pending' },
-  { key: 'transports_today', label: 'Transports today', href: '/planning?segment=transports&filter=today' },
+  { key: 'transports_today', label: 'Transports today', href: boardHref('today') },
 ] as const;
 
-function Hero(): ReactNode {
+function Hero({ wide }: { wide: boolean }): ReactNode {
   const counts = useHomeCountsQuery();
   useKeptFresh(counts);
   const figures = COUNTS.filter(({ key }) => counts.data?.[key] !== null).map(({ key, label, href }) => ({
@@ -30,14 +33,16 @@ function Hero(): ReactNode {
     onPress: () => router.navigate(href),
   }));
   return (
-    <View style={styles.hero}>
-      <Figures figures={figures} />
-      <Touchable onPress={() => router.push('/search')} style={searchFrame}>
+    <View style={[styles.hero, wide && styles.wideHero]}>
+      <View style={wide && layout.fill}>
+        <Figures figures={figures} />
+      </View>
+      <Touchable onPress={() => router.push('/search')} style={[searchFrame, wide && layout.fill]}>
         <Icon name="search" size={20} />
         <Text style={[text.body, styles.prompt]}>Plate, VIN or number</Text>
       </Touchable>
       {useMay('inspect') && (
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, wide && layout.fill]}>
           <Button grow size="large" label="Receive" onPress={() => router.push('/inspect?kind=receive')} />
           <Button
             grow
@@ -53,16 +58,23 @@ function Hero(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
+  // Only a planner always has something to put beside the notifications.
+  const [isPlanner, isWide] = [useMay('planTransports'), useWide()];
+  const wide = isPlanner && isWide;
+  const Frame = wide ? Columns : Fragment;
   return (
-    <Screen title="Yardline" hero={<Hero />} onRefresh={useRefreshAll()}>
-      <HomeSections />
-      <RecentNotifications />
+    <Screen title="Yardline" wide={wide} hero={<Hero wide={wide} />} onRefresh={useRefreshAll()}>
+      <Frame>
+        <HomeSections />
+        <RecentNotifications />
+      </Frame>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { gap: space.card, paddingBottom: space.xs },
+  wideHero: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
   prompt: { color: color.mutedBright },
   buttons: { flexDirection: 'row', gap: space.card },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { PartnerWork } from '@/features/orders/partner-work';
 import { CarrierJobs } from '@/features/transports/carrier-jobs';
 import { Arrivals } from './arrivals';
+import { Attention } from './attention';
 import { Drafts } from './drafts';
 import { FirstSteps } from './first-steps';
 import { Remarks } from './remarks';
@@ -13,6 +14,7 @@ export function HomeSections(): ReactNode {
       <FirstSteps />
       <Remarks />
       <Drafts />
+      <Attention />
       <Arrivals />
       <CarrierJobs />
       <PartnerWork />

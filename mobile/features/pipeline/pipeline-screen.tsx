@@ -2,6 +2,7 @@ import type { Stage } from '@yardline/domain/stage';
 import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
 import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useDrag } from '@/components/drag/use-drag';
 import { Loaded } from '@/components/loaded';
 import { ListRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
@@ -11,17 +12,20 @@ import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
 import { useMoveVehicleMutation, useStagesQuery } from './api';
 import { CardFace, StageCard } from './stage-card';
-import { StageColumn } from './stage-column';
-import { BOARD_INSET, COLUMN_WIDTH, useCardDrag } from './use-card-drag';
+import { COLUMN_WIDTH, StageColumn } from './stage-column';
+
+const BOARD_INSET = space.md;
 
 function Board({ stages }: { stages: Stage[] }): ReactNode {
   const [moveVehicle] = useMoveVehicleMutation();
   const [choosingFor, setChoosingFor] = useState<Vehicle>();
   const [arrivals, setArrivals] = useState<Record<string, string>>({});
-  const { drag, held, position, frameRef, scrollRef, onScroll, measure, showColumn } = useCardDrag(
-    stages.length,
-    (vehicle, column) => void move(vehicle, stages[column]),
-  );
+  const { drag, held, position, frameRef, scrollRef, onScroll, measure, reveal } = useDrag<Vehicle>({
+    axis: 'x',
+    targetAt: ({ x, scrolled }) =>
+      Math.max(0, Math.min(stages.length - 1, Math.floor((x + scrolled - BOARD_INSET) / COLUMN_WIDTH))),
+    onDrop: (vehicle, column) => void move(vehicle, stages[column]),
+  });
 
   async function move(vehicle: Vehicle, stage: Stage | undefined): Promise<void> {
     setChoosingFor(undefined);
@@ -30,7 +34,8 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
     if (error) return toast.error(`${plateOrVin(vehicle)} was not moved. ${failureOf(error).message}`);
     toast.success(`${plateOrVin(vehicle)} moved to ${stage.name}`);
     setArrivals((before) => ({ ...before, [stage.id]: `${vehicle.id} ${vehicle.version}` }));
-    showColumn(stages.indexOf(stage));
+    const left = stages.indexOf(stage) * COLUMN_WIDTH;
+    reveal(left, left + COLUMN_WIDTH + 2 * BOARD_INSET);
   }
 
   return (
@@ -48,13 +53,13 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
           <StageColumn
             key={stage.id}
             stage={stage}
-            isTarget={held?.column === index}
+            isTarget={held?.target === index}
             arrival={arrivals[stage.id]}
             renderCard={(vehicle) => (
               <StageCard
                 vehicle={vehicle}
                 drag={drag}
-                isHeld={held?.vehicle.id === vehicle.id}
+                isHeld={held?.item.id === vehicle.id}
                 onChooseStage={setChoosingFor}
               />
             )}
@@ -63,7 +68,7 @@ function Board({ stages }: { stages: Stage[] }): ReactNode {
       </ScrollView>
       {held && (
         <Animated.View aria-hidden style={[styles.dragged, { transform: position.getTranslateTransform() }]}>
-          <CardFace vehicle={held.vehicle} />
+          <CardFace vehicle={held.item} />
         </Animated.View>
       )}
       {choosingFor && (

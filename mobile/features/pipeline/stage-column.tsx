@@ -6,7 +6,8 @@ import { PagedList } from '@/components/paged-list';
 import { color, layout, radius, space, text } from '@/constants/theme';
 import { formatCount } from '@/format/numbers';
 import { columnOf, useStageVehiclesInfiniteQuery } from './api';
-import { COLUMN_WIDTH } from './use-card-drag';
+
+export const COLUMN_WIDTH = 244;
 
 interface StageColumnProps {
   stage: Stage;

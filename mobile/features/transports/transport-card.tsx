@@ -1,4 +1,5 @@
 import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
+import { minutesLate } from '@yardline/domain/transport-window';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card, CardFact } from '@/components/card';
@@ -7,10 +8,25 @@ import { layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { QueuedNotices } from './handover/queued-notices';
+import type { ListedJob } from './job';
 import { openTransport } from './open-transport';
-import { Flags, Route, TransportStatusTag } from './transport-parts';
+import { Flags, LateDelivery, Route, TransportStatusTag } from './transport-parts';
 import { useOtherParty } from './use-other-party';
 import { arrivalInWords, windowHours } from './wording';
+
+/** The footer of a trip's or a transport's card. */
+export function JobFooter({ job, action }: { job: ListedJob; action: ReactNode }): ReactNode {
+  const format = useTimeFormat(job.timezone);
+  return (
+    <View style={styles.footer}>
+      <View style={styles.window}>
+        <CardFact label={format.day(job.window_start)} value={windowHours(job, format)} />
+      </View>
+      <CardFact grow {...useOtherParty(job)} />
+      {action}
+    </View>
+  );
+}
 
 interface TransportCardProps {
   transport: Transport;
@@ -25,33 +41,30 @@ interface TransportCardProps {
 export function TransportCard({ transport, action, onPress, ...card }: TransportCardProps): ReactNode {
   const { number, vehicle, type, status, window_start, timezone } = transport;
   const format = useTimeFormat(timezone);
-  const otherParty = useOtherParty(transport);
   return (
     <Card
       {...card}
       testID={number}
       onPress={onPress ?? (() => openTransport(transport))}
-      footer={
-        <View style={styles.footer}>
-          <View style={styles.window}>
-            <CardFact label={format.day(window_start)} value={windowHours(transport, format)} />
-          </View>
-          <CardFact grow {...otherParty} />
-          {action}
-        </View>
-      }
+      footer={<JobFooter job={transport} action={action} />}
     >
       <VehicleTitle vehicle={vehicle}>
-        <TransportStatusTag status={status} />
+        <TransportStatusTag status={status} late={minutesLate(transport) > 0} />
       </VehicleTitle>
       <View style={styles.route}>
         <Route transport={transport} />
         <Text style={text.caption}>
-          {joined(number, TRANSPORT_TYPE_LABELS[type], arrivalInWords(transport, format))}
+          {joined(
+            number,
+            transport.trip_number,
+            TRANSPORT_TYPE_LABELS[type],
+            arrivalInWords(transport, format),
+          )}
           {format.zoneNote(window_start)}
         </Text>
       </View>
       <Flags transport={transport} />
+      <LateDelivery transport={transport} />
       <QueuedNotices transport={transport} />
     </Card>
   );

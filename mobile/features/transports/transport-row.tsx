@@ -1,4 +1,5 @@
 import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
+import { minutesLate } from '@yardline/domain/transport-window';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
@@ -7,7 +8,7 @@ import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { QueuedNotices } from './handover/queued-notices';
 import { openTransport } from './open-transport';
-import { Flags, Route, TransportStatusTag } from './transport-parts';
+import { Flags, LateDelivery, Route, TransportStatusTag } from './transport-parts';
 import { driverOf } from './wording';
 
 /** A transport on its vehicle's own screen. */
@@ -18,13 +19,14 @@ export function TransportRow({ transport }: { transport: Transport }): ReactNode
     <Touchable onPress={() => openTransport(transport)} style={styles.row}>
       <View style={layout.row}>
         <Text style={[text.strong, layout.fill]} numberOfLines={1}>
-          {joined(number, TRANSPORT_TYPE_LABELS[type])}
+          {joined(number, transport.trip_number, TRANSPORT_TYPE_LABELS[type])}
         </Text>
-        <TransportStatusTag status={status} />
+        <TransportStatusTag status={status} late={minutesLate(transport) > 0} />
       </View>
       <Route transport={transport} />
       <Text style={text.muted}>{joined(format.window(window_start, window_end), driverOf(transport))}</Text>
       <Flags transport={transport} />
+      <LateDelivery transport={transport} />
       <QueuedNotices transport={transport} />
     </Touchable>
   );

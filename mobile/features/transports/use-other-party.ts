@@ -1,10 +1,10 @@
-import type { Transport } from '@yardline/domain/transport';
 import { useProfile } from '@/store/hooks';
-import { driverOf } from './wording';
+import type { ListedJob } from './job';
+import { whoDrives } from './wording';
 
 /** The other party: the carrier to an owner, and the owner to a carrier. */
-export function useOtherParty(transport: Transport): { label: string; value: string } {
+export function useOtherParty(job: ListedJob): { label: string; value: string } {
   return useProfile().role === 'external'
-    ? { label: 'For', value: transport.org_name }
-    : { label: 'Carrier', value: driverOf(transport) ?? '—' };
+    ? { label: 'For', value: job.org_name }
+    : { label: 'Carrier', value: whoDrives(job) ?? '—' };
 }

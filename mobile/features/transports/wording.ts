@@ -1,7 +1,9 @@
 import type { Change } from '@yardline/domain/activity';
 import { isOpen, type Transport, type TransportEnd } from '@yardline/domain/transport';
 import { TRANSPORT_FIELD_LABELS, type TransportField } from '@yardline/domain/transport-changes';
+import type { TransportWindow } from '@yardline/domain/transport-window';
 import type { TimeFormat } from '@/format/time';
+import { isTrip, type ListedJob } from './job';
 
 export const OWN_DRIVER = 'Own driver';
 
@@ -14,19 +16,29 @@ export function driverOf({
   return carrier_name ?? (scheduled_at && !declined_at ? OWN_DRIVER : null);
 }
 
+export function whoDrives(job: ListedJob): string | null {
+  if (!isTrip(job)) return driverOf(job);
+  const isUndecided = job.flags.includes('no_carrier') || job.status === 'cancelled';
+  return job.carrier_name ?? (isUndecided ? null : OWN_DRIVER);
+}
+
 /** A time shown next to the window's day. It includes its own day only when that differs. */
-function timeNearWindow(moment: string, { window_start }: Transport, format: TimeFormat): string {
+function timeNearWindow(moment: string, { window_start }: TransportWindow, format: TimeFormat): string {
   const day = format.day(moment);
   return day === format.day(window_start) ? format.clock(moment) : `${day} ${format.clock(moment)}`;
 }
 
 /** "09:00–12:00" */
-export function windowHours(transport: Transport, format: TimeFormat): string {
+export function windowHours(transport: TransportWindow, format: TimeFormat): string {
   return `${format.clock(transport.window_start)}–${timeNearWindow(transport.window_end, transport, format)}`;
 }
 
+type Arriving = TransportWindow &
+  Pick<Transport, 'status' | 'eta'> &
+  Partial<Pick<Transport, 'delivered_at'>>;
+
 /** The delivery time, or else the ETA. */
-export function arrivalInWords(transport: Transport, format: TimeFormat): string | null {
+export function arrivalInWords(transport: Arriving, format: TimeFormat): string | null {
   const { status, eta, delivered_at } = transport;
   if (delivered_at) return `Arrived ${timeNearWindow(delivered_at, transport, format)}`;
   return eta && isOpen(status) ? `ETA ${timeNearWindow(eta, transport, format)}` : null;

@@ -44,7 +44,7 @@ export function StepButton({ transport, actions, large }: StepButtonProps): Reac
     // No "Needs a connection" here: a card has no room for it, and the offline banner says so.
     <Button
       {...button}
-      variant={isPlanning ? 'filled' : 'outlined'}
+      variant={action === 'confirm' || transport.flags.includes('no_carrier') ? 'filled' : 'outlined'}
       disabled={isPlanning && !online}
       size="small"
       label={SHORT_LABELS[action]}

@@ -1,5 +1,6 @@
 import { isOpen } from '@yardline/domain/transport';
-import type { BoardQuery } from '@yardline/domain/transport-board';
+import { boardQuery, type BoardQuery } from '@yardline/domain/transport-board';
+import type { Href } from 'expo-router';
 
 export const SCOPE_LABELS = {
   attention: 'Needs attention',
@@ -9,19 +10,39 @@ export const SCOPE_LABELS = {
 } as const;
 export type Scope = keyof typeof SCOPE_LABELS;
 
-export type BoardFilters = Pick<BoardQuery, 'status' | 'day' | 'type' | 'location_id' | 'carrier_org_id'>;
+const FILTER_NAMES = [
+  ...(['status', 'flag', 'outcome', 'type', 'location_id', 'carrier_org_id', 'without_carrier'] as const),
+  ...(['from', 'to', 'delivered_from', 'delivered_to'] as const),
+];
+export type BoardFilters = Pick<BoardQuery, (typeof FILTER_NAMES)[number]>;
 
 /** What the board shows: one of the main pills, narrowed by the filters and the search. */
 export interface BoardView {
   scope: Scope;
   filters: BoardFilters;
   q: string;
-  /** Goes up when a link opens the board. It is the search box's key, so the box is emptied. */
-  resetCount: number;
 }
 
-export function scopeOf(param: string | undefined): Scope {
-  return (Object.keys(SCOPE_LABELS) as Scope[]).find((scope) => scope === param) ?? 'open';
+export type BoardParams = Record<string, string | undefined>;
+
+/** A value in the address that the server would refuse is left out. */
+export function viewOf(params: BoardParams): BoardView {
+  const filters = FILTER_NAMES.map((name) => [name, boardQuery.shape[name].safeParse(params[name]).data]);
+  return {
+    scope: (Object.keys(SCOPE_LABELS) as Scope[]).find((scope) => scope === params.filter) ?? 'open',
+    filters: Object.fromEntries(filters.filter(([, value]) => value)),
+    q: boardQuery.shape.q.safeParse(params.q).data ?? '',
+  };
+}
+
+/** Names every parameter, so that none is left over from the view before. */
+export function paramsOf({ scope, filters, q }: BoardView): BoardParams {
+  const given = FILTER_NAMES.map((name) => [name, filters[name]?.toString()]);
+  return { filter: scope, q: q || undefined, ...Object.fromEntries(given) };
+}
+
+export function boardHref(scope: Scope, filters: BoardFilters = {}): Href {
+  return { pathname: '/planning', params: { segment: 'transports', ...paramsOf({ scope, filters, q: '' }) } };
 }
 
 export function queryOf({ scope, filters, q }: BoardView): BoardQuery {
@@ -33,8 +54,11 @@ export function queryOf({ scope, filters, q }: BoardView): BoardQuery {
   };
 }
 
-/** Filtering by status or day switches to All, because "Open" or "Today" could hide the rows asked for. */
-export function scopeFor(filters: BoardFilters, scope: Scope): Scope {
-  if (filters.day || (filters.status && scope === 'open')) return 'all';
-  return scope;
+export const isNarrowed = ({ filters, q }: BoardView): boolean =>
+  Boolean(q) || Object.values(filters).some(Boolean);
+
+/** Some filters switch the pill, because "Open" or "Today" could hide the rows asked for. */
+export function scopeFor({ flag, status, outcome, from, to }: BoardFilters, scope: Scope): Scope {
+  if (flag) return 'attention';
+  return outcome || from || to || (status && scope === 'open') ? 'all' : scope;
 }

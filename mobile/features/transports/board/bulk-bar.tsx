@@ -1,4 +1,3 @@
-import type { Transport } from '@yardline/domain/transport';
 import { roleAllows } from '@yardline/domain/transport-steps';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -6,48 +5,63 @@ import { Button, IconButton } from '@/components/button';
 import { color, layout, space, text } from '@/constants/theme';
 import { useWide } from '@/hooks/use-wide';
 import { useOnline, useProfile } from '@/store/hooks';
-import { BULK_ACTIONS, BulkSheet, type BulkAction } from './bulk-sheet';
+import { isTrip, type ListedJob } from '../job';
+import { BULK_ACTIONS, type BulkAction } from './bulk-actions';
+import { BulkSheet } from './bulk-sheet';
+import { GroupSheet } from './group-sheet';
+import { jobsInWords } from './use-selection';
 
 interface BulkBarProps {
-  transports: Transport[];
-  /** Gets the transports that the change failed for. They stay selected. */
-  onFinish: (refused: Transport[]) => void;
+  jobs: ListedJob[];
+  /** Gets the jobs that the change failed for. They stay selected. */
+  onFinish: (refused: ListedJob[]) => void;
 }
 
-export function BulkBar({ transports, onFinish }: BulkBarProps): ReactNode {
+export function BulkBar({ jobs, onFinish }: BulkBarProps): ReactNode {
   const { role } = useProfile();
   const [online, wide] = [useOnline(), useWide()];
-  const [action, setAction] = useState<BulkAction>();
+  const [open, setOpen] = useState<BulkAction | 'group'>();
+  const mayGroup = jobs.length > 1 && jobs.every(({ actions }) => actions.includes('edit'));
+  const button = { size: 'small', variant: 'outlined', style: !wide && styles.button } as const;
+
+  function close(refused?: ListedJob[]): void {
+    setOpen(undefined);
+    if (refused) onFinish(refused);
+  }
+
   return (
     <View style={[styles.bar, wide && styles.wide]}>
       <View style={[layout.row, wide && layout.fill]}>
         <Text role="status" style={[text.strong, layout.fill]}>
-          {transports.length === 0 ? 'Select transports' : `${transports.length} selected`}
+          {jobs.length === 0 ? 'Select trips or transports' : `${jobsInWords(jobs)} selected`}
         </Text>
         <IconButton icon="close" label="Stop selecting" onPress={() => onFinish([])} />
       </View>
-      <View style={layout.row}>
-        {BULK_ACTIONS.filter(({ needs }) => roleAllows(role, needs)).map((choice) => (
+      <View style={layout.wrap}>
+        {roleAllows(role, 'edit') && (
           <Button
-            key={choice.label}
-            size="small"
-            label={choice.label}
-            accessibilityLabel={`${choice.label} selected`}
-            disabled={!online || !transports.some(({ actions }) => actions.includes(choice.needs))}
-            onPress={() => setAction(choice)}
-            style={wide ? styles.wideButton : styles.button}
+            {...button}
+            label={jobs.some(isTrip) ? 'Add to trip' : 'Make a trip'}
+            disabled={!online || !mayGroup}
+            onPress={() => setOpen('group')}
+          />
+        )}
+        {BULK_ACTIONS.filter(({ needs }) => roleAllows(role, needs)).map((action) => (
+          <Button
+            key={action.name}
+            {...button}
+            danger={action.name === 'cancel'}
+            label={action.label}
+            accessibilityLabel={`${action.label} selected`}
+            disabled={!online || !jobs.some(({ actions }) => actions.includes(action.needs))}
+            onPress={() => setOpen(action)}
           />
         ))}
       </View>
-      {action && (
-        <BulkSheet
-          action={action}
-          transports={transports}
-          onClose={(refused) => {
-            setAction(undefined);
-            if (refused) onFinish(refused);
-          }}
-        />
+      {open === 'group' ? (
+        <GroupSheet jobs={jobs} onClose={close} />
+      ) : (
+        open && <BulkSheet action={open} jobs={jobs} onClose={close} />
       )}
     </View>
   );
@@ -62,6 +76,5 @@ const styles = StyleSheet.create({
     backgroundColor: color.raised,
   },
   wide: { flexDirection: 'row', gap: space.gutter, paddingTop: space.md },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
-  wideButton: { minWidth: 108 },
+  button: { flexGrow: 1, paddingHorizontal: space.xs },
 });

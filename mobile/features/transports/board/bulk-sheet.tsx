@@ -1,158 +1,101 @@
-import {
-  TRANSPORT_STATUS_LABELS,
-  type Transport,
-  type TransportAction,
-  type TransportStatus,
-} from '@yardline/domain/transport';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
-import { Select } from '@/components/form/select';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
-import { VehicleTitle } from '@/components/vehicle-title';
-import { space, text } from '@/constants/theme';
-import { plural } from '@/format/numbers';
-import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { failureOf } from '@/store/failure';
-import { ActualTimeField, actualTimeField, type ActualTime } from '@/features/handover/actual-time';
-import { useCarriers } from '../plan/use-carriers';
-import type { SaveResult } from '../save-unless-conflict';
-import { driverOf, OWN_DRIVER } from '../wording';
-import { useBulkEdit, type BulkChange } from './use-bulk-edit';
+import type { ListedJob } from '../job';
+import type { BulkAction } from './bulk-actions';
+import { useBulkFields } from './bulk-fields';
+import { isDone, outcomeInWords } from './bulk-wording';
+import { JobLine } from './job-line';
+import { useBulkEdit, type BulkResult } from './use-bulk-edit';
+import { jobsInWords } from './use-selection';
 
-export interface BulkAction {
-  label: string;
-  done: string;
-  needs: TransportAction;
-  status?: TransportStatus;
+export interface JobsSheetProps {
+  jobs: ListedJob[];
+  /** Gets the jobs that were refused, or nothing if the change was never sent. */
+  onClose: (refused?: ListedJob[]) => void;
 }
 
-export const BULK_ACTIONS: BulkAction[] = [
-  { label: 'Schedule', done: 'Scheduled', needs: 'schedule', status: 'scheduled' },
-  { label: 'Reassign', done: 'Reassigned', needs: 'edit' },
-  { label: 'Load', done: 'Loaded', needs: 'load', status: 'in_transit' },
-  { label: 'Deliver', done: 'Delivered', needs: 'deliver', status: 'delivered' },
-];
+const isWarned = ({ error }: BulkResult): boolean =>
+  Boolean(error) && failureOf(error).code === 'confirmation_required';
 
-const OWN = 'own';
-
-interface BulkSheetProps {
-  action: BulkAction;
-  transports: Transport[];
-  /** Gets the transports that were refused, or nothing if the change was never sent. */
-  onClose: (refused?: Transport[]) => void;
-}
-
-function Line({ transport, children }: { transport: Transport; children?: ReactNode }): ReactNode {
-  return (
-    <View testID={`result-${transport.number}`} style={styles.result}>
-      <VehicleTitle vehicle={transport.vehicle}>
-        <Text style={text.muted}>{transport.number}</Text>
-      </VehicleTitle>
-      {children}
-    </View>
+function Outcome({ action, result }: { action: BulkAction; result: BulkResult }): ReactNode {
+  const format = useTimeFormat(result.latest.timezone);
+  if (result.error)
+    return (
+      <Notice tone={isWarned(result) ? 'warning' : 'danger'} message={failureOf(result.error).message} />
+    );
+  const message = outcomeInWords(action, result, format);
+  return isDone(action, result) ? (
+    <Notice tone="success" icon="checkmark-circle" message={message} />
+  ) : (
+    <Notice tone="neutral" icon="information-circle" message={message} />
   );
 }
 
-/** Asks for the details of a change to several transports, then shows the result for each. */
+/** Asks for the details of a change to several jobs, then shows the result for each. */
 export function BulkSheet({
-  action: { label, done, needs, status },
-  transports: selected,
+  action,
+  jobs: selected,
   onClose,
-}: BulkSheetProps): ReactNode {
+}: JobsSheetProps & { action: BulkAction }): ReactNode {
   // Keeps the versions that the user saw. The board behind the sheet goes on refreshing.
-  const [transports] = useState(selected);
+  const [jobs] = useState(selected);
   const editAll = useBulkEdit();
-  const carriers = useCarriers();
-  const [carrier, setCarrier] = useState<string | null>(null);
-  const [time, setTime] = useState<ActualTime>(null);
-  const [error, setError] = useState<string>();
+  const { fields, read } = useBulkFields(action, jobs);
   const [failure, setFailure] = useState<string>();
-  const [results, setResults] = useState<SaveResult[]>();
-  const isHandover = needs === 'load' || needs === 'deliver';
+  const [results, setResults] = useState<BulkResult[]>([]);
+  const isSent = results.length > 0;
+  const warned = results.filter(isWarned).map(({ latest }) => latest);
 
   const [send, sending] = useAction(
     async () => {
-      const moment = actualTimeField.safeParse(time);
-      const invalid =
-        moment.error?.issues[0]?.message ?? (!status && !carrier ? 'Choose who drives them' : undefined);
-      setError(invalid);
       setFailure(undefined);
-      if (invalid) return;
-      const change: BulkChange = { status, occurred_at: moment.data };
-      if (carrier) change.carrier_org_id = carrier === OWN ? null : carrier;
-      setResults(await editAll(transports, change));
+      const change = read();
+      if (!change) return;
+      const answers = await (isSent ? editAll(warned, { ...change, confirm: true }) : editAll(jobs, change));
+      setResults([...results.filter((result) => !isWarned(result)), ...answers]);
     },
     (refusal) => setFailure(failureOf(refusal).message),
   );
 
-  const onTheRoad = transports.filter(
-    (transport) =>
-      !status && transport.status === 'in_transit' && (transport.carrier_org_id ?? OWN) !== carrier,
-  );
-  const refused = results?.filter((result) => result.error) ?? [];
-  const close = (): void => onClose(results && refused.map(({ transport }) => transport));
-  const count = plural(transports.length, 'transport');
+  const refused = results.filter(({ error }) => error);
+  const done = results.filter((result) => isDone(action, result));
+  const others = results.filter((result) => !refused.includes(result) && !done.includes(result));
+  const close = (): void => onClose(isSent ? refused.map(({ latest }) => latest) : undefined);
+  const request = `${action.label} ${jobsInWords(isSent ? warned : jobs)}`;
 
   return (
     <Sheet
-      title={
-        results
-          ? `${done} ${transports.length - refused.length} of ${transports.length}`
-          : `${label} ${count}`
-      }
+      title={isSent ? `${action.done} ${done.length} of ${jobs.length}` : request}
       onClose={close}
       footer={
         <>
           {failure && <Notice tone="danger" message={failure} />}
-          {results ? (
-            <Button label="Done" onPress={close} />
-          ) : (
-            <Button needsConnection label={`${label} ${count}`} busy={sending} onPress={send} />
+          {(!isSent || warned.length > 0) && (
+            <Button
+              needsConnection
+              variant={isSent ? 'outlined' : 'filled'}
+              danger={action.name === 'cancel'}
+              label={isSent ? `${request} anyway` : request}
+              busy={sending}
+              onPress={send}
+            />
           )}
+          {isSent && <Button label="Done" onPress={close} />}
         </>
       }
     >
-      {!results &&
-        (isHandover ? (
-          <ActualTimeField value={time} onChange={setTime} zone={transports[0]?.timezone} error={error} />
-        ) : (
-          <Select
-            label="Carrier"
-            none={status && 'Keep as they are'}
-            hint={status && !carrier ? 'Those without a carrier go to an own driver.' : undefined}
-            choices={[...carriers, { value: OWN, label: OWN_DRIVER }]}
-            value={carrier}
-            onChange={setCarrier}
-            error={error}
-          />
-        ))}
-      {!results && carrier && onTheRoad.length > 0 && (
-        <Notice
-          message={`This also takes ${plural(onTheRoad.length, 'loaded vehicle')} from the present driver.`}
-        />
-      )}
-      {results
-        ? [...refused, ...results.filter((result) => !result.error)].map(({ transport, error: refusal }) => (
-            <Line key={transport.id} transport={transport}>
-              {refusal ? (
-                <Notice tone="danger" message={failureOf(refusal).message} />
-              ) : (
-                <Notice tone="success" icon="checkmark-circle" message={done} />
-              )}
-            </Line>
-          ))
-        : transports.map((transport) => (
-            <Line key={transport.id} transport={transport}>
-              <Text style={text.muted}>
-                {joined(TRANSPORT_STATUS_LABELS[transport.status], driverOf(transport))}
-              </Text>
-            </Line>
-          ))}
+      {!isSent && fields}
+      {!isSent && jobs.map((job) => <JobLine key={job.id} job={job} />)}
+      {[...refused, ...others, ...done].map((result) => (
+        <JobLine key={result.latest.id} job={result.latest}>
+          <Outcome action={action} result={result} />
+        </JobLine>
+      ))}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ result: { gap: space.xs } });

@@ -11,7 +11,7 @@ interface DayHeadingProps {
   day: string;
   zone: string;
   count: number | undefined;
-  /** Selects the day's transports. */
+  /** Selects the day's rows. */
   tick?: { checked: boolean; onPress: () => void };
 }
 
@@ -27,7 +27,9 @@ export function DayHeading({ day, zone, count, tick }: DayHeadingProps): ReactNo
         {name}
         {format.zoneNote(date.set({ hour: 12 }).toJSDate().toISOString())}
       </Text>
-      {count !== undefined && <Text style={text.label}>{formatCount(count)}</Text>}
+      {count !== undefined && (
+        <Text style={text.label}>{`${formatCount(count)} ${count === 1 ? 'car' : 'cars'}`}</Text>
+      )}
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function EmptyBoard({ view, onShowAll }: { view: BoardView; onShowAll: ()
       <EmptyState
         icon="search"
         title="No transport matches"
-        message="Search finds a number, plate, VIN or address."
+        message="Search finds a number, car, place, carrier, driver or truck."
       >
         {showAllButton}
       </EmptyState>
@@ -39,7 +39,7 @@ export function EmptyBoard({ view, onShowAll }: { view: BoardView; onShowAll: ()
     <EmptyState
       icon="checkmark-done"
       title={TITLES[scope]}
-      message="Late and unconfirmed transports, reported problems and those without a carrier gather here."
+      message="Problems, damage, and transports that are late, unconfirmed or without a carrier gather here."
     />
   ) : (
     <EmptyState icon="trail-sign-outline" title={TITLES[scope]} message={next}>

@@ -1,93 +1,160 @@
+import type { BoardTrip } from '@yardline/domain/planning';
 import { TRANSPORT_TYPE_LABELS, type Transport } from '@yardline/domain/transport';
+import { minutesLate } from '@yardline/domain/transport-window';
 import { makeAndModel } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
 import { Plate } from '@/components/vehicle-title';
-import { color, layout, radius, space, text } from '@/constants/theme';
+import { color, layout, radius, size, space, text } from '@/constants/theme';
+import { plural } from '@/format/numbers';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { QueuedNotices } from '../handover/queued-notices';
-import { openTransport } from '../open-transport';
-import { Flags, Route, TransportStatusTag } from '../transport-parts';
+import { isTrip } from '../job';
+import { openJob } from '../open-transport';
+import {
+  Flags,
+  LateDelivery,
+  Route,
+  TransportStatusTag,
+  TripBadge,
+  TripFlags,
+  TripProgress,
+} from '../transport-parts';
+import { TripRoute } from '../trip/trip-route';
 import { useOtherParty } from '../use-other-party';
 import { arrivalInWords, windowHours } from '../wording';
 import { Tick, type TickProps } from './tick';
 
 interface TableRowProps {
-  transport: Transport;
-  tick: TickProps;
+  job: Transport | BoardTrip;
+  /** Left out for what cannot be selected. */
+  tick?: TickProps;
   action: ReactNode;
+  /** The button that shows a trip's cars. */
+  opener?: ReactNode;
+  /** Stands under the route. */
+  note?: ReactNode;
+  /** It stands inside its trip's row, which has said who drives it. */
+  isInTrip?: boolean;
+  /** Stands under the row, inside its frame. */
+  children?: ReactNode;
 }
 
-/** A transport as one row of a table, for wide screens. */
-export function TableRow({ transport, tick, action }: TableRowProps): ReactNode {
-  const { number, type, status, vehicle, confirmed_at, driver_name, truck } = transport;
-  const format = useTimeFormat(transport.timezone);
-  const otherParty = useOtherParty(transport);
-  const driverAndTruck = joined(driver_name, truck) || (confirmed_at && 'Confirmed');
-  const eta = arrivalInWords(transport, format);
+function CarCells({ transport }: { transport: Transport }): ReactNode {
+  const { number, type, vehicle } = transport;
   return (
-    <View testID={number} style={[styles.row, tick.checked && styles.selected]}>
-      <Tick {...tick} />
-      <Touchable onPress={() => openTransport(transport)} style={styles.cells}>
-        <View style={styles.window}>
-          <Text style={styles.strong}>{windowHours(transport, format)}</Text>
-          {eta && <Text style={text.caption}>{eta}</Text>}
-        </View>
-        <View style={styles.number}>
-          <Text style={styles.plain}>{number}</Text>
-          <Text style={text.caption}>{TRANSPORT_TYPE_LABELS[type]}</Text>
-        </View>
-        <View style={styles.vehicle}>
+    <>
+      <View style={styles.what}>
+        <View style={styles.title}>
           <Plate vehicle={vehicle} />
-          <Text style={text.caption} numberOfLines={1}>
+          <Text style={[styles.plain, layout.fill]} numberOfLines={1}>
             {makeAndModel(vehicle)}
           </Text>
         </View>
-        <View style={styles.route}>
-          <Route transport={transport} />
-          <Flags transport={transport} />
-          <QueuedNotices transport={transport} />
+        <Text style={text.caption}>{joined(number, TRANSPORT_TYPE_LABELS[type])}</Text>
+      </View>
+      <View style={styles.route}>
+        <Route transport={transport} />
+        <Flags transport={transport} />
+        <LateDelivery transport={transport} />
+        <QueuedNotices transport={transport} />
+      </View>
+    </>
+  );
+}
+
+function TripCells({ trip, note }: { trip: BoardTrip; note: ReactNode }): ReactNode {
+  return (
+    <>
+      <View style={styles.what}>
+        <View style={styles.title}>
+          <TripBadge number={trip.number} />
+          <Text style={styles.strong}>{plural(trip.car_count, 'car')}</Text>
         </View>
-        <View style={styles.carrier}>
-          <Text style={styles.plain} numberOfLines={1}>
-            {otherParty.value}
-          </Text>
-          {driverAndTruck ? (
-            <Text style={text.caption} numberOfLines={1}>
-              {driverAndTruck}
+        <TripProgress trip={trip} />
+      </View>
+      <View style={styles.route}>
+        <TripRoute trip={trip} />
+        <TripFlags trip={trip} />
+        {note}
+      </View>
+    </>
+  );
+}
+
+/** A trip or a transport as one row of a table, for wide screens. */
+export function TableRow({ job, tick, action, opener, note, isInTrip, children }: TableRowProps): ReactNode {
+  const format = useTimeFormat(job.timezone);
+  const otherParty = useOtherParty(job);
+  const confirmation = job.awaits_confirmation
+    ? 'To confirm'
+    : !isTrip(job) && job.confirmed_at && 'Confirmed';
+  const [party, detail] =
+    isInTrip && !isTrip(job)
+      ? [job.reference, job.does_not_run && 'Does not run']
+      : [otherParty.value, joined(job.driver_name, job.truck) || confirmation];
+  const eta = arrivalInWords(job, format);
+  return (
+    <View
+      testID={job.number}
+      style={isInTrip ? styles.inTrip : [styles.frame, tick?.checked && styles.selected]}
+    >
+      <View style={styles.row}>
+        {isInTrip && <View style={styles.square} />}
+        <View style={styles.square}>{tick && <Tick {...tick} />}</View>
+        {!isInTrip && <View style={styles.square}>{opener}</View>}
+        <Touchable onPress={() => openJob(job)} style={styles.cells}>
+          <View style={styles.window}>
+            <Text style={isInTrip ? styles.plain : styles.strong}>{windowHours(job, format)}</Text>
+            {eta && <Text style={text.caption}>{eta}</Text>}
+          </View>
+          {isTrip(job) ? <TripCells trip={job} note={note} /> : <CarCells transport={job} />}
+          <View style={styles.carrier}>
+            <Text style={styles.plain} numberOfLines={1}>
+              {party}
             </Text>
-          ) : null}
-        </View>
-        <View style={styles.status}>
-          <TransportStatusTag status={status} />
-        </View>
-      </Touchable>
-      <View style={styles.action}>{action}</View>
+            {detail ? (
+              <Text style={text.caption} numberOfLines={1}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          <View style={styles.status}>
+            <TransportStatusTag
+              status={job.status}
+              late={(isTrip(job) ? job.late_count : minutesLate(job)) > 0}
+            />
+          </View>
+        </Touchable>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.xs,
+  frame: {
     borderRadius: radius.small,
     borderWidth: 1,
     borderColor: color.card,
     backgroundColor: color.card,
+    overflow: 'hidden',
   },
+  inTrip: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.cardFooter },
   selected: { borderColor: color.accent },
-  cells: { ...layout.row, flex: 1, gap: space.md, minHeight: 50, paddingVertical: space.xs },
-  window: { width: 104 },
-  number: { width: 76 },
-  vehicle: { flex: 2.4, alignItems: 'flex-start', gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  square: { width: size.target },
+  cells: { ...layout.row, flex: 1, gap: space.md, minHeight: 52, paddingVertical: space.xs },
+  window: { width: 100 },
+  what: { flex: 3, minWidth: 170, gap: 3 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   route: { flex: 5 },
   carrier: { flex: 2 },
-  status: { width: 84, alignItems: 'flex-start' },
-  action: { width: 108, marginLeft: space.sm },
+  status: { width: 104, alignItems: 'flex-start' },
+  action: { width: 116, marginLeft: space.xs },
   strong: { color: color.text, fontSize: 14, fontWeight: '700', fontVariant: ['tabular-nums'] },
   plain: { color: color.text, fontSize: 14 },
 });

@@ -1,19 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { scopeOf, type BoardView } from './board-view';
+import type { NavigationProp } from '@react-navigation/native';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { paramsOf, viewOf, type BoardParams, type BoardView } from './board-view';
 
-/** The scope is in the URL, so that Home can link to it. Such a link also clears the filters and the search. */
+/** The whole view is in the address, so a reload keeps it and a link gives exactly its own list. */
 export function useBoardView(): [BoardView, (change: Partial<BoardView>) => void] {
-  const scope = scopeOf(useLocalSearchParams<{ filter?: string }>().filter);
-  const [view, setView] = useState<BoardView>({ scope, filters: {}, q: '', resetCount: 0 });
-  const [linkedScope, setLinkedScope] = useState(scope);
-  if (linkedScope !== scope) {
-    setLinkedScope(scope);
-    if (view.scope !== scope) setView({ scope, filters: {}, q: '', resetCount: view.resetCount + 1 });
-  }
-  function change(update: Partial<BoardView>): void {
-    setView((before) => ({ ...before, ...update }));
-    if (update.scope) router.setParams({ filter: update.scope });
-  }
-  return [view, change];
+  const view = viewOf(useLocalSearchParams<Record<string, string>>());
+  // Not the router: a search can end after another screen has opened.
+  const navigation = useNavigation<NavigationProp<{ planning: BoardParams }, 'planning'>>();
+  return [view, (change) => navigation.setParams(paramsOf({ ...view, ...change }))];
 }

@@ -17,7 +17,7 @@ import { WindowField } from './window-field';
 /** Up to the same weekday next week. */
 const DAYS_OFFERED = 8;
 
-function DayPills({
+export function DayPills({
   chosen,
   onChoose,
 }: {

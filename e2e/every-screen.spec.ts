@@ -121,7 +121,11 @@ const TOURS: Record<string, [string, ...(string | ((page: Page) => Promise<void>
     ['/imports/:import', 'Choose columns'],
   ],
   planner: [
+    ['/'],
     ['/planning', 'Filter'],
+    ['/planning?filter=attention', 'Show cars of TRIP', 'Select several'],
+    ['/planning?segment=week', 'Move '],
+    ['/planning?segment=punctuality', 'Dates'],
     ['/transports/:transport', 'More actions', 'Report problem'],
     ['/transports/:transport', 'More actions', 'Undo last step'],
     ['/transports/:damaged', 'Settle damage'],

@@ -36,7 +36,7 @@ test('screens that were seen before show while the server has not answered', asy
   );
   await page.goto('/app/');
   await visit();
-  expect(unanswered).toEqual(expect.arrayContaining(['/vehicles', '/transports']));
+  expect(unanswered).toEqual(expect.arrayContaining(['/vehicles', '/board']));
 });
 
 test('lists load thumbnails only', async ({ open, company }) => {
@@ -68,7 +68,9 @@ test('a poll leaves hidden screens alone, and they catch up on return', async ({
   const asked: string[] = [];
   page.on('request', (request) => asked.push(new URL(request.url()).pathname));
   await Promise.all([page.waitForResponse(`**/transports/${first.id}`), pollNow(page)]);
-  expect(asked.filter((path) => ['/home', '/transports', '/transports/counts'].includes(path))).toEqual([]);
+  expect(
+    asked.filter((path) => ['/home', '/board', '/board/attention', '/transports/counts'].includes(path)),
+  ).toEqual([]);
 
   await page.goBack();
   await expect(page.getByTestId(second.number)).toBeVisible();

@@ -1,3 +1,4 @@
+import { dayIn } from '@yardline/domain/time';
 import { transportsOf, windowAt } from '../server/testing/transports';
 import { answer, button, field, fromMenu, shown } from './support/controls';
 import { pollNow } from './support/poll';
@@ -6,7 +7,7 @@ import { expect, test } from './support/test';
 
 test.use({ members: ['planner', 'carrier', 'rivalCarrier'] });
 
-const listed = (page) => page.getByTestId(/^TR-/).filter({ visible: true });
+const listed = (page) => page.getByTestId(/^TR(IP)?-/).filter({ visible: true });
 
 test('Home’s count opens today, and each flag gives its reason', async ({ company, open }) => {
   const { book } = transportsOf(company);
@@ -30,7 +31,133 @@ test('Home’s count opens today, and each flag gives its reason', async ({ comp
   await button(page, 'Home').click();
   await page.getByRole('button', { name: /Transports today/ }).click();
   await expect(page.getByTestId(moving.number)).toBeVisible();
-  await expect(page.getByPlaceholder('Plate, number, address')).toHaveValue('');
+  await expect(page.getByPlaceholder('Car, place, carrier, driver')).toHaveValue('');
+});
+
+test('Home has the worst first with its next step, and the board’s view outlasts a reload', async ({
+  company,
+  open,
+}) => {
+  const { book, bookTrip } = transportsOf(company);
+  const unconfirmed = await book(windowAt(2));
+  const late = await book({
+    ...windowAt(-9),
+    status: 'scheduled',
+    from_address: `${'Long road '.repeat(18)}1`,
+  });
+  const moving = await book({ status: 'in_transit' });
+  const trip = await bookTrip(2);
+  await company.carrier.post(`/transports/${trip.transports[1].id}/problems`, { kind: 'wont_start' });
+  const page = await open(company.planner);
+  const urgent = page.getByTestId(/^attention-/);
+  await expect(urgent).toHaveText([
+    /Won't start.*Resolve/,
+    /Late: not loaded.*Reschedule/,
+    /Not confirmed.*Confirm/,
+  ]);
+  await expect(urgent.nth(1).getByText('North Yard', { exact: true })).toBeInViewport({ ratio: 1 });
+  await button(page, `Resolve ${trip.number}`).click();
+  await button(page, 'Mark resolved').click();
+  await button(page, `Confirm ${unconfirmed.number}`).click();
+  await expect(urgent).toHaveCount(1);
+
+  await button(page, 'Late 1').click();
+  await expect(listed(page)).toHaveText([new RegExp(late.number)]);
+  await button(page, 'In transit 1').click();
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await page.getByRole('tab', { name: 'Planning' }).click();
+  await page.reload();
+  await expect(listed(page)).toHaveText([new RegExp(moving.number)]);
+  await expect(button(page, 'In transit 1')).toHaveAttribute('aria-pressed', 'true');
+  await expect(button(page, 'In transit 1')).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('searchbox').fill('Rival Fre');
+  await expect(shown(page, 'No transport matches')).toBeVisible();
+  await page.getByRole('searchbox').fill('Delta Ha');
+  await expect(listed(page)).toHaveCount(1);
+});
+
+test('transports are grouped into a trip, which is one row and changes as one', async ({ company, open }) => {
+  const { book } = transportsOf(company);
+  const cars = [await book({ status: 'scheduled' }), await book({ status: 'scheduled' })];
+  const rivals = await book({ status: 'scheduled', carrier_org_id: company.rivalCarrier.user.org_id });
+  const page = await open(company.planner, '/planning', DESKTOP);
+  const tick = ({ number }) => page.getByRole('checkbox', { name: `Select ${number}` });
+  for (const car of cars) await tick(car).click();
+  await button(page, 'Make a trip').click();
+  await button(page, 'Group 2 transports').click();
+  await expect(listed(page)).toHaveText([/TRIP-\d+2 cars/, new RegExp(rivals.number)]);
+  const [{ trip }] = await company.planner.list('/board?open=true');
+
+  for (const job of [trip, rivals]) await tick(job).click();
+  await button(page, 'Add to trip').click();
+  await button(page, 'Add 1 transport').click();
+  await expect(page.getByRole('dialog').last()).toContainText('withdrawn from Rival Freight');
+  await answer(page, 'Group anyway');
+  await expect(listed(page)).toHaveText([/3 cars/]);
+
+  await button(page, `Show cars of ${trip.number}`).click();
+  await tick(cars[0]).click();
+  await expect(tick(trip)).toHaveAttribute('aria-checked', 'mixed');
+  await button(page, 'Load selected').click();
+  await button(page, 'Load 1 transport').click();
+  await button(page, 'Done').click();
+  await expect(page.getByTestId(trip.number)).toContainText('1 of 3 loaded');
+
+  for (const car of [...cars, rivals]) await tick(car).click();
+  await expect(shown(page, '1 trip selected')).toBeVisible();
+  await button(page, 'Cancel selected').click();
+  await expect(shown(page, /1 vehicle on the road/)).toBeVisible();
+  await company.carrier.patch(`/transports/${cars[1].id}`, { status: 'in_transit' });
+  await button(page, 'Cancel 1 trip').click();
+  await expect(page.getByTestId(`result-${trip.number}`)).toContainText('Skipped');
+  await button(page, 'Done').click();
+  await button(page, 'Cancel selected').click();
+  await expect(shown(page, /2 vehicles on the road/)).toBeVisible();
+  await button(page, 'Cancel 1 trip').click();
+  await expect(page.getByRole('heading', { name: 'Cancelled 1 of 1' })).toBeVisible();
+  expect(await company.planner.list('/transports?open=true')).toEqual([]);
+});
+
+test('a change to several says what it left as it was, and asks about an overlap', async ({
+  company,
+  open,
+}) => {
+  const { book } = transportsOf(company);
+  const [declined, requested, loaded] = [
+    await book({ status: 'scheduled' }),
+    await book(),
+    await book({ status: 'in_transit' }),
+  ];
+  await company.carrier.post(`/transports/${declined.id}/decline`, { reason: 'No truck' });
+  const other = await book({ vehicle_id: requested.vehicle_id, ...windowAt(96) });
+  const page = await open(company.planner, '/planning', DESKTOP);
+  const result = ({ number }) => page.getByTestId(`result-${number}`);
+  async function change(
+    deed: string,
+    jobs: { number: string }[],
+    choose = async (): Promise<unknown> => undefined,
+  ) {
+    for (const { number } of jobs) await page.getByRole('checkbox', { name: `Select ${number}` }).click();
+    await button(page, `${deed} selected`).click();
+    await choose();
+    await button(page, `${deed} 2 transports`).click();
+    await expect(page.getByRole('heading', { name: / 1 of 2$/ })).toBeVisible();
+  }
+
+  await change('Schedule', [declined, requested]);
+  await expect(result(declined)).toContainText('Not changed: it still needs a carrier');
+  await button(page, 'Done').click();
+  await change('Load', [loaded, requested]);
+  await expect(result(loaded)).toContainText(/Already loaded.*That time stays/);
+  await button(page, 'Done').click();
+  const day = dayIn(other.timezone, other.window_start);
+  await change('Reschedule', [declined, requested], () => field(page, 'Day').fill(day));
+  await expect(result(requested)).toContainText(`already booked on ${other.number}`);
+  await button(page, 'Reschedule 1 transport anyway').click();
+  await expect(page.getByRole('heading', { name: 'Rescheduled 2 of 2' })).toBeVisible();
+  const moved = await company.planner.get(`/transports/${requested.id}`);
+  expect(dayIn(moved.timezone, moved.window_start)).toBe(day);
 });
 
 test('the filter sheet narrows the board', async ({ company, open }) => {

@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { createContext, useContext, useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { color, layout, radius, size, space, toneColor, type Tone } from '@/constants/theme';
 import { useWide } from '@/hooks/use-wide';
 import { Icon, type IconName } from './icon';
@@ -18,6 +25,9 @@ interface PillProps {
   accessibilityLabel?: string;
 }
 
+/** Tells the row where its selected pill stands. */
+const NoteSelected = createContext<((event: LayoutChangeEvent) => void) | undefined>(undefined);
+
 export function Pill({
   label,
   selected,
@@ -27,12 +37,14 @@ export function Pill({
   accessibilityLabel,
   ...props
 }: PillProps): ReactNode {
+  const noteSelected = useContext(NoteSelected);
   const filled = selected || removable;
   const textColor = filled ? color.onFill : color.text;
   return (
     <Touchable
       {...props}
       aria-label={accessibilityLabel ?? (removable ? `Remove ${label}` : label)}
+      onLayout={noteSelected && ((event) => selected && noteSelected(event))}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={[styles.pill, filled && { backgroundColor: toneColor[tone] }]}
@@ -48,18 +60,31 @@ export function Pill({
   );
 }
 
+interface PillRowProps {
+  /** Scrolls to a selected pill that would be out of sight, as after a reload. */
+  showsSelected?: boolean;
+  children: ReactNode;
+}
+
 /** A line of pills that scrolls sideways. On a wide screen it wraps, because a mouse cannot scroll sideways. */
-export function PillRow({ children }: { children: ReactNode }): ReactNode {
+export function PillRow({ showsSelected, children }: PillRowProps): ReactNode {
+  const row = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  function show({ nativeEvent: { layout: pill } }: LayoutChangeEvent): void {
+    const centre = pill.x + pill.width / 2;
+    if (showsSelected && centre > width) row.current?.scrollTo({ x: centre - width / 2, animated: false });
+  }
   if (useWide()) return <View style={layout.wrap}>{children}</View>;
   return (
     <ScrollView
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <NoteSelected value={show}>{children}</NoteSelected>
     </ScrollView>
   );
 }

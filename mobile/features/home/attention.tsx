@@ -1,5 +1,4 @@
 import type { BoardRow } from '@yardline/domain/planning';
-import { flagReason } from '@yardline/domain/transport-flags';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -16,30 +15,28 @@ import { boardHref } from '@/features/transports/board/board-view';
 import { FlagPills } from '@/features/transports/board/flag-pills';
 import { RowAction } from '@/features/transports/board/row-action';
 import { openJob } from '@/features/transports/open-transport';
-import { FlagNotice, Route, TripFlags, TripTitle } from '@/features/transports/transport-parts';
+import { Flags, Route, TripFlags, TripTitle } from '@/features/transports/transport-parts';
 import { TripRoute } from '@/features/transports/trip/trip-route';
-import { whoDrives } from '@/features/transports/wording';
+import { arrivalInWords, whoDrives } from '@/features/transports/wording';
 import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay } from '@/store/hooks';
-import { serverNow } from '@/store/store';
 
 function UrgentRow({ row: { trip, transport }, action }: { row: BoardRow; action: ReactNode }): ReactNode {
   const job = trip ?? transport;
   const format = useTimeFormat(job.timezone);
-  const [flag] = transport.flags;
   return (
     <View testID={`attention-${job.number}`} style={styles.row}>
       <Touchable onPress={() => openJob(job)} style={styles.facts}>
         {trip ? <TripTitle trip={trip} /> : <VehicleTitle vehicle={transport.vehicle} />}
-        {trip ? (
-          <TripFlags trip={trip} />
-        ) : (
-          flag && <FlagNotice flag={flag} message={flagReason(flag, transport, serverNow())} />
-        )}
+        {trip ? <TripFlags trip={trip} /> : <Flags transport={transport} />}
         {trip ? <TripRoute trip={trip} /> : <Route transport={transport} />}
-        <Text style={text.caption} numberOfLines={1}>
-          {joined(format.window(job.window_start, job.window_end), whoDrives(job))}
+        <Text style={text.caption}>
+          {joined(
+            format.window(job.window_start, job.window_end),
+            whoDrives(job),
+            arrivalInWords(job, format),
+          )}
         </Text>
       </Touchable>
       {action}

@@ -28,11 +28,11 @@ const SEGMENTS: Segment[] = [
 ];
 
 /** It stands in the header, because a floating "+" would cover the rows' buttons. */
-function BookButton(): ReactNode {
+function BookButton({ day }: { day?: string }): ReactNode {
   const button = {
     label: 'Book a transport',
     disabled: !useOnline(),
-    onPress: () => router.push('/transports/new'),
+    onPress: () => router.push({ pathname: '/transports/new', params: day ? { day } : {} }),
   };
   return useWide() ? (
     <Button {...button} size="small" icon="add" style={styles.book} />
@@ -42,13 +42,19 @@ function BookButton(): ReactNode {
 }
 
 export function PlanningScreen(): ReactNode {
-  const { segment } = useLocalSearchParams<{ segment?: string }>();
+  const { segment, day } = useLocalSearchParams<{ segment?: string; day?: string }>();
   const { role } = useProfile();
+  const wide = useWide();
   const segments = SEGMENTS.filter(({ needs }) => !needs || may(role, needs));
   const { value, Content } = segments.find((choice) => choice.value === segment) ?? TRANSPORTS;
   const mayBook = may(role, 'requestTransports') && value !== 'calendar';
   return (
-    <Screen title="Planning" scroll={false} wide={value === 'week'} tools={mayBook && <BookButton />}>
+    <Screen
+      title="Planning"
+      scroll={false}
+      wide={value === 'week'}
+      tools={mayBook && <BookButton day={value === 'week' && !wide ? day : undefined} />}
+    >
       {segments.length > 1 && (
         <Segments
           choices={segments}

@@ -44,6 +44,8 @@ const VISITS = [
   ['/orders?segment=quotes', BILLING, 'Pending'],
   ['/orders?segment=invoices', BILLING, 'Total'],
   ['/planning', DRIVING, /^TR-\d+/],
+  ['/planning?segment=week', STAFF, 'Mon'],
+  ['/planning?segment=punctuality', OFFICE, 'On time'],
   ['/planning?segment=calendar', STAFF, '09:00'],
   ['/more', EVERYONE, 'Settings'],
   ['/vehicles/new', STAFF, 'VIN'],

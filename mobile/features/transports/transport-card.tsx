@@ -20,7 +20,10 @@ export function JobFooter({ job, action }: { job: ListedJob; action: ReactNode }
   return (
     <View style={styles.footer}>
       <View style={styles.window}>
-        <CardFact label={format.day(job.window_start)} value={windowHours(job, format)} />
+        <CardFact
+          label={format.day(job.window_start) + format.zoneNote(job.window_start)}
+          value={windowHours(job, format)}
+        />
       </View>
       <CardFact grow {...useOtherParty(job)} />
       {action}
@@ -39,7 +42,7 @@ interface TransportCardProps {
 }
 
 export function TransportCard({ transport, action, onPress, ...card }: TransportCardProps): ReactNode {
-  const { number, vehicle, type, status, window_start, timezone } = transport;
+  const { number, vehicle, type, status, timezone } = transport;
   const format = useTimeFormat(timezone);
   return (
     <Card
@@ -60,7 +63,6 @@ export function TransportCard({ transport, action, onPress, ...card }: Transport
             TRANSPORT_TYPE_LABELS[type],
             arrivalInWords(transport, format),
           )}
-          {format.zoneNote(window_start)}
         </Text>
       </View>
       <Flags transport={transport} />

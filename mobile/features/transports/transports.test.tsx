@@ -10,7 +10,10 @@ const bodiesOf = (route) => standIn.callsTo(route).map(({ body }) => body);
 
 async function openBoard(transports, role = 'planner') {
   standIn.emptyLists('/organisations');
-  standIn.on('GET /transports', page(transports));
+  standIn.on(
+    'GET /board',
+    page(transports.map((transport) => ({ id: transport.id, transport, trip: null }))),
+  );
   standIn.on('GET /transports/counts', { pills: {}, days: [] });
   await openApp('/planning', role);
   await screen.findByTestId(transports[0].number);
@@ -29,13 +32,13 @@ describe('a change to several', () => {
       results: body.transports.map(({ id, version }) =>
         id === edited.id && version === 1
           ? { id, transport: null, error: STALE.body, latest }
-          : { id, transport: id === plain.id ? plain : latest, error: null, latest: null },
+          : { id, transport: id === plain.id ? plain : latest, changed: true, error: null, latest: null },
       ),
     }));
     await openBoard([plain, edited]);
     await select(plain, edited);
     await press('Load selected');
-    standIn.on('GET /transports', page([]));
+    standIn.on('GET /board', page([]));
     await press('Load 2 transports');
 
     await screen.findByText('Loaded 1 of 2');

@@ -30,17 +30,18 @@ export function ChipFace({ job }: { job: WeekJob }): ReactNode {
   return (
     <View style={[styles.face, { borderLeftColor: toneColor[tone] }, isUrgent && styles.urgent]}>
       <View style={styles.line}>
+        {!vehicle && <Icon name="layers" size={12} tint={color.accentBright} />}
         <Text style={[styles.name, layout.fill]} numberOfLines={1}>
-          {nameOf(job)}
-          {!vehicle && <Text style={styles.count}>{`  ×${car_count}`}</Text>}
+          {vehicle ? nameOf(job) : job.number.replace(/^\D+/, '')}
+          {!vehicle && <Text style={styles.count}>{` ×${car_count}`}</Text>}
         </Text>
+        <Text style={styles.detail}>{format.clock(job.window_start)}</Text>
         <FlagIcons flags={flags.slice(0, 1)} />
         {flags.length === 0 && status === 'delivered' && (
           <Icon name={late_count > 0 ? 'time' : 'checkmark'} size={14} tint={toneColor[tone]} />
         )}
       </View>
       <View style={styles.line}>
-        <Text style={[styles.detail, styles.time]}>{format.clock(job.window_start)}</Text>
         <Text style={[styles.detail, styles.from]} numberOfLines={1}>
           {shortPlace(job.from)}
         </Text>
@@ -106,7 +107,6 @@ const styles = StyleSheet.create({
   name: { color: color.text, fontSize: 13, fontWeight: '700' },
   count: { color: color.accentBright },
   detail: { color: color.mutedBright, fontSize: 11 },
-  time: { color: color.text },
   from: { flexShrink: 1 },
-  to: { maxWidth: '50%' },
+  to: { flexShrink: 0, maxWidth: '62%' },
 });

@@ -1,4 +1,5 @@
 import type { WeekJob } from '@yardline/domain/planning';
+import { mondayOf } from '@yardline/domain/time';
 import { consequencesOf, laneOf, mayMoveTo, NOBODY } from '@yardline/domain/week-plan';
 import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
@@ -68,7 +69,7 @@ export function MoveSheet({ job: latest, today, onClose }: MoveSheetProps): Reac
     >
       <TripRoute trip={job} />
       <Text style={text.muted}>{joined(format.window(job.window_start, job.window_end), present.name)}</Text>
-      <DayPills chosen={move.day} onChoose={setDay} />
+      <DayPills from={mondayOf(job.day)} chosen={move.day} onChoose={setDay} />
       <DateBox mode="date" label="Day" hint="It keeps its hours." value={move.day} onChange={setDay} />
       <Select
         label="Carrier or driver"

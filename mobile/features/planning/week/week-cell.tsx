@@ -25,10 +25,12 @@ interface WeekCellProps {
   chip: (job: WeekJob) => ReactNode;
 }
 
-/** One lane's jobs on one day. If they do not all fit, flagged ones and large trips are those that show. */
+/** One lane's jobs on one day. If they do not all fit, flagged ones, late ones and large trips are those that show. */
 export function WeekCell({ name, jobs, room, isUnfolded, onFold, onBook, chip }: WeekCellProps): ReactNode {
   const leading = [...jobs]
-    .sort((a, b) => urgencyRank(a) - urgencyRank(b) || b.car_count - a.car_count)
+    .sort(
+      (a, b) => urgencyRank(a) - urgencyRank(b) || b.late_count - a.late_count || b.car_count - a.car_count,
+    )
     .slice(0, room);
   const hidden = isUnfolded ? [] : jobs.filter((job) => !leading.includes(job));
   const cars = plural(carsIn(jobs), 'car');

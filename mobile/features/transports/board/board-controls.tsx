@@ -75,7 +75,7 @@ export function BoardControls({
     { label: filters.without_carrier ? 'Without a carrier' : undefined, off: { without_carrier: undefined } },
     { label: days, off: { from: undefined, to: undefined } },
     {
-      label: deliveryDays && `Arrived: ${deliveryDays}`,
+      label: deliveryDays,
       off: { delivered_from: undefined, delivered_to: undefined },
     },
   ].filter(({ label }) => label);
@@ -98,7 +98,7 @@ export function BoardControls({
         />
         {children}
       </View>
-      <PillRow>
+      <PillRow showsSelected={applied.length === 0}>
         {applied.map(({ label = '', off }) => (
           <Pill key={Object.keys(off)[0]} removable label={label} onPress={() => narrow(off)} />
         ))}

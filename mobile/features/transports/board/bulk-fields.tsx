@@ -69,12 +69,18 @@ function carsOnTheRoad(jobs: ListedJob[]): number {
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
+const isConfirmed = ({ carrier_org_id, status, awaits_confirmation }: ListedJob): boolean =>
+  carrier_org_id !== null && status === 'scheduled' && !awaits_confirmation;
+
 function warningsOf({ name }: BulkAction, { carrier }: Values, jobs: ListedJob[]): string[] {
   const reassigned = carrier ? jobs.filter(({ carrier_org_id }) => (carrier_org_id ?? OWN) !== carrier) : [];
   const [taken, loaded] = [carsOnTheRoad(reassigned), carsOnTheRoad(jobs)];
   const leaving = reassigned.filter(isTransport).filter(({ trip_id }) => trip_id).length;
   return [
     taken > 0 && `This also takes ${plural(taken, 'loaded vehicle')} from the present driver.`,
+    name === 'reschedule' &&
+      jobs.some(isConfirmed) &&
+      'Carriers that have confirmed are asked to confirm again.',
     leaving > 0 && `This takes ${plural(leaving, 'car')} off a trip.`,
     name === 'cancel' && loaded > 0 && `${plural(loaded, 'vehicle')} on the road will show as never loaded.`,
   ].filter((warning) => warning !== false);
@@ -123,13 +129,7 @@ export function useBulkFields(
         {values.moveBy === 'day' ? (
           <>
             <DayPills chosen={values.day} onChoose={bind('day').onChange} />
-            <DateBox
-              mode="date"
-              label="Day"
-              hint="Each keeps its hours. Carriers confirm again."
-              error={error}
-              {...bind('day')}
-            />
+            <DateBox mode="date" label="Day" hint="Each keeps its hours." error={error} {...bind('day')} />
           </>
         ) : (
           <>

@@ -17,7 +17,7 @@ export function FlagPills({ counts, selected, onPress }: FlagPillsProps): ReactN
   const flags = TRANSPORT_FLAGS.filter((flag) => counts[flag] > 0 || flag === selected);
   if (flags.length === 0) return null;
   return (
-    <PillRow>
+    <PillRow showsSelected>
       {flags.map((flag) => (
         <Pill
           key={flag}

@@ -33,8 +33,7 @@ export function TripCard({
   children,
 }: TripCardProps): ReactNode {
   const format = useTimeFormat(trip.timezone);
-  const details =
-    joined(trip.driver_name, trip.truck, arrivalInWords(trip, format)) + format.zoneNote(trip.window_start);
+  const details = joined(trip.driver_name, trip.truck, arrivalInWords(trip, format));
   return (
     <View testID={trip.number} style={[styles.frame, outlined && styles.outlined]}>
       <Card

@@ -69,15 +69,16 @@ export function TripEntry({
       )}
     </>
   );
+  const verb = isOpened ? 'Hide' : 'Show';
   const opener = (
     <Touchable
       repeatable
-      aria-label={`Cars of ${trip.number}`}
+      aria-label={`${verb} cars of ${trip.number}`}
       aria-expanded={isOpened}
       onPress={onToggleOpened}
       style={[styles.opener, !wide && styles.strip]}
     >
-      {!wide && <Text style={text.label}>Cars</Text>}
+      {!wide && <Text style={text.label}>{verb} cars</Text>}
       <Icon name={isOpened ? 'chevron-up' : 'chevron-down'} size={18} />
     </Touchable>
   );

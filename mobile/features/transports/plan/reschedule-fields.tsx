@@ -20,13 +20,16 @@ const DAYS_OFFERED = 8;
 export function DayPills({
   chosen,
   onChoose,
+  from = '',
 }: {
   chosen?: string | null;
   onChoose: (day: string) => void;
+  /** The first day offered, if that is after today. */
+  from?: string;
 }): ReactNode {
   const format = useTimeFormat();
   const today = DateTime.fromJSDate(serverNow(), { zone: format.zone }).toFormat('yyyy-MM-dd');
-  const days = Array.from({ length: DAYS_OFFERED }, (_, days) => shiftDay(today, days));
+  const days = Array.from({ length: DAYS_OFFERED }, (_, days) => shiftDay(from > today ? from : today, days));
   return (
     <FieldFrame label="Move to">
       <View style={layout.wrap}>

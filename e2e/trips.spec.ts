@@ -28,7 +28,7 @@ async function type(page: Page, label: string, text: string) {
   await field(page, label).fill(text);
 }
 
-test('24 imported cars go onto three trucks in at most 25 taps, with one notice for each truck', async ({
+test('24 imported cars go onto three trucks in at most 25 taps, with one notice', async ({
   company,
   open,
 }) => {
@@ -50,7 +50,9 @@ test('24 imported cars go onto three trucks in at most 25 taps, with one notice 
   // Opening the list of carriers and choosing one are two taps that the page does not see.
   expect((await taps()) + 2).toBeLessThanOrEqual(25);
   expect((await company.admin.list('/board')).map(({ trip }) => trip.car_count)).toEqual([8, 8, 8]);
-  expect(await company.carrier.list('/notifications')).toHaveLength(3);
+  expect(await company.carrier.list('/notifications')).toMatchObject([
+    { text: expect.stringContaining('scheduled (one of 3 trucks): 8 cars') },
+  ]);
   await page.goto(`/app/transports/new?import=${id}`);
   await expect(shown(page, 'Left out as booked already: 24 cars.')).toBeVisible();
 });

@@ -124,7 +124,7 @@ export interface Events extends ShareEvents {
   /** Comes beside the event that caused it. */
   'vehicle.status_changed': { record: VehicleFacts; status: VehicleStatus };
 
-  'transport.booked': { record: TransportFacts; bookingSize: number };
+  'transport.booked': { record: TransportFacts; bookingSize: number; truckCount: number };
   'transport.reassigned': TransportChange;
   'transport.rescheduled': TransportChange;
   'transport.edited': TransportChange;

@@ -78,7 +78,7 @@ function toDrivers(change: TransportChange): Notice[] {
 function statusNotice(transport: TransportFacts, aside = ''): Notice {
   const { status, vehicle_id, trip_id } = transport;
   const [car, destination] = [plateOrVin(transport.vehicle), placeName(transport, 'to')];
-  const what = STEP_WORDS[status].toLowerCase() + (trip_id ? '' : aside);
+  const what = STEP_WORDS[status].toLowerCase() + aside;
   const moving = { what, ofCar: `${car} is on its way to ${destination}`, ofCars: ' are on their way' };
   const arrived = { what, ofCar: `${car} is at ${destination}` };
   const news =
@@ -105,9 +105,10 @@ function editNotices(edit: TransportChange, news: News): Notice[] {
 
 /** Who is told of each event of a transport, and in what words. */
 export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transport.${string}`>> = {
-  'transport.booked': ({ record, bookingSize }) => [
-    statusNotice(record, bookingSize > 1 ? ` (one of ${bookingSize})` : ''),
-  ],
+  'transport.booked': ({ record, bookingSize, truckCount }) => {
+    const ofMany = record.trip_id ? truckCount > 1 && `${truckCount} trucks` : bookingSize > 1 && bookingSize;
+    return [statusNotice(record, ofMany ? ` (one of ${ofMany})` : '')];
+  },
   'transport.reassigned': (change) => {
     const { record, before } = change;
     const what = record.carrier_name ? `assigned to ${record.carrier_name}` : 'given to an own driver';

@@ -67,10 +67,11 @@ async function insertTransports(tx: Tx, booking: BookingInput, cars: Car[], onTr
 }
 
 /** One booking may request, assign and schedule. The timeline shows each, and people hear of it once. */
-function emitBooking(tx: Tx, record: TransportRow, bookingSize: number): void {
+function emitBooking(tx: Tx, record: TransportRow, booking: TransportRow[]): void {
   const nobody = { carrier_org_id: null, carrier_name: null, driver_user_id: null, driver_name: null };
   const before = { ...record, status: 'requested', ...nobody } as const;
-  tx.emit({ type: 'transport.booked', record, bookingSize });
+  const truckCount = new Set(booking.map(({ id, trip_id }) => trip_id ?? id)).size;
+  tx.emit({ type: 'transport.booked', record, bookingSize: booking.length, truckCount });
   if (record.carrier_org_id || record.driver_user_id) tx.emit({ type: 'transport.reassigned', record, before });
   if (record.status === 'scheduled') tx.emit({ type: 'transport.scheduled', record, before });
 }
@@ -101,7 +102,7 @@ async function book(tx: Tx, booking: BookingInput): Promise<Created<TransportDet
     await insertTransports(tx, booking, newCars, onTrip ?? (earlier.length > 0 ? earlier : undefined));
   }
   const rows = await readRows(tx, cars.map(({ id }) => id));
-  for (const row of rows) if (!repeats.has(row.id)) emitBooking(tx, row, cars.length);
+  for (const row of rows) if (!repeats.has(row.id)) emitBooking(tx, row, rows);
   return { isNew: newCars.length > 0, record: rows.map((row) => asDetail(tx, row)) };
 }
 

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addPhoto } from '../server/testing/inspections';
 import { transportsOf } from '../server/testing/transports';
-import { shown } from './support/controls';
 import { pollNow } from './support/poll';
 import { expect, test } from './support/test';
 
@@ -22,7 +21,7 @@ test('screens that were seen before show while the server has not answered', asy
   const page = await open(company.planner);
   async function visit() {
     await openTab(page, 'Fleet');
-    await expect(shown(page, 'CACHED1')).toBeVisible();
+    await expect(page.getByRole('button', { name: /CACHED1/ })).toBeVisible();
     await openTab(page, 'Planning');
     await expect(page.getByTestId(number)).toBeVisible();
   }

@@ -1,10 +1,9 @@
 import type { Punctuality } from '@yardline/domain/planning';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '@/components/touchable';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
-import { boardHref, type BoardFilters } from '@/features/transports/board/board-view';
+import { showOnBoard, type BoardFilters } from '@/features/transports/board/board-view';
 import { formatNumber } from '@/format/numbers';
 import { useWide } from '@/hooks/use-wide';
 
@@ -54,7 +53,7 @@ export function CarrierRecord({ name, deliveries, filters, isTotal }: CarrierRec
             <Touchable
               key={figure}
               aria-label={`${name}: ${count} ${label.toLowerCase()}`}
-              onPress={() => router.navigate(boardHref('all', { ...filters, outcome }))}
+              onPress={() => showOnBoard({ ...filters, outcome })}
               style={styles.figure}
             >
               <Text style={[styles.count, { color: count > 0 ? tint : color.mutedBright }]}>

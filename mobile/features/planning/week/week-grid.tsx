@@ -1,12 +1,11 @@
 import type { Week, WeekJob } from '@yardline/domain/planning';
 import { inLaneOrder, laneOf, mayMoveTo, NOBODY, type Lane, type WeekMove } from '@yardline/domain/week-plan';
-import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/button';
 import { useDrag, type DragPlace } from '@/components/drag/use-drag';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
-import { boardHref } from '@/features/transports/board/board-view';
+import { showOnBoard } from '@/features/transports/board/board-view';
 import { plural } from '@/format/numbers';
 import { useMay, useOnline } from '@/store/hooks';
 import { DayHeader } from './day-total';
@@ -157,7 +156,7 @@ export function WeekGrid({ week, today, onChooseMove }: WeekGridProps): ReactNod
                 day={day}
                 isToday={day === today}
                 jobs={jobsAt(day)}
-                onPress={() => router.navigate(boardHref('all', { from: day, to: day }))}
+                onPress={() => showOnBoard({ from: day, to: day })}
               />
             ))}
           </View>

@@ -1,6 +1,6 @@
 import { isOpen } from '@yardline/domain/transport';
 import { boardQuery, type BoardQuery } from '@yardline/domain/transport-board';
-import type { Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 export const SCOPE_LABELS = {
   attention: 'Needs attention',
@@ -41,8 +41,18 @@ export function paramsOf({ scope, filters, q }: BoardView): BoardParams {
   return { filter: scope, q: q || undefined, ...Object.fromEntries(given) };
 }
 
+const linkParams = (scope: Scope, filters: BoardFilters): BoardParams => ({
+  segment: 'transports',
+  ...paramsOf({ scope, filters, q: '' }),
+});
+
 export function boardHref(scope: Scope, filters: BoardFilters = {}): Href {
-  return { pathname: '/planning', params: { segment: 'transports', ...paramsOf({ scope, filters, q: '' }) } };
+  return { pathname: '/planning', params: linkParams(scope, filters) };
+}
+
+/** From another segment of Planning, which keeps its own week or period for the way back. */
+export function showOnBoard(filters: BoardFilters): void {
+  router.setParams(linkParams('all', filters));
 }
 
 export function queryOf({ scope, filters, q }: BoardView): BoardQuery {

@@ -4,6 +4,7 @@ import { receiptSchema } from './handover';
 import { inspectionInput } from './inspection';
 import { LIMITS } from './limits';
 import { signOffSchema } from './sign-off';
+import { transportDetailSchema } from './transport';
 import { jobReceiptSchema } from './transport-handovers';
 import { confirmInput, handoverInput, isDistinct, transportPatch } from './transport-input';
 
@@ -51,7 +52,11 @@ export const handoverBatchInput = z.object({
     .refine((all) => isDistinct(all.map(({ id }) => id)), 'A handover id is used twice'),
 });
 export type HandoverBatchInput = z.output<typeof handoverBatchInput>;
-export const handoverReceiptsSchema = z.object({ receipts: z.array(jobReceiptSchema) });
+export const handoverReceiptsSchema = z.object({
+  receipts: z.array(jobReceiptSchema),
+  /** Those that the sender can still read. */
+  transports: z.array(transportDetailSchema),
+});
 
 /** `POST /inspections/batch`: the cars of an arriving trip. All are stored, or none. */
 export const inspectionBatchInput = z.object({

@@ -12,7 +12,7 @@ import { walkInOf, yardAfterWalkIn } from './walk-in';
 
 export function conditionAfterItem(condition: Condition, vehicleId: string, item: QueueItem): Condition {
   const { id, record, vehicle } = item;
-  if (vehicle.id !== vehicleId || !record || record.type === 'problem') return condition;
+  if (vehicle.id !== vehicleId || (record?.type !== 'inspection' && record?.type !== 'step')) return condition;
   const kind = record.type === 'step' ? record.body.handover : record.body.kind;
   return conditionAfter(condition, { ...record.body, id, kind, performed_at: happenedAt(item) });
 }
@@ -59,11 +59,19 @@ function delivered<Shown extends Transport>(transport: Shown, delivered_at: stri
   };
 }
 
+function leftBehind<Shown extends Transport>(transport: Shown, declined_at: string): Shown {
+  const offTheTruck = { trip_id: null, trip_number: null, driver_user_id: null, awaits_confirmation: false };
+  return { ...transport, ...offTheTruck, declined_at, flags: [], actions: ['comment'] };
+}
+
 /** A step that was made for another car, or for a job that has ended, changes nothing. */
 export function transportAfterItem<Shown extends Transport>(transport: Shown, item: QueueItem): Shown {
   const { record, transport_id, vehicle } = item;
   const isForIt = transport_id === transport.id && vehicle.id === transport.vehicle_id;
-  if (!isForIt || record?.type !== 'step' || !isOpen(transport.status)) return transport;
+  if (!isForIt || !isOpen(transport.status)) return transport;
+  if (record?.type === 'left_behind' && transport.status !== 'in_transit')
+    return leftBehind(transport, happenedAt(item));
+  if (record?.type !== 'step') return transport;
   if (record.body.handover === 'delivery') return delivered(transport, happenedAt(item));
   return transport.status === 'in_transit' ? transport : loaded(transport, happenedAt(item));
 }

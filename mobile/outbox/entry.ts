@@ -1,5 +1,5 @@
 import type { InspectionInput } from '@yardline/domain/inspection';
-import type { HandoverInput, TransportProblemInput } from '@yardline/domain/transport-input';
+import type { HandoverInput, LeaveBehindInput, TransportProblemInput } from '@yardline/domain/transport-input';
 import * as z from 'zod';
 import { upgradeEntry } from './upgrade';
 
@@ -10,7 +10,8 @@ export const FORMAT = 2;
 export type QueuedRecord =
   | { type: 'inspection'; body: InspectionInput }
   | { type: 'step'; number: string; body: HandoverInput }
-  | { type: 'problem'; number: string; body: TransportProblemInput };
+  | { type: 'problem'; number: string; body: TransportProblemInput }
+  | { type: 'left_behind'; number: string; body: LeaveBehindInput };
 
 const draftPhotoSchema = z.object({
   id: z.string(),
@@ -36,7 +37,7 @@ const entryFields = z.object({
   author: z.object({ id: z.string(), name: z.string(), org_id: z.string() }),
   vehicle: z.object({ id: z.string(), plate: z.string().nullable(), vin: z.string() }),
   title: z.string(),
-  /** Set for a loading, a delivery or a problem. */
+  /** Set for all but an inspection. */
   transport_id: z.string().nullable(),
   photos: z.array(draftPhotoSchema),
   /** The title of the cars that it is handed over with. Their drafts share an `href`. */
@@ -68,8 +69,14 @@ const queueItemSchema = entryFields.extend({
   draft: formFields.nullable(),
   /** Why the server stored the record and took no step. */
   remark: z.string().nullable(),
+  /** Records that share it leave in one request, so that people hear of them once. */
+  batch_id: z.string().optional(),
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;
+
+/** A round's own draft, from its save until each car's draft has become its item. It makes many writes count as one. */
+const savedRoundSchema = entryFields.extend({ stage: z.literal('saved_round'), items: z.array(queueItemSchema) });
+export type SavedRound = z.infer<typeof savedRoundSchema>;
 
 /** What is left of an item that was stored and took no step, until its sender has read why. */
 const remarkSchema = entryFields.extend({
@@ -80,7 +87,7 @@ const remarkSchema = entryFields.extend({
 export type Remark = z.infer<typeof remarkSchema>;
 
 /** An entry keeps its key from stage to stage, so a crash leaves it in one of them, never in two. */
-const entrySchema = z.discriminatedUnion('stage', [draftSchema, queueItemSchema, remarkSchema]);
+const entrySchema = z.discriminatedUnion('stage', [draftSchema, savedRoundSchema, queueItemSchema, remarkSchema]);
 export type Entry = z.infer<typeof entrySchema>;
 
 /** Null for text that this release cannot read. It stays in storage, and so do its photos. */

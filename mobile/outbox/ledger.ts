@@ -1,5 +1,5 @@
 import { parseEntry } from './entry';
-import type { Entry } from './entry';
+import type { Entry, SavedRound } from './entry';
 import { failAsStorageFull } from './errors';
 import { ENTRY_KEY_PREFIX, type KeyValueStorage, type PhotoFiles } from './ports';
 
@@ -38,6 +38,7 @@ export class Ledger {
     return this.inTurn(async () => {
       const entries = (await this.storedTexts()).flatMap((text) => parseEntry(text) ?? []);
       this.known = new Map(entries.map((entry) => [entry.id, this.unsaved.get(entry.id) ?? entry]));
+      for (const entry of entries) if (entry.stage === 'saved_round') await this.unpack(entry);
       this.isLoaded = true;
     });
   }
@@ -62,6 +63,16 @@ export class Ledger {
       this.unsaved.set(entry.id, entry);
       this.known.set(entry.id, entry);
     });
+  }
+
+  /** Safe to repeat after a crash. On a full disk the round stays stored, and the next load tries again. */
+  async unpack(round: SavedRound): Promise<void> {
+    for (const item of round.items) {
+      const stored = parseEntry((await this.storage.getItem(ENTRY_KEY_PREFIX + item.id)) ?? '');
+      const isAsSaved = stored?.stage === 'draft' && stored.changed_at === item.queued_at;
+      if (isAsSaved) await this.writeOrRemember(this.unsaved.get(item.id) ?? item);
+    }
+    if (!round.items.some(({ id }) => this.unsaved.has(id))) await this.remove(round).catch(() => undefined);
   }
 
   /** The entry goes first, so that a crash leaves stray files and never an entry without its photos. */

@@ -1,12 +1,11 @@
 import type { User } from '@yardline/domain/account';
-import type { TransportDetail } from '@yardline/domain/transport';
 import { DraftEditor, draftsOf } from './draft-editor';
 import type { DraftSubject } from './draft-editor';
 import type { Draft, QueueItem, Remark } from './entry';
 import { OutboxError } from './errors';
 import { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
-import { Sender } from './sender';
+import { Sender, type StoredRecord } from './sender';
 import { withTriesReset } from './steps';
 import { mayDiscard, reopened } from './undo';
 
@@ -28,8 +27,8 @@ export interface OutboxView {
 
 export interface OutboxListener {
   onChange?(view: OutboxView): void;
-  /** `transport` is the record's, as the server answered it. */
-  onRecordStored?(item: QueueItem, transport: TransportDetail | undefined): void;
+  /** The records of one request. */
+  onRecordsStored?(records: StoredRecord[]): void;
   /** The server has the last of an item's photos. */
   onAllStored?(): void;
 }
@@ -51,7 +50,7 @@ export class Outbox {
     this.sender = new Sender(ports, this.ledger, {
       queue: () => this.view.queue,
       onChange,
-      onRecordStored: (item, transport) => listener.onRecordStored?.(item, transport),
+      onRecordsStored: (records) => listener.onRecordsStored?.(records),
       onAllStored: () => listener.onAllStored?.(),
     });
   }

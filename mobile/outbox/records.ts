@@ -1,5 +1,5 @@
 import { inspectionInput, type InspectionBody } from '@yardline/domain/inspection';
-import { handoverInput, transportProblemInput, type HandoverBody } from '@yardline/domain/transport-input';
+import { handoverInput, leaveBehindInput, transportProblemInput, type HandoverBody } from '@yardline/domain/transport-input';
 import { viewsOfTagged } from '@yardline/domain/views';
 import type * as z from 'zod';
 import type { Draft, QueuedRecord } from './entry';
@@ -9,10 +9,16 @@ type FromDraft = 'id' | 'vehicle_id' | 'photo_ids' | 'views' | 'inspector_id' | 
 
 export type InspectionAnswers = Omit<InspectionBody, FromDraft>;
 
+export type StepAnswers = Omit<HandoverBody, FromDraft>;
+
+export type HandoverAnswers =
+  | { type: 'inspection'; body: InspectionAnswers }
+  | { type: 'step'; number: string; body: StepAnswers };
+
 /** What a form knows of a record. The draft supplies the rest, and without a `performed_at` it happened now. */
 export type RecordAnswers =
-  | { type: 'inspection'; body: InspectionAnswers }
-  | { type: 'step'; number: string; body: Omit<HandoverBody, FromDraft> }
+  | HandoverAnswers
+  | { type: 'left_behind'; number: string; body: Omit<z.input<typeof leaveBehindInput>, FromDraft> }
   | { type: 'problem'; number: string; body: Omit<z.input<typeof transportProblemInput>, FromDraft> };
 
 function checked<Body>(schema: z.ZodType<Body>, body: object): Body {
@@ -29,6 +35,8 @@ export function recordOf(draft: Draft, answers: RecordAnswers): QueuedRecord {
   const body = { ...answers.body, id, photo_ids, performed_at };
   if (answers.type === 'problem')
     return { ...answers, body: checked(transportProblemInput, { ...body, recorded_by: author.id }) };
+  if (answers.type === 'left_behind')
+    return { ...answers, body: checked(leaveBehindInput, { ...body, recorded_by: author.id }) };
 
   // Leaves out removed photos, which the server would otherwise wait for forever.
   const damages = answers.body.damages?.map((damage) => ({

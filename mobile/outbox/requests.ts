@@ -1,19 +1,23 @@
 import { apiErrorSchema } from '@yardline/domain/api-error';
-import { receiptSchema } from '@yardline/domain/handover';
+import { receiptSchema, type Receipt } from '@yardline/domain/handover';
 import { photoReceiptSchema } from '@yardline/domain/photo';
-import { transportDetailSchema } from '@yardline/domain/transport';
-import { receiptOnlySchema } from '@yardline/domain/transport-handovers';
+import { transportDetailSchema, type TransportDetail } from '@yardline/domain/transport';
+import { receiptOnlySchema, type JobReceipt } from '@yardline/domain/transport-handovers';
+import { handoverReceiptsSchema, inspectionReceiptsSchema } from '@yardline/domain/trip-input';
 import { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import type { QueueItem } from './entry';
 import type { OutboxPorts } from './ports';
-import type { Outcome, Step } from './steps';
+import { itemsOf, type Outcome, type Step } from './steps';
 import { sendWalkIn, walkInOf } from './walk-in';
 
 /** An upload has no time limit. It is aborted only after this long without progress. */
 const STALLED_MS = 120_000;
 
 const TEMPORARY_STATUSES = [401, 408, 429];
+
+/** One car may make the server fail, and a proxy may find a batch too large. */
+const SPLITTING_STATUSES = [413, 500];
 
 const NO_ANSWER: Outcome = { result: 'postponed', reason: 'No connection to the server.' };
 const NOT_OUR_SERVER: Outcome = {
@@ -39,7 +43,20 @@ function outcomeOfError(error: unknown): Outcome {
   return { result: 'refused', reason: Object.values(apiError.fields ?? {})[0] ?? apiError.message };
 }
 
-const TRANSPORT_CALLS = { step: 'proofs', problem: 'problems' } as const;
+function outcomeOfBatchError(error: unknown): Outcome {
+  const outcome = outcomeOfError(error);
+  const isSplitting = isAxiosError(error) && SPLITTING_STATUSES.includes(error.response?.status ?? 0);
+  return isSplitting || outcome.result === 'refused' ? { result: 'split' } : outcome;
+}
+
+const TRANSPORT_CALLS = { step: 'proofs', problem: 'problems', left_behind: 'decline' } as const;
+
+function outcomeOfReceipt(id: string, receipt?: Receipt | JobReceipt, transport?: TransportDetail): Outcome {
+  if (receipt?.id !== id) return NOT_OUR_SERVER;
+  const tookNoStep = 'standing' in receipt && receipt.standing !== 'counts';
+  const remark = tookNoStep ? (receipt.reason ?? NO_STEP) : undefined;
+  return { result: 'stored', missingPhotoIds: receipt.missing_photo_ids, remark, transport };
+}
 
 async function sendRecord(
   { http }: OutboxPorts,
@@ -55,20 +72,27 @@ async function sendRecord(
   }
   if (record.type === 'inspection') {
     const receipt = receiptSchema.safeParse((await http.post('/inspections', record.body, config)).data).data;
-    return receipt?.id === id
-      ? { result: 'stored', missingPhotoIds: receipt.missing_photo_ids }
-      : NOT_OUR_SERVER;
+    return outcomeOfReceipt(id, receipt);
   }
   const url = `/transports/${transport_id}/${TRANSPORT_CALLS[record.type]}`;
   const { data } = await http.post<unknown>(url, record.body, config);
   const receipt = receiptOnlySchema.safeParse(data).data?.receipt;
-  if (receipt?.id !== id) return NOT_OUR_SERVER;
-  return {
-    result: 'stored',
-    missingPhotoIds: receipt.missing_photo_ids,
-    remark: receipt.standing === 'counts' ? undefined : (receipt.reason ?? NO_STEP),
-    transport: transportDetailSchema.safeParse(data).data,
-  };
+  return outcomeOfReceipt(id, receipt, transportDetailSchema.safeParse(data).data);
+}
+
+async function sendBatch({ http }: OutboxPorts, batch: QueueItem[], config: AxiosRequestConfig): Promise<Outcome[]> {
+  if (batch[0]?.record?.type === 'inspection') {
+    const inspections = batch.map(({ record }) => record?.body);
+    const { data } = await http.post<unknown>('/inspections/batch', { inspections }, config);
+    const receipts = inspectionReceiptsSchema.safeParse(data).data?.receipts;
+    return batch.map(({ id }, index) => outcomeOfReceipt(id, receipts?.[index]));
+  }
+  const handovers = batch.map(({ record, transport_id }) => ({ ...record?.body, transport_id }));
+  const { data } = await http.post<unknown>('/transports/proofs', { handovers }, config);
+  const answer = handoverReceiptsSchema.safeParse(data).data;
+  return batch.map(({ id, transport_id }, index) =>
+    outcomeOfReceipt(id, answer?.receipts[index], answer?.transports.find((each) => each.id === transport_id)),
+  );
 }
 
 async function sendPhoto(
@@ -98,15 +122,16 @@ async function sendPhoto(
 }
 
 /**
- * Never rejects. Only the server's receipt for this very id counts as stored. `onSent` says that the last byte
+ * Gives an outcome for each of the step's items, and never rejects. Only the server's receipt for this very id counts as stored. `onSent` says that the last byte
  * has been handed to the network.
  */
 export async function send(
   ports: OutboxPorts,
-  { item, photo }: Step,
+  step: Step,
   request: AbortController,
   onSent: () => void,
-): Promise<Outcome> {
+): Promise<Outcome[]> {
+  const { item, photo, batch } = step;
   const watch = (): (() => void) => ports.clock.after(STALLED_MS, () => request.abort());
   let stopWatching = watch();
   let isSettled = false;
@@ -121,9 +146,10 @@ export async function send(
     },
   };
   try {
-    return await (photo ? sendPhoto(ports, item, photo, config) : sendRecord(ports, item, config));
+    if (batch) return await sendBatch(ports, batch, config);
+    return [await (photo ? sendPhoto(ports, item, photo, config) : sendRecord(ports, item, config))];
   } catch (error) {
-    return outcomeOfError(error);
+    return itemsOf(step).map(() => (batch ? outcomeOfBatchError(error) : outcomeOfError(error)));
   } finally {
     isSettled = true;
     stopWatching();

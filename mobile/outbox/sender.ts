@@ -3,8 +3,8 @@ import type { QueueItem } from './entry';
 import type { Ledger } from './ledger';
 import type { OutboxPorts } from './ports';
 import { send } from './requests';
-import { isFullyStored, nextStep, withOutcome } from './steps';
-import type { Step } from './steps';
+import { isFullyStored, itemsOf, nextStep, withOutcome } from './steps';
+import type { Outcome, Step } from './steps';
 
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 60_000;
@@ -15,11 +15,17 @@ const LONGEST_PAUSE_MS = 60_000;
  */
 const QUICK_PHOTO_MS = 20_000;
 
+export interface StoredRecord {
+  item: QueueItem;
+  /** The record's transport, as the server answered it. */
+  transport: TransportDetail | undefined;
+}
+
 interface SenderHost {
   /** What the signed-in user may send, oldest first. */
   queue(): QueueItem[];
   onChange(): void;
-  onRecordStored(item: QueueItem, transport: TransportDetail | undefined): void;
+  onRecordsStored(records: StoredRecord[]): void;
   onAllStored(): void;
 }
 
@@ -98,28 +104,40 @@ export class Sender {
   private async perform(request: Request): Promise<void> {
     const { step } = request;
     const { id } = step.item;
-    if (!(await this.ledger.inTurn(() => this.takeForSending(step.item)))) return;
+    const taking = (): Promise<boolean[]> => Promise.all(itemsOf(step).map((item) => this.takeForSending(item)));
+    if ((await this.ledger.inTurn(taking)).includes(false)) return;
     const startedAt = this.ports.clock.now().getTime();
-    const outcome = await send(this.ports, step, request.controller, () => {
+    const outcomes = await send(this.ports, step, request.controller, () => {
       request.isSent = true;
       this.startNext();
     });
-    if (request.isInterrupted && outcome.result !== 'stored') return;
+    const isStored = outcomes.every(({ result }) => result === 'stored');
+    if (request.isInterrupted && !isStored) return;
 
     const tookMs = this.ports.clock.now().getTime() - startedAt;
-    if (step.photo) this.isLinkQuick = outcome.result === 'stored' && tookMs < QUICK_PHOTO_MS;
-    if (outcome.result === 'stored') this.failuresInARow.delete(id);
-    else this.pause(id);
+    if (step.photo) this.isLinkQuick = isStored && tookMs < QUICK_PHOTO_MS;
+    if (isStored) this.failuresInARow.delete(id);
+    else if (outcomes[0]?.result !== 'split') this.pause(id);
+    await this.ledger.inTurn(() => this.keepOutcomes(step, outcomes));
+  }
 
-    await this.ledger.inTurn(async () => {
-      const before = await this.ledger.read(id);
-      if (before?.stage !== 'queued') return;
-      const item = withOutcome(before, step, outcome);
-      await (isFullyStored(item) ? this.finish(item) : this.ledger.writeOrRemember(item));
-      if (outcome.result === 'stored' && !step.photo && !outcome.walkIn)
-        this.host.onRecordStored(item, outcome.transport);
-      else if (isFullyStored(item)) this.host.onAllStored();
-    });
+  private async keepOutcomes(step: Step, outcomes: Outcome[]): Promise<void> {
+    const records: StoredRecord[] = [];
+    let hasFinished = false;
+    try {
+      for (const [index, { id }] of itemsOf(step).entries()) {
+        const [before, outcome] = [await this.ledger.read(id), outcomes[index]];
+        if (before?.stage !== 'queued' || !outcome) continue;
+        const item = withOutcome(before, step, outcome);
+        await (isFullyStored(item) ? this.finish(item) : this.ledger.writeOrRemember(item));
+        hasFinished ||= isFullyStored(item);
+        if (outcome.result === 'stored' && !step.photo && !outcome.walkIn)
+          records.push({ item, transport: outcome.transport });
+      }
+    } finally {
+      if (records.length > 0) this.host.onRecordsStored(records);
+      else if (hasFinished) this.host.onAllStored();
+    }
   }
 
   /** False if it has been reopened, or sent or discarded in another browser tab. */

@@ -6,13 +6,20 @@ import { walkInOf, withRealCar } from './walk-in';
 
 const MAX_REFUSALS = 3;
 
+/** How many unanswered tries a batch waits for one of its cars. */
+const BATCH_PATIENCE = 5;
+
 export const UNTRIED: Progress = { stored: false, attempts: 0, refusals: 0, reason: null };
 
 /** One request: a photo, or with `photo` null the record itself. */
 export interface Step {
   item: QueueItem;
   photo: QueueItem['photos'][number] | null;
+  /** All the items whose records leave in this request, when there are several. */
+  batch?: QueueItem[];
 }
+
+export const itemsOf = ({ item, batch }: Step): QueueItem[] => batch ?? [item];
 
 interface Stored {
   result: 'stored';
@@ -25,7 +32,8 @@ interface Stored {
   walkIn?: WalkIn;
 }
 
-export type Outcome = Stored | { result: 'refused' | 'postponed'; reason: string };
+/** `split`: its batch was refused. Each record then goes alone, which shows the one at fault. */
+export type Outcome = Stored | { result: 'split' } | { result: 'refused' | 'postponed'; reason: string };
 
 const isGivenUp = ({ refusals }: Progress): boolean => refusals >= MAX_REFUSALS;
 const needsSending = (progress: Progress): boolean => !progress.stored && !isGivenUp(progress);
@@ -68,12 +76,37 @@ function transportOf({ record, transport_id }: QueueItem): string | null {
 }
 
 /** One transport's records leave in the order that they happened. One that has failed holds up no other. */
-function waitsItsTurn(item: QueueItem, queue: QueueItem[]): boolean {
-  if (!awaitsRecord(item) || transportOf(item) === null) return false;
-  const [first] = queue
+function firstInTurn(item: QueueItem, queue: QueueItem[]): QueueItem | undefined {
+  if (!awaitsRecord(item) || transportOf(item) === null) return item;
+  return queue
     .filter((other) => transportOf(other) === transportOf(item) && awaitsRecord(other) && !hasFailed(other))
-    .sort((a, b) => happenedAt(a).localeCompare(happenedAt(b)));
-  return first !== item;
+    .sort((a, b) => happenedAt(a).localeCompare(happenedAt(b)))[0];
+}
+
+const waitsItsTurn = (item: QueueItem, queue: QueueItem[]): boolean => firstInTurn(item, queue) !== item;
+
+const isRecordNext = (item: QueueItem, queue: QueueItem[]): boolean =>
+  !waitsItsTurn(item, queue) && nextStepOf(item)?.photo === null;
+
+/** Its record, or what must go before that, has been refused or keeps failing. */
+function isInTrouble(item: QueueItem, queue: QueueItem[]): boolean {
+  if (hasFailed(item) || item.record_progress.refusals > 0) return true;
+  if (isRecordNext(item, queue)) return false;
+  const { record_progress, photos } = firstInTurn(item, queue) ?? item;
+  const all = [record_progress, ...photos.map(({ progress }) => progress)];
+  const attempts = all.reduce((sum, progress) => sum + progress.attempts, 0);
+  return attempts >= BATCH_PATIENCE || all.some(({ refusals }) => refusals > 0);
+}
+
+/** A batch leaves once all its records can, and without those in trouble. Null while it waits. */
+function withItsBatch(step: Step, queue: QueueItem[], isPaused: (id: string) => boolean): Step | null {
+  const { item, photo } = step;
+  if (photo || !item.batch_id) return step;
+  const batch = queue.filter(
+    (other) => other.batch_id === item.batch_id && awaitsRecord(other) && !isInTrouble(other, queue),
+  );
+  if (batch.length < 2 || !batch.includes(item)) return step;
+  return batch.every((other) => !isPaused(other.id) && isRecordNext(other, queue)) ? { ...step, batch } : null;
 }
 
 /**
@@ -88,7 +121,8 @@ export function nextStep(
   if (underWay && awaitsRecord(underWay.item)) return null;
   const steps = oldestFirst
     .filter((item) => !isPaused(item.id) && !waitsItsTurn(item, oldestFirst))
-    .flatMap((item) => nextStepOf(item, underWay?.photo?.id) ?? []);
+    .flatMap((item) => nextStepOf(item, underWay?.photo?.id) ?? [])
+    .flatMap((step) => withItsBatch(step, oldestFirst, isPaused) ?? []);
   return steps.find(({ item }) => awaitsRecord(item)) ?? steps[0] ?? null;
 }
 
@@ -111,6 +145,7 @@ function mapProgress(item: QueueItem, change: (progress: Progress, photoId?: str
 }
 
 export function withOutcome(item: QueueItem, { photo }: Step, outcome: Outcome): QueueItem {
+  if (outcome.result === 'split') return { ...item, batch_id: undefined };
   if (outcome.result === 'stored' && outcome.walkIn)
     return walkInOf(item) ? { ...withRealCar(item, outcome.walkIn), record_progress: UNTRIED } : item;
   const remark = (outcome.result === 'stored' && outcome.remark) || item.remark;

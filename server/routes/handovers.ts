@@ -19,7 +19,7 @@ import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Route
 import { readJobs } from '../models/handovers/jobs';
 import { declineTransport, leaveBehind } from '../models/handovers/leave-behind';
 import { reportProblem } from '../models/handovers/problem';
-import { addHandover, addHandovers } from '../models/handovers/step-late';
+import { addHandover, addStop } from '../models/handovers/step-late';
 import { readTransportHandovers, readTransportNote } from '../models/handovers/transport-handovers';
 import { undoStep } from '../models/handovers/undo';
 import { withdrawProof } from '../models/handovers/withdrawal';
@@ -47,7 +47,7 @@ export const handoverRoutes: Routes = async (app, { runTask }) => {
   app.post(
     '/transports/proofs',
     { schema: { body: handoverBatchInput, response: { 200: handoverReceiptsSchema } } },
-    async (request) => ({ receipts: await request.transact((tx) => addHandovers(tx, request.body)) }),
+    (request) => request.transact((tx) => addStop(tx, request.body)),
   );
   app.post(
     '/transports/:id/decline',

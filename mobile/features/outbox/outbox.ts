@@ -5,7 +5,7 @@ import { newId } from '@/platform/new-id';
 import { photoFiles } from '@/platform/photo-files';
 import { outboxChanged } from '@/store/outbox';
 import { http, serverNow, store } from '@/store/store';
-import { afterRecordStored, refreshAfterSending } from './after-sending';
+import { afterRecordsStored, refreshAfterSending } from './after-sending';
 
 const clock: Clock = {
   now: serverNow,
@@ -26,7 +26,7 @@ export const outbox = new Outbox(
   },
   {
     onChange: (view) => store.dispatch(outboxChanged(view)),
-    onRecordStored: afterRecordStored,
+    onRecordsStored: afterRecordsStored,
     onAllStored: refreshAfterSending,
   },
 );

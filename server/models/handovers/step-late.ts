@@ -1,5 +1,5 @@
 import { STEP_KINDS } from '@yardline/domain/handover';
-import { END_OF_STEP } from '@yardline/domain/transport';
+import { END_OF_STEP, type TransportDetail } from '@yardline/domain/transport';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
 import type { HandoverInput } from '@yardline/domain/transport-input';
 import type { HandoverBatchInput } from '@yardline/domain/trip-input';
@@ -11,7 +11,7 @@ import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import type { Named } from '../activity/events';
 import type { LockedTransport } from '../transports/lock';
-import { carrierOf } from '../transports/read';
+import { asDetail, carrierOf, liveTransports, rowsOf } from '../transports/read';
 import { markTaken, retimeStep } from '../transports/steps';
 import { readIdentity } from '../vehicles/vehicle-identity';
 import { findAuthor } from './author';
@@ -176,7 +176,7 @@ export async function addProof(tx: Tx, transport: LockedTransport, input: Handov
 }
 
 /** The handovers of one stop, which take as many statements for eight cars as for one. */
-export async function addHandovers(tx: Tx, { handovers }: HandoverBatchInput): Promise<JobReceipt[]> {
+async function addHandovers(tx: Tx, { handovers }: HandoverBatchInput): Promise<JobReceipt[]> {
   const ids = handovers.map(({ id }) => id);
   const jobs = await lockLateJobs(
     tx,
@@ -200,6 +200,16 @@ export async function addHandovers(tx: Tx, { handovers }: HandoverBatchInput): P
     throw invalid('handovers', 'A vehicle is listed twice');
   await receiveSteps(effects, steps);
   return readReceipts(effects, ids);
+}
+
+export async function addStop(
+  tx: Tx,
+  input: HandoverBatchInput,
+): Promise<{ receipts: JobReceipt[]; transports: TransportDetail[] }> {
+  const receipts = await addHandovers(tx, input);
+  const ids = input.handovers.map(({ transport_id }) => transport_id);
+  const rows = await rowsOf(liveTransports(tx).where(isAnyOf('id', ids)));
+  return { receipts, transports: rows.map((row) => asDetail(tx, row)) };
 }
 
 async function addWithoutId(tx: Tx, transportId: string, input: HandoverInput): Promise<JobReceipt[]> {

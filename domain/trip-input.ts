@@ -10,7 +10,10 @@ import { confirmInput, handoverInput, isDistinct, transportPatch } from './trans
 
 export const TOO_MANY_CARS = `A trip holds at most ${LIMITS.vehiclesPerBooking} cars`;
 
-const transportIds = z.array(idField).max(LIMITS.vehiclesPerBooking, TOO_MANY_CARS).refine(isDistinct, 'A transport is listed twice');
+const transportIds = z
+  .array(idField)
+  .max(LIMITS.vehiclesPerBooking, TOO_MANY_CARS)
+  .refine(isDistinct, 'A transport is listed twice');
 const stopField = z.string().max(400);
 
 /** `POST /trips` → the trip. Its transports are open, and have one carrier, or get `carrier_org_id`. */
@@ -23,19 +26,23 @@ export const tripInput = z.object({
 });
 export type TripInput = z.output<typeof tripInput>;
 
-const stopEtas = z.array(z.object({ stop: stopField, eta: instantField.nullable() })).max(2 * LIMITS.vehiclesPerBooking);
+const stopEtas = z
+  .array(z.object({ stop: stopField, eta: instantField.nullable() }))
+  .max(2 * LIMITS.vehiclesPerBooking);
 
 /** `PATCH /trips/:id`: as for a transport, applied to all its open cars or to none. */
-export const tripPatch = transportPatch.omit({ vehicle_id: true, reference: true, does_not_run: true, proof: true }).extend({
-  /** The `key` of the one stop whose waiting cars the change is for. */
-  stop: stopField.optional(),
-  stop_etas: stopEtas.optional(),
-  /** One sign-off for all the cars that take the step. */
-  proof: z.object({ signature: signOffSchema.nullish() }).optional(),
-  /** These get the trip's carrier and driver. */
-  add_transport_ids: transportIds.optional(),
-  remove_transport_ids: transportIds.optional(),
-});
+export const tripPatch = transportPatch
+  .omit({ vehicle_id: true, reference: true, does_not_run: true, proof: true })
+  .extend({
+    /** The `key` of the one stop whose waiting cars the change is for. */
+    stop: stopField.optional(),
+    stop_etas: stopEtas.optional(),
+    /** One sign-off for all the cars that take the step. */
+    proof: z.object({ signature: signOffSchema.nullish() }).optional(),
+    /** These get the trip's carrier and driver. */
+    add_transport_ids: transportIds.optional(),
+    remove_transport_ids: transportIds.optional(),
+  });
 export type TripPatch = z.output<typeof tripPatch>;
 
 /** `POST /trips/:id/confirm`. */
@@ -60,7 +67,10 @@ export const handoverReceiptsSchema = z.object({
 
 /** `POST /inspections/batch`: the cars of an arriving trip. All are stored, or none. */
 export const inspectionBatchInput = z.object({
-  inspections: z.array(inspectionInput).min(1, 'Send an inspection').max(LIMITS.vehiclesPerBooking, TOO_MANY_CARS),
+  inspections: z
+    .array(inspectionInput)
+    .min(1, 'Send an inspection')
+    .max(LIMITS.vehiclesPerBooking, TOO_MANY_CARS),
 });
 export type InspectionBatchInput = z.output<typeof inspectionBatchInput>;
 export const inspectionReceiptsSchema = z.object({ receipts: z.array(receiptSchema) });
@@ -68,7 +78,12 @@ export const inspectionReceiptsSchema = z.object({ receipts: z.array(receiptSche
 /** `GET /drivers`: the caller's colleagues, each with the phone and truck of the last job that they drove. */
 export const driversSchema = z.object({
   items: z.array(
-    z.object({ id: z.string(), name: z.string(), driver_phone: z.string().nullable(), truck: z.string().nullable() }),
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      driver_phone: z.string().nullable(),
+      truck: z.string().nullable(),
+    }),
   ),
 });
 export type Drivers = z.infer<typeof driversSchema>;

@@ -94,3 +94,15 @@ export function nextStop(transports: readonly StopCar[]): Stop | undefined {
     kind === 'loading' ? waiting_ids.length > 0 : waiting_ids.some(isOnBoard),
   );
 }
+
+const ETA_STEP_MS = 5 * 60_000;
+
+/** The ETA when the truck is so many minutes later than expected: than its ETA, else its window's start, or than now. */
+export function etaAfterDelay(
+  { eta, window_start }: Pick<Stop, 'eta' | 'window_start'>,
+  minutes: number,
+  now: Date,
+): string {
+  const soonest = Math.ceil(now.getTime() / ETA_STEP_MS) * ETA_STEP_MS;
+  return new Date(Math.max(Date.parse(eta ?? window_start), soonest) + minutes * 60_000).toISOString();
+}

@@ -85,7 +85,10 @@ export class DraftEditor {
       const sharing = drafts.filter(({ answers }) => !answers.body.signature).map(({ draft }) => draft.id);
       const isShared = signature?.outcome === 'signed' && sharing.length > 1;
       const items = drafts.map(({ draft, answers }) => {
-        const signOff = sharing.includes(draft.id) && { signature, signed_for: isShared ? sharing : undefined };
+        const signOff = sharing.includes(draft.id) && {
+          signature,
+          signed_for: isShared ? sharing : undefined,
+        };
         const body = { ...answers.body, ...signOff, performed_at };
         const record = recordOf(draft, { ...answers, body } as HandoverAnswers);
         return { ...queueItemOf(draft, record), batch_id: round.id };

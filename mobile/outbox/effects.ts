@@ -12,7 +12,8 @@ import { walkInOf, yardAfterWalkIn } from './walk-in';
 
 export function conditionAfterItem(condition: Condition, vehicleId: string, item: QueueItem): Condition {
   const { id, record, vehicle } = item;
-  if (vehicle.id !== vehicleId || (record?.type !== 'inspection' && record?.type !== 'step')) return condition;
+  if (vehicle.id !== vehicleId || (record?.type !== 'inspection' && record?.type !== 'step'))
+    return condition;
   const kind = record.type === 'step' ? record.body.handover : record.body.kind;
   return conditionAfter(condition, { ...record.body, id, kind, performed_at: happenedAt(item) });
 }

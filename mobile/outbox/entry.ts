@@ -1,5 +1,9 @@
 import type { InspectionInput } from '@yardline/domain/inspection';
-import type { HandoverInput, LeaveBehindInput, TransportProblemInput } from '@yardline/domain/transport-input';
+import type {
+  HandoverInput,
+  LeaveBehindInput,
+  TransportProblemInput,
+} from '@yardline/domain/transport-input';
 import * as z from 'zod';
 import { upgradeEntry } from './upgrade';
 
@@ -75,7 +79,10 @@ const queueItemSchema = entryFields.extend({
 export type QueueItem = z.infer<typeof queueItemSchema>;
 
 /** A round's own draft, from its save until each car's draft has become its item. It makes many writes count as one. */
-const savedRoundSchema = entryFields.extend({ stage: z.literal('saved_round'), items: z.array(queueItemSchema) });
+const savedRoundSchema = entryFields.extend({
+  stage: z.literal('saved_round'),
+  items: z.array(queueItemSchema),
+});
 export type SavedRound = z.infer<typeof savedRoundSchema>;
 
 /** What is left of an item that was stored and took no step, until its sender has read why. */
@@ -87,7 +94,12 @@ const remarkSchema = entryFields.extend({
 export type Remark = z.infer<typeof remarkSchema>;
 
 /** An entry keeps its key from stage to stage, so a crash leaves it in one of them, never in two. */
-const entrySchema = z.discriminatedUnion('stage', [draftSchema, savedRoundSchema, queueItemSchema, remarkSchema]);
+const entrySchema = z.discriminatedUnion('stage', [
+  draftSchema,
+  savedRoundSchema,
+  queueItemSchema,
+  remarkSchema,
+]);
 export type Entry = z.infer<typeof entrySchema>;
 
 /** Null for text that this release cannot read. It stays in storage, and so do its photos. */

@@ -1,5 +1,10 @@
 import { inspectionInput, type InspectionBody } from '@yardline/domain/inspection';
-import { handoverInput, leaveBehindInput, transportProblemInput, type HandoverBody } from '@yardline/domain/transport-input';
+import {
+  handoverInput,
+  leaveBehindInput,
+  transportProblemInput,
+  type HandoverBody,
+} from '@yardline/domain/transport-input';
 import { viewsOfTagged } from '@yardline/domain/views';
 import type * as z from 'zod';
 import type { Draft, QueuedRecord } from './entry';
@@ -12,8 +17,7 @@ export type InspectionAnswers = Omit<InspectionBody, FromDraft>;
 export type StepAnswers = Omit<HandoverBody, FromDraft>;
 
 export type HandoverAnswers =
-  | { type: 'inspection'; body: InspectionAnswers }
-  | { type: 'step'; number: string; body: StepAnswers };
+  { type: 'inspection'; body: InspectionAnswers } | { type: 'step'; number: string; body: StepAnswers };
 
 /** What a form knows of a record. The draft supplies the rest, and without a `performed_at` it happened now. */
 export type RecordAnswers =

@@ -80,7 +80,11 @@ async function sendRecord(
   return outcomeOfReceipt(id, receipt, transportDetailSchema.safeParse(data).data);
 }
 
-async function sendBatch({ http }: OutboxPorts, batch: QueueItem[], config: AxiosRequestConfig): Promise<Outcome[]> {
+async function sendBatch(
+  { http }: OutboxPorts,
+  batch: QueueItem[],
+  config: AxiosRequestConfig,
+): Promise<Outcome[]> {
   if (batch[0]?.record?.type === 'inspection') {
     const inspections = batch.map(({ record }) => record?.body);
     const { data } = await http.post<unknown>('/inspections/batch', { inspections }, config);
@@ -91,7 +95,11 @@ async function sendBatch({ http }: OutboxPorts, batch: QueueItem[], config: Axio
   const { data } = await http.post<unknown>('/transports/proofs', { handovers }, config);
   const answer = handoverReceiptsSchema.safeParse(data).data;
   return batch.map(({ id, transport_id }, index) =>
-    outcomeOfReceipt(id, answer?.receipts[index], answer?.transports.find((each) => each.id === transport_id)),
+    outcomeOfReceipt(
+      id,
+      answer?.receipts[index],
+      answer?.transports.find((each) => each.id === transport_id),
+    ),
   );
 }
 

@@ -104,7 +104,8 @@ export class Sender {
   private async perform(request: Request): Promise<void> {
     const { step } = request;
     const { id } = step.item;
-    const taking = (): Promise<boolean[]> => Promise.all(itemsOf(step).map((item) => this.takeForSending(item)));
+    const taking = (): Promise<boolean[]> =>
+      Promise.all(itemsOf(step).map((item) => this.takeForSending(item)));
     if ((await this.ledger.inTurn(taking)).includes(false)) return;
     const startedAt = this.ports.clock.now().getTime();
     const outcomes = await send(this.ports, step, request.controller, () => {

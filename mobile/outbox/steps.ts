@@ -106,7 +106,9 @@ function withItsBatch(step: Step, queue: QueueItem[], isPaused: (id: string) => 
     (other) => other.batch_id === item.batch_id && awaitsRecord(other) && !isInTrouble(other, queue),
   );
   if (batch.length < 2 || !batch.includes(item)) return step;
-  return batch.every((other) => !isPaused(other.id) && isRecordNext(other, queue)) ? { ...step, batch } : null;
+  return batch.every((other) => !isPaused(other.id) && isRecordNext(other, queue))
+    ? { ...step, batch }
+    : null;
 }
 
 /**

@@ -2,7 +2,9 @@ import type { Draft, QueueItem } from './entry';
 import { hasFailed } from './steps';
 
 function isSigned({ record }: QueueItem): boolean {
-  return (record?.type === 'inspection' || record?.type === 'step') && record.body.signature?.outcome === 'signed';
+  return (
+    (record?.type === 'inspection' || record?.type === 'step') && record.body.signature?.outcome === 'signed'
+  );
 }
 
 /** Its author can still change or discard it: nobody has signed it, and no part of it has left the phone. */

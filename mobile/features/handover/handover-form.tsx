@@ -81,7 +81,11 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
       if (error) return error.step === step ? undefined : goTo(error.step);
       if (step === 1) return goTo(2, more);
       if (step === 2) return leaveReadings();
-      if (props.round) return props.round.onDone();
+      if (props.round) {
+        // This also makes a draft that was begun elsewhere one of the round's.
+        if (stored) change({});
+        return props.round.onDone();
+      }
       await props.onSave(findingsOf(filled));
       leave();
     },
@@ -151,7 +155,9 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
         </>
       }
     >
-      {resumed && step === resumedStep && <ResumedNote draft={resumed} onStartAgain={() => discard(false)} />}
+      {resumed && !props.round && step === resumedStep && (
+        <ResumedNote draft={resumed} onStartAgain={() => discard(false)} />
+      )}
       {step !== 2 && heading}
       {step === 1 && <ConditionStep {...stepProps} />}
       {step === 2 && <ReadingsStep {...stepProps} />}

@@ -1,46 +1,72 @@
 import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { plateOrVin } from '@yardline/domain/vehicle';
-import { pickupRoute, type Arrival, type YardVehicle } from '@yardline/domain/yard';
+import { listInWords } from '@yardline/domain/words';
+import { pickupRoute, type Arrival, type Yard, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card, CardFact } from '@/components/card';
 import { Section } from '@/components/section';
-import { VehicleTitle } from '@/components/vehicle-title';
+import { Plate, VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
-import { text } from '@/constants/theme';
+import { layout, text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
+import { arrivalHref } from '@/features/inspections/arrival/arrival-cars';
 import { TransportStatusTag } from '@/features/transports/transport-parts';
 import { driverOf } from '@/features/transports/wording';
 import { useYard } from '@/features/yard/use-yard';
 import { YardNotices } from '@/features/yard/yard-notices';
+import { plural } from '@/format/numbers';
+import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay } from '@/store/hooks';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_MORE = 20;
+const PLATES_SHOWN = 9;
 
-interface ArrivalCardProps {
-  arrival: Arrival;
-  vehicle: YardVehicle;
+/** One car, or the cars that a trip brings to one yard. */
+type Load = [Arrival, ...Arrival[]];
+
+const isDelivered = (load: Load): boolean => load.every(({ delivered_at }) => delivered_at);
+
+function loadsOf({ arrivals, to_inspect }: Yard): Load[] {
+  const loads = new Map<string, Load>();
+  for (const arrival of [...arrivals, ...to_inspect]) {
+    const key = arrival.trip_id ? arrivalHref(arrival) : arrival.transport_id;
+    loads.set(key, [...(loads.get(key) ?? []), arrival] as Load);
+  }
+  return [...loads.values()];
 }
 
-function ArrivalCard({ arrival, vehicle }: ArrivalCardProps): ReactNode {
-  const { transport_id, suggested_kind: kind, eta, delivered_at, window_start, window_end } = arrival;
+function ArrivalFacts({ arrival }: { arrival: Arrival }): ReactNode {
+  const { eta, delivered_at, window_start, window_end } = arrival;
   const format = useTimeFormat();
   const hours = `${format.clock(window_start)}–${format.clock(window_end)}`;
   const expected = eta ? `ETA ${format.clock(eta)}` : hours;
+  const moment = delivered_at ?? eta ?? window_start;
+  return (
+    <>
+      <View style={styles.time}>
+        <CardFact
+          label={format.day(moment) + format.zoneNote(moment)}
+          value={delivered_at ? `Arrived ${format.clock(delivered_at)}` : expected}
+        />
+      </View>
+      <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
+    </>
+  );
+}
+
+function CarCard({ arrival, vehicle }: { arrival: Arrival; vehicle: YardVehicle }): ReactNode {
+  const { transport_id, suggested_kind: kind } = arrival;
   return (
     <Card
       onPress={() => router.push(hrefOf('transport', transport_id))}
       footer={
         <>
-          <CardFact
-            label={format.day(delivered_at ?? eta ?? window_start)}
-            value={delivered_at ? `Arrived ${format.clock(delivered_at)}` : expected}
-          />
-          <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
+          <ArrivalFacts arrival={arrival} />
           <Button
             label={HANDOVER_LABELS[kind]}
             accessibilityLabel={`${HANDOVER_LABELS[kind]} ${plateOrVin(vehicle)}`}
@@ -61,23 +87,59 @@ function ArrivalCard({ arrival, vehicle }: ArrivalCardProps): ReactNode {
   );
 }
 
-function ArrivalList({
-  title,
-  arrivals,
-  vehicles,
-}: {
-  title: string;
-  arrivals: Arrival[];
-  vehicles: YardVehicle[];
-}): ReactNode {
+function TripCard({ load, vehicles }: { load: Load; vehicles: YardVehicle[] }): ReactNode {
+  const lead = load.find(({ status }) => status === 'in_transit') ?? load[0];
+  const cars = plural(load.length, 'car');
+  const origins = new Set(
+    load.map(({ from_location_name, from_address }) => from_location_name ?? from_address),
+  );
+  return (
+    <Card
+      testID={`arriving-${lead.trip_number}`}
+      onPress={() => router.push(hrefOf('trip', lead.trip_id ?? ''))}
+      footer={
+        <>
+          <ArrivalFacts arrival={lead} />
+          <Button
+            label={HANDOVER_LABELS.receive}
+            accessibilityLabel={`Receive ${cars} of ${lead.trip_number}`}
+            onPress={() => router.push(arrivalHref(lead))}
+          />
+        </>
+      }
+    >
+      <View style={layout.row}>
+        <Text style={[text.strong, layout.fill]}>{joined(lead.trip_number, cars)}</Text>
+        <TransportStatusTag status={lead.status} />
+      </View>
+      <View style={layout.wrap}>
+        {vehicles.slice(0, PLATES_SHOWN).map((vehicle) => (
+          <Plate key={vehicle.id} vehicle={vehicle} />
+        ))}
+        {vehicles.length > PLATES_SHOWN && (
+          <Text style={text.muted}>{`+${vehicles.length - PLATES_SHOWN}`}</Text>
+        )}
+      </View>
+      <Text style={text.muted} numberOfLines={2}>
+        {`${listInWords([...origins], 2)} → ${lead.to_location_name}`}
+      </Text>
+    </Card>
+  );
+}
+
+function ArrivalList({ title, loads, yard }: { title: string; loads: Load[]; yard: Yard }): ReactNode {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  if (arrivals.length === 0) return null;
-  const hidden = arrivals.length - shown;
+  if (loads.length === 0) return null;
+  const hidden = loads.length - shown;
   return (
     <Section title={title}>
-      {arrivals.slice(0, shown).map((arrival) => {
-        const vehicle = vehicles.find(({ id }) => id === arrival.vehicle_id);
-        return vehicle && <ArrivalCard key={arrival.transport_id} arrival={arrival} vehicle={vehicle} />;
+      {loads.slice(0, shown).map((load) => {
+        const [arrival] = load;
+        const vehicles = load.flatMap(
+          ({ vehicle_id }) => yard.vehicles.find(({ id }) => id === vehicle_id) ?? [],
+        );
+        if (load.length > 1) return <TripCard key={arrivalHref(arrival)} load={load} vehicles={vehicles} />;
+        return vehicles[0] && <CarCard key={arrival.transport_id} arrival={arrival} vehicle={vehicles[0]} />;
       })}
       {hidden > 0 && (
         <Button
@@ -95,11 +157,12 @@ function YardLists(): ReactNode {
   // Loaded here, so that the form can name and offer them without a signal.
   useLocations();
   if (!yard) return null;
+  const loads = loadsOf(yard);
   return (
     <>
       <YardNotices />
-      <ArrivalList title="Delivered, to inspect" arrivals={yard.to_inspect} vehicles={yard.vehicles} />
-      <ArrivalList title="Arriving today" arrivals={yard.arrivals} vehicles={yard.vehicles} />
+      <ArrivalList title="Delivered, to inspect" loads={loads.filter(isDelivered)} yard={yard} />
+      <ArrivalList title="Arriving today" loads={loads.filter((load) => !isDelivered(load))} yard={yard} />
     </>
   );
 }
@@ -108,3 +171,5 @@ function YardLists(): ReactNode {
 export function Arrivals(): ReactNode {
   return useMay('inspect') && <YardLists />;
 }
+
+const styles = StyleSheet.create({ time: { maxWidth: '40%' } });

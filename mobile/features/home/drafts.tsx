@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Section } from '@/components/section';
-import { DraftCard } from '@/features/outbox/draft-card';
+import { DraftCards } from '@/features/outbox/draft-cards';
 import { useDrafts } from '@/features/outbox/hooks';
 
 export function Drafts(): ReactNode {
@@ -8,9 +8,7 @@ export function Drafts(): ReactNode {
   if (drafts.length === 0) return null;
   return (
     <Section title="Unfinished">
-      {drafts.map((draft) => (
-        <DraftCard key={draft.id} draft={draft} />
-      ))}
+      <DraftCards drafts={drafts} />
     </Section>
   );
 }

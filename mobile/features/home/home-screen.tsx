@@ -11,6 +11,7 @@ import { Touchable } from '@/components/touchable';
 import { color, layout, space, text } from '@/constants/theme';
 import { RecentNotifications } from '@/features/notifications/recent-notifications';
 import { boardHref } from '@/features/transports/board/board-view';
+import { useDriverJobs } from '@/features/transports/driving/use-driver-jobs';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
@@ -27,7 +28,12 @@ const COUNTS = [
 function Hero({ wide }: { wide: boolean }): ReactNode {
   const counts = useHomeCountsQuery();
   useKeptFresh(counts);
-  const figures = COUNTS.filter(({ key }) => counts.data?.[key] !== null).map(({ key, label, href }) => ({
+  const { next, others } = useDriverJobs();
+  const drives = next !== undefined || others.length > 0;
+  // Whoever has a job to drive is not led by orders and quotes that they do not have.
+  const isShown = ({ key }: (typeof COUNTS)[number]): boolean =>
+    drives && key !== 'transports_today' ? Boolean(counts.data?.[key]) : counts.data?.[key] !== null;
+  const figures = COUNTS.filter(isShown).map(({ key, label, href }) => ({
     label,
     count: counts.data?.[key] ?? undefined,
     onPress: () => router.navigate(href),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { PartnerWork } from '@/features/orders/partner-work';
-import { CarrierJobs } from '@/features/transports/carrier-jobs';
+import { CarrierJobs } from '@/features/transports/driving/carrier-jobs';
+import { NextStop } from '@/features/transports/driving/next-stop';
 import { Arrivals } from './arrivals';
 import { Attention } from './attention';
 import { Drafts } from './drafts';
@@ -13,6 +14,7 @@ export function HomeSections(): ReactNode {
     <>
       <FirstSteps />
       <Remarks />
+      <NextStop />
       <Drafts />
       <Attention />
       <Arrivals />

@@ -28,6 +28,8 @@ export interface DraftHandle<Form> extends DraftPhotos {
   discard: () => Promise<void>;
   /** Resolves once the record is safely queued, and rejects with a message for the user. */
   queue: (answers: RecordAnswers) => Promise<unknown>;
+  /** The same for a round's own draft, which queues all its cars. */
+  queueRound: DraftEditor['queueRound'];
 }
 
 const NO_PHOTOS: DraftPhoto[] = [];
@@ -71,9 +73,9 @@ export function useDraft<Form extends object>(
   }
 
   /** A second tap gets the first tap's promise, and queues nothing more. */
-  function queue(answers: RecordAnswers): Promise<unknown> {
+  function queueOnce(work: (editor: DraftEditor) => Promise<unknown>): Promise<unknown> {
     if (queueing.current) return queueing.current;
-    const queued = edit((editor) => editor.queue(answers));
+    const queued = edit(work);
     queueing.current = queued;
     queued.catch(() => (queueing.current = undefined));
     setEdited(latest.current ?? form);
@@ -89,7 +91,9 @@ export function useDraft<Form extends object>(
   }
 
   return {
-    ...{ ready, stored, resumed, form, change, error, discard, queue },
+    ...{ ready, stored, resumed, form, change, error, discard },
+    queue: (answers) => queueOnce((editor) => editor.queue(answers)),
+    queueRound: async (...round) => void (await queueOnce((editor) => editor.queueRound(...round))),
     photos: stored?.photos ?? NO_PHOTOS,
     addPhoto: (uri, tag) => edit((editor) => editor.addPhoto(uri, tag)),
     removePhoto: (id) => report(edit((editor) => editor.removePhoto(id))),

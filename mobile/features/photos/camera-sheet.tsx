@@ -84,7 +84,11 @@ export function CameraSheet({
   const [chooseOnce] = useAction(choose);
 
   // A picture that could not be stored keeps the camera open, so that its message is read.
-  const [onceStored, isClosing] = useAction(async (then: () => void) => (await capture.finish()) && then());
+  const [onceStored, isClosing] = useAction(async (then: () => void) => {
+    if (!(await capture.finish())) return;
+    setSkipped([]);
+    then();
+  });
   const close = (): Promise<void> => onceStored(onClose);
 
   return (

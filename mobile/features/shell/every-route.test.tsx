@@ -23,6 +23,8 @@ async function trip() {
   return trip_id ? { id: trip_id } : (await http.post('/trips', { transport_ids: [id] })).data;
 }
 
+const arrival = async () => (await http.get('/yard')).data.arrivals.find(({ trip_id }) => trip_id);
+
 async function loading() {
   const { id } = await transport();
   return { id, handover: (await http.get(`/transports/${id}/handovers`)).data.handovers[0].id };
@@ -37,7 +39,7 @@ async function importJob() {
 
 /** An address, who opens it, a text that it shows, and where the record for its `[id]` comes from. */
 const VISITS = [
-  ['/', EVERYONE, 'Open orders'],
+  ['/', EVERYONE, 'Plate, VIN or number'],
   ['/fleet', STAFF, 'Filter'],
   ['/pipeline', STAFF, 'Move to…'],
   ['/orders', EVERYONE, 'Active'],
@@ -61,6 +63,8 @@ const VISITS = [
   ['/transports/[id]/edit', OFFICE, 'Window', transport],
   ['/transports/[id]/proof?handover=delivery', DRIVING, 'Add photos', transport],
   ['/transports/[id]/proof?handover=delivery&check=1', DRIVING, 'Rest is OK', transport],
+  ['/stop?trip=[id]&at=delivery', DRIVING, 'Take photos', trip],
+  ['/arrival?trip=[trip_id]&yard=[to_location_id]', INSPECTORS, /^0 of \d+ inspected$/, arrival],
   ['/transports/[id]/problem', DRIVING, 'What is wrong?', transport],
   ['/transports/[id]/record?handover=[handover]', DRIVING, 'Recorded by', loading],
   ['/work-orders/new', STAFF, 'Assignee'],

@@ -23,7 +23,12 @@ const STATES = {
   failed: { label: 'Failed', tone: 'danger' },
 } satisfies Record<string, { label: string; tone: Tone }>;
 
-const SAVED = { inspection: 'Inspection saved', step: 'Record saved', problem: 'Problem reported', left_behind: 'Reason sent' };
+const SAVED = {
+  inspection: 'Inspection saved',
+  step: 'Record saved',
+  problem: 'Problem reported',
+  left_behind: 'Reason sent',
+};
 
 function progressOf(item: QueueItem, doneAt: string): { words: string; fraction: number } {
   const stored = storedPhotoCount(item);

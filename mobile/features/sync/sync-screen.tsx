@@ -4,7 +4,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { EmptyState, Spinner } from '@/components/states';
 import { text } from '@/constants/theme';
-import { DraftCard } from '@/features/outbox/draft-card';
+import { DraftCards } from '@/features/outbox/draft-cards';
 import { outbox } from '@/features/outbox/outbox';
 import { RemarkCard } from '@/features/outbox/remark-card';
 import { useAppSelector } from '@/store/hooks';
@@ -38,9 +38,7 @@ export function SyncScreen(): ReactNode {
       )}
       {drafts.length > 0 && (
         <Section title="Not finished">
-          {drafts.map((draft) => (
-            <DraftCard key={draft.id} draft={draft} />
-          ))}
+          <DraftCards drafts={drafts} />
         </Section>
       )}
     </Screen>

@@ -30,6 +30,8 @@ interface JobCalls {
   /** These two are refused if the job is no longer the version that is given. */
   edit: SendPatch;
   confirm: SendPatch;
+  /** A driver's word on when they arrive holds whatever else has changed. */
+  setEta: (job: ListedJob, stop: string, eta: string) => Promise<unknown>;
   decline: (job: ListedJob, body: DeclineInput) => Promise<unknown>;
 }
 
@@ -48,6 +50,10 @@ export function useJobCalls(): JobCalls {
     confirm(job, patch) {
       const [{ id }, body] = [job, { ...bodyFor(job, patch), version: job.version }];
       return (isTrip(job) ? confirmTrip({ ...body, id }) : post({ id, path: 'confirm', body })).unwrap();
+    },
+    setEta(job, stop, eta) {
+      const body = { ...bodyFor(job, { stop_etas: [{ stop, eta }] }), id: job.id };
+      return (isTrip(job) ? editTrip(body) : editTransport(body)).unwrap();
     },
     decline: (job, body) =>
       (isTrip(job)

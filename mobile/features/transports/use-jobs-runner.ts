@@ -1,17 +1,19 @@
 import { isOpen, type TransportDetail } from '@yardline/domain/transport';
 import { useEffect } from 'react';
-import { onTransportAnswered } from '@/features/outbox/after-sending';
+import { onTransportsAnswered, type AnsweredTransports } from '@/features/outbox/after-sending';
 import { useSnapshotRunner } from '@/hooks/use-snapshot-runner';
 import { useProfile } from '@/store/hooks';
 import { jobsSnapshot } from '@/store/jobs-snapshot';
 import { store } from '@/store/store';
 import { transportCache } from './api';
+import { tripCache } from './trip/api';
 
-function keepInJobs(id: string, answered: TransportDetail | undefined): void {
+function keepInJobs(all: AnsweredTransports): void {
   jobsSnapshot.apply((jobs) => ({
     ...jobs,
     items: jobs.items.flatMap((job) => {
-      if (job.id !== id) return [job];
+      if (!all.has(job.id)) return [job];
+      const answered = all.get(job.id);
       const isSameJob = answered && isOpen(answered.status) && answered.vehicle_id === job.vehicle_id;
       return isSameJob ? [{ ...job, ...answered }] : [];
     }),
@@ -31,14 +33,26 @@ function keepInCache(answered: TransportDetail): void {
   }
 }
 
+/** Only the cars are kept up, since `useTrip` derives the rest from them. */
+function keepInTrips(all: AnsweredTransports): void {
+  for (const id of tripCache.selectCachedArgsForQuery(store.getState(), 'trip')) {
+    store.dispatch(
+      tripCache.updateQueryData('trip', id, (trip) => {
+        trip.transports = trip.transports.flatMap((car) => (all.has(car.id) ? (all.get(car.id) ?? []) : car));
+      }),
+    );
+  }
+}
+
 /** Without this, a step that has left the queue would show as not taken until the next fetch, which may fail. */
-function keepAnswer(id: string, answered: TransportDetail | undefined): void {
-  keepInJobs(id, answered);
-  if (answered) keepInCache(answered);
+function keepAnswers(all: AnsweredTransports): void {
+  keepInJobs(all);
+  keepInTrips(all);
+  for (const answered of all.values()) if (answered) keepInCache(answered);
 }
 
 /** Keeps the jobs on the device, for everyone who may drive one. */
 export function useJobsRunner(): void {
   useSnapshotRunner('jobs', useProfile().organisation.type !== 'customer');
-  useEffect(() => onTransportAnswered(keepAnswer), []);
+  useEffect(() => onTransportsAnswered(keepAnswers), []);
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import type { Job } from '../job';
-import { StepButton, useMainAction } from './step-button';
+import { MainButton } from '../stop/stop-button';
+import { useMainAction } from './step-button';
 import type { TransportActions } from './use-transport-actions';
 
 /** What is pinned at the bottom of a job's screen: its next step, with Decline beside Confirm. Null when it has none. */
@@ -19,7 +20,7 @@ export function usePinnedActions(job: Job, actions: TransportActions): ReactNode
           onPress={() => actions.start('decline', job)}
         />
       )}
-      <StepButton large transport={job} actions={actions} />
+      <MainButton job={job} actions={actions} />
     </>
   );
 }

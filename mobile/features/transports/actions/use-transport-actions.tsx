@@ -5,6 +5,7 @@ import { toast } from '@/store/toast';
 import { problemHref } from '../handover/handover';
 import { HandoverSheet } from '../handover/handover-sheet';
 import { isTrip, leadCarOf, type Job, type ListedJob } from '../job';
+import { stopHref } from '../stop/stop-link';
 import { useJobCalls } from '../use-job-calls';
 import { ConfirmSheet, DriverSheet, ReassignSheet, RescheduleSheet, ScheduleSheet } from './edit-sheets';
 import { CancelSheet, CommentSheet, DeclineSheet, ResolveSheet } from './note-sheets';
@@ -66,6 +67,8 @@ export function useTransportActions(onDeclined?: () => void): TransportActions {
         call.then(() => toast.success(`${job.number} ${done}`)),
       );
     if (action === 'report_problem') return isTrip(job) ? undefined : router.push(problemHref(job));
+    if (isTrip(job) && (action === 'load' || action === 'deliver'))
+      return router.push(stopHref(job.id, action === 'load' ? 'loading' : 'delivery'));
     if (action === 'confirm' && !isTrip(job)) return inOneTap('confirmed', confirm(job, {}));
     if (action === 'schedule' && !job.flags.includes('no_carrier'))
       return inOneTap('scheduled', edit(job, { status: 'scheduled' }));

@@ -6,6 +6,7 @@ import { Screen } from '@/components/screen';
 import { Spinner } from '@/components/states';
 import { actualTimeField } from '@/features/handover/actual-time';
 import { BLANK_ANSWERS, type Answers, type SeenJob } from '@/features/handover/answers';
+import type { InRound } from '@/features/handover/round/in-round';
 import { useStoredDraft } from '@/features/outbox/hooks';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { failureOf } from '@/store/failure';
@@ -15,7 +16,14 @@ import { proofSlot, seenJobOf } from './handover';
 import { jobOfEntry, readStepDraft, UNEXAMINED } from './step-draft';
 import { StepForm } from './step-form';
 
-function Proof({ id, handover, blank }: { id: string; handover: StepKind; blank: Answers }): ReactNode {
+interface ProofProps {
+  id: string;
+  handover: StepKind;
+  blank: Answers;
+  round?: InRound;
+}
+
+export function Proof({ id, handover, blank, round }: ProofProps): ReactNode {
   const query = useTransport(id);
   useKeptFresh(query);
   const transport = readableData(query);
@@ -36,7 +44,8 @@ function Proof({ id, handover, blank }: { id: string; handover: StepKind; blank:
   const opening = begunFor ?? (draftsRead ? jobAtOpening() : undefined);
   if (opening !== begunFor) setBegunFor(opening);
 
-  if (opening) return <StepForm {...{ id, handover, transport, isTakenAway, blank }} begunFor={opening} />;
+  if (opening)
+    return <StepForm {...{ id, handover, transport, isTakenAway, blank, round }} begunFor={opening} />;
   return (
     <Screen title={HANDOVER_LABELS[handover]}>{draftsRead ? <Pending query={query} /> : <Spinner />}</Screen>
   );

@@ -4,11 +4,15 @@ import {
   answersOf,
   BLANK_ANSWERS,
   type Answers,
+  type Filled,
   type SeenJob,
   type Subject,
 } from '@/features/handover/answers';
+import { findingsOf } from '@/features/handover/findings';
+import { sentDamages } from '@/features/handover/sent-damages';
 import { signedAsShown } from '@/features/handover/signing';
 import type { Draft } from '@/outbox/entry';
+import type { HandoverAnswers, StepAnswers } from '@/outbox/records';
 
 export const UNEXAMINED: Answers = { ...BLANK_ANSWERS, is_examined: false, step: 3 };
 
@@ -19,6 +23,22 @@ export function stepSubject(
 ): Subject {
   const terms = { location: place?.location_id ?? null, place: place?.name ?? null };
   return { kind, vehicle, condition: condition ?? NOTHING_WRONG, previous: null, mileage_km: null, terms };
+}
+
+export type Evidence = Omit<StepAnswers, 'handover'>;
+
+export function evidenceOf(filled: Filled): Evidence {
+  const findings = findingsOf(filled);
+  const { items, odometer_km, odometer_mi, fuel_pct, as_signed } = findings;
+  const { signature, note } = filled.form;
+  const examined = as_signed && { items, damages: sentDamages(findings).damages, shown: as_signed };
+  return { ...examined, signature, odometer_km, odometer_mi, fuel_pct, note };
+}
+
+/** What the queue sends, for the place and carrier that the user saw on the job. */
+export function stepAnswers(job: SeenJob, handover: StepKind, evidence?: Evidence): HandoverAnswers {
+  const seen = { location_id: job.place?.location_id, carrier_org_id: job.carrier_org_id };
+  return { type: 'step', number: job.number, body: { ...evidence, ...seen, handover } };
 }
 
 /** As much of the job as every entry has. Its title starts with the transport's number. */

@@ -2,6 +2,7 @@ import type { StepKind } from '@yardline/domain/handover';
 import type { Transport } from '@yardline/domain/transport';
 import { isTooEarly } from '@yardline/domain/transport-handovers';
 import { TRANSPORT_ACTION_LABELS } from '@yardline/domain/transport-steps';
+import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/components/button';
@@ -15,14 +16,14 @@ import { ActualTimeField, type ActualTime } from '@/features/handover/actual-tim
 import type { Answers, SeenJob } from '@/features/handover/answers';
 import type { Findings } from '@/features/handover/findings';
 import { HandoverForm } from '@/features/handover/handover-form';
-import { sentDamages } from '@/features/handover/sent-damages';
+import type { InRound } from '@/features/handover/round/in-round';
 import { signedAt } from '@/features/handover/signing';
 import { useKeepInDraft } from '@/features/handover/use-keep-in-draft';
 import { useDraft } from '@/features/outbox/use-draft';
 import { serverNow } from '@/store/store';
 import { draftSubjectOf, HANDOVER_STEPS, seenJobOf } from './handover';
 import { JobChanged } from './job-changed';
-import { readStepDraft, stepSubject } from './step-draft';
+import { evidenceOf, readStepDraft, stepSubject } from './step-draft';
 import { timeError } from './step-time';
 import { useKnownCondition } from './use-known-condition';
 import { useQueueStep } from './use-queue-step';
@@ -38,6 +39,7 @@ interface StepFormProps {
   begunFor: SeenJob;
   /** The form of a new draft. */
   blank: Answers;
+  round?: InRound;
 }
 
 const NOTHING_TO_ADD = 'Add a signature, a photo, a reading or a note first.';
@@ -51,11 +53,12 @@ export function StepForm({
   isTakenAway,
   begunFor,
   blank,
+  round,
 }: StepFormProps): ReactNode {
   const [job, setJob] = useState(begunFor);
   const [openedAt] = useState(() => serverNow().toISOString());
   const draft = useDraft(
-    draftSubjectOf(id, job, handover),
+    { ...draftSubjectOf(id, job, handover), ...round?.draft },
     (stored) => readStepDraft(stored, handover) ?? blank,
   );
   const { form, photos, change, stored, resumed } = draft;
@@ -77,20 +80,12 @@ export function StepForm({
   const invalidTime = timeError(time, handover, transport);
 
   async function save(findings: Findings): Promise<void> {
-    const { items, odometer_km, odometer_mi, fuel_pct, as_signed } = findings;
+    const { odometer_km, as_signed } = findings;
     const { signature, note } = form;
     const hasEvidence = as_signed || signature || note?.trim() || odometer_km !== null || photos.length > 0;
     if (hasHappened && !hasEvidence) throw new Error(NOTHING_TO_ADD);
     if (invalidTime) throw new Error(invalidTime);
-    const examined = as_signed && { items, damages: sentDamages(findings).damages, shown: as_signed };
-    await queueStep(draft.queue, job, time, {
-      ...examined,
-      signature,
-      odometer_km,
-      odometer_mi,
-      fuel_pct,
-      note,
-    });
+    await queueStep(draft.queue, job, time, evidenceOf({ form, photos, subject }));
   }
 
   function follow(latest: SeenJob): void {
@@ -103,7 +98,8 @@ export function StepForm({
     <HandoverForm
       draft={draft}
       subject={subject}
-      backTo={transport && hrefOf('transport', id)}
+      round={round}
+      backTo={round ? (round.draft.href as Href) : transport && hrefOf('transport', id)}
       warning={transport?.status === 'cancelled' ? CANCELLED : isTakenAway ? TAKEN_AWAY : undefined}
       saveLabel={hasHappened ? 'Save proof' : TRANSPORT_ACTION_LABELS[step]}
       onSave={save}

@@ -10,13 +10,13 @@ import { useOnline, useProfile } from '@/store/hooks';
 import { serverNow } from '@/store/store';
 import { toast } from '@/store/toast';
 import { useLazyLastInspectionTimeQuery } from '../api';
+import { stepAnswers, type Evidence } from './step-draft';
 
-type Evidence = Omit<Extract<RecordAnswers, { type: 'step' }>['body'], 'handover'>;
 type Queue = (answers: RecordAnswers) => Promise<unknown>;
 type QueueStep = (queue: Queue, job: SeenJob, time: ActualTime, evidence?: Evidence) => Promise<void>;
 
-/** Queues a loading or delivery. The message that it was taken comes later, with the server's answer. */
-export function useQueueStep(handover: StepKind): QueueStep {
+/** The chosen time, or undefined for now. It first asks about one that a later inspection would overrule. */
+export function useStepTime(): (jobs: SeenJob[], time: ActualTime) => Promise<string | undefined> {
   const [{ role }, online, format, { yard }] = [useProfile(), useOnline(), useTimeFormat(), useYard()];
   const [readLastInspectionTime] = useLazyLastInspectionTimeQuery();
 
@@ -38,13 +38,19 @@ export function useQueueStep(handover: StepKind): QueueStep {
     if (!isRight) throw new CancelledByUser();
   }
 
-  return async (queue, job, time, evidence) => {
+  return async (jobs, time) => {
     const at = actualTimeField.parse(time);
-    const performed_at = at && at < serverNow().toISOString() ? at : undefined;
-    if (performed_at && role !== 'external') await askIfOverruled(job, performed_at);
-    const seen = { location_id: job.place?.location_id, carrier_org_id: job.carrier_org_id };
-    const body = { ...evidence, ...seen, handover, performed_at };
-    await queue({ type: 'step', number: job.number, body });
+    if (!at || at >= serverNow().toISOString()) return undefined;
+    if (role !== 'external') for (const job of jobs) await askIfOverruled(job, at);
+    return at;
+  };
+}
+
+/** Queues a loading or delivery. The message that it was taken comes later, with the server's answer. */
+export function useQueueStep(handover: StepKind): QueueStep {
+  const [online, stepTime] = [useOnline(), useStepTime()];
+  return async (queue, job, time, evidence) => {
+    await queue(stepAnswers(job, handover, { ...evidence, performed_at: await stepTime([job], time) }));
     if (!online)
       toast.info(
         `${HANDOVER_LABELS[handover]} of ${job.number} queued. It is sent when you are back online.`,

@@ -12,6 +12,7 @@ export const {
   useEditTripMutation,
   useConfirmTripMutation,
   useDeclineTripMutation,
+  util: tripCache,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     trip: build.query<Trip, string>({

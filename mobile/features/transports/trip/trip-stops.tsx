@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/use-action';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { shareStatus } from '../actions/use-job-menu';
 import { call } from '../call';
+import { StopActions } from '../stop/stop-actions';
 
 const MARKS = {
   done: { name: 'checkmark-circle', tint: color.success },
@@ -80,7 +81,10 @@ export function TripStops({ trip }: { trip: Trip }): ReactNode {
       <Section title="Stops">
         <Rows>
           {trip.stops.map((stop) => (
-            <StopRow key={stop.key} trip={trip} stop={stop} isNext={stop.key === next?.key} />
+            <View key={stop.key}>
+              <StopRow trip={trip} stop={stop} isNext={stop.key === next?.key} />
+              <StopActions trip={trip} stop={stop} isNext={stop.key === next?.key} />
+            </View>
           ))}
         </Rows>
       </Section>

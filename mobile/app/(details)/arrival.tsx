@@ -1,0 +1,1 @@
+export { ArrivalScreen as default } from '@/features/inspections/arrival/arrival-screen';

@@ -1,14 +1,12 @@
 import type { Transport } from '@yardline/domain/transport';
-import { tripProgress } from '@yardline/domain/trip';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { space, text } from '@/constants/theme';
-import { joined } from '@/format/words';
 import { carsOnTheRoad, isTrip, type Job } from '../job';
 import { TripRoute } from '../trip/trip-route';
-import { Route } from '../transport-parts';
+import { Route, TripProgress, TripTitle } from '../transport-parts';
 
 export interface ActionSheetProps {
   transport: Transport;
@@ -36,8 +34,9 @@ export function JobSummary({ job }: { job: Job }): ReactNode {
   if (!isTrip(job)) return <TransportSummary transport={job} />;
   return (
     <View style={styles.summary}>
-      <Text style={text.strong}>{joined(job.number, tripProgress(job))}</Text>
+      <TripTitle trip={job} />
       <TripRoute trip={job} />
+      <TripProgress trip={job} />
     </View>
   );
 }

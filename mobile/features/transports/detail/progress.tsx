@@ -40,7 +40,7 @@ export function Progress({ transport, evidence }: ProgressProps): ReactNode {
                 <View style={[layout.fill, !isLast && styles.spaced]}>
                   <Text style={[text.strong, state === 'ahead' && styles.ahead]}>
                     {title}
-                    {deviation && <Text style={text.error}>{`  ${deviation}`}</Text>}
+                    {deviation && <Text style={styles.warning}>{`  ${deviation}`}</Text>}
                   </Text>
                   <Text style={text.muted}>{detail}</Text>
                   {finding && <Text style={styles.warning}>{finding}</Text>}

@@ -1,4 +1,5 @@
 import { TRANSPORT_TYPE_LABELS, type TransportDetail } from '@yardline/domain/transport';
+import { minutesLate } from '@yardline/domain/transport-window';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
@@ -12,7 +13,7 @@ import { Section } from '@/components/section';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
-import { color, size, space, text } from '@/constants/theme';
+import { size, space, text, toneColor } from '@/constants/theme';
 import { AddedLater } from '@/features/condition/signed-record';
 import { QueuedBadge } from '@/features/outbox/queued-badge';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -27,7 +28,7 @@ import {
 } from '../actions/use-transport-actions';
 import { KnownDamage } from '../handover/known-damage';
 import { OnThisDevice } from '../handover/on-this-device';
-import { Flags, TransportStatusTag } from '../transport-parts';
+import { FLAG_LOOKS, Flags, TransportStatusTag } from '../transport-parts';
 import { useTransport } from '../use-transport';
 import { useHandoversQuery } from './api';
 import { DamageReports } from './damage-reports';
@@ -54,7 +55,7 @@ function Detail({
   const start = (chosen: ActionName): Promise<void> => actions.start(chosen, transport);
   const title = (
     <VehicleTitle large vehicle={vehicle}>
-      <TransportStatusTag status={status} />
+      <TransportStatusTag status={status} late={minutesLate(transport) > 0} />
     </VehicleTitle>
   );
   return (
@@ -84,8 +85,8 @@ function Detail({
           ) : (
             title
           )}
-          {flags.length > 0 && (
-            <Card style={styles.flags}>
+          {flags[0] && (
+            <Card style={{ borderColor: toneColor[FLAG_LOOKS[flags[0]].tone] }}>
               <Flags transport={transport} />
               {evidence && <OfferedSteps transport={transport} problems={evidence.problems} />}
               {transport.actions.includes('resolve_problem') && (
@@ -152,5 +153,4 @@ export function TransportScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   vehicle: { minHeight: size.target, justifyContent: 'center', marginVertical: -space.sm },
-  flags: { borderColor: color.warning },
 });

@@ -19,7 +19,7 @@ import { QueuedNotices } from '../handover/queued-notices';
 import { carsOf } from '../job';
 import { openTransport } from '../open-transport';
 import { useSaveUnlessConflict } from '../save-unless-conflict';
-import { TransportStatusTag } from '../transport-parts';
+import { LateDelivery, TransportStatusTag } from '../transport-parts';
 import { useEditTripMutation } from './api';
 
 function TakeOffButton({ trip, car }: { trip: Trip; car: Transport }): ReactNode {
@@ -74,6 +74,7 @@ function CarRow({ trip, car }: { trip: Trip; car: Transport }): ReactNode {
         </VehicleTitle>
         <Text style={text.muted}>{route}</Text>
         <CarMarks {...car} />
+        <LateDelivery transport={car} />
         <QueuedNotices transport={car} />
       </Touchable>
       {mayTakeOff && <TakeOffButton trip={trip} car={car} />}

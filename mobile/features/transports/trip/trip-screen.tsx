@@ -1,3 +1,4 @@
+import { minutesLate } from '@yardline/domain/transport-window';
 import { tripProgress, type Trip } from '@yardline/domain/trip';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -26,8 +27,8 @@ import { DriverNotes, usePlanRows } from '../detail/facts';
 import { hasOneWindow } from '../job';
 import { TransportStatusTag } from '../transport-parts';
 import { AddCarSheet } from './add-car-sheet';
+import { FlagReasons } from './flag-reasons';
 import { TripCars } from './trip-cars';
-import { TripFlags } from './trip-flags';
 import { TripRoute } from './trip-route';
 import { TripStops } from './trip-stops';
 import { TripTimeline } from './trip-timeline';
@@ -39,13 +40,13 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
     <Card testID="trip-progress">
       <View style={layout.row}>
         <Text style={[text.section, layout.fill]}>{tripProgress(trip)}</Text>
-        <TransportStatusTag status={status} />
+        <TransportStatusTag status={status} late={trip.transports.some((car) => minutesLate(car) > 0)} />
       </View>
       <TripRoute trip={trip} />
       {status === 'in_transit' && (
         <ProgressBar label={tripProgress(trip)} fraction={(delivered_count || loaded_count) / car_count} />
       )}
-      <TripFlags trip={trip} />
+      <FlagReasons trip={trip} />
     </Card>
   );
 }

@@ -93,7 +93,11 @@ jest.mock('@/platform/yard-file', () => require('./snapshot-files'));
 // Tests tap faster than any finger. Those about double taps undo this.
 jest.mock('@/components/double-tap', () => ({ restButtons() {}, useAreButtonsResting: () => false }));
 jest.mock('expo-camera', () => require('./photo-device').cameraModule);
-jest.mock('@/platform/share', () => ({ shareFile: jest.fn(), forgetSharedFiles: jest.fn() }));
+jest.mock('@/platform/share', () => ({
+  ...jest.requireActual('@/platform/share'),
+  shareFile: jest.fn(),
+  forgetSharedFiles: jest.fn(),
+}));
 
 axios.defaults.adapter = standIn.adapter;
 configure({ asyncUtilTimeout: 15_000 });

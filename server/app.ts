@@ -8,6 +8,7 @@ import helmet from 'helmet';
 import pino from 'pino';
 import type * as z from 'zod';
 import { Accounts } from './auth/accounts';
+import { Cursors } from './auth/cursors';
 import { Tokens } from './auth/tokens';
 import { inviteUrl, publicUrlOf, type Config } from './config';
 import type { Database } from './db/database';
@@ -64,6 +65,7 @@ export async function startApp(
   const tokens = new Tokens(signingKey);
   const services: Services = {
     accounts: new Accounts(database, tokens),
+    cursors: new Cursors(signingKey),
     media,
     runTask: (options.tasks ?? onOtherThreads)(picturesFrom(media)),
     step: givingWay(app.server),

@@ -1,5 +1,6 @@
 import type { Store } from './app';
 import { clearOrphans } from './media/orphans';
+import { clearOldChanges } from './models/activity/change-log';
 import { clearStalePreviews } from './models/overview/import-job';
 import { expireQuotes } from './models/orders/quote-expiry';
 
@@ -13,7 +14,7 @@ export function startHousekeeping(
   { database, media }: Pick<Store, 'database' | 'media'>,
   onError: (error: unknown) => void,
 ): () => Promise<void> {
-  const chores = [expireQuotes, clearStalePreviews, clearOrphans];
+  const chores = [expireQuotes, clearStalePreviews, clearOldChanges, clearOrphans];
   let running = Promise.resolve();
   const round = (): void => {
     for (const chore of chores) running = running.then(() => chore(database, media)).catch(onError);

@@ -142,6 +142,7 @@ export async function restoreBackup(
           );
           await load(client, media, { file, manifest, entries }, tally);
           await applyMigrations(client, known);
+          await client.query('truncate change');
           for (const { name } of await listTables(client))
             await client.query(`analyze ${pg.escapeIdentifier(name)}`);
         } catch (error) {

@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Accounts } from '../auth/accounts';
+import type { Cursors } from '../auth/cursors';
 import type { Created } from '../db/create-once';
 import type { MediaStore } from '../media/store';
 import type { RunTask } from '../threads/tasks';
@@ -10,6 +11,7 @@ import type { Step } from './give-way';
 /** What routes may use beside `request.transact`. They get no direct access to the database. */
 export type Services = {
   accounts: Accounts;
+  cursors: Cursors;
   media: MediaStore;
   runTask: RunTask;
   step: Step;

@@ -2,6 +2,7 @@ import type { Routes } from '../http/routes';
 import { activityRoutes } from './activity';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
+import { changeRoutes } from './changes';
 import { conditionRoutes } from './condition';
 import { connectionRoutes } from './connections';
 import { exportRoutes } from './exports';
@@ -33,6 +34,7 @@ export const OPEN_ROUTES: Routes[] = [authRoutes, healthRoutes];
 export const SIGNED_IN_ROUTES: Routes[] = [
   activityRoutes,
   appointmentRoutes,
+  changeRoutes,
   conditionRoutes,
   connectionRoutes,
   exportRoutes,

@@ -1,0 +1,79 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Tx } from '../../db/transaction';
+
+const DAY_MS = 86_400_000;
+const POSITION_LASTS_DAYS = 4;
+/** A day longer, because a change is dated by the start of its transaction. */
+const KEPT_DAYS = POSITION_LASTS_DAYS + 1;
+
+/** How far one user has followed the table `change`. */
+export interface Position {
+  /** PostgreSQL's list of the transactions that had committed. */
+  snapshot: string;
+  /** A digest of the database, and the run of it, that the snapshot belongs to. */
+  history: string;
+  /** A digest of who the user was to the row policies. */
+  rights: string;
+  /** A partner's owners are apart, because gaining one takes nothing away. */
+  owners: string[];
+  at: number;
+}
+
+const digest = (text: RawBuilder<unknown>): RawBuilder<string> =>
+  sql`left(encode(sha256(convert_to(${text}, 'UTF8')), 'base64'), 8)`;
+
+/** Read it before the records. A write in between is then reported twice, and never missed. */
+export async function readPosition({ db }: Tx): Promise<Position> {
+  return db
+    .selectNoFrom([
+      sql<string>`pg_current_snapshot()::text`.as('snapshot'),
+      digest(sql`change_history()`).as('history'),
+      digest(sql`concat_ws(' ', my_id(), my_role(), my_locations(), i_only_drive(), i_manage_users())`).as('rights'),
+      sql<string[]>`array(select right(owner::text, 8) from unnest(my_owners()) as owner)`.as('owners'),
+      sql<number>`(extract(epoch from now()) * 1000)::bigint`.as('at'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Why the changes between two positions do not tell the whole story, or null if they do. */
+export function gapBetween(earlier: Position | undefined, now: Position): 'rights' | 'cursor' | null {
+  if (!earlier) return 'cursor';
+  if (earlier.rights !== now.rights || earlier.owners.some((owner) => !now.owners.includes(owner)))
+    return 'rights';
+  return earlier.history !== now.history || now.at - earlier.at > POSITION_LASTS_DAYS * DAY_MS ? 'cursor' : null;
+}
+
+/** A query for the ids of a table's rows that were written since a position, whoever may read them. */
+export function writtenSince({ snapshot }: Position, table: string): RawBuilder<{ id: string }> {
+  return sql`select id from written_since(${snapshot}, ${sql.lit(table)})`;
+}
+
+/** The same for those that may have been taken from the caller. */
+export function maybeLostSince({ snapshot }: Position, table: string): RawBuilder<{ id: string }> {
+  return sql`select id from maybe_lost_since(${snapshot}) where source = ${sql.lit(table)}`;
+}
+
+/** The tables for which each of the two has any id. */
+export async function tablesChangedSince(
+  { db }: Tx,
+  { snapshot }: Position,
+): Promise<{ written: string[]; maybeLost: string[] }> {
+  return db
+    .selectNoFrom([
+      sql<string[]>`array(select distinct source from written_since(${snapshot}))`.as('written'),
+      sql<string[]>`array(select distinct source from maybe_lost_since(${snapshot}))`.as('maybeLost'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function clearOldChanges(database: Database): Promise<void> {
+  await database.asDatabaseAdmin((client) =>
+    client.query(
+      `delete from change where ctid = any (array(
+         select ctid from change where created_at < now() - make_interval(days => $1)
+         limit 200000 for update skip locked))`,
+      [KEPT_DAYS],
+    ),
+  );
+}

@@ -16,8 +16,9 @@ export const changesSchema = z.object({
   /** Photos may be among what was lost. */
   lost_photos: z.boolean(),
   /**
-   * Set when anything may have changed or been lost. `rights`: the caller has another role, other yards or fewer owners.
-   * `cursor`: it is missing, too old, or from before a restart or a restore of the database.
+   * Set when anything may have changed or been lost. `rights`: the caller has another role, has lost a yard or an
+   * owner, or has lost too many records to list. `cursor`: it is missing or too old, or from before a new yard or owner,
+   * or before a restart or a restore of the database.
    */
   reset: z.enum(['rights', 'cursor']).nullable(),
   /** The newest unread notifications, or null when they are as before. */

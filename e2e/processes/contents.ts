@@ -28,7 +28,9 @@ export function contentsOf(store: Settings) {
       (await client.query({ text, rowMode: 'array' })).rows.map(([line]) => line as string).sort();
     await client.query("set timezone = 'UTC'");
     const tables: Record<string, string[]> = {};
-    for (const table of await linesOf("select tablename from pg_tables where schemaname = 'public'"))
+    // A backup leaves out the log that phones follow.
+    const names = "select tablename from pg_tables where schemaname = 'public' and tablename <> 'change'";
+    for (const table of await linesOf(names))
       tables[table] = await linesOf(`select whole::text from "${table}" whole`);
     return {
       tables,

@@ -1,5 +1,7 @@
 import {
-  createApi,
+  buildCreateApi,
+  coreModule,
+  reactHooksModule,
   type EndpointBuilder,
   type InfiniteQueryDefinition,
   type QueryDefinition,
@@ -7,6 +9,7 @@ import {
 import type { Page } from '@yardline/domain/fields';
 import { LIMITS } from '@yardline/domain/limits';
 import { baseQuery } from './base-query';
+import { inViewModule } from './in-view';
 
 export const TAGS = [
   'Activity',
@@ -34,7 +37,9 @@ export const TAGS = [
 ] as const;
 export type Tag = (typeof TAGS)[number];
 
-/** Each feature adds its calls with `api.injectEndpoints`. */
+const createApi = buildCreateApi(coreModule(), reactHooksModule(), inViewModule);
+
+/** Each feature adds its calls with `api.injectEndpoints`. Tags follow the user's own writes, and the poll all others. */
 export const api = createApi({
   baseQuery,
   tagTypes: TAGS,

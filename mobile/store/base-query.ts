@@ -1,6 +1,7 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { failureOf, type Failure } from './failure';
+import type { FollowOptions } from './in-view';
 import { toast } from './toast';
 
 export interface Call extends Pick<
@@ -43,7 +44,7 @@ export async function send<Answer>(http: AxiosInstance, call: Call): Promise<Ans
   return send(http, call);
 }
 
-export const baseQuery: BaseQueryFn<string | Call, unknown, Failure> = async (call, { extra }) => {
+export const baseQuery: BaseQueryFn<string | Call, unknown, Failure, FollowOptions> = async (call, { extra }) => {
   const { http } = extra as { http: AxiosInstance };
   try {
     return { data: await send(http, typeof call === 'string' ? { url: call } : call) };

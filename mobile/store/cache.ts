@@ -1,9 +1,19 @@
-import type { Middleware } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createNextState,
+  createReducer,
+  isRejectedWithValue,
+  type Middleware,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createMigrate, createTransform, type PersistedState } from 'redux-persist';
 import { api } from './api';
+import { signedOut } from './auth';
+import { isAccessLost } from './failure';
 
-type Queries = ReturnType<typeof api.reducer>['queries'];
+type Cache = ReturnType<typeof api.reducer>;
+type Queries = Cache['queries'];
 
 /** Android's storage takes about 2 MB a key, and the text is escaped once more on its way there. */
 const STORED_CHARACTERS = 700_000;
@@ -57,6 +67,9 @@ export const cacheUpgrades = {
   migrate: createMigrate({ 2: withoutAnswersOf('inspection', 'inspections', 'searchEverything') }),
 };
 
+const keyOf = (action: unknown): string | undefined =>
+  (action as { meta?: { arg?: { queryCacheKey?: string } } }).meta?.arg?.queryCacheKey;
+
 /**
  * RTK Query drops an answer that no screen shows as soon as it may be stale, which would leave nothing to read
  * offline. This keeps the most recent ones; a screen that shows one again refreshes it anyway.
@@ -71,8 +84,42 @@ export const keepUnusedAnswers: Middleware = () => (next) => {
       unused.delete(oldest[0]);
       return next(oldest[1]);
     }
-    const usedKey = (action as { meta?: { arg?: { queryCacheKey?: string } } }).meta?.arg?.queryCacheKey;
+    const usedKey = keyOf(action);
     if (usedKey) unused.delete(usedKey);
     return next(action);
   };
 };
+
+/** Takes the data of these answers, by their keys, off the screen and out of storage. */
+export const answersDropped = createAction<string[]>('cache/answersDropped');
+
+export const cacheReducer: Reducer<Cache> = (cache, action) =>
+  cache && answersDropped.match(action)
+    ? createNextState(cache, ({ queries }) => action.payload.forEach((key) => delete queries[key]?.data))
+    : api.reducer(cache, action);
+
+const accessListeners = new Set<() => void>();
+
+/** Tells when the server refuses what it had answered before, until the result is called. */
+export function onAccessLost(listener: () => void): () => void {
+  accessListeners.add(listener);
+  return () => accessListeners.delete(listener);
+}
+
+/** RTK Query keeps an answer's data after any error, and would show it again once the next try finds no signal. */
+export const dropRefusedAnswers: Middleware<object, { api: Cache }> = (store) => (next) => (action) => {
+  const result = next(action);
+  const key = isRejectedWithValue(action) && isAccessLost(action.payload) && keyOf(action);
+  if (key && store.getState().api.queries[key]?.data !== undefined) {
+    store.dispatch(answersDropped([key]));
+    accessListeners.forEach((listener) => listener());
+  }
+  return result;
+};
+
+export const cursorReached = createAction<string>('changes/cursorReached');
+
+/** How far the stored answers have been cleared of what their user has lost. */
+export const changesReducer = createReducer<{ cursor?: string }>({}, (on) =>
+  on.addCase(cursorReached, (_, { payload }) => ({ cursor: payload })).addCase(signedOut, () => ({})),
+);

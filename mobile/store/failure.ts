@@ -34,3 +34,8 @@ export function failureOf(error: unknown): Failure {
   const message = error instanceof Error ? error.message : 'Something went wrong. Try again.';
   return { code: 'unexpected', status: null, message };
 }
+
+/** The server says that the record is gone, or not for this user. */
+export function isAccessLost(error: unknown): boolean {
+  return error !== undefined && ['not_found', 'forbidden'].includes(failureOf(error).code);
+}

@@ -7,4 +7,5 @@ export const jobsSnapshot = new Snapshot<Jobs>({
   file: jobsFile,
   format: 1,
   parse: (answer) => jobsSchema.parse(answer),
+  without: (jobs, lostIds) => ({ ...jobs, items: jobs.items.filter(({ id }) => !lostIds.includes(id)) }),
 });

@@ -1,3 +1,4 @@
+import type { Changes } from '@yardline/domain/changes';
 import type { SnapshotFile } from '@/platform/yard-file';
 import { http, selectProfile, store } from './store';
 
@@ -10,6 +11,8 @@ interface Source<Data> {
   format: number;
   /** Throws unless this is our server's answer. */
   parse: (answer: unknown) => Data;
+  /** Leaves out records that the user has lost, for when the server's own answer cannot be had. */
+  without: (data: Data, lostIds: string[]) => Data;
   /** What an earlier release stored, in today's shape. Without it, such a file is ignored. */
   upgrade?: (stored: Record<string, unknown>) => Data | undefined;
 }
@@ -25,8 +28,10 @@ interface Stored<Data> extends Record<string, unknown> {
 interface OpenSession {
   userId: string;
   read: Promise<void>;
-  fetching: boolean;
+  fetching: Promise<void> | null;
   refreshWanted: boolean;
+  /** The server may have something newer. */
+  isBehind: boolean;
   localChanges: number;
 }
 
@@ -58,11 +63,12 @@ export class Snapshot<Data> {
 
   /** Holds this user's data until the result is called. */
   open(userId: string): () => void {
-    const session = {
+    const session: OpenSession = {
       userId,
       read: Promise.resolve(),
-      fetching: false,
+      fetching: null,
       refreshWanted: false,
+      isBehind: false,
       localChanges: 0,
     };
     this.session = session;
@@ -80,16 +86,26 @@ export class Snapshot<Data> {
     const { session } = this;
     if (!session) return;
     session.refreshWanted = true;
-    if (session.fetching) return;
-    session.fetching = true;
-    await session.read;
-    while (session.refreshWanted && this.isCurrent(session)) {
-      session.refreshWanted = false;
-      await this.download(session).catch(() => undefined);
-    }
-    session.fetching = false;
-    if (this.isCurrent(session) && !this.held.ready) this.publish({ ready: true });
+    await (session.fetching ??= this.fetchWhileWanted(session));
   };
+
+  /** Takes in what a poll has found. Unless something was lost, a change waits for a poll that `isDue`. */
+  async follow({ changed, lost_ids, reset }: Changes, isDue: boolean): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    session.isBehind ||= changed;
+    if (reset !== 'rights' && lost_ids.length === 0) return void (isDue && session.isBehind && this.refresh());
+    await this.refresh();
+    const { data } = this.held;
+    if (!session.isBehind || !data || !this.isCurrent(session)) return;
+    await (reset ? this.remove() : this.save(session, this.source.without(data, lost_ids), null));
+  }
+
+  async remove(): Promise<void> {
+    this.etag = null;
+    if (this.held.data) this.publish({ data: null });
+    await this.source.file.remove().catch(() => undefined);
+  }
 
   /** Applies what was just sent, because the signal may be gone before the next fetch. */
   apply(change: (data: Data) => Data): void {
@@ -97,6 +113,16 @@ export class Snapshot<Data> {
     if (!session || !this.isCurrent(session)) return;
     session.localChanges++;
     if (this.held.data) void this.save(session, change(this.held.data), null);
+  }
+
+  private async fetchWhileWanted(session: OpenSession): Promise<void> {
+    await session.read;
+    while (session.refreshWanted && this.isCurrent(session)) {
+      session.refreshWanted = session.isBehind = false;
+      await this.download(session).catch(() => (session.isBehind = true));
+    }
+    session.fetching = null;
+    if (this.isCurrent(session) && !this.held.ready) this.publish({ ready: true });
   }
 
   private isCurrent(session: OpenSession): boolean {

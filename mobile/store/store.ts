@@ -10,7 +10,7 @@ import { smallCopyFiles } from '@/platform/small-copies';
 import { jobsFile, yardFile } from '@/platform/yard-file';
 import { api } from './api';
 import { accountReducer, authReducer, signedIn, signedOut } from './auth';
-import { boundedCache, cacheUpgrades, keepUnusedAnswers } from './cache';
+import { boundedCache, cacheReducer, cacheUpgrades, changesReducer, dropRefusedAnswers, keepUnusedAnswers } from './cache';
 import { createHttp } from './http';
 import { outboxReducer } from './outbox';
 import { clockOffsetSeen, onlineChanged, serverLinkReducer } from './server-link';
@@ -46,8 +46,9 @@ const reducer = combineReducers({
       transforms: [boundedCache],
       throttle: 500,
     },
-    api.reducer,
+    cacheReducer,
   ),
+  changes: persistReducer({ ...stored, key: 'changes' }, changesReducer),
 });
 export type RootState = ReturnType<typeof reducer>;
 
@@ -69,6 +70,7 @@ export const store = configureStore({
   middleware: (defaults) =>
     defaults({ thunk: { extraArgument: { http } }, serializableCheck: false, immutableCheck: false }).concat(
       keepUnusedAnswers,
+      dropRefusedAnswers,
       api.middleware,
     ),
 });

@@ -10,6 +10,12 @@ class Refusal {
 export const refusal = (code, message, more = {}) => new Refusal({ code, message, ...more });
 export const page = (items, more = {}) => ({ items, next_cursor: null, ...more });
 
+/** A poll's answer, by default that nothing has happened. */
+export const changesOf = (found = {}) => ({
+  ...{ cursor: 'cursor', changed: false, directory_changed: false, lost_ids: [], lost_photos: false },
+  ...{ reset: null, notifications: null, ...found },
+});
+
 /**
  * Answers the app's calls in place of the server. It shows what screens do with success, refusal and silence;
  * that the calls themselves are right is shown by the browser tests, on the real server.
@@ -27,6 +33,7 @@ export const standIn = {
     standIn.on('GET /home', { open_orders: 0, pending_quotes: 0, transports_today: 0 });
     standIn.on('GET /board/attention', { items: [], flags: {} });
     standIn.on('GET /notifications', page([], { unread_count: 0 }));
+    standIn.on('GET /changes', changesOf());
     standIn.on('GET /locations', page([northYard]));
     standIn.on('GET /yard', yardOf());
     standIn.on('GET /jobs', { items: [], truncated: false });

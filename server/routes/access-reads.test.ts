@@ -233,6 +233,17 @@ describe('a list', () => {
     await expectNoHiddenTargets('/activity?limit=200');
   });
 
+  entry('/changes', () =>
+    expectMatrix(
+      '/changes',
+      ({ notifications }, kind) =>
+        notifications.items.every(({ target_id }) =>
+          among([target_id], known).every(({ readers }) => readers.includes(kind)),
+        ),
+      () => true,
+    ),
+  );
+
   entry('/notifications', async () => {
     expect(await company.carrier.list('/notifications')).not.toEqual([]);
     await expectNoHiddenTargets('/notifications?limit=200');

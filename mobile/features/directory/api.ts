@@ -1,14 +1,16 @@
 import type { User } from '@yardline/domain/account';
 import type { Location, Organisation } from '@yardline/domain/organisation';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { api, wholeList } from '@/store/api';
 import { useProfile } from '@/store/hooks';
 
+/** The poll says when people and places have changed, which is seldom. */
+const extraOptions = { followsChanges: false } as const;
+
 const directoryApi = api.injectEndpoints({
   endpoints: (build) => ({
-    allLocations: wholeList<Location>(build, '/locations', 'Location'),
-    allOrganisations: wholeList<Organisation>(build, '/organisations', 'Organisation'),
-    allUsers: wholeList<User>(build, '/users', 'User'),
+    allLocations: { ...wholeList<Location>(build, '/locations', 'Location'), extraOptions },
+    allOrganisations: { ...wholeList<Organisation>(build, '/organisations', 'Organisation'), extraOptions },
+    allUsers: { ...wholeList<User>(build, '/users', 'User'), extraOptions },
   }),
 });
 
@@ -26,7 +28,5 @@ export function usePartners(): Organisation[] {
 
 /** The active users of the user's own organisation. */
 export function useColleagues(): User[] {
-  const users = directoryApi.useAllUsersQuery();
-  useKeptFresh(users);
-  return users.data?.filter(({ active }) => active) ?? [];
+  return directoryApi.useAllUsersQuery().data?.filter(({ active }) => active) ?? [];
 }

@@ -1,37 +1,21 @@
 import type { Notification } from '@yardline/domain/notification';
 import { router } from 'expo-router';
 import { systemNotices } from '@/platform/system-notices';
-import { api, type Tag } from '@/store/api';
-import { store } from '@/store/store';
 import { toast } from '@/store/toast';
 import { channel } from './channel';
 import { openAnnounced } from './open-notification';
 
-const REFRESHED_BY_A_MESSAGE: Tag[] = [
-  'Notification',
-  'Vehicle',
-  'Inspection',
-  'Photo',
-  'Transport',
-  'Order',
-  'Quote',
-  'Invoice',
-  'Activity',
-  'Appointment',
-  'Home',
-];
 /** Many notifications at once, as from booking fifty vehicles, show only this many system notices. */
 const NOTICES_PER_BURST = 3;
 
 const burst: Notification[] = [];
 
-/** Shows a new notification as a system notice, or else as a toast, and refreshes what it may be about. */
+/** Shows a new notification as a system notice, or else as a toast. */
 export async function announce(message: Notification): Promise<void> {
   // The first message waits for the permission check, and then shows all that arrived with it.
   if (burst.push(message) > 1) return;
   const permitted = (await channel.permission().catch(() => 'denied')) === 'granted';
   const messages = burst.splice(0);
-  store.dispatch(api.util.invalidateTags(REFRESHED_BY_A_MESSAGE));
   const showInApp = (): void =>
     messages.length === 1
       ? toast.news(message.text, () => openAnnounced(message))

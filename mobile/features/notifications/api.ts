@@ -13,6 +13,7 @@ export const notificationsApi = api.injectEndpoints({
     unreadNotifications: build.query<NotificationPage, void>({
       query: () => ({ url: '/notifications', params: { unread: true }, quiet: true }),
       providesTags: ['Notification'],
+      extraOptions: { followsChanges: false },
     }),
     markRead: build.mutation<unknown, { ids?: string[] }>({
       query: (body) => ({ url: '/notifications/read', method: 'POST', body }),

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { color, size } from '@/constants/theme';
 import { useProfile } from '@/store/hooks';
 import { HeaderTools } from './header-tools';
+import { screenLayout } from './screen-layout';
 
 interface Tab {
   /** Its file in `app/(tabs)`. */
@@ -38,6 +39,7 @@ export function AppTabs(): ReactNode {
     <TabTools value={<HeaderTools />}>
       <Tabs
         backBehavior="history"
+        screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: color.accent,

@@ -15,8 +15,8 @@ export interface Position {
   history: string;
   /** A digest of who the user was to the row policies. */
   rights: string;
-  /** A partner's owners are apart, because gaining one takes nothing away. */
-  owners: string[];
+  /** The ends of the ids of the user's yards and owners. They are apart, because gaining one takes nothing away. */
+  reach: string[];
   at: number;
 }
 
@@ -29,8 +29,8 @@ export async function readPosition({ db }: Tx): Promise<Position> {
     .selectNoFrom([
       sql<string>`pg_current_snapshot()::text`.as('snapshot'),
       digest(sql`change_history()`).as('history'),
-      digest(sql`concat_ws(' ', my_id(), my_role(), my_locations(), i_only_drive(), i_manage_users())`).as('rights'),
-      sql<string[]>`array(select right(owner::text, 8) from unnest(my_owners()) as owner)`.as('owners'),
+      digest(sql`concat_ws(' ', my_id(), my_role(), i_only_drive(), i_manage_users())`).as('rights'),
+      sql<string[]>`array(select right(id::text, 8) from unnest(my_owners() || my_locations()) as id)`.as('reach'),
       sql<number>`(extract(epoch from now()) * 1000)::bigint`.as('at'),
     ])
     .executeTakeFirstOrThrow();
@@ -39,9 +39,9 @@ export async function readPosition({ db }: Tx): Promise<Position> {
 /** Why the changes between two positions do not tell the whole story, or null if they do. */
 export function gapBetween(earlier: Position | undefined, now: Position): 'rights' | 'cursor' | null {
   if (!earlier) return 'cursor';
-  if (earlier.rights !== now.rights || earlier.owners.some((owner) => !now.owners.includes(owner)))
-    return 'rights';
-  return earlier.history !== now.history || now.at - earlier.at > POSITION_LASTS_DAYS * DAY_MS ? 'cursor' : null;
+  if (earlier.rights !== now.rights || earlier.reach.some((id) => !now.reach.includes(id))) return 'rights';
+  const isTooOld = now.at - earlier.at > POSITION_LASTS_DAYS * DAY_MS;
+  return isTooOld || earlier.history !== now.history || now.reach.length > earlier.reach.length ? 'cursor' : null;
 }
 
 /** A query for the ids of a table's rows that were written since a position, whoever may read them. */

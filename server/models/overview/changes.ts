@@ -63,7 +63,7 @@ async function findChanges(tx: Tx, since: PollPosition, now: Position): Promise<
   }
   if (lost_ids.length > MOST_LOST_IDS) return { ...everything('rights'), lost_photos: true };
   // After a long pause, looking through all that was written would cost more than answering yes.
-  if (now.at - since.at > LONGEST_UNCHANGED_MS || now.owners.length > since.owners.length)
+  if (now.at - since.at > LONGEST_UNCHANGED_MS)
     return { ...everything(null), lost_ids, lost_photos };
 
   const readsAny = async (wanted: (table: string) => boolean): Promise<boolean> => {

@@ -69,6 +69,8 @@ export const vehiclePatch = vehicleFields
     status: z.enum(VEHICLE_STATUSES),
     version: wholeNumber(1, 2_000_000_000),
     confirm: z.boolean(),
+    /** Where the caller saw the vehicle. A move is refused if it has gone to a third stage since. */
+    from_stage_id: idField,
   })
   .partial();
 export type VehiclePatch = z.output<typeof vehiclePatch>;

@@ -29,7 +29,7 @@ export function contentsOf(store: Settings) {
     await client.query("set timezone = 'UTC'");
     const tables: Record<string, string[]> = {};
     // A backup leaves out the log that phones follow.
-    const names = "select tablename from pg_tables where schemaname = 'public' and tablename <> 'change'";
+    const names = "select tablename from pg_tables where schemaname = 'public' and tablename <> 'change_log'";
     for (const table of await linesOf(names))
       tables[table] = await linesOf(`select whole::text from "${table}" whole`);
     return {

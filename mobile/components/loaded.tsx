@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
-import { failureOf } from '@/store/failure';
+import { isAccessLost } from '@/store/failure';
 import type { HeaderProps } from './header';
 import { Screen } from './screen';
 import { FailedState, Spinner } from './states';
@@ -16,8 +15,7 @@ export interface QueryResult<Data> {
 
 /** The last loaded data. It stays on screen after a failed refresh, unless the user has lost access to it. */
 export function readableData<Data>({ currentData, error }: QueryResult<Data>): Data | undefined {
-  const isAccessLost = error !== undefined && ['not_found', 'forbidden'].includes(failureOf(error).code);
-  return isAccessLost ? undefined : currentData;
+  return isAccessLost(error) ? undefined : currentData;
 }
 
 export function Pending({ query }: { query: QueryResult<unknown> }): ReactNode {
@@ -36,7 +34,6 @@ interface LoadedProps<Data> {
 }
 
 export function Loaded<Data>({ query, screen, children }: LoadedProps<Data>): ReactNode {
-  useKeptFresh(query);
   const data = readableData(query);
   if (data !== undefined) return children(data);
   const pending = <Pending query={query} />;

@@ -4,7 +4,6 @@ import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { color, size, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { itemsOf } from '@/store/api';
 import { failureOf } from '@/store/failure';
 import { Button } from './button';
@@ -44,7 +43,6 @@ export function PagedList<Item extends { id: string }>({
   gap = space.md,
   gutter = space.gutter,
 }: PagedListProps<Item>): ReactNode {
-  useKeptFresh(query);
   const data = readableData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const [refresh, refreshing] = useAction(async () => query.refetch());

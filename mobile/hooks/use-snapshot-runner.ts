@@ -31,6 +31,9 @@ export function useSnapshotRunner(name: Name, isWanted: boolean): void {
   useEffect(() => (isWanted ? snapshot.open(userId) : void snapshot.remove()), [snapshot, userId, isWanted]);
   // A partner's screens show the jobs themselves. For the others, a snapshot is only there for the signal to fail.
   const isOnScreen = role === 'external';
-  useEffect(() => onPoll((poll) => snapshot.follow(poll, isOnScreen || !poll.isQuick)), [snapshot, isOnScreen]);
+  useEffect(
+    () => onPoll((poll) => snapshot.follow(poll, isOnScreen || !poll.isQuick)),
+    [snapshot, isOnScreen],
+  );
   useSnapshotRefreshQuery(isWanted ? { name, userId } : skipToken, { selectFromResult: () => ({}) });
 }

@@ -44,7 +44,10 @@ export async function send<Answer>(http: AxiosInstance, call: Call): Promise<Ans
   return send(http, call);
 }
 
-export const baseQuery: BaseQueryFn<string | Call, unknown, Failure, FollowOptions> = async (call, { extra }) => {
+export const baseQuery: BaseQueryFn<string | Call, unknown, Failure, FollowOptions> = async (
+  call,
+  { extra },
+) => {
   const { http } = extra as { http: AxiosInstance };
   try {
     return { data: await send(http, typeof call === 'string' ? { url: call } : call) };

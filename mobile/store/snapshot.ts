@@ -94,7 +94,8 @@ export class Snapshot<Data> {
     const { session } = this;
     if (!session) return;
     session.isBehind ||= changed;
-    if (reset !== 'rights' && lost_ids.length === 0) return void (isDue && session.isBehind && this.refresh());
+    if (reset !== 'rights' && lost_ids.length === 0)
+      return void (isDue && session.isBehind && this.refresh());
     await this.refresh();
     const { data } = this.held;
     if (!session.isBehind || !data || !this.isCurrent(session)) return;

@@ -10,7 +10,14 @@ import { smallCopyFiles } from '@/platform/small-copies';
 import { jobsFile, yardFile } from '@/platform/yard-file';
 import { api } from './api';
 import { accountReducer, authReducer, signedIn, signedOut } from './auth';
-import { boundedCache, cacheReducer, cacheUpgrades, changesReducer, dropRefusedAnswers, keepUnusedAnswers } from './cache';
+import {
+  boundedCache,
+  cacheReducer,
+  cacheUpgrades,
+  changesReducer,
+  dropRefusedAnswers,
+  keepUnusedAnswers,
+} from './cache';
 import { createHttp } from './http';
 import { outboxReducer } from './outbox';
 import { clockOffsetSeen, onlineChanged, serverLinkReducer } from './server-link';

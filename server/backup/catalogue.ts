@@ -9,11 +9,11 @@ export interface Table {
 const TABLES = `
   select relname as name, json_object_agg(attname, format_type(atttypid, atttypmod) order by attnum) as columns
   from pg_class join pg_attribute on attrelid = pg_class.oid
-  where relnamespace = 'public'::regnamespace and relkind = 'r' and relname not in ('migration', 'change')
+  where relnamespace = 'public'::regnamespace and relkind = 'r' and relname not in ('migration', 'change_log')
     and attnum > 0 and not attisdropped and attgenerated = ''
   group by relname order by relname`;
 
-/** Read from the database itself, so that a new table is backed up automatically. `change` is of no use elsewhere. */
+/** Read from the database itself, so that a new table is backed up automatically. `change_log` is of no use elsewhere. */
 export async function listTables(client: pg.ClientBase): Promise<Table[]> {
   return (await client.query<Table>(TABLES)).rows;
 }

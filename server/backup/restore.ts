@@ -142,7 +142,7 @@ export async function restoreBackup(
           );
           await load(client, media, { file, manifest, entries }, tally);
           await applyMigrations(client, known);
-          await client.query('truncate change');
+          await client.query('truncate change_log');
           for (const { name } of await listTables(client))
             await client.query(`analyze ${pg.escapeIdentifier(name)}`);
         } catch (error) {

@@ -50,7 +50,7 @@ const SIDE_TABLES: Record<string, Kinds> = {
 /** Each row is as visible as the record that it is about. */
 const ABOUT_RECORDS = ['activity', 'notification'];
 const SERVER_ONLY = [
-  'change',
+  'change_log',
   'claimed_id',
   'credential',
   'invite',

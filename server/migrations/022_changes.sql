@@ -1,7 +1,7 @@
 -- Which rows each transaction wrote, so that a phone can ask what is new. Writers only add rows here, and so never
 -- wait for each other. A reader remembers its snapshot, and next time takes the transactions that were not in it: one
 -- that commits late is found, which no clock or counter can promise. Housekeeping deletes old rows.
-create table change (
+create table change_log (
   org_id uuid not null,
   xid xid8 not null default pg_current_xact_id(),
   -- The table that holds the rows.
@@ -11,14 +11,14 @@ create table change (
   former_readers uuid[],
   created_at timestamptz(3) not null default now()
 );
-create index on change (org_id, xid);
-alter table change enable row level security;
+create index on change_log (org_id, xid);
+alter table change_log enable row level security;
 
 -- One row a statement, however many it wrote.
 create function note_written_rows() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  insert into change (org_id, source, ids) select org_id, tg_table_name, array_agg(id) from written group by org_id;
+  insert into change_log (org_id, source, ids) select org_id, tg_table_name, array_agg(id) from written group by org_id;
   return null;
 end $$;
 
@@ -28,7 +28,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   written jsonb := coalesce(to_jsonb(new), to_jsonb(old));
 begin
-  insert into change (org_id, source, ids)
+  insert into change_log (org_id, source, ids)
   select (written ->> tg_argv[0])::uuid, tg_table_name, array[(written ->> 'id')::uuid]
   where written ->> tg_argv[0] is not null;
   return null;
@@ -74,17 +74,18 @@ create trigger note_writes after insert or update or delete on invite
 -- Naming too many readers does no harm, because each then checks the rows against the policies.
 create procedure note_loss(owner uuid, source text, ids uuid[], readers uuid[]) language plpgsql as $$
 begin
-  insert into change (org_id, source, ids, former_readers) values (owner, source, ids, array_remove(readers, null));
+  insert into change_log (org_id, source, ids, former_readers) values (owner, source, ids, array_remove(readers, null));
 end $$;
 
 create function table_of(target_type text) returns text language sql immutable
   return case target_type when 'order' then 'work_order' else target_type end;
 
 create index on share (order_id);
-create procedure note_loss_of_shared(orders uuid[]) language plpgsql as $$
+create procedure note_loss_of_shared(orders uuid[], customer uuid) language plpgsql as $$
 begin
-  insert into change (org_id, source, ids, former_readers)
-  select owner_org_id, table_of(target_type), array[target_id], array[org_id] from share where order_id = any (orders);
+  insert into change_log (org_id, source, ids, former_readers)
+  select owner_org_id, table_of(target_type), array[target_id], array[org_id] from share
+  where order_id = any (orders) and (not with_customer or org_id = customer);
 end $$;
 
 -- The ways in which a write takes a record from a reader. A change to the reader, such as a new role or a revoked
@@ -111,11 +112,11 @@ begin
     when 'vehicle' then
       readers := array[old.location_id];
       if old.customer_org_id <> coalesce(new.customer_org_id, new.org_id) then
-        orders := array(select id from work_order where vehicle_id = old.id);
+        call note_loss_of_shared(array(select id from work_order where vehicle_id = old.id), old.customer_org_id);
       end if;
     when 'transport' then
       readers := array[old.from_location_id, old.to_location_id, old.carrier_org_id, old.driver_user_id];
-    when 'handover' then
+    when 'handover', 'photo' then
       readers := array(
         select location_id from vehicle where id = old.vehicle_id
         union select to_location_id from transport where vehicle_id = old.vehicle_id and type = 'pickup' and is_open);
@@ -124,7 +125,9 @@ begin
     when 'work_order' then
       readers := array[old.location_id, old.assignee_user_id, old.assignee_org_id]
         || array(select supplier_org_id from quote where order_id = old.id and opens_order and deleted_at is null);
-      orders := array[old.id];
+      if (old.vehicle_id, old.deleted_at) is distinct from (new.vehicle_id, new.deleted_at) then
+        orders := array[old.id];
+      end if;
     when 'quote' then
       readers := array[old.supplier_org_id];
       orders := array[old.order_id];
@@ -142,7 +145,7 @@ begin
   end case;
   call note_loss(old.org_id, tg_table_name, array[old.id], readers || staff);
   if orders is not null then
-    call note_loss_of_shared(orders);
+    call note_loss_of_shared(orders, (select customer_org_id from vehicle where id = old.vehicle_id));
   end if;
   return null;
 end $$;
@@ -159,6 +162,7 @@ end $$;
 call track_losses('appointment', 'location_id', 'user_id');
 call track_losses('handover', 'deleted_at', 'vehicle_id');
 call track_losses('invoice', 'deleted_at', 'recipient_org_id');
+call track_losses('photo', 'deleted_at');
 call track_losses('quote', 'deleted_at', 'opens_order');
 call track_losses('transport', 'deleted_at', 'from_location_id', 'to_location_id', 'carrier_org_id', 'driver_user_id');
 call track_losses('vehicle', 'deleted_at', 'location_id', 'customer_org_id');
@@ -187,9 +191,9 @@ create trigger note_loss_of_photos after update on transport for each row
   when (not old.arrival_photo_ids <@ new.arrival_photo_ids) execute function note_loss_through_transport('photo');
 
 -- The changes to the caller's organisations that one snapshot did not see and the current one does.
-create function unseen_changes(since pg_snapshot) returns setof change language sql stable
+create function unseen_changes(since pg_snapshot) returns setof change_log language sql stable
 begin atomic
-  select * from change
+  select * from change_log
   where org_id = any (my_owners() || my_org()) and xid >= pg_snapshot_xmin(since)
     and not pg_visible_in_snapshot(xid, since) and pg_visible_in_snapshot(xid, pg_current_snapshot());
 end;
@@ -216,7 +220,7 @@ end $$;
 -- Transaction ids mean nothing in another database, or in an earlier copy of this one. A copy that is restored from
 -- files needs a restart, and one that is restored by SQL makes the table anew.
 create function change_history() returns text language sql stable
-  return concat_ws(' ', extract(epoch from pg_postmaster_start_time()), 'change'::regclass::oid,
+  return concat_ws(' ', extract(epoch from pg_postmaster_start_time()), 'change_log'::regclass::oid,
     (select oid from pg_database where datname = current_database()));
 
 revoke all on routine note_written_rows, note_written_row, note_former_readers, note_loss_through_transport, note_loss,

@@ -24,7 +24,11 @@ export const accountApi = api.injectEndpoints({
       query: (token) => ({ url: '/connections/accept', method: 'POST', body: { token } }),
       invalidatesTags: ['Connection', 'Organisation'],
     }),
-    me: build.query<Profile, void>({ query: () => ({ url: '/me', quiet: true }), providesTags: ['Me'], extraOptions: { followsChanges: false } }),
+    me: build.query<Profile, void>({
+      query: () => ({ url: '/me', quiet: true }),
+      providesTags: ['Me'],
+      extraOptions: { followsChanges: false },
+    }),
     editProfile: build.mutation<Profile, ProfilePatch>({
       query: (body) => ({ url: '/me', method: 'PATCH', body }),
       invalidatesTags: ['Me', 'User'],

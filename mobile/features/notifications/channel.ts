@@ -23,7 +23,9 @@ function watchFeed(_token: string, onPage: (page: NotificationPage) => void): ()
     onPoll(({ notifications: value }) => {
       if (!value) return;
       store.dispatch(
-        notificationsApi.util.upsertQueryEntries([{ endpointName: 'unreadNotifications', arg: undefined, value }]),
+        notificationsApi.util.upsertQueryEntries([
+          { endpointName: 'unreadNotifications', arg: undefined, value },
+        ]),
       );
     }),
     store.dispatch(unread.initiate(undefined, { forceRefetch: true })).unsubscribe,

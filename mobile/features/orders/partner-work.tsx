@@ -2,7 +2,6 @@ import { router, type Href } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import type { PagedResult } from '@/components/paged-list';
 import { Section } from '@/components/section';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { itemsOf } from '@/store/api';
 import { useProfile } from '@/store/hooks';
 import { useInvoicesInfiniteQuery, useOrdersInfiniteQuery, useQuotesInfiniteQuery } from './api';
@@ -21,7 +20,6 @@ function HomeCards<Item extends { id: string }>({
   all,
   children,
 }: HomeCardsProps<Item>): ReactNode {
-  useKeptFresh(query);
   const items = itemsOf(query.currentData);
   if (items.length === 0) return null;
   return (

@@ -2,7 +2,7 @@ import type { Order } from '@yardline/domain/order';
 import { offerFields, type Quote, type QuoteInput } from '@yardline/domain/quote';
 import { dayIn } from '@yardline/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { confirmOrStop } from '@/components/dialog';
 import { DateField, TextField } from '@/components/form/fields';
@@ -12,6 +12,7 @@ import { useSchemaForm } from '@/components/form/use-form';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
 import { hrefOf } from '@/constants/links';
+import { failureOf } from '@/store/failure';
 import { serverNow } from '@/store/store';
 import {
   useAddQuoteMutation,
@@ -47,6 +48,8 @@ function useSubmitQuote(): (input: QuoteInput) => Promise<Quote> {
 function QuoteForm({ order, earlier }: { order: Order; earlier?: Quote }): ReactNode {
   const submitQuote = useSubmitQuote();
   const approved = useApprovedQuote(order.id);
+  // The order is refreshed under the form, so a change has to stop the quote once.
+  const [seenVersion, setSeenVersion] = useState<number | undefined>(order.version);
   const form = useSchemaForm(offerFields, {
     lines: earlier?.lines ?? [BLANK_LINE],
     vat_pct: earlier?.vat_pct ?? '',
@@ -60,7 +63,14 @@ function QuoteForm({ order, earlier }: { order: Order; earlier?: Quote }): React
       submitLabel="Submit quote"
       form={form}
       onSubmit={async (offer) => {
-        const quote = await submitQuote({ ...offer, order_id: order.id, order_version: order.version });
+        const quote = await submitQuote({
+          ...offer,
+          order_id: order.id,
+          order_version: seenVersion ?? order.version,
+        }).catch((error: unknown) => {
+          if (failureOf(error).code === 'stale_version') setSeenVersion(undefined);
+          throw error;
+        });
         router.replace(hrefOf('quote', quote.id));
       }}
     >

@@ -23,7 +23,7 @@ const pipelineApi = api.injectEndpoints({
       query: ({ vehicle, stageId }) => ({
         url: `/vehicles/${vehicle.id}`,
         method: 'PATCH',
-        body: { stage_id: stageId },
+        body: { stage_id: stageId, from_stage_id: vehicle.stage_id },
       }),
       invalidatesTags: ['Vehicle', 'Stage', 'Activity'],
       // The card lands at once, and snaps back if the server refuses.

@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/states';
 import { Tag } from '@/components/tag';
 import { LinkSheet, type LinkToSend } from '@/features/account/link-sheet';
 import { useLocations } from '@/features/directory/api';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useProfile } from '@/store/hooks';
 import { useEditUserMutation, useOpenInvitesQuery, useResetLinkMutation, useUsersInfiniteQuery } from './api';
 import { InviteCard } from './invite-card';
@@ -87,7 +86,6 @@ export function UsersScreen(): ReactNode {
   const users = useUsersInfiniteQuery({ q });
   const { manages_users } = useProfile();
   const openInvites = useOpenInvitesQuery({ q }, { skip: !manages_users });
-  useKeptFresh(openInvites);
   const invites = (manages_users && openInvites.currentData) || [];
   const locations = useLocations();
   const close = (): void => setSheet({});

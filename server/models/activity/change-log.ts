@@ -7,7 +7,7 @@ const POSITION_LASTS_DAYS = 4;
 /** A day longer, because a change is dated by the start of its transaction. */
 const KEPT_DAYS = POSITION_LASTS_DAYS + 1;
 
-/** How far one user has followed the table `change`. */
+/** How far one user has followed the table `change_log`. */
 export interface Position {
   /** PostgreSQL's list of the transactions that had committed. */
   snapshot: string;
@@ -30,7 +30,9 @@ export async function readPosition({ db }: Tx): Promise<Position> {
       sql<string>`pg_current_snapshot()::text`.as('snapshot'),
       digest(sql`change_history()`).as('history'),
       digest(sql`concat_ws(' ', my_id(), my_role(), i_only_drive(), i_manage_users())`).as('rights'),
-      sql<string[]>`array(select right(id::text, 8) from unnest(my_owners() || my_locations()) as id)`.as('reach'),
+      sql<string[]>`array(select right(id::text, 8) from unnest(my_owners() || my_locations()) as id)`.as(
+        'reach',
+      ),
       sql<number>`(extract(epoch from now()) * 1000)::bigint`.as('at'),
     ])
     .executeTakeFirstOrThrow();
@@ -41,7 +43,9 @@ export function gapBetween(earlier: Position | undefined, now: Position): 'right
   if (!earlier) return 'cursor';
   if (earlier.rights !== now.rights || earlier.reach.some((id) => !now.reach.includes(id))) return 'rights';
   const isTooOld = now.at - earlier.at > POSITION_LASTS_DAYS * DAY_MS;
-  return isTooOld || earlier.history !== now.history || now.reach.length > earlier.reach.length ? 'cursor' : null;
+  return isTooOld || earlier.history !== now.history || now.reach.length > earlier.reach.length
+    ? 'cursor'
+    : null;
 }
 
 /** A query for the ids of a table's rows that were written since a position, whoever may read them. */
@@ -70,8 +74,8 @@ export async function tablesChangedSince(
 export async function clearOldChanges(database: Database): Promise<void> {
   await database.asDatabaseAdmin((client) =>
     client.query(
-      `delete from change where ctid = any (array(
-         select ctid from change where created_at < now() - make_interval(days => $1)
+      `delete from change_log where ctid = any (array(
+         select ctid from change_log where created_at < now() - make_interval(days => $1)
          limit 200000 for update skip locked))`,
       [KEPT_DAYS],
     ),

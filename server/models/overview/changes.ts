@@ -40,7 +40,9 @@ async function readsAnyWritten({ db }: Tx, since: Position, table: string): Prom
   // No user reads this table, and the log names it only to those who manage users.
   if (table === 'invite') return true;
   const { rows } = await sql`
-    select from ${sql.table(table)} where id = any (array(${writtenSince(since, table)})) limit 1`.execute(db);
+    select from ${sql.table(table)} where id = any (array(${writtenSince(since, table)})) limit 1`.execute(
+    db,
+  );
   return rows.length > 0;
 }
 
@@ -63,8 +65,7 @@ async function findChanges(tx: Tx, since: PollPosition, now: Position): Promise<
   }
   if (lost_ids.length > MOST_LOST_IDS) return { ...everything('rights'), lost_photos: true };
   // After a long pause, looking through all that was written would cost more than answering yes.
-  if (now.at - since.at > LONGEST_UNCHANGED_MS)
-    return { ...everything(null), lost_ids, lost_photos };
+  if (now.at - since.at > LONGEST_UNCHANGED_MS) return { ...everything(null), lost_ids, lost_photos };
 
   const readsAny = async (wanted: (table: string) => boolean): Promise<boolean> => {
     for (const table of written.filter(wanted)) if (await readsAnyWritten(tx, since, table)) return true;
@@ -87,7 +88,9 @@ export async function readChanges(
   const now = await readPosition(tx);
   const gap = gapBetween(since, now);
   const { isNotified, ...found } =
-    since && !gap ? await findChanges(tx, since, now) : { ...everything(gap), lost_photos: since !== undefined };
+    since && !gap
+      ? await findChanges(tx, since, now)
+      : { ...everything(gap), lost_photos: since !== undefined };
   const latest = now.at + LONGEST_UNCHANGED_MS;
   const staleAt = since && !found.changed ? since.staleAt : await nextFlagAt(tx, latest);
   return {

@@ -179,10 +179,18 @@ async function customerChange(tx: Tx, from: string | null, to: string | null): P
   return [{ field: 'customer', from: former?.name ?? null, to: name }];
 }
 
+/** Unlike `version`, this lets a move through after an edit that has nothing to do with it. */
+async function demandSeenStage(tx: Tx, { stage_id }: Vehicle, patch: VehiclePatch): Promise<void> {
+  if (!patch.from_stage_id || [patch.from_stage_id, patch.stage_id].includes(stage_id)) return;
+  const { name } = await holdStage(tx, stage_id);
+  throw new ApiError('stale_version', `Someone else has moved it to ${name}.`);
+}
+
 export async function editVehicle(tx: Tx, id: string, patch: VehiclePatch): Promise<Vehicle> {
   const before = await lockAndRead(tx, id);
   if (before.deleted_at) throw new ApiError('conflict', 'This vehicle is deleted. Restore it first.');
   demandVersion(before.version, patch.version, 'vehicle');
+  await demandSeenStage(tx, before, patch);
   const { stage_id, customer_org_id, ...merged } = { ...before, ...patch };
   const details = detailsOf(merged);
   const detailChanges = changesBetween(detailsOf(before), details);

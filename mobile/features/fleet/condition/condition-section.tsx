@@ -9,7 +9,6 @@ import { useConditionQuery } from '@/features/condition/api';
 import { startRepairOrder } from '@/features/condition/repair-order';
 import { NOT_EXAMINED } from '@/features/condition/wording';
 import { useYard } from '@/features/yard/use-yard';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useOnline } from '@/store/hooks';
 import { History } from './history';
 import { OpenDamages } from './open-damages';
@@ -17,7 +16,6 @@ import { OpenDamages } from './open-damages';
 /** A vehicle's open damage, and under it who had the car when. */
 export function ConditionSection({ vehicleId }: { vehicleId: string }): ReactNode {
   const query = useConditionQuery(vehicleId);
-  useKeptFresh(query);
   const [loaded, online, { yard }] = [readableData(query), useOnline(), useYard()];
   // The snapshot goes before a cached answer, since it also holds what is still in this phone's queue.
   const onDevice = online ? undefined : yard?.vehicles.find(({ id }) => id === vehicleId);

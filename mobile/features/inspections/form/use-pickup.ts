@@ -12,7 +12,6 @@ import { readableData } from '@/components/loaded';
 import type { Answers, Pickup } from '@/features/handover/answers';
 import { useTransportQuery } from '@/features/transports/api';
 import { useYard } from '@/features/yard/use-yard';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useProfile } from '@/store/hooks';
 import { serverNow } from '@/store/store';
 import { mayInspectAt } from './subject';
@@ -49,7 +48,6 @@ export function usePickup(
   // The snapshot lists every pickup that is due, but may leave out one that is far ahead.
   const hasEnded = !listed && yard !== null && kept && isDue(kept, today);
   const query = useTransportQuery(wantedId && !listed && !hasEnded ? wantedId : skipToken);
-  useKeptFresh(query);
   const answered = readableData(query);
   const wanted = listed ?? (hasEnded ? null : answered ? asPickup(answered, vehicleId) : kept);
 

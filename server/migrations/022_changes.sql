@@ -72,7 +72,7 @@ create trigger note_writes after insert or update or delete on invite
   for each row execute function note_written_row('org_id');
 
 -- Naming too many readers does no harm, because each then checks the rows against the policies.
-create procedure note_loss(owner uuid, source text, ids uuid[], readers uuid[]) language plpgsql as $$
+create function note_loss(owner uuid, source text, ids uuid[], readers uuid[]) returns void language plpgsql as $$
 begin
   insert into change_log (org_id, source, ids, former_readers) values (owner, source, ids, array_remove(readers, null));
 end $$;
@@ -81,7 +81,7 @@ create function table_of(target_type text) returns text language sql immutable
   return case target_type when 'order' then 'work_order' else target_type end;
 
 create index on share (order_id);
-create procedure note_loss_of_shared(orders uuid[], customer uuid) language plpgsql as $$
+create function note_loss_of_shared(orders uuid[], customer uuid) returns void language plpgsql as $$
 begin
   insert into change_log (org_id, source, ids, former_readers)
   select owner_org_id, table_of(target_type), array[target_id], array[org_id] from share
@@ -99,8 +99,8 @@ declare
   orders uuid[];
 begin
   if tg_table_name = 'share' then
-    call note_loss(old.owner_org_id, 'share', array[old.id], array[old.owner_org_id, old.shared_by_org_id, old.org_id]);
-    call note_loss(old.owner_org_id, table_of(old.target_type), array[old.target_id], array[old.org_id]);
+    perform note_loss(old.owner_org_id, 'share', array[old.id], array[old.owner_org_id, old.shared_by_org_id, old.org_id]);
+    perform note_loss(old.owner_org_id, table_of(old.target_type), array[old.target_id], array[old.org_id]);
     return null;
   elsif old.deleted_at is not null then
     return null;
@@ -112,7 +112,7 @@ begin
     when 'vehicle' then
       readers := array[old.location_id];
       if old.customer_org_id <> coalesce(new.customer_org_id, new.org_id) then
-        call note_loss_of_shared(array(select id from work_order where vehicle_id = old.id), old.customer_org_id);
+        perform note_loss_of_shared(array(select id from work_order where vehicle_id = old.id), old.customer_org_id);
       end if;
     when 'transport' then
       readers := array[old.from_location_id, old.to_location_id, old.carrier_org_id, old.driver_user_id];
@@ -132,7 +132,7 @@ begin
       readers := array[old.supplier_org_id];
       orders := array[old.order_id];
       if old.opens_order then
-        call note_loss(old.org_id, 'work_order', orders, readers);
+        perform note_loss(old.org_id, 'work_order', orders, readers);
       end if;
     when 'invoice' then
       readers := array[old.issuer_org_id];
@@ -143,9 +143,9 @@ begin
       end if;
       orders := array[old.order_id];
   end case;
-  call note_loss(old.org_id, tg_table_name, array[old.id], readers || staff);
+  perform note_loss(old.org_id, tg_table_name, array[old.id], readers || staff);
   if orders is not null then
-    call note_loss_of_shared(orders, (select customer_org_id from vehicle where id = old.vehicle_id));
+    perform note_loss_of_shared(orders, (select customer_org_id from vehicle where id = old.vehicle_id));
   end if;
   return null;
 end $$;
@@ -175,9 +175,9 @@ create function note_loss_through_transport() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   if tg_argv[0] = 'vehicle' then
-    call note_loss(old.org_id, 'vehicle', array[old.vehicle_id], array[old.to_location_id]);
+    perform note_loss(old.org_id, 'vehicle', array[old.vehicle_id], array[old.to_location_id]);
   else
-    call note_loss(old.org_id, 'photo', old.arrival_photo_ids,
+    perform note_loss(old.org_id, 'photo', old.arrival_photo_ids,
       array[old.carrier_org_id, old.from_location_id, old.to_location_id, old.driver_user_id]);
   end if;
   return null;

@@ -15,6 +15,8 @@ const ADDED_TO_ARRIVALS = {
   from_location_name: null,
   to_location_name: '',
   delivered_at: null,
+  trip_id: null,
+  trip_number: null,
 };
 
 export interface YardOf01 {

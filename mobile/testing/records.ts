@@ -17,6 +17,7 @@ export function profileOf(role, more = {}) {
     role,
     location_ids: role === 'employee' ? [northYard.id] : [],
     active: true,
+    drives_only: false,
     manages_users: role === 'admin',
     muted_topics: [],
     organisation: {
@@ -65,7 +66,7 @@ export function transportOf(serial, more = {}) {
   const { id: vehicle_id, plate, vin, make, model } = vehicleOf();
   const unset = `from_location_id from_location_name from_contact_name from_contact_phone to_contact_name
     to_contact_phone notes confirmed_at declined_at decline_reason driver_name driver_phone truck eta loaded_at
-    delivered_at cancelled_at cancel_reason problem`.split(/\s+/);
+    delivered_at cancelled_at cancel_reason problem reference trip_id trip_number driver_user_id loading_eta`.split(/\s+/);
   return {
     ...Object.fromEntries(unset.map((field) => [field, null])),
     id: idOf(serial),
@@ -88,6 +89,7 @@ export function transportOf(serial, more = {}) {
     scheduled_at: '2026-03-01T08:00:00.000Z',
     awaits_confirmation: false,
     loading_inferred: false,
+    does_not_run: false,
     flags: [],
     actions: ['load', 'edit', 'cancel'],
     version: 1,

@@ -4,7 +4,7 @@ import { listInWords } from '@yardline/domain/words';
 import { pickupRoute, type Arrival, type Yard, type YardVehicle } from '@yardline/domain/yard';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card, CardFact } from '@/components/card';
 import { Section } from '@/components/section';
@@ -45,15 +45,12 @@ function ArrivalFacts({ arrival }: { arrival: Arrival }): ReactNode {
   const format = useTimeFormat();
   const hours = `${format.clock(window_start)}–${format.clock(window_end)}`;
   const expected = eta ? `ETA ${format.clock(eta)}` : hours;
-  const moment = delivered_at ?? eta ?? window_start;
   return (
     <>
-      <View style={styles.time}>
-        <CardFact
-          label={format.day(moment) + format.zoneNote(moment)}
-          value={delivered_at ? `Arrived ${format.clock(delivered_at)}` : expected}
-        />
-      </View>
+      <CardFact
+        label={format.day(delivered_at ?? eta ?? window_start)}
+        value={delivered_at ? `Arrived ${format.clock(delivered_at)}` : expected}
+      />
       <CardFact grow label="Carrier" value={driverOf(arrival) ?? '—'} />
     </>
   );
@@ -129,10 +126,12 @@ function TripCard({ load, vehicles }: { load: Load; vehicles: YardVehicle[] }): 
 
 function ArrivalList({ title, loads, yard }: { title: string; loads: Load[]; yard: Yard }): ReactNode {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const zoneNote = useTimeFormat().zoneNote();
   if (loads.length === 0) return null;
   const hidden = loads.length - shown;
   return (
     <Section title={title}>
+      {zoneNote !== '' && <Text style={text.muted}>{`Times as at the yard${zoneNote}`}</Text>}
       {loads.slice(0, shown).map((load) => {
         const [arrival] = load;
         const vehicles = load.flatMap(
@@ -171,5 +170,3 @@ function YardLists(): ReactNode {
 export function Arrivals(): ReactNode {
   return useMay('inspect') && <YardLists />;
 }
-
-const styles = StyleSheet.create({ time: { maxWidth: '40%' } });

@@ -30,9 +30,9 @@ function Hero({ wide }: { wide: boolean }): ReactNode {
   useKeptFresh(counts);
   const { next, others } = useDriverJobs();
   const drives = next !== undefined || others.length > 0;
-  // Whoever has a job to drive is not led by orders and quotes that they do not have.
+  // Whoever has a job to drive is not led by counts of nothing.
   const isShown = ({ key }: (typeof COUNTS)[number]): boolean =>
-    drives && key !== 'transports_today' ? Boolean(counts.data?.[key]) : counts.data?.[key] !== null;
+    drives ? Boolean(counts.data?.[key]) : counts.data?.[key] !== null;
   const figures = COUNTS.filter(isShown).map(({ key, label, href }) => ({
     label,
     count: counts.data?.[key] ?? undefined,
@@ -40,9 +40,7 @@ function Hero({ wide }: { wide: boolean }): ReactNode {
   }));
   return (
     <View style={[styles.hero, wide && styles.wideHero]}>
-      <View style={wide && layout.fill}>
-        <Figures figures={figures} />
-      </View>
+      <View style={wide && layout.fill}>{figures.length > 0 && <Figures figures={figures} />}</View>
       <Touchable onPress={() => router.push('/search')} style={[searchFrame, wide && layout.fill]}>
         <Icon name="search" size={20} />
         <Text style={[text.body, styles.prompt]}>Plate, VIN or number</Text>

@@ -1,7 +1,7 @@
 import { etaAfterDelay, type Stop } from '@yardline/domain/trip-stops';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button, OFFLINE_REASON } from '@/components/button';
+import { Button, IconButton, OFFLINE_REASON } from '@/components/button';
 import { Touchable } from '@/components/touchable';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
@@ -46,18 +46,17 @@ export function EtaButtons({ job, stop }: { job: Job; stop: Stop }): ReactNode {
       </View>
       {eta && (
         <View style={layout.row}>
-          <Button
-            variant="plain"
-            label="Cancel"
-            accessibilityLabel="Cancel the new ETA"
+          <IconButton
+            icon="close"
+            label="Cancel the new ETA"
             disabled={busy}
             onPress={() => choose(undefined)}
           />
           <Button
             grow
             needsConnection
-            variant="outlined"
-            label={`Send ETA: ${format.dateTime(eta)}`}
+
+            label={`Send ETA ${format.dateTime(eta)}`}
             busy={busy}
             onPress={() => send(eta)}
           />

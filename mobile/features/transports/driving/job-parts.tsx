@@ -47,10 +47,7 @@ export function JobNotes({ job }: { job: Job }): ReactNode {
     <>
       {!isTrip(job) && <CarMarks {...job} />}
       {isTrip(job) && references.length > 0 && (
-        <Text
-          style={text.label}
-          numberOfLines={3}
-        >{`References ${[...new Set(references)].join(', ')}`}</Text>
+        <Text style={text.label} numberOfLines={3}>{`Ref. ${[...new Set(references)].join(', ')}`}</Text>
       )}
       {isTrip(job) && notRunning.length > 0 && (
         <Notice icon="construct" message={`Does not run: ${notRunning.join(', ')}`} />

@@ -20,7 +20,6 @@ export interface StopCar {
   /** Undefined once the car no longer waits here. What was recorded for it can still be sent. */
   transport: Transport | undefined;
   subject: DraftSubject;
-  draft: Draft | undefined;
   filled: Filled;
   isTicked: boolean;
 }
@@ -63,7 +62,7 @@ export function stopCars(scope: StopScope, { cars: ticked, signed }: StopAnswers
       const blank = { ...UNEXAMINED, job };
       const form = withoutBlankCheck(readStepDraft(draft, kind) ?? blank);
       return {
-        ...{ id, job, draft },
+        ...{ id, job },
         transport: ready.find((car) => car.id === id && car.vehicle_id === job.vehicle.id),
         subject: { ...draftSubjectOf(id, job, kind), ...round, blank },
         filled: { form, photos: draft?.photos ?? [], subject: stepSubject(kind, job, form.condition) },

@@ -64,7 +64,9 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
   }
 
   const [openForm] = useAction(async (car: StopCar, toCheck: boolean) => {
-    if (car.draft) {
+    // Read afresh, since the camera waits for its last photo before it calls this.
+    const stored = outbox.view.drafts.find(({ slot }) => slot === car.subject.slot);
+    if (stored) {
       const check = toCheck && { is_examined: true, step: 1 };
       await outbox.draft(car.subject).saveForm({ ...car.filled.form, ...check });
     }

@@ -13,12 +13,11 @@ import { hrefOf } from '@/constants/links';
 import { layout, text } from '@/constants/theme';
 import { useLocations } from '@/features/directory/api';
 import { arrivalHref } from '@/features/inspections/arrival/arrival-cars';
-import { TransportStatusTag } from '@/features/transports/transport-parts';
+import { TransportStatusTag, TripTitle } from '@/features/transports/transport-parts';
 import { driverOf } from '@/features/transports/wording';
 import { useYard } from '@/features/yard/use-yard';
 import { YardNotices } from '@/features/yard/yard-notices';
 import { plural } from '@/format/numbers';
-import { joined } from '@/format/words';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useMay } from '@/store/hooks';
 
@@ -105,10 +104,9 @@ function TripCard({ load, vehicles }: { load: Load; vehicles: YardVehicle[] }): 
         </>
       }
     >
-      <View style={layout.row}>
-        <Text style={[text.strong, layout.fill]}>{joined(lead.trip_number, cars)}</Text>
+      <TripTitle trip={{ number: lead.trip_number ?? '', car_count: load.length }}>
         <TransportStatusTag status={lead.status} />
-      </View>
+      </TripTitle>
       <View style={layout.wrap}>
         {vehicles.slice(0, PLATES_SHOWN).map((vehicle) => (
           <Plate key={vehicle.id} vehicle={vehicle} />

@@ -71,7 +71,13 @@ export function TripBadge({ number }: { number: string }): ReactNode {
 
 type TripCounts = Pick<TripSummary, 'number' | 'car_count' | 'loaded_count' | 'delivered_count'>;
 
-export function TripTitle({ trip, children }: { trip: TripCounts; children?: ReactNode }): ReactNode {
+export function TripTitle({
+  trip,
+  children,
+}: {
+  trip: Pick<TripCounts, 'number' | 'car_count'>;
+  children?: ReactNode;
+}): ReactNode {
   return (
     <View style={layout.row}>
       <TripBadge number={trip.number} />

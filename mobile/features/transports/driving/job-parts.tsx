@@ -3,23 +3,21 @@ import type { Stop } from '@yardline/domain/trip-stops';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Tag } from '@/components/tag';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { hrefOf } from '@/constants/links';
-import { layout, text } from '@/constants/theme';
-import { plural } from '@/format/numbers';
-import { joined } from '@/format/words';
+import { text } from '@/constants/theme';
 import type { TransportActions } from '../actions/use-transport-actions';
 import { call } from '../call';
 import { CarMarks } from '../car-marks';
 import { QueuedNotices } from '../handover/queued-notices';
 import { isTrip, nounOf, openCarsOf, type Job } from '../job';
 import { MainButton } from '../stop/stop-button';
-import { Flags, TransportStatusTag } from '../transport-parts';
-import { TripFlags } from '../trip/trip-flags';
+import { FlagReasons } from '../trip/flag-reasons';
+import { Flags, TransportStatusTag, TripTitle } from '../transport-parts';
 
 export const openJob = (job: Job): void => router.push(hrefOf(nounOf(job), job.id));
 
@@ -28,12 +26,7 @@ export const isNew = ({ actions }: Job): boolean => actions.includes('confirm');
 export function JobTitle({ job }: { job: Job }): ReactNode {
   const tag = isNew(job) ? <Tag label="New" tone="accent" /> : <TransportStatusTag status={job.status} />;
   if (!isTrip(job)) return <VehicleTitle vehicle={job.vehicle}>{tag}</VehicleTitle>;
-  return (
-    <View style={layout.row}>
-      <Text style={[text.strong, layout.fill]}>{joined(job.number, plural(job.car_count, 'car'))}</Text>
-      {tag}
-    </View>
-  );
+  return <TripTitle trip={job}>{tag}</TripTitle>;
 }
 
 /** References, cars that do not run, flags, and what has yet to reach the server. */
@@ -52,7 +45,7 @@ export function JobNotes({ job }: { job: Job }): ReactNode {
       {isTrip(job) && notRunning.length > 0 && (
         <Notice icon="construct" message={`Does not run: ${notRunning.join(', ')}`} />
       )}
-      {isTrip(job) ? <TripFlags trip={job} /> : <Flags transport={job} />}
+      {isTrip(job) ? <FlagReasons trip={job} /> : <Flags transport={job} />}
       <QueuedNotices transport={job} />
     </>
   );

@@ -120,7 +120,7 @@ test('a signer of a walk-in is shown nothing as new, and its sender hears that t
     missing_photo_ids: [],
     comparison: { new_damages: [] },
   });
-  await page.goto(`/inspections/${inspection.id}`);
+  await page.goto(`/app/inspections/${inspection.id}`);
   await expect(shown(page, statement)).toBeVisible();
   await screenshot(page, 'walk-in-record');
 });

@@ -1,5 +1,6 @@
 import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
-import { router, useLocalSearchParams } from 'expo-router';
+import { walkInVin } from '@yardline/domain/walk-in';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -123,8 +124,20 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
+/** A walk-in has no page on the server until its inspection has been sent. */
+function WalkInScreen({ vin }: { vin: string }): ReactNode {
+  const vehicle = useYard().yard?.vehicles.find((each) => each.vin === vin);
+  if (vehicle && walkInVin(vehicle.id)) return <OfflineVehicleScreen vehicle={vehicle} />;
+  return <Redirect href={vehicle ? `/vehicles/${vehicle.id}` : '/fleet'} />;
+}
+
 export function VehicleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const vin = walkInVin(id);
+  return vin ? <WalkInScreen vin={vin} /> : <StoredVehicleScreen id={id} />;
+}
+
+function StoredVehicleScreen({ id }: { id: string }): ReactNode {
   const query = useVehicleQuery(id);
   const online = useOnline();
   const { yard } = useYard();

@@ -58,46 +58,51 @@ export function WalkInOffer({ searched, kind }: WalkInOfferProps): ReactNode {
         </Section>
       )}
       <Card>
-        <Text style={text.strong}>Is the car standing here?</Text>
-        <Text style={text.muted}>
-          Go on with its full VIN. It is put on this yard’s books, and the admins are told.
-        </Text>
-        <TextBox
-          label="Full VIN"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={40}
-          value={typed}
-          onChange={setTyped}
-          hint={
-            checked.success && vin !== typed.toUpperCase()
-              ? `Read as ${vin}`
-              : 'At the foot of the windscreen, or on the door pillar'
-          }
-          error={hasTried ? checked.error?.issues[0]?.message : undefined}
-        />
-        <TextBox
-          label="Plate (optional)"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={20}
-          value={plate}
-          onChange={setPlate}
-        />
-        <View style={layout.row}>
-          {(kind ? [kind] : INSPECTION_KINDS).map((each) => (
-            <Button
-              key={each}
-              grow
-              variant={similar.length > 0 ? 'outlined' : 'filled'}
-              label={`${HANDOVER_LABELS[each]} by VIN`}
-              onPress={() => start(each)}
-            />
-          ))}
+        <View style={styles.offer}>
+          <View style={styles.heading}>
+            {' '}
+            <Text style={text.strong}>Is the car standing here?</Text>
+            <Text style={text.muted}>
+              Go on with its full VIN. It is put on this yard’s books, and the admins are told.
+            </Text>
+          </View>
+          <TextBox
+            label="Full VIN"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={40}
+            value={typed}
+            onChange={setTyped}
+            hint={
+              checked.success && vin !== typed.toUpperCase()
+                ? `Read as ${vin}`
+                : 'At the foot of the windscreen, or on the door pillar'
+            }
+            error={hasTried ? checked.error?.issues[0]?.message : undefined}
+          />
+          <TextBox
+            label="Plate (optional)"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={20}
+            value={plate}
+            onChange={setPlate}
+          />
+          <View style={layout.row}>
+            {(kind ? [kind] : INSPECTION_KINDS).map((each) => (
+              <Button
+                key={each}
+                grow
+                variant={similar.length > 0 ? 'outlined' : 'filled'}
+                label={`${HANDOVER_LABELS[each]} by VIN`}
+                onPress={() => start(each)}
+              />
+            ))}
+          </View>
         </View>
       </Card>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ offer: { gap: space.card } });
+const styles = StyleSheet.create({ offer: { gap: space.card }, heading: { gap: space.xs } });

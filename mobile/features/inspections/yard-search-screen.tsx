@@ -2,13 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { HANDOVER_LABELS, type InspectionKind } from '@yardline/domain/handover';
 import type { YardVehicle } from '@yardline/domain/yard';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { Spinner } from '@/components/states';
-import { layout } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useVehiclesInfiniteQuery } from '@/features/vehicles/api';
 import { FoundVehicle } from '@/features/vehicles/found-vehicle';
 import { searchVehicles } from '@/features/yard/search';
@@ -25,7 +25,7 @@ function NothingFound({ q, kind }: { q: string; kind: InspectionKind | undefined
   const [online, { yard }] = [useOnline(), useYard()];
   const reason = q === '' ? 'No vehicles at your locations' : 'No vehicle matches';
   return (
-    <View style={layout.stack}>
+    <View style={styles.nothing}>
       <Notice
         tone="neutral"
         icon="search"
@@ -75,3 +75,6 @@ export function YardSearchScreen({ kind }: { kind: InspectionKind | undefined })
     </Screen>
   );
 }
+
+// The padding is that of a list's cell, so that the offer lines up with the search box.
+const styles = StyleSheet.create({ nothing: { gap: space.md, padding: space.md / 2 } });

@@ -301,7 +301,39 @@ describe('a signature', () => {
   });
 });
 
+test('miles are sent with their km, and the same miles as the last reading are not doubted', async () => {
+  await openForm({ vehicles: [parkedOf({ mileage_km: 1000 })] });
+  await press('Rest is OK');
+  await type('Odometer (km)', '621');
+  await press('miles', 'radio');
+  await press('50%', 'radio');
+  await press('Next');
+  expect(await screen.findByText('621 mi (999 km)')).toBeOnTheScreen();
+  expect(await save()).toMatchObject({ odometer_km: 999, odometer_mi: 621, confirm: true });
+});
+
+test('a walk-round asks only for the views that are missing', async () => {
+  await openForm();
+  await goToReview();
+  await screen.findByText(/^No overview photos/);
+  await pressAll('Walk round', 'Skip front left', 'Take photo', 'Done');
+  await pressAll('Walk round', 'Take photo');
+  await screen.findByText('Rear right');
+  await press('Done');
+  const { views, photo_ids } = await save();
+  expect(views).toEqual({ rear_left: photo_ids[0], front_left: photo_ids[1] });
+});
+
 describe('the pickup', () => {
+  test.each([
+    ['incoming', true],
+    ['in_stock', false],
+  ])('of a later day, for a car that is %s here, starts ticked: %s', async (status, checked) => {
+    const upcoming = [arrivalOf(10001, { window_start: '2199-01-01T08:00:00.000Z' })];
+    await openForm({ vehicles: [parkedOf({ status })], upcoming });
+    expect(screen.getByRole('checkbox', { name: 'Completes pickup TR-10001', checked })).toBeOnTheScreen();
+  });
+
   test('of a resumed draft gives way to the one that was loaded after it was cancelled', async () => {
     await openForm({ arrivals: [arrivalOf(10001)] }, `${FORM}&transport=${idOf(10001)}`);
     await goToReview();

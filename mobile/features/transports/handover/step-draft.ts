@@ -22,7 +22,8 @@ export function stepSubject(
   condition?: Condition | null,
 ): Subject {
   const terms = { location: place?.location_id ?? null, place: place?.name ?? null };
-  return { kind, vehicle, condition: condition ?? NOTHING_WRONG, previous: null, mileage_km: null, terms };
+  const known = { condition: condition ?? NOTHING_WRONG, isWithoutHistory: !condition };
+  return { kind, vehicle, ...known, previous: null, mileage_km: null, terms };
 }
 
 export type Evidence = Omit<StepAnswers, 'handover'>;

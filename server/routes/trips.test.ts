@@ -294,6 +294,22 @@ describe('at a stop', () => {
     });
   });
 
+  it('one notice counts the cars that are damaged, or whose handover does not fit', async () => {
+    const [trip, cancelled] = [await bookTrip(3, windowAt(-1)), await bookTrip(2)];
+    const lastNotice = async (about) => (await noticesAbout(planner, about)).at(-1);
+    for (const [handover, panel, news] of [
+      ['loading', 'boot', 'Damage or missing items found on'],
+      ['delivery', 'roof', 'New damage on'],
+    ]) {
+      const damages = [fresh({ id: undefined, panel })];
+      await carrier.post('/transports/proofs', atStop(trip.transports, handover, { damages }));
+      expect(await lastNotice(trip)).toBe(`${news} 3 cars of ${trip.number}`);
+    }
+    await planner.patch(tripPath(cancelled), { status: 'cancelled' });
+    await carrier.post('/transports/proofs', atStop(cancelled.transports, 'loading'));
+    expect(await lastNotice(cancelled)).toBe(`A handover does not fit for 2 cars of ${cancelled.number}`);
+  });
+
   it('the yard inspects the cars under one signature, and the trip note prints it once', async () => {
     const trip = await bookTrip(3, windowAt(-1));
     await carrier.post(

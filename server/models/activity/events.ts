@@ -26,6 +26,7 @@ interface AnyRecord {
 
 type VehicleFacts = AnyRecord & VehicleIdentity;
 export type TransportFacts = Omit<Transport, 'actions'> & { booked_by: string; deleted_at: string | null };
+export type OnTrip = Pick<Transport, 'trip_id' | 'trip_number'>;
 export type QuoteFacts = Pick<
   Quote,
   'id' | 'org_id' | 'number' | 'order_number' | 'order_title' | 'supplier_org_id'
@@ -113,6 +114,8 @@ export interface Events extends ShareEvents {
     /** Nobody had examined the car before. */
     isFirst: boolean;
     bookerId?: string;
+    /** The transport that it was found on. */
+    carried?: OnTrip | null;
   };
   'vehicle.inspection_deleted': InspectionFacts & { record: AnyRecord; changes: Change[] };
   'vehicle.inspection_moved_away': InspectionMove;

@@ -1,5 +1,5 @@
 import type { NoticeTopic } from '@yardline/domain/notification';
-import type { Target } from './events';
+import type { OnTrip, Target } from './events';
 
 export interface Audience {
   userId?: string | null;
@@ -28,6 +28,12 @@ export interface Notice {
   isUrgent?: boolean;
   /** For whoever is due this notice about several cars of one trip. The number of cars goes between the two texts. */
   ofTrip?: { id: string; before: string; after: string };
+}
+
+/** Reads like "New damage on 3 cars of TRIP-10001", so that the first car of a stop does not hide the others. */
+export function onCarsOf(transport: OnTrip | null | undefined, news: string): Notice['ofTrip'] {
+  if (!transport?.trip_id) return undefined;
+  return { id: transport.trip_id, before: `${news} `, after: ` cars of ${transport.trip_number}` };
 }
 
 const QUOTED_LENGTH = 140;

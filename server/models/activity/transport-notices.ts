@@ -5,7 +5,7 @@ import { SETTLEMENT_LABELS } from '@yardline/domain/transport-handovers';
 import { gapInWords, momentInWords } from '@yardline/domain/transport-window';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import type { Events, EventTable, OfOneCarrier, TransportChange, TransportFacts } from './events';
-import { nobody, quoting, type Audience, type Notice } from './notice-parts';
+import { nobody, onCarsOf, quoting, type Audience, type Notice } from './notice-parts';
 import { editedFields, jobInWords, newEta, routeInWords, STEP_WORDS, undoneInWords } from './transport-words';
 
 /** What is said of one car, and what follows the number of cars when it is said of several on one trip. */
@@ -153,7 +153,11 @@ export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transp
   'transport.received': ({ record }) => [statusNotice(record)],
   'transport.step_repeated': nobody,
   'transport.handover_misfit': (misfit) => [
-    { ...toCrewOf(misfit, `has a problem. ${misfit.text}`, { admins: true }), isUrgent: true },
+    {
+      ...toCrewOf(misfit, `has a problem. ${misfit.text}`, { admins: true }),
+      ofTrip: onCarsOf(misfit.record, 'A handover does not fit for'),
+      isUrgent: true,
+    },
   ],
   'transport.undone': (undo) => {
     const { record, before, reason } = undo;
@@ -168,7 +172,8 @@ export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transp
   'transport.damage_flagged': (flag) => {
     const { number, vehicle } = flag.record;
     const text = `New damage on ${plateOrVin(vehicle)}, carried on ${number}. ${describeDamages(flag.damages)}`;
-    return [{ ...toCrewOf(flag, '', { admins: true, employeesAt: null }), text, isUrgent: true }];
+    const ofTrip = onCarsOf(flag.record, 'New damage on');
+    return [{ ...toCrewOf(flag, '', { admins: true, employeesAt: null }), text, ofTrip, isUrgent: true }];
   },
   'transport.damage_settled': (settlement) => {
     const news = quoting(`damage settled. ${SETTLEMENT_LABELS[settlement.outcome]}`, settlement.note);

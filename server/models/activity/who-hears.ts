@@ -8,7 +8,7 @@ import { plateOrVin, VEHICLE_STATUS_LABELS } from '@yardline/domain/vehicle';
 import { listInWords } from '@yardline/domain/words';
 import type { Actor } from '../../db/actor';
 import type { Events, EventTable, InspectionFacts, QuoteFacts } from './events';
-import { nobody, type Audience, type Notice } from './notice-parts';
+import { nobody, onCarsOf, type Audience, type Notice } from './notice-parts';
 import { TRANSPORT_NOTICES } from './transport-notices';
 import { changedDetails, replacedQuote } from './order-words';
 
@@ -25,7 +25,8 @@ function findingNotice(finding: Events['vehicle.damage_found']): Notice {
     ? `${isFirst ? 'Damage' : 'New damage'} found on ${plateOrVin(record)} ${where}${missing && `. Missing: ${missing}`}`
     : `Missing on ${plateOrVin(record)} ${where}: ${missing}`;
   const to = { admins: true, userId: bookerId, readableAt: [locationId] };
-  return { text, topic: 'vehicles', to, isUrgent: true };
+  const ofTrip = onCarsOf(finding.carried, 'Damage or missing items found on');
+  return { text, ofTrip, topic: 'vehicles', to, isUrgent: true };
 }
 
 function walkInNotice(walkIn: Events['vehicle.walked_in']): Notice {

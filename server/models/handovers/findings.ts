@@ -8,6 +8,7 @@ import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { v4 as randomId } from 'uuid';
 import { found } from '../../api-error';
 import type { EffectsTx } from '../../db/transaction';
+import type { OnTrip } from '../activity/events';
 import { inspectionBefore, type CarHistory } from './car-history';
 
 // Turns the findings that a sender gives into those that are stored as signed.
@@ -100,6 +101,7 @@ interface Finding {
   where: string;
   locationId: string | null;
   bookerId?: string;
+  carried?: OnTrip | null;
 }
 
 export function announceFindings(

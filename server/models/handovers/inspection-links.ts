@@ -4,6 +4,7 @@ import { TOO_MANY_PHOTOS } from '@yardline/domain/photo';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
+import type { OnTrip } from '../activity/events';
 import { invalid } from '../../api-error';
 import type { Named } from '../activity/events';
 import { locationAt } from './custody';
@@ -12,7 +13,7 @@ import { locationAt } from './custody';
 
 export type ArrivingInspection = InspectionInput & { id: string; inspector_id: string; performed_at: string };
 
-interface LinkedPickup {
+interface LinkedPickup extends OnTrip {
   id: string;
   number: string;
   to_location_id: string | null;
@@ -33,6 +34,7 @@ export async function findPickup(
   const pickup = await effects.db
     .selectFrom('transport')
     .select(['id', 'number', 'type', 'vehicle_id', 'to_location_id', 'booked_by', 'updated_at'])
+    .select(['trip_id', 'trip_number'])
     .select(sql<boolean>`status <> 'cancelled' and deleted_at is null`.as('is_live'))
     .where('id', '=', transport_id)
     .executeTakeFirst();

@@ -70,7 +70,7 @@ async function storeInspection(effects: EffectsTx, arriving: ArrivingInspection)
   const history = await reviewTransports(effects, vehicle_id, performed_at);
   const vehicle = { id: vehicle_id, ...identity };
   const finding = { vehicle, where: `at ${place.name}`, locationId: place.id, bookerId: pickup?.booked_by };
-  announceFindings(effects, history.condition.changes.get(id), finding);
+  announceFindings(effects, history.condition.changes.get(id), { ...finding, carried: pickup });
   const { changes } = await settleVehicle(effects, vehicle_id);
   const record = { id: vehicle_id, org_id: ownerId };
   effects.emit({ type: 'vehicle.inspected', record, kind, place, inspector, at: performed_at, changes });

@@ -127,6 +127,7 @@ async function receiveSteps(effects: EffectsTx, arrived: Step[]): Promise<void> 
     announceFindings(effects, historyOf(vehicleId).condition.changes.get(id), {
       ...finding,
       bookerId: booked_by,
+      carried: transport.row,
     });
   }
   await settleAfterSteps(effects, counting);

@@ -109,7 +109,10 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
       href={round.href}
       draft={draft}
       filled={signing}
-      onSigned={change}
+      // Only the cars that are listed now are signed for, and not those that have dropped off the list.
+      onSigned={(signOff) =>
+        change({ ...signOff, cars: Object.fromEntries(ticked.map(({ id, job }) => [id, job])) })
+      }
       cars={filledCars}
       other={
         firstInCamera && {

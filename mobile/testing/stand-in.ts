@@ -32,6 +32,7 @@ export const standIn = {
     Object.assign(standIn, { answers: new Map(), calls: [], reachable: true, headers: {} });
     standIn.on('GET /home', { open_orders: 0, pending_quotes: 0, transports_today: 0 });
     standIn.on('GET /board/attention', { items: [], flags: {} });
+    standIn.on('GET /transports/places', { items: [], carrier_org_ids: [] });
     standIn.on('GET /notifications', page([], { unread_count: 0 }));
     standIn.on('GET /changes', changesOf());
     standIn.on('GET /locations', page([northYard]));

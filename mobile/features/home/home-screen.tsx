@@ -12,7 +12,6 @@ import { color, layout, space, text } from '@/constants/theme';
 import { RecentNotifications } from '@/features/notifications/recent-notifications';
 import { boardHref } from '@/features/transports/board/board-view';
 import { useDriverJobs } from '@/features/transports/driving/use-driver-jobs';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay } from '@/store/hooks';
@@ -27,7 +26,6 @@ const COUNTS = [
 
 function Hero({ wide }: { wide: boolean }): ReactNode {
   const counts = useHomeCountsQuery();
-  useKeptFresh(counts);
   const { next, others } = useDriverJobs();
   const drives = next !== undefined || others.length > 0;
   // Whoever has a job to drive is not led by counts of nothing.

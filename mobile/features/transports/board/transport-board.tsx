@@ -6,7 +6,6 @@ import { IconButton } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { color, layout, space } from '@/constants/theme';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useWide } from '@/hooks/use-wide';
 import { itemsOf } from '@/store/api';
 import { useTransportActions } from '../actions/use-transport-actions';
@@ -35,7 +34,6 @@ export function TransportBoard(): ReactNode {
   const { rows, isFromDevice } = useBoardList(query);
   const afterQueue = useAfterQueue();
   const counts = useTransportCountsQuery(query);
-  useKeptFresh(counts);
   const listed = itemsOf(rows.currentData);
   const selection = useSelection(listed.map(jobOf));
   const actions = useTransportActions();

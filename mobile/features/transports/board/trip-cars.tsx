@@ -8,7 +8,6 @@ import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, layout, size, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useWide } from '@/hooks/use-wide';
 import { useOnline } from '@/store/hooks';
 import type { TransportActions } from '../actions/use-transport-actions';
@@ -59,7 +58,6 @@ interface TripCarsProps {
 /** The cars inside a trip's row. Those that match the board's filters come first. */
 export function TripCars({ trip, selection, isSelecting, actions }: TripCarsProps): ReactNode {
   const query = useTripQuery(trip.id);
-  useKeptFresh(query);
   const [online, wide, afterQueue] = [useOnline(), useWide(), useAfterQueue()];
   const onDevice = useJobs().data?.items.filter(({ trip_id }) => trip_id === trip.id) ?? [];
   const cars = readableData(query)?.transports ?? (online ? [] : onDevice);

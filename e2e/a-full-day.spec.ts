@@ -128,7 +128,7 @@ test('a full day, from an empty server to the shared invoice', async ({ newPage,
     await press(planner, 'Add vehicles to this route');
     for (const plate of PLATES.slice(1)) await planner.getByRole('checkbox', { name: plate }).click();
     await press(planner, 'Done (6)');
-    await fill(planner, { From: 'Kanaalweg 8, Utrecht' });
+    await fill(planner, { 'Cars per truck': '1', From: 'Kanaalweg 8, Utrecht' });
     await scheduleWithCarrier(planner);
     await expect(card(planner, 'Delta Haul')).toHaveCount(6);
   });

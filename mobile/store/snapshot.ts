@@ -2,15 +2,13 @@ import type { Changes } from '@yardline/domain/changes';
 import type { SnapshotFile } from '@/platform/yard-file';
 import { http, selectProfile, store } from './store';
 
-const NOT_MODIFIED = 304;
-
 interface Source<Data> {
   url: string;
   file: SnapshotFile;
   /** Raise it when the shape changes. */
   format: number;
-  /** Throws unless this is our server's answer. */
-  parse: (answer: unknown) => Data;
+  /** Takes a whole answer, or changes to what is held. Throws unless this is our server's answer. */
+  parse: (answer: unknown, held: Data | undefined) => Data;
   /** Leaves out records that the user has lost, for when the server's own answer cannot be had. */
   without: (data: Data, lostIds: string[]) => Data;
   /** What an earlier release stored, in today's shape. Without it, such a file is ignored. */
@@ -20,7 +18,8 @@ interface Source<Data> {
 interface Stored<Data> extends Record<string, unknown> {
   format: number;
   user_id: string;
-  etag: string | null;
+  /** Absent when the data holds more than the server's answers. */
+  cursor?: string;
   data: Data;
 }
 
@@ -45,10 +44,11 @@ export interface SnapshotState<Data> {
 
 const UNREAD = { data: null, ready: false, unsaved: false };
 
-/** One answer of the server, kept whole on the device for the signed-in user and refreshed by its ETag. */
+/** One answer of the server, kept whole on the device for the signed-in user and kept current by its changes. */
 export class Snapshot<Data> {
   private held: SnapshotState<Data> = UNREAD;
-  private etag: string | null = null;
+  /** What the server's changes apply to: the data without what this device has changed since. */
+  private answered: { data: Data; cursor?: string } | undefined;
   private session: OpenSession | null = null;
   private readonly listeners = new Set<() => void>();
 
@@ -76,7 +76,7 @@ export class Snapshot<Data> {
     void this.refresh();
     return () => {
       this.session = null;
-      this.etag = null;
+      this.answered = undefined;
       this.publish(UNREAD);
     };
   }
@@ -99,11 +99,11 @@ export class Snapshot<Data> {
     await this.refresh();
     const { data } = this.held;
     if (!session.isBehind || !data || !this.isCurrent(session)) return;
-    await (reset ? this.remove() : this.save(session, this.source.without(data, lost_ids), null));
+    await (reset ? this.remove() : this.save(session, this.source.without(data, lost_ids)));
   }
 
   async remove(): Promise<void> {
-    this.etag = null;
+    this.answered = undefined;
     if (this.held.data) this.publish({ data: null });
     await this.source.file.remove().catch(() => undefined);
   }
@@ -113,7 +113,7 @@ export class Snapshot<Data> {
     const { session } = this;
     if (!session || !this.isCurrent(session)) return;
     session.localChanges++;
-    if (this.held.data) void this.save(session, change(this.held.data), null);
+    if (this.held.data) void this.save(session, change(this.held.data));
   }
 
   private async fetchWhileWanted(session: OpenSession): Promise<void> {
@@ -135,10 +135,9 @@ export class Snapshot<Data> {
     this.listeners.forEach((listener) => listener());
   }
 
-  private async save(session: OpenSession, data: Data, etag: string | null): Promise<void> {
-    this.etag = etag;
+  private async save(session: OpenSession, data: Data, cursor?: string): Promise<void> {
     this.publish({ data, ready: true });
-    const stored: Stored<Data> = { format: this.source.format, user_id: session.userId, etag, data };
+    const stored: Stored<Data> = { format: this.source.format, user_id: session.userId, cursor, data };
     const unsaved = await this.source.file.write(stored).then(
       () => false,
       () => true,
@@ -152,20 +151,19 @@ export class Snapshot<Data> {
     if (!this.isCurrent(session) || stored?.user_id !== session.userId) return;
     const data = stored.format === format ? stored.data : upgrade?.(stored);
     if (!data) return;
-    this.etag = stored.format === format ? stored.etag : null;
+    this.answered = { data, cursor: stored.format === format ? stored.cursor : undefined };
     this.publish({ data, ready: true });
   }
 
   private async download(session: OpenSession): Promise<void> {
-    const { localChanges } = session;
-    const { status, data, headers } = await http.get<unknown>(this.source.url, {
-      headers: this.etag ? { 'If-None-Match': this.etag } : {},
-      validateStatus: (code) => code === 200 || code === NOT_MODIFIED,
-    });
+    const [{ localChanges }, { answered }] = [session, this];
+    const params = { since: answered?.cursor };
+    const { data: answer } = await http.get<{ cursor?: string }>(this.source.url, { params });
     if (!this.isCurrent(session)) return;
+    const data = this.source.parse(answer, answered?.data);
+    this.answered = { data, cursor: answer.cursor };
     // This answer may be older than a record that was sent meanwhile, and would undo it. Fetch again.
     if (localChanges !== session.localChanges) session.refreshWanted = true;
-    else if (status !== NOT_MODIFIED) await this.save(session, this.source.parse(data), headers.etag ?? null);
-    else if (this.held.unsaved && this.held.data) await this.save(session, this.held.data, this.etag);
+    else if (data !== this.held.data || this.held.unsaved) await this.save(session, data, answer.cursor);
   }
 }

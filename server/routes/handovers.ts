@@ -1,9 +1,7 @@
-import { createHash } from 'node:crypto';
 import { idParams } from '@yardline/domain/fields';
 import { transportDetailSchema } from '@yardline/domain/transport';
 import {
   evidenceAnswerSchema,
-  jobsSchema,
   transportHandoversSchema,
 } from '@yardline/domain/transport-handovers';
 import {
@@ -14,9 +12,7 @@ import {
   withdrawalInput,
 } from '@yardline/domain/transport-input';
 import { handoverBatchInput, handoverReceiptsSchema } from '@yardline/domain/trip-input';
-import * as z from 'zod';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
-import { readJobs } from '../models/handovers/jobs';
 import { declineTransport, leaveBehind } from '../models/handovers/leave-behind';
 import { reportProblem } from '../models/handovers/problem';
 import { addHandover, addStop } from '../models/handovers/step-late';
@@ -27,18 +23,8 @@ import { sendPdf } from '../reports/send';
 
 const ANSWERS_TRANSPORT = { params: idParams, response: { 200: transportDetailSchema } };
 
-/** A transport's loadings and deliveries, and what a driver's phone sends and keeps. */
+/** A transport's loadings and deliveries, and what a driver's phone sends. */
 export const handoverRoutes: Routes = async (app, { runTask }) => {
-  app.get('/jobs', { schema: { response: { 200: jobsSchema, 304: z.void() } } }, async (request, reply) => {
-    const jobs = await request.transact(readJobs);
-    const tag = `"${createHash('sha256').update(JSON.stringify(jobs)).digest('base64url')}"`;
-    const isHeld = request.headers['if-none-match']?.includes(tag);
-    return reply
-      .header('etag', `W/${tag}`)
-      .code(isHeld ? 304 : 200)
-      .send(isHeld ? undefined : jobs);
-  });
-
   app.post(
     '/transports/:id/proofs',
     { schema: { params: idParams, body: handoverInput, response: { 200: evidenceAnswerSchema } } },

@@ -12,6 +12,7 @@ import { homeRoutes } from './home';
 import { importRoutes } from './imports';
 import { inspectionRoutes } from './inspections';
 import { invoiceRoutes } from './invoices';
+import { jobRoutes } from './jobs';
 import { locationRoutes } from './locations';
 import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
@@ -43,6 +44,7 @@ export const SIGNED_IN_ROUTES: Routes[] = [
   importRoutes,
   inspectionRoutes,
   invoiceRoutes,
+  jobRoutes,
   locationRoutes,
   notificationRoutes,
   organisationRoutes,

@@ -9,7 +9,6 @@ import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kys
 import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import type { AnyTx, EffectsTx, Tx } from '../../db/transaction';
-import { demand } from '../accounts/permission';
 import { readHistories } from '../vehicles/vehicle-history';
 import { readConditions } from './condition';
 import { asSigned } from './summary';
@@ -20,10 +19,15 @@ interface VehicleRow extends Omit<YardVehicle, 'last_inspection' | 'condition'> 
 }
 type Pickup = Omit<Arrival, 'suggested_kind'>;
 
+export interface Pickups extends Required<Pick<Yard, 'arrivals' | 'to_inspect' | 'upcoming'>> {
+  /** The vehicles of the open ones. */
+  arriving: VehicleRow[];
+}
+
 const LATEST_PICKUPS = sql`order by status = 'in_transit' desc, window_start desc, id limit 500`;
 const NEXT_PICKUPS = sql`order by window_start, id limit 2000`;
 
-function vehicleRows({ db }: AnyTx): SelectQueryBuilder<DB, 'vehicle', VehicleRow> {
+export function vehicleRows({ db }: AnyTx): SelectQueryBuilder<DB, 'vehicle', VehicleRow> {
   return db
     .selectFrom('vehicle')
     .select(['id', 'plate', 'vin', 'make', 'model', 'year', 'status', 'location_id', 'mileage_km'])
@@ -93,7 +97,7 @@ function toArrival(
   return { ...pickup, suggested_kind: suggestedKind(status) };
 }
 
-async function withFindings(effects: EffectsTx, rows: VehicleRow[]): Promise<YardVehicle[]> {
+export async function withFindings(effects: EffectsTx, rows: VehicleRow[]): Promise<YardVehicle[]> {
   const findings = await effects.db
     .selectFrom('handover')
     .select(['id', 'performed_at', 'odometer_km', 'damages'])
@@ -118,14 +122,8 @@ async function withFindings(effects: EffectsTx, rows: VehicleRow[]): Promise<Yar
   }));
 }
 
-/** The snapshot and its tag, or only the tag when `isHeld` says that the caller has that one. */
-export async function readYard(
-  tx: Tx,
-  isHeld: (tag: string) => boolean,
-): Promise<{ tag: string; yard?: Yard }> {
-  demand(tx, 'inspect', 'keep a yard offline');
-  const [parked, due, later, uninspected] = await Promise.all([
-    parkedVehicles(tx),
+export async function readPickups(tx: Tx): Promise<Pickups> {
+  const [due, later, uninspected] = await Promise.all([
     pickupsWhere(tx, sql`is_open and ${isDueToday(tx)}`),
     pickupsWhere(tx, sql`is_open and not ${isDueToday(tx)}`, NEXT_PICKUPS),
     uninspectedPickups(tx),
@@ -142,8 +140,18 @@ export async function readYard(
   const arrivingById = new Map(arriving.map((row) => [row.id, row]));
   const asArrival = (pickup: Pickup): Arrival =>
     toArrival(pickup, arrivingById.get(pickup.vehicle_id), histories.get(pickup.vehicle_id));
-  const [arrivals, to_inspect] = [due.map(asArrival), uninspected.map(asArrival)];
-  const upcoming = later.length > 0 ? later.map(asArrival) : undefined;
+  return { arrivals: due.map(asArrival), to_inspect: uninspected.map(asArrival), upcoming: later.map(asArrival), arriving };
+}
+
+/** The snapshot and its tag, or only the tag when `isHeld` says that the caller has that one. */
+export async function readWholeYard(
+  tx: Tx,
+  { arrivals, to_inspect, arriving, upcoming: later }: Pickups,
+  isHeld: (tag: string) => boolean,
+): Promise<{ tag: string; yard?: Yard }> {
+  const parked = await parkedVehicles(tx);
+  const effects = tx.asEffects(tx.actor.org_id);
+  const upcoming = later.length > 0 ? later : undefined;
   const all = [...new Map([...arriving, ...parked].map((row) => [row.id, row])).values()];
   const rows = all.slice(0, LIMITS.yardVehicles);
   const truncated = all.length > rows.length;

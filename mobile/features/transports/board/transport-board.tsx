@@ -6,6 +6,7 @@ import { IconButton } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { color, layout, space } from '@/constants/theme';
+import { useQuickPoll } from '@/hooks/use-quick-poll';
 import { useWide } from '@/hooks/use-wide';
 import { itemsOf } from '@/store/api';
 import { useTransportActions } from '../actions/use-transport-actions';
@@ -29,6 +30,7 @@ import { jobOf, useSelection } from './use-selection';
 const dayOf = ({ transport }: BoardRow): string => dayIn(transport.timezone, transport.window_start);
 
 export function TransportBoard(): ReactNode {
+  useQuickPoll();
   const [view, changeView] = useBoardView();
   const query = queryOf(view);
   const { rows, isFromDevice } = useBoardList(query);

@@ -16,7 +16,7 @@ import { hrefOf } from '@/constants/links';
 import { size, space, text, toneColor } from '@/constants/theme';
 import { AddedLater } from '@/features/condition/signed-record';
 import { QueuedBadge } from '@/features/outbox/queued-badge';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
+import { useQuickPoll } from '@/hooks/use-quick-poll';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useMay, useOnline, useProfile } from '@/store/hooks';
@@ -50,7 +50,6 @@ function Detail({
   const { id, number, type, status, vehicle, flags } = transport;
   const [online, wide, mayOpenVehicle] = [useOnline(), useWide(), useMay('editVehicles')];
   const evidenceQuery = useHandoversQuery(id);
-  useKeptFresh(evidenceQuery);
   const evidence = readableData(evidenceQuery);
   const start = (chosen: ActionName): Promise<void> => actions.start(chosen, transport);
   const title = (
@@ -137,6 +136,7 @@ function Detail({
 }
 
 export function TransportScreen(): ReactNode {
+  useQuickPoll();
   const { id } = useLocalSearchParams<{ id: string }>();
   const isCarrier = useProfile().role === 'external';
   // A carrier can no longer read a job that it has declined.

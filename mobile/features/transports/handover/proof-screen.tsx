@@ -8,7 +8,6 @@ import { actualTimeField } from '@/features/handover/actual-time';
 import { BLANK_ANSWERS, type Answers, type SeenJob } from '@/features/handover/answers';
 import type { InRound } from '@/features/handover/round/in-round';
 import { useStoredDraft } from '@/features/outbox/hooks';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { failureOf } from '@/store/failure';
 import { useAppSelector } from '@/store/hooks';
 import { useTransport } from '../use-transport';
@@ -25,7 +24,6 @@ interface ProofProps {
 
 export function Proof({ id, handover, blank, round }: ProofProps): ReactNode {
   const query = useTransport(id);
-  useKeptFresh(query);
   const transport = readableData(query);
   const isTakenAway = query.error !== undefined && failureOf(query.error).code === 'not_found';
   const draftsRead = useAppSelector((state) => state.outbox.ready);

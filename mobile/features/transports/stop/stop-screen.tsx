@@ -9,7 +9,6 @@ import { EmptyState, Spinner } from '@/components/states';
 import { BLANK_ANSWERS, type SeenJob } from '@/features/handover/answers';
 import type { InRound } from '@/features/handover/round/in-round';
 import { useDrafts } from '@/features/outbox/hooks';
-import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useAppSelector } from '@/store/hooks';
 import { Proof } from '../handover/proof-screen';
 import { jobOfEntry, UNEXAMINED } from '../handover/step-draft';
@@ -29,7 +28,6 @@ interface Opened {
 
 function StopOfTrip({ trip: id, at, car, check, kind }: Params & { kind: StepKind }): ReactNode {
   const query = useTrip(id);
-  useKeptFresh(query);
   const trip = readableData(query);
   const cars = trip?.transports ?? [];
   const drafts = useDrafts();

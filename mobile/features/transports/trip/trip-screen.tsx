@@ -12,6 +12,7 @@ import { Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { layout, text } from '@/constants/theme';
 import { QueuedBadge } from '@/features/outbox/queued-badge';
+import { useQuickPoll } from '@/hooks/use-quick-poll';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
 import { useOnline, useProfile } from '@/store/hooks';
@@ -101,6 +102,7 @@ function Detail({ trip, actions }: { trip: Trip; actions: TransportActions }): R
 }
 
 export function TripScreen(): ReactNode {
+  useQuickPoll();
   const { id } = useLocalSearchParams<{ id: string }>();
   const isCarrier = useProfile().role === 'external';
   // A carrier can no longer read a trip that it has declined.

@@ -37,13 +37,17 @@ export function yardAfterChanges(yard: Yard, changes: YardChanges): Yard {
   const changed = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
   const [removed, held] = [new Set(removed_ids), new Set(yard.vehicles.map(({ id }) => id))];
   const list = (name: 'arrivals' | 'to_inspect' | 'upcoming'): Arrival[] =>
-    withParts(yard[name] ?? [], sent.parts, sent[name], ({ transport_id }) => transport_id).sort(earliestFirst);
+    withParts(yard[name] ?? [], sent.parts, sent[name], ({ transport_id }) => transport_id).sort(
+      earliestFirst,
+    );
   const upcoming = list('upcoming');
   return {
     ...yard,
     vehicles: [
       ...vehicles.filter(({ id }) => !held.has(id)),
-      ...yard.vehicles.filter(({ id }) => !removed.has(id)).map((vehicle) => changed.get(vehicle.id) ?? vehicle),
+      ...yard.vehicles
+        .filter(({ id }) => !removed.has(id))
+        .map((vehicle) => changed.get(vehicle.id) ?? vehicle),
     ],
     arrivals: list('arrivals'),
     to_inspect: list('to_inspect'),

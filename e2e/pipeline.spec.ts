@@ -53,6 +53,28 @@ test('a refused move snaps back and says why', async ({ company, open }) => {
   await expect(column(page, 'Arrival').getByText('KX482P')).toBeVisible();
 });
 
+test('a stale card does not undo a colleague’s move, though it passes their edit', async ({
+  company,
+  open,
+}) => {
+  const [moved, edited] = [
+    await company.addVehicle({ plate: 'KX482P' }),
+    await company.addVehicle({ plate: 'R771TD' }),
+  ];
+  const ready = (await company.admin.list('/stages')).find(({ name }) => name === 'Ready');
+  const page = await open(company.planner, '/pipeline', DESKTOP);
+  await page.getByRole('button', { name: 'Move KX482P to…' }).click();
+  await company.admin.patch(`/vehicles/${moved.id}`, { stage_id: ready.id });
+  await page.getByRole('button', { name: 'Inspection' }).click();
+  await expect(page.getByText('KX482P was not moved. Someone else has moved it to Ready.')).toBeVisible();
+  await expect(column(page, 'Ready').getByText('KX482P')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Move R771TD to…' }).click();
+  await company.admin.patch(`/vehicles/${edited.id}`, { model: 'Ceed' });
+  await page.getByRole('button', { name: 'Inspection' }).click();
+  await expect(page.getByText('R771TD moved to Inspection')).toBeVisible();
+});
+
 test('an admin adds, renames, reorders and deletes stages', async ({ company, open }) => {
   await company.addVehicle();
   const page = await open(company.admin, '/stages');

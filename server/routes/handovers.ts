@@ -1,9 +1,6 @@
 import { idParams } from '@yardline/domain/fields';
 import { transportDetailSchema } from '@yardline/domain/transport';
-import {
-  evidenceAnswerSchema,
-  transportHandoversSchema,
-} from '@yardline/domain/transport-handovers';
+import { evidenceAnswerSchema, transportHandoversSchema } from '@yardline/domain/transport-handovers';
 import {
   handoverInput,
   leaveBehindInput,

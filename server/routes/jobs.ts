@@ -13,7 +13,8 @@ export const jobRoutes: Routes = async (app) => {
     const { items, truncated } = await request.transact(readJobs);
     const cursor = digestParts([items], ({ id }) => id);
     const parts = changedParts(request.query.since, cursor);
-    if (parts) return { cursor, truncated, parts, items: items.filter(({ id }) => parts.includes(partOf(id))) };
+    if (parts)
+      return { cursor, truncated, parts, items: items.filter(({ id }) => parts.includes(partOf(id))) };
 
     const tag = `"${cursor}${Number(truncated)}"`;
     const isHeld = request.headers['if-none-match']?.includes(tag);

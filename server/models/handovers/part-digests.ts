@@ -18,5 +18,7 @@ export function digestParts<Item>(lists: Item[][], idOf: (item: Item) => string)
 export function changedParts(held: string | undefined, current: string): number[] | undefined {
   const at = (digests: string, part: number): string =>
     digests.slice(part * DIGEST_CHARACTERS, (part + 1) * DIGEST_CHARACTERS);
-  return held?.length === current.length ? PARTS.filter((part) => at(held, part) !== at(current, part)) : undefined;
+  return held?.length === current.length
+    ? PARTS.filter((part) => at(held, part) !== at(current, part))
+    : undefined;
 }

@@ -5,7 +5,13 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { Tx } from '../../db/transaction';
 import { demand } from '../accounts/permission';
-import { gapBetween, maybeLostSince, readPosition, writtenSince, type Position } from '../activity/change-log';
+import {
+  gapBetween,
+  maybeLostSince,
+  readPosition,
+  writtenSince,
+  type Position,
+} from '../activity/change-log';
 import { changedParts, digestParts } from './part-digests';
 import { readPickups, readWholeYard, vehicleRows, withFindings, type Pickups } from './yard';
 
@@ -33,10 +39,19 @@ async function readYardChanges(
 ): Promise<YardChanges | undefined> {
   const room = MOST_VEHICLES_IN_CHANGES - since.sent;
   const isWritten = sql<boolean>`id = any (array(${writtenSince(since, 'vehicle')}))`;
-  const inParts = (list: Arrival[]): Arrival[] => list.filter(({ transport_id }) => parts.includes(partOf(transport_id)));
-  const pickups = { parts, arrivals: inParts(arrivals), to_inspect: inParts(to_inspect), upcoming: inParts(upcoming) };
+  const inParts = (list: Arrival[]): Arrival[] =>
+    list.filter(({ transport_id }) => parts.includes(partOf(transport_id)));
+  const pickups = {
+    parts,
+    arrivals: inParts(arrivals),
+    to_inspect: inParts(to_inspect),
+    upcoming: inParts(upcoming),
+  };
 
-  const parked = await vehicleRows(tx).where(isWritten).limit(room + 1).execute();
+  const parked = await vehicleRows(tx)
+    .where(isWritten)
+    .limit(room + 1)
+    .execute();
   if (parked.length > room) return undefined;
   // An employee's yard also holds the cars that are expected from elsewhere. An admin can read every car.
   const expectedIds = tx.actor.role === 'admin' ? [] : arriving.map(({ id }) => id);
@@ -69,7 +84,9 @@ export async function readYard(
   const { arrivals, to_inspect, upcoming } = pickups;
   const pickupDigests = digestParts([arrivals, to_inspect, upcoming], ({ transport_id }) => transport_id);
   const parts = changedParts(since?.pickupDigests, pickupDigests);
-  const changes = since && parts && !gapBetween(since, now) && (await readYardChanges(tx, since, pickups, parts));
-  if (changes) return { position: { ...now, pickupDigests, sent: since.sent + changes.vehicles.length }, yard: changes };
+  const changes =
+    since && parts && !gapBetween(since, now) && (await readYardChanges(tx, since, pickups, parts));
+  if (changes)
+    return { position: { ...now, pickupDigests, sent: since.sent + changes.vehicles.length }, yard: changes };
   return { position: { ...now, pickupDigests, sent: 0 }, ...(await readWholeYard(tx, pickups, isHeld)) };
 }

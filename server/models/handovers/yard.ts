@@ -140,7 +140,12 @@ export async function readPickups(tx: Tx): Promise<Pickups> {
   const arrivingById = new Map(arriving.map((row) => [row.id, row]));
   const asArrival = (pickup: Pickup): Arrival =>
     toArrival(pickup, arrivingById.get(pickup.vehicle_id), histories.get(pickup.vehicle_id));
-  return { arrivals: due.map(asArrival), to_inspect: uninspected.map(asArrival), upcoming: later.map(asArrival), arriving };
+  return {
+    arrivals: due.map(asArrival),
+    to_inspect: uninspected.map(asArrival),
+    upcoming: later.map(asArrival),
+    arriving,
+  };
 }
 
 /** The snapshot and its tag, or only the tag when `isHeld` says that the caller has that one. */

@@ -10,6 +10,7 @@ import { http, persistor, selectProfile, store } from './store';
 const POLL_MS = 30_000;
 /** Leaves two seconds to fetch a change that must show within ten. */
 const QUICK_POLL_MS = 8000;
+const RECHECK_TRIES = 3;
 const DIRECTORY: Tag[] = ['Me', 'User', 'Location', 'Organisation'];
 
 export interface Poll extends Changes {
@@ -33,6 +34,7 @@ export function onPoll(listener: PollListener): () => void {
 class Poller {
   private cursor = store.getState().changes.cursor;
   private isBusy = false;
+  private failedRechecks = 0;
   private wanted: { isQuick: boolean } | undefined;
 
   constructor(private readonly userId: string) {}
@@ -74,8 +76,10 @@ class Poller {
     if (this.cursor) forgetSharedFiles();
     const unchecked = await recheckAnswers(reset ? 'all' : lost_ids);
     if (!this.isCurrent()) return;
-    // Nothing is known to be lost, so what could not be checked is left for use offline.
-    if (reset === 'cursor' && unchecked.length > 0) throw new Error('Some answers are unchecked');
+    // Nothing is known to be lost, so what could not be checked is left for use offline, and for the next poll.
+    if (reset === 'cursor' && unchecked.length > 0 && ++this.failedRechecks < RECHECK_TRIES)
+      throw new Error('Some answers are unchecked');
+    this.failedRechecks = 0;
     store.dispatch(answersDropped(unchecked));
     // Before the cursor is stored, or a restart could bring back what no later poll would report.
     await persistor.flush();

@@ -27,9 +27,9 @@ interface Grid {
   edge: number;
 }
 
-/** About 280 and 240 dots an inch. */
+/** Finer than a print needs, so that a reader can zoom in on a scratch. */
 const LARGE: Grid = { columns: 2, height: 176, edge: 960 };
-export const SMALL: Grid = { columns: 4, height: 88, edge: 384 };
+export const SMALL: Grid = { columns: 4, height: 88, edge: 640 };
 
 /** One place in the grid: a photo, or the words that stand in for one. */
 export type PhotoCell = ReportPhoto | string;

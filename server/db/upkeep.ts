@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import type pg from 'pg';
 
 const INTERVAL_MS = 60_000;
@@ -15,12 +15,10 @@ export interface Upkeep {
   stop(): Promise<void>;
 }
 
-/** Holds the one connection for a single statement, so that requests get their turn between tables. */
 async function runAsDatabaseAdmin<Row extends pg.QueryResultRow>(
   pool: pg.Pool,
   statement: string,
 ): Promise<Row[]> {
-  await setImmediate();
   const client = await pool.connect();
   let hasDroppedRights = false;
   try {
@@ -39,10 +37,16 @@ async function runAsDatabaseAdmin<Row extends pg.QueryResultRow>(
 
 async function runRound(pool: pg.Pool): Promise<void> {
   await runAsDatabaseAdmin(pool, 'select pg_stat_force_next_flush()');
-  for (const { name } of await runAsDatabaseAdmin<{ name: string }>(pool, TABLES_DUE)) {
-    await runAsDatabaseAdmin(pool, `vacuum (analyze) ${name}`);
+  const due = await runAsDatabaseAdmin<{ name: string }>(pool, TABLES_DUE);
+  for (const statement of [
+    ...due.flatMap(({ name }) => [`vacuum ${name}`, `analyze ${name}`]),
+    'checkpoint',
+  ]) {
+    const start = performance.now();
+    await runAsDatabaseAdmin(pool, statement);
+    // Every request has waited meanwhile, and now gets as long.
+    await setTimeout(performance.now() - start);
   }
-  await runAsDatabaseAdmin(pool, 'checkpoint');
 }
 
 /** The embedded database has no background workers: without this, its tables and its log would keep growing. */

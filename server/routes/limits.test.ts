@@ -8,7 +8,7 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { PASSWORD } from '../testing/client';
 import { uniqueEmail } from '../testing/company';
 import { photoForm } from '../testing/inspections';
-import { pathOf, transportsOf } from '../testing/transports';
+import { pathOf, transportsOf, windowAt } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
@@ -64,6 +64,22 @@ describe('hourly limits', async () => {
     expect(refused.map(({ status }) => status)).toEqual([429, 429, 429]);
     expect((await invite(carrier, 'external')).status).toBe(201);
   });
+});
+
+it('answers someone else in the middle of a bulk change', async () => {
+  const { transports } = await transportsOf(company).bookTrip(12);
+  const change = { transports: transports.map(({ id, version }) => ({ id, version })), ...windowAt(72) };
+  const { asUser } = server.database;
+  const transactions = vi.spyOn(server.database, 'asUser');
+  let doneByThen;
+  transactions.mockImplementationOnce((...call) => {
+    doneByThen = server.anonymous.get('/health').then(() => transactions.mock.calls.length);
+    return asUser(...call);
+  });
+  const { results } = await planner.post('/transports/bulk', change);
+  expect(await doneByThen).toBeLessThan(12);
+  transactions.mockRestore();
+  expect(results).toMatchObject(Array(12).fill({ changed: true }));
 });
 
 describe('a connection on which nothing moves', async () => {

@@ -9,6 +9,15 @@ const TABLES_DUE = `
   from pg_stat_user_tables stats join pg_class on pg_class.oid = stats.relid
   where greatest(n_dead_tup, n_mod_since_analyze) > 50 + 0.1 * greatest(reltuples, 0)`;
 
+/**
+ * An import fills these, and analysing them in full would hold every request for a second or two. Their lists are
+ * planned as well from a tenth of the sample. Those of transports are not.
+ */
+const SAMPLED_LIGHTLY = ['vehicle', 'activity'];
+
+const analysisOf = (table: string): string =>
+  `${SAMPLED_LIGHTLY.includes(table) ? 'set local default_statistics_target = 10; ' : ''}analyze ${table}`;
+
 export interface Upkeep {
   /** Runs a round at once, as after an import. A failure goes to `onError`. */
   now(): Promise<void>;
@@ -39,7 +48,7 @@ async function runRound(pool: pg.Pool): Promise<void> {
   await runAsDatabaseAdmin(pool, 'select pg_stat_force_next_flush()');
   const due = await runAsDatabaseAdmin<{ name: string }>(pool, TABLES_DUE);
   for (const statement of [
-    ...due.flatMap(({ name }) => [`vacuum ${name}`, `analyze ${name}`]),
+    ...due.flatMap(({ name }) => [`vacuum ${name}`, analysisOf(name)]),
     'checkpoint',
   ]) {
     const start = performance.now();

@@ -2,7 +2,7 @@
  * A list that a phone keeps is split into parts by its items' ids, and only the parts that differ are sent again.
  * So it follows what changes with the clock too, which no log of writes could tell.
  */
-export const LIST_PARTS = 32;
+export const LIST_PARTS = 64;
 
 export function partOf(id: string): number {
   return Number.parseInt(id.slice(-2), 16) % LIST_PARTS;

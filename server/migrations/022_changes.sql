@@ -190,31 +190,41 @@ create trigger note_loss_of_car after update on transport for each row when (
 create trigger note_loss_of_photos after update on transport for each row
   when (not old.arrival_photo_ids <@ new.arrival_photo_ids) execute function note_loss_through_transport('photo');
 
--- The changes to the caller's organisations that one snapshot did not see and the current one does.
+-- What stands for the caller among `former_readers`.
+create function my_reader_ids() returns uuid[] language sql stable
+  return my_id() || case when my_role() = 'employee' then my_locations() when not i_only_drive() then array[my_org()] end;
+
+-- The changes that may concern the caller, which one snapshot did not see and the current one does.
 create function unseen_changes(since pg_snapshot) returns setof change_log language sql stable
 begin atomic
   select * from change_log
   where org_id = any (my_owners() || my_org()) and xid >= pg_snapshot_xmin(since)
-    and not pg_visible_in_snapshot(xid, since) and pg_visible_in_snapshot(xid, pg_current_snapshot());
+    and not pg_visible_in_snapshot(xid, since) and pg_visible_in_snapshot(xid, pg_current_snapshot())
+    and (former_readers is null or former_readers && my_reader_ids())
+    and (source <> 'invite' or (org_id = my_org() and i_manage_users()));
 end;
 
--- These two give candidates, with the rights of the database's owner. The caller then reads them under the policies.
-create function written_since(since pg_snapshot, only_source text default null) returns table (source text, id uuid)
+-- These three give candidates, with the rights of the database's owner. The caller then reads them under the policies.
+create function tables_changed_since(since pg_snapshot) returns json
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
-  return query select c.source, unnest(c.ids) from unseen_changes(since) as c
-  where c.former_readers is null and c.source = coalesce(only_source, c.source)
-    and (c.source <> 'invite' or (c.org_id = my_org() and i_manage_users()));
+  return (
+    select json_build_object(
+      'written', coalesce(array_agg(distinct source) filter (where former_readers is null), '{}'),
+      'maybeLost', coalesce(array_agg(distinct source) filter (where former_readers is not null), '{}'))
+    from unseen_changes(since));
 end $$;
 
-create function maybe_lost_since(since pg_snapshot) returns table (source text, id uuid)
+create function written_since(since pg_snapshot, in_table text) returns table (id uuid)
 language plpgsql stable security definer set search_path = public, pg_temp as $$
-declare
-  me uuid[] := my_id() || case
-    when my_role() = 'employee' then my_locations()
-    when not i_only_drive() then array[my_org()] end;
 begin
-  return query select c.source, unnest(c.ids) from unseen_changes(since) as c where c.former_readers && me;
+  return query select unnest(ids) from unseen_changes(since) where source = in_table and former_readers is null;
+end $$;
+
+create function maybe_lost_since(since pg_snapshot, in_table text) returns table (id uuid)
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return query select unnest(ids) from unseen_changes(since) where source = in_table and former_readers is not null;
 end $$;
 
 -- Transaction ids mean nothing in another database, or in an earlier copy of this one. A copy that is restored from
@@ -224,5 +234,6 @@ create function change_history() returns text language sql stable
     (select oid from pg_database where datname = current_database()));
 
 revoke all on routine note_written_rows, note_written_row, note_former_readers, note_loss_through_transport, note_loss,
-  note_loss_of_shared, track_changes, track_losses, unseen_changes, written_since, maybe_lost_since from public;
-grant execute on function written_since, maybe_lost_since to yardline_user;
+  note_loss_of_shared, track_changes, track_losses, unseen_changes, tables_changed_since, written_since,
+  maybe_lost_since from public;
+grant execute on function tables_changed_since, written_since, maybe_lost_since to yardline_user;

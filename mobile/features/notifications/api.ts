@@ -7,9 +7,16 @@ import type {
 } from '@yardline/domain/notification';
 import { api, pagedQuery } from '@/store/api';
 
+/** The poll says when these have changed. */
+export const NOTIFICATION_LISTS = { type: 'Notification', id: 'lists' } as const;
+
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    notifications: pagedQuery<Notification, { limit?: number }>(build, '/notifications', ['Notification']),
+    notifications: {
+      ...pagedQuery<Notification, { limit?: number }>(build, '/notifications', []),
+      providesTags: [NOTIFICATION_LISTS],
+      extraOptions: { followsChanges: false },
+    },
     unreadNotifications: build.query<NotificationPage, void>({
       query: () => ({ url: '/notifications', params: { unread: true }, quiet: true }),
       providesTags: ['Notification'],

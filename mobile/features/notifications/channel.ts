@@ -2,7 +2,7 @@ import type { NotificationPage } from '@yardline/domain/notification';
 import { systemNotices } from '@/platform/system-notices';
 import { onPoll } from '@/store/poll';
 import { store } from '@/store/store';
-import { notificationsApi } from './api';
+import { NOTIFICATION_LISTS, notificationsApi } from './api';
 import { createLocalPushChannel } from './push-channel';
 
 const unread = notificationsApi.endpoints.unreadNotifications;
@@ -20,8 +20,9 @@ function watchFeed(_token: string, onPage: (page: NotificationPage) => void): ()
       [seen, latest] = [fulfilledTimeStamp, data];
       onPage(data);
     }),
-    onPoll(({ notifications: value }) => {
+    onPoll(({ notifications: value, reset }) => {
       if (!value) return;
+      if (!reset) store.dispatch(notificationsApi.util.invalidateTags([NOTIFICATION_LISTS]));
       store.dispatch(
         notificationsApi.util.upsertQueryEntries([
           { endpointName: 'unreadNotifications', arg: undefined, value },

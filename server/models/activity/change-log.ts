@@ -1,5 +1,6 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
+import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 
 const DAY_MS = 86_400_000;
@@ -23,19 +24,40 @@ export interface Position {
 const digest = (text: RawBuilder<unknown>): RawBuilder<string> =>
   sql`left(encode(sha256(convert_to(${text}, 'UTF8')), 'base64'), 8)`;
 
+function selectPosition({ db }: Tx): SelectQueryBuilder<DB, never, Position> {
+  const rights = sql`concat_ws(' ', my_id(), my_role(), i_only_drive(), i_manage_users())`;
+  const reach = sql<
+    string[]
+  >`array(select right(id::text, 8) from unnest(my_owners() || my_locations()) as id)`;
+  return db.selectNoFrom([
+    sql<string>`pg_current_snapshot()::text`.as('snapshot'),
+    digest(sql`change_history()`).as('history'),
+    digest(rights).as('rights'),
+    reach.as('reach'),
+    sql<number>`(extract(epoch from now()) * 1000)::bigint`.as('at'),
+  ]);
+}
+
 /** Read it before the records. A write in between is then reported twice, and never missed. */
-export async function readPosition({ db }: Tx): Promise<Position> {
-  return db
-    .selectNoFrom([
-      sql<string>`pg_current_snapshot()::text`.as('snapshot'),
-      digest(sql`change_history()`).as('history'),
-      digest(sql`concat_ws(' ', my_id(), my_role(), i_only_drive(), i_manage_users())`).as('rights'),
-      sql<string[]>`array(select right(id::text, 8) from unnest(my_owners() || my_locations()) as id)`.as(
-        'reach',
-      ),
-      sql<number>`(extract(epoch from now()) * 1000)::bigint`.as('at'),
-    ])
+export function readPosition(tx: Tx): Promise<Position> {
+  return selectPosition(tx).executeTakeFirstOrThrow();
+}
+
+/** The tables for which `writtenSince` and `maybeLostSince` have any id. */
+export interface ChangedTables {
+  written: string[];
+  maybeLost: string[];
+}
+
+/** Both in one statement, which is all that a poll takes when nothing has changed. */
+export async function readPositionAndTables(
+  tx: Tx,
+  since: Position | undefined,
+): Promise<{ now: Position; tables: ChangedTables }> {
+  const { tables, ...now } = await selectPosition(tx)
+    .select(sql<ChangedTables>`tables_changed_since(${since?.snapshot ?? null})`.as('tables'))
     .executeTakeFirstOrThrow();
+  return { now, tables };
 }
 
 /** Why the changes between two positions do not tell the whole story, or null if they do. */
@@ -55,20 +77,7 @@ export function writtenSince({ snapshot }: Position, table: string): RawBuilder<
 
 /** The same for those that may have been taken from the caller. */
 export function maybeLostSince({ snapshot }: Position, table: string): RawBuilder<{ id: string }> {
-  return sql`select id from maybe_lost_since(${snapshot}) where source = ${sql.lit(table)}`;
-}
-
-/** The tables for which each of the two has any id. */
-export async function tablesChangedSince(
-  { db }: Tx,
-  { snapshot }: Position,
-): Promise<{ written: string[]; maybeLost: string[] }> {
-  return db
-    .selectNoFrom([
-      sql<string[]>`array(select distinct source from written_since(${snapshot}))`.as('written'),
-      sql<string[]>`array(select distinct source from maybe_lost_since(${snapshot}))`.as('maybeLost'),
-    ])
-    .executeTakeFirstOrThrow();
+  return sql`select id from maybe_lost_since(${snapshot}, ${sql.lit(table)})`;
 }
 
 export async function clearOldChanges(database: Database): Promise<void> {

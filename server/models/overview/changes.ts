@@ -5,9 +5,9 @@ import type { Tx } from '../../db/transaction';
 import {
   gapBetween,
   maybeLostSince,
-  readPosition,
-  tablesChangedSince,
+  readPositionAndTables,
   writtenSince,
+  type ChangedTables,
   type Position,
 } from '../activity/change-log';
 import { listNotifications } from '../activity/notification';
@@ -54,8 +54,12 @@ async function lostIn({ db }: Tx, since: Position, table: string): Promise<strin
   return rows.map(({ id }) => id);
 }
 
-async function findChanges(tx: Tx, since: PollPosition, now: Position): Promise<Found> {
-  const { written, maybeLost } = await tablesChangedSince(tx, since);
+async function findChanges(
+  tx: Tx,
+  since: PollPosition,
+  now: Position,
+  { written, maybeLost }: ChangedTables,
+): Promise<Found> {
   const lost_ids: string[] = [];
   let lost_photos = false;
   for (const table of maybeLost) {
@@ -85,11 +89,11 @@ export async function readChanges(
   tx: Tx,
   since: PollPosition | undefined,
 ): Promise<{ changes: Omit<Changes, 'cursor'>; position: PollPosition }> {
-  const now = await readPosition(tx);
+  const { now, tables } = await readPositionAndTables(tx, since);
   const gap = gapBetween(since, now);
   const { isNotified, ...found } =
     since && !gap
-      ? await findChanges(tx, since, now)
+      ? await findChanges(tx, since, now, tables)
       : { ...everything(gap), lost_photos: since !== undefined };
   const latest = now.at + LONGEST_UNCHANGED_MS;
   const staleAt = since && !found.changed ? since.staleAt : await nextFlagAt(tx, latest);

@@ -105,7 +105,13 @@ export async function startApp(
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  const noSniff = helmet.noSniff();
+  app.addHook('onRequest', (request, reply, done) => {
+    // An answer to a token is never opened as a page, and a page's headers would be most of what a poll receives.
+    const isApiCall =
+      /^Bearer /i.test(request.headers.authorization ?? '') && !request.url.startsWith('/app/');
+    (isApiCall ? noSniff : secure)(request.raw, reply.raw, () => done());
+  });
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },

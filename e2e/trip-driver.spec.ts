@@ -16,8 +16,9 @@ test.use({ members: ['planner', 'employee', 'southEmployee', 'carrier'] });
 const stopButton = (page: Page, task: string) =>
   page.getByRole('button', { name: new RegExp(`^${task} of TRIP-`) });
 
-async function sign(page: Page, name: string) {
-  await radio(page, 'Signature').click();
+async function sign(page: Page, name: string, start = button(page, 'Get signature')) {
+  await start.click();
+  await expect(field(page, 'Name of the signer')).toBeInViewport();
   await field(page, 'Name of the signer').click();
   await field(page, 'Name of the signer').fill(name);
   await drawSignature(page);
@@ -151,7 +152,7 @@ test.describe('without a signal', () => {
     await button(page, 'Leave it behind').click();
     await expect(page.getByTestId(`stop-${left.number}`)).toBeHidden();
 
-    await sign(page, 'Seller');
+    await sign(page, 'Seller', radio(page, 'Signature'));
     await button(page, `Take photos of ${plateOrVin(plain.vehicle)}`).click();
     await takePhotos(page, 1);
     await button(page, 'Mark 2 loaded').click();

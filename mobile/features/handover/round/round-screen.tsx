@@ -1,6 +1,8 @@
+import type { SignOff } from '@yardline/domain/sign-off';
 import { signingStatement } from '@yardline/domain/statement';
 import type { Href } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { goBack } from '@/components/header';
 import { Notice } from '@/components/notice';
@@ -28,7 +30,7 @@ interface RoundScreenProps {
   onSigned: (change: Pick<Answers, 'signature' | 'signed'>) => void;
   /** Those that the save is for. */
   cars: Filled[];
-  /** The other pinned button. With `isLeading` it is the next thing to do. */
+  /** The other pinned button. With `isLeading` it is the next thing to do. Without it, that is the signature. */
   other?: { label: string; onPress: () => void; isLeading: boolean };
   saveLabel: string;
   /** Queues the cars. What it throws is shown, and the drafts stay. */
@@ -41,11 +43,32 @@ interface RoundScreenProps {
 }
 
 /** A truck's cars over one sign-off. */
-export function RoundScreen({ title, filled, cars, other, ...props }: RoundScreenProps): ReactNode {
+export function RoundScreen({ title, filled, cars, ...props }: RoundScreenProps): ReactNode {
   const drafts = useDrafts().filter(({ href }) => href === props.href);
   const [showErrors, setShowErrors] = useState(false);
-  const [refusal, setRefusal] = useState<string>();
+  // A refusal is shown only until the cars change, which may have mended it.
+  const [refused, setRefused] = useState<{ message: string; cars: unknown }>();
+  const refusal = refused && refused.cars === filled.subject.terms.cars ? refused.message : undefined;
   const [isLeaving, setLeaving] = useState(false);
+
+  const scroller = useRef<ScrollView>(null);
+  const [padRequests, setPadRequests] = useState(0);
+  useEffect(() => {
+    if (padRequests === 0) return;
+    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [padRequests]);
+
+  function signOff(next: SignOff | null): void {
+    const { signature, signed } = withSignOff(filled, next, serverNow().toISOString());
+    props.onSigned({ signature, signed });
+  }
+
+  /** A long list hides the sign-off, so a pinned button leads to it. */
+  function showPad(): void {
+    signOff({ outcome: 'signed', name: '', strokes: [] });
+    setPadRequests(padRequests + 1);
+  }
 
   function leave(): void {
     setLeaving(true);
@@ -54,13 +77,13 @@ export function RoundScreen({ title, filled, cars, other, ...props }: RoundScree
 
   const [save, busy] = useAction(
     async () => {
-      setRefusal(undefined);
+      setRefused(undefined);
       setShowErrors(true);
       if (signOffError(filled)) return;
       await props.onSave();
       leave();
     },
-    (error) => setRefusal(failureOf(error).message),
+    (error) => setRefused({ message: failureOf(error).message, cars: filled.subject.terms.cars }),
   );
   const [discard] = useAction(async () => (await discardRound(drafts)) && leave());
 
@@ -78,12 +101,16 @@ export function RoundScreen({ title, filled, cars, other, ...props }: RoundScree
     .map((car) => ({ vehicle: car.subject.vehicle, as_signed: findingsOf(car).as_signed }));
   const isOutdated = needsNewSignature(filled);
   const { signature } = filled.form;
+  const toSign = signedFor.length > 0 &&
+    !signature && { label: 'Get signature', isLeading: true, onPress: showPad };
+  const other = props.other ?? (toSign || undefined);
   const unmet = showErrors ? signOffError(filled) : undefined;
   const message = props.draft.error ?? (isOutdated ? CHANGED_AFTER_SIGNING : (unmet ?? refusal));
   return (
     <Screen
       title={title}
       backTo={props.backTo}
+      scrollRef={scroller}
       tools={drafts.length > 0 && <IconButton icon="trash-outline" label="Discard draft" onPress={discard} />}
       actionsNote={message && <Notice tone="danger" message={message} />}
       actions={
@@ -122,10 +149,7 @@ export function RoundScreen({ title, filled, cars, other, ...props }: RoundScree
                 isOutdated && signature?.outcome === 'signed' ? { ...signature, strokes: [] } : signature
               }
               statement={signingStatement(filled.subject.kind, signedFor)}
-              onChange={(next) => {
-                const form = withSignOff(filled, next, serverNow().toISOString());
-                props.onSigned({ signature: form.signature, signed: form.signed });
-              }}
+              onChange={signOff}
               error={isOutdated ? undefined : unmet}
             />
           )}

@@ -94,7 +94,7 @@ export function ArrivalForm({ round, cars, vehicle }: ArrivalFormProps): ReactNo
     }));
     await draft.queueRound(records, draft.form.signature, madeAt);
     const saved = `${plural(done.length, 'inspection')} saved`;
-    toast.success(online ? saved : `${saved}. It syncs when you are back online.`);
+    toast.success(online ? saved : `${saved}, to sync when you are back online.`);
   }
 
   const inspect = (car: ArrivalCar): void => router.push(`${round.href}&car=${car.vehicle.id}` as Href);

@@ -87,7 +87,8 @@ export function CarrierJobs(): ReactNode {
       )
     );
   const jobs = others.filter(
-    (job, index) => index < shown || job.status === 'in_transit' || job.awaits_confirmation,
+    (job, index) =>
+      index < (next ? shown - 1 : shown) || job.status === 'in_transit' || job.awaits_confirmation,
   );
   return (
     <>

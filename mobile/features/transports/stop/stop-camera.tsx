@@ -1,13 +1,13 @@
-import { plateOrVin } from '@yardline/domain/vehicle';
+import { makeAndModel, plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/components/button';
-import { VehicleTitle } from '@/components/vehicle-title';
-import { color, layout, space, text } from '@/constants/theme';
+import { Icon, type IconName } from '@/components/icon';
+import { Touchable } from '@/components/touchable';
+import { Plate } from '@/components/vehicle-title';
+import { color, layout, radius, size, space, text } from '@/constants/theme';
 import { outbox } from '@/features/outbox/outbox';
 import type { DraftPhotos } from '@/features/outbox/use-draft';
 import { CameraSheet } from '@/features/photos/camera-sheet';
-import { RoundButton } from '@/features/photos/full-screen';
 import { toast } from '@/store/toast';
 import { CarMarks } from '../car-marks';
 import type { StopCar } from './stop-cars';
@@ -18,6 +18,26 @@ export function photosOf({ subject, filled }: StopCar): DraftPhotos {
     addPhoto: async (uri, tag) => outbox.draft(subject).addPhoto(uri, tag),
     removePhoto: (id) => outbox.draft(subject).removePhoto(id).catch(toast.error),
   };
+}
+
+interface ToolProps {
+  icon: IconName;
+  label: string;
+  /** For a screen reader. */
+  name: string;
+  onPress: () => unknown;
+}
+
+/** Narrow, so that the picture keeps its height. */
+function Tool({ icon, label, name, onPress }: ToolProps): ReactNode {
+  return (
+    <Touchable aria-label={name} onPress={onPress} style={styles.tool}>
+      <Icon name={icon} size={22} tint={color.accent} />
+      <Text style={styles.toolLabel} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 interface StopCameraProps {
@@ -40,7 +60,8 @@ export function StopCamera({
 }: StopCameraProps): ReactNode {
   const index = cars.findIndex(({ id }) => id === car.id);
   const [previous, next] = [cars[index - 1], cars[index + 1]];
-  const name = plateOrVin(car.job.vehicle);
+  const { vehicle } = car.job;
+  const name = plateOrVin(vehicle);
   return (
     <CameraSheet
       walkRound
@@ -52,37 +73,35 @@ export function StopCamera({
         <View style={[layout.formWidth, styles.header]}>
           <View style={layout.row}>
             <View style={[layout.fill, styles.car]}>
-              <VehicleTitle vehicle={car.job.vehicle} />
-              <Text style={[text.muted, styles.vin]}>{car.job.vehicle.vin}</Text>
-              {car.transport && <CarMarks {...car.transport} />}
+              <Plate vehicle={vehicle} />
+              <Text style={text.label} numberOfLines={1}>
+                {makeAndModel(vehicle)}
+              </Text>
             </View>
             {previous && (
-              <RoundButton
+              <Tool
                 icon="arrow-undo"
-                label="Previous car"
+                label="Previous"
+                name="Previous car"
                 onPress={() => onceStored(() => onCar(previous))}
               />
             )}
-          </View>
-          <View style={layout.row}>
-            <Button
-              grow
-              variant="outlined"
-              label="Mark damage"
-              accessibilityLabel={`Mark damage on ${name}`}
+            <Tool
+              icon="warning"
+              label="Damage"
+              name={`Mark damage on ${name}`}
               onPress={() => onceStored(onDamage)}
             />
             {onLeaveBehind && (
-              <Button
-                grow
-                danger
-                variant="outlined"
-                label="Leave behind"
-                accessibilityLabel={`Leave ${name} behind`}
+              <Tool
+                icon="remove-circle"
+                label="Leave"
+                name={`Leave ${name} behind`}
                 onPress={() => onceStored(onLeaveBehind)}
               />
             )}
           </View>
+          {car.transport && <CarMarks {...car.transport} />}
         </View>
       )}
     />
@@ -90,7 +109,16 @@ export function StopCamera({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
-  car: { gap: space.xs },
-  vin: { color: color.mutedBright },
+  header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+  car: { gap: space.xs, alignItems: 'flex-start' },
+  tool: {
+    minWidth: 62,
+    minHeight: size.glove,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: color.card,
+  },
+  toolLabel: { ...text.caption, color: color.text },
 });

@@ -1,3 +1,4 @@
+import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { isTooEarly } from '@yardline/domain/transport-handovers';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import { router, type Href } from 'expo-router';
@@ -13,7 +14,6 @@ import { signedAt } from '@/features/handover/signing';
 import { outbox } from '@/features/outbox/outbox';
 import { useDraft } from '@/features/outbox/use-draft';
 import { plural } from '@/format/numbers';
-import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/store/hooks';
 import { toast } from '@/store/toast';
@@ -96,12 +96,14 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
       answers: stepAnswers(job, kind, evidenceOf(filled)),
     }));
     await draft.queueRound(records, form.signature, performed_at);
-    if (!online) toast.info(`${plural(ticked.length, 'car')} queued. It is sent when you are back online.`);
+    if (!online)
+      toast.info(
+        `${HANDOVER_LABELS[kind]} of ${plural(ticked.length, 'car')} queued. It is sent when you are back online.`,
+      );
   }
 
   const { done } = HANDOVER_STEPS[kind];
   const withoutPhotos = ticked.find(({ filled }) => filled.photos.length === 0);
-  const firstInCamera = withoutPhotos ?? ticked[0];
   const mayLeave = cars.some(leaveBehind);
   return (
     <RoundScreen
@@ -115,10 +117,10 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
       }
       cars={filledCars}
       other={
-        firstInCamera && {
+        withoutPhotos && {
           label: 'Take photos',
           isLeading: false,
-          onPress: () => setOpen({ part: 'camera', car: firstInCamera }),
+          onPress: () => setOpen({ part: 'camera', car: withoutPhotos }),
         }
       }
       saveLabel={`Mark ${ticked.length} ${done}`}
@@ -133,13 +135,11 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
       }
     >
       <View>
+        {ready[0] && <Text style={text.overline}>{ready[0].trip_number}</Text>}
         <Text style={text.section}>{cars[0]?.job.place?.name ?? round.round}</Text>
-        <Text style={text.muted}>
-          {joined(
-            ready[0]?.trip_number,
-            `Tap a car to check it${mayLeave ? ', or untick it to leave it behind' : ''}`,
-          )}
-        </Text>
+        <Text
+          style={text.muted}
+        >{`Tap a car to mark damage.${mayLeave ? ' Untick one that stays behind.' : ''}`}</Text>
       </View>
       <Rows>
         {cars.map((car) => (

@@ -38,7 +38,7 @@ const test = base.extend<object, { ids: Record<string, string> }>({
       const first = async (path: string) => (await admin.list(path))[0].id;
       const vehicle = await first('/vehicles?q=GH905L');
       const [transport, order] = [
-        await first('/transports?status=in_transit'),
+        await first('/transports?status=in_transit&q=KX482P'),
         await first('/work-orders?q=dent'),
       ];
       await admin.patch(`/vehicles/${vehicle}`, {

@@ -14,7 +14,7 @@ const BILLING = [...OFFICE, 'supplier', 'customer'];
 
 const first = async (list) => (await http.get(list)).data.items[0];
 const vehicle = () => first('/vehicles?status=in_stock');
-const transport = () => first('/transports?status=in_transit');
+const transport = () => first('/transports?status=in_transit&q=KX482P');
 const order = () => first('/work-orders');
 const invoice = () => first('/invoices');
 

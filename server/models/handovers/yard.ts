@@ -37,6 +37,8 @@ export function vehicleRows({ db }: AnyTx): SelectQueryBuilder<DB, 'vehicle', Ve
     .orderBy('id', 'desc');
 }
 
+const rowsById = (rows: VehicleRow[]): Map<string, VehicleRow> => new Map(rows.map((row) => [row.id, row]));
+
 /** Up to one past the limit. Delivered vehicles get the room that the others leave. */
 async function parkedVehicles(tx: Tx): Promise<VehicleRow[]> {
   const most = LIMITS.yardVehicles + 1;
@@ -137,7 +139,7 @@ export async function readPickups(tx: Tx): Promise<Pickups> {
     ...movingIds,
     ...uninspected.map(({ vehicle_id }) => vehicle_id),
   ]);
-  const arrivingById = new Map(arriving.map((row) => [row.id, row]));
+  const arrivingById = rowsById(arriving);
   const asArrival = (pickup: Pickup): Arrival =>
     toArrival(pickup, arrivingById.get(pickup.vehicle_id), histories.get(pickup.vehicle_id));
   return {
@@ -157,9 +159,12 @@ export async function readWholeYard(
   const parked = await parkedVehicles(tx);
   const effects = tx.asEffects(tx.actor.org_id);
   const upcoming = later.length > 0 ? later : undefined;
-  const all = [...new Map([...arriving, ...parked].map((row) => [row.id, row])).values()];
-  const rows = all.slice(0, LIMITS.yardVehicles);
-  const truncated = all.length > rows.length;
+  const all = rowsById([...arriving, ...parked]);
+  const keptIds = new Set([...all.keys()].slice(0, LIMITS.yardVehicles));
+  // Every expected car is kept, and only today's are listed first.
+  const today = arriving.filter(({ id }) => arrivals.some(({ vehicle_id }) => vehicle_id === id));
+  const rows = [...rowsById([...today, ...parked, ...arriving]).values()].filter(({ id }) => keptIds.has(id));
+  const truncated = all.size > rows.length;
 
   // A row's `condition_version` stands for its findings, so the tag needs no tracing.
   const tag = createHash('sha256')

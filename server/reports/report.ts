@@ -129,17 +129,17 @@ export class Report {
     if (signOff?.outcome === 'signed') {
       const scale = 0.34;
       const [width, height] = [SIGNATURE_BOX.width * scale, SIGNATURE_BOX.height * scale];
-      const top = this.reserve(height + 30) + 2;
       // Beside the signature, where it takes no room from a first page.
-      if (signOff.statement)
-        this.text(signOff.statement, { width: this.width - width - 16 }).draw(
-          this.left + width + 16,
-          top + 4,
-        );
+      const statement = this.text((signOff.statement ?? '').replace(/\s+/g, ' '), {
+        width: this.width - width - 16,
+      });
+      const blockHeight = Math.max(height, statement.height + 4);
+      const top = this.reserve(blockHeight + 30) + 2;
+      statement.draw(this.left + width + 16, top + 4);
       this.pdf.roundedRect(this.left, top, width, height, 5).lineWidth(0.5).stroke(INK.rule);
       this.pdf.save().translate(this.left, top).scale(scale).path(signaturePath(signOff.strokes));
       this.pdf.lineWidth(4).lineCap('round').lineJoin('round').stroke(INK.text).restore();
-      this.pdf.y = top + height + 5;
+      this.pdf.y = top + blockHeight + 5;
     }
     const named =
       signOff && 'name' in signOff && signOff.name ? { ...signOff, name: isolate(signOff.name) } : signOff;

@@ -51,6 +51,15 @@ describe('a walk-in', () => {
     ]);
   });
 
+  it('of a car that is on these books is no news, unless a transport still expects it', async () => {
+    const [parked, expected] = [await addVehicle(), await addVehicle()];
+    const pickup = await planner.post('/transports', pickupOf(expected.id, north.id));
+    for (const { vin } of [parked, expected]) await walkIn(employee, { vin });
+    expect(await noticesOf(admin, parked, expected)).toEqual([
+      expect.stringContaining(`Still open: ${pickup.number}`),
+    ]);
+  });
+
   it('keeps its evidence when it arrives late, and leaves the car where it was seen last', async () => {
     const vin = nextVin();
     const car = await walkIn(southEmployee, { vin, performed_at: hoursFromNow(-1) });

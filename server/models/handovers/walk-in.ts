@@ -47,21 +47,24 @@ interface Sighting {
   edited_at: string;
 }
 
-/**
- * False for a repeat. It is kept even if the car was thought to be there already, so that an earlier walk-in at
- * another yard, which arrives later, does not take the car away.
- */
-async function keepSighting({ db, ownerId }: EffectsTx, sighting: Sighting): Promise<boolean> {
+/** Without `edited_at`, any earlier walk-in at that yard counts. */
+async function wasSighted({ db }: EffectsTx, sighting: Partial<Sighting>): Promise<boolean> {
   const same = db
     .selectFrom('vehicle_edit')
     .select('id')
-    .where((eb) => eb.and({ ...sighting }));
-  if (await same.executeTakeFirst()) return false;
+    .where((eb) => eb.and({ ...sighting, is_walk_in: true }));
+  return Boolean(await same.limit(1).executeTakeFirst());
+}
+
+/**
+ * It is kept even if the car was thought to be there already, so that an earlier walk-in at another yard, which
+ * arrives later, does not take the car away.
+ */
+async function keepSighting({ db, ownerId }: EffectsTx, sighting: Sighting): Promise<void> {
   await db
     .insertInto('vehicle_edit')
     .values({ ...sighting, id: newId(), org_id: ownerId, is_walk_in: true })
     .execute();
-  return true;
 }
 
 const OPEN_TRANSPORTS = sql<string[]>`array(
@@ -85,9 +88,14 @@ export async function walkIn(tx: Tx, input: WalkInInput): Promise<WalkIn> {
   const answer = { id, deleted: deleted_at !== null };
 
   const formerId = await locationAt(effects, id, at);
-  if (!(await keepSighting(effects, { vehicle_id: id, location_id: place.id, edited_at: at }))) return answer;
+  const wasHere = formerId === place.id;
+  const here = { vehicle_id: id, location_id: place.id };
+  const sighting = { ...here, edited_at: at };
+  // A repeat has the same time, unless it gave none or one in the future. Then it finds the car here.
+  if (await wasSighted(effects, wasHere && at !== input.performed_at ? here : sighting)) return answer;
+  await keepSighting(effects, sighting);
   const { changes } = await settleVehicle(effects, id);
-  if (!isNew && !deleted_at && formerId === place.id) return answer;
+  if (wasHere && !isNew && !deleted_at && transports.length === 0) return answer;
 
   const former = effects.db.selectFrom('location').select('name').where('id', '=', formerId);
   effects.emit({

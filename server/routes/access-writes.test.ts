@@ -17,7 +17,10 @@ const secrets = secretsOf(company);
 const titleOf = ({ route, what }: Write) => `${route} ${what}`.trim();
 const signedOut: Kinds = SIGNED_OUT;
 
-const tables = await server.sql("select tablename from pg_tables where schemaname = 'public'");
+// The change log only mirrors the other tables, and it also notes each connection that these tests revoke for a call.
+const tables = await server.sql(
+  "select tablename from pg_tables where schemaname = 'public' and tablename <> 'change_log'",
+);
 /** A digest of each table, to show that a refused call changed nothing. */
 async function contents() {
   const digests = tables.map(

@@ -26,7 +26,7 @@ test('screens that were seen before show while the server has not answered', asy
     await expect(page.getByTestId(number)).toBeVisible();
   }
   await visit();
-  await page.waitForFunction((text) => localStorage.getItem('yardline.cache')?.includes(text), number);
+  await page.waitForFunction(() => localStorage.getItem('yardline.cache')?.includes('board('));
 
   const unanswered: string[] = [];
   await page.route(

@@ -22,6 +22,9 @@ export function BulkBar({ jobs, onFinish }: BulkBarProps): ReactNode {
   const [online, wide] = [useOnline(), useWide()];
   const [open, setOpen] = useState<BulkAction | 'group'>();
   const mayGroup = jobs.length > 1 && jobs.every(({ actions }) => actions.includes('edit'));
+  const applies = ({ needs }: BulkAction): boolean => jobs.some(({ actions }) => actions.includes(needs));
+  // A phone has no room for buttons that cannot be used.
+  const offered = BULK_ACTIONS.filter((action) => (wide ? roleAllows(role, action.needs) : applies(action)));
   const button = { size: 'small', variant: 'outlined', style: !wide && styles.button } as const;
 
   function close(refused?: ListedJob[]): void {
@@ -38,7 +41,7 @@ export function BulkBar({ jobs, onFinish }: BulkBarProps): ReactNode {
         <IconButton icon="close" label="Stop selecting" onPress={() => onFinish([])} />
       </View>
       <View style={layout.wrap}>
-        {roleAllows(role, 'edit') && (
+        {(wide ? roleAllows(role, 'edit') : mayGroup) && (
           <Button
             {...button}
             label={jobs.some(isTrip) ? 'Add to trip' : 'Make a trip'}
@@ -46,14 +49,14 @@ export function BulkBar({ jobs, onFinish }: BulkBarProps): ReactNode {
             onPress={() => setOpen('group')}
           />
         )}
-        {BULK_ACTIONS.filter(({ needs }) => roleAllows(role, needs)).map((action) => (
+        {offered.map((action) => (
           <Button
             key={action.name}
             {...button}
             danger={action.name === 'cancel'}
             label={action.label}
             accessibilityLabel={`${action.label} selected`}
-            disabled={!online || !jobs.some(({ actions }) => actions.includes(action.needs))}
+            disabled={!online || !applies(action)}
             onPress={() => setOpen(action)}
           />
         ))}

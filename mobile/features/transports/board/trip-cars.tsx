@@ -74,8 +74,9 @@ export function TripCars({ trip, selection, isSelecting, actions }: TripCarsProp
           onPress: () => selection.toggleCar(answered, trip, cars),
         }
       : undefined;
-    // Most flags are the whole truck's, and the trip's row has their button.
-    const hasOwnTrouble = car.flags.includes('problem') || car.flags.includes('damage');
+    // The trip's row has the button for its worst car, and for the flags of the whole truck.
+    const hasOwnTrouble =
+      car.id !== trip.flagged?.id && (car.flags.includes('problem') || car.flags.includes('damage'));
     return (
       <Fragment key={car.id}>
         {answered === others[0] && <Text style={[text.overline, styles.others]}>Also on this trip</Text>}

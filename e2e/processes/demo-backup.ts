@@ -3,6 +3,7 @@ import { backUp } from '../../server/backup/back-up';
 import { readConfig } from '../../server/config';
 import { seedDemo } from '../../server/demo/seed';
 import { openStore, placeOf } from '../../server/store';
+import { onThisThread } from '../../server/threads/tasks';
 
 /** Fills an empty store with the demo data, runs `more`, and backs the store up to `file`. */
 export async function backUpDemo(
@@ -12,7 +13,7 @@ export async function backUpDemo(
 ) {
   const config = readConfig({ ...settings, PORT: '0', LOG_LEVEL: 'error' });
   const store = await openStore(config);
-  const running = await startApp(store, config);
+  const running = await startApp(store, { ...config, tasks: onThisThread });
   try {
     await seedDemo(running, store);
     await more?.(running.url);

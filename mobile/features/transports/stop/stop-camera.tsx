@@ -95,7 +95,7 @@ export function StopCamera({
             {onLeaveBehind && (
               <Tool
                 icon="remove-circle"
-                label="Leave"
+                label="Leave car"
                 name={`Leave ${name} behind`}
                 onPress={() => onceStored(onLeaveBehind)}
               />

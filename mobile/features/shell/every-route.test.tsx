@@ -23,7 +23,7 @@ async function trip() {
   return trip_id ? { id: trip_id } : (await http.post('/trips', { transport_ids: [id] })).data;
 }
 
-const arrival = async () => (await http.get('/yard')).data.arrivals.find(({ trip_id }) => trip_id);
+const arrival = async () => ({ ...(await transport()), trip_id: (await trip()).id });
 
 async function loading() {
   const { id } = await transport();

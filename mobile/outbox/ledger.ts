@@ -65,6 +65,10 @@ export class Ledger {
     });
   }
 
+  isUnsaved(id: string): boolean {
+    return this.unsaved.has(id);
+  }
+
   /** Safe to repeat after a crash. On a full disk the round stays stored, and the next load tries again. */
   async unpack(round: SavedRound): Promise<void> {
     for (const item of round.items) {

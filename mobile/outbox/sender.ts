@@ -154,7 +154,8 @@ export class Sender {
     if (remark === null) return this.ledger.remove(item);
     const entry = { format, id, author, vehicle, title, transport_id, remark, photos: [] };
     await this.ledger.writeOrRemember({ ...entry, stage: 'remark', sender_id: adopted_by ?? author.id });
-    await this.ledger.removeFiles(item.photos.map((photo) => photo.id));
+    // While storage still holds the item, a restart would send its photos again.
+    if (!this.ledger.isUnsaved(id)) await this.ledger.removeFiles(item.photos.map((photo) => photo.id));
   }
 
   private pause(id: string): void {

@@ -163,3 +163,16 @@ test("release 0.1's inspections are sent with exactly the body that they had, an
   expect(bench.calls.filter(({ fields }) => fields.transport_id === fixture.ids.transport)).toHaveLength(1);
   expect(outbox.view).toMatchObject({ queue: [], drafts: [{ form: { fuel_pct: 75 } }] });
 });
+
+test('an uncounted step whose remark meets a full disk is finished after a restart, with its photo', async () => {
+  bench.intercept = ({ kind, id }) => {
+    if (kind === 'proofs')
+      return { receipt: { id, missing_photo_ids: [], standing: 'void', reason: 'Cancelled' } };
+    bench.disk.isFull = bench.calls.length === 2;
+  };
+  await queueStep(await bench.open(), 'loading', { photos: 1 });
+  bench.disk.isFull = false;
+
+  expect((await bench.open()).view).toMatchObject({ queue: [], remarks: [{ remark: 'Cancelled' }] });
+  expect(bench.disk.photos.size).toBe(0);
+});

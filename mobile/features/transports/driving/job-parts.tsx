@@ -51,12 +51,11 @@ export function JobNotes({ job }: { job: Job }): ReactNode {
   );
 }
 
-export function CallButton({ stop, grow }: { stop: Stop; grow?: boolean }): ReactNode {
+export function CallButton({ stop }: { stop: Stop }): ReactNode {
   const { contact_phone: phone, contact_name } = stop;
   if (!phone) return null;
   return (
     <Button
-      grow={grow}
       variant="outlined"
       icon="call"
       label="Call"

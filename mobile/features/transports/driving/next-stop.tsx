@@ -6,7 +6,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
-import { layout, space, text } from '@/constants/theme';
+import { color, layout, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -65,13 +65,10 @@ function NextStopCard({
         <Text style={text.section}>{stop.place}</Text>
         {stop.address !== stop.place && stop.address !== '' && <Text style={text.body}>{stop.address}</Text>}
       </View>
-      <Text style={text.strong}>
-        {joined(
-          format.window(stop.window_start, stop.window_end),
-          stop.eta &&
-            `ETA ${format.day(stop.eta) === format.day(stop.window_start) ? format.clock(stop.eta) : format.dateTime(stop.eta)}`,
-        )}
-      </Text>
+      <View>
+        <Text style={text.strong}>{format.window(stop.window_start, stop.window_end)}</Text>
+        {stop.eta && <Text style={styles.eta}>{`ETA ${format.dateTime(stop.eta)}`}</Text>}
+      </View>
       <Text style={text.muted}>
         {joined(!isTrip(job) && job.number, job.org_name, then && `then ${then}`)}
       </Text>
@@ -98,5 +95,6 @@ export function NextStop(): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { ...layout.fill, gap: space.md, paddingVertical: space.sm },
+  eta: { ...text.strong, color: color.moving },
   buttons: { flexDirection: 'row', gap: space.md },
 });

@@ -9,15 +9,11 @@ const ROOT = path.join(__dirname, '../..');
 /** Sends the app's calls to a real server with the demo's data, in place of the stand-in. Answers how to stop it. */
 export async function startDemoServer() {
   // Optimising the embedded engine's WebAssembly would take longer than this short-lived server gains from it.
-  const server = spawn(
-    process.execPath,
-    ['--liftoff-only', '--import=tsx', 'server/cli.ts', 'serve', '--demo'],
-    {
-      cwd: ROOT,
-      env: { PATH: process.env.PATH, PORT: '0', LOG_LEVEL: 'silent' },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
+  const server = spawn(process.execPath, ['--liftoff-only', 'dist/cli.js', 'serve', '--demo'], {
+    cwd: ROOT,
+    env: { PATH: process.env.PATH, PORT: '0', LOG_LEVEL: 'silent' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const ended = once(server, 'close');
   const [greeting] = await Promise.race([once(createInterface(server.stdout), 'line'), ended]);
   const address = /http:\/\/[\d.:]+/.exec(greeting)?.[0];

@@ -11,7 +11,11 @@ interface AccessColumns {
 
 const ACCESS_COLUMNS = {
   vehicle: { yards: ['location_id'] },
-  transport: { yards: ['from_location_id', 'to_location_id'], person: 'driver_user_id', partner: 'carrier_org_id' },
+  transport: {
+    yards: ['from_location_id', 'to_location_id'],
+    person: 'driver_user_id',
+    partner: 'carrier_org_id',
+  },
   handover: {},
   work_order: { yards: ['location_id'], person: 'assignee_user_id' },
   order_partner: { partner: 'partner_org_id' },

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { notificationPageSchema } from './notification';
 
 /** A cursor that the server cannot use is not an error: it leads to a full answer. */
-export const sinceQuery = z.object({ since: z.string().max(4000).optional() });
+export const sinceQuery = z.object({ since: z.string().optional() });
 
 /** `GET /changes`: what has happened since a cursor, as far as it concerns the caller. */
 export const changesSchema = z.object({

@@ -294,6 +294,7 @@ test('the yard and the jobs are kept by their changes, and wiped at sign-out', a
   const page = await open(company.employee);
   await expect.poll(() => storedYard(page)).toBeTruthy();
   await expect.poll(() => storedYard(page, 'jobs')).toBeTruthy();
+  await page.goto('about:blank');
   const refetches = [/\/yard\?since=/, /\/jobs\?since=/].map((url) => page.waitForResponse(url));
   await page.goto('/app/settings');
   const changes = await Promise.all(refetches.map(async (refetch) => (await refetch).json()));

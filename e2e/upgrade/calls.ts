@@ -52,5 +52,7 @@ export async function answerTo(client: Client, path: string) {
   const { status, body, headers } = await client.try('GET', path);
   if (status !== 200) return { status, body: { code: body.code } };
   if (Buffer.isBuffer(body)) return { status, body: await contentOf(body, headers.get('content-type')!) };
+  // The yard's is new each time.
+  delete body.cursor;
   return { status, body: 'next_cursor' in body ? await wholeList(client, path, body) : body };
 }

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { idField, instantSchema, pageQuery } from './fields';
 
-export const TARGET_TYPES = ['vehicle', 'transport', 'order', 'quote', 'invoice', 'appointment', 'trip'] as const;
+export const TARGET_TYPES = [
+  'vehicle',
+  'transport',
+  'order',
+  'quote',
+  'invoice',
+  'appointment',
+  'trip',
+] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 /** A change to one field. Places, people and organisations appear by the name that they had then. */
@@ -24,6 +32,7 @@ export const activitySchema = z.object({
   summary: z.string(),
   changes: z.array(changeSchema),
   note: z.string().nullable(),
+  car: z.string().optional().describe('In the history of a trip, the plate or VIN of the car'),
   /** When it happened, which is earlier than `created_at` for a late tap or an offline inspection. */
   occurred_at: instantSchema,
   created_at: instantSchema,

@@ -47,6 +47,18 @@ export function isWaitingFor(kind: StepKind, { status }: Pick<StopCar, 'status'>
   return status === 'requested' || status === 'scheduled' || (kind === 'delivery' && status === 'in_transit');
 }
 
+/** The ETAs that a car gets from the stops where it still waits. */
+export function etasOfCar(
+  car: StopCar,
+  etas: readonly { stop: string; eta: string | null }[],
+): Partial<Pick<Transport, 'eta' | 'loading_eta'>> {
+  return Object.fromEntries(
+    STEP_KINDS.filter((kind) => isWaitingFor(kind, car)).flatMap((kind) =>
+      etas.filter(({ stop }) => stop === stopKey(car, kind)).map(({ eta }) => [ETA_OF_STEP[kind], eta]),
+    ),
+  );
+}
+
 function stopOf(kind: StepKind, first: StopCar, cars: StopCar[]): Stop {
   const end = END_OF_STEP[kind];
   const contact = cars.find((car) => car[`${end}_contact_phone`]) ?? first;

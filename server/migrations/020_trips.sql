@@ -142,6 +142,11 @@ create index on vehicle (org_id, plate_key) where deleted_at is null;
 alter table import_job add vehicle_ids uuid[] not null default '{}';
 grant update (vehicle_ids) on import_job to yardline_staff;
 
+-- A trip's timeline has the lines of its cars from while they were on it, and the line by which one left.
+alter table activity add trip_id uuid, add left_trip_id uuid;
+create index on activity (trip_id) where trip_id is not null;
+create index on activity (left_trip_id) where left_trip_id is not null;
+
 -- A notification can open a trip. Every stored row passed the narrower check.
 alter domain target_type drop constraint target_type_check;
 alter domain target_type add constraint target_type_check

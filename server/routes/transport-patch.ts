@@ -1,8 +1,7 @@
-import { isOpen, type TransportDetail, type TransportStatus } from '@yardline/domain/transport';
+import { type TransportDetail, type TransportStatus } from '@yardline/domain/transport';
 import type { BulkOutcome, ConfirmInput, TransportPatch } from '@yardline/domain/transport-input';
 import { handoverAt } from '@yardline/domain/transport-steps';
-import { ETA_OF_STEP, isWaitingFor, stopKey } from '@yardline/domain/trip-stops';
-import { STEP_KINDS } from '@yardline/domain/handover';
+
 import { ApiError, invalid } from '../api-error';
 import type { Tx } from '../db/transaction';
 import { demandVersion } from '../models/accounts/permission';
@@ -12,7 +11,7 @@ import { hasEvidence } from '../models/handovers/step-store';
 import { confirmTransports, setDriver } from '../models/transports/carrier';
 import { differing, driverChanges, hasChanges, planChanges } from '../models/transports/changes';
 import { lockForPatch, rowsIn, type LockedTransport } from '../models/transports/lock';
-import { demandRole, mayDo } from '../models/transports/permission';
+import { demandRole } from '../models/transports/permission';
 import { asDetail, readTransport, withoutProofs, type TransportRow } from '../models/transports/read';
 import {
   editTransports,
@@ -23,6 +22,7 @@ import {
 } from '../models/transports/replan';
 import type { TransportValues } from '../models/transports/save';
 import { cancelTransports, scheduleTransports } from '../models/transports/steps';
+import { reachesTrip, shareWithTrip } from '../models/transports/trip-sharing';
 
 // `PATCH /transports/:id` can ask for several things at once. This chooses the commands, and they do the work.
 
@@ -57,8 +57,13 @@ export async function changeDetails(
     };
     // With a step in the same request, the step is the news, and not that an own driver takes over.
     const goesToOwnDriver = 'declined_at' in plan && (patch.status ?? row.status) === row.status;
+    const leavesOwnTrip =
+      !scope.isWholeTrip &&
+      row.trip_id &&
+      patch.carrier_org_id === null &&
+      ('driver_user_id' in replan.changes || 'declined_at' in plan);
     const replanned = movesWindow(replan) ? asked.reschedule : asked.edit;
-    ('carrier_org_id' in plan || goesToOwnDriver
+    ('carrier_org_id' in plan || goesToOwnDriver || leavesOwnTrip
       ? asked.reassign
       : hasChanges(plan)
         ? replanned
@@ -92,48 +97,20 @@ export async function takeStep(
   }
 }
 
-/** An ETA belongs to a stop, so a new one also holds for the trip's other cars that wait there. */
-async function shareEtas(
-  tx: Tx,
-  before: TransportRow,
-  after: TransportRow,
-  others: LockedTransport[],
-  patch: TransportPatch,
-): Promise<void> {
-  const given = STEP_KINDS.filter(
-    (kind) => ETA_OF_STEP[kind] in patch && before[ETA_OF_STEP[kind]] !== after[ETA_OF_STEP[kind]],
-  );
-  const replans = others
-    .filter(({ row }) => row.trip_id === after.trip_id && isOpen(row.status) && mayDo(tx, row, 'set_driver'))
-    .map((transport) => {
-      const shared = given.filter(
-        (kind) => isWaitingFor(kind, transport.row) && stopKey(transport.row, kind) === stopKey(after, kind),
-      );
-      const etas = Object.fromEntries(shared.map((kind) => [ETA_OF_STEP[kind], after[ETA_OF_STEP[kind]]]));
-      return { transport, changes: differing(transport.row, etas) };
-    });
-  await setDriver(tx, replans);
-}
-
 async function patchLocked(
   tx: Tx,
   id: string,
   patch: TransportPatch,
 ): Promise<{ before: TransportRow; after: TransportDetail }> {
   const { status, proof } = patch;
-  const { transport, others } = await lockForPatch(
-    tx,
-    id,
-    patch.vehicle_id,
-    'eta' in patch || 'loading_eta' in patch,
-  );
+  const { transport, others } = await lockForPatch(tx, id, patch.vehicle_id, reachesTrip(patch));
   const before = transport.row;
   demandVersion(before.version, patch.version, 'transport');
   const handover = status && handoverAt(status);
   if (proof && !handover) throw invalid('proof', 'A proof goes with loading or delivery');
 
   await changeDetails(tx, [transport], patch, { isWholeTrip: false });
-  await shareEtas(tx, before, transport.row, others, patch);
+  await shareWithTrip(tx, { before, record: transport.row }, others, patch);
   if (status && status !== transport.row.status) await takeStep(tx, [transport], status, patch);
   else if (handover && proof && hasEvidence(proof)) {
     await addProof(tx, transport, { ...proof, handover });
@@ -167,17 +144,12 @@ export async function confirmWithDriver(
 }
 
 export async function confirmTransport(tx: Tx, id: string, input: ConfirmInput): Promise<TransportDetail> {
-  const { transport, others } = await lockForPatch(
-    tx,
-    id,
-    undefined,
-    'eta' in input || 'loading_eta' in input,
-  );
+  const { transport, others } = await lockForPatch(tx, id, undefined, reachesTrip(input));
   const before = transport.row;
   demandRole(tx, before, 'confirm');
   demandVersion(before.version, input.version, 'transport');
   await confirmWithDriver(tx, [transport], input, { isWholeTrip: false });
-  await shareEtas(tx, before, transport.row, others, input);
+  await shareWithTrip(tx, { before, record: transport.row }, others, input);
   return asDetail(tx, transport.row);
 }
 

@@ -1,9 +1,8 @@
-import { STEP_KINDS } from '@yardline/domain/handover';
 import { isOpen, TRANSPORT_STATUSES, type TransportStatus } from '@yardline/domain/transport';
 import { handoverAt } from '@yardline/domain/transport-steps';
 import { tripVersion, type Trip } from '@yardline/domain/trip';
 import type { TripConfirmInput, TripPatch } from '@yardline/domain/trip-input';
-import { ETA_OF_STEP, isWaitingFor, stopKey, stopsOf } from '@yardline/domain/trip-stops';
+import { etasOfCar, stopsOf } from '@yardline/domain/trip-stops';
 import { ApiError, invalid } from '../api-error';
 import type { Tx } from '../db/transaction';
 import { demand, demandVersion } from '../models/accounts/permission';
@@ -12,7 +11,14 @@ import { rowsIn, type LockedTransport } from '../models/transports/lock';
 import type { TransportRow } from '../models/transports/read';
 import type { TransportValues } from '../models/transports/save';
 import { asTrip } from '../models/transports/trip';
-import { demandAllFound, demandRoomOnTrip, joinTrip, leaveTrip, lockTrip, truckOf } from '../models/transports/trip-members';
+import {
+  demandAllFound,
+  demandRoomOnTrip,
+  joinTrip,
+  leaveTrip,
+  lockTrip,
+  seatAmong,
+} from '../models/transports/trip-members';
 import { changeDetails, confirmWithDriver, takeStep } from './transport-patch';
 
 // A change to a trip is a transport's own commands, given all its open cars at once.
@@ -31,30 +37,42 @@ function waitingAt(cars: LockedTransport[], key: string, field: string): LockedT
   return cars.filter(({ row }) => stop.waiting_ids.includes(row.id));
 }
 
-function etasByStop(cars: LockedTransport[], etas: TripPatch['stop_etas'] = []): (row: TransportRow) => TransportValues {
+function etasByStop(
+  cars: LockedTransport[],
+  etas: TripPatch['stop_etas'] = [],
+): (row: TransportRow) => TransportValues {
   for (const { stop } of etas) waitingAt(cars, stop, 'stop_etas');
-  return (row) =>
-    Object.fromEntries(
-      STEP_KINDS.filter((kind) => isWaitingFor(kind, row)).flatMap((kind) =>
-        etas.filter(({ stop }) => stop === stopKey(row, kind)).map(({ eta }) => [ETA_OF_STEP[kind], eta]),
-      ),
-    );
+  return (row) => etasOfCar(row, etas);
 }
 
 /** A car that has come this far already is left as it is. */
 const isBehind = ({ row }: LockedTransport, status: TransportStatus): boolean =>
-  status === 'requested' ? row.status !== status : TRANSPORT_STATUSES.indexOf(row.status) < TRANSPORT_STATUSES.indexOf(status);
+  status === 'requested'
+    ? row.status !== status
+    : TRANSPORT_STATUSES.indexOf(row.status) < TRANSPORT_STATUSES.indexOf(status);
 
-async function changeCars(tx: Tx, cars: LockedTransport[], joining: LockedTransport[], patch: TripPatch): Promise<void> {
+async function changeCars(
+  tx: Tx,
+  cars: LockedTransport[],
+  joining: LockedTransport[],
+  patch: TripPatch,
+): Promise<void> {
   const { add_transport_ids = [], remove_transport_ids = [] } = patch;
   if (add_transport_ids.length + remove_transport_ids.length === 0) return;
   demand(tx, 'planTransports', 'change the cars of a trip');
   demandAllFound([...cars, ...joining], add_transport_ids, 'add_transport_ids');
   const leaving = cars.filter(({ row }) => remove_transport_ids.includes(row.id));
   const staying = rowsIn(cars.filter((car) => !leaving.includes(car)));
-  if (staying.length + joining.length === 0) throw invalid('remove_transport_ids', 'A trip keeps at least one car');
+  if (staying.length + joining.length === 0)
+    throw invalid('remove_transport_ids', 'A trip keeps at least one car');
   demandRoomOnTrip([...staying, ...rowsIn(joining)], 'add_transport_ids');
-  if (joining.length > 0) await joinTrip(tx, joining, truckOf(rowsIn(cars)), patch.confirm);
+  if (joining.length > 0) {
+    await joinTrip(tx, joining, seatAmong(rowsIn(cars)), patch.confirm);
+    // One request among them would make the whole trip read as a request again.
+    const isScheduled = cars.every(({ row }) => row.status !== 'requested');
+    const requests = joining.filter(({ row }) => row.status === 'requested' && !row.declined_at);
+    if (isScheduled) await takeStep(tx, requests, 'scheduled', {});
+  }
   await leaveTrip(tx, leaving);
 }
 
@@ -63,7 +81,8 @@ export async function patchTrip(tx: Tx, id: string, patch: TripPatch): Promise<T
   const { status, proof, confirm, reason, occurred_at, ...details } = change;
   const locked = await lockTrip(tx, id, { transportIds: add_transport_ids });
   demandVersion(tripVersion(rowsIn(locked.cars)), version, 'trip');
-  if (proof && !(status && handoverAt(status))) throw invalid('proof', 'A proof goes with loading or delivery');
+  if (proof && !(status && handoverAt(status)))
+    throw invalid('proof', 'A proof goes with loading or delivery');
   if (stop && 'carrier_org_id' in details) throw invalid('stop', 'A carrier is for the whole trip');
   await changeCars(tx, locked.cars, locked.others, patch);
 
@@ -75,14 +94,27 @@ export async function patchTrip(tx: Tx, id: string, patch: TripPatch): Promise<T
   const { eta, ...rest } = change;
   const atStop = stop?.startsWith('loading') && 'eta' in change ? { ...rest, loading_eta: eta } : change;
   await changeDetails(tx, concerned, atStop, { isWholeTrip: true, etasOf: etasByStop(cars, stop_etas) });
-  if (status) await takeStep(tx, concerned.filter((car) => isBehind(car, status)), status, change);
+  if (status)
+    await takeStep(
+      tx,
+      concerned.filter((car) => isBehind(car, status)),
+      status,
+      change,
+    );
   return asTrip(tx, id, rowsIn(cars));
 }
 
-export async function confirmTrip(tx: Tx, id: string, { stop_etas, version, ...driver }: TripConfirmInput): Promise<Trip> {
+export async function confirmTrip(
+  tx: Tx,
+  id: string,
+  { stop_etas, version, ...driver }: TripConfirmInput,
+): Promise<Trip> {
   const { cars } = await lockTrip(tx, id);
   demandVersion(tripVersion(rowsIn(cars)), version, 'trip');
-  await confirmWithDriver(tx, demandOpen(cars), driver, { isWholeTrip: true, etasOf: etasByStop(cars, stop_etas) });
+  await confirmWithDriver(tx, demandOpen(cars), driver, {
+    isWholeTrip: true,
+    etasOf: etasByStop(cars, stop_etas),
+  });
   return asTrip(tx, id, rowsIn(cars));
 }
 

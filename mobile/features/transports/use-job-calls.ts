@@ -1,7 +1,6 @@
-import { STEP_KINDS } from '@yardline/domain/handover';
 import type { DeclineInput, TransportPatch } from '@yardline/domain/transport-input';
 import type { TripPatch } from '@yardline/domain/trip-input';
-import { ETA_OF_STEP, stopKey } from '@yardline/domain/trip-stops';
+import { etasOfCar } from '@yardline/domain/trip-stops';
 import { useEditTransportMutation, useLazyTransportQuery, usePostToTransportMutation } from './api';
 import { isTrip, type Job, type ListedJob } from './job';
 import {
@@ -17,10 +16,7 @@ export type JobPatch = TransportPatch & Pick<TripPatch, 'stop_etas'>;
 function bodyFor(job: ListedJob, patch: JobPatch): JobPatch {
   if (isTrip(job)) return patch;
   const { stop_etas = [], ...fields } = patch;
-  const etas = STEP_KINDS.flatMap((kind) =>
-    stop_etas.filter(({ stop }) => stop === stopKey(job, kind)).map(({ eta }) => [ETA_OF_STEP[kind], eta]),
-  );
-  return { ...fields, ...Object.fromEntries(etas) };
+  return { ...fields, ...etasOfCar(job, stop_etas) };
 }
 
 export type SendPatch = (job: ListedJob, patch: JobPatch) => Promise<unknown>;

@@ -2,7 +2,15 @@ import { v7 as newId } from 'uuid';
 import { insertAll } from '../../db/insert-all';
 import type { EffectsTx } from '../../db/transaction';
 import { ACTIVITY_LINES } from './activity-lines';
-import { lookUp, targetOf, type RecordEvent } from './events';
+import { lookUp, targetOf, type OnTrip, type RecordEvent } from './events';
+
+/** A car's line is also on the timeline of the trip that it is on, and of one that it leaves by this event. */
+function tripsOf(event: RecordEvent): { trip_id: string | null; left_trip_id: string | null } {
+  const tripOf = (record: object): string | null => (record as Partial<OnTrip>).trip_id ?? null;
+  const trip_id = tripOf(event.record);
+  const earlier = 'before' in event ? tripOf(event.before) : null;
+  return { trip_id, left_trip_id: earlier === trip_id ? null : earlier };
+}
 
 export async function writeActivity(effects: EffectsTx, events: RecordEvent[]): Promise<void> {
   const { actor, ownerId } = effects;
@@ -23,6 +31,7 @@ export async function writeActivity(effects: EffectsTx, events: RecordEvent[]): 
       for_all_partners: partner === 'all',
       partner_org_id: partner === 'all' ? null : partner,
       occurred_at: line.at ?? now,
+      ...tripsOf(event),
     })),
   );
   await insertAll(effects, 'activity', rows);

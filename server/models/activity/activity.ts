@@ -15,15 +15,9 @@ export function listActivity(
     .select(['id', 'target_type', 'target_id', 'actor_id', 'actor_name', 'action', 'summary', 'changes'])
     .select(['note', 'occurred_at', 'created_at']);
   if (target_type === 'trip' && target_id) {
-    // A trip's history is that of its cars.
-    const cars = tx.db
-      .selectFrom('transport')
-      .select('id')
-      .where('trip_id', '=', target_id)
-      .where('deleted_at', 'is', null);
-    query = query
-      .where('target_type', '=', 'transport')
-      .where(sql<boolean>`target_id = any (array(${cars}))`);
+    // A trip's history is that of its cars while they were on it, so a reader gets only the cars that they may see.
+    const car = sql<string>`(select coalesce(nullif(vehicle ->> 'plate', ''), vehicle ->> 'vin') from transport where id = target_id)`;
+    query = query.select(car.as('car')).where((eb) => eb.or({ trip_id: target_id, left_trip_id: target_id }));
   } else {
     if (target_type) query = query.where('target_type', '=', target_type);
     if (target_id) query = query.where('target_id', '=', target_id);

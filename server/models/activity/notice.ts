@@ -9,7 +9,8 @@ const weightOf = ({ isUrgent = false, isMinor = false }: Notice): number =>
 
 /**
  * Sends the notices of one action. Each person gets one: the first that is meant for them, with urgent ones before
- * and minor ones after the others. If it is due for several cars of one trip, it tells of the trip.
+ * and minor ones after the others. If it is due for several cars of one trip, it tells of the trip, and
+ * leaves out a route or window that they do not all have.
  */
 export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: RecordEvent[]): Promise<void> {
   const notices = events
@@ -32,8 +33,8 @@ export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: Rec
       )
     ), due as (
       select distinct on (person.id) person.id as user_id, text, opens, "ofTrip",
-        case when "ofTrip" is not null then
-          count(*) over (partition by person.id, event, "ofTrip" ->> 'id', "ofTrip" ->> 'before') end as cars
+        case when "ofTrip" is not null then count(*) over alike end as cars,
+        min("ofTrip" ->> 'after') over alike = max("ofTrip" ->> 'after') over alike as is_true_of_all
       from notice join app_user as person on person.active and (
         person.id in ("userId", "driverId") or person.id = any(subscribers)
         or (role = 'external' and org_id = "partnerId")
@@ -43,12 +44,15 @@ export async function sendNotices({ db, actor, ownerId }: EffectsTx, events: Rec
       where (person.id = "driverId" or (
           not drives_only and (role <> 'employee' or "readableAt" is null or location_ids && "readableAt")))
         and (topic = 'always' or (person.id <> ${actor.id} and topic <> all(muted_topics)))
+      window alike as (partition by person.id, event, "ofTrip" ->> 'id', "ofTrip" ->> 'before')
       order by person.id, rank
     )
     insert into notification (id, user_id, org_id, target_type, target_id, text)
     select gen_random_uuid(), user_id, ${ownerId}::uuid,
       case when cars > 1 and opens is not null then 'trip' else opens ->> 'type' end,
       (case when cars > 1 and opens is not null then "ofTrip" else opens end ->> 'id')::uuid,
-      case when cars > 1 then concat("ofTrip" ->> 'before', cars, "ofTrip" ->> 'after') else text end
+      case when cars > 1
+        then concat("ofTrip" ->> 'before', cars, case when is_true_of_all then "ofTrip" ->> 'after' else ' cars' end)
+        else text end
     from due`.execute(db);
 }

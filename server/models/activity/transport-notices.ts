@@ -54,16 +54,20 @@ function toCrewOf({ record, carrierId }: OfOneCarrier, news: string, others?: Au
 
 /** These open nothing, because whoever lost the job can no longer read it. */
 function toThoseWhoLostIt({ record, before }: TransportChange): Notice[] {
-  const lost = (what: string, to: Audience): Notice => ({
-    ...worded(before, { what, ofCar: '' }),
+  // The rest of the trip may still be theirs.
+  const lost = (what: string, ofCars: string, to: Audience): Notice => ({
+    text: `${before.number} ${what}`,
+    ofTrip: onCarsOf(before, ofCars),
     topic: 'transports',
     opens: null,
     to,
   });
   const driverId = before.driver_user_id === record.driver_user_id ? null : before.driver_user_id;
   if (before.carrier_org_id && before.carrier_org_id !== record.carrier_org_id)
-    return [lost('was withdrawn', { partnerId: before.carrier_org_id, driverId })];
-  return driverId ? [{ ...lost('is no longer yours to drive', { driverId }), isUrgent: true }] : [];
+    return [lost('was withdrawn', 'Withdrawn:', { partnerId: before.carrier_org_id, driverId })];
+  return driverId
+    ? [{ ...lost('is no longer yours to drive', 'No longer yours to drive:', { driverId }), isUrgent: true }]
+    : [];
 }
 
 function toDrivers(change: TransportChange): Notice[] {
@@ -122,9 +126,12 @@ export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transp
     const ofCar = jobInWords(record);
     const joined = {
       ...toCrew(record, `added to ${record.trip_number}: ${ofCar}`),
-      ofTrip: worded(record, { what: 'has new cars', ofCar }).ofTrip,
+      ofTrip: onCarsOf(record, 'Added to the truck:'),
     };
-    const left = toCrew(record, `taken off ${before.trip_number}: ${ofCar}`);
+    const left = {
+      ...toCrew(record, `taken off ${before.trip_number}: ${ofCar}`),
+      ofTrip: onCarsOf(before, 'Taken off the truck:'),
+    };
     return [...toDrivers(edit), record.trip_id ? joined : left];
   },
   'transport.driver_set': (edit) =>

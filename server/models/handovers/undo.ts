@@ -9,10 +9,11 @@ import { ApiError } from '../../api-error';
 import { createOnce } from '../../db/create-once';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import { demandVersion } from '../accounts/permission';
-import { lockTransport, type LockedTransport } from '../transports/lock';
+import { lockForPatch, type LockedTransport } from '../transports/lock';
 import { demandAction, demandRole } from '../transports/permission';
 import { readTransport, type TransportRow } from '../transports/read';
 import { saveTransport, type TransportValues } from '../transports/save';
+import { seatWhenReopened } from '../transports/trip-members';
 import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
 import { settleVehicleAfter } from '../vehicles/vehicle-state';
 import { withRemark } from './remarks';
@@ -84,13 +85,15 @@ export async function undoLatestStep(
   // An open transport shows the car's present plate.
   const saved = await saveTransport(effects, transport, {
     ...valuesBefore(row),
+    ...(await seatWhenReopened(effects, row)),
     vehicle: identityOf(car),
   });
   effects.emit({ type: 'transport.undone', ...saved, reason });
+  if (saved.record.trip_id !== row.trip_id) effects.emit({ type: 'transport.regrouped', ...saved });
 }
 
 export async function undoStep(tx: Tx, id: string, input: UndoInput): Promise<TransportDetail> {
-  const transport = await lockTransport(tx, id);
+  const { transport } = await lockForPatch(tx, id, undefined, true);
   demandRole(tx, transport.row, 'undo');
   const { record } = await createOnce(tx, {
     kind: `undo on ${id}`,

@@ -13,7 +13,7 @@ import { NO_PLAN, resolvePlans, vehiclesToBook, warnOfOverlap, warnOfWrongType, 
 import { asDetail, readRows, withoutProofs, type TransportRow } from './read';
 import { NO_TRIP, type TransportValues } from './save';
 import { nameTrips } from './trip';
-import { demandRoomOnTrip, lockTrip, truckOf } from './trip-members';
+import { demandRoomOnTrip, lockTrip, seatAmong } from './trip-members';
 
 type Car = BookingInput['vehicles'][number] & {
   /** The transport's id. */
@@ -23,10 +23,16 @@ type Car = BookingInput['vehicles'][number] & {
 async function checkRoute(tx: Tx, booking: BookingInput): Promise<Plan> {
   const { type, window_start, window_end } = booking;
   const { role, location_ids } = tx.actor;
-  const plan = found((await resolvePlans(tx, [{ ...NO_PLAN, type, window_start, window_end }], booking))[0], 'Plan');
+  const plan = found(
+    (await resolvePlans(tx, [{ ...NO_PLAN, type, window_start, window_end }], booking))[0],
+    'Plan',
+  );
   const ends = [plan.from_location_id, plan.to_location_id];
   if (role === 'employee' && !location_ids.some((id) => ends.includes(id))) {
-    throw invalid(type === 'pickup' ? 'to_location_id' : 'from_location_id', 'One end must be one of your locations');
+    throw invalid(
+      type === 'pickup' ? 'to_location_id' : 'from_location_id',
+      'One end must be one of your locations',
+    );
   }
   return plan;
 }
@@ -41,7 +47,12 @@ async function tripsFor(tx: Tx, booking: BookingInput, carCount: number): Promis
   return Array.from({ length: carCount }, (_car, index) => names[Math.floor(index / size)] ?? NO_TRIP);
 }
 
-async function insertTransports(tx: Tx, booking: BookingInput, cars: Car[], onTrip?: TransportRow[]): Promise<void> {
+async function insertTransports(
+  tx: Tx,
+  booking: BookingInput,
+  cars: Car[],
+  onTrip?: TransportRow[],
+): Promise<void> {
   const { status = 'requested', driver_user_id } = booking;
   const vehicleIds = cars.map(({ vehicle_id }) => vehicle_id);
   const plan = await checkRoute(tx, booking);
@@ -52,7 +63,7 @@ async function insertTransports(tx: Tx, booking: BookingInput, cars: Car[], onTr
     ...{ id, vehicle_id, reference, does_not_run, status },
     vehicle: found(vehicles[index], 'Vehicle'),
   }));
-  const truck = onTrip && truckOf(onTrip);
+  const truck = onTrip && seatAmong(onTrip)({ ...plan, id: '', status, eta: null, loading_eta: null });
   if (truck && plan.carrier_org_id && plan.carrier_org_id !== truck.carrier_org_id)
     throw invalid('carrier_org_id', 'This trip has another carrier');
   if (onTrip) demandRoomOnTrip([...onTrip, ...rows], 'vehicles');
@@ -63,7 +74,11 @@ async function insertTransports(tx: Tx, booking: BookingInput, cars: Car[], onTr
   const trips = truck ? [] : await tripsFor(tx, booking, cars.length);
   const scheduled_at = status === 'scheduled' ? new Date().toISOString() : null;
   const common = { ...plan, ...driver, scheduled_at, org_id: tx.actor.org_id, booked_by: tx.actor.id };
-  await insertAll(tx, 'transport', rows.map((row, index) => ({ ...common, ...(truck ?? trips[index]), ...row })));
+  await insertAll(
+    tx,
+    'transport',
+    rows.map((row, index) => ({ ...common, ...(truck ?? trips[index]), ...row })),
+  );
 }
 
 /** One booking may request, assign and schedule. The timeline shows each, and people hear of it once. */
@@ -72,7 +87,8 @@ function emitBooking(tx: Tx, record: TransportRow, booking: TransportRow[]): voi
   const before = { ...record, status: 'requested', ...nobody } as const;
   const truckCount = new Set(booking.map(({ id, trip_id }) => trip_id ?? id)).size;
   tx.emit({ type: 'transport.booked', record, bookingSize: booking.length, truckCount });
-  if (record.carrier_org_id || record.driver_user_id) tx.emit({ type: 'transport.reassigned', record, before });
+  if (record.carrier_org_id || record.driver_user_id)
+    tx.emit({ type: 'transport.reassigned', record, before });
   if (record.status === 'scheduled') tx.emit({ type: 'transport.scheduled', record, before });
 }
 
@@ -91,7 +107,11 @@ async function book(tx: Tx, booking: BookingInput): Promise<Created<TransportDet
     demand(tx, 'planTransports', 'schedule or assign transports');
   const onTrip = await lockCars(tx, booking);
 
-  const repeats = await findRepeats(tx, 'transport', vehicles.map((car) => ({ ...route, ...car })));
+  const repeats = await findRepeats(
+    tx,
+    'transport',
+    vehicles.map((car) => ({ ...route, ...car })),
+  );
   const cars = vehicles.map(({ id = newId(), ...car }) => ({ id, ...car }));
   const newCars = cars.filter(({ id }) => !repeats.has(id));
   // Only new cars are checked, so that a repeat gets its answer whatever has changed since.
@@ -101,18 +121,27 @@ async function book(tx: Tx, booking: BookingInput): Promise<Created<TransportDet
     const earlier = isOneTrip ? (await readRows(tx, [...repeats])).filter(({ trip_id }) => trip_id) : [];
     await insertTransports(tx, booking, newCars, onTrip ?? (earlier.length > 0 ? earlier : undefined));
   }
-  const rows = await readRows(tx, cars.map(({ id }) => id));
+  const rows = await readRows(
+    tx,
+    cars.map(({ id }) => id),
+  );
   for (const row of rows) if (!repeats.has(row.id)) emitBooking(tx, row, rows);
   return { isNew: newCars.length > 0, record: rows.map((row) => asDetail(tx, row)) };
 }
 
 export async function bookTransport(tx: Tx, input: TransportInput): Promise<Created<TransportDetail>> {
   const { id, vehicle_id, reference, does_not_run, ...route } = input;
-  const { isNew, record } = await book(tx, { ...route, vehicles: [{ id, vehicle_id, reference, does_not_run }] });
+  const { isNew, record } = await book(tx, {
+    ...route,
+    vehicles: [{ id, vehicle_id, reference, does_not_run }],
+  });
   return { isNew, record: found(record[0], 'Transport') };
 }
 
-export async function bookTransports(tx: Tx, booking: BookingInput): Promise<Created<{ items: Transport[] }>> {
+export async function bookTransports(
+  tx: Tx,
+  booking: BookingInput,
+): Promise<Created<{ items: Transport[] }>> {
   const { isNew, record } = await book(tx, booking);
   return { isNew, record: { items: record.map(withoutProofs) } };
 }

@@ -29,7 +29,9 @@ const minuteOf = (moment: string): number => Math.floor(Date.parse(moment) / 60_
 
 /** People read a window to the minute, so other seconds alone do not move it. */
 export function movesWindow({ transport: { row }, changes }: Replan): boolean {
-  return (['window_start', 'window_end'] as const).some((end) => minuteOf(changes[end] ?? row[end]) !== minuteOf(row[end]));
+  return (['window_start', 'window_end'] as const).some(
+    (end) => minuteOf(changes[end] ?? row[end]) !== minuteOf(row[end]),
+  );
 }
 
 const changesRoute = ({ changes }: Replan): boolean => ROUTE.some((field) => field in changes);
@@ -43,7 +45,12 @@ async function warnOfTraps(tx: Tx, replans: Replan[]): Promise<void> {
     window_start: earliest(moved.map(({ window_start }) => window_start)),
     window_end: latest(moved.map(({ window_end }) => window_end)),
   };
-  await warnOfOverlap(tx, window, moved.map(({ vehicle_id }) => vehicle_id), moved.map(({ id }) => id));
+  await warnOfOverlap(
+    tx,
+    window,
+    moved.map(({ vehicle_id }) => vehicle_id),
+    moved.map(({ id }) => id),
+  );
 }
 
 /** Until the car is loaded, a new window or route has to be confirmed again, and its ETA no longer holds. */
@@ -60,23 +67,43 @@ async function saveReplans(tx: Tx, replans: Replan[], acceptsWarnings = false): 
     values.push({ ...presentValues(row, COLUMNS), ...(isAnotherJob && NOT_AGREED), ...changes, vehicle });
   }
   if (!acceptsWarnings) await warnOfTraps(tx, replans);
-  return saveTransports(tx, replans.map(({ transport }) => transport), (_row, index) => values[index] ?? {});
+  return saveTransports(
+    tx,
+    replans.map(({ transport }) => transport),
+    (_row, index) => values[index] ?? {},
+  );
 }
 
 /** Gives the jobs to another carrier, or to an own driver. Unless its whole trip goes along, a car leaves its trip. */
-export async function reassignTransports(tx: Tx, replans: Replan[], withTrip: boolean, acceptsWarnings?: boolean): Promise<void> {
+export async function reassignTransports(
+  tx: Tx,
+  replans: Replan[],
+  withTrip: boolean,
+  acceptsWarnings?: boolean,
+): Promise<void> {
   const withoutFormer = replans.map(({ transport, changes }) => {
-    const forgotten = 'carrier_org_id' in changes && { ...NO_CARRIER_DETAILS, ...(!withTrip && NO_TRIP) };
+    const leavesTrip = !withTrip && transport.row.trip_id !== null;
+    const forgotten = (leavesTrip || 'carrier_org_id' in changes) && {
+      ...NO_CARRIER_DETAILS,
+      ...(leavesTrip && NO_TRIP),
+    };
     return { transport, changes: { ...forgotten, ...changes, confirmed_at: null } };
   });
-  for (const each of await saveReplans(tx, withoutFormer, acceptsWarnings)) tx.emit({ type: 'transport.reassigned', ...each });
+  for (const each of await saveReplans(tx, withoutFormer, acceptsWarnings))
+    tx.emit({ type: 'transport.reassigned', ...each });
 }
 
-export async function rescheduleTransports(tx: Tx, replans: Replan[], acceptsWarnings?: boolean): Promise<void> {
-  for (const each of await saveReplans(tx, replans, acceptsWarnings)) tx.emit({ type: 'transport.rescheduled', ...each });
+export async function rescheduleTransports(
+  tx: Tx,
+  replans: Replan[],
+  acceptsWarnings?: boolean,
+): Promise<void> {
+  for (const each of await saveReplans(tx, replans, acceptsWarnings))
+    tx.emit({ type: 'transport.rescheduled', ...each });
 }
 
 /** Changes the vehicle, the route, the contacts or the notes. */
 export async function editTransports(tx: Tx, replans: Replan[], acceptsWarnings?: boolean): Promise<void> {
-  for (const each of await saveReplans(tx, replans, acceptsWarnings)) tx.emit({ type: 'transport.edited', ...each });
+  for (const each of await saveReplans(tx, replans, acceptsWarnings))
+    tx.emit({ type: 'transport.edited', ...each });
 }

@@ -26,6 +26,9 @@ export const NO_CARRIER_DETAILS = {
   truck: null,
 } satisfies TransportValues;
 
+/** These are the same for all the open cars of a trip. */
+export const CREW_COLUMNS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
+
 export const NOT_DECLINED = { declined_at: null, decline_reason: null } satisfies TransportValues;
 
 export const NO_TRIP = { trip_id: null, trip_number: null } satisfies TransportValues;
@@ -59,16 +62,30 @@ export async function saveTransports(
     .set(Object.fromEntries([...columns, 'version'].map((column) => [column, sql.ref(`given.${column}`)])))
     .set({ updated_at: sql`now()` })
     .where(sql<boolean>`transport.id = given.id`)
-    .where(isAnyOf('transport.id', given.map(({ id }) => id)))
+    .where(
+      isAnyOf(
+        'transport.id',
+        given.map(({ id }) => id),
+      ),
+    )
     .returningAll('transport');
-  const saved = await rowsOf(db.with('transport', () => update).selectFrom('transport') as TransportSelection);
+  const saved = await rowsOf(
+    db.with('transport', () => update).selectFrom('transport') as TransportSelection,
+  );
   return transports.map((transport) => {
     const before = transport.row;
-    transport.row = found(saved.find(({ id }) => id === before.id), 'Transport');
+    transport.row = found(
+      saved.find(({ id }) => id === before.id),
+      'Transport',
+    );
     return { before, record: transport.row };
   });
 }
 
-export async function saveTransport(tx: AnyTx, transport: LockedTransport, values: TransportValues): Promise<Saved> {
+export async function saveTransport(
+  tx: AnyTx,
+  transport: LockedTransport,
+  values: TransportValues,
+): Promise<Saved> {
   return found((await saveTransports(tx, [transport], () => values))[0], 'Transport');
 }

@@ -85,8 +85,10 @@ export function ReassignSheet(props: JobSheetProps): ReactNode {
         if (carrier_org_id) return 'assigned';
         return status === 'requested' && !driver_name ? 'now has no carrier' : 'goes to your own driver';
       }}
-      // After a carrier has declined, saving with no carrier chooses an own driver.
-      extra={({ carrier_org_id }, job) => (leadCarOf(job).declined_at ? { carrier_org_id } : {})}
+      // Naming no carrier chooses an own driver: after a decline, and for one car instead of its whole trip.
+      extra={({ carrier_org_id, driver_user_id }, job) =>
+        leadCarOf(job).declined_at || driver_user_id !== job.driver_user_id ? { carrier_org_id } : {}
+      }
     >
       {(job) => (
         <>
@@ -130,6 +132,13 @@ export function RescheduleSheet(props: JobSheetProps): ReactNode {
 
 const driverAndEtas = (job: Job): ReactNode => (
   <>
+    {!isTrip(job) && job.trip_number && (
+      <Notice
+        tone="neutral"
+        icon="information-circle"
+        message={`This also holds for the other cars of ${job.trip_number}.`}
+      />
+    )}
     <DriverFields />
     <EtaFields job={job} />
   </>

@@ -2,7 +2,7 @@ import type { Activity } from '@yardline/domain/activity';
 import type { Page } from '@yardline/domain/fields';
 import { LIMITS } from '@yardline/domain/limits';
 import type { Trip } from '@yardline/domain/trip';
-import { plateOrVin } from '@yardline/domain/vehicle';
+
 import { listInWords } from '@yardline/domain/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,23 +15,24 @@ import { TimelineEntry } from '../detail/timeline';
 const PLATES_NAMED = 3;
 const SAME_SAVE_MS = 5000;
 
-type SharedEntry = Activity & { carIds: string[] };
+type SharedEntry = Activity & { cars: Map<string, string> };
 
 /** One save writes a line for each car. Those that read the same become one. */
 function merged(data: { pages: Page<Activity>[] }): Page<SharedEntry> {
   const items: SharedEntry[] = [];
   const newestByWords = new Map<string, SharedEntry>();
   for (const entry of itemsOf(data)) {
+    const { car = '' } = entry;
     const words = JSON.stringify([entry.actor_id, entry.summary, entry.changes, entry.note]);
     const alike = newestByWords.get(words);
     const isSameSave =
       alike &&
-      !alike.carIds.includes(entry.target_id) &&
+      !alike.cars.has(entry.target_id) &&
       Date.parse(alike.created_at) - Date.parse(entry.created_at) < SAME_SAVE_MS;
     if (isSameSave) {
-      alike.carIds.push(entry.target_id);
+      alike.cars.set(entry.target_id, car);
     } else {
-      const shared = { ...entry, carIds: [entry.target_id] };
+      const shared = { ...entry, cars: new Map([[entry.target_id, car]]) };
       newestByWords.set(words, shared);
       items.push(shared);
     }
@@ -47,12 +48,9 @@ export function TripTimeline({ trip }: { trip: Trip }): ReactNode {
   });
   const format = useTimeFormat(trip.timezone);
 
-  function carsIn({ carIds }: SharedEntry): string {
-    const plates = trip.transports
-      .filter(({ id }) => carIds.includes(id))
-      .map(({ vehicle }) => plateOrVin(vehicle));
-    const isAll = plates.length > 1 && plates.length === trip.transports.length;
-    return isAll || plates.length > PLATES_NAMED ? `${plates.length} cars` : listInWords(plates);
+  function carsIn({ cars }: SharedEntry): string {
+    const isAll = cars.size > 1 && trip.transports.every(({ id }) => cars.has(id));
+    return isAll || cars.size > PLATES_NAMED ? `${cars.size} cars` : listInWords([...cars.values()]);
   }
 
   return (

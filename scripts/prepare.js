@@ -24,9 +24,12 @@ function isInstalled() {
   const record = 'node_modules/.package-lock.json';
   if (!existsSync(record)) return false;
   const installed = packagesIn(record);
-  return Object.entries(packagesIn('package-lock.json')).every(([path, { version, optional }]) =>
-    path in installed ? installed[path]?.version === version : optional || path === '',
-  );
+  // The project's own packages are only linked, so a new version of them needs no install.
+  return Object.entries(packagesIn('package-lock.json'))
+    .filter(([path]) => path.includes('node_modules/'))
+    .every(([path, { version, optional }]) =>
+      path in installed ? installed[path]?.version === version : optional,
+    );
 }
 
 /** @type {(path: string) => string[]} */

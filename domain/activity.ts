@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, instantSchema, pageQuery } from './fields';
+import { vehicleIdentitySchema } from './vehicle';
 
 export const TARGET_TYPES = [
   'vehicle',
@@ -32,7 +33,9 @@ export const activitySchema = z.object({
   summary: z.string(),
   changes: z.array(changeSchema),
   note: z.string().nullable(),
-  car: z.string().optional().describe('In the history of a trip, the plate or VIN of the car'),
+  vehicle: vehicleIdentitySchema
+    .optional()
+    .describe('In the history of a trip, the car that the line is about'),
   /** When it happened, which is earlier than `created_at` for a late tap or an offline inspection. */
   occurred_at: instantSchema,
   created_at: instantSchema,

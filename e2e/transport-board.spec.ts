@@ -240,6 +240,24 @@ test('a change to several counts as made when it is sent again after its answer 
   await button(page, 'Done').click();
   await sendTwice('Load');
   await expect(page.getByRole('heading', { name: 'Loaded 2 of 2' })).toBeVisible();
+
+  const trip = await transportsOf(company).bookTrip(2);
+  await page.reload();
+  await page.getByRole('checkbox', { name: `Select ${trip.number}` }).click();
+  await button(page, 'Reschedule selected').click();
+  await field(page, 'Day').fill('2020-06-01');
+  await expect(shown(page, /^The window ended .* ago/)).toBeVisible();
+  await button(page, 'Tomorrow').click();
+  await page.route(
+    `**/trips/${trip.id}`,
+    async (route) => {
+      await route.fetch();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await button(page, 'Reschedule 1 trip').click();
+  await expect(page.getByTestId(`result-${trip.number}`)).toContainText('Already planned');
 });
 
 test('at a desk, nothing floats over the rows, and a mouse reaches the recent places', async ({

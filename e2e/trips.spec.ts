@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { DateTime } from 'luxon';
 import type { Client } from '../server/testing/client';
 import { addColleague, nextVin } from '../server/testing/company';
@@ -160,6 +161,7 @@ test('ticked and pasted cars make a trip, and what is changed after a lost answe
   await button(page, 'Request').click();
   await expect(page.getByText('The server cannot be reached')).toBeVisible();
 
+  const [first] = await planner.list('/transports?q=BB-222-B');
   await fill(page, { Reference: 'Lot 8', From: 'Auction, Breda' });
   await page.getByRole('checkbox', { name: 'Does not run' }).click();
   await button(page, 'Remove BB-222-B').click();
@@ -168,17 +170,25 @@ test('ticked and pasted cars make a trip, and what is changed after a lost answe
   await screenshot(page, 'booking-picker');
   await page.getByRole('checkbox', { name: /DD-444-D/ }).click();
   await button(page, 'Done (3)').click();
+  await loseNextAnswer(page, '/transports/batch');
   await button(page, 'Schedule').click();
-  await expect(page.getByText(/scheduled: 3 cars\. It had arrived already/)).toBeVisible();
+  await expect(
+    page.getByText(/^Your earlier save is booked: TR-.* does not have all your changes yet/),
+  ).toBeVisible();
+  await button(page, 'Remove CC-333-C').click();
+  await button(page, 'Schedule').click();
+  await expect(
+    page.getByText(/scheduled: 2 cars\. It had arrived already.* Cancelled: TR-\d+\.$/),
+  ).toBeVisible();
   const booked = await planner.list('/transports?open=true');
   const onTrip = {
     status: 'scheduled',
     from_address: 'Auction, Breda',
-    trip_id: booked[0].trip_id ?? 'a trip',
+    trip_id: first.trip_id ?? 'a trip',
   };
   expect(booked.sort((a, b) => a.vehicle.plate.localeCompare(b.vehicle.plate))).toMatchObject([
     { ...onTrip, vehicle: { plate: 'AA-111-A' }, reference: 'Lot 8', does_not_run: true },
-    { ...onTrip, vehicle: { plate: 'CC-333-C' }, reference: null },
+
     { ...onTrip, vehicle: { plate: 'DD-444-D' } },
   ]);
 });
@@ -292,4 +302,33 @@ test('a carrier marks a colleague as only driving, who then sets an ETA but cann
     { eta: null },
     { eta: expect.any(String) },
   ]);
+});
+
+test('a booking offers the latest carrier first, and a trip stays readable offline but cannot be changed', async ({
+  company,
+  open,
+}) => {
+  const { planner, rivalCarrier } = company;
+  const { book, bookTrip } = transportsOf(company);
+  await book();
+  const trip = await bookTrip(3, { carrier_org_id: rivalCarrier.user.org_id });
+  const [gone, kept] = trip.transports;
+  await planner.patch(tripPath(trip), { remove_transport_ids: [gone.id] });
+  const page = await open(planner, '/transports/new');
+  await expect(field(page, 'Carrier').getByRole('option')).toHaveText([
+    /^None/,
+    'Rival Freight',
+    'Delta Haul',
+  ]);
+
+  await page.goto(`/app/trips/${trip.id}`);
+  await expect(page.getByTestId('timeline')).toContainText(
+    `Taken off ${trip.number} · ${plateOrVin(gone.vehicle)}`,
+  );
+  await page.context().setOffline(true);
+  await expect(button(page, `Take off ${plateOrVin(kept.vehicle)}`)).toBeDisabled();
+  await expect(page.getByTestId('stops')).toContainText('Kanaalweg 8, Utrecht');
+  await expect(page.getByText('Change', { exact: true })).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(row(page, 'Window')).toContainText('Change');
 });

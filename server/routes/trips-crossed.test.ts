@@ -10,6 +10,7 @@ const { admin, planner, employee, carrier, rivalCarrier, south, addVehicle } = c
 const { bookTrip, route } = transportsOf(company);
 const driver = await addColleague(carrier, 'Dana Driver', 'external');
 
+// Set these for a longer run, or for other changes.
 const ROUNDS = Number(process.env.CROSSED_ROUNDS ?? 40);
 let seed = Number(process.env.CROSSED_SEED ?? 1);
 const below = (limit: number) => (seed = (seed * 48271) % 2147483647) % limit;
@@ -47,10 +48,12 @@ const CHANGES = {
 
 it('crossed changes to overlapping trips never fail, and leave each trip one carrier and one driver', async () => {
   for (let count = 0; count < 3; count++) await bookTrip(5);
-  let all = await planner.list('/transports?limit=200');
+  const latest = () => planner.list('/transports?limit=200');
+  let all = await latest();
   const isOpen = ({ status }) => !['delivered', 'cancelled'].includes(status);
   let made = 0;
   for (let round = 0; round < ROUNDS; round++) {
+    if (all.filter(isOpen).length < 8) all.push(...(await bookTrip(5)).transports);
     const [open, closed] = [all.filter(isOpen), all.filter((car) => !isOpen(car))];
     const names = Array.from({ length: 4 }, () => oneOf(Object.keys(CHANGES)));
     const answers = await Promise.all(
@@ -69,7 +72,7 @@ it('crossed changes to overlapping trips never fail, and leave each trip one car
     );
     for (const { status, body } of answers) expect(status, `${names}: ${body?.message}`).toBeLessThan(500);
     made += answers.filter(({ status }) => status < 300).length;
-    all = await planner.list('/transports?limit=200');
+    all = await latest();
     for (const cars of byTrip(all.filter(isOpen))) {
       const trucks = cars.map((car) =>
         [car.carrier_name, car.driver_user_id, car.driver_name, car.truck].join(),

@@ -238,6 +238,18 @@ describe('the cars of a trip', () => {
     });
   });
 
+  it('that are on the road join only after a warning', async () => {
+    const [trip, job] = [
+      await bookTrip(2),
+      await book({ status: 'in_transit', carrier_org_id: rivalCarrier.user.org_id }),
+    ];
+    const { body } = await planner.try('PATCH', tripPath(trip), { add_transport_ids: [job.id] });
+    expect(body).toMatchObject({
+      code: 'confirmation_required',
+      message: expect.stringContaining('is on the road'),
+    });
+  });
+
   it('that join a declined trip wait for a carrier too', async () => {
     const [trip, job] = [await bookTrip(2), await book({ status: 'scheduled' })];
     await carrier.post(tripPath(trip, 'decline'), { reason: 'No truck' });
@@ -413,7 +425,7 @@ it('keeps a car’s time on the trip in its timeline, and nothing from before or
   const linesOf = ({ id }) => lines.filter(({ target_id }) => target_id === id);
   expect(linesOf(removed)[0]).toMatchObject({
     summary: `Taken off ${trip.number}`,
-    car: removed.vehicle.plate ?? removed.vehicle.vin,
+    vehicle: removed.vehicle,
   });
   expect(linesOf(declined)[0].summary).toBe('Declined by Delta Haul');
   expect(linesOf(later).map(({ summary }) => summary)).toEqual(['Scheduled', `Added to ${trip.number}`]);

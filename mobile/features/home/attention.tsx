@@ -29,17 +29,18 @@ function UrgentRow({ row: { trip, transport }, action }: { row: BoardRow; action
     <View testID={`attention-${job.number}`} style={styles.row}>
       <Touchable onPress={() => openJob(job)} style={styles.facts}>
         {trip ? <TripTitle trip={trip} /> : <VehicleTitle vehicle={transport.vehicle} />}
-        {trip ? <TripFlags trip={trip} /> : <Flags transport={transport} />}
         {trip ? <TripRoute trip={trip} /> : <Route transport={transport} />}
-        <Text style={text.caption}>
-          {joined(
-            format.window(job.window_start, job.window_end),
-            whoDrives(job),
-            arrivalInWords(job, format),
-          )}
-        </Text>
+        {trip ? <TripFlags trip={trip} /> : <Flags transport={transport} />}
       </Touchable>
-      {action}
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text style={text.label}>{format.window(job.window_start, job.window_end)}</Text>
+          <Text style={text.caption} numberOfLines={1}>
+            {joined(whoDrives(job), arrivalInWords(job, format))}
+          </Text>
+        </View>
+        {action}
+      </View>
     </View>
   );
 }
@@ -80,6 +81,6 @@ export function Attention(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, gap: space.md },
-  facts: { ...layout.fill, gap: space.xs, paddingVertical: space.md },
+  row: { paddingVertical: space.md, gap: space.xs },
+  facts: { gap: space.xs },
 });

@@ -11,7 +11,7 @@ import { minutesInWords, minutesLate } from '@yardline/domain/transport-window';
 import { tripProgress, type TripSummary } from '@yardline/domain/trip';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Tag } from '@/components/tag';
@@ -89,19 +89,26 @@ export function TripTitle({
   );
 }
 
-/** A mark for each car, coloured by how far it has come. Nothing until the first is loaded. */
-export function TripProgress({ trip }: { trip: TripCounts }): ReactNode {
+/** A mark for each car, coloured by how far it has come. */
+export function TripMarks({ trip, style }: { trip: TripCounts; style?: ViewStyle }): ReactNode {
   const { car_count, loaded_count, delivered_count } = trip;
-  if (loaded_count === 0) return null;
   const colorAt = (index: number): string =>
     index < delivered_count ? color.success : index < loaded_count ? color.moving : color.rule;
   return (
+    <View aria-hidden style={[styles.marks, car_count > 12 && styles.joinedMarks, style]}>
+      {Array.from({ length: car_count }, (_, index) => (
+        <View key={index} style={[styles.mark, { backgroundColor: colorAt(index) }]} />
+      ))}
+    </View>
+  );
+}
+
+/** Nothing until the first car is loaded. */
+export function TripProgress({ trip }: { trip: TripCounts }): ReactNode {
+  if (trip.loaded_count === 0) return null;
+  return (
     <View style={layout.row}>
-      <View aria-hidden style={[styles.marks, car_count > 12 && styles.joinedMarks]}>
-        {Array.from({ length: car_count }, (_, index) => (
-          <View key={index} style={[styles.mark, { backgroundColor: colorAt(index) }]} />
-        ))}
-      </View>
+      <TripMarks trip={trip} style={styles.shortMarks} />
       <Text style={styles.progress}>{tripProgress(trip)}</Text>
     </View>
   );
@@ -116,6 +123,19 @@ export function Flags({ transport }: { transport: Transport }): ReactNode {
   return transport.flags.map((flag) => (
     <FlagNotice key={flag} flag={flag} message={flagReason(flag, transport, serverNow())} />
   ));
+}
+
+/** Inside a trip's row, this leaves out the route and the flag that the whole truck has. */
+export function CarRouteAndFlags({ car, within }: { car: Transport; within?: BoardTrip }): ReactNode {
+  const ofAll = within && within.flagged_count === within.car_count ? within.flags[0] : undefined;
+  // Each car's problem or damage is its own story.
+  const flags = car.flags.filter((flag) => flag !== ofAll || flag === 'problem' || flag === 'damage');
+  return (
+    <>
+      {(!within || within.from.length + within.to.length > 2) && <Route transport={car} />}
+      <Flags transport={{ ...car, flags }} />
+    </>
+  );
 }
 
 export function LateDelivery({ transport }: { transport: Transport }): ReactNode {
@@ -155,7 +175,8 @@ const styles = StyleSheet.create({
     backgroundColor: color.accentHalo,
   },
   tripNumber: { flexShrink: 1, color: color.text, fontSize: 14, fontWeight: '700' },
-  marks: { flexDirection: 'row', flexShrink: 1, gap: 2, width: 72, borderRadius: 3, overflow: 'hidden' },
+  marks: { flexDirection: 'row', gap: 2, borderRadius: 3, overflow: 'hidden' },
+  shortMarks: { flexShrink: 1, width: 72 },
   joinedMarks: { gap: 0 },
   mark: { flex: 1, height: 6 },
   progress: { color: color.mutedBright, fontSize: 12, fontWeight: '600' },

@@ -1,5 +1,6 @@
 import type { Activity, activityQuery } from '@yardline/domain/activity';
 import type { Page } from '@yardline/domain/fields';
+import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import { NEWEST_FIRST, paginate } from '../../db/paging';
@@ -16,8 +17,8 @@ export function listActivity(
     .select(['note', 'occurred_at', 'created_at']);
   if (target_type === 'trip' && target_id) {
     // A trip's history is that of its cars while they were on it, so a reader gets only the cars that they may see.
-    const car = sql<string>`(select coalesce(nullif(vehicle ->> 'plate', ''), vehicle ->> 'vin') from transport where id = target_id)`;
-    query = query.select(car.as('car')).where((eb) => eb.or({ trip_id: target_id, left_trip_id: target_id }));
+    const vehicle = sql<VehicleIdentity>`(select vehicle from transport where id = target_id)`.as('vehicle');
+    query = query.select(vehicle).where((eb) => eb.or({ trip_id: target_id, left_trip_id: target_id }));
   } else {
     if (target_type) query = query.where('target_type', '=', target_type);
     if (target_id) query = query.where('target_id', '=', target_id);

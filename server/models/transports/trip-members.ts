@@ -116,6 +116,7 @@ export async function joinTrip(
   if (!isConfirmed) {
     demandConfirmation(
       rows.flatMap((row) => [
+        row.loaded_at && (row.trip_id || losesCarrier(row)) && `${plateOrVin(row.vehicle)} is on the road.`,
         row.trip_id && `${row.number} will leave ${row.trip_number}.`,
         losesCarrier(row) && row.carrier_name && `${row.number} will be withdrawn from ${row.carrier_name}.`,
       ]),

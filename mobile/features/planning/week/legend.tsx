@@ -17,6 +17,10 @@ export function Legend(): ReactNode {
             <Text style={text.caption}>{TRANSPORT_STATUS_LABELS[status]}</Text>
           </View>
         ))}
+        <View style={styles.entry}>
+          <View style={[styles.edge, { backgroundColor: toneColor.warning }]} />
+          <Text style={text.caption}>Delivered late</Text>
+        </View>
       </View>
       <View style={styles.line}>
         {TRANSPORT_FLAGS.map((flag) => (

@@ -10,7 +10,7 @@ import { joined } from '@/format/words';
 import { FlagIcons } from './flag-icons';
 import { carsIn, flagsIn, flagsInWords } from './week-jobs';
 
-export const CELL_FOOTER_HEIGHT = 26;
+export const CELL_FOOTER_HEIGHT = size.target;
 
 interface WeekCellProps {
   /** Such as "Delta Haul, Mon 11 Jan". */
@@ -77,7 +77,7 @@ export function WeekCell({ name, jobs, room, isUnfolded, onFold, onBook, chip }:
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, gap: 2, padding: 3, paddingBottom: 0 },
+  chips: { flexGrow: 1, gap: 2, padding: 2, paddingBottom: 0 },
   empty: { flexGrow: 1, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
   footer: { flexDirection: 'row', minHeight: CELL_FOOTER_HEIGHT },
   summary: {
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   },
   cars: { flexShrink: 1, color: color.mutedBright },
   more: { color: color.accentBright, fontWeight: '600' },
-  add: { width: 30, alignItems: 'center', justifyContent: 'center' },
+  add: { width: size.target, alignItems: 'center', justifyContent: 'center' },
 });

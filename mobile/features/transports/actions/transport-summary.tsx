@@ -3,7 +3,8 @@ import { plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { VehicleTitle } from '@/components/vehicle-title';
-import { space, text } from '@/constants/theme';
+import { text } from '@/constants/theme';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { carsOnTheRoad, isTrip, type Job } from '../job';
 import { TripRoute } from '../trip/trip-route';
 import { Route, TripProgress, TripTitle } from '../transport-parts';
@@ -18,6 +19,11 @@ export interface JobSheetProps {
   onClose: () => void;
 }
 
+function When({ job }: { job: Job }): ReactNode {
+  const format = useTimeFormat(job.timezone);
+  return <Text style={text.muted}>{format.window(job.window_start, job.window_end)}</Text>;
+}
+
 /** Says which transport a sheet is about, since it may have been opened from a list of forty. */
 export function TransportSummary({ transport }: { transport: Transport }): ReactNode {
   return (
@@ -26,6 +32,7 @@ export function TransportSummary({ transport }: { transport: Transport }): React
         <Text style={text.muted}>{transport.number}</Text>
       </VehicleTitle>
       <Route transport={transport} />
+      <When job={transport} />
     </View>
   );
 }
@@ -36,6 +43,7 @@ export function JobSummary({ job }: { job: Job }): ReactNode {
     <View style={styles.summary}>
       <TripTitle trip={job} />
       <TripRoute trip={job} />
+      <When job={job} />
       <TripProgress trip={job} />
     </View>
   );
@@ -48,4 +56,4 @@ export function onTheRoad(job: Job): string | undefined {
   return `${others.length > 0 ? `${others.length + 1} cars are` : `${plateOrVin(first.vehicle)} is`} on the road`;
 }
 
-const styles = StyleSheet.create({ summary: { gap: space.sm } });
+const styles = StyleSheet.create({ summary: { gap: 6 } });

@@ -1,3 +1,6 @@
+import { windowDoubt } from '@yardline/domain/booking-doubts';
+import { windowMover } from '@yardline/domain/transport-window';
+import { earliest } from '@yardline/domain/trip-stops';
 import { useState, type ReactNode } from 'react';
 import { DateBox } from '@/components/form/date-box';
 import { Options } from '@/components/form/options';
@@ -6,6 +9,7 @@ import { TextBox } from '@/components/form/text-box';
 import { Notice } from '@/components/notice';
 import { ActualTimeField, actualTimeField, type ActualTime } from '@/features/handover/actual-time';
 import { plural } from '@/format/numbers';
+import { serverNow } from '@/store/store';
 import { isTrip, type ListedJob } from '../job';
 import { DayPills } from '../plan/reschedule-fields';
 import { useCarriers } from '../plan/use-carriers';
@@ -72,7 +76,19 @@ function carsOnTheRoad(jobs: ListedJob[]): number {
 const isConfirmed = ({ carrier_org_id, status, awaits_confirmation }: ListedJob): boolean =>
   carrier_org_id !== null && status === 'scheduled' && !awaits_confirmation;
 
-function warningsOf({ name }: BulkAction, { carrier }: Values, jobs: ListedJob[]): string[] {
+/** A loaded car's window may well be put in the past, to say what happened. */
+function doubtAbout({ moveBy, day, end }: Values, jobs: ListedJob[]): string | undefined {
+  const ends = jobs
+    .filter(({ status }) => status !== 'in_transit')
+    .flatMap(
+      (job) =>
+        (moveBy === 'window' ? end : day && windowMover([job], day, job.timezone)(job).window_end) || [],
+    );
+  return ends.length > 0 ? windowDoubt(earliest(ends), serverNow()) : undefined;
+}
+
+function warningsOf({ name }: BulkAction, values: Values, jobs: ListedJob[]): string[] {
+  const { carrier } = values;
   const reassigned = carrier ? jobs.filter(({ carrier_org_id }) => (carrier_org_id ?? OWN) !== carrier) : [];
   const [taken, loaded] = [carsOnTheRoad(reassigned), carsOnTheRoad(jobs)];
   const leaving = reassigned.filter(isTransport).filter(({ trip_id }) => trip_id).length;
@@ -81,9 +97,10 @@ function warningsOf({ name }: BulkAction, { carrier }: Values, jobs: ListedJob[]
     name === 'reschedule' &&
       jobs.some(isConfirmed) &&
       'Carriers that have confirmed are asked to confirm again.',
+    name === 'reschedule' && doubtAbout(values, jobs),
     leaving > 0 && `This takes ${plural(leaving, 'car')} off a trip.`,
     name === 'cancel' && loaded > 0 && `${plural(loaded, 'vehicle')} on the road will show as never loaded.`,
-  ].filter((warning) => warning !== false);
+  ].filter((warning) => typeof warning === 'string');
 }
 
 /** What a bulk action asks for. `read` gives the change, or shows what is missing. */

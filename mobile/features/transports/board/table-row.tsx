@@ -14,9 +14,8 @@ import { QueuedNotices } from '../handover/queued-notices';
 import { isTrip } from '../job';
 import { openJob } from '../open-transport';
 import {
-  Flags,
+  CarRouteAndFlags,
   LateDelivery,
-  Route,
   TransportStatusTag,
   TripBadge,
   TripFlags,
@@ -36,13 +35,13 @@ interface TableRowProps {
   opener?: ReactNode;
   /** Stands under the route. */
   note?: ReactNode;
-  /** It stands inside its trip's row, which has said who drives it. */
-  isInTrip?: boolean;
+  /** The trip whose row it stands in. What that row has said is not said again. */
+  within?: BoardTrip;
   /** Stands under the row, inside its frame. */
   children?: ReactNode;
 }
 
-function CarCells({ transport }: { transport: Transport }): ReactNode {
+function CarCells({ transport, within }: { transport: Transport; within?: BoardTrip }): ReactNode {
   const { number, type, vehicle } = transport;
   return (
     <>
@@ -56,8 +55,7 @@ function CarCells({ transport }: { transport: Transport }): ReactNode {
         <Text style={text.caption}>{joined(number, TRANSPORT_TYPE_LABELS[type])}</Text>
       </View>
       <View style={styles.route}>
-        <Route transport={transport} />
-        <Flags transport={transport} />
+        <CarRouteAndFlags car={transport} within={within} />
         <LateDelivery transport={transport} />
         <QueuedNotices transport={transport} />
       </View>
@@ -85,8 +83,9 @@ function TripCells({ trip, note }: { trip: BoardTrip; note: ReactNode }): ReactN
 }
 
 /** A trip or a transport as one row of a table, for wide screens. */
-export function TableRow({ job, tick, action, opener, note, isInTrip, children }: TableRowProps): ReactNode {
+export function TableRow({ job, tick, action, opener, note, within, children }: TableRowProps): ReactNode {
   const format = useTimeFormat(job.timezone);
+  const isInTrip = within !== undefined;
   const otherParty = useOtherParty(job);
   const confirmation = job.awaits_confirmation
     ? 'To confirm'
@@ -95,7 +94,11 @@ export function TableRow({ job, tick, action, opener, note, isInTrip, children }
     isInTrip && !isTrip(job)
       ? [job.reference, job.does_not_run && 'Does not run']
       : [otherParty.value, joined(job.driver_name, job.truck) || confirmation];
-  const eta = arrivalInWords(job, format);
+  const hours = (of: Transport | BoardTrip): (string | null | undefined | false)[] => [
+    windowHours(of, format),
+    arrivalInWords(of, format),
+  ];
+  const [window, eta] = within && String(hours(within)) === String(hours(job)) ? [] : hours(job);
   return (
     <View
       testID={job.number}
@@ -107,10 +110,10 @@ export function TableRow({ job, tick, action, opener, note, isInTrip, children }
         {!isInTrip && <View style={styles.square}>{opener}</View>}
         <Touchable onPress={() => openJob(job)} style={styles.cells}>
           <View style={styles.window}>
-            <Text style={isInTrip ? styles.plain : styles.strong}>{windowHours(job, format)}</Text>
+            <Text style={isInTrip ? styles.plain : styles.strong}>{window}</Text>
             {eta && <Text style={text.caption}>{eta}</Text>}
           </View>
-          {isTrip(job) ? <TripCells trip={job} note={note} /> : <CarCells transport={job} />}
+          {isTrip(job) ? <TripCells trip={job} note={note} /> : <CarCells transport={job} within={within} />}
           <View style={styles.carrier}>
             <Text style={styles.plain} numberOfLines={1}>
               {party}
@@ -147,12 +150,12 @@ const styles = StyleSheet.create({
   selected: { borderColor: color.accent },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   square: { width: size.target },
-  cells: { ...layout.row, flex: 1, gap: space.md, minHeight: 52, paddingVertical: space.xs },
+  cells: { ...layout.row, flex: 1, gap: space.md, minHeight: 52, paddingVertical: 6 },
   window: { width: 116 },
   what: { flex: 2.8, minWidth: 160, gap: 3 },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  route: { flex: 5.4 },
-  carrier: { flex: 2 },
+  route: { flex: 5, gap: 2 },
+  carrier: { flex: 2.5 },
   status: { width: 104, alignItems: 'flex-start' },
   action: { width: 116, marginLeft: space.xs },
   strong: { color: color.text, fontSize: 14, fontWeight: '700', fontVariant: ['tabular-nums'] },

@@ -13,7 +13,7 @@ import { useOnline } from '@/store/hooks';
 import type { TransportActions } from '../actions/use-transport-actions';
 import { QueuedNotices } from '../handover/queued-notices';
 import { openTransport } from '../open-transport';
-import { Flags, LateDelivery, Route, TransportStatusTag } from '../transport-parts';
+import { CarRouteAndFlags, LateDelivery, TransportStatusTag } from '../transport-parts';
 import { useTripQuery } from '../trip/api';
 import { useAfterQueue, useJobs } from '../use-jobs';
 import { RowAction } from './row-action';
@@ -23,23 +23,23 @@ import type { Selection } from './use-selection';
 
 interface CarLineProps {
   car: Transport;
-  hasOwnRoute: boolean;
+  trip: BoardTrip;
   /** Given while the user selects. */
   tick?: TickProps;
 }
 
-function CarLine({ car, hasOwnRoute, tick }: CarLineProps): ReactNode {
+function CarLine({ car, trip, tick }: CarLineProps): ReactNode {
   return (
     <View testID={car.number} style={styles.line}>
       <Touchable onPress={tick?.onPress ?? (() => openTransport(car))} style={styles.car}>
         <VehicleTitle vehicle={car.vehicle}>
           <TransportStatusTag status={car.status} late={minutesLate(car) > 0} />
         </VehicleTitle>
-        {hasOwnRoute && <Route transport={car} />}
+
         <Text style={text.caption}>
           {joined(car.number, car.reference, car.does_not_run && 'Does not run')}
         </Text>
-        <Flags transport={car} />
+        <CarRouteAndFlags car={car} within={trip} />
         <LateDelivery transport={car} />
         <QueuedNotices transport={car} />
       </Touchable>
@@ -82,17 +82,13 @@ export function TripCars({ trip, selection, isSelecting, actions }: TripCarsProp
         {answered === others[0] && <Text style={[text.overline, styles.others]}>Also on this trip</Text>}
         {wide ? (
           <TableRow
-            isInTrip
+            within={trip}
             job={car}
             tick={tick}
             action={hasOwnTrouble && <RowAction row={{ transport: car, trip: null }} actions={actions} />}
           />
         ) : (
-          <CarLine
-            car={car}
-            hasOwnRoute={trip.from.length + trip.to.length > 2}
-            tick={isSelecting ? tick : undefined}
-          />
+          <CarLine car={car} trip={trip} tick={isSelecting ? tick : undefined} />
         )}
       </Fragment>
     );

@@ -94,7 +94,7 @@ export function useBulkEdit(): (seen: ListedJob[], change: BulkChange) => Promis
       const latest = failureOf(error).code === 'stale_version' ? (await readTrip(id)).data : undefined;
       if (!latest || latest.version === version) return { seen, latest: seen, changed: false, error };
       const isAsSeen = TRIP_DETAILS.every((field) => String(seen[field]) === String(latest[field]));
-      if (isAsSeen) return saveTrip(seen, change, latest);
+      if (isAsSeen || isAlreadyApplied(change, latest)) return saveTrip(seen, change, latest);
       return { seen, latest, changed: false, error: new Error(SKIPPED) };
     }
   }

@@ -16,7 +16,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useWide } from '@/hooks/use-wide';
 import { useMay } from '@/store/hooks';
 import { toast } from '@/store/toast';
-import { PlanFields } from '../plan/plan-fields';
+import { RouteFields, ScheduleFields } from '../plan/plan-fields';
 import { planFormSchema } from '../plan/plan-form';
 import type { BookingValues } from './booking-values';
 import { TrucksField } from './trucks-field';
@@ -62,14 +62,14 @@ export function BookingForm({ initial, opensResult, trip, ...props }: BookingFor
 
   const { submit, busy, failure, unsaved } = useSubmit(form, async (values) => {
     const isTrip = !trip && values.vehicles.length > 1;
-    const { transports, wasAmended } = await save({
+    const { transports, amendment } = await save({
       ...values,
       status: wanted.current,
       trip: isTrip || undefined,
       cars_per_truck: isTrip ? values.cars_per_truck : undefined,
     });
     const booked = bookedInWords(transports, trip);
-    toast.success(wasAmended ? `${booked}. It had arrived already, and now has your change.` : booked);
+    toast.success(amendment ? `${booked}. ${amendment}` : booked);
     const [truck, ...otherTrucks] = byTrip(transports);
     const only = otherTrucks.length === 0 ? truck?.[0] : undefined;
     if (only?.trip_id && !trip) router.replace(hrefOf('trip', only.trip_id));
@@ -129,8 +129,9 @@ export function BookingForm({ initial, opensResult, trip, ...props }: BookingFor
             {note ? <Notice message={note} /> : null}
             <VehiclesField />
             <TrucksField />
+            <RouteFields />
           </>
-          <PlanFields noCarrierLabel="None (own driver once scheduled)" hasCarrier={!trip} />
+          <ScheduleFields noCarrierLabel="None (own driver once scheduled)" hasCarrier={!trip} />
         </Columns>
       </Screen>
     </FormProvider>

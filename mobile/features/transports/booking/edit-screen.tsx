@@ -12,7 +12,7 @@ import { toast } from '@/store/toast';
 import { AgreementNotice, OnTheRoadNotice } from '../actions/edit-sheets';
 import { useTransportQuery } from '../api';
 import { isTrip, leadCarOf, nounOf, openCarsOf, type Job } from '../job';
-import { PlanFields } from '../plan/plan-fields';
+import { RouteFields, ScheduleFields } from '../plan/plan-fields';
 import { usePlan } from '../plan/plan-form';
 import { useJobEdit } from '../plan/use-job-edit';
 import { useTripQuery } from '../trip/api';
@@ -50,7 +50,8 @@ function EditForm({ opened }: { opened: Job }): ReactNode {
         )}
         <AgreementNotice job={job} changing="window or route" />
         <OnTheRoadNotice job={job} />
-        <PlanFields noCarrierLabel={driverOf(leadCarOf(job)) ? undefined : 'None yet'} />
+        <RouteFields />
+        <ScheduleFields noCarrierLabel={driverOf(leadCarOf(job)) ? undefined : 'None yet'} />
         {!isTrip(job) && <CarFields />}
       </FormScreen>
     </FormProvider>

@@ -58,16 +58,18 @@ export function useAmendBooking(): Amend {
     }
   }
 
+  /** Each truck keeps a trip that one of its cars has, so that the number which the carrier was told still holds. */
   async function regroup(cars: Transport[], perTruck: number | undefined): Promise<void> {
+    const keptIds = new Set<string>();
     for (const truck of inTrucks(cars, perTruck)) {
-      const tripId = truck[0]?.trip_id;
-      const onThatTrip = cars.filter(({ trip_id }) => tripId && trip_id === tripId);
-      const isGrouped = onThatTrip.length === truck.length && truck.every((car) => onThatTrip.includes(car));
-      const ids = truck.map(({ id }) => id);
-      if (truck.length > 1 && !isGrouped) await addTrip({ transport_ids: ids, confirm: true }).unwrap();
-      // The last car of a trip cannot leave it, and is then as good as single.
-      else if (tripId && !isGrouped && onThatTrip.at(-1) !== truck[0])
-        await editTrip({ id: tripId, remove_transport_ids: ids }).unwrap();
+      const id = truck.map(({ trip_id }) => trip_id).find((tripId) => tripId && !keptIds.has(tripId));
+      const moving = truck.filter(({ trip_id }) => trip_id !== id).map((car) => car.id);
+      const [{ trip_id } = { trip_id: null }] = truck;
+      if (id) keptIds.add(id);
+      if (moving.length === 0) continue;
+      if (id) await editTrip({ id, add_transport_ids: moving, confirm: true }).unwrap();
+      else if (truck.length > 1) await addTrip({ transport_ids: moving, confirm: true }).unwrap();
+      else if (trip_id) await editTrip({ id: trip_id, remove_transport_ids: moving }).unwrap();
     }
   }
 

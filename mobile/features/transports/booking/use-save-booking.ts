@@ -3,7 +3,7 @@ import type { Transport } from '@yardline/domain/transport';
 import type { BookingInput } from '@yardline/domain/transport-input';
 import { listInWords } from '@yardline/domain/words';
 import { useRef } from 'react';
-import { confirmOrStop, withConfirmation } from '@/components/dialog';
+import { CancelledByUser, confirmOrStop, withConfirmation } from '@/components/dialog';
 import { useLocations } from '@/features/directory/api';
 import { failureOf } from '@/store/failure';
 import { useMay } from '@/store/hooks';
@@ -14,9 +14,15 @@ import { useAmendBooking } from './use-amend-booking';
 
 interface SavedBooking {
   transports: Transport[];
-  /** An earlier save had arrived without its answer, and what was changed since has been applied to it. */
-  wasAmended: boolean;
+  /** Says so, if an earlier save had arrived without its answer and has now been changed. */
+  amendment?: string;
 }
+
+const numbersOf = (transports: { number: string }[]): string =>
+  listInWords(
+    transports.map(({ number }) => number),
+    3,
+  );
 
 /** The save of one booking form. It asks about what looks like a mistake, and never books a car twice. */
 export function useSaveBooking(): (booking: BookingInput) => Promise<SavedBooking> {
@@ -47,42 +53,48 @@ export function useSaveBooking(): (booking: BookingInput) => Promise<SavedBookin
       saved.length === booking.vehicles.length &&
       saved.every(({ id }) => booking.vehicles.some((car) => car.id === id));
     const repeated = hasSameCars && !hasAmended.current && (await repeat(booking));
-    if (repeated) return { transports: repeated, wasAmended: false };
-    if (saved.length > 0 && !mayPlan) {
-      const numbers = listInWords(
-        saved.map(({ number }) => number),
-        3,
-      );
+    if (repeated) return { transports: repeated };
+    if (saved.length > 0 && !mayPlan)
       throw new Error(
-        `Your request had arrived without your last change: ${numbers}. Ask a planner to change it.`,
+        `Your request had arrived without your last change: ${numbersOf(saved)}. Ask a planner to change it.`,
       );
-    }
 
     const cars = items
       .filter(({ id }) => booking.vehicles.some(({ vehicle_id }) => vehicle_id === id))
       .map((car) => ({ ...car, open_transports: car.open_transports.filter((other) => !isOwn(other)) }));
     const nameOf = (yardId: string): string | undefined => locations.find(({ id }) => id === yardId)?.name;
-    const doubts = bookingDoubts(cars, booking, nameOf, serverNow());
-    if (doubts.length > 0)
-      await confirmOrStop({
-        title: 'Are you sure?',
-        message: doubts.join('\n'),
-        confirmLabel: 'Book anyway',
-      });
-
-    sent.current = [...earlier, booking];
-    if (saved.length > 0) {
-      hasAmended.current = true;
-      return {
-        transports: await amend(
-          saved.map(({ id }) => id),
-          earlier,
-          booking,
-        ),
-        wasAmended: true,
-      };
+    async function startSending(): Promise<void> {
+      const message = bookingDoubts(cars, booking, nameOf, serverNow()).join('\n');
+      if (message) await confirmOrStop({ title: 'Are you sure?', message, confirmLabel: 'Book anyway' });
+      sent.current = [...earlier, booking];
     }
-    const booked = await withConfirmation((confirm) => book({ ...booking, confirm }).unwrap(), 'Book anyway');
-    return { transports: booked.items, wasAmended: false };
+
+    if (saved.length === 0) {
+      await startSending();
+      const booked = await withConfirmation(
+        (confirm) => book({ ...booking, confirm }).unwrap(),
+        'Book anyway',
+      );
+      return { transports: booked.items };
+    }
+    try {
+      await startSending();
+      hasAmended.current = true;
+      const transports = await amend(
+        saved.map(({ id }) => id),
+        earlier,
+        booking,
+      );
+      const dropped = saved.filter(({ id }) => !transports.some((car) => car.id === id));
+      const cancelled = dropped.length > 0 ? ` Cancelled: ${numbersOf(dropped)}.` : '';
+      return { transports, amendment: `It had arrived already, and now has your change.${cancelled}` };
+    } catch (error) {
+      // Whoever leaves the form now must not think that nothing is booked.
+      const cause = error instanceof CancelledByUser ? '' : ` ${failureOf(error).message}`;
+      throw new Error(
+        `Your earlier save is booked: ${numbersOf(saved)}. It does not have all your changes yet.${cause}`,
+        { cause: error },
+      );
+    }
   };
 }

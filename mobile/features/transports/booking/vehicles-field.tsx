@@ -11,7 +11,7 @@ import { Rows } from '@/components/rows';
 import { Touchable } from '@/components/touchable';
 import { VehicleTitle } from '@/components/vehicle-title';
 import { color, layout, size, space, text } from '@/constants/theme';
-import { useWide } from '@/hooks/use-wide';
+
 import { CarMarks } from '../car-marks';
 import { usePlan } from '../plan/plan-form';
 import { bookedVehicle, likelyRoute, type BookedVehicle, type BookingValues } from './booking-values';
@@ -19,7 +19,7 @@ import { CarDetailFields, type CarDetails } from './car-details';
 import { BookedMark, CarPicker, PasteSheet } from './car-sheets';
 
 /** A longer list would push the next fields off the screen. */
-const SHOWN_AT_FIRST = { phone: 3, desk: 6 };
+const SHOWN_AT_FIRST = 3;
 
 function LinkRow({
   icon,
@@ -77,8 +77,8 @@ export function VehiclesField(): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const cars = field.value;
   const pickedIds = cars.map(({ vehicle_id }) => vehicle_id);
-  const atFirst = SHOWN_AT_FIRST[useWide() ? 'desk' : 'phone'];
-  const shown = showsAll || cars.length <= atFirst + 1 ? cars : cars.slice(0, atFirst);
+
+  const shown = showsAll || cars.length <= SHOWN_AT_FIRST + 1 ? cars : cars.slice(0, SHOWN_AT_FIRST);
   const close = (): void => setSheet(undefined);
 
   const remove = (id: string): void => field.onChange(cars.filter(({ vehicle_id }) => vehicle_id !== id));

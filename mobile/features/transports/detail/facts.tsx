@@ -18,9 +18,21 @@ import { carsOf, isTrip, leadCarOf, type Job } from '../job';
 import { useOtherParty } from '../use-other-party';
 import { streetOf } from '../wording';
 
-function CallLink({ name, phone }: { name: string | null; phone: string }): ReactNode {
+function CallLink({
+  name,
+  phone,
+  isAlone,
+}: {
+  name: string | null;
+  phone: string;
+  isAlone?: boolean;
+}): ReactNode {
   return (
-    <Touchable aria-label={`Call ${name ?? phone}`} onPress={() => call(phone)} style={styles.call}>
+    <Touchable
+      aria-label={`Call ${name ?? phone}`}
+      onPress={() => call(phone)}
+      style={[styles.call, !isAlone && styles.underLine]}
+    >
       <Icon name="call" size={16} tint={color.accent} />
       <Text style={[text.link, styles.right]}>{joined(name, phone)}</Text>
     </Touchable>
@@ -105,7 +117,7 @@ export function usePlanRows(job: Job, start: Start): ReactNode[] {
     ),
     driver_phone && (
       <DetailRow key="phone" label="Driver's phone">
-        <CallLink name={null} phone={driver_phone} />
+        <CallLink isAlone name={null} phone={driver_phone} />
       </DetailRow>
     ),
     etaStop && (etaStop.eta || setDriver) && (
@@ -160,8 +172,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: 6,
     minHeight: size.target,
-    marginVertical: -space.sm,
-    marginTop: -2,
+    marginVertical: -space.md,
   },
+  underLine: { marginTop: -2, marginBottom: -space.sm },
   notes: { gap: 2, paddingVertical: space.md },
 });

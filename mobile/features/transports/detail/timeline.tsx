@@ -46,7 +46,12 @@ export function TimelineEntry({ entry, format, subject }: EntryProps): ReactNode
     <View style={styles.entry}>
       <Icon size={20} {...(MARKS[action] ?? { name: 'create-outline' })} />
       <View style={styles.words}>
-        {action !== 'commented' && <Text style={text.strong}>{summary}</Text>}
+        {(action !== 'commented' || subject) && (
+          <Text style={text.strong}>
+            {summary}
+            {subject && <Text style={styles.subject}>{` · ${subject}`}</Text>}
+          </Text>
+        )}
         {changes
           .filter(({ field }) => action !== 'status_changed' || field !== 'status')
           .map((change) => (
@@ -61,7 +66,6 @@ export function TimelineEntry({ entry, format, subject }: EntryProps): ReactNode
         ) : null}
         <Text style={text.muted}>
           {joined(
-            subject,
             actor_name,
             format.dateTime(occurred_at),
             wasEnteredLater && `entered ${format.dateTime(created_at)}`,
@@ -136,6 +140,7 @@ const styles = StyleSheet.create({
   buttons: { ...layout.wrap, justifyContent: 'space-between', marginTop: space.md },
   entry: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
+  subject: { color: color.mutedBright },
   change: { color: color.mutedBright, fontSize: 14 },
   note: {
     alignSelf: 'flex-start',

@@ -18,15 +18,10 @@ import { WindowField } from './window-field';
 
 const TYPES = choicesOf(TRANSPORT_TYPE_LABELS);
 
-interface PlanFieldsProps {
-  noCarrierLabel?: string;
-  /** False for cars that get the carrier of the trip that they join. */
-  hasCarrier?: boolean;
-}
+// What booking and editing have in common.
 
-/** All that booking and editing have in common. */
-export function PlanFields({ noCarrierLabel, hasCarrier = true }: PlanFieldsProps): ReactNode {
-  const { plan, change, errorOf } = usePlan();
+export function RouteFields(): ReactNode {
+  const { plan, change } = usePlan();
   const locations = useLocations();
   const recent = useRecentPlacesQuery().data?.items ?? [];
   const isBetweenYards = Boolean(plan.from_location_id && plan.to_location_id);
@@ -50,6 +45,20 @@ export function PlanFields({ noCarrierLabel, hasCarrier = true }: PlanFieldsProp
       {TRANSPORT_ENDS.map((end) => (
         <PlaceField key={end} end={end} locations={locations} recent={recent} />
       ))}
+    </>
+  );
+}
+
+interface ScheduleFieldsProps {
+  noCarrierLabel?: string;
+  /** False for cars that get the carrier of the trip that they join. */
+  hasCarrier?: boolean;
+}
+
+export function ScheduleFields({ noCarrierLabel, hasCarrier = true }: ScheduleFieldsProps): ReactNode {
+  const { plan, change, errorOf } = usePlan();
+  return (
+    <>
       <WindowField />
       {useMay('planTransports') && hasCarrier && <CarrierField none={noCarrierLabel} />}
       <TextBox

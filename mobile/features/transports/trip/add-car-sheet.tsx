@@ -14,7 +14,7 @@ import { Touchable } from '@/components/touchable';
 import { color, layout, space, text } from '@/constants/theme';
 import { joined } from '@/format/words';
 import { useAction } from '@/hooks/use-action';
-import { useTimeFormat } from '@/hooks/use-time-format';
+
 import { toast } from '@/store/toast';
 import { TransportSummary } from '../actions/transport-summary';
 import { useTransportsInfiniteQuery } from '../api';
@@ -24,7 +24,7 @@ import { useEditTripMutation } from './api';
 export function AddCarSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactNode {
   const [q, setQ] = useState('');
   const found = useTransportsInfiniteQuery({ q, open: true });
-  const format = useTimeFormat(trip.timezone);
+
   const [editTrip] = useEditTripMutation();
   const pages = found.currentData?.pages.map((page) => ({
     ...page,
@@ -65,13 +65,9 @@ export function AddCarSheet({ trip, onClose }: { trip: Trip; onClose: () => void
         renderItem={(transport) => (
           <Touchable disabled={busy} onPress={() => add(transport)} style={styles.choice}>
             <TransportSummary transport={transport} />
-            <Text style={text.muted}>
-              {joined(
-                format.window(transport.window_start, transport.window_end),
-                transport.carrier_name,
-                transport.trip_number,
-              )}
-            </Text>
+            {(transport.carrier_name ?? transport.trip_number) && (
+              <Text style={text.muted}>{joined(transport.carrier_name, transport.trip_number)}</Text>
+            )}
           </Touchable>
         )}
       />

@@ -7,7 +7,7 @@ import { Card } from '@/components/card';
 import { Columns } from '@/components/columns';
 import { goBack } from '@/components/header';
 import { Loaded } from '@/components/loaded';
-import { ProgressBar } from '@/components/progress-bar';
+
 import { Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { layout, text } from '@/constants/theme';
@@ -26,7 +26,7 @@ import {
 } from '../actions/use-transport-actions';
 import { DriverNotes, usePlanRows } from '../detail/facts';
 import { hasOneWindow } from '../job';
-import { TransportStatusTag } from '../transport-parts';
+import { TransportStatusTag, TripMarks } from '../transport-parts';
 import { AddCarSheet } from './add-car-sheet';
 import { FlagReasons } from './flag-reasons';
 import { TripCars } from './trip-cars';
@@ -36,7 +36,7 @@ import { TripTimeline } from './trip-timeline';
 import { useTrip } from './use-trip';
 
 function Overview({ trip }: { trip: Trip }): ReactNode {
-  const { status, car_count, loaded_count, delivered_count } = trip;
+  const { status } = trip;
   return (
     <Card testID="trip-progress">
       <View style={layout.row}>
@@ -44,9 +44,7 @@ function Overview({ trip }: { trip: Trip }): ReactNode {
         <TransportStatusTag status={status} late={trip.transports.some((car) => minutesLate(car) > 0)} />
       </View>
       <TripRoute trip={trip} />
-      {status === 'in_transit' && (
-        <ProgressBar label={tripProgress(trip)} fraction={(delivered_count || loaded_count) / car_count} />
-      )}
+      {trip.loaded_count > 0 && <TripMarks trip={trip} />}
       <FlagReasons trip={trip} />
     </Card>
   );

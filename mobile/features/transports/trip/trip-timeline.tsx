@@ -3,6 +3,7 @@ import type { Page } from '@yardline/domain/fields';
 import { LIMITS } from '@yardline/domain/limits';
 import type { Trip } from '@yardline/domain/trip';
 
+import { plateOrVin } from '@yardline/domain/vehicle';
 import { listInWords } from '@yardline/domain/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,8 +23,10 @@ function merged(data: { pages: Page<Activity>[] }): Page<SharedEntry> {
   const items: SharedEntry[] = [];
   const newestByWords = new Map<string, SharedEntry>();
   for (const entry of itemsOf(data)) {
-    const { car = '' } = entry;
-    const words = JSON.stringify([entry.actor_id, entry.summary, entry.changes, entry.note]);
+    const car = entry.vehicle ? plateOrVin(entry.vehicle) : '';
+    // A car that comes or goes changes its carrier and driver, which would read as the trip's.
+    const changes = entry.changes.some(({ field }) => field === 'trip') ? [] : entry.changes;
+    const words = JSON.stringify([entry.actor_id, entry.summary, changes, entry.note]);
     const alike = newestByWords.get(words);
     const isSameSave =
       alike &&
@@ -32,7 +35,7 @@ function merged(data: { pages: Page<Activity>[] }): Page<SharedEntry> {
     if (isSameSave) {
       alike.cars.set(entry.target_id, car);
     } else {
-      const shared = { ...entry, cars: new Map([[entry.target_id, car]]) };
+      const shared = { ...entry, changes, cars: new Map([[entry.target_id, car]]) };
       newestByWords.set(words, shared);
       items.push(shared);
     }

@@ -21,7 +21,7 @@ export const changesSchema = z.object({
    * or before a restart or a restore of the database.
    */
   reset: z.enum(['rights', 'cursor']).nullable(),
-  /** The newest unread notifications, or null when they are as before. */
+  /** The ten newest unread notifications, or null when they are as before. */
   notifications: notificationPageSchema.nullable(),
 });
 export type Changes = z.infer<typeof changesSchema>;

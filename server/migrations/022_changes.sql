@@ -88,6 +88,13 @@ begin
   where order_id = any (orders) and (not with_customer or org_id = customer);
 end $$;
 
+-- Those who read an order without a share.
+create function readers_of_order(the_order work_order) returns uuid[] language plpgsql stable as $$
+begin
+  return array[the_order.location_id, the_order.assignee_user_id, the_order.assignee_org_id]
+    || array(select supplier_org_id from quote where order_id = the_order.id and opens_order and deleted_at is null);
+end $$;
+
 -- The ways in which a write takes a record from a reader. A change to the reader, such as a new role or a revoked
 -- connection, needs none: the phone then checks all that it holds.
 create function note_former_readers() returns trigger
@@ -116,6 +123,9 @@ begin
       end if;
     when 'transport' then
       readers := array[old.from_location_id, old.to_location_id, old.carrier_org_id, old.driver_user_id];
+      if old.trip_id is not null then
+        perform note_loss(old.org_id, 'trip', array[old.trip_id], readers || staff);
+      end if;
     when 'handover', 'photo' then
       readers := array(
         select location_id from vehicle where id = old.vehicle_id
@@ -123,8 +133,7 @@ begin
     when 'appointment' then
       readers := array[old.location_id, old.user_id];
     when 'work_order' then
-      readers := array[old.location_id, old.assignee_user_id, old.assignee_org_id]
-        || array(select supplier_org_id from quote where order_id = old.id and opens_order and deleted_at is null);
+      readers := readers_of_order(old);
       if (old.vehicle_id, old.deleted_at) is distinct from (new.vehicle_id, new.deleted_at) then
         orders := array[old.id];
       end if;
@@ -234,6 +243,6 @@ create function change_history() returns text language sql stable
     (select oid from pg_database where datname = current_database()));
 
 revoke all on routine note_written_rows, note_written_row, note_former_readers, note_loss_through_transport, note_loss,
-  note_loss_of_shared, track_changes, track_losses, unseen_changes, tables_changed_since, written_since,
+  note_loss_of_shared, readers_of_order, track_changes, track_losses, unseen_changes, tables_changed_since, written_since,
   maybe_lost_since from public;
 grant execute on function tables_changed_since, written_since, maybe_lost_since to yardline_user;

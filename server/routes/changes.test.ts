@@ -7,13 +7,13 @@ import type { Client } from '../testing/client';
 import { addColleague, addPartner, uniqueEmail } from '../testing/company';
 import { follow } from '../testing/changes';
 import { ordersOf } from '../testing/orders';
-import { hoursFromNow, pathOf, transportsOf } from '../testing/transports';
+import { hoursFromNow, pathOf, transportsOf, tripPath } from '../testing/transports';
 import { useServer } from '../testing/use-server';
 
 const server = await useServer();
 const { company, other } = await castOf(server);
 const { admin, planner, employee, carrier, rivalCarrier, supplier, customer, north, south } = company;
-const { book } = transportsOf(company);
+const { book, bookTrip } = transportsOf(company);
 const { addOrder, ask, quoteFrom, share } = ordersOf(company);
 const USERS = [...INSIDERS, ...PARTNERS, 'otherOwner'] as const;
 
@@ -142,11 +142,7 @@ describe('a loss', async () => {
       ['supplier'],
       () => admin.patch(`/work-orders/${assigned.id}`, { assignee_org_id: null }),
     ],
-    [
-      'a deleted request for a quote',
-      ['planner', 'supplier'],
-      () => admin.delete(`/quotes/${request.id}`),
-    ],
+    ['a deleted request for a quote', ['planner', 'supplier'], () => admin.delete(`/quotes/${request.id}`)],
     [
       'a deleted order',
       ['planner', 'employee', 'supplier', 'customer'],
@@ -197,6 +193,14 @@ describe('a loss', async () => {
       const wrong = lost_ids.filter((id) => has.has(id) || !knownIds.includes(id));
       expect({ untold, wrong }, kind).toEqual({ untold: [], wrong: [] });
     }
+  });
+
+  test('of a trip’s last car names the trip, which its notifications are about', async () => {
+    const trip = await bookTrip(2);
+    await carrier.post(tripPath(trip, 'confirm'), { driver_user_id: driver.user.id });
+    const polls = await pollsAfter(() => carrier.patch(tripPath(trip), { driver_user_id: carrier.user.id }));
+    expect(USERS.filter((kind) => polls[kind].lost_ids.length > 0)).toEqual(['idleDriver']);
+    expect(polls.idleDriver.lost_ids.sort()).toEqual([trip, ...trip.transports].map(({ id }) => id).sort());
   });
 
   test('of a job empties the browser’s cache of photos, and that of an appointment does not', async () => {

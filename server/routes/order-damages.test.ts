@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { follow } from '../testing/changes';
 import { dent, fresh } from '../testing/handovers';
 import { addPhoto, inspectionOf } from '../testing/inspections';
 import { noticesAbout, ordersOf } from '../testing/orders';
@@ -12,15 +14,16 @@ const { addOrder, ask, share } = ordersOf(company);
 /** A car with a photo of its roof dent, one of its scratch, and one of neither. */
 async function damagedCar() {
   const car = await addVehicle({ customer_org_id: customer.user.org_id });
+  const id = randomUUID();
   const photos = [
-    await addPhoto(employee, car.id),
-    await addPhoto(employee, car.id),
-    await addPhoto(employee, car.id),
+    await addPhoto(employee, car.id, { inspection_id: id }),
+    await addPhoto(employee, car.id, { inspection_id: id }),
+    await addPhoto(employee, car.id, { inspection_id: id }),
   ];
   const roof = fresh({ ...dent(), panel: 'roof', photo_ids: [photos[0].id] });
   const scratch = fresh({ panel: 'front_bumper', kind: 'scratch', size: 'small', photo_ids: [photos[1].id] });
   const fields = { damages: [roof, scratch], photo_ids: photos.map(({ id }) => id), repaired_damage_ids: [] };
-  const inspection = await employee.post('/inspections', inspectionOf(car.id, fields));
+  const inspection = await employee.post('/inspections', inspectionOf(car.id, { id, ...fields }));
   const sees = (user) =>
     Promise.all(photos.map(async ({ id }) => (await user.try('GET', `/photos/${id}`)).status === 200));
   return { car, roof, scratch, inspection, sees };
@@ -100,4 +103,29 @@ test('the photos of a deleted inspection leave the order too', async () => {
   await addOrder({ vehicle_id: car.id, damage_ids: [roof.id], assignee_org_id: supplier.user.org_id });
   await admin.delete(`/inspections/${inspection.id}`);
   expect(await sees(supplier)).toEqual([false, false, false]);
+});
+
+test('a phone is told of each photo that an order no longer opens to it', async () => {
+  const { car, roof, scratch, inspection } = await damagedCar();
+  const order = await addOrder({
+    vehicle_id: car.id,
+    damage_ids: [roof.id, scratch.id],
+    assignee_user_id: southEmployee.user.id,
+  });
+  await ask(order, supplier);
+  const shared = await share('order', order, customer);
+  const polls = await Promise.all(
+    [supplier, southEmployee, customer, employee, rivalSupplier].map((user) => follow(user)),
+  );
+  const lost = () =>
+    Promise.all(polls.map((poll) => poll().then(({ lost_photos, lost_ids }) => lost_photos && lost_ids)));
+
+  await admin.patch(`/work-orders/${order.id}`, { damage_ids: [scratch.id] });
+  expect(await lost()).toEqual([roof.photo_ids, roof.photo_ids, roof.photo_ids, false, false]);
+
+  await admin.delete(`/shares/${shared.body.id}`);
+  expect(await lost()).toEqual([false, false, expect.arrayContaining([order.id]), false, false]);
+
+  await admin.post(`/inspections/${inspection.id}/move`, { vehicle_id: (await addVehicle()).id });
+  expect(await lost()).toEqual([scratch.photo_ids, scratch.photo_ids, false, false, false]);
 });

@@ -17,8 +17,10 @@ import { nextFlagAt } from '../transports/flag-times';
 const LONGEST_UNCHANGED_MS = 10 * 60_000;
 const MOST_LOST_IDS = 500;
 const DIRECTORY_TABLES = ['app_user', 'connection', 'invite', 'location', 'organisation'];
-const TABLES_WITH_PHOTOS = ['handover', 'photo', 'transport', 'vehicle'];
-const UNREAD = notificationQuery.parse({ unread: 'true' });
+/** Any other loss may take photos with it. */
+const WITHOUT_PHOTOS = ['appointment', 'invoice', 'quote', 'share', 'trip'];
+/** Enough to announce. The list of notifications has its own call. */
+const UNREAD = notificationQuery.parse({ unread: 'true', limit: '10' });
 
 export interface PollPosition extends Position {
   /** When the clock alone next makes the caller's screens out of date. */
@@ -47,9 +49,14 @@ async function readsAnyWritten({ db }: Tx, since: Position, table: string): Prom
 }
 
 async function lostIn({ db }: Tx, since: Position, table: string): Promise<string[]> {
+  // A trip has no table: it is there for whoever reads one of its cars.
+  const isReadable =
+    table === 'trip'
+      ? sql`can_read('trip', lost.id)`
+      : sql`exists (select from ${sql.table(table)} as record where record.id = lost.id offset 0)`;
   const { rows } = await sql<{ id: string }>`
     select distinct id from (${maybeLostSince(since, table)}) as lost
-    where not exists (select from ${sql.table(table)} as record where record.id = lost.id offset 0)
+    where not ${isReadable}
     limit ${sql.lit(MOST_LOST_IDS + 1)}`.execute(db);
   return rows.map(({ id }) => id);
 }
@@ -65,7 +72,7 @@ async function findChanges(
   for (const table of maybeLost) {
     const ids = await lostIn(tx, since, table);
     lost_ids.push(...ids);
-    lost_photos ||= ids.length > 0 && TABLES_WITH_PHOTOS.includes(table);
+    lost_photos ||= ids.length > 0 && !WITHOUT_PHOTOS.includes(table);
   }
   if (lost_ids.length > MOST_LOST_IDS) return { ...everything('rights'), lost_photos: true };
   // After a long pause, looking through all that was written would cost more than answering yes.

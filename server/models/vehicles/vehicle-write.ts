@@ -182,6 +182,9 @@ async function customerChange(tx: Tx, from: string | null, to: string | null): P
 /** Unlike `version`, this lets a move through after an edit that has nothing to do with it. */
 async function demandSeenStage(tx: Tx, { stage_id }: Vehicle, patch: VehiclePatch): Promise<void> {
   if (!patch.from_stage_id || [patch.from_stage_id, patch.stage_id].includes(stage_id)) return;
+  // A deleted stage counts, because its cars were moved when it went.
+  const seen = await tx.db.selectFrom('stage').select('id').where('id', '=', patch.from_stage_id).execute();
+  if (seen.length === 0) throw invalid('from_stage_id', 'There is no such stage');
   const { name } = await holdStage(tx, stage_id);
   throw new ApiError('stale_version', `Someone else has moved it to ${name}.`);
 }

@@ -4,7 +4,6 @@ import multipart from '@fastify/multipart';
 import { LIMITS } from '@yardline/domain/limits';
 import fastify, { LogController, type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import pino from 'pino';
 import type * as z from 'zod';
 import { Accounts } from './auth/accounts';
@@ -19,7 +18,9 @@ import { closeIdleConnections } from './http/idle-connections';
 import { acceptEmptyJson } from './http/json-body';
 import { describeApi } from './http/openapi';
 import type { Services } from './http/routes';
+import { addSecurityHeaders } from './http/security-headers';
 import { serializeAnswer } from './http/serialize';
+import { answerUnchangedWith304 } from './http/unchanged';
 import { serveWebApp } from './http/web-app';
 import { picturesFrom } from './media/photo-files';
 import type { MediaStore } from './media/store';
@@ -93,25 +94,7 @@ export async function startApp(
     });
     done();
   });
-  // Helmet itself, because its Fastify plugin builds the whole policy anew for each request.
-  const secure = helmet({
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        connectSrc: ["'self'", 'blob:', 'data:'],
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
-  const noSniff = helmet.noSniff();
-  app.addHook('onRequest', (request, reply, done) => {
-    // An answer to a token is never opened as a page, and a page's headers would be most of what a poll receives.
-    const isApiCall =
-      /^Bearer /i.test(request.headers.authorization ?? '') && !request.url.startsWith('/app/');
-    (isApiCall ? noSniff : secure)(request.raw, reply.raw, () => done());
-  });
+  addSecurityHeaders(app);
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
@@ -126,6 +109,7 @@ export async function startApp(
   for (const routes of OPEN_ROUTES) await app.register(routes, services);
   await app.register(async (signedIn) => {
     requireSignIn(signedIn, database, tokens);
+    answerUnchangedWith304(signedIn);
     for (const routes of SIGNED_IN_ROUTES) await signedIn.register(routes, services);
   });
 

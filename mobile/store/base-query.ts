@@ -2,6 +2,7 @@ import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { failureOf, type Failure } from './failure';
 import type { FollowOptions } from './in-view';
+import { requestUnlessHeld } from './revalidate';
 import { toast } from './toast';
 
 export interface Call extends Pick<
@@ -34,7 +35,7 @@ export async function send<Answer>(http: AxiosInstance, call: Call): Promise<Ans
   // Without a body, axios would label a POST as a form, which the server refuses.
   const data = body ?? (config.method === 'POST' ? {} : undefined);
   try {
-    return (await http.request<Answer>({ ...config, data, signal: attempt.signal })).data;
+    return await requestUnlessHeld<Answer>(http, { ...config, data, signal: attempt.signal });
   } catch (error) {
     if (!attempt.signal.aborted) throw error;
   } finally {

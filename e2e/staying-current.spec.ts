@@ -3,7 +3,10 @@ import { appointmentOf } from '../server/testing/access/records';
 import { addPhoto } from '../server/testing/inspections';
 import { ordersOf } from '../server/testing/orders';
 import { hoursFromNow, pathOf, transportsOf } from '../server/testing/transports';
-import { shown } from './support/controls';
+import { button, field, shown } from './support/controls';
+import { centreOf } from './support/drag';
+import { enterReadings, queuedBadge, save } from './support/inspections';
+import { takePhotos } from './support/photos';
 import { pollNow } from './support/poll';
 import { DESKTOP } from './support/screens';
 import { expect, test } from './support/test';
@@ -15,7 +18,7 @@ async function visit(page: Page, route: string, text: string) {
   await page.goto(`/app${route}`);
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await expect.poll(() => storedOn(page)).toContain(text);
-  await page.waitForFunction(() => localStorage.getItem('yardline.changes')?.includes('cursor'));
+  await page.waitForFunction(() => JSON.parse(localStorage.getItem('yardline.cache')!).cursor);
 }
 
 /** The cache, the yard and the jobs, as one text. */
@@ -176,4 +179,146 @@ test('a reassigned job and a car of another yard leave the phone, the car’s ph
   await expect(shown(page, 'KX482P')).toBeHidden();
   await expect.poll(() => storedOn(page)).not.toContain('KX482P');
   expect(await statusesOfCopies()).toEqual(['gone', 404]);
+});
+
+/** Polls, and waits until the app has taken in a change. */
+async function pollForChange(page: Page) {
+  const cursor = () => page.evaluate(() => JSON.parse(localStorage.getItem('yardline.cache')!).cursor);
+  const before = await cursor();
+  await expect(async () => {
+    await pollNow(page);
+    await expect.poll(cursor, { timeout: 3000 }).not.toBe(before);
+  }).toPass();
+}
+
+test('a poll leaves scrolling, ticks, photos, typing and a drag alone', async ({ company, open }) => {
+  const { admin, employee, south } = company;
+  const [leaving, edited] = [await company.addVehicle(), await company.addVehicle({ plate: 'EDITED' })];
+  for (let count = 0; count < 12; count++) await company.addVehicle();
+  const car = await company.addVehicle({ plate: 'KX482P' });
+  await addPhoto(admin, car.id);
+  let mileage_km = 50_000;
+  const change = () => admin.patch(`/vehicles/${edited.id}`, { mileage_km: ++mileage_km, confirm: true });
+  const page = await open(employee);
+
+  await visit(page, '/fleet', 'KX482P');
+  await button(page, 'Select cars to book').click();
+  const tile = page.getByRole('checkbox', { name: /KX482P/ });
+  await tile.click();
+  await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+  await page.mouse.wheel(0, 80);
+  await page.evaluate(() => {
+    const watch = () => {
+      if (!document.querySelector('img[src^="blob:"]')) document.body.dataset.blinked = 'yes';
+    };
+    new MutationObserver(watch).observe(document.body, { subtree: true, childList: true });
+  });
+  const answers: string[] = [];
+  page.on('response', (answer) => answers.push(`${answer.status()} ${new URL(answer.url()).pathname}`));
+  await company.planner.post('/appointments', appointmentOf({ location_id: company.north.id }));
+  await pollForChange(page);
+  await expect.poll(() => answers).toContain('304 /vehicles');
+  expect(answers.join()).not.toContain('/photos');
+  const place = await tile.boundingBox();
+  await admin.patch(`/vehicles/${leaving.id}`, { location_id: south.id });
+  await pollForChange(page);
+  await expect.poll(() => answers.join()).toContain('200 /photos');
+  await expect(tile).toBeChecked();
+  expect(await tile.boundingBox()).toEqual(place);
+  await expect(page.locator('body')).not.toHaveAttribute('data-blinked');
+
+  await page.goto(`/app/vehicles/${edited.id}/edit`);
+  await field(page, 'Plate').fill('HALF');
+  await change();
+  await pollForChange(page);
+  await page.keyboard.type('WAY');
+  await expect(field(page, 'Plate')).toHaveValue('HALFWAY');
+
+  const desk = await open(company.planner, undefined, DESKTOP);
+  await visit(desk, '/pipeline', 'KX482P');
+  await desk.getByText('KX482P').hover();
+  await desk.mouse.down();
+  const ready = await centreOf(desk.getByRole('group', { name: 'Ready' }));
+  await desk.mouse.move(ready.x, ready.y, { steps: 10 });
+  await company.addVehicle({ plate: 'NEWEST' });
+  await pollNow(desk);
+  await expect(desk.getByText('NEWEST')).toBeVisible();
+  await desk.mouse.up();
+  await expect(desk.getByText('KX482P moved to Ready')).toBeVisible();
+});
+
+test('the queue and an open draft outlast the loss of their cars and of the yard', async ({
+  company,
+  open,
+}) => {
+  const { admin, employee, north, south } = company;
+  const [queued, drafted] = [await company.addVehicle(), await company.addVehicle()];
+  const page = await open(employee);
+  await page.route(
+    ({ pathname }) => /^\/(inspections|vehicles\/.*\/photos)$/.test(pathname),
+    (route) =>
+      route.request().method() === 'POST'
+        ? route.fulfill({ status: 500, json: { code: 'internal', message: 'Not now' } })
+        : route.fallback(),
+  );
+  const inspect = async ({ id, vin }, odometer: number) => {
+    await visit(page, `/vehicles/${id}`, vin);
+    await button(page, 'Receive').click();
+    await button(page, 'Rest is OK').click();
+    await enterReadings(page, odometer);
+    await button(page, 'Add photos').click();
+    await takePhotos(page, 1);
+  };
+  await inspect(queued, 61_000);
+  await button(page, 'Next').click();
+  await save(page);
+  await inspect(drafted, 62_000);
+  const moveCars = (location_id: string) =>
+    Promise.all([queued, drafted].map(({ id }) => admin.patch(`/vehicles/${id}`, { location_id })));
+  const assign = (id: string) => admin.patch(`/users/${employee.user.id}`, { location_ids: [id] });
+
+  await moveCars(south.id);
+  await pollForChange(page);
+  await expect.poll(() => storedOn(page)).not.toContain(drafted.vin);
+  await expect(field(page, 'Odometer (km)')).toHaveValue('62000');
+  await moveCars(north.id);
+  await assign(south.id);
+  await pollForChange(page);
+  await page.reload();
+  await expect(field(page, 'Odometer (km)')).toHaveValue('62000');
+
+  await assign(north.id);
+  await page.unrouteAll();
+  await page.reload();
+  await button(page, 'Next').click();
+  await save(page);
+  await expect(queuedBadge(page)).toBeHidden();
+  for (const { id } of [queued, drafted])
+    await expect.poll(() => admin.list(`/vehicles/${id}/photos`)).toHaveLength(1);
+});
+
+test('what a tab that is behind stores again still leaves at the next start', async ({ company, open }) => {
+  const { admin, customer } = company;
+  const { addOrder, share } = ordersOf(company);
+  const order = await addOrder({ title: 'Secret repair' });
+  const { body: withdrawn } = await share('order', order, customer);
+  const behind = await open(customer);
+  await visit(behind, `/work-orders/${order.id}`, 'Secret repair');
+  await behind.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    (request) => request.abort(),
+  );
+  const ahead = await behind.context().newPage();
+  await ahead.goto('/app/more');
+  await expect(ahead.getByRole('tablist')).toBeVisible();
+  await admin.delete(`/shares/${withdrawn.id}`);
+  await pollForChange(ahead);
+  await expect.poll(() => storedOn(ahead)).not.toContain('Secret repair');
+
+  await ahead.goto('/health');
+  await behind.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(() => storedOn(behind)).toContain('Secret repair');
+  await behind.close();
+  await ahead.goto('/app/more');
+  await expect.poll(() => storedOn(ahead)).not.toContain('Secret repair');
 });

@@ -46,12 +46,15 @@ export function useImageSource(path: string | null, { http, online }: ImageAcces
   useEffect(() => {
     if (!path || isLoaded) return;
     let wanted = true;
-    void load(http, path).then((uri) => wanted && uri && setLoaded({ cacheKey: path, uri, clearing }));
+    void load(http, path).then(
+      (uri) => wanted && setLoaded(uri ? { cacheKey: path, uri, clearing } : undefined),
+    );
     return () => {
       wanted = false;
     };
   }, [http, path, isLoaded, online, clearing]);
-  return isLoaded ? loaded : null;
+  // After a clearing, a photo stays until the server has answered, or all would blink at the loss of any one.
+  return loaded?.cacheKey === path ? loaded : null;
 }
 
 export async function forgetImages(): Promise<void> {

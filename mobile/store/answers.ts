@@ -58,7 +58,8 @@ function mentionsAny([key, { data }]: Answer, ids: string[]): boolean {
 
 /**
  * Asks the server again for every kept answer that names one of these records, or for all of them. So only the server
- * decides what stays, and nothing here knows one kind of record from another. Answers the keys that it could not check.
+ * decides what stays, and nothing here knows one kind of record from another. Answers the keys of those that it
+ * could not check.
  */
 export async function recheckAnswers(ids: string[] | 'all'): Promise<string[]> {
   const shown = new Set(answersOf(mountedQueries()).map(([key]) => key));
@@ -72,5 +73,9 @@ export async function recheckAnswers(ids: string[] | 'all'): Promise<string[]> {
 
   const checked = [...doubted.filter(([key]) => shown.has(key)), ...kept];
   const answered = await Promise.all(checked.map(fetchAgain));
-  return checked.filter((_, index) => !answered[index]).map(([key]) => key);
+  const unchecked = new Set(checked.filter((_, index) => !answered[index]).map(([key]) => key));
+  // One that was doubted only for being under way has ended by now, and may have nothing to do with the loss.
+  return answers()
+    .filter((answer) => unchecked.has(answer[0]) && (ids === 'all' || mentionsAny(answer, ids)))
+    .map(([key]) => key);
 }

@@ -1,7 +1,6 @@
 import {
   createAction,
   createNextState,
-  createReducer,
   isRejectedWithValue,
   type Middleware,
   type Reducer,
@@ -9,7 +8,6 @@ import {
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createMigrate, createTransform, type PersistedState } from 'redux-persist';
 import { api } from './api';
-import { signedOut } from './auth';
 import { isAccessLost } from './failure';
 
 type Cache = ReturnType<typeof api.reducer>;
@@ -93,10 +91,24 @@ export const keepUnusedAnswers: Middleware = () => (next) => {
 /** Takes the data of these answers, by their keys, off the screen and out of storage. */
 export const answersDropped = createAction<string[]>('cache/answersDropped');
 
-export const cacheReducer: Reducer<Cache> = (cache, action) =>
-  cache && answersDropped.match(action)
-    ? createNextState(cache, ({ queries }) => action.payload.forEach((key) => delete queries[key]?.data))
-    : api.reducer(cache, action);
+export const cursorReached = createAction<string>('cache/cursorReached');
+
+/**
+ * The cursor says how far the answers have been cleared of what their user has lost. The two are stored in one write,
+ * or a tab that is behind could leave its answers under another tab's cursor, where no poll would report them.
+ */
+export type CacheWithCursor = Cache & { cursor?: string };
+
+export const cacheReducer: Reducer<CacheWithCursor> = (held, action) => {
+  if (!held) return api.reducer(held, action);
+  if (cursorReached.match(action)) return { ...held, cursor: action.payload };
+  if (answersDropped.match(action))
+    return createNextState(held, ({ queries }) => action.payload.forEach((key) => delete queries[key]?.data));
+  const { cursor, ...cache } = held;
+  const next = api.reducer(cache, action);
+  if (api.util.resetApiState.match(action)) return next;
+  return next === cache ? held : { ...next, cursor };
+};
 
 const accessListeners = new Set<() => void>();
 
@@ -116,10 +128,3 @@ export const dropRefusedAnswers: Middleware<object, { api: Cache }> = (store) =>
   }
   return result;
 };
-
-export const cursorReached = createAction<string>('changes/cursorReached');
-
-/** How far the stored answers have been cleared of what their user has lost. */
-export const changesReducer = createReducer<{ cursor?: string }>({}, (on) =>
-  on.addCase(cursorReached, (_, { payload }) => ({ cursor: payload })).addCase(signedOut, () => ({})),
-);

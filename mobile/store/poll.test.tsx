@@ -69,10 +69,18 @@ test('a lost record leaves the device even when nothing can be fetched in its pl
   jest.mocked(Image.clearDiskCache).mockClear();
   await poll({ lost_ids: [car.id], lost_photos: true, cursor: 'after the loss' });
 
-  await waitFor(() => expect(store.getState().changes.cursor).toBe('after the loss'));
+  await waitFor(() => expect(store.getState().api.cursor).toBe('after the loss'));
   expect(await stored()).not.toContain('KX482P');
   expect(yardFile.stored).toMatchObject({ data: { vehicles: [] } });
   expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('the loss of another record takes nothing off the screen, though its refresh fails', async () => {
+  await openCar();
+  standIn.on(CAR, serverFault);
+  await poll({ lost_ids: [vehicleOf().id], cursor: 'after the loss' });
+  await waitFor(() => expect(store.getState().api.cursor).toBe('after the loss'));
+  expect(screen.getByText(car.vin)).toBeOnTheScreen();
 });
 
 test('after a restart of the database, what could not be checked stays and is checked again', async () => {

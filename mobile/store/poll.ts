@@ -5,7 +5,7 @@ import { forgetSharedFiles } from '@/platform/share';
 import { recheckAnswers, refreshInView } from './answers';
 import { api, type Tag } from './api';
 import { answersDropped, cursorReached, onAccessLost } from './cache';
-import { http, persistor, selectProfile, store } from './store';
+import { http, selectProfile, store } from './store';
 
 const POLL_MS = 30_000;
 /** Leaves two seconds to fetch a change that must show within ten. */
@@ -32,7 +32,7 @@ export function onPoll(listener: PollListener): () => void {
 
 /** Asks what has changed for one signed-in user, one request at a time, and brings the device up to date. */
 class Poller {
-  private cursor = store.getState().changes.cursor;
+  private cursor = store.getState().api.cursor;
   private isBusy = false;
   private failedRechecks = 0;
   private wanted: { isQuick: boolean } | undefined;
@@ -81,8 +81,6 @@ class Poller {
       throw new Error('Some answers are unchecked');
     this.failedRechecks = 0;
     store.dispatch(answersDropped(unchecked));
-    // Before the cursor is stored, or a restart could bring back what no later poll would report.
-    await persistor.flush();
   }
 }
 

@@ -14,12 +14,13 @@ import {
   boundedCache,
   cacheReducer,
   cacheUpgrades,
-  changesReducer,
   dropRefusedAnswers,
   keepUnusedAnswers,
+  type CacheWithCursor,
 } from './cache';
 import { createHttp } from './http';
 import { outboxReducer } from './outbox';
+import { forgetReads } from './revalidate';
 import { clockOffsetSeen, onlineChanged, serverLinkReducer } from './server-link';
 import { toast } from './toast';
 
@@ -44,18 +45,17 @@ const reducer = combineReducers({
     serverLinkReducer,
   ),
   outbox: outboxReducer,
-  api: persistReducer<ReturnType<typeof api.reducer>>(
+  api: persistReducer<CacheWithCursor>(
     {
       ...stored,
       ...cacheUpgrades,
       key: 'cache',
-      whitelist: ['queries'],
+      whitelist: ['queries', 'cursor'],
       transforms: [boundedCache],
       throttle: 500,
     },
     cacheReducer,
   ),
-  changes: persistReducer({ ...stored, key: 'changes' }, changesReducer),
 });
 export type RootState = ReturnType<typeof reducer>;
 
@@ -118,6 +118,7 @@ export function serverNow(): Date {
 export async function endSession({ expired }: { expired: boolean }): Promise<void> {
   store.dispatch(signedOut({ expired }));
   store.dispatch(api.util.resetApiState());
+  forgetReads();
   forgetSharedFiles();
   await Promise.all([
     persistor.flush(),

@@ -6,7 +6,9 @@ import { useMay } from '@/store/hooks';
 
 /** Keeps the earlier photos of the expected cars on the device, to compare with at a gate that has no signal. */
 export function useArrivalPhotos(): void {
-  const { yard } = useYard();
+  const { yard, ready } = useYard();
   const inspects = useMay('inspect');
-  useKeepSmallCopies(useMemo(() => (inspects ? yard && arrivalPhotoIds(yard) : []), [inspects, yard]));
+  const ids = useMemo(() => (yard ? arrivalPhotoIds(yard) : []), [yard]);
+  // A yard that was removed takes its photos with it. One that is still being read does not.
+  useKeepSmallCopies(inspects && !ready ? null : ids);
 }

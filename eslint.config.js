@@ -140,6 +140,19 @@ export default defineConfig(
   boundary('mobile', [...APP, NO_FEATURES]),
   boundary('mobile/{app,features}', APP),
   { ...boundary('mobile', APP), files: ['mobile/index.ts'] },
+  {
+    files: ['mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'Phones refuse text outside a Text, though the web shows it.',
+        },
+      ],
+    },
+  },
   boundary('mobile/outbox', [...APP, NO_FEATURES, NO_REACT]),
   foldersInOrder('mobile/features', FEATURE_ORDER),
   {

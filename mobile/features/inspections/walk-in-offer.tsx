@@ -60,7 +60,6 @@ export function WalkInOffer({ searched, kind }: WalkInOfferProps): ReactNode {
       <Card>
         <View style={styles.offer}>
           <View style={styles.heading}>
-            {' '}
             <Text style={text.strong}>Is the car standing here?</Text>
             <Text style={text.muted}>
               Go on with its full VIN. It is put on this yard’s books, and the admins are told.

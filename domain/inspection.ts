@@ -131,5 +131,10 @@ export type InspectionQuery = z.output<typeof inspectionQuery>;
 export const inspectionRemovalQuery = z.object({ undo_pickup: flagParam.optional() });
 
 /** `POST /inspections/:id/move` → the inspection. It also brings a deleted one back. */
-export const moveInput = z.object({ vehicle_id: idField, undo_pickup: z.boolean().optional() });
+export const moveInput = z.object({
+  vehicle_id: idField,
+  undo_pickup: z.boolean().optional(),
+  /** A pickup of the right car to the inspection's yard, which has then been delivered at the inspection's time. */
+  complete_pickup_id: idField.optional(),
+});
 export type MoveInput = z.output<typeof moveInput>;

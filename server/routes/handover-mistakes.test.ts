@@ -50,6 +50,36 @@ describe('receiving the wrong arrival', () => {
     expect((await planner.get(pathOf(job))).status).toBe('delivered');
   });
 
+  it('completes the right car’s pickup when asked, unless that has been cancelled', async () => {
+    const [job, right, gone] = [
+      await arriving('in_transit'),
+      await arriving('in_transit'),
+      await arriving('scheduled'),
+    ];
+    const wrong = await receive(job);
+    await planner.patch(pathOf(gone), { status: 'cancelled' });
+    const move = ({ vehicle_id }, { id }) =>
+      admin.try('POST', `/inspections/${wrong.id}/move`, {
+        vehicle_id,
+        undo_pickup: true,
+        complete_pickup_id: id,
+      });
+
+    for (const car of [gone, right]) expect((await move(car, gone)).status).toBe(422);
+    expect((await planner.get(pathOf(job))).status).toBe('delivered');
+    for (let time = 0; time < 2; time++) expect((await move(right, right)).status).toBe(200);
+
+    expect((await planner.get(pathOf(job))).status).toBe('in_transit');
+    expect(await planner.get(pathOf(right))).toMatchObject({
+      status: 'delivered',
+      delivered_at: wrong.performed_at,
+    });
+    expect((await planner.get(pathOf(right, 'handovers'))).arrival.id).toBe(wrong.id);
+    expect(await vehicleOf(right)).toMatchObject({ status: 'in_stock', location_id: north.id });
+    const { arrivals, to_inspect } = await employee.get('/yard');
+    expect([...arrivals, ...to_inspect].map(({ transport_id }) => transport_id)).not.toContain(right.id);
+  });
+
   it.each([false, true])(
     'is mended by moving it, with photos, time and signature (deleted first: %s)',
     async (isDeleted) => {

@@ -2,7 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { ratingMarks } from '@yardline/domain/condition';
 import { press } from '@/testing/controls';
 import { damageOf, inspectionOf, signedOf } from '@/testing/handovers';
-import { idOf, vehicleOf } from '@/testing/records';
+import { arrivalOf, idOf, parkedOf, vehicleOf, yardOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
 import { answerVehiclePage, page, refusal, standIn } from '@/testing/stand-in';
 
@@ -83,6 +83,22 @@ test('a move offers to undo the pickup, and a refusal leaves the choice open', a
     { vehicle_id: rightCar.id, undo_pickup: true },
     { vehicle_id: rightCar.id },
   ]);
+});
+
+test('a move offers to complete the pickup on which the right car is still expected', async () => {
+  const pickup = arrivalOf(10002, { vehicle_id: rightCar.id, status: 'in_transit' });
+  standIn.on('GET /yard', yardOf({ vehicles: [parkedOf(rightCar)], arrivals: [pickup] }));
+  const inspection = await open({ transport_id: idOf(10001), location_id: pickup.to_location_id });
+  standIn.on('GET /vehicles', page([rightCar]));
+  standIn.on(`GET /vehicles/${rightCar.id}`, rightCar);
+  standIn.on(`POST ${path}/move`, { ...inspection, moved_to: rightCar });
+  await press('Move to another car');
+  await press(/^The car that was inspected/);
+  await press(/ZT900B/);
+  await screen.findByRole('checkbox', { name: 'Mark TR-10002 delivered', checked: true });
+  await press('Move');
+  await screen.findByText('The inspection is now on ZT900B');
+  expect(standIn.callsTo(`POST ${path}/move`)[0].body.complete_pickup_id).toBe(pickup.transport_id);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { moveInput, type Inspection, type MoveInput } from '@yardline/domain/inspection';
 import { plateOrVin } from '@yardline/domain/vehicle';
+import { pickupsOf, pickupToLink } from '@yardline/domain/yard';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Text } from 'react-native';
@@ -11,6 +12,7 @@ import { goBack } from '@/components/header';
 import { hrefOf } from '@/constants/links';
 import { text } from '@/constants/theme';
 import { VehiclePicker } from '@/features/vehicles/vehicle-picker';
+import { useYard } from '@/features/yard/use-yard';
 import { failureOf } from '@/store/failure';
 import { toast } from '@/store/toast';
 import { useDeleteInspectionMutation, useLazyInspectionQuery, useMoveInspectionMutation } from './api';
@@ -29,6 +31,26 @@ function useUndoPickup(pickup?: Pickup): [true | undefined, ReactNode] {
       hint="This inspection marked that pickup as delivered."
       value={isTicked}
       onChange={setTicked}
+    />,
+  ];
+}
+
+/** The offer to complete the pickup that brought the right car. Gives `[complete_pickup_id, checkbox]`. */
+function useCompletePickup(vehicleId: string, inspection?: Inspection): [string | undefined, ReactNode] {
+  const [chosen, setChosen] = useState<boolean>();
+  const { yard } = useYard();
+  const locationIds = inspection ? [inspection.location_id] : [];
+  const pickup = yard && pickupToLink(pickupsOf(yard, vehicleId), { vehicleId, locationIds });
+  if (!pickup || pickup.status === 'delivered') return [undefined, null];
+  const isTicked = chosen ?? Boolean(inspection?.transport_id);
+  return [
+    isTicked ? pickup.transport_id : undefined,
+    <Checkbox
+      key="complete"
+      label={`Mark ${pickup.number} delivered`}
+      hint="This car is still expected on that pickup. It gets the inspection’s time."
+      value={isTicked}
+      onChange={setChosen}
     />,
   ];
 }
@@ -56,9 +78,10 @@ export function MoveSheet({ id, inspection, onClose }: MoveSheetProps): ReactNod
     { vehicle_id: '' },
   );
   const { field, fieldState } = useController({ control: form.control, name: 'vehicle_id' });
+  const [complete_pickup_id, completeOffer] = useCompletePickup(field.value, inspection);
 
   async function save({ vehicle_id }: MoveInput): Promise<void> {
-    const { moved_to, vehicle } = await move({ id, vehicle_id, undo_pickup }).unwrap();
+    const { moved_to, vehicle } = await move({ id, vehicle_id, undo_pickup, complete_pickup_id }).unwrap();
     toast.success(`The inspection is now on ${plateOrVin(moved_to ?? vehicle)}`);
     onClose();
   }
@@ -78,6 +101,7 @@ export function MoveSheet({ id, inspection, onClose }: MoveSheetProps): ReactNod
         error={fieldState.error?.message}
       />
       {undoOffer}
+      {completeOffer}
     </FormSheet>
   );
 }

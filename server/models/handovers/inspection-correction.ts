@@ -2,7 +2,7 @@ import type { InspectionKind } from '@yardline/domain/handover';
 import type { Inspection, MoveInput } from '@yardline/domain/inspection';
 import { plateOrVin } from '@yardline/domain/vehicle';
 import { sql, type Selectable } from 'kysely';
-import { ApiError, found } from '../../api-error';
+import { ApiError, found, invalid } from '../../api-error';
 import { jsonb } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import type { EffectsTx, Tx } from '../../db/transaction';
@@ -15,6 +15,7 @@ import { lockVehicles } from '../vehicles/vehicle-lock';
 import { settleVehicle } from '../vehicles/vehicle-state';
 import { announceFindings } from './findings';
 import { COMPLETED_PICKUP, readInspection } from './inspection';
+import { endPickup } from './inspection-links';
 import { withRemark } from './remarks';
 import { reviewTransports } from './transport-review';
 import { undoLatestStep } from './undo';
@@ -55,6 +56,22 @@ async function leaveCar(effects: EffectsTx, inspection: Mistaken, undoReason: st
     throw new ApiError('conflict', `${cause}, so it cannot be undone with it. Nothing was changed.`);
   }
   await undoLatestStep(effects, await lockTransport(effects, transport_id), undoReason);
+}
+
+/** The inspection is not linked to it, since it was signed with another transport's number, or none. */
+async function endPickupOfRightCar(
+  effects: EffectsTx,
+  { recorded_by, recorded_by_name, performed_at, location_id }: Mistaken,
+  pickup: { id: string; vehicle_id: string },
+): Promise<void> {
+  const isLive = await effects.db
+    .selectFrom('transport')
+    .select('id')
+    .where((eb) => eb.and({ ...pickup, type: 'pickup', to_location_id: location_id, deleted_at: null }))
+    .where('status', '<>', 'cancelled')
+    .executeTakeFirst();
+  if (!isLive) throw invalid('complete_pickup_id', 'That pickup no longer brings this car to that yard');
+  await endPickup(effects, pickup.id, { id: recorded_by, name: recorded_by_name }, performed_at);
 }
 
 /** Its photos are hidden with it. Moving it brings both back. */
@@ -129,6 +146,8 @@ export async function moveInspection(tx: Tx, id: string, input: MoveInput): Prom
     tx.emit({ type: 'vehicle.inspection_moved_away', record: { id: formerId, org_id }, ...facts, changes });
   }
   await refreshVehicleSummary(effects, car.id);
+  if (input.complete_pickup_id)
+    await endPickupOfRightCar(effects, inspection, { id: input.complete_pickup_id, vehicle_id: car.id });
   const history = await reviewTransports(effects, car.id, performed_at);
   const finding = { vehicle: car, where: `at ${place_name}`, locationId: inspection.location_id };
   announceFindings(effects, history.condition.changes.get(id), finding);

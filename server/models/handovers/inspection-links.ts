@@ -4,10 +4,13 @@ import { TOO_MANY_PHOTOS } from '@yardline/domain/photo';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
-import type { OnTrip } from '../activity/events';
 import { invalid } from '../../api-error';
-import type { Named } from '../activity/events';
+import type { Named, OnTrip } from '../activity/events';
+import { lockTransport } from '../transports/lock';
+import { completePickup } from '../transports/steps';
 import { locationAt } from './custody';
+import { raiseMisfit } from './problem';
+import { misfitOfArrival } from './step-fit';
 
 // The records that an arriving inspection points at.
 
@@ -53,6 +56,13 @@ export async function findPickup(
   if (pickup.updated_at > inspection.performed_at || before.some((stint) => isOurs(stint.to_location_id)))
     return null;
   throw refusal;
+}
+
+export async function endPickup(effects: EffectsTx, id: string, inspector: Named, at: string): Promise<void> {
+  const transport = await lockTransport(effects, id);
+  const misfit = misfitOfArrival(transport.row, inspector.name, at);
+  if (misfit) await raiseMisfit(effects, transport.row, { kind: 'delivery', at }, misfit);
+  else await completePickup(effects, transport, inspector, at);
 }
 
 /** Where it was done: as named, else the pickup's destination, else where the vehicle was at the time. */

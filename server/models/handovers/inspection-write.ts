@@ -5,9 +5,6 @@ import { createOnce, type Created } from '../../db/create-once';
 import { jsonb } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import { demand } from '../accounts/permission';
-import type { Named } from '../activity/events';
-import { lockTransport } from '../transports/lock';
-import { completePickup } from '../transports/steps';
 import { readIdentity } from '../vehicles/vehicle-identity';
 import { lockVehicles } from '../vehicles/vehicle-lock';
 import { settleVehicle } from '../vehicles/vehicle-state';
@@ -16,19 +13,10 @@ import { readCarHistory } from './car-history';
 import { demandEarlierCare, isInCare, noLaterThanNow } from './custody';
 import { announceFindings, recogniseFindings } from './findings';
 import { findInspection } from './inspection';
-import { claimPhotos, findPickup, findPlace, type ArrivingInspection } from './inspection-links';
+import { claimPhotos, endPickup, findPickup, findPlace, type ArrivingInspection } from './inspection-links';
 import { receiptFor } from './photo';
-import { raiseMisfit } from './problem';
-import { misfitOfArrival } from './step-fit';
 import { reviewTransports } from './transport-review';
 import { refreshVehicleSummary } from './vehicle-summary';
-
-async function endPickup(effects: EffectsTx, id: string, inspector: Named, at: string): Promise<void> {
-  const transport = await lockTransport(effects, id);
-  const misfit = misfitOfArrival(transport.row, inspector.name, at);
-  if (misfit) await raiseMisfit(effects, transport.row, { kind: 'delivery', at }, misfit);
-  else await completePickup(effects, transport, inspector, at);
-}
 
 async function storeInspection(effects: EffectsTx, arriving: ArrivingInspection): Promise<void> {
   const { id, vehicle_id, kind, odometer_km, fuel_pct, photo_ids, performed_at, signature } = arriving;

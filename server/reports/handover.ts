@@ -1,5 +1,5 @@
 import { labelAsSigned, type SignedComparison } from '@yardline/domain/comparison';
-import { AREA_LABELS, describeDamage, RATING_LABELS, type Area } from '@yardline/domain/findings';
+import { AREA_LABELS, describeDamage, RATING_LABELS, type Area, type Item } from '@yardline/domain/findings';
 import type { SignedRecord } from '@yardline/domain/handover';
 import { readingInWords } from '@yardline/domain/odometer';
 import type { Photo } from '@yardline/domain/photo';
@@ -12,6 +12,16 @@ import { INK, kilometres, type Report, type Row } from './report';
 // The one way to print a handover. All above the signature comes from what was stored with it.
 
 const areaList = (areas: Area[]): string => areas.map((area) => AREA_LABELS[area]).join(', ');
+
+const NOT_COMPARED = 'Not compared with earlier records';
+
+const freshInWords = ({ new_damages, newly_damaged }: SignedComparison): string[] =>
+  [...new_damages.map(describeDamage), areaList(newly_damaged)].filter(Boolean);
+
+export function missingInWords(items: Item[]): string {
+  const areas = items.filter(({ rating }) => rating === 'missing').map(({ area }) => area);
+  return areas.length > 0 ? `Missing: ${areaList(areas)}` : '';
+}
 
 function drawFacts(report: Report, record: SignedRecord, facts: readonly Row[]): void {
   const { fuel_pct, photo_ids, damages, as_signed } = record;
@@ -37,12 +47,10 @@ function distanceInWords(km: number | null): string | null {
 
 function drawChanges(report: Report, signed: SignedComparison, isRated: boolean): void {
   if (signed.without_history) {
-    report.section('Not compared with earlier records', 20);
+    report.section(NOT_COMPARED, 20);
     return report.paragraph('The device had no earlier record of this car, so nothing was shown as new.');
   }
-  const fresh = [...signed.new_damages.map(describeDamage), areaList(signed.newly_damaged)]
-    .filter(Boolean)
-    .join('\n');
+  const fresh = freshInWords(signed).join('\n');
   const missing = areaList(signed.newly_missing);
   report.section(
     signed.since
@@ -71,6 +79,14 @@ function drawFindings(report: Report, { items, damages, as_signed }: SignedRecor
     const label = labelAsSigned(damage.known, as_signed?.without_history);
     report.rows([[`${index + 1}  ${label}`, words, label === 'New' ? INK.danger : INK.text]]);
   }
+}
+
+/** What a handover's signer was shown of the car's condition, in a few lines. */
+export function findingsAsSigned({ as_signed, items }: SignedRecord): string {
+  if (!as_signed) return 'Not examined';
+  const fresh = freshInWords(as_signed).join('; ');
+  const found = fresh ? `New damage: ${fresh}` : 'No new damage';
+  return [as_signed.without_history ? NOT_COMPARED : found, missingInWords(items)].filter(Boolean).join('\n');
 }
 
 /** `facts` say who, where and when. */

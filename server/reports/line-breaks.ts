@@ -7,6 +7,7 @@ export interface Span {
 }
 
 const WITH_MARKS = /.[\p{M}\p{Join_Control}]*/gsu;
+const SHORTENED = /(?<=^|\s)…$/;
 const THAI = /\p{Script=Thai}/u;
 const thaiWords = new Intl.Segmenter('th', { granularity: 'word' });
 /** No line holds a word of more characters, so it is not shaped just to be measured. */
@@ -17,11 +18,17 @@ export const charactersOf = (text: string): string[] => text.match(WITH_MARKS) ?
 
 /** The pieces between which a line may break, each with the spaces after it. */
 function* wordsOf(paragraph: string): Generator<string> {
-  for (const { substring } of new LineBreaker(paragraph)) {
+  let ellipsis = '';
+  for (const piece of new LineBreaker(paragraph)) {
+    const substring = ellipsis + piece.substring;
+    // A shortened VIN starts with an ellipsis, which Unicode's rules would leave on the line above.
+    ellipsis = SHORTENED.exec(substring)?.[0] ?? '';
+    const word = substring.slice(0, substring.length - ellipsis.length);
     // Thai has no spaces between words, so finding them takes a dictionary.
-    if (THAI.test(substring)) for (const { segment } of thaiWords.segment(substring)) yield segment;
-    else yield substring;
+    if (THAI.test(word)) for (const { segment } of thaiWords.segment(word)) yield segment;
+    else yield word;
   }
+  yield ellipsis;
 }
 
 /** Fills lines word by word. A word that is wider than a line breaks where the line ends. */

@@ -54,17 +54,6 @@ function drawCell(report: Report, grid: Grid, cell: PhotoCell, x: number, y: num
 }
 
 /** Photos uncropped, each with the time it was taken. Large ones also have the SHA-256 of the stored file. */
-export function drawPhotos(report: Report, cells: readonly PhotoCell[], grid: Grid = LARGE): void {
-  const step = (report.width + GAP) / grid.columns;
-  for (let first = 0; first < cells.length; first += grid.columns) {
-    const top = report.reserve(grid.height + CAPTION_HEIGHT);
-    for (const [column, cell] of cells.slice(first, first + grid.columns).entries()) {
-      drawCell(report, grid, cell, report.left + column * step, top);
-    }
-    report.pdf.y = top + grid.height + CAPTION_HEIGHT;
-  }
-}
-
 export function drawPhotoSection(
   report: Report,
   title: string,
@@ -72,8 +61,15 @@ export function drawPhotoSection(
   grid: Grid = LARGE,
 ): void {
   if (cells.length === 0) return;
-  report.section(title, grid.height + CAPTION_HEIGHT);
-  drawPhotos(report, cells, grid);
+  const [step, height] = [(report.width + GAP) / grid.columns, grid.height + CAPTION_HEIGHT];
+  report.section(title, height);
+  for (let first = 0; first < cells.length; first += grid.columns) {
+    const top = report.reserve(height);
+    for (const [column, cell] of cells.slice(first, first + grid.columns).entries()) {
+      drawCell(report, grid, cell, report.left + column * step, top);
+    }
+    report.pdf.y = top + height;
+  }
 }
 
 export function notePhotosToCome(report: Report, count: number): void {

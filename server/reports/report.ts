@@ -21,6 +21,8 @@ export const INK = {
 const MARGIN = 44;
 const LABEL_WIDTH = 112;
 const BODY_SIZE = 9.5;
+const LONGEST_WHOLE_ROW = 200;
+const LONGEST_WHOLE_TABLE = 600;
 
 export interface ReportHeading {
   organisation: string;
@@ -96,18 +98,34 @@ export class Report {
     this.write(title, { size: 12.5, weight: 'bold' }, 5);
   }
 
-  rows(rows: readonly Row[], left: number = this.left, labelWidth = LABEL_WIDTH): void {
+  /** A titled table that starts a new page rather than split, unless no page could hold it. */
+  table(title: string, rows: readonly Row[], keepWith = 0): void {
+    const height = this.cells(rows, this.left).reduce((sum, row) => sum + row.height, keepWith);
+    this.section(title, height < LONGEST_WHOLE_TABLE ? height : undefined);
+    this.rows(rows);
+  }
+
+  private cells(
+    rows: readonly Row[],
+    left: number,
+  ): { label: TextBlock; value: TextBlock; height: number }[] {
+    return rows.flatMap(([name, words, colour = INK.text]) => {
+      if (!words) return [];
+      const label = this.text(name, { colour: INK.muted, width: LABEL_WIDTH - 6 });
+      const value = this.text(words, { colour, width: this.left + this.width - left - LABEL_WIDTH });
+      return [{ label, value, height: Math.max(label.height, value.height) + 9 }];
+    });
+  }
+
+  rows(rows: readonly Row[], left: number = this.left): void {
     const right = this.left + this.width;
-    for (const [name, words, colour = INK.text] of rows) {
-      if (!words) continue;
-      const label = this.text(name, { colour: INK.muted, width: labelWidth - 6 });
-      const value = this.text(words, { colour, width: right - left - labelWidth });
-      const top = this.reserve(Math.max(label.height, Math.min(200, value.height)) + 9);
+    for (const { label, value, height } of this.cells(rows, left)) {
+      const top = this.reserve(Math.min(LONGEST_WHOLE_ROW, height));
       const page = this.pdf.page;
       this.pdf.moveTo(left, top).lineTo(right, top).lineWidth(0.5).stroke(INK.rule);
       label.draw(left, top + 4.5);
       const labelEnd = this.pdf.y;
-      value.draw(left + labelWidth, top + 4.5);
+      value.draw(left + LABEL_WIDTH, top + 4.5);
       this.pdf.y = (page === this.pdf.page ? Math.max(this.pdf.y, labelEnd) : this.pdf.y) + 4.5;
     }
   }
@@ -143,7 +161,9 @@ export class Report {
     }
     const named =
       signOff && 'name' in signOff && signOff.name ? { ...signOff, name: isolate(signOff.name) } : signOff;
-    this.write(named ? describeSignOff(named) : 'No signature was asked for', {}, 4);
+    const words = named ? describeSignOff(named) : 'No signature was asked for';
+    if (signOff?.outcome === 'signed') this.write(words, {}, 4);
+    else this.rows([['Sign-off', words]]);
   }
 
   finish(): Promise<Buffer> {

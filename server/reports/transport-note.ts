@@ -21,8 +21,8 @@ import {
 import { punctuality } from '@yardline/domain/transport-window';
 import { plateOrVin, makeAndModel } from '@yardline/domain/vehicle';
 import type { TransportNoteData } from '../models/handovers/transport-handovers';
-import { addedLater, drawHandover, listedPhotos } from './handover';
-import { drawPhotos, drawPhotoSection } from './photo-grid';
+import { addedLater, drawHandover, listedPhotos, missingInWords } from './handover';
+import { drawPhotoSection } from './photo-grid';
 import { INK, Report, type Row } from './report';
 
 const HANDOVER_HEIGHT = 230;
@@ -43,8 +43,7 @@ function drawJob(report: Report, transport: TransportDetail): void {
     ['Truck', words.truck],
     ['Open problem', transport.problem && flagReason('problem', transport), INK.danger],
   ]);
-  report.section('Route');
-  report.rows([
+  report.table('Route', [
     ['From', [words.from, words.from_contact].filter(Boolean).join('\n')],
     ['To', [words.to, words.to_contact].filter(Boolean).join('\n')],
     ['Notes', words.notes],
@@ -55,8 +54,7 @@ function drawTimes(report: Report, transport: TransportDetail): void {
   const time = (moment: string | null): string | null => moment && report.time(moment);
   const againstPlan = (moment: string | null): string | null =>
     moment && `${report.time(moment)} (${punctuality(transport, moment)})`;
-  report.section('Times');
-  report.rows([
+  report.table('Times', [
     ['Planned window', `${time(transport.window_start)} – ${time(transport.window_end)}`],
     ['Confirmed', time(transport.confirmed_at)],
     ['Loaded', transport.loading_inferred ? 'Not recorded' : againstPlan(transport.loaded_at)],
@@ -73,15 +71,17 @@ function overviewRow(report: Report, handover: Handover): Row {
   const { kind, standing, examined, new_damages } = handover;
   const found =
     new_damages.length > 0 ? `New damage: ${new_damages.map(describeDamage).join('; ')}` : 'No new damage';
+  const missing = findingsCount(handover) ? missingInWords(handover.items) : '';
   const lines = [
     `${report.time(handover.performed_at)} by ${byWhom(handover)}`,
     STANDING_LABELS[standing],
     findingsCount(handover) && (examined ? found : 'Not examined'),
+    missing,
   ];
   return [
     HANDOVER_LABELS[kind],
     lines.filter(Boolean).join('\n'),
-    new_damages.length > 0 ? INK.danger : INK.text,
+    new_damages.length > 0 || missing ? INK.danger : INK.text,
   ];
 }
 
@@ -119,8 +119,8 @@ function drawEvidence(report: Report, data: TransportNoteData, title: string, ha
     ['Received by server', report.time(created_at)],
     ['Note', handover.note],
   ]);
-  report.pdf.y += 6;
-  drawPhotos(report, listedPhotos(handover, data.photos, `${HANDOVER_LABELS[handover.kind]}, photo`));
+  const photos = listedPhotos(handover, data.photos, `${HANDOVER_LABELS[handover.kind]}, photo`);
+  drawPhotoSection(report, `${title}: photos`, photos);
 }
 
 export function transportNote(data: TransportNoteData): Report {
@@ -136,8 +136,7 @@ export function transportNote(data: TransportNoteData): Report {
   drawJob(report, transport);
   drawTimes(report, transport);
   const custody = custodyRows(report, data);
-  if (custody.length > 0) report.section('Loading and arrival');
-  report.rows(custody);
+  if (custody.length > 0) report.table('Loading and arrival', custody);
 
   for (const kind of STEP_KINDS) {
     const proofs = handovers.filter(

@@ -4,12 +4,12 @@ import { placeName, TRANSPORT_STATUS_LABELS } from '@yardline/domain/transport';
 import { tripProgress, type Trip } from '@yardline/domain/trip';
 import { makeAndModel, plateOrVin } from '@yardline/domain/vehicle';
 import type { TransportNoteData, TripNoteData } from '../models/handovers/transport-handovers';
-import { listedPhotos } from './handover';
+import { findingsAsSigned, listedPhotos } from './handover';
 import { drawPhotoSection, notePhotosToCome, SMALL } from './photo-grid';
-import { INK, Report } from './report';
+import { INK, Report, type Row } from './report';
 import { byWhom, custodyRows } from './transport-note';
 
-const SIGNATURE_HEIGHT = 150;
+const SIGNATURE_HEIGHT = 110;
 
 const lines = (...parts: (string | null | false)[]): string => [...new Set(parts)].filter(Boolean).join('\n');
 
@@ -48,8 +48,7 @@ function drawCar(report: Report, car: TransportNoteData): void {
   const { number, vehicle, status, reference, does_not_run } = car.transport;
   const known = evidenceOf(car).flatMap(({ damages }) => damages.filter((damage) => damage.known));
   const foundHere = evidenceOf(car).flatMap(({ new_damages }) => new_damages.map(({ id }) => id));
-  report.section([number, vehicle.plate, makeAndModel(vehicle)].filter(Boolean).join(' · '), 80);
-  report.rows([
+  report.table([number, vehicle.plate, makeAndModel(vehicle)].filter(Boolean).join(' · '), [
     ['VIN', vehicle.vin],
     ['Route', `${placeName(car.transport, 'from')} → ${placeName(car.transport, 'to')}`],
     ['Status', TRANSPORT_STATUS_LABELS[status], status === 'cancelled' ? INK.danger : INK.text],
@@ -60,21 +59,29 @@ function drawCar(report: Report, car: TransportNoteData): void {
   ]);
 }
 
-/** One signature may be stored with several cars, and is printed once. */
+/** A signed car's line. One that has since left the trip has only its name here. */
+function signedRow(name: string, signed: Handover[]): Row {
+  const handover = signed.find(({ vehicle }) => plateOrVin(vehicle) === name);
+  return [name, handover ? findingsAsSigned(handover) : 'Its record is not part of this note'];
+}
+
+/** One signature may be stored with several cars. It is printed once, under what was shown of them then. */
 function drawSignatures(report: Report, handovers: Handover[]): void {
-  const printed = new Set<string>();
-  for (const handover of handovers.sort((a, b) => a.performed_at.localeCompare(b.performed_at))) {
-    const { kind, place_name, signature, signed_for, vehicle } = handover;
-    const cars = (signed_for.length > 0 ? signed_for : [vehicle]).map(plateOrVin).sort();
-    const key = JSON.stringify([place_name, signature, cars]);
-    if (!signature || printed.has(key)) continue;
-    printed.add(key);
-    report.section(`${HANDOVER_LABELS[kind]} at ${place_name}`, SIGNATURE_HEIGHT);
-    report.rows([
-      ['Cars', cars.join(', ')],
+  const carsOf = ({ signed_for, vehicle }: Handover): string[] =>
+    (signed_for.length > 0 ? signed_for : [vehicle]).map(plateOrVin).sort();
+  const bySignature = new Map<string, [Handover, ...Handover[]]>();
+  for (const handover of handovers.toSorted((a, b) => a.performed_at.localeCompare(b.performed_at))) {
+    const key = JSON.stringify([handover.place_name, handover.signature, carsOf(handover)]);
+    if (handover.signature) bySignature.set(key, [handover, ...(bySignature.get(key) ?? [])]);
+  }
+  for (const signed of bySignature.values()) {
+    const [handover] = signed;
+    const rows: Row[] = [
       ['Recorded', `${report.time(handover.performed_at)} by ${byWhom(handover)}`],
-    ]);
-    report.signOff(signature);
+      ...carsOf(handover).map((name) => signedRow(name, signed)),
+    ];
+    report.table(`${HANDOVER_LABELS[handover.kind]} at ${handover.place_name}`, rows, SIGNATURE_HEIGHT);
+    report.signOff(handover.signature);
   }
 }
 

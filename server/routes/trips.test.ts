@@ -388,7 +388,7 @@ describe('at a stop', () => {
       for (const { vehicle } of trip.transports) expect(text).toContain(vehicle.vin);
       expect([text.match(/Signed by (Sam|Gate office)/g), text.match(/Boot: medium dent/g)?.length]).toEqual([
         ['Signed by Gate office', 'Signed by Sam'],
-        3,
+        6,
       ]);
     }
   });

@@ -1,8 +1,10 @@
 import type { OpenDamage } from '@yardline/domain/condition';
 import { describeDamage } from '@yardline/domain/findings';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { FieldFrame } from '@/components/form/field-frame';
 import { Checkbox } from '@/components/form/options';
+import { PhotoStrip } from '@/features/photos/photo-strip';
+import { joined } from '@/format/words';
 
 interface DamageChoicesProps {
   label: string;
@@ -17,13 +19,15 @@ export function DamageChoices({ label, damages, value, onChange, error }: Damage
   return (
     <FieldFrame label={label} error={error}>
       {damages.map(({ id, ...damage }, index) => (
-        <Checkbox
-          key={id}
-          label={`${index + 1}. ${describeDamage(damage)}`}
-          hint={damage.note}
-          value={value.includes(id)}
-          onChange={(ticked) => onChange(ticked ? [...value, id] : value.filter((other) => other !== id))}
-        />
+        <Fragment key={id}>
+          <Checkbox
+            label={`${index + 1}. ${describeDamage(damage)}`}
+            hint={joined(damage.note, damage.photo_ids.length === 0 && 'No photo')}
+            value={value.includes(id)}
+            onChange={(ticked) => onChange(ticked ? [...value, id] : value.filter((other) => other !== id))}
+          />
+          <PhotoStrip ids={damage.photo_ids} />
+        </Fragment>
       ))}
     </FieldFrame>
   );

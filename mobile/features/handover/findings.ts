@@ -12,23 +12,32 @@ export type Findings = Omit<SignedRecord, 'vehicle' | 'signature' | 'remarks'>;
 /** Stands for the id of an area's own mark, which gets a real one when it is saved. */
 export const areaMarkId = (area: Area): string => `area-${area}`;
 
-/**
- * An area that is rated Damage and has no fresh mark is one itself. It takes the photos that belong to no mark and no
- * view, or else the views that show it.
- */
-function areaMarks(filled: Filled, items: Item[], marked: Damage[]): Damage[] {
-  const views = viewsOfTagged(filled.photos);
-  const loose = filled.photos
-    .filter((photo) => !marked.some(({ id }) => id === photo.tag) && !viewOfPhoto(views, photo.id))
-    .map(({ id }) => id);
+/** An area that is rated Damage and has no fresh mark is one itself. */
+function areaMarks(filled: Filled, items: Item[]): Damage[] {
   return items
     .filter(({ area }) => isRatedWithoutMark(filled, area))
     .map(({ area, note }) => ({
-      ...{ area, panel: null, kind: 'other', size: null, note, earlier_photo_ids: [] },
-      photo_ids: loose.length > 0 ? loose : overviewsOf({ area, panel: null }, views),
+      ...{ area, panel: null, kind: 'other', size: null, note, photo_ids: [], earlier_photo_ids: [] },
       id: areaMarkId(area),
       known: false,
     }));
+}
+
+/**
+ * A fresh mark without a photo of its own takes those that belong to no mark and no view, or else the views that show
+ * it. A body shop and a carrier see a mark's photos, so one on a panel takes none that may be of another mark.
+ */
+function withSparePhotos({ photos }: Filled, damages: Damage[]): Damage[] {
+  const views = viewsOfTagged(photos);
+  const loose = photos
+    .filter((photo) => !damages.some(({ id }) => id === photo.tag) && !viewOfPhoto(views, photo.id))
+    .map(({ id }) => id);
+  const bare = damages.filter(({ known, photo_ids }) => !known && photo_ids.length === 0);
+  return damages.map((damage) => {
+    if (!bare.includes(damage)) return damage;
+    const takesLoose = loose.length > 0 && (bare.length === 1 || damage.id === areaMarkId(damage.area));
+    return { ...damage, photo_ids: takesLoose ? loose : overviewsOf(damage, views) };
+  });
 }
 
 /** What the review shows, the signature covers and the queue sends. */
@@ -47,8 +56,7 @@ export function findingsOf(filled: Filled): Findings {
   if (!form.is_examined) return { ...readings, items: [], damages: [], as_signed: null };
 
   const items = itemsOf(filled);
-  const marked = markedDamages(filled);
-  const damages = [...marked, ...areaMarks(filled, items, marked)];
+  const damages = withSparePhotos(filled, [...markedDamages(filled), ...areaMarks(filled, items)]);
   const { previous, isWithoutHistory } = subject;
   const as_signed = signedComparison(damages, {
     since: previous?.performed_at ?? null,

@@ -92,6 +92,30 @@ describe('damage', () => {
     expect(damages[1].id).not.toBe(scratch.id);
   });
 
+  test('a mark without a photo of its own takes the one that was added afterwards', async () => {
+    await openForm();
+    await rate('Exterior', 'Damage');
+    await markDamage('roof', 'Dent', 'Large', { withPhoto: false });
+    await markDamage('boot', 'Dent', 'Small');
+    await goToReview();
+    await addPhoto();
+
+    const { damages, photo_ids } = await save();
+    expect(damages.map((damage) => damage.photo_ids)).toEqual([[photo_ids[1]], [photo_ids[0]]]);
+  });
+
+  test('two such marks take only the views that show them', async () => {
+    await openForm();
+    await rate('Exterior', 'Damage');
+    for (const panel of ['bonnet', 'boot']) await markDamage(panel, 'Dent', 'Large', { withPhoto: false });
+    await goToReview();
+    await pressAll('Walk round', 'Take photo', 'Take photo', 'Done');
+    await addPhoto();
+
+    const { damages, views } = await save();
+    expect(damages.map((damage) => damage.photo_ids)).toEqual([[views.front_left], [views.rear_left]]);
+  });
+
   test('a rating with a note and a photo is new damage, once the user has said so', async () => {
     await openForm({ damages: [dent] });
     await rate('Exterior', 'Damage');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { color, layout, radius, size, space, text, toneColor } from '@/constants/theme';
 import type { Choice } from '../choice';
 import { TickBox } from '../icon';
@@ -12,6 +12,15 @@ export interface OptionsProps<Value extends string> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
+const LETTER_WIDTH = 10;
+const FRAME_WIDTH = 12;
+
+/** Enough for a label's longest word, so that with large text the buttons wrap and the word stays whole. */
+function widthFor(label: string, fontScale: number): number {
+  const letters = Math.max(...label.split(' ').map(({ length }) => length));
+  return letters * LETTER_WIDTH * fontScale + FRAME_WIDTH;
+}
+
 /** Large buttons of which one is chosen. More than three wrap. */
 export function Options<Value extends string>({
   choices,
@@ -19,6 +28,7 @@ export function Options<Value extends string>({
   onChange,
   ...field
 }: OptionsProps<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <FieldFrame {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.options}>
@@ -33,6 +43,7 @@ export function Options<Value extends string>({
               onPress={() => onChange(choice.value)}
               style={[
                 styles.option,
+                fontScale > 1 && { minWidth: widthFor(choice.label, fontScale) },
                 choices.length === 4 && styles.half,
                 field.error ? inputStyles.invalid : null,
                 chosen && { backgroundColor: fill, borderColor: fill },

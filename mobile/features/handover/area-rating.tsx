@@ -1,6 +1,6 @@
 import { AREA_LABELS, RATING_LABELS, RATINGS, type Area, type Rating } from '@yardline/domain/findings';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { confirm } from '@/components/dialog';
 import { Options } from '@/components/form/options';
 import { TextBox } from '@/components/form/text-box';
@@ -13,6 +13,8 @@ import { freshMarks } from './damages';
 import { noteOf, ratingDoubt, ratingOf, withRating } from './ratings';
 
 const CHOICES = RATINGS.map((value) => ({ value, label: RATING_LABELS[value], tone: RATING_TONES[value] }));
+/** At the usual text size. With less room than both need, the choices go below the area's name. */
+const [NAME_WIDTH, CHOICES_WIDTH] = [90, 226];
 const IS_IT_NEW = [
   { value: 'no', label: 'Nothing new' },
   { value: 'yes', label: 'Something new', tone: 'warning' },
@@ -21,6 +23,7 @@ const IS_IT_NEW = [
 type AreaRatingProps = StepProps & { area: Area; children: ReactNode };
 
 export function AreaRating({ draft, filled, area, showErrors, children }: AreaRatingProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const label = AREA_LABELS[area];
   const [rating, note] = [ratingOf(filled, area), noteOf(filled, area)];
   const doubt = ratingDoubt(filled, area);
@@ -52,7 +55,11 @@ export function AreaRating({ draft, filled, area, showErrors, children }: AreaRa
   return (
     <View style={styles.area}>
       <View style={styles.row}>
-        <Touchable aria-label={`${label}, add note`} onPress={() => setNote(note ?? '')} style={styles.name}>
+        <Touchable
+          aria-label={`${label}, add note`}
+          onPress={() => setNote(note ?? '')}
+          style={[styles.name, { minWidth: NAME_WIDTH * fontScale }]}
+        >
           <Text style={text.strong}>{label}</Text>
           {!hasNote && <Text style={text.caption}>Add note</Text>}
         </Touchable>
@@ -63,7 +70,7 @@ export function AreaRating({ draft, filled, area, showErrors, children }: AreaRa
           value={rating}
           onChange={(next) => void rate(next)}
           error={showErrors && !rating ? `Rate the ${label.toLowerCase()}` : undefined}
-          style={styles.choices}
+          style={[styles.choices, { flexBasis: CHOICES_WIDTH * fontScale }]}
         />
       </View>
       {doubt && (
@@ -84,6 +91,6 @@ export function AreaRating({ draft, filled, area, showErrors, children }: AreaRa
 const styles = StyleSheet.create({
   area: { gap: space.sm },
   row: { ...layout.wrap, alignItems: 'flex-start', gap: space.xs },
-  name: { minWidth: 88, minHeight: size.glove, justifyContent: 'center' },
-  choices: { flexGrow: 1, flexBasis: 220 },
+  name: { minHeight: size.glove, justifyContent: 'center' },
+  choices: { flexGrow: 1 },
 });

@@ -14,7 +14,7 @@ import { boardHref } from '@/features/transports/board/board-view';
 import { useDriverJobs } from '@/features/transports/driving/use-driver-jobs';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
-import { useMay } from '@/store/hooks';
+import { useMay, useProfile } from '@/store/hooks';
 import { useHomeCountsQuery } from './api';
 import { HomeSections } from './sections';
 
@@ -27,7 +27,7 @@ const COUNTS = [
 function Hero({ wide }: { wide: boolean }): ReactNode {
   const counts = useHomeCountsQuery();
   const { next, others } = useDriverJobs();
-  const drives = next !== undefined || others.length > 0;
+  const drives = useProfile().drives_only || next !== undefined || others.length > 0;
   // Whoever has a job to drive is not led by counts of nothing.
   const isShown = ({ key }: (typeof COUNTS)[number]): boolean =>
     drives ? Boolean(counts.data?.[key]) : counts.data?.[key] !== null;

@@ -17,7 +17,7 @@ export function RemarkCard({ remark }: { remark: Remark }): ReactNode {
       <EntryTitle entry={remark} label="Not counted" tone="warning" />
       <Notice message={remark.remark} />
       <View style={layout.row}>
-        <Text style={[text.muted, layout.fill]}>The office has your record and its photos.</Text>
+        <Text style={[text.muted, layout.fill]}>The office has all that you recorded.</Text>
         <Button
           variant="outlined"
           label="OK"

@@ -32,6 +32,8 @@ interface RoundScreenProps {
   cars: Filled[];
   /** The other pinned button. With `isLeading` it is the next thing to do. Without it, that is the signature. */
   other?: { label: string; onPress: () => void; isLeading: boolean };
+  /** Pinned, since the car that it concerns may be scrolled out of sight. */
+  warning?: string | false;
   saveLabel: string;
   /** Queues the cars. What it throws is shown, and the drafts stay. */
   onSave: () => Promise<void>;
@@ -112,7 +114,13 @@ export function RoundScreen({ title, filled, cars, ...props }: RoundScreenProps)
       backTo={props.backTo}
       scrollRef={scroller}
       tools={drafts.length > 0 && <IconButton icon="trash-outline" label="Discard draft" onPress={discard} />}
-      actionsNote={message && <Notice tone="danger" message={message} />}
+      actionsNote={
+        message ? (
+          <Notice tone="danger" message={message} />
+        ) : (
+          props.warning && <Notice message={props.warning} />
+        )
+      }
       actions={
         <>
           {other && (

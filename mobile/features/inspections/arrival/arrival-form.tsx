@@ -42,7 +42,7 @@ function CarRow({
   const tag = finished ? (
     <Tag label="Inspected" tone="success" />
   ) : (
-    draft && <Tag label="Begun" tone="warning" />
+    <Tag label={draft ? 'Begun' : 'To do'} tone={draft && 'warning'} />
   );
   return (
     <Touchable testID={`arrival-${plateOrVin(vehicle)}`} onPress={onPress} style={styles.row}>
@@ -132,7 +132,7 @@ export function ArrivalForm({ round, cars, vehicle }: ArrivalFormProps): ReactNo
         <Text style={text.muted}>
           {joined(arrival && driverOf(arrival), arrival && pickupRoute(arrival))}
         </Text>
-        <Text style={text.muted}>The driver signs once, for all of them.</Text>
+        <Text style={text.muted}>The driver signs once, for all that are inspected.</Text>
       </View>
       <Rows>
         {cars.map((car) => (

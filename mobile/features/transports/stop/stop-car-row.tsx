@@ -12,7 +12,7 @@ import { isFinished } from '@/features/handover/round/round-signing';
 import { CarMarks } from '../car-marks';
 import type { StopCar } from './stop-cars';
 
-const GONE = 'It no longer waits here. The office still gets your record, which may not count.';
+const GONE = 'It no longer waits here: its job has changed. Untick it, unless it has changed hands.';
 
 interface StopCarRowProps {
   car: StopCar;
@@ -41,7 +41,11 @@ export function StopCarRow({ car, onTick, onOpen, onCamera, onLeaveBehind }: Sto
         <Touchable accessibilityHint="Opens its photos and condition" onPress={onOpen} style={styles.body}>
           <VehicleTitle vehicle={job.vehicle} />
           <Text style={text.caption}>{job.vehicle.vin}</Text>
-          {transport ? <CarMarks {...transport} /> : <Notice message={GONE} />}
+          {transport ? (
+            <CarMarks {...transport} />
+          ) : (
+            <Notice message={isTicked ? GONE : 'It no longer waits here'} />
+          )}
           {!isTicked && <Text style={text.muted}>Not included</Text>}
           {isTicked &&
             (isFinished(filled) ? (

@@ -1,5 +1,6 @@
 import type { StepKind } from '@yardline/domain/handover';
 import type { Transport } from '@yardline/domain/transport';
+import { plateOrVin } from '@yardline/domain/vehicle';
 import type { Answers, Filled, SeenJob } from '@/features/handover/answers';
 import type { InRound } from '@/features/handover/round/in-round';
 import type { DraftSubject } from '@/outbox/draft-editor';
@@ -70,4 +71,11 @@ export function stopCars(scope: StopScope, { cars: ticked, signed }: StopAnswers
       };
     })
     .sort((a, b) => a.job.number.localeCompare(b.job.number, 'en', { numeric: true }));
+}
+
+/** The names of the ticked cars whose jobs have changed since, also of those that have dropped off the list. */
+export function namesOfGone({ ready }: StopScope, { cars: ticked }: StopAnswers): string[] {
+  return Object.entries(ticked)
+    .filter(([id, { vehicle }]) => !ready.some((car) => car.id === id && car.vehicle_id === vehicle.id))
+    .map(([, { vehicle }]) => plateOrVin(vehicle));
 }

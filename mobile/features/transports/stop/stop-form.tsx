@@ -1,6 +1,7 @@
 import { HANDOVER_LABELS } from '@yardline/domain/handover';
 import { isTooEarly } from '@yardline/domain/transport-handovers';
 import { plateOrVin } from '@yardline/domain/vehicle';
+import { listInWords } from '@yardline/domain/words';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
@@ -25,7 +26,7 @@ import { LeaveBehindSheet } from './leave-behind-sheet';
 import { stopTask } from './stop-button';
 import { StopCamera } from './stop-camera';
 import { StopCarRow } from './stop-car-row';
-import { jobsAt, stopCars, type StopAnswers, type StopCar, type StopScope } from './stop-cars';
+import { jobsAt, namesOfGone, stopCars, type StopAnswers, type StopCar, type StopScope } from './stop-cars';
 
 interface StopFormProps {
   scope: StopScope;
@@ -104,6 +105,7 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
 
   const { done } = HANDOVER_STEPS[kind];
   const withoutPhotos = ticked.find(({ filled }) => filled.photos.length === 0);
+  const gone = namesOfGone(scope, form);
   const mayLeave = cars.some(leaveBehind);
   return (
     <RoundScreen
@@ -123,6 +125,7 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
           onPress: () => setOpen({ part: 'camera', car: withoutPhotos }),
         }
       }
+      warning={gone.length > 0 && `No longer to be ${done} here: ${listInWords(gone, 4)}`}
       saveLabel={`Mark ${ticked.length} ${done}`}
       onSave={save}
       below={
@@ -137,9 +140,8 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
       <View>
         {ready[0] && <Text style={text.overline}>{ready[0].trip_number}</Text>}
         <Text style={text.section}>{cars[0]?.job.place?.name ?? round.round}</Text>
-        <Text
-          style={text.muted}
-        >{`Tap a car to mark damage.${mayLeave ? ' Untick one that stays behind.' : ''}`}</Text>
+        <Text style={text.muted}>Tap a car to mark damage.</Text>
+        {mayLeave && <Text style={text.muted}>Untick one that stays behind.</Text>}
       </View>
       <Rows>
         {cars.map((car) => (

@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { tripOf } from '@yardline/domain/trip';
+import { api } from '@/store/api';
 import { jobsSnapshot } from '@/store/jobs-snapshot';
+import { store } from '@/store/store';
 import { press } from '@/testing/controls';
 import { emptyTheOutbox, pressAll, rate, restart, sentTo, sign, takePhotosOf } from '@/testing/handover-form';
 import { photoDisk } from '@/testing/photo-device';
@@ -88,6 +90,18 @@ test('a car that joins while the stop is open is not loaded unseen, and a half-c
     },
     { transport_id: second.id, signature: { outcome: 'nobody_present' } },
   ]);
+});
+
+test('the driver is told at the buttons of a car that is cancelled while the stop is open', async () => {
+  await openStop();
+  await screen.findByRole('checkbox', { name: 'BBB222', checked: true });
+  serve([first]);
+  await act(async () => {
+    store.dispatch(api.util.invalidateTags(['Transport']));
+    await jobsSnapshot.refresh();
+  });
+  await screen.findByText('No longer to be loaded here: BBB222');
+  expect(screen.getByRole('button', { name: 'Mark 1 loaded' })).toBeOnTheScreen();
 });
 
 test('a dispatcher’s next stop is a job of their own, and never a colleague’s', async () => {

@@ -1,3 +1,4 @@
+import { walkInId } from '@yardline/domain/walk-in';
 import fc from 'fast-check';
 import pLimit from 'p-limit';
 import { expect, test } from 'vitest';
@@ -62,6 +63,7 @@ const schedules = fc.sample(
         kind: fc.constantFrom('ok', 'damage', 'damage', 'proof'),
         photos: fc.integer({ min: 0, max: MOST_PHOTOS }),
         author: fc.nat(1),
+        walkIn: sometimes(['unknown car', 'car of another yard'] as const, 3),
       }),
       { minLength: 1, maxLength: 3 },
     ),
@@ -87,8 +89,18 @@ async function useAs(phone: Phone, { user }: Client, work: Parameters<Phone['use
   await phone.use(async (outbox) => phone.signIn?.user.id === user.id && work(outbox));
 }
 
-async function subjectOf({ kind }: Job): Promise<DraftSubject> {
-  const vehicle = await company.addVehicle();
+let walkInCount = 0;
+
+async function walkInCar(isKnown: boolean) {
+  const vin = `WALK${String(walkInCount++).padStart(13, '0')}`;
+  if (isKnown) await company.addVehicle({ vin, location_id: company.south.id });
+  return { id: walkInId(vin), vin, plate: null };
+}
+
+async function subjectOf({ kind, walkIn }: Job): Promise<DraftSubject> {
+  const vehicle = await (walkIn && kind !== 'proof'
+    ? walkInCar(walkIn !== 'unknown car')
+    : company.addVehicle());
   const subject = { slot: vehicle.id, vehicle, title: 'Job', href: '/' };
   if (kind !== 'proof') return subject;
   const transport = await transportsOf(company).book({ vehicle_id: vehicle.id, status: 'scheduled' });
@@ -134,9 +146,12 @@ async function doJob(phone: Phone, job: Job) {
   return { ...job, ...finished!, subject };
 }
 
-async function expectStoredOnce({ id, kind, author, photoIds, subject }: Awaited<ReturnType<typeof doJob>>) {
+async function expectStoredOnce(job: Awaited<ReturnType<typeof doJob>>) {
+  const { id, kind, author, walkIn, photoIds, subject } = job;
   const { admin } = company;
-  const vehicleId = subject.vehicle.id;
+  const cars = await admin.list(`/vehicles?q=${subject.vehicle.vin}`);
+  expect(cars).toHaveLength(1);
+  const vehicleId = cars[0].id;
   const parent = kind === 'proof' ? { transport_id: subject.transport_id } : { inspection_id: id };
   const photos = await admin.list(`/vehicles/${vehicleId}/photos`);
   expect(photos.sort((a, b) => a.width - b.width)).toMatchObject(
@@ -151,8 +166,10 @@ async function expectStoredOnce({ id, kind, author, photoIds, subject }: Awaited
   expect(await admin.list(`/inspections?vehicle_id=${vehicleId}`)).toMatchObject([
     { id, inspector_id: authors[author]!.user.id, missing_photo_ids: [] },
   ]);
-  // The vehicle's creation, and the inspection.
-  expect(await admin.list(`/activity?target_type=vehicle&target_id=${vehicleId}`)).toHaveLength(2);
+  expect(cars[0].location_id).toBe(company.north.id);
+  // The vehicle's creation, its move to this yard if it had one, and the inspection.
+  const lines = walkIn === 'car of another yard' ? 3 : 2;
+  expect(await admin.list(`/activity?target_type=vehicle&target_id=${vehicleId}`)).toHaveLength(lines);
 }
 
 async function play(schedule: Schedule) {
@@ -196,6 +213,7 @@ test(`every handover and photo is stored once, through ${SCHEDULES} schedules of
   );
 
   expect(failures.slice(0, 3)).toEqual([]);
+  expect(walkInCount).toBeGreaterThan(SCHEDULES / 4);
   for (const fault of [...REQUEST_FAULTS, ...DISK_FAULTS])
     expect(faultCounts.get(fault), fault).toBeGreaterThan(SCHEDULES / 10);
 });

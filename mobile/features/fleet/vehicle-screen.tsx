@@ -1,7 +1,7 @@
 import { plateOrVin, type Vehicle } from '@yardline/domain/vehicle';
 import { walkInVin } from '@yardline/domain/walk-in';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
@@ -9,6 +9,7 @@ import { Loaded } from '@/components/loaded';
 import { DeleteButton, EditButton } from '@/components/record-buttons';
 import { DetailRow, Rows } from '@/components/rows';
 import { Screen } from '@/components/screen';
+import { Spinner } from '@/components/states';
 import { Tag } from '@/components/tag';
 import { VehicleStatusTag, VehicleTitle } from '@/components/vehicle-title';
 import { layout } from '@/constants/theme';
@@ -23,7 +24,7 @@ import { useYard } from '@/features/yard/use-yard';
 import { formatKm, formatMoney } from '@/format/numbers';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
-import { useMay, useOnline, useProfile } from '@/store/hooks';
+import { useAppSelector, useMay, useOnline, useProfile } from '@/store/hooks';
 import { ConditionSection } from './condition/condition-section';
 import { OfflineVehicleScreen } from './offline-vehicle-screen';
 import { VehicleSections } from './sections';
@@ -126,8 +127,15 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
 /** A walk-in has no page on the server until its inspection has been sent. */
 function WalkInScreen({ vin }: { vin: string }): ReactNode {
-  const vehicle = useYard().yard?.vehicles.find((each) => each.vin === vin);
+  const { yard, ready } = useYard();
+  const isRead = useAppSelector((state) => state.outbox.ready) && ready;
+  const listed = yard?.vehicles.find((each) => each.vin === vin);
+  // Held, since the car is on no list between the server's first answer and the yard's next.
+  const [first, setFirst] = useState(listed);
+  if (listed && !first) setFirst(listed);
+  const vehicle = listed ?? first;
   if (vehicle && walkInVin(vehicle.id)) return <OfflineVehicleScreen vehicle={vehicle} />;
+  if (!isRead) return <Spinner />;
   return <Redirect href={vehicle ? `/vehicles/${vehicle.id}` : '/fleet'} />;
 }
 

@@ -1,3 +1,4 @@
+import { walkInId } from '@yardline/domain/walk-in';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -35,15 +36,36 @@ export function AddVehicleScreen(): ReactNode {
     router.replace(hrefOf('vehicle', id));
   }
 
-  const existing = form.formState.errors.vin && error ? failureOf(error).existing : undefined;
-  const openExisting = (): void => existing && router.push(hrefOf('vehicle', existing.id));
-  const existingAction = existing?.deleted
-    ? isAdmin && <RestoreButton id={existing.id} onRestored={openExisting} />
-    : existing && <Button variant="outlined" size="small" label="Open that vehicle" onPress={openExisting} />;
+  const refusal = form.formState.errors.vin && error ? failureOf(error) : undefined;
+  const isTaken =
+    Boolean(refusal?.fields?.vin) && form.formState.errors.vin?.message === refusal?.fields?.vin;
+  const mayInspect = useMay('inspect');
+
+  /** A VIN that is taken never ends here: the car can be opened, restored, or taken in at this yard. */
+  function nextStep(): ReactNode {
+    const existing = refusal?.existing;
+    const open = (): void => existing && router.push(hrefOf('vehicle', existing.id));
+    if (existing && !existing.deleted)
+      return <Button variant="outlined" size="small" label="Open that vehicle" onPress={open} />;
+    if (existing && isAdmin) return <RestoreButton id={existing.id} onRestored={open} />;
+    if (!isTaken || !mayInspect) return null;
+    const params = {
+      kind: 'receive',
+      vehicle: walkInId(form.getValues('vin')),
+      plate: form.getValues('plate') || undefined,
+    };
+    return (
+      <Button
+        variant="outlined"
+        label="It stands here: receive it"
+        onPress={() => router.replace({ pathname: '/inspect', params })}
+      />
+    );
+  }
 
   return (
     <FormScreen title="Add vehicle" backTo="/fleet" form={form} onSubmit={save}>
-      <VehicleFields form={form} vinNote={existingAction} />
+      <VehicleFields form={form} vinNote={nextStep()} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { walkInId } from '@yardline/domain/walk-in';
-import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { Redirect, router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { withConfirmation } from '@/components/dialog';
 import { FormScreen } from '@/components/form/form-screen';
@@ -15,7 +15,8 @@ import { RestoreButton } from './restore-button';
 import { formValuesOf, VehicleFields, vehicleFormSchema, type VehicleValues } from './vehicle-form';
 
 export function AddVehicleScreen(): ReactNode {
-  const isAdmin = useMay('administer');
+  const [isAdmin, mayInspect] = [useMay('administer'), useMay('inspect')];
+  const [isWalkIn, setWalkIn] = useState(false);
   const [addVehicle, { error }] = useAddVehicleMutation();
   const [editVehicle] = useEditVehicleMutation();
   const create = useCreate({
@@ -39,7 +40,6 @@ export function AddVehicleScreen(): ReactNode {
   const refusal = form.formState.errors.vin && error ? failureOf(error) : undefined;
   const isTaken =
     Boolean(refusal?.fields?.vin) && form.formState.errors.vin?.message === refusal?.fields?.vin;
-  const mayInspect = useMay('inspect');
 
   /** A VIN that is taken never ends here: the car can be opened, restored, or taken in at this yard. */
   function nextStep(): ReactNode {
@@ -49,20 +49,15 @@ export function AddVehicleScreen(): ReactNode {
       return <Button variant="outlined" size="small" label="Open that vehicle" onPress={open} />;
     if (existing && isAdmin) return <RestoreButton id={existing.id} onRestored={open} />;
     if (!isTaken || !mayInspect) return null;
-    const params = {
-      kind: 'receive',
-      vehicle: walkInId(form.getValues('vin')),
-      plate: form.getValues('plate') || undefined,
-    };
-    return (
-      <Button
-        variant="outlined"
-        label="It stands here: receive it"
-        onPress={() => router.replace({ pathname: '/inspect', params })}
-      />
-    );
+    return <Button variant="outlined" label="It stands here: receive it" onPress={() => setWalkIn(true)} />;
   }
 
+  // The form makes way first, or it would ask whether to discard the VIN.
+  if (isWalkIn) {
+    const { vin, plate } = form.getValues();
+    const params = { kind: 'receive', vehicle: walkInId(vin), plate: plate || undefined };
+    return <Redirect href={{ pathname: '/inspect', params }} />;
+  }
   return (
     <FormScreen title="Add vehicle" backTo="/fleet" form={form} onSubmit={save}>
       <VehicleFields form={form} vinNote={nextStep()} />

@@ -1,4 +1,5 @@
 import { findingsCount } from '@yardline/domain/handover';
+import { walkInVin } from '@yardline/domain/walk-in';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { Pending, readableData } from '@/components/loaded';
@@ -15,10 +16,11 @@ import { OpenDamages } from './open-damages';
 
 /** A vehicle's open damage, and under it who had the car when. */
 export function ConditionSection({ vehicleId }: { vehicleId: string }): ReactNode {
-  const query = useConditionQuery(vehicleId);
-  const [loaded, online, { yard }] = [readableData(query), useOnline(), useYard()];
+  const isWalkIn = walkInVin(vehicleId) !== null;
+  const query = useConditionQuery(vehicleId, { skip: isWalkIn });
+  const [loaded, canAsk, { yard }] = [readableData(query), useOnline() && !isWalkIn, useYard()];
   // The snapshot goes before a cached answer, since it also holds what is still in this phone's queue.
-  const onDevice = online ? undefined : yard?.vehicles.find(({ id }) => id === vehicleId);
+  const onDevice = canAsk ? undefined : yard?.vehicles.find(({ id }) => id === vehicleId);
   const condition = onDevice?.condition ?? loaded;
   if (!condition) {
     return (
@@ -35,7 +37,7 @@ export function ConditionSection({ vehicleId }: { vehicleId: string }): ReactNod
   const order = { label: 'Order repair', onPress: () => startRepairOrder(vehicleId, damages) };
   return (
     <>
-      <Section title="Condition" action={online && damages.length > 0 ? order : undefined}>
+      <Section title="Condition" action={canAsk && damages.length > 0 ? order : undefined}>
         {damages.length === 0 &&
           (wasExamined ? (
             <Notice tone="success" icon="checkmark-circle" message="No open damage" />

@@ -20,11 +20,12 @@ import { VehicleQueuedTag } from '@/features/outbox/queued-badge';
 import { useStagesQuery } from '@/features/pipeline/api';
 import { useDeleteVehicleMutation, useVehicleQuery } from '@/features/vehicles/api';
 import { RestoreButton } from '@/features/vehicles/restore-button';
+import { useIsOutboxRead } from '@/features/outbox/hooks';
 import { useYard } from '@/features/yard/use-yard';
 import { formatKm, formatMoney } from '@/format/numbers';
 import { useRefreshAll } from '@/hooks/use-refresh-all';
 import { useWide } from '@/hooks/use-wide';
-import { useAppSelector, useMay, useOnline, useProfile } from '@/store/hooks';
+import { useMay, useOnline, useProfile } from '@/store/hooks';
 import { ConditionSection } from './condition/condition-section';
 import { OfflineVehicleScreen } from './offline-vehicle-screen';
 import { VehicleSections } from './sections';
@@ -128,7 +129,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
 /** A walk-in has no page on the server until its inspection has been sent. */
 function WalkInScreen({ vin }: { vin: string }): ReactNode {
   const { yard, ready } = useYard();
-  const isRead = useAppSelector((state) => state.outbox.ready) && ready;
+  const isRead = useIsOutboxRead() && ready;
   const listed = yard?.vehicles.find((each) => each.vin === vin);
   // Held, since the car is on no list between the server's first answer and the yard's next.
   const [first, setFirst] = useState(listed);

@@ -6,7 +6,6 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { restButtons } from '@/components/double-tap';
 import { goBack } from '@/components/header';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Spinner } from '@/components/states';
 import { askToDiscard } from '@/features/outbox/entry-parts';
@@ -17,6 +16,7 @@ import type { Answers, Filled, Subject } from './answers';
 import { ConditionStep } from './condition-step';
 import { confirmReading } from './confirm-reading';
 import { findingsOf, type Findings } from './findings';
+import { pinnedNote } from './pinned-note';
 import { ReadingsStep } from './readings-step';
 import { ResumedNote } from './resumed-note';
 import { ReviewStep } from './review-step';
@@ -133,13 +133,7 @@ export function HandoverForm({ draft, subject, heading, terms, ...props }: Hando
         stored && <IconButton icon="trash-outline" label="Discard draft" onPress={() => discard(true)} />
       }
       scrollRef={scroller}
-      actionsNote={
-        message ? (
-          <Notice tone="danger" message={message} />
-        ) : (
-          props.warning && <Notice message={props.warning} />
-        )
-      }
+      actionsNote={pinnedNote(message, props.warning)}
       actions={
         <>
           {step === 1 && <Button grow variant="outlined" label="Rest is OK" onPress={rateRestOk} />}

@@ -56,3 +56,12 @@ export function signedAt(filled: Filled): string | undefined {
   const { signature, signed } = filled.form;
   return strokesOf(signature).length > 0 && !needsNewSignature(filled) ? signed?.at : undefined;
 }
+
+/**
+ * The time of an inspection whose signed draft has waited, so that it does not overrule what has happened since. Not
+ * before an inspection that one of its cars was compared with: it would then repair nothing that that one found.
+ */
+export function timeOfSigning(signed: Filled, cars: Filled[] = [signed]): string | undefined {
+  const at = signedAt(signed);
+  return at && cars.every(({ subject }) => at > (subject.previous?.performed_at ?? '')) ? at : undefined;
+}

@@ -8,12 +8,12 @@ import { Pending, readableData, type QueryResult } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
 import { useConditionQuery } from '@/features/condition/api';
-import { usePendingItems, useStoredDraft } from '@/features/outbox/hooks';
+import { useIsOutboxRead, usePendingItems, useStoredDraft } from '@/features/outbox/hooks';
 import { useVehicleQuery } from '@/features/vehicles/api';
 import { useYard } from '@/features/yard/use-yard';
 import { yardAfterItem } from '@/outbox/effects';
 import { itemsOf } from '@/store/api';
-import { useAppSelector, useMay, useProfile } from '@/store/hooks';
+import { useMay, useProfile } from '@/store/hooks';
 import { useInspectionsInfiniteQuery } from './api';
 import { InspectionForm } from './form/inspection-form';
 import { inspectionSlot } from './form/subject';
@@ -30,7 +30,7 @@ interface VehicleFormProps {
 /** The vehicle comes from the snapshot, else from the server, else from the draft that was begun on it. */
 function VehicleForm({ id, kind, transportId }: VehicleFormProps): ReactNode {
   const { yard, ready } = useYard();
-  const draftsRead = useAppSelector((state) => state.outbox.ready);
+  const draftsRead = useIsOutboxRead();
   const draftAnswers = readInspectionDraft(useStoredDraft(inspectionSlot(id)), useProfile());
   const onDevice = yard?.vehicles.find((vehicle) => vehicle.id === id);
   const toLoad = ready && !onDevice ? id : skipToken;

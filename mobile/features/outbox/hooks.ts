@@ -4,6 +4,11 @@ import type { Draft, QueueItem, Remark } from '@/outbox/entry';
 import { awaitsRecord, happenedAt, hasFailed } from '@/outbox/steps';
 import { useAppSelector } from '@/store/hooks';
 
+/** False until the drafts and the queue have been read from storage. */
+export function useIsOutboxRead(): boolean {
+  return useAppSelector((state) => state.outbox.ready);
+}
+
 /** The signed-in user's unfinished work, latest first. */
 export function useDrafts(): Draft[] {
   return useAppSelector((state) => state.outbox.drafts, shallowEqual);

@@ -3,8 +3,7 @@ import type { DraftEditor, DraftSubject } from '@/outbox/draft-editor';
 import type { Draft, DraftPhoto } from '@/outbox/entry';
 import type { RecordAnswers } from '@/outbox/records';
 import { failureOf } from '@/store/failure';
-import { useAppSelector } from '@/store/hooks';
-import { useStoredDraft } from './hooks';
+import { useIsOutboxRead, useStoredDraft } from './hooks';
 import { outbox } from './outbox';
 
 export interface DraftPhotos {
@@ -42,7 +41,7 @@ export function useDraft<Form extends object>(
   subject: DraftSubject,
   read: (stored: Draft | undefined) => Form,
 ): DraftHandle<Form> {
-  const ready = useAppSelector((state) => state.outbox.ready);
+  const ready = useIsOutboxRead();
   const stored = useStoredDraft(subject.slot);
   const [resumed, setResumed] = useState(stored);
   const [error, setError] = useState<string | null>(null);

@@ -5,7 +5,6 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { goBack } from '@/components/header';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Spinner } from '@/components/states';
 import { discardRound } from '@/features/outbox/draft-cards';
@@ -17,6 +16,7 @@ import { failureOf } from '@/store/failure';
 import { serverNow } from '@/store/store';
 import type { Answers, Filled } from '../answers';
 import { findingsOf } from '../findings';
+import { pinnedNote } from '../pinned-note';
 import { needsNewSignature, withSignOff } from '../signing';
 import { CHANGED_AFTER_SIGNING, signOffError } from '../step-errors';
 
@@ -114,13 +114,7 @@ export function RoundScreen({ title, filled, cars, ...props }: RoundScreenProps)
       backTo={props.backTo}
       scrollRef={scroller}
       tools={drafts.length > 0 && <IconButton icon="trash-outline" label="Discard draft" onPress={discard} />}
-      actionsNote={
-        message ? (
-          <Notice tone="danger" message={message} />
-        ) : (
-          props.warning && <Notice message={props.warning} />
-        )
-      }
+      actionsNote={pinnedNote(message, props.warning)}
       actions={
         <>
           {other && (

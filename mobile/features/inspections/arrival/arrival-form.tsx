@@ -16,7 +16,7 @@ import { CarFindings } from '@/features/handover/round/car-findings';
 import type { InRound } from '@/features/handover/round/in-round';
 import { RoundScreen } from '@/features/handover/round/round-screen';
 import { filledRound } from '@/features/handover/round/round-signing';
-import { signedAt } from '@/features/handover/signing';
+import { timeOfSigning } from '@/features/handover/signing';
 import { useDraft } from '@/features/outbox/use-draft';
 import { driverOf } from '@/features/transports/wording';
 import { plural } from '@/format/numbers';
@@ -80,12 +80,7 @@ export function ArrivalForm({ round, cars, vehicle }: ArrivalFormProps): ReactNo
   );
   const filledCars = done.map(({ filled }) => filled);
   const signing = filledRound(draft.form, 'receive', filledCars);
-  /** A draft that has waited must not overrule what has happened to its cars since it was signed. */
-  const signed = draft.resumed && signedAt(signing);
-  const madeAt =
-    signed && done.every(({ filled }) => signed > (filled.subject.previous?.performed_at ?? ''))
-      ? signed
-      : undefined;
+  const madeAt = draft.resumed && timeOfSigning(signing, filledCars);
 
   async function save(): Promise<void> {
     const records = done.map(({ subject, inspected, filled }) => ({

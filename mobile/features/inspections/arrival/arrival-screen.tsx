@@ -5,9 +5,9 @@ import { goBack } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
 import { answersOf, type Subject } from '@/features/handover/answers';
-import { useDrafts } from '@/features/outbox/hooks';
+import { useDrafts, useIsOutboxRead } from '@/features/outbox/hooks';
 import { useYard } from '@/features/yard/use-yard';
-import { useAppSelector, useMay, useProfile } from '@/store/hooks';
+import { useMay, useProfile } from '@/store/hooks';
 import { InspectionForm } from '../form/inspection-form';
 import { arrivalCars, arrivalHref, nextToInspect } from './arrival-cars';
 import { ArrivalForm } from './arrival-form';
@@ -25,7 +25,7 @@ function TripAtYard({
   kind?: string;
 }): ReactNode {
   const { yard, ready } = useYard();
-  const isRead = useAppSelector((state) => state.outbox.ready) && ready;
+  const isRead = useIsOutboxRead() && ready;
   const drafts = useDrafts();
   const cars = arrivalCars(href, yard, drafts, useProfile());
 

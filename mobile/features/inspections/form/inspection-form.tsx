@@ -19,7 +19,7 @@ import type { Answers, Pickup } from '@/features/handover/answers';
 import { findingsOf, hasNewDamage } from '@/features/handover/findings';
 import { HandoverForm } from '@/features/handover/handover-form';
 import type { InRound } from '@/features/handover/round/in-round';
-import { signedAt } from '@/features/handover/signing';
+import { timeOfSigning } from '@/features/handover/signing';
 import { useKeepInDraft } from '@/features/handover/use-keep-in-draft';
 import { useDraft } from '@/features/outbox/use-draft';
 import { joined } from '@/format/words';
@@ -76,13 +76,7 @@ export function InspectionForm({
   const link = pickup && pickup.transport_id === transportId ? linkTo(pickup, isLinked) : form.link;
   useKeepInDraft(draft, { kind, vehicle, pickup, link });
 
-  /** A draft that has waited must not overrule what has happened to the car since it was signed. */
-  function timeOfSigning(): string | undefined {
-    const at = resumed && signedAt({ form, photos, subject });
-    // Dated before the inspection that it was compared with, it would repair nothing that that one found.
-    return at && at > (subject.previous?.performed_at ?? '') ? at : undefined;
-  }
-  const madeAt = stored?.performed_at ?? timeOfSigning();
+  const madeAt = stored?.performed_at ?? (resumed && timeOfSigning({ form, photos, subject }));
 
   async function save(): Promise<void> {
     const body = { ...inspectionBody(inspected, photos), performed_at: madeAt };

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Spinner } from '@/components/states';
 import { useLocations } from '@/features/directory/api';
-import { useStoredDraft } from '@/features/outbox/hooks';
+import { useIsOutboxRead, useStoredDraft } from '@/features/outbox/hooks';
 import { useYard } from '@/features/yard/use-yard';
-import { useAppSelector, useProfile } from '@/store/hooks';
+import { useProfile } from '@/store/hooks';
 import { InspectionForm } from './inspection-form';
 import { inspectionSlot } from './subject';
 import { readInspectionDraft } from './upgrade';
@@ -21,7 +21,7 @@ interface WalkInFormProps {
 /** The inspection of a car that is known only by its VIN. */
 export function WalkInForm({ kind, ...identity }: WalkInFormProps): ReactNode {
   const [profile, locations, { yard, ready }] = [useProfile(), useLocations(), useYard()];
-  const draftsRead = useAppSelector((state) => state.outbox.ready);
+  const draftsRead = useIsOutboxRead();
   const draft = readInspectionDraft(useStoredDraft(inspectionSlot(walkInId(identity.vin))), profile);
   const seen = walkInInput.safeParse(identity).data;
   if (!seen) return <Redirect href={{ pathname: '/inspect', params: { kind } }} />;

@@ -7,9 +7,8 @@ import { Spinner } from '@/components/states';
 import { actualTimeField } from '@/features/handover/actual-time';
 import { BLANK_ANSWERS, type Answers, type SeenJob } from '@/features/handover/answers';
 import type { InRound } from '@/features/handover/round/in-round';
-import { useStoredDraft } from '@/features/outbox/hooks';
+import { useIsOutboxRead, useStoredDraft } from '@/features/outbox/hooks';
 import { failureOf } from '@/store/failure';
-import { useAppSelector } from '@/store/hooks';
 import { useTransport } from '../use-transport';
 import { proofSlot, seenJobOf } from './handover';
 import { jobOfEntry, readStepDraft, UNEXAMINED } from './step-draft';
@@ -26,7 +25,7 @@ export function Proof({ id, handover, blank, round }: ProofProps): ReactNode {
   const query = useTransport(id);
   const transport = readableData(query);
   const isTakenAway = query.error !== undefined && failureOf(query.error).code === 'not_found';
-  const draftsRead = useAppSelector((state) => state.outbox.ready);
+  const draftsRead = useIsOutboxRead();
   const draft = useStoredDraft(proofSlot({ id }, handover));
 
   function jobAtOpening(): SeenJob | undefined {

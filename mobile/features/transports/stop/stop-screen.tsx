@@ -8,8 +8,7 @@ import { Screen } from '@/components/screen';
 import { EmptyState, Spinner } from '@/components/states';
 import { BLANK_ANSWERS, type SeenJob } from '@/features/handover/answers';
 import type { InRound } from '@/features/handover/round/in-round';
-import { useDrafts } from '@/features/outbox/hooks';
-import { useAppSelector } from '@/store/hooks';
+import { useDrafts, useIsOutboxRead } from '@/features/outbox/hooks';
 import { Proof } from '../handover/proof-screen';
 import { jobOfEntry, UNEXAMINED } from '../handover/step-draft';
 import { useTrip } from '../trip/use-trip';
@@ -31,7 +30,7 @@ function StopOfTrip({ trip: id, at, car, check, kind }: Params & { kind: StepKin
   const trip = readableData(query);
   const cars = trip?.transports ?? [];
   const drafts = useDrafts();
-  const isRead = [useAppSelector((state) => state.outbox.ready), useJobs().ready].every(Boolean);
+  const isRead = [useIsOutboxRead(), useJobs().ready].every(Boolean);
   const [opened, setOpened] = useState<Opened>();
   const wanted = opened?.key ?? at;
   const stop = wanted === kind ? firstReadyStop(kind, cars) : stopsOf(cars).find(({ key }) => key === wanted);

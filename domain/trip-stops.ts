@@ -43,7 +43,7 @@ export function stopKey(car: StopCar, kind: StepKind): string {
   return `${kind}:${car[`${end}_location_id`] ?? fold(car[`${end}_address`]).replaceAll(',', '')}`;
 }
 
-export function isWaitingFor(kind: StepKind, { status }: Pick<StopCar, 'status'>): boolean {
+function isWaitingFor(kind: StepKind, { status }: Pick<StopCar, 'status'>): boolean {
   return status === 'requested' || status === 'scheduled' || (kind === 'delivery' && status === 'in_transit');
 }
 

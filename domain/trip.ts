@@ -4,6 +4,9 @@ import { isOpen, TRANSPORT_ACTIONS, TRANSPORT_FLAGS, TRANSPORT_STATUSES, transpo
 import type { Transport, TransportAction, TransportStatus } from './transport';
 import { earliest, latest, stopSchema, stopsOf } from './trip-stops';
 
+/** These are the same for all the open cars of a trip. */
+export const CREW_FIELDS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
+
 const OF_THE_TRUCK = {
   org_id: true,
   org_name: true,
@@ -42,10 +45,22 @@ export const tripSummarySchema = transportSchema.pick(OF_THE_TRUCK).extend({
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
 /** `GET /trips/:id`. */
-export const tripSchema = tripSummarySchema.extend({ transports: z.array(transportSchema), stops: z.array(stopSchema) });
+export const tripSchema = tripSummarySchema.extend({
+  transports: z.array(transportSchema),
+  stops: z.array(stopSchema),
+});
 export type Trip = z.infer<typeof tripSchema>;
 
-const TRIP_ACTIONS: TransportAction[] = ['schedule', 'confirm', 'load', 'deliver', 'decline', 'cancel', 'edit', 'set_driver'];
+const TRIP_ACTIONS: TransportAction[] = [
+  'schedule',
+  'confirm',
+  'load',
+  'deliver',
+  'decline',
+  'cancel',
+  'edit',
+  'set_driver',
+];
 
 function statusOf(cars: readonly Pick<Transport, 'status'>[]): TransportStatus {
   const has = (wanted: TransportStatus): boolean => cars.some(({ status }) => status === wanted);
@@ -66,14 +81,35 @@ export function summariseTrip(transports: readonly [Transport, ...Transport[]]):
   const driven = transports.filter(({ status }) => status !== 'cancelled');
   const cars = driven.length > 0 ? driven : transports;
   const lead = open[0] ?? cars[0] ?? transports[0];
-  const { org_id, org_name, timezone, carrier_org_id, carrier_name, driver_user_id, driver_name, driver_phone, truck } = lead;
+  const {
+    org_id,
+    org_name,
+    timezone,
+    carrier_org_id,
+    carrier_name,
+    driver_user_id,
+    driver_name,
+    driver_phone,
+    truck,
+  } = lead;
   const stops = stopsOf(cars.map((car) => ({ ...car, status: 'scheduled' })));
-  const mayAll = (action: TransportAction): boolean => open.length > 0 && open.every(({ actions }) => actions.includes(action));
+  const mayAll = (action: TransportAction): boolean =>
+    open.length > 0 && open.every(({ actions }) => actions.includes(action));
   const mayAny = (action: TransportAction): boolean => open.some(({ actions }) => actions.includes(action));
   return {
     id: lead.trip_id ?? lead.id,
     number: lead.trip_number ?? lead.number,
-    ...{ org_id, org_name, timezone, carrier_org_id, carrier_name, driver_user_id, driver_name, driver_phone, truck },
+    ...{
+      org_id,
+      org_name,
+      timezone,
+      carrier_org_id,
+      carrier_name,
+      driver_user_id,
+      driver_name,
+      driver_phone,
+      truck,
+    },
     status: statusOf(transports),
     window_start: earliest(cars.map(({ window_start }) => window_start)),
     window_end: latest(cars.map(({ window_end }) => window_end)),
@@ -94,7 +130,9 @@ export function tripOf(transports: [Transport, ...Transport[]]): Trip {
 }
 
 /** Transports by trip, each trip in the place of its first car. One without a trip is a group of its own. */
-export function byTrip<Car extends Pick<Transport, 'id' | 'trip_id'>>(transports: readonly Car[]): [Car, ...Car[]][] {
+export function byTrip<Car extends Pick<Transport, 'id' | 'trip_id'>>(
+  transports: readonly Car[],
+): [Car, ...Car[]][] {
   const groups = new Map<string, [Car, ...Car[]]>();
   for (const car of transports) {
     const group = groups.get(car.trip_id ?? car.id);
@@ -105,7 +143,11 @@ export function byTrip<Car extends Pick<Transport, 'id' | 'trip_id'>>(transports
 }
 
 /** Such as "6 of 8 loaded". */
-export function tripProgress({ car_count, loaded_count, delivered_count }: Pick<TripSummary, `${'car' | 'loaded' | 'delivered'}_count`>): string {
+export function tripProgress({
+  car_count,
+  loaded_count,
+  delivered_count,
+}: Pick<TripSummary, `${'car' | 'loaded' | 'delivered'}_count`>): string {
   if (delivered_count > 0) return `${delivered_count} of ${car_count} delivered`;
   if (loaded_count > 0) return `${loaded_count} of ${car_count} loaded`;
   return car_count === 1 ? '1 car' : `${car_count} cars`;

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { transportsOf, windowAt } from '../server/testing/transports';
 import { answer, button, field, shown } from './support/controls';
 import { centreOf } from './support/drag';
+import { afterFirstPoll } from './support/poll';
 import { DESKTOP } from './support/screens';
 import { expect, test } from './support/test';
 
@@ -85,6 +86,7 @@ test('a full week loads in one call and fits a desk, with the flagged jobs in fr
   const troubled = await book({ ...on(MONDAY), window_start: `${MONDAY}T09:00:00Z` });
   await company.carrier.post(`/transports/${troubled.id}/problems`, { kind: 'wont_start' });
   const page = await open(company.planner, '/more', DESKTOP);
+  await afterFirstPoll(page);
   const asked: string[] = [];
   page.on('request', (request) => asked.push(new URL(request.url()).pathname));
   await page.goto(`/app${WEEK}`);

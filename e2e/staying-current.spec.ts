@@ -7,7 +7,7 @@ import { button, field, shown } from './support/controls';
 import { centreOf } from './support/drag';
 import { enterReadings, queuedBadge, save } from './support/inspections';
 import { takePhotos } from './support/photos';
-import { pollNow } from './support/poll';
+import { afterFirstPoll, pollNow } from './support/poll';
 import { DESKTOP } from './support/screens';
 import { expect, test } from './support/test';
 
@@ -18,7 +18,7 @@ async function visit(page: Page, route: string, text: string) {
   await page.goto(`/app${route}`);
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await expect.poll(() => storedOn(page)).toContain(text);
-  await page.waitForFunction(() => JSON.parse(localStorage.getItem('yardline.cache')!).cursor);
+  await afterFirstPoll(page);
 }
 
 /** The cache, the yard and the jobs, as one text. */

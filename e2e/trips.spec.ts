@@ -109,7 +109,7 @@ test('a dispatcher confirms 8 cars with driver, truck and ETA in 7 taps, and a p
   const toCarrier = await noticesFromNow(carrier);
   taps = await countTaps(page);
   await page.getByText(`${trip.number} confirmed`).first().click();
-  await expect(page.getByTestId('timeline')).toContainText('Confirmed by Delta Haul8 cars');
+  await expect(page.getByTestId('timeline')).toContainText('Confirmed by Delta Haul · 8 cars');
   await screenshot(page, 'trip');
   await row(page, 'Window').click();
   await expect(dialog(page)).toContainText(

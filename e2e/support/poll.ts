@@ -34,3 +34,8 @@ export async function pollNow(page: Page): Promise<void> {
   await page.waitForFunction(() => window.pollHandlers.size > 0);
   await page.evaluate(() => window.pollHandlers.forEach((handler) => handler()));
 }
+
+/** A device's first poll checks again all that it has fetched. This waits until that is over. */
+export async function afterFirstPoll(page: Page): Promise<void> {
+  await page.waitForFunction(() => JSON.parse(localStorage.getItem('yardline.cache') ?? '{}').cursor);
+}

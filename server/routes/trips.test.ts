@@ -289,7 +289,7 @@ describe('at a stop', () => {
     const stop = atStop(trip.transports, 'loading');
     await planner.patch(pathOf(trip.transports[3]), { status: 'cancelled' });
     const before = (await noticesAbout(employee, trip)).length;
-    for (const _time of [1, 2])
+    for (let time = 0; time < 2; time++)
       expect(
         (await carrier.post('/transports/proofs', stop)).receipts.map(({ standing }) => standing),
       ).toEqual(['counts', 'counts', 'counts', 'void']);
@@ -319,7 +319,7 @@ describe('at a stop', () => {
     const [left, loaded] = trip.transports;
     const photo = await addPhoto(carrier, left.vehicle_id, { transport_id: left.id });
     const leaving = { id: randomUUID(), reason: 'No keys', photo_ids: [photo.id] };
-    for (const _time of [1, 2])
+    for (let time = 0; time < 2; time++)
       expect((await carrier.post(pathOf(left, 'decline'), leaving)).receipt.standing).toBe('counts');
     expect(await planner.get(pathOf(left))).toMatchObject({
       trip_id: null,
@@ -379,7 +379,7 @@ describe('at a stop', () => {
       }),
     );
     const before = (await noticesAbout(planner, trip)).length;
-    for (const _time of [1, 2])
+    for (let time = 0; time < 2; time++)
       expect((await employee.post('/inspections/batch', { inspections })).receipts).toHaveLength(3);
     expect((await noticesAbout(planner, trip)).slice(before)).toEqual([`${trip.number} delivered: 3 cars`]);
 

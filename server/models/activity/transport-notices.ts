@@ -80,7 +80,7 @@ function toDrivers(change: TransportChange): Notice[] {
 
 /** The vehicle's subscribers hear of a transport's status too. */
 function statusNotice(transport: TransportFacts, aside = ''): Notice {
-  const { status, vehicle_id, trip_id } = transport;
+  const { status, vehicle_id } = transport;
   const [car, destination] = [plateOrVin(transport.vehicle), placeName(transport, 'to')];
   const what = STEP_WORDS[status].toLowerCase() + aside;
   const moving = { what, ofCar: `${car} is on its way to ${destination}`, ofCars: ' are on their way' };

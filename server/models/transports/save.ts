@@ -26,9 +26,6 @@ export const NO_CARRIER_DETAILS = {
   truck: null,
 } satisfies TransportValues;
 
-/** These are the same for all the open cars of a trip. */
-export const CREW_COLUMNS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
-
 export const NOT_DECLINED = { declined_at: null, decline_reason: null } satisfies TransportValues;
 
 export const NO_TRIP = { trip_id: null, trip_number: null } satisfies TransportValues;

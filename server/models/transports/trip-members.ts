@@ -1,6 +1,6 @@
 import { LIMITS } from '@yardline/domain/limits';
 import { isOpen } from '@yardline/domain/transport';
-import type { Trip } from '@yardline/domain/trip';
+import { CREW_FIELDS, type Trip } from '@yardline/domain/trip';
 import { TOO_MANY_CARS, type TripInput } from '@yardline/domain/trip-input';
 import { etasOfCar, stopsOf, type StopCar } from '@yardline/domain/trip-stops';
 import { plateOrVin } from '@yardline/domain/vehicle';
@@ -16,14 +16,7 @@ import { lockTransports, rowsIn, type LockedTransport } from './lock';
 import { demandAction } from './permission';
 import { liveTransports, rowsOf, type TransportRow } from './read';
 import { reassignTransports } from './replan';
-import {
-  CREW_COLUMNS,
-  NO_TRIP,
-  NOT_DECLINED,
-  presentValues,
-  saveTransports,
-  type TransportValues,
-} from './save';
+import { NO_TRIP, NOT_DECLINED, presentValues, saveTransports, type TransportValues } from './save';
 import { nameTrips, readTrip } from './trip';
 
 // Which cars are on a trip.
@@ -34,7 +27,7 @@ const TRUCK_COLUMNS = [
   'carrier_org_id',
   'declined_at',
   'decline_reason',
-  ...CREW_COLUMNS,
+  ...CREW_FIELDS,
 ] as const;
 
 /** The values that a car gets by joining a trip. */
@@ -82,7 +75,7 @@ export async function seatWhenReopened(effects: EffectsTx, row: TransportRow): P
   const hasRoom =
     open.length < LIMITS.vehiclesPerBooking && open.every(({ vehicle_id }) => vehicle_id !== row.vehicle_id);
   return hasRoom && open[0].carrier_org_id === row.carrier_org_id
-    ? presentValues(open[0], CREW_COLUMNS)
+    ? presentValues(open[0], CREW_FIELDS)
     : NO_TRIP;
 }
 

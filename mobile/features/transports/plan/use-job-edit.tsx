@@ -4,6 +4,7 @@ import { TRANSPORT_ENDS, type Transport } from '@yardline/domain/transport';
 import { changesToCars } from '@yardline/domain/transport-changes';
 import { transportPatch } from '@yardline/domain/transport-input';
 import { windowMover } from '@yardline/domain/transport-window';
+import { CREW_FIELDS } from '@yardline/domain/trip';
 import { tripPatch } from '@yardline/domain/trip-input';
 import { stopsOf, type Stop } from '@yardline/domain/trip-stops';
 import { useState, type ReactNode } from 'react';
@@ -18,8 +19,7 @@ import { useJobCalls, type JobPatch } from '../use-job-calls';
 import { changeInWords } from '../wording';
 import { planFormSchema, planOf, type PlanValues } from './plan-form';
 
-const DRIVER_FIELDS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
-export type DriverValues = Pick<Transport, (typeof DRIVER_FIELDS)[number]>;
+export type DriverValues = Pick<Transport, (typeof CREW_FIELDS)[number]>;
 
 export type EditValues = PlanValues &
   DriverValues &
@@ -67,7 +67,7 @@ function changedSince<Values extends JobPatch | EditValues>(base: Job, values: V
   );
   // The server would fill in a new driver's last phone and truck, in place of those on the screen.
   const driver =
-    'driver_user_id' in changed && Object.fromEntries(DRIVER_FIELDS.map((field) => [field, values[field]]));
+    'driver_user_id' in changed && Object.fromEntries(CREW_FIELDS.map((field) => [field, values[field]]));
   return { ...changed, ...driver, ...(stop_etas?.length && { stop_etas }) };
 }
 

@@ -34,7 +34,7 @@ export const appointmentOf = (fields: object = {}) => ({
   ...fields,
 });
 
-/** Records of every type, each with who may read it by the table in docs/roles.md. */
+/** Records of every type, each with who may read it by docs/roles.md. */
 export async function addRecords(company: Company) {
   const { admin, planner, employee, southEmployee, north, south, addVehicle } = company;
   const { carrier, rivalCarrier, supplier, rivalSupplier, customer } = company;

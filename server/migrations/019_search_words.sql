@@ -39,7 +39,9 @@ begin
         from %I tablesample system ($2) repeatable (0) offset 0) sample) counts',
     array_to_string(holds_all, ' and '), source
   ) into is_common
-  using my_owners(), (select 100 * 1000 / greatest(reltuples, 1000) from pg_class where oid = source::regclass);
+  -- Just after an import the statistics are behind, but the file's size is not. A record takes under 1,000 bytes.
+  using my_owners(), (
+    select 100 * 1000 / greatest(reltuples, pg_relation_size(oid) / 1000, 1000) from pg_class where oid = source::regclass);
   if is_common then
     return null;
   end if;

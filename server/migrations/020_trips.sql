@@ -172,3 +172,6 @@ begin
     analyze transport, vehicle;
   end if;
 end $$;
+
+-- Few of a carrier's transports are cancelled, so its list of those would read all the others.
+create index on transport (carrier_org_id, window_start, id) where deleted_at is null and status = 'cancelled';

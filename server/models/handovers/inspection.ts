@@ -125,6 +125,16 @@ export async function readInspection(tx: Tx, id: string): Promise<Inspection> {
   return found(await findInspection(tx, id), 'Inspection');
 }
 
+const FEW_CARS = 500;
+
+/** The cars in an employee's care, if they are so few that a page would otherwise take a walk through all history. */
+async function fewCarsInCare({ db, actor }: Tx): Promise<string[] | undefined> {
+  const atYards = db.selectFrom('vehicle').select('id').where(ownRecords(actor, 'vehicle'));
+  const { rows } = await sql<{ id: string }>`
+    ${atYards} union all select vehicles_due_at_my_yards() limit ${sql.lit(FEW_CARS)}`.execute(db);
+  return rows.length < FEW_CARS ? rows.map(({ id }) => id) : undefined;
+}
+
 /** Latest first. `q` searches the vehicle's plate, VIN, make and model. */
 export async function listInspections(tx: Tx, filters: InspectionQuery): Promise<Page<Inspection>> {
   let query = inspections(tx).where(ownRecords(tx.actor, 'handover'));
@@ -132,6 +142,8 @@ export async function listInspections(tx: Tx, filters: InspectionQuery): Promise
     const value = filters[filter as keyof typeof FILTER_COLUMNS];
     if (value !== undefined) query = query.where(column, '=', value);
   }
+  const cars = tx.actor.role === 'employee' && !filters.vehicle_id ? await fewCarsInCare(tx) : undefined;
+  if (cars) query = query.where(isAnyOf('vehicle_id', cars));
   if (filters.q) {
     const matching = tx.db.selectFrom('vehicle').select('vehicle.id').where(ownRecords(tx.actor, 'vehicle'));
     query = query.where('vehicle_id', 'in', matching.where(await searchCondition(tx, 'vehicle', filters.q)));

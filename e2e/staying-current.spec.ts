@@ -21,6 +21,9 @@ async function visit(page: Page, route: string, text: string) {
   await afterFirstPoll(page);
 }
 
+const storedCursor = (page: Page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('yardline.cache') ?? '{}').cursor);
+
 /** The cache, the yard and the jobs, as one text. */
 const storedOn = (page: Page) =>
   page.evaluate(async () => {
@@ -183,11 +186,10 @@ test('a reassigned job and a car of another yard leave the phone, the car’s ph
 
 /** Polls, and waits until the app has taken in a change. */
 async function pollForChange(page: Page) {
-  const cursor = () => page.evaluate(() => JSON.parse(localStorage.getItem('yardline.cache')!).cursor);
-  const before = await cursor();
+  const before = await storedCursor(page);
   await expect(async () => {
     await pollNow(page);
-    await expect.poll(cursor, { timeout: 3000 }).not.toBe(before);
+    await expect.poll(() => storedCursor(page), { timeout: 3000 }).not.toBe(before);
   }).toPass();
 }
 
@@ -321,4 +323,21 @@ test('what a tab that is behind stores again still leaves at the next start', as
   await behind.close();
   await ahead.goto('/app/more');
   await expect.poll(() => storedOn(ahead)).not.toContain('Secret repair');
+});
+
+test('an employee’s Home shows a job to drive at the next poll, and follows it', async ({
+  company,
+  open,
+}) => {
+  const { planner, employee } = company;
+  const job = await transportsOf(company).book({ status: 'scheduled', carrier_org_id: null });
+  const page = await open(employee);
+  await expect.poll(() => storedOn(page)).toContain(job.number);
+  await afterFirstPoll(page);
+  await planner.patch(pathOf(job), { driver_user_id: employee.user.id });
+  await pollNow(page);
+  await expect(page.getByTestId(job.number)).toBeVisible();
+  await planner.patch(pathOf(job), { reference: 'Lot 4471' });
+  await pollNow(page);
+  await expect(page.getByTestId(job.number)).toContainText('Lot 4471');
 });

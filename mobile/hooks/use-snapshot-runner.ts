@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { api } from '@/store/api';
 import { useProfile } from '@/store/hooks';
 import { jobsSnapshot } from '@/store/jobs-snapshot';
-import { onPoll } from '@/store/poll';
+import { onPoll, type Poll } from '@/store/poll';
 import { yardSnapshot } from '@/store/yard-snapshot';
 
 const SNAPSHOTS = { yard: yardSnapshot, jobs: jobsSnapshot };
@@ -24,16 +24,16 @@ const { useSnapshotRefreshQuery } = api.injectEndpoints({
   }),
 });
 
-/** Keeps a snapshot on the device if the signed-in user has use for it, and removes it if not. */
-export function useSnapshotRunner(name: Name, isWanted: boolean): void {
-  const { id: userId, role } = useProfile();
+const isRegular = ({ isQuick }: Poll): boolean => !isQuick;
+
+/**
+ * Keeps a snapshot on the device if the signed-in user has use for it, and removes it if not. A change is fetched at
+ * the next poll that `isDue`, and a loss at once.
+ */
+export function useSnapshotRunner(name: Name, isWanted: boolean, isDue = isRegular): void {
+  const { id: userId } = useProfile();
   const snapshot = SNAPSHOTS[name];
   useEffect(() => (isWanted ? snapshot.open(userId) : void snapshot.remove()), [snapshot, userId, isWanted]);
-  // A partner's screens show the jobs themselves. For the others, a snapshot is only there for the signal to fail.
-  const isOnScreen = role === 'external';
-  useEffect(
-    () => onPoll((poll) => snapshot.follow(poll, isOnScreen || !poll.isQuick)),
-    [snapshot, isOnScreen],
-  );
+  useEffect(() => onPoll((poll) => snapshot.follow(poll, isDue(poll))), [snapshot, isDue]);
   useSnapshotRefreshQuery(isWanted ? { name, userId } : skipToken, { selectFromResult: () => ({}) });
 }

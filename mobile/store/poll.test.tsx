@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
-import { profileOf, vehicleOf, yardOf } from '@/testing/records';
+import { arrivalOf, profileOf, vehicleOf, yardOf } from '@/testing/records';
 import { openApp } from '@/testing/render';
-import { yardFile } from '@/testing/snapshot-files';
+import { smallCopyFiles, yardFile } from '@/testing/snapshot-files';
 import { answerVehiclePage, changesOf, page, refusal, standIn } from '@/testing/stand-in';
 import { onPoll } from './poll';
 import { persistor, store } from './store';
@@ -78,7 +78,7 @@ test('a lost record leaves the device even when nothing can be fetched in its pl
 test('the loss of another record takes nothing off the screen, though its refresh fails', async () => {
   await openCar();
   standIn.on(CAR, serverFault);
-  await poll({ lost_ids: [vehicleOf().id], cursor: 'after the loss' });
+  await poll({ lost_ids: ['another car'], cursor: 'after the loss' });
   await waitFor(() => expect(store.getState().api.cursor).toBe('after the loss'));
   expect(screen.getByText(car.vin)).toBeOnTheScreen();
 });
@@ -101,6 +101,20 @@ test('a user who may no longer inspect keeps no yard', async () => {
   await poll({ reset: 'rights' });
   await waitFor(() => expect(store.getState().account.profile?.role).toBe('planner'));
   await waitFor(() => expect(yardFile.stored).toBeUndefined());
+});
+
+test('a lost yard takes the small copies of its photos along, even when no other yard can be fetched', async () => {
+  await openCar();
+  await smallCopyFiles.write('front');
+  const expected = { ...car, condition: { damages: [], missing: [], views: { front: 'front' } } };
+  standIn.on('GET /yard', yardOf({ vehicles: [expected], arrivals: [arrivalOf(1, { vehicle_id: car.id })] }));
+  await poll({});
+  await waitFor(() => expect(yardFile.stored).toMatchObject({ data: { arrivals: [{}] } }));
+  expect(await smallCopyFiles.ids()).toEqual(['front']);
+
+  standIn.on('GET /yard', serverFault);
+  await poll({ reset: 'rights' });
+  await waitFor(async () => expect(await smallCopyFiles.ids()).toEqual([]));
 });
 
 test('a record that answers 404 does not come back when the next try fails', async () => {

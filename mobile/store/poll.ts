@@ -16,6 +16,8 @@ const DIRECTORY: Tag[] = ['Me', 'User', 'Location', 'Organisation'];
 export interface Poll extends Changes {
   /** One of the extra polls that a screen in view has asked for. */
   isQuick: boolean;
+  /** Its number among the polls since the app started. */
+  count: number;
 }
 
 /** The poll waits for it, and tells the same changes again if it fails. */
@@ -34,6 +36,7 @@ export function onPoll(listener: PollListener): () => void {
 class Poller {
   private cursor = store.getState().api.cursor;
   private isBusy = false;
+  private count = 0;
   private failedRechecks = 0;
   private wanted: { isQuick: boolean } | undefined;
 
@@ -63,7 +66,8 @@ class Poller {
     if (!this.isCurrent()) return;
     if (!changes.reset) refreshInView(changes.changed);
     if (!changes.reset && changes.directory_changed) store.dispatch(api.util.invalidateTags(DIRECTORY));
-    const told = [...listeners].map(async (listener) => listener({ ...changes, isQuick }));
+    const poll = { ...changes, isQuick, count: ++this.count };
+    const told = [...listeners].map(async (listener) => listener(poll));
     await Promise.all([this.forgetLost(changes), ...told]);
     if (!this.isCurrent()) return;
     this.cursor = changes.cursor;

@@ -122,7 +122,7 @@ describe('a loss', async () => {
   const doomed = await addOrder();
   await quoteFrom(doomed, supplier);
   await share('order', doomed, customer);
-  const idle = await company.addVehicle();
+  const [idle, strayed] = [await company.addVehicle(), await company.addVehicle()];
 
   const LOSSES: [what: string, losers: Kind[], act: () => Promise<unknown>][] = [
     ['another driver', ['idleDriver'], () => carrier.patch(pathOf(job), { driver_user_id: carrier.user.id })],
@@ -171,6 +171,11 @@ describe('a loss', async () => {
       'another yard',
       ['employee'],
       () => admin.patch(path('vehicles', 'vehicle', 'north'), { location_id: south.id }),
+    ],
+    [
+      'a walk-in at another yard',
+      ['employee'],
+      () => company.southEmployee.post('/vehicles/walk-in', { vin: strayed.vin }),
     ],
     ['a deleted vehicle', ['planner', 'employee'], () => admin.delete(`/vehicles/${idle.id}`)],
     [

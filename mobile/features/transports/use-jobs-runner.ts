@@ -4,7 +4,8 @@ import { onTransportsAnswered, type AnsweredTransports } from '@/features/outbox
 import { useSnapshotRunner } from '@/hooks/use-snapshot-runner';
 import { useProfile } from '@/store/hooks';
 import { jobsSnapshot } from '@/store/jobs-snapshot';
-import { store } from '@/store/store';
+import type { Poll } from '@/store/poll';
+import { selectProfile, store } from '@/store/store';
 import { transportCache } from './api';
 import { tripCache } from './trip/api';
 
@@ -51,8 +52,22 @@ function keepAnswers(all: AnsweredTransports): void {
   for (const answered of all.values()) if (answered) keepInCache(answered);
 }
 
+/** Every two minutes, and every half minute at the quick pace. */
+const POLLS_BETWEEN_SPARE_JOBS = 4;
+
+/**
+ * Partners and drivers see the stored jobs on their screens, and a new driver is told by a notification. The others
+ * keep them for when the signal fails, and most of their traffic would be jobs that they never look at.
+ */
+function areJobsDue({ count, isQuick, notifications }: Poll): boolean {
+  const user = selectProfile(store.getState());
+  if (user?.role === 'external' || notifications) return true;
+  const drives = jobsSnapshot.state().data?.items.some(({ driver_user_id }) => driver_user_id === user?.id);
+  return drives ? !isQuick : count % POLLS_BETWEEN_SPARE_JOBS === 0;
+}
+
 /** Keeps the jobs on the device, for everyone who may drive one. */
 export function useJobsRunner(): void {
-  useSnapshotRunner('jobs', useProfile().organisation.type !== 'customer');
+  useSnapshotRunner('jobs', useProfile().organisation.type !== 'customer', areJobsDue);
   useEffect(() => onTransportsAnswered(keepAnswers), []);
 }

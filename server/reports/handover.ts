@@ -97,7 +97,6 @@ export function drawHandover(report: Report, record: SignedRecord, facts: readon
     drawChanges(report, as_signed, record.items.length > 0);
     if (record.items.length + record.damages.length > 0) drawFindings(report, record);
   }
-  report.pdf.y += 10;
   report.signOff(signature);
   if (remarks.length > 0) report.section('Remarks, not part of what was signed');
   report.rows(remarks.map(({ at, text }) => [report.time(at), text]));

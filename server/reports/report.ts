@@ -152,6 +152,7 @@ export class Report {
         width: this.width - width - 16,
       });
       const blockHeight = Math.max(height, statement.height + 4);
+      this.pdf.y += 10;
       const top = this.reserve(blockHeight + 30) + 2;
       statement.draw(this.left + width + 16, top + 4);
       this.pdf.roundedRect(this.left, top, width, height, 5).lineWidth(0.5).stroke(INK.rule);

@@ -97,15 +97,14 @@ function damageRow(
   return ['Damage in transport', lines.filter(Boolean).join('\n'), outcome ? INK.text : INK.danger];
 }
 
+export const recordsOf = ({ handovers, arrival }: TransportNoteData): Handover[] =>
+  arrival ? [...handovers, arrival] : handovers;
+
 /** Who had the car, what they found, and what came of it. */
-export function custodyRows(
-  report: Report,
-  { handovers, arrival, damage_reports }: TransportNoteData,
-): Row[] {
-  const all = [...handovers, ...(arrival ? [arrival] : [])];
+export function custodyRows(report: Report, car: TransportNoteData): Row[] {
   return [
-    ...all.map((each) => overviewRow(report, each)),
-    ...damage_reports.map((each) => damageRow(report, each)),
+    ...recordsOf(car).map((each) => overviewRow(report, each)),
+    ...car.damage_reports.map((each) => damageRow(report, each)),
   ];
 }
 

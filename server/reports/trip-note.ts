@@ -1,5 +1,5 @@
 import { describeDamage } from '@yardline/domain/findings';
-import { HANDOVER_LABELS, type Handover } from '@yardline/domain/handover';
+import { findingsCount, HANDOVER_LABELS, type Handover } from '@yardline/domain/handover';
 import { placeName, TRANSPORT_STATUS_LABELS } from '@yardline/domain/transport';
 import { tripProgress, type Trip } from '@yardline/domain/trip';
 import { makeAndModel, plateOrVin } from '@yardline/domain/vehicle';
@@ -7,9 +7,9 @@ import type { TransportNoteData, TripNoteData } from '../models/handovers/transp
 import { findingsAsSigned, listedPhotos } from './handover';
 import { drawPhotoSection, notePhotosToCome, SMALL } from './photo-grid';
 import { INK, Report, type Row } from './report';
-import { byWhom, custodyRows } from './transport-note';
+import { byWhom, custodyRows, recordsOf } from './transport-note';
 
-const SIGNATURE_HEIGHT = 110;
+const SIGNATURE_HEIGHT = 120;
 
 const lines = (...parts: (string | null | false)[]): string => [...new Set(parts)].filter(Boolean).join('\n');
 
@@ -39,10 +39,7 @@ function drawTruck(report: Report, trip: Trip): void {
   );
 }
 
-const evidenceOf = ({ handovers, arrival }: TransportNoteData): Handover[] =>
-  [...handovers, ...(arrival ? [arrival] : [])].filter(
-    ({ standing }) => standing !== 'withdrawn' && standing !== 'void',
-  );
+const evidenceOf = (car: TransportNoteData): Handover[] => recordsOf(car).filter(findingsCount);
 
 function drawCar(report: Report, car: TransportNoteData): void {
   const { number, vehicle, status, reference, does_not_run } = car.transport;
@@ -75,6 +72,7 @@ function drawSignatures(report: Report, handovers: Handover[]): void {
     if (handover.signature) bySignature.set(key, [handover, ...(bySignature.get(key) ?? [])]);
   }
   for (const signed of bySignature.values()) {
+    if (!signed.some(findingsCount)) continue;
     const [handover] = signed;
     const rows: Row[] = [
       ['Recorded', `${report.time(handover.performed_at)} by ${byWhom(handover)}`],
@@ -92,11 +90,13 @@ export function tripNote({ trip, cars }: TripNoteData): Report {
     title: 'Trip note',
     subtitle: trip.number,
   });
-  const handovers = cars.flatMap(evidenceOf);
   drawTruck(report, trip);
   for (const car of cars) drawCar(report, car);
-  drawSignatures(report, handovers);
-  notePhotosToCome(report, handovers.flatMap(({ missing_photo_ids }) => missing_photo_ids).length);
+  drawSignatures(report, cars.flatMap(recordsOf));
+  notePhotosToCome(
+    report,
+    cars.flatMap(evidenceOf).flatMap(({ missing_photo_ids }) => missing_photo_ids).length,
+  );
   for (const car of cars) {
     const photos = evidenceOf(car).flatMap((handover) =>
       listedPhotos(handover, car.photos, HANDOVER_LABELS[handover.kind]),

@@ -44,6 +44,7 @@ export function Options<Value extends string>({
               style={[
                 styles.option,
                 fontScale > 1 && { minWidth: widthFor(choice.label, fontScale) },
+                fontScale > 1 && choices.length === 3 && styles.anyThird,
                 choices.length === 4 && styles.half,
                 field.error ? inputStyles.invalid : null,
                 chosen && { backgroundColor: fill, borderColor: fill },
@@ -120,6 +121,8 @@ const styles = StyleSheet.create({
     borderColor: color.rule,
     backgroundColor: color.card,
   },
+  // A short label leaves room to its neighbours, so that three stay in one row for longer.
+  anyThird: { flexBasis: 0 },
   half: { flexBasis: '45%' },
   label: { color: color.text, fontSize: 15, fontWeight: '600', textAlign: 'center' },
   chosenLabel: { color: color.onFill },

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   area: { gap: space.sm },
   row: { ...layout.wrap, alignItems: 'flex-start', gap: space.xs },
   name: { minHeight: size.glove, justifyContent: 'center' },
-  choices: { flexGrow: 1 },
+  choices: { flexGrow: 1, flexShrink: 1 },
 });

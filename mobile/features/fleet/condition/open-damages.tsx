@@ -2,6 +2,7 @@ import type { Condition, OpenDamage } from '@yardline/domain/condition';
 import { describeDamage } from '@yardline/domain/findings';
 import { HANDOVER_LABELS, type HandoverRef } from '@yardline/domain/handover';
 import type { TracedDamage } from '@yardline/domain/vehicle-condition';
+import { walkInVin } from '@yardline/domain/walk-in';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -92,6 +93,7 @@ export function OpenDamages({ vehicleId, condition, traced }: OpenDamagesProps):
               size="small"
               variant="outlined"
               label="Mark repaired"
+              disabled={walkInVin(vehicleId) !== null}
               accessibilityLabel={`Mark repaired: ${describeDamage(damage)}`}
               onPress={() => setRepaired(damage)}
               style={styles.repair}

@@ -12,7 +12,7 @@ import { isFinished } from '@/features/handover/round/round-signing';
 import { CarMarks } from '../car-marks';
 import type { StopCar } from './stop-cars';
 
-const GONE = 'It no longer waits here: its job has changed. Untick it, unless it has changed hands.';
+const GONE = 'It no longer waits here for you. Keep it ticked only if it was handed over.';
 
 interface StopCarRowProps {
   car: StopCar;

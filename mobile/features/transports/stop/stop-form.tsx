@@ -103,7 +103,7 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
       );
   }
 
-  const { done } = HANDOVER_STEPS[kind];
+  const { step, done } = HANDOVER_STEPS[kind];
   const withoutPhotos = ticked.find(({ filled }) => filled.photos.length === 0);
   const gone = namesOfGone(scope, form);
   const mayLeave = cars.some(leaveBehind);
@@ -125,7 +125,7 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
           onPress: () => setOpen({ part: 'camera', car: withoutPhotos }),
         }
       }
-      warning={gone.length > 0 && `No longer to be ${done} here: ${listInWords(gone, 4)}`}
+      warning={gone.length > 0 && `No longer yours to ${step} here: ${listInWords(gone, 4)}`}
       saveLabel={`Mark ${ticked.length} ${done}`}
       onSave={save}
       below={

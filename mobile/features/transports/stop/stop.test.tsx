@@ -100,7 +100,7 @@ test('the driver is told at the buttons of a car that is cancelled while the sto
     store.dispatch(api.util.invalidateTags(['Transport']));
     await jobsSnapshot.refresh();
   });
-  await screen.findByText('No longer to be loaded here: BBB222');
+  await screen.findByText('No longer yours to load here: BBB222');
   expect(screen.getByRole('button', { name: 'Mark 1 loaded' })).toBeOnTheScreen();
 });
 

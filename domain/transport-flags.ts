@@ -20,7 +20,11 @@ export function urgencyRank({ flags: [worst] }: Pick<Transport, 'flags'>): numbe
 const withNote = (text: string, note?: string | null): string => (note ? `${text}: ${note}` : text);
 
 /** Once the car is loaded, only the ETA at its destination matters. */
-export function latestEta({ eta, loading_eta, loaded_at }: Pick<Transport, 'eta' | 'loading_eta' | 'loaded_at'>): string | null {
+export function latestEta({
+  eta,
+  loading_eta,
+  loaded_at,
+}: Pick<Transport, 'eta' | 'loading_eta' | 'loaded_at'>): string | null {
   return !loaded_at && loading_eta && loading_eta > (eta ?? '') ? loading_eta : eta;
 }
 

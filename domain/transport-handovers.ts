@@ -66,7 +66,10 @@ export const transportHandoversSchema = z.object({
 export type TransportHandovers = z.infer<typeof transportHandoversSchema>;
 
 /** For a handover that took no step, `reason` says why. */
-export const jobReceiptSchema = receiptSchema.extend({ standing: z.enum(STANDINGS), reason: z.string().nullable() });
+export const jobReceiptSchema = receiptSchema.extend({
+  standing: z.enum(STANDINGS),
+  reason: z.string().nullable(),
+});
 export type JobReceipt = z.infer<typeof jobReceiptSchema>;
 
 /** A sender that may no longer read the transport gets only this. */

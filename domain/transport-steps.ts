@@ -77,7 +77,10 @@ export interface Standing extends Pick<
 }
 
 /** An employee may do with a job that they drive what a carrier may. */
-export function roleOnJob(user: { id: string; role: Role }, { driver_user_id }: Pick<Standing, 'driver_user_id'>): Role {
+export function roleOnJob(
+  user: { id: string; role: Role },
+  { driver_user_id }: Pick<Standing, 'driver_user_id'>,
+): Role {
   return user.role === 'employee' && user.id === driver_user_id ? 'external' : user.role;
 }
 
@@ -96,7 +99,11 @@ export function stateAllows(standing: Standing, action: TransportAction): boolea
     case 'confirm':
       return standing.awaits_confirmation;
     case 'decline':
-      return Boolean(standing.carrier_org_id ?? standing.driver_user_id) && isOpen(status) && status !== 'in_transit';
+      return (
+        Boolean(standing.carrier_org_id ?? standing.driver_user_id) &&
+        isOpen(status) &&
+        status !== 'in_transit'
+      );
     case 'edit':
     case 'set_driver':
     case 'report_problem':

@@ -7,7 +7,7 @@ import { earliest, latest, stopSchema, stopsOf } from './trip-stops';
 /** These are the same for all the open cars of a trip. */
 export const CREW_FIELDS = ['driver_user_id', 'driver_name', 'driver_phone', 'truck'] as const;
 
-const OF_THE_TRUCK = {
+const truckSchema = transportSchema.pick({
   org_id: true,
   org_name: true,
   timezone: true,
@@ -17,10 +17,10 @@ const OF_THE_TRUCK = {
   driver_name: true,
   driver_phone: true,
   truck: true,
-} as const;
+});
 
 /** One truck's journey. All of it is derived from the cars that the reader may see. */
-export const tripSummarySchema = transportSchema.pick(OF_THE_TRUCK).extend({
+export const tripSummarySchema = truckSchema.extend({
   id: z.string(),
   /** Such as `TRIP-10001`. */
   number: z.string(),
@@ -81,17 +81,6 @@ export function summariseTrip(transports: readonly [Transport, ...Transport[]]):
   const driven = transports.filter(({ status }) => status !== 'cancelled');
   const cars = driven.length > 0 ? driven : transports;
   const lead = open[0] ?? cars[0] ?? transports[0];
-  const {
-    org_id,
-    org_name,
-    timezone,
-    carrier_org_id,
-    carrier_name,
-    driver_user_id,
-    driver_name,
-    driver_phone,
-    truck,
-  } = lead;
   const stops = stopsOf(cars.map((car) => ({ ...car, status: 'scheduled' })));
   const mayAll = (action: TransportAction): boolean =>
     open.length > 0 && open.every(({ actions }) => actions.includes(action));
@@ -99,17 +88,7 @@ export function summariseTrip(transports: readonly [Transport, ...Transport[]]):
   return {
     id: lead.trip_id ?? lead.id,
     number: lead.trip_number ?? lead.number,
-    ...{
-      org_id,
-      org_name,
-      timezone,
-      carrier_org_id,
-      carrier_name,
-      driver_user_id,
-      driver_name,
-      driver_phone,
-      truck,
-    },
+    ...truckSchema.parse(lead),
     status: statusOf(transports),
     window_start: earliest(cars.map(({ window_start }) => window_start)),
     window_end: latest(cars.map(({ window_end }) => window_end)),

@@ -66,7 +66,9 @@ export function transportOf(serial, more = {}) {
   const { id: vehicle_id, plate, vin, make, model } = vehicleOf();
   const unset = `from_location_id from_location_name from_contact_name from_contact_phone to_contact_name
     to_contact_phone notes confirmed_at declined_at decline_reason driver_name driver_phone truck eta loaded_at
-    delivered_at cancelled_at cancel_reason problem reference trip_id trip_number driver_user_id loading_eta`.split(/\s+/);
+    delivered_at cancelled_at cancel_reason problem reference trip_id trip_number driver_user_id loading_eta`.split(
+    /\s+/,
+  );
   return {
     ...Object.fromEntries(unset.map((field) => [field, null])),
     id: idOf(serial),

@@ -103,7 +103,12 @@ export async function editUser(tx: Tx, id: string, patch: UserPatch): Promise<Us
   if (Object.keys(changes).length)
     await tx.db.updateTable('app_user').set(changes).where('id', '=', id).execute();
   if (user.role === 'external' && (leads_partner ?? drives_only) !== undefined)
-    await tx.asAccounts().updateTable('app_user').set({ leads_partner, drives_only }).where('id', '=', id).execute();
+    await tx
+      .asAccounts()
+      .updateTable('app_user')
+      .set({ leads_partner, drives_only })
+      .where('id', '=', id)
+      .execute();
   if (patch.active === false) await endSessionsOf(tx.asAccounts(), id);
   return readUser(tx, id);
 }

@@ -15,7 +15,8 @@ export interface LockedTransport {
 
 export const asLocked = (row: TransportRow): LockedTransport => ({ row, nextVersion: row.version + 1 });
 
-export const rowsIn = (transports: readonly LockedTransport[]): TransportRow[] => transports.map(({ row }) => row);
+export const rowsIn = (transports: readonly LockedTransport[]): TransportRow[] =>
+  transports.map(({ row }) => row);
 
 /**
  * A transport's lock is its vehicle's, so its steps also wait for that vehicle's other transports. All are taken in
@@ -26,12 +27,18 @@ export async function lockTransports(
   selection: TransportSelection,
   moreVehicleIds: string[] = [],
 ): Promise<LockedTransport[]> {
-  const vehicles = selection.select(['org_id', sql`unnest(vehicle_id || ${moreVehicleIds}::uuid[])`.as('id')]).distinct();
+  const vehicles = selection
+    .select(['org_id', sql`unnest(vehicle_id || ${moreVehicleIds}::uuid[])`.as('id')])
+    .distinct();
   const lockedIds = await lockSelected(tx, 'vehicle', vehicles);
   if (lockedIds.length === 0) return [];
   const rows = await rowsOf(selection.orderBy('transport.serial'));
   const stray = rows.find(({ vehicle_id }) => !lockedIds.includes(vehicle_id));
-  if (stray) throw new ApiError('stale_version', `Someone else has just changed ${stray.number}. Look at it, and try again.`);
+  if (stray)
+    throw new ApiError(
+      'stale_version',
+      `Someone else has just changed ${stray.number}. Look at it, and try again.`,
+    );
   return rows.map(asLocked);
 }
 
@@ -49,7 +56,14 @@ export async function lockForPatch(
   const ofTrip = sql<boolean>`transport.id = any (${id}::uuid || array(
     select id from transport where trip_id = (select trip_id from transport where id = ${id})))`;
   const selection = withTrip ? liveTransports(tx).where(ofTrip) : liveTransports(tx).where('id', '=', id);
-  const all = await lockTransports(tx, selection, nextVehicleId && roleAllows(tx.actor.role, 'edit') ? [nextVehicleId] : []);
-  const transport = found(all.find(({ row }) => row.id === id), 'Transport');
+  const all = await lockTransports(
+    tx,
+    selection,
+    nextVehicleId && roleAllows(tx.actor.role, 'edit') ? [nextVehicleId] : [],
+  );
+  const transport = found(
+    all.find(({ row }) => row.id === id),
+    'Transport',
+  );
   return { transport, others: all.filter((other) => other !== transport) };
 }

@@ -1,5 +1,12 @@
 import { may } from '@yardline/domain/permissions';
-import { placeName, TRANSPORT_ENDS, typeByRoute, typeOfMove, type Transport, type TransportEnd } from '@yardline/domain/transport';
+import {
+  placeName,
+  TRANSPORT_ENDS,
+  typeByRoute,
+  typeOfMove,
+  type Transport,
+  type TransportEnd,
+} from '@yardline/domain/transport';
 import { PLAN_FIELDS, planErrors, type TransportPlan } from '@yardline/domain/transport-input';
 import { windowInWords, type TransportWindow } from '@yardline/domain/transport-window';
 import { plateOrVin, type VehicleIdentity } from '@yardline/domain/vehicle';
@@ -22,7 +29,12 @@ interface Place {
 }
 
 /** A new address without a location takes the end away from the location that it had. */
-function placeAt(end: TransportEnd, wanted: Partial<TransportPlan>, before: Plan, yard: Place | undefined): Place {
+function placeAt(
+  end: TransportEnd,
+  wanted: Partial<TransportPlan>,
+  before: Plan,
+  yard: Place | undefined,
+): Place {
   const kept = { id: before[`${end}_location_id`], address: before[`${end}_address`] };
   const address = wanted[`${end}_address`] ?? kept.address;
   const named = wanted[`${end}_location_id`];
@@ -32,7 +44,12 @@ function placeAt(end: TransportEnd, wanted: Partial<TransportPlan>, before: Plan
 }
 
 /** The yard that is asked for at one end, if any of the plans does not have it yet. */
-async function newYard(tx: Tx, end: TransportEnd, wanted: Partial<TransportPlan>, plans: Plan[]): Promise<Place | undefined> {
+async function newYard(
+  tx: Tx,
+  end: TransportEnd,
+  wanted: Partial<TransportPlan>,
+  plans: Plan[],
+): Promise<Place | undefined> {
   const id = wanted[`${end}_location_id`];
   if (!id || plans.every((plan) => plan[`${end}_location_id`] === id)) return undefined;
   const { name, address } = found((await demandLocations(tx, [id], `${end}_location_id`))[0], 'Location');

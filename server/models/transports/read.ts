@@ -94,7 +94,13 @@ export function withFacts(transports: TransportSelection): TransportSelection<Se
     .leftJoinLateral(owner.as('owner'), (join) => join.onTrue())
     .leftJoinLateral(carrier.as('carrier'), (join) => join.onTrue())
     .select([FACTS, flagsColumn().as('flags'), awaitsConfirmation.as('awaits_confirmation')])
-    .select(['status', 'carrier_org_id', 'driver_user_id', 'proven', HAS_REPORTED_PROBLEM.as('has_reported_problem')]);
+    .select([
+      'status',
+      'carrier_org_id',
+      'driver_user_id',
+      'proven',
+      HAS_REPORTED_PROBLEM.as('has_reported_problem'),
+    ]);
 }
 
 export function asAnswer({ actor }: AnyTx, row: Selected): JsonRecord<Transport> {

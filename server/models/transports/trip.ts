@@ -25,7 +25,9 @@ export async function nameTrips({ db }: Tx, ids: (string | undefined)[]): Promis
 /** The cars of each of these trips that the caller may see, in the order of booking. */
 export async function readTripCars(tx: AnyTx, tripIds: string[]): Promise<[Transport, ...Transport[]][]> {
   if (tripIds.length === 0) return [];
-  const rows = await withFacts(liveTransports(tx).where(isAnyOf('trip_id', tripIds))).orderBy('serial').execute();
+  const rows = await withFacts(liveTransports(tx).where(isAnyOf('trip_id', tripIds)))
+    .orderBy('serial')
+    .execute();
   return byTrip(rows.map((row) => decoded(asAnswer(tx, row))));
 }
 

@@ -43,7 +43,10 @@ async function markDoubted(
 }
 
 /** A vehicle's orders keep a copy of its location, which decides the employees who see them. */
-async function saveStates({ db }: EffectsTx, states: (State & { id: string })[]): Promise<(Saved & { id: string })[]> {
+async function saveStates(
+  { db }: EffectsTx,
+  states: (State & { id: string })[],
+): Promise<(Saved & { id: string })[]> {
   if (states.length === 0) return [];
   const ids = states.map(({ id }) => id);
   const { rows } = await sql<Saved & { id: string }>`
@@ -54,7 +57,9 @@ async function saveStates({ db }: EffectsTx, states: (State & { id: string })[])
     update vehicle set status = given.status, location_id = given.location_id, mileage_km = given.mileage_km,
       version = vehicle.version + 1, updated_at = now()
     from given where vehicle.id = given.id and ${isAnyOf('vehicle.id', ids)}
-    returning vehicle.id, vehicle.status, vehicle.location_id, vehicle.mileage_km, vehicle.version, vehicle.updated_at`.execute(db);
+    returning vehicle.id, vehicle.status, vehicle.location_id, vehicle.mileage_km, vehicle.version, vehicle.updated_at`.execute(
+    db,
+  );
   return rows;
 }
 
@@ -63,7 +68,11 @@ async function settleVehicles(effects: EffectsTx, ids: string[]): Promise<Map<st
   const vehicles = await effects.db
     .selectFrom('vehicle')
     .select(['id', 'org_id', ...IDENTITY_COLUMNS, 'status', 'location_id', 'mileage_km'])
-    .select([VEHICLE_HISTORY.as('history'), HAS_ORDER_IN_PROGRESS.as('in_work'), DOUBTED_IDS.as('doubted_ids')])
+    .select([
+      VEHICLE_HISTORY.as('history'),
+      HAS_ORDER_IN_PROGRESS.as('in_work'),
+      DOUBTED_IDS.as('doubted_ids'),
+    ])
     .select([LOCATION_NAME.as('location'), LIVE_LOCATION_NAMES.as('location_names')])
     .where(isAnyOf('id', ids))
     .execute();
@@ -80,10 +89,12 @@ async function settleVehicles(effects: EffectsTx, ids: string[]): Promise<Map<st
     );
     await markDoubted(effects, id, vehicle.doubted_ids, doubted_ids);
     settled.set(id, { changes, history });
-    if (changes.length > 0 || location_id !== vehicle.location_id) states.push({ id, status, location_id, mileage_km });
+    if (changes.length > 0 || location_id !== vehicle.location_id)
+      states.push({ id, status, location_id, mileage_km });
     if (status !== vehicle.status) effects.emit({ type: 'vehicle.status_changed', record: vehicle, status });
   }
-  for (const { id, ...saved } of await saveStates(effects, states)) Object.assign(settled.get(id) ?? {}, { saved });
+  for (const { id, ...saved } of await saveStates(effects, states))
+    Object.assign(settled.get(id) ?? {}, { saved });
   return settled;
 }
 
@@ -99,16 +110,30 @@ interface Cause {
 }
 
 /** Settles vehicles after a step of their transports or orders. */
-export async function settleVehiclesAfter(effects: EffectsTx, causes: Cause[]): Promise<Map<string, Settled>> {
+export async function settleVehiclesAfter(
+  effects: EffectsTx,
+  causes: Cause[],
+): Promise<Map<string, Settled>> {
   if (causes.length === 0) return new Map();
-  const settled = await settleVehicles(effects, causes.map(({ vehicleId }) => vehicleId));
+  const settled = await settleVehicles(
+    effects,
+    causes.map(({ vehicleId }) => vehicleId),
+  );
   for (const [id, { changes }] of settled) {
-    const { cause, at } = found(causes.findLast(({ vehicleId }) => vehicleId === id), 'Vehicle');
-    if (changes.length > 0) effects.emit({ type: 'vehicle.affected', record: { id, org_id: effects.ownerId }, cause, at, changes });
+    const { cause, at } = found(
+      causes.findLast(({ vehicleId }) => vehicleId === id),
+      'Vehicle',
+    );
+    if (changes.length > 0)
+      effects.emit({ type: 'vehicle.affected', record: { id, org_id: effects.ownerId }, cause, at, changes });
   }
   return settled;
 }
 
-export async function settleVehicleAfter(effects: EffectsTx, vehicleId: string, cause: string): Promise<void> {
+export async function settleVehicleAfter(
+  effects: EffectsTx,
+  vehicleId: string,
+  cause: string,
+): Promise<void> {
   await settleVehiclesAfter(effects, [{ vehicleId, cause }]);
 }

@@ -2,8 +2,8 @@ const MARK = 0xff;
 const [START_OF_SCAN, END_OF_IMAGE, COMMENT] = [0xda, 0xd9, 0xfe];
 /** The frames that every browser reads, the two kinds of table, the restart interval and the scan. */
 const OF_THE_PICTURE = [0xc0, 0xc1, 0xc2, 0xc4, 0xdb, 0xdd, START_OF_SCAN];
-/** The only notes that say how to read the colours. */
-const OF_THE_COLOURS = /^(JFIF\0|ICC_PROFILE\0|Adobe)/;
+/** The only notes that say how to read the colours, by marker. Others that begin with "Adobe" can name a place. */
+const OF_THE_COLOURS: Record<number, RegExp> = { 0xe0: /^JFIF\0/, 0xe2: /^ICC_PROFILE\0/, 0xee: /^Adobe/ };
 
 const isNote = (marker: number): boolean => (marker >= 0xe0 && marker <= 0xef) || marker === COMMENT;
 /** Within a scan, 0xFF is followed by a zero or by a restart marker. */
@@ -28,8 +28,7 @@ export function withoutMetadata(jpeg: Buffer): Buffer | undefined {
     const afterHeader = at + 2 + jpeg.readUInt16BE(at + 2);
     const end = marker === START_OF_SCAN ? endOfScan(jpeg, afterHeader) : afterHeader;
     const name = jpeg.toString('latin1', at + 4, at + 16);
-    if (!isNote(marker) || (marker !== COMMENT && OF_THE_COLOURS.test(name)))
-      kept.push(jpeg.subarray(at, end));
+    if (!isNote(marker) || OF_THE_COLOURS[marker]?.test(name)) kept.push(jpeg.subarray(at, end));
     at = end;
   }
   return undefined;

@@ -63,8 +63,9 @@ describe('a photo', () => {
         .jpeg({ quality: 80, ...coding })
         .toBuffer();
       const comment = Buffer.from('\xff\xfe\x00\x08SECRET', 'latin1');
+      const caption = Buffer.from('\xff\xed\x00\x1bAdobe_Photoshop2.5:SECRET', 'latin1');
       // Phones put a second picture or a film behind the first, with a position of its own.
-      const sent = Buffer.concat([tagged.subarray(0, -2), comment, tagged.subarray(-2), tagged]);
+      const sent = Buffer.concat([tagged.subarray(0, -2), comment, caption, tagged.subarray(-2), tagged]);
       const { id } = await addPhoto(employee, (await addVehicle()).id, {}, sent);
 
       const stored: Buffer = await employee.get(`/photos/${id}`);

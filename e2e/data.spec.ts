@@ -98,6 +98,29 @@ test('errors stand apart from cars in the fleet, also one that a colleague adds 
   await screenshot(page, 'import-done');
 });
 
+test('an import that is cut short says how many it added, and adds the rest', async ({
+  open,
+  company,
+  server,
+}) => {
+  const vins = Array.from({ length: 130 }, nextVin);
+  const page = await open(company.admin, '/data');
+  await chooseCsv(page, ['VIN', ...vins].join('\n'));
+  await server.sql(
+    `alter table vehicle add constraint breaks_import check (vin <> '${vins[120]}') not valid`,
+  );
+  await page.getByRole('button', { name: 'Add 130 vehicles' }).click();
+  await expect(page.getByText(/^The import stopped after adding some/)).toBeVisible();
+  await expect(page.getByText('100 of 130 vehicles added so far')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose columns' })).toBeHidden();
+  await screenshot(page, 'import-cut-short');
+
+  await server.sql('alter table vehicle drop constraint breaks_import');
+  await page.getByRole('button', { name: 'Add 30 more vehicles' }).click();
+  await expect(page.getByText('130 vehicles added', { exact: true })).toBeVisible();
+  expect(await company.admin.list('/vehicles?limit=200')).toHaveLength(130);
+});
+
 test('a preview that expired while open says so, and leads to a new one', async ({
   open,
   company,

@@ -13,7 +13,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { EmptyState } from '@/components/states';
 import { layout, space, text } from '@/constants/theme';
-import { plural } from '@/format/numbers';
+import { formatNumber, plural } from '@/format/numbers';
 import { failureOf } from '@/store/failure';
 import { useMay } from '@/store/hooks';
 import { useCommitImportMutation, useImportDetailQuery } from './api';
@@ -26,7 +26,14 @@ const HEADER = { title: 'Import vehicles', backTo: '/data' } as const;
 /** More would push the first rows out of sight. */
 const ERRORS_AT_FIRST = 3;
 
-function headline({ status, valid_count, inserted_count, error_count }: ImportJob): string {
+/** A commit adds its vehicles in steps. One that was cut short, or that a colleague is making, is still a preview. */
+const isPartlyAdded = ({ status, inserted_count }: ImportJob): boolean =>
+  status === 'preview' && inserted_count > 0;
+
+function headline(job: ImportJob): string {
+  const { status, valid_count, inserted_count, error_count } = job;
+  if (isPartlyAdded(job))
+    return `${formatNumber(inserted_count)} of ${plural(valid_count, 'vehicle')} added so far`;
   if (status === 'committed') return `${plural(inserted_count, 'vehicle')} added`;
   if (status === 'failed') return 'No vehicles were added';
   if (valid_count > 0) return `${plural(valid_count, 'vehicle')} ready to add`;
@@ -100,7 +107,10 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
   const [showsAllErrors, setShowsAllErrors] = useState(false);
   const errors = job.error_rows.filter(({ in_fleet }) => !in_fleet);
   const shownErrors = showsAllErrors ? errors : errors.slice(0, ERRORS_AT_FIRST);
-  const vehicles = plural(job.valid_count, 'vehicle');
+  const vehicles = plural(
+    job.valid_count - job.inserted_count,
+    isPartlyAdded(job) ? 'more vehicle' : 'vehicle',
+  );
   const canCommit = job.status === 'preview' && job.valid_count > 0;
 
   function mainAction(): ReactNode {
@@ -138,7 +148,7 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
       scroll={false}
       actions={
         <>
-          {job.status === 'preview' && (
+          {job.status === 'preview' && !isPartlyAdded(job) && (
             <Button
               variant="outlined"
               label="Columns"
@@ -173,7 +183,7 @@ function Preview({ loaded }: { loaded: ImportJob }): ReactNode {
                 onPress={() => setShowsAllErrors(true)}
               />
             )}
-            <FirstRows job={job} />
+            {!isPartlyAdded(job) && <FirstRows job={job} />}
             <ImportColumns job={job} />
           </View>
         }

@@ -1,18 +1,15 @@
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { Client } from '../server/testing/client';
 import { addPhoto, inspectionOf, pickupOf } from '../server/testing/inspections';
 import { emptyStore, serve, yardline } from './processes/yardline';
+import { RELEASES } from './upgrade/release-files';
 
 const FIXTURES = join(import.meta.dirname, 'fixtures');
-const DATA_SETS = new Set([
-  'data-0.1.tar',
-  ...readdirSync(FIXTURES).filter((name) => name.startsWith('data-')),
-]);
+const DATA_SETS = RELEASES.map((release) => `data-${release}.tar`);
 
 // Nothing here may come from the demo's code or depend on today's date: a released data set never changes.
-test.for([...DATA_SETS])('%s restores, reads and takes new work', async (name) => {
+test.for(DATA_SETS)('%s restores, reads and takes new work', async (name) => {
   const store = await emptyStore();
   expect(await yardline(store, 'restore', join(FIXTURES, name))).toMatchObject({ code: 0 });
   const { url, anonymous } = await serve(store);

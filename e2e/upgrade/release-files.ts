@@ -6,7 +6,14 @@ import { create, extract } from 'tar';
 
 const FIXTURES = join(import.meta.dirname, '../fixtures');
 
-export const RELEASES = readdirSync(FIXTURES).flatMap((name) => /^release-(.+)/.exec(name)?.[1] ?? []);
+/** Named as well as found, so that a fixture that has gone missing fails its tests. */
+export const RELEASES = [
+  ...new Set([
+    '0.1',
+    '0.2',
+    ...readdirSync(FIXTURES).flatMap((name) => /^release-(.+)/.exec(name)?.[1] ?? []),
+  ]),
+];
 
 export const folderOf = (release: string) => join(FIXTURES, `release-${release}`);
 
@@ -18,6 +25,8 @@ export const filesIn = (folder: string) => ({
   answers: join(folder, 'answers.json.gz'),
   /** What its users' phones hold: accounts, a session, requests that were sent, and photos that were not. */
   phones: join(folder, 'phones.json.gz'),
+  /** The queue and drafts that the release's own app stored for that store, without a signal. From 0.2 on. */
+  queue: join(folder, 'phone-queue.json.gz'),
   openapi: join(folder, 'openapi.json.gz'),
 });
 

@@ -11,7 +11,7 @@ import { lostLines, withNewActions } from './changed-on-purpose';
 import { runCommand, startServer } from '../processes/program';
 import { filesIn, folderOf, readJson, RELEASES, unpackFolder } from './release-files';
 
-describe.for([...new Set(['0.1', ...RELEASES])])('release %s', (release) => {
+describe.for(RELEASES)('release %s', (release) => {
   const files = filesIn(folderOf(release));
   const answers = readJson(files.answers);
   const openapi = readJson(files.openapi);

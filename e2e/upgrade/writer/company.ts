@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { acceptLink, tokenOf } from '../../../server/testing/client';
 import { FAR_WINDOW, rated } from './parts';
 import type { Recorder } from './recorder';
@@ -45,34 +46,49 @@ export async function setUpCompany(recorder: Recorder, url: string, links: Recor
   const invited = await create('otherOwner', '/connections', sharedCarrier);
   await users.carrier.post('/connections/accept', { token: tokenOf(invited.url) });
 
+  const driverInvite = await users.carrier.post('/invites', { email: emailOf('driver'), role: 'external' });
+  users.driver = await acceptLink(url, driverInvite.url, { name: 'Sam Visser' });
+  await users.carrier.patch(`/users/${users.driver.user.id}`, { drives_only: true });
+
   let carCount = 0;
   const nextVin = () => `WVWZZZ1KZAW${String(++carCount).padStart(6, '0')}`;
+  const addCar = (plate: string, fields: object = {}) =>
+    create('admin', '/vehicles', {
+      vin: nextVin(),
+      plate,
+      make: 'Škoda',
+      model: 'Enyaq',
+      location_id: north.id,
+      ...fields,
+    });
+  /** A scheduled pickup to North Yard by the first carrier, unless a booking's `fields` say otherwise. */
+  const pickup = {
+    type: 'pickup',
+    status: 'scheduled',
+    from_address: 'Kanaalweg 8, Utrecht',
+    to_location_id: north.id,
+    carrier_org_id: recorder.orgOf('carrier'),
+    ...FAR_WINDOW,
+  };
+
+  /** A trip of new cars, whose transports are in the order of `plates`. */
+  async function bookTrip(plates: string[], fields: object) {
+    const vehicles = [];
+    for (const plate of plates) vehicles.push({ id: randomUUID(), vehicle_id: (await addCar(plate)).id });
+    const booking = { ...pickup, vehicles, trip: true, ...fields };
+    const { items } = await recorder.post('planner', '/transports/batch', booking);
+    return { ...(await users.planner.get(`/trips/${items[0].trip_id}`)), transports: items };
+  }
+
   return {
     north,
     south,
     connections,
     nextVin,
-    addCar: (plate: string, fields: object = {}) =>
-      create('admin', '/vehicles', {
-        vin: nextVin(),
-        plate,
-        make: 'Škoda',
-        model: 'Enyaq',
-        location_id: north.id,
-        ...fields,
-      }),
-    /** A scheduled pickup to North Yard by the first carrier, unless `fields` say otherwise. */
+    addCar,
+    bookTrip,
     book: (car: { id: string }, fields: object = {}) =>
-      create('planner', '/transports', {
-        vehicle_id: car.id,
-        type: 'pickup',
-        status: 'scheduled',
-        from_address: 'Kanaalweg 8, Utrecht',
-        to_location_id: north.id,
-        carrier_org_id: recorder.orgOf('carrier'),
-        ...FAR_WINDOW,
-        ...fields,
-      }),
+      create('planner', '/transports', { ...pickup, vehicle_id: car.id, ...fields }),
     inspect: (user: string, car: { id: string }, fields: object = {}) =>
       create(user, '/inspections', {
         vehicle_id: car.id,

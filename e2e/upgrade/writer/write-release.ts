@@ -7,11 +7,14 @@ import { answerTo, send, signInAll } from '../calls';
 import { runCommand, startServer, type Settings } from '../../processes/program';
 import { filesIn, packFolder, writeJson } from '../release-files';
 import { OWNERS, setUpCompany } from './company';
+import { playGate } from './gate';
 import { playInspections } from './inspections';
 import { playOfficeWork } from './office';
+import { fillPhone, PHONE_USER, planPhoneWork } from './phone';
 import { questionsAbout, READERS } from './questions';
 import { Recorder } from './recorder';
 import { playTransports } from './transports';
+import { playTrips } from './trips';
 
 async function whileServing<Result>(place: Settings, work: (url: string) => Promise<Result>) {
   const { url, stop } = await startServer(place);
@@ -37,8 +40,11 @@ async function fillStore(place: Settings, recorder: Recorder) {
   return whileServing(place, async (url) => {
     const company = await setUpCompany(recorder, url, links);
     await playTransports(recorder, company);
+    await playTrips(recorder, company);
     await playInspections(recorder, company);
+    await playGate(recorder, company);
     await playOfficeWork(recorder, company);
+    const phoneWork = await planPhoneWork(recorder, company);
 
     const { users, unsentPhotos } = recorder;
     const refreshToken = users.north.session!.refresh_token;
@@ -50,6 +56,7 @@ async function fillStore(place: Settings, recorder: Recorder) {
       session: { user: 'north', refreshToken, nextRefreshToken: next.refresh_token },
       sent: await repeatableRequests(recorder),
       unsentPhotos,
+      phoneWork,
     };
   });
 }
@@ -70,7 +77,7 @@ export async function writeRelease(folder: string) {
   try {
     await mkdir(draft);
     const recorder = new Recorder();
-    const phones = await fillStore(place, recorder);
+    const { phoneWork, ...phones } = await fillStore(place, recorder);
     writeJson(files.phones, phones);
     await prolongSessions(place);
     await runCommand(place, 'backup', files.backup);
@@ -78,10 +85,11 @@ export async function writeRelease(folder: string) {
     await whileServing(place, async (url) => {
       const users = await signInAll(url, phones.accounts);
       const answers = [];
-      for (const { user, path } of questionsAbout(recorder))
+      for (const { user, path } of await questionsAbout(recorder))
         answers.push({ user, path, ...(await answerTo(users[user], path)) });
       writeJson(files.answers, answers);
       writeJson(files.openapi, await new Client(url).get('/openapi.json'));
+      writeJson(files.queue, await fillPhone(users[PHONE_USER], phoneWork));
     });
     await packFolder(place.DATA_DIR, files.dataFolder);
     await cp(draft, folder, { recursive: true });

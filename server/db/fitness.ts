@@ -32,9 +32,10 @@ export async function demandUnicode(client: pg.ClientBase): Promise<void> {
       ? `has the locale "${locale}", in which a search for "лада" would not find "ЛАДА"`
       : `has the encoding ${encoding}, and Yardline needs UTF8`;
   const move = [
-    'Then move the data to it:',
+    'Then stop any server that still uses the old one, and move the data:',
     '  yardline backup FILE',
     '  DATABASE_URL=<the new database> DATA_DIR=<a new folder> yardline restore FILE',
+    'From then on, start Yardline with that DATABASE_URL and that DATA_DIR.',
   ];
   const lines = [
     `The database "${name}" ${cause}. Create another as a superuser:`,

@@ -69,3 +69,18 @@ it('vacuums and checkpoints each minute without being asked', async () => {
   expect(await statsOf('timed')).toMatchObject({ vacuums: 1 });
   expect(await lastCheckpoint()).not.toEqual(before);
 });
+
+it('reports a table that it cannot tend, and still does the rest', async () => {
+  const errors = [];
+  const upkeep = startUpkeep(pool, (error) => errors.push(error));
+  await fill('faulty');
+  await asDatabaseAdmin('create statistics by_zero on (id / (id - id)) from faulty');
+  await fill('sound');
+  const before = await lastCheckpoint();
+  await upkeep.now();
+  await upkeep.stop();
+  await asDatabaseAdmin('drop table faulty');
+  expect(errors).toMatchObject([{ code: '22012' }]);
+  expect(await statsOf('sound')).toMatchObject({ vacuums: 1, analyses: 1 });
+  expect(await lastCheckpoint()).not.toEqual(before);
+});

@@ -44,7 +44,7 @@ async function runAsDatabaseAdmin<Row extends pg.QueryResultRow>(
   }
 }
 
-async function runRound(pool: pg.Pool): Promise<void> {
+async function runRound(pool: pg.Pool, onError: (error: unknown) => void): Promise<void> {
   await runAsDatabaseAdmin(pool, 'select pg_stat_force_next_flush()');
   const due = await runAsDatabaseAdmin<{ name: string }>(pool, TABLES_DUE);
   for (const statement of [
@@ -52,7 +52,8 @@ async function runRound(pool: pg.Pool): Promise<void> {
     'checkpoint',
   ]) {
     const start = performance.now();
-    await runAsDatabaseAdmin(pool, statement);
+    // A table that fails every round must not keep the others, or the log, from their turn.
+    await runAsDatabaseAdmin(pool, statement).catch(onError);
     // Every request has waited meanwhile, and now gets as long.
     await setTimeout(performance.now() - start);
   }
@@ -61,7 +62,7 @@ async function runRound(pool: pg.Pool): Promise<void> {
 /** The embedded database has no background workers: without this, its tables and its log would keep growing. */
 export function startUpkeep(pool: pg.Pool, onError: (error: unknown) => void): Upkeep {
   let rounds = Promise.resolve();
-  const now = (): Promise<void> => (rounds = rounds.then(() => runRound(pool)).catch(onError));
+  const now = (): Promise<void> => (rounds = rounds.then(() => runRound(pool, onError)).catch(onError));
   const timer = setInterval(now, INTERVAL_MS).unref();
   return {
     now,

@@ -1,3 +1,4 @@
+import type { Client } from '../../../server/testing/client';
 import type { Recorder } from './recorder';
 
 const CARRIERS = ['carrier', 'secondCarrier'];
@@ -30,14 +31,14 @@ const FOR_THE_ADMIN = [
 ];
 
 /** Who reads what: every list as every user, and each record as those who may see it and some who may not. */
-export async function questionsAbout(recorder: Recorder) {
+export async function questionsAbout(recorder: Recorder, admin: Client) {
   const ask = (users: string[], paths: string[]) =>
     paths.flatMap((path) => users.map((user) => ({ user, path })));
   const each = (ids: string[], ...paths: string[]) =>
     ids.flatMap((id) => paths.map((path) => path.replace(':id', id)));
   const batched = (list: string) => recorder.sent.flatMap(({ body }) => body[list] ?? []).map(({ id }) => id);
   const transports = [...recorder.idsFrom(/^\/transports$/), ...batched('vehicles')];
-  const listed = await recorder.users.admin.list('/transports?limit=200');
+  const listed = await admin.list('/transports?limit=200');
   const trips = [...new Set<string>(listed.flatMap(({ trip_id }) => trip_id ?? []))];
   const vehicles = recorder.idsFrom(/^\/vehicles(\/walk-in)?$/);
   const inspections = [...recorder.idsFrom(/^\/inspections$/), ...batched('inspections')];

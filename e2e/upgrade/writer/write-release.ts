@@ -85,7 +85,7 @@ export async function writeRelease(folder: string) {
     await whileServing(place, async (url) => {
       const users = await signInAll(url, phones.accounts);
       const answers = [];
-      for (const { user, path } of await questionsAbout(recorder))
+      for (const { user, path } of await questionsAbout(recorder, users.admin))
         answers.push({ user, path, ...(await answerTo(users[user], path)) });
       writeJson(files.answers, answers);
       writeJson(files.openapi, await new Client(url).get('/openapi.json'));

@@ -52,7 +52,8 @@ export async function answerTo(client: Client, path: string) {
   const { status, body, headers } = await client.try('GET', path);
   if (status !== 200) return { status, body: { code: body.code } };
   if (Buffer.isBuffer(body)) return { status, body: await contentOf(body, headers.get('content-type')!) };
-  // The yard's is new each time.
+  // The yard's cursor is new each time, and its cars to inspect lapse after some days.
   delete body.cursor;
+  delete body.to_inspect;
   return { status, body: 'next_cursor' in body ? await wholeList(client, path, body) : body };
 }

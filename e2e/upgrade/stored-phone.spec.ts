@@ -24,11 +24,12 @@ const test = base.extend<{ serve: (dataFolder: string) => Promise<string> }>({
   },
 });
 
-async function resumeSigned(page: Page, title: string, signer: string) {
+async function resumeSigned(page: Page, title: string, signer: string, stepsToGo = 0) {
   await page
     .getByRole('button', { name: new RegExp(`^Resume ${title}`) })
     .last()
     .click();
+  for (let step = 0; step < stepsToGo; step++) await button(page, 'Next').click();
   await expect(field(page, 'Name of the signer')).toHaveValue(signer);
 }
 
@@ -51,7 +52,7 @@ for (const release of RELEASES.filter((each) => each !== '0.1')) {
     await page.goto(`${url}/app/sync`);
     await resumeSigned(page, phone.drafted.trip.number, 'Γιώργος');
     await button(page, 'Mark 2 loaded').click();
-    await resumeSigned(page, 'Receive', 'Zoë Brontë');
+    await resumeSigned(page, 'Receive', 'Zoë Brontë', 2);
     await save(page);
     await page.goto(`${url}/app/`);
     await expect(page.getByTestId(phone.drafted.trip.number)).toBeVisible();

@@ -21,12 +21,15 @@ async function whileServing<Result>(place: Settings, work: (url: string) => Prom
   return work(url).finally(stop);
 }
 
-/** Not every request is still a repeat: its record may be deleted, or its sender may have lost the job. */
+/**
+ * Not every request is still a repeat: its record may be deleted, or its sender may have lost the job.
+ * A sender who lost it can also get a bare receipt, so the id that counts is the repeat's.
+ */
 async function repeatableRequests({ sent, users }: Recorder) {
   const repeatable = [];
   for (const request of sent.filter(({ user }) => READERS.includes(user))) {
-    const { status } = await send(users[request.user], request);
-    if (status === 200) repeatable.push(request);
+    const { status, body } = await send(users[request.user], request);
+    if (status === 200) repeatable.push({ ...request, answeredId: body.id });
     else console.log(`Left out, since a repeat answers ${status}: ${request.method} ${request.path}`);
   }
   return repeatable;

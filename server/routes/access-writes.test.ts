@@ -84,7 +84,7 @@ describe('an id of another organisation is refused in', async () => {
     [/(user|inspector)_id$|^recorded_by$/, idIn('app_user')],
     [/(customer|recipient)_org_id$/, idIn('organisation', 'customer')],
     [/org_id$/, idIn('organisation', 'supplier')],
-    [/transport_ids?$|^ids$/, idIn('transport', 'south to north')],
+    [/pickup|transport_ids?$|^ids$/, idIn('transport', 'south to north')],
     [/(order|target)_id$/, idIn('work_order')],
   ];
   /** A client makes these up ahead of their records, so nothing can be refused. The test below covers them. */

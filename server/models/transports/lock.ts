@@ -1,5 +1,5 @@
 import { roleAllows } from '@yardline/domain/transport-steps';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { ApiError, found } from '../../api-error';
 import { lockSelected } from '../../db/locks';
 import type { AnyTx } from '../../db/transaction';
@@ -46,6 +46,11 @@ export async function lockTransport(tx: AnyTx, id: string): Promise<LockedTransp
   return found((await lockTransports(tx, liveTransports(tx).where('id', '=', id)))[0], 'Transport');
 }
 
+/** One array of ids, since `or` and `||` can both keep PostgreSQL from using an index under row policies. */
+export const isOnTripOrAmong = (tripId: Expression<unknown>, ids: string[]): RawBuilder<boolean> =>
+  sql`transport.id = any (array(
+    select id from transport where trip_id = ${tripId} union all select unnest(${ids}::uuid[])))`;
+
 /** With `withTrip`, also the other cars of its trip. */
 export async function lockForPatch(
   tx: AnyTx,
@@ -53,8 +58,7 @@ export async function lockForPatch(
   nextVehicleId: string | undefined,
   withTrip: boolean,
 ): Promise<{ transport: LockedTransport; others: LockedTransport[] }> {
-  const ofTrip = sql<boolean>`transport.id = any (${id}::uuid || array(
-    select id from transport where trip_id = (select trip_id from transport where id = ${id})))`;
+  const ofTrip = isOnTripOrAmong(sql`(select trip_id from transport where id = ${id})`, [id]);
   const selection = withTrip ? liveTransports(tx).where(ofTrip) : liveTransports(tx).where('id', '=', id);
   const all = await lockTransports(
     tx,

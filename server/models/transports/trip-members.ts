@@ -12,7 +12,7 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import { demandPartner } from '../accounts/connection';
 import { demand, demandConfirmation } from '../accounts/permission';
 
-import { lockTransports, rowsIn, type LockedTransport } from './lock';
+import { isOnTripOrAmong, lockTransports, rowsIn, type LockedTransport } from './lock';
 import { demandAction } from './permission';
 import { liveTransports, rowsOf, type TransportRow } from './read';
 import { reassignTransports } from './replan';
@@ -40,7 +40,7 @@ export async function lockTrip(
   joining: { transportIds?: string[]; vehicleIds?: string[] } = {},
 ): Promise<{ cars: LockedTransport[]; others: LockedTransport[] }> {
   const { transportIds = [], vehicleIds } = joining;
-  const wanted = sql<boolean>`transport.id = any (${transportIds}::uuid[] || array(select id from transport where trip_id = ${id}))`;
+  const wanted = isOnTripOrAmong(sql.val(id), transportIds);
   const all = await lockTransports(tx, liveTransports(tx).where(wanted), vehicleIds);
   const cars = all.filter(({ row }) => row.trip_id === id);
   found(cars[0], 'Trip');

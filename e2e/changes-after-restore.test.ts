@@ -1,4 +1,4 @@
-import { copyFileSync, cpSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { follow } from '../server/testing/changes';
@@ -40,7 +40,7 @@ test('a cursor from after a backup gets the whole yard from the restored store',
   await server.stop('SIGTERM');
   expect(await yardline(restored, 'restore', file)).toMatchObject({ code: 0 });
   // With the same key the cursors can be read, so only the database can tell that they are not its own.
-  copyFileSync(join(source.DATA_DIR, 'signing.key'), join(restored.DATA_DIR, 'signing.key'));
+  cpSync(join(source.DATA_DIR, 'signing.key'), join(restored.DATA_DIR, 'signing.key'));
 
   for (const { store, changes, yard } of followers) {
     server = await serve(store);

@@ -2,21 +2,8 @@ import { fold } from '@yardline/domain/search';
 import type { Page } from '@yardline/domain/fields';
 import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
-import {
-  isOpen,
-  OPEN_TRANSPORT_STATUSES,
-  TRANSPORT_ENDS,
-  TRANSPORT_FLAGS,
-  type Transport,
-} from '@yardline/domain/transport';
-import type {
-  BoardCounts,
-  BoardQuery,
-  FlagCounts,
-  RecentPlace,
-  RecentPlaces,
-  TransportQuery,
-} from '@yardline/domain/transport-board';
+import { isOpen, OPEN_TRANSPORT_STATUSES, TRANSPORT_FLAGS, type Transport } from '@yardline/domain/transport';
+import type { BoardCounts, BoardQuery, FlagCounts, TransportQuery } from '@yardline/domain/transport-board';
 import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
 import { cappedCount, isAnyOf, mentions } from '../../db/expressions';
@@ -37,12 +24,9 @@ const EXACT_FILTERS = [
   'trip_id',
   'vehicle_id',
 ] as const;
-const PLACE_PARTS = ['address', 'location_id', 'contact_name', 'contact_phone'] as const;
 /** A longer window sets the column `is_long`. */
 const LONGEST_SHORT_WINDOW = { hours: 48 };
 const IDS_IN_TRANSIT = sql`select id from transport where status = 'in_transit' and is_open and deleted_at is null`;
-const RECENT_BOOKINGS = 200;
-const MOST_RECENT_PLACES = 30;
 /** A shorter phrase is more likely the start of a plate than of a carrier's name. */
 const SHORTEST_CARRIER_SEARCH = 3;
 const [FIRST_DAY, LAST_DAY] = ['1970-01-01', '2199-12-31'];
@@ -277,31 +261,4 @@ export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts
     .executeTakeFirstOrThrow();
   const flags = query.attention ? await countFlags(tx, scoped) : undefined;
   return { pills, flags, days: await countByDay(tx, scoped, owners, query) };
-}
-
-export async function recentPlaces(tx: Tx): Promise<RecentPlaces> {
-  const bookings = await (
-    await inScope(tx, {})
-  )
-    .select(TRANSPORT_ENDS.flatMap((end) => PLACE_PARTS.map((part) => `${end}_${part}` as const)))
-    .select('carrier_org_id')
-    .orderBy('serial', 'desc')
-    .limit(sql.lit(RECENT_BOOKINGS))
-    .execute();
-  const places = new Map<string, RecentPlace>();
-  for (const booking of bookings) {
-    for (const end of TRANSPORT_ENDS) {
-      const place = {
-        address: booking[`${end}_address`],
-        location_id: booking[`${end}_location_id`],
-        contact_name: booking[`${end}_contact_name`],
-        contact_phone: booking[`${end}_contact_phone`],
-      };
-      const key = place.location_id ?? place.address.toLowerCase();
-      const later = places.get(key);
-      if (!later?.contact_name && !later?.contact_phone) places.set(key, place);
-    }
-  }
-  const carrier_org_ids = [...new Set(bookings.flatMap(({ carrier_org_id }) => carrier_org_id ?? []))];
-  return { items: [...places.values()].slice(0, MOST_RECENT_PLACES), carrier_org_ids };
 }

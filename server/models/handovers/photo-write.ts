@@ -39,11 +39,13 @@ async function inspectionOf({ db }: EffectsTx, photo: Arriving): Promise<PhotoIn
     .selectFrom('handover')
     .select(['id', 'vehicle_id', 'former_vehicle_ids', 'recorded_by', 'photo_ids', 'deleted_at'])
     .where(sql<boolean>`is_inspection`);
-  return (
-    photo.inspection_id
-      ? query.where('id', '=', photo.inspection_id)
-      : query.where('vehicle_id', '=', photo.vehicle_id).where(sql<boolean>`${photo.id} = any(photo_ids)`)
-  ).executeTakeFirst();
+  if (photo.inspection_id) return query.where('id', '=', photo.inspection_id).executeTakeFirst();
+  const listing = query.where(sql<boolean>`${photo.id} = any(photo_ids)`);
+  const movedAway = sql<boolean>`was_moved and ${photo.vehicle_id} = any(former_vehicle_ids)`;
+  return listing
+    .where('vehicle_id', '=', photo.vehicle_id)
+    .unionAll(listing.where(movedAway))
+    .executeTakeFirst();
 }
 
 /** A phone still names the car that the inspection was made for, after an admin has moved it. */
@@ -82,14 +84,23 @@ async function rightsToStore(tx: Tx, photo: Arriving): Promise<EffectsTx> {
   return effects;
 }
 
-async function storedBefore({ db }: EffectsTx, photo: Arriving): Promise<PhotoReceipt | undefined> {
-  const stored = await db.selectFrom('photo').selectAll().where('id', '=', photo.id).executeTakeFirst();
+async function storedBefore(effects: EffectsTx, photo: Arriving): Promise<PhotoReceipt | undefined> {
+  const stored = await effects.db
+    .selectFrom('photo')
+    .selectAll()
+    .where('id', '=', photo.id)
+    .executeTakeFirst();
   if (!stored) return undefined;
+  const { vehicle_id, inspection_id } = stored;
+  const movedWith =
+    vehicle_id !== photo.vehicle_id &&
+    inspection_id &&
+    (await inspectionOf(effects, { ...photo, inspection_id }));
   const isRepeat =
     stored.upload_sha256 === photo.upload_sha256 &&
-    (stored.vehicle_id === photo.vehicle_id || stored.inspection_id === photo.inspection_id) &&
+    (movedWith ? isOfItsCar(photo, movedWith) : vehicle_id === photo.vehicle_id) &&
     stored.transport_id === (photo.transport_id ?? null) &&
-    (!photo.inspection_id || stored.inspection_id === photo.inspection_id);
+    (!photo.inspection_id || inspection_id === photo.inspection_id);
   if (!isRepeat) throw idInUse();
   return { id: stored.id, storage_key: stored.storage_key };
 }

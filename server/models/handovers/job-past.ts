@@ -20,6 +20,10 @@ export interface Stint {
   ended_at: string | null;
 }
 
+/** The owner had the job itself then, and was not just waiting for a carrier. */
+export const isOwnDrivers = ({ carrier_org_id, driver_user_id, was_loaded }: Stint): boolean =>
+  !carrier_org_id && (driver_user_id !== null || was_loaded);
+
 export interface LateJob {
   effects: EffectsTx;
   transport: LockedTransport;

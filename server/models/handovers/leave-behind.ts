@@ -8,7 +8,7 @@ import { declineTransports, demandDeclinable } from '../transports/carrier';
 import { lockTransport } from '../transports/lock';
 import { demandRole } from '../transports/permission';
 import { liveTransports } from '../transports/read';
-import { answerEvidence, lockLateJob, type LateJob } from './job-past';
+import { answerEvidence, isOwnDrivers, lockLateJob, timeOnJob, type LateJob } from './job-past';
 import { receiptFor } from './photo';
 import { insertReport, storeReport } from './problem';
 
@@ -18,6 +18,18 @@ export async function declineTransport(tx: Tx, id: string, reason: string): Prom
   await declineTransports(tx.asEffects(transport.row.org_id), [transport], reason, 'one car');
 }
 
+/** Since that moment the job has had another car or carrier, so it is no longer the one that the driver left. */
+function hasMovedOn({ transport: { row }, stints }: LateJob, at: string): boolean {
+  return stints
+    .filter(({ ended_at }) => ended_at && ended_at > at)
+    .some(
+      (stint) =>
+        stint.vehicle_id !== row.vehicle_id ||
+        (stint.carrier_org_id !== row.carrier_org_id &&
+          (stint.carrier_org_id !== null || isOwnDrivers(stint))),
+    );
+}
+
 /** If the job has moved on, the driver's word and photo become a problem for the planner. */
 async function storeLeaving(tx: Tx, job: LateJob, id: string, input: LeaveBehindInput): Promise<void> {
   const { effects, transport, stints } = job;
@@ -25,7 +37,10 @@ async function storeLeaving(tx: Tx, job: LateJob, id: string, input: LeaveBehind
   const isReadable = await liveTransports(tx).select('id').where('id', '=', row.id).executeTakeFirst();
   const drove = stints.some(({ driver_user_id }) => driver_user_id === tx.actor.id);
   if (!drove) demandRole(tx, row, 'decline');
-  const isTheirs = isReadable && roleOnJob(tx.actor, row) !== 'employee';
+  const isTheirs =
+    isReadable &&
+    roleOnJob(tx.actor, row) !== 'employee' &&
+    !hasMovedOn(job, timeOnJob(job, input.performed_at));
   const report = { ...input, kind: 'left_behind', note: input.reason } as const;
   if (!isTheirs || !stateAllows(row, 'decline')) return storeReport(job, id, report);
   await insertReport(job, id, report, true);

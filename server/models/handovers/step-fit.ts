@@ -13,6 +13,7 @@ const LONG_BEFORE = `that is more than ${GRACE_DAYS} days before both the bookin
 function whyVoid(job: TransportRow, { carrier, vehicleId }: Step): string | false {
   if (job.deleted_at) return 'the job was deleted';
   if (carrier && carrier.id !== job.carrier_org_id) return `the job was no longer ${carrier.name}’s`;
+  if (!carrier && job.carrier_org_id) return 'the job was given to a carrier';
   if (vehicleId !== job.vehicle_id) return 'the job was given another car';
   return job.status === 'cancelled' && 'the job was cancelled';
 }

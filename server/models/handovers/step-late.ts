@@ -16,7 +16,15 @@ import { markTaken, retimeStep } from '../transports/steps';
 import { readIdentity } from '../vehicles/vehicle-identity';
 import { findAuthor } from './author';
 import { announceFindings } from './findings';
-import { answerEvidence, lockLateJob, lockLateJobs, readStints, timeOnJob, type LateJob } from './job-past';
+import {
+  answerEvidence,
+  isOwnDrivers,
+  lockLateJob,
+  lockLateJobs,
+  readStints,
+  timeOnJob,
+  type LateJob,
+} from './job-past';
 import { raiseMisfit } from './problem';
 import { misfitOf } from './step-fit';
 import { findSameStep } from './step-repeat';
@@ -25,7 +33,7 @@ import { reviewCars } from './transport-review';
 
 // A loading or delivery from a phone's queue. It is never refused because the plan has moved on.
 
-/** A carrier's record is its own. One of our people's is for the carrier that they saw on the job. */
+/** A carrier's record is its own. One of our people's is for the carrier, or own driver, that they saw on the job. */
 async function carrierFor(
   { effects, transport, stints }: LateJob,
   input: HandoverInput,
@@ -36,6 +44,7 @@ async function carrierFor(
   const hadJob = isCarrier ? id === actor.org_id : stints.some(({ carrier_org_id }) => carrier_org_id === id);
   if (id && !hadJob) throw invalid('carrier_org_id', 'Name the carrier that this handover was made for');
   if (isCarrier) return { id: actor.org_id, name: actor.org_name };
+  if (id === null && stints.some(isOwnDrivers)) return null;
   if (!id || id === transport.row.carrier_org_id) return carrierOf(transport.row);
   return db.selectFrom('organisation').select(['id', 'name']).where('id', '=', id).executeTakeFirstOrThrow();
 }

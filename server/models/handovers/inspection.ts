@@ -14,12 +14,13 @@ import type { Tx } from '../../db/transaction';
 import { inspectionBefore, readCarHistories, type CarHistory, type PastHandover } from './car-history';
 import { photos } from './photo';
 import { remarksOn } from './remarks';
-import { SIGNED_FOR } from './signed-for';
+import { readSignedCars, type Signed } from './signed-for';
 import { asSigned, signedPartOf } from './summary';
 import { latestViews } from './views';
 
 type FromHistory = Pick<Inspection, 'damages' | 'as_signed' | 'remarks' | 'previous' | 'comparison'>;
-type StoredInspection = Omit<Inspection, keyof FromHistory | 'photos' | 'missing_photo_ids'>;
+type StoredInspection = Omit<Inspection, keyof FromHistory | 'photos' | 'missing_photo_ids' | 'signed_for'> &
+  Signed;
 
 const FILTER_COLUMNS = {
   vehicle_id: 'vehicle_id',
@@ -57,7 +58,7 @@ function inspections({ db }: Tx): SelectQueryBuilder<DB, 'handover', StoredInspe
     .select(['odometer_km', 'odometer_mi', 'odometer_doubted', 'fuel_pct', 'performed_at', 'created_at'])
     .select(['recorded_by as inspector_id', 'recorded_by_name as inspector_name'])
     .select(['location_id', 'place_name as location_name', 'transport_id', 'transport_number'])
-    .select(['happened_in_transport', COMPLETED_PICKUP.as('completed_pickup'), SIGNED_FOR.as('signed_for')])
+    .select(['happened_in_transport', COMPLETED_PICKUP.as('completed_pickup'), 'signed_for'])
     .where(sql<boolean>`is_inspection and deleted_at is null`)
     .$narrowType<{ kind: InspectionKind; odometer_km: NotNull; fuel_pct: NotNull; location_id: NotNull }>();
 }
@@ -102,7 +103,9 @@ async function completed(tx: Tx, rows: StoredInspection[]): Promise<Inspection[]
   const ids = rows.map(({ id }) => id);
   const ofRows = photos(tx).where(isAnyOf('vehicle_id', vehicleIds)).where(isAnyOf('inspection_id', ids));
   const stored = await ofRows.orderBy('taken_at').orderBy('id').execute();
-  const historyOf = await readCarHistories(tx.asEffects(tx.actor.org_id), vehicleIds);
+  const effects = tx.asEffects(tx.actor.org_id);
+  const historyOf = await readCarHistories(effects, vehicleIds);
+  const signedCarsOf = await readSignedCars(tx, effects, rows);
   return rows.map((row) => {
     const own = stored.filter(
       (photo) => photo.inspection_id === row.id && photo.vehicle_id === row.vehicle_id,
@@ -110,6 +113,7 @@ async function completed(tx: Tx, rows: StoredInspection[]): Promise<Inspection[]
     return {
       ...row,
       ...fromHistory(row, historyOf(row.vehicle_id), tx.actor.timezone),
+      signed_for: signedCarsOf(row),
       photos: own,
       missing_photo_ids: row.photo_ids.filter((id) => !own.some((photo) => photo.id === id)),
     };

@@ -1,10 +1,48 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
-import { sql } from 'kysely';
+import type { Selectable } from 'kysely';
+import { isAnyOf } from '../../db/expressions';
+import type { DB } from '../../db/tables';
+import type { AnyTx, EffectsTx } from '../../db/transaction';
 
-/** For a query on `handover`: the cars that its signature covers, as far as the caller may read their handovers. */
-export const SIGNED_FOR = sql<
-  VehicleIdentity[]
->`case when handover.signed_for = '{}' then '[]' else to_json(array(
-  select vehicle from handover as other
-  where other.id = any (handover.signed_for) and other.signature = handover.signature
-  order by array_position(handover.signed_for, other.id))) end`;
+export type Signed = Pick<Selectable<DB['handover']>, 'signature' | 'signed_for'>;
+
+/**
+ * Answers a function that gives the cars which a handover's signature covers, as far as the reader may see them. A car
+ * stays on the list when its own handover is deleted, because the list was signed.
+ */
+export async function readSignedCars(
+  reader: AnyTx,
+  effects: EffectsTx,
+  handovers: Signed[],
+): Promise<(handover: Signed) => VehicleIdentity[]> {
+  const ids = handovers.flatMap(({ signed_for }) => signed_for);
+  if (ids.length === 0) return () => [];
+  const listed = await effects.db
+    .selectFrom('handover')
+    .select(['id', 'vehicle_id', 'vehicle', 'signature', 'former_vehicle_ids'])
+    .where(isAnyOf('id', ids))
+    .execute();
+  const signedCarId = (handover: (typeof listed)[number]): string =>
+    handover.former_vehicle_ids[0] ?? handover.vehicle_id;
+  const readable = await reader.db
+    .selectFrom('handover')
+    .select('id')
+    .where(isAnyOf('id', ids))
+    .$if(reader.actor.role !== 'external', (query) =>
+      query.unionAll(
+        reader.db
+          .selectFrom('vehicle')
+          .select('id')
+          .where(isAnyOf('id', listed.map(signedCarId))),
+      ),
+    )
+    .execute();
+  const readableIds = new Set(readable.map(({ id }) => id));
+  const visible = listed.filter((other) => readableIds.has(other.id) || readableIds.has(signedCarId(other)));
+  return ({ signature, signed_for }) =>
+    signed_for
+      .flatMap((id) => visible.find((other) => other.id === id) ?? [])
+      .filter((other) => signature && isDeepStrictEqual(other.signature, signature))
+      .map(({ vehicle }) => vehicle);
+}

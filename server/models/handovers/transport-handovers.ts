@@ -13,10 +13,10 @@ import { asDetail, liveTransports, readRow, type TransportRow } from '../transpo
 import { readCarHistories, type CarHistory } from './car-history';
 import { photos } from './photo';
 import { remarksOn } from './remarks';
-import { SIGNED_FOR } from './signed-for';
+import { readSignedCars } from './signed-for';
 import { asSigned, signedPartOf, summaryOf } from './summary';
 
-type StoredHandover = Selectable<DB['handover']> & { signed_cars: Handover['signed_for'] };
+type StoredHandover = Selectable<DB['handover']>;
 
 export interface TransportNoteData extends TransportHandovers {
   transport: TransportDetail;
@@ -30,7 +30,7 @@ function asHandover(
   history: CarHistory,
   zone: string,
   arrived: Photo[],
-): Handover {
+): Omit<Handover, 'signed_for'> {
   const { vehicle_id, vehicle, items, odometer_km, fuel_pct, note, signature, has_evidence } = stored;
   const past = { ...stored, is_signed: signature?.outcome === 'signed' };
   return {
@@ -48,7 +48,6 @@ function asHandover(
     },
     odometer_mi: stored.odometer_mi,
     views: stored.views,
-    signed_for: stored.signed_cars,
     damages: asSigned(stored.damages),
     as_signed: signedPartOf(stored),
     missing_photo_ids: stored.photo_ids.filter((id) => !arrived.some((photo) => photo.id === id)),
@@ -109,7 +108,6 @@ export async function readTransportNote(tx: Tx, id: string): Promise<TransportNo
   const readable = await db
     .selectFrom('handover')
     .selectAll()
-    .select(SIGNED_FOR.as('signed_cars'))
     .where((eb) => eb.or([eb.and({ transport_id: id, is_inspection: false }), eb('id', '=', received_by)]))
     .orderBy('performed_at')
     .orderBy('created_at')
@@ -151,27 +149,25 @@ export async function readTransportNote(tx: Tx, id: string): Promise<TransportNo
   const inspection = await effects.db
     .selectFrom('handover')
     .selectAll()
-    .select(SIGNED_FOR.as('signed_cars'))
     .where('id', '=', received_by)
     .executeTakeFirst();
   const historyOf = await readCarHistories(effects, [vehicle_id, ...steps.map((step) => step.vehicle_id)]);
-  const answer = (stored: StoredHandover): Handover =>
-    asHandover(
-      roleOnJob(tx.actor, row) === 'external',
-      stored,
-      historyOf(stored.vehicle_id),
-      timezone,
-      arrived,
-    );
   const mayOpen = readable.some((handover) => handover.id === received_by);
+  const readableCarsOf = await readSignedCars(tx, effects, readable);
+  const allCarsOf = await readSignedCars(effects, effects, inspection && !mayOpen ? [inspection] : []);
+  const isDriver = roleOnJob(tx.actor, row) === 'external';
+  const answer = (stored: StoredHandover, carsOf = readableCarsOf): Handover => ({
+    ...asHandover(isDriver, stored, historyOf(stored.vehicle_id), timezone, arrived),
+    signed_for: carsOf(stored),
+  });
   const listed = [...steps, ...problems].flatMap(({ photo_ids }) => photo_ids);
   return {
     transport: asDetail(tx, row),
-    handovers: steps.map(answer),
+    handovers: steps.map((step) => answer(step)),
     arrival: inspection
       ? mayOpen
         ? answer(inspection)
-        : asExcerpt(answer(inspection), row, tripVins)
+        : asExcerpt(answer(inspection, allCarsOf), row, tripVins)
       : null,
     damage_reports: reports,
     problems,

@@ -12,7 +12,7 @@ import { lockTransport } from '../transports/lock';
 import { openVehicle } from '../vehicles/vehicle';
 import { identityOf, readIdentity } from '../vehicles/vehicle-identity';
 import { lockVehicles } from '../vehicles/vehicle-lock';
-import { settleVehicle } from '../vehicles/vehicle-state';
+import { settleVehicle, settleVehicleAfter } from '../vehicles/vehicle-state';
 import { announceFindings } from './findings';
 import { COMPLETED_PICKUP, readInspection } from './inspection';
 import { endPickup } from './inspection-links';
@@ -74,12 +74,25 @@ async function endPickupOfRightCar(
   await endPickup(effects, pickup.id, { id: recorded_by, name: recorded_by_name }, performed_at);
 }
 
+/** A pickup that was undone or cancelled since then did not bring the car. */
+async function deliveredPickupId({ db }: EffectsTx, { transport_id }: Mistaken): Promise<string | null> {
+  const delivered = db.selectFrom('transport').select('id').where('status', '=', 'delivered');
+  return (await delivered.where('id', '=', transport_id).executeTakeFirst())?.id ?? null;
+}
+
 /** Its photos are hidden with it. Moving it brings both back. */
 export async function deleteInspection(tx: Tx, id: string, undoesPickup = false): Promise<void> {
   const inspection = await lockInspection(tx, id, 'delete inspections');
-  if (inspection.deleted_at) return;
   const { org_id, vehicle_id } = inspection;
   const effects = tx.asEffects(org_id);
+  const undoReason = undoesPickup ? 'The inspection that completed it was deleted' : null;
+  if (inspection.deleted_at) {
+    // A colleague may have deleted it, and left its pickup delivered.
+    if (!undoReason || !inspection.completed_pickup) return;
+    await leaveCar(effects, inspection, undoReason);
+    await settleVehicleAfter(effects, vehicle_id, `A step of ${inspection.transport_number} was undone`);
+    return;
+  }
   const deleted = { deleted_at: sql<string>`now()` };
   await effects.db.updateTable('handover').set(deleted).where('id', '=', id).execute();
   await effects.db
@@ -87,7 +100,7 @@ export async function deleteInspection(tx: Tx, id: string, undoesPickup = false)
     .set(deleted)
     .where((eb) => eb.and({ vehicle_id, inspection_id: id }))
     .execute();
-  await leaveCar(effects, inspection, undoesPickup ? 'The inspection that completed it was deleted' : null);
+  await leaveCar(effects, inspection, undoReason);
   const { changes } = await settleVehicle(effects, vehicle_id);
   tx.emit({
     type: 'vehicle.inspection_deleted',
@@ -124,7 +137,7 @@ export async function moveInspection(tx: Tx, id: string, input: MoveInput): Prom
       remarks: withRemark(remark),
       deleted_at: null,
       // The pickup was the other car's, and so was the reading that the inspector compared this one with.
-      transport_id: null,
+      transport_id: changesCar ? null : await deliveredPickupId(effects, inspection),
       odometer_confirmed: inspection.odometer_confirmed && !changesCar,
     })
     .where('id', '=', id)

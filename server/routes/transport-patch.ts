@@ -22,6 +22,7 @@ import {
 } from '../models/transports/replan';
 import type { TransportValues } from '../models/transports/save';
 import { cancelTransports, scheduleTransports } from '../models/transports/steps';
+import { demandRoomOnTrip } from '../models/transports/trip-members';
 import { reachesTrip, shareWithTrip } from '../models/transports/trip-sharing';
 
 // `PATCH /transports/:id` can ask for several things at once. This chooses the commands, and they do the work.
@@ -103,13 +104,20 @@ async function patchLocked(
   patch: TransportPatch,
 ): Promise<{ before: TransportRow; after: TransportDetail }> {
   const { status, proof } = patch;
-  const { transport, others } = await lockForPatch(tx, id, patch.vehicle_id, reachesTrip(patch));
+  const { transport, others } = await lockForPatch(
+    tx,
+    id,
+    patch.vehicle_id,
+    reachesTrip(patch) || 'vehicle_id' in patch,
+  );
   const before = transport.row;
   demandVersion(before.version, patch.version, 'transport');
   const handover = status && handoverAt(status);
   if (proof && !handover) throw invalid('proof', 'A proof goes with loading or delivery');
 
   await changeDetails(tx, [transport], patch, { isWholeTrip: false });
+  if (transport.row.trip_id && transport.row.vehicle_id !== before.vehicle_id)
+    demandRoomOnTrip(rowsIn([transport, ...others]), 'vehicle_id');
   await shareWithTrip(tx, { before, record: transport.row }, others, patch);
   if (status && status !== transport.row.status) await takeStep(tx, [transport], status, patch);
   else if (handover && proof && hasEvidence(proof)) {

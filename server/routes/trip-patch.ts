@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { HANDOVER_DONE_LABELS } from '@yardline/domain/handover';
 import { isOpen, TRANSPORT_STATUSES, type TransportStatus } from '@yardline/domain/transport';
 import { handoverAt } from '@yardline/domain/transport-steps';
 import { tripVersion, type Trip } from '@yardline/domain/trip';
@@ -51,6 +53,19 @@ const isBehind = ({ row }: LockedTransport, status: TransportStatus): boolean =>
     ? row.status !== status
     : TRANSPORT_STATUSES.indexOf(row.status) < TRANSPORT_STATUSES.indexOf(status);
 
+/** When no car is left to take the step, a signature has nothing to be stored with. Only a repeat may succeed. */
+function demandSignatureStored(cars: TransportRow[], { status, proof }: TripPatch): void {
+  const kind = status && handoverAt(status);
+  if (!kind || !proof?.signature) return;
+  const proofs = cars.flatMap((car) => car.proofs).filter(({ handover }) => handover === kind);
+  if (proofs.some(({ signature }) => isDeepStrictEqual(signature, proof.signature))) return;
+  const done = HANDOVER_DONE_LABELS[kind].toLowerCase();
+  throw new ApiError(
+    'conflict',
+    `These cars are ${done} already, so the signature was not stored. Add it as a proof.`,
+  );
+}
+
 async function changeCars(
   tx: Tx,
   cars: LockedTransport[],
@@ -94,13 +109,11 @@ export async function patchTrip(tx: Tx, id: string, patch: TripPatch): Promise<T
   const { eta, ...rest } = change;
   const atStop = stop?.startsWith('loading') && 'eta' in change ? { ...rest, loading_eta: eta } : change;
   await changeDetails(tx, concerned, atStop, { isWholeTrip: true, etasOf: etasByStop(cars, stop_etas) });
-  if (status)
-    await takeStep(
-      tx,
-      concerned.filter((car) => isBehind(car, status)),
-      status,
-      change,
-    );
+  if (status) {
+    const behind = concerned.filter((car) => isBehind(car, status));
+    if (behind.length === 0) demandSignatureStored(rowsIn(cars), patch);
+    await takeStep(tx, behind, status, change);
+  }
   return asTrip(tx, id, rowsIn(cars));
 }
 

@@ -29,12 +29,27 @@ export interface VehicleState {
   doubted_ids: string[];
 }
 
+/** The loading of the transport that has the car now, and the transports that had loaded it before. */
+function onTheRoad(events: readonly VehicleEvent[]): { since: number; earlierIds: string[] } | undefined {
+  const loadings = events.filter(({ kind }) => kind === 'loading');
+  const present = loadings.find(
+    ({ source_id }) => !events.some((other) => other.kind === 'delivery' && other.source_id === source_id),
+  );
+  if (!present) return undefined;
+  const earlierIds = loadings.filter(({ at }) => at < present.at).map(({ source_id }) => source_id);
+  return { since: Date.parse(present.at), earlierIds };
+}
+
 function inOrderOfHappening(events: readonly VehicleEvent[]): VehicleEvent[] {
+  const road = onTheRoad(events);
   const timeOf = (event: VehicleEvent): number => {
     if (event.kind === 'creation') return Number.MIN_SAFE_INTEGER;
+    // A delivery that was marked late must not take the car off the next truck.
+    const isOvertaken = event.kind === 'delivery' && road?.earlierIds.includes(event.source_id);
     // A driver who taps late must not overrule the yard that has already received the car.
     const receipts = events.filter((other) => other.transport_id === event.source_id);
-    return Math.min(...[event, ...receipts].map(({ at }) => Date.parse(at)));
+    const time = Math.min(...[event, ...receipts].map(({ at }) => Date.parse(at)));
+    return road && isOvertaken ? Math.min(time, road.since - 1) : time;
   };
   return events
     .map((event) => ({ event, time: timeOf(event), rank: EVENT_KINDS.indexOf(event.kind) }))

@@ -53,7 +53,7 @@ function toCrewOf({ record, carrierId }: OfOneCarrier, news: string, others?: Au
 }
 
 /** These open nothing, because whoever lost the job can no longer read it. */
-function toThoseWhoLostIt({ record, before }: TransportChange): Notice[] {
+function toThoseWhoLostIt({ record, before }: TransportChange, how = 'Withdrawn'): Notice[] {
   // The rest of the trip may still be theirs.
   const lost = (what: string, ofCars: string, to: Audience): Notice => ({
     text: `${before.number} ${what}`,
@@ -64,7 +64,7 @@ function toThoseWhoLostIt({ record, before }: TransportChange): Notice[] {
   });
   const driverId = before.driver_user_id === record.driver_user_id ? null : before.driver_user_id;
   if (before.carrier_org_id && before.carrier_org_id !== record.carrier_org_id)
-    return [lost('was withdrawn', 'Withdrawn:', { partnerId: before.carrier_org_id, driverId })];
+    return [lost(`was ${how.toLowerCase()}`, `${how}:`, { partnerId: before.carrier_org_id, driverId })];
   return driverId
     ? [{ ...lost('is no longer yours to drive', 'No longer yours to drive:', { driverId }), isUrgent: true }]
     : [];
@@ -150,7 +150,7 @@ export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transp
     const others = isLeftBehind ? { employeesAt: record.to_location_id } : {};
     return [
       { ...toCrew(record, quoting(what, record.decline_reason), others), ofTrip },
-      ...toThoseWhoLostIt(decline),
+      ...toThoseWhoLostIt(decline, isLeftBehind ? 'Left behind' : 'Declined'),
     ];
   },
   'transport.scheduled': ({ record }) => [statusNotice(record)],

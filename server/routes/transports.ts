@@ -21,7 +21,8 @@ import {
 } from '@yardline/domain/transport-input';
 import { serveResource } from '../http/resource';
 import { answerCreated, answerNothing, createdOrRepeated, NO_CONTENT, type Routes } from '../http/routes';
-import { countBoard, listTransports } from '../models/transports/board';
+import { listTransports } from '../models/transports/board';
+import { countBoard } from '../models/transports/counts';
 import { recentPlaces } from '../models/transports/recent-places';
 import { bookTransport, bookTransports } from '../models/transports/booking';
 import { deleteTransport } from '../models/transports/delete';

@@ -3,7 +3,7 @@ import { may } from '@yardline/domain/permissions';
 import type { Tx } from '../../db/transaction';
 import { countOpenOrders } from '../orders/order';
 import { countPendingQuotes } from '../orders/quote';
-import { countTransportsToday } from '../transports/board';
+import { countTransportsToday } from '../transports/counts';
 
 export async function homeCounts(tx: Tx): Promise<HomeCounts> {
   return {

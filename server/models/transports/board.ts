@@ -1,12 +1,11 @@
 import { fold } from '@yardline/domain/search';
 import type { Page } from '@yardline/domain/fields';
-import { LIMITS } from '@yardline/domain/limits';
 import { dayBounds, dayIn } from '@yardline/domain/time';
-import { isOpen, OPEN_TRANSPORT_STATUSES, TRANSPORT_FLAGS, type Transport } from '@yardline/domain/transport';
-import type { BoardCounts, BoardQuery, FlagCounts, TransportQuery } from '@yardline/domain/transport-board';
+import { isOpen, type Transport } from '@yardline/domain/transport';
+import type { BoardQuery, TransportQuery } from '@yardline/domain/transport-board';
 import { sql, type RawBuilder } from 'kysely';
 import { DateTime } from 'luxon';
-import { cappedCount, isAnyOf, mentions } from '../../db/expressions';
+import { isAnyOf, mentions } from '../../db/expressions';
 import { ownRecords } from '../../db/own-records';
 import type { JsonRecord } from '../../db/json-record';
 import { paginate, type PageOrder } from '../../db/paging';
@@ -38,13 +37,13 @@ const OUTCOMES = {
   damaged: sql<boolean>`transport.id in (select transport_id from transport_damage where outcome = 'carrier')`,
 };
 
-interface Owner {
+export interface Owner {
   id: string;
   timezone: string;
 }
 
 /** A carrier may drive for several owners, each with a "today" of its own. */
-async function ownersOf({ actor, db }: Tx): Promise<Owner[]> {
+export async function ownersOf({ actor, db }: Tx): Promise<Owner[]> {
   if (actor.role !== 'external') return [{ id: actor.org_id, timezone: actor.timezone }];
   return db.selectFrom('organisation').select(['id', 'timezone']).where('id', '<>', actor.org_id).execute();
 }
@@ -92,7 +91,7 @@ type Scope = Pick<
   'q' | 'number' | 'location_id' | 'without_carrier' | (typeof EXACT_FILTERS)[number]
 >;
 /** The filters that choose which part of the board is listed. */
-type BoardFilter = Omit<BoardQuery, keyof Scope>;
+export type BoardFilter = Omit<BoardQuery, keyof Scope>;
 
 /** A carrier's name is not in a transport's search key, because the carrier can change it. */
 async function matchesSearch(tx: Tx, q: string): Promise<RawBuilder<boolean>> {
@@ -109,7 +108,7 @@ async function matchesSearch(tx: Tx, q: string): Promise<RawBuilder<boolean>> {
     : holdsWords;
 }
 
-async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
+export async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
   let transports = liveTransports(tx).where(ownRecords(tx.actor, 'transport'));
   for (const column of EXACT_FILTERS) {
     const value = scope[column];
@@ -127,7 +126,7 @@ async function inScope(tx: Tx, scope: Scope): Promise<TransportSelection> {
   return q ? transports.where(await matchesSearch(tx, q)) : transports;
 }
 
-function applyBoardFilter(
+export function applyBoardFilter(
   scoped: TransportSelection,
   owners: Owner[],
   filter: BoardFilter,
@@ -161,7 +160,7 @@ function applyBoardFilter(
   return conditions.reduce((transports, condition) => transports.where(condition), scoped);
 }
 
-function directionOf({
+export function directionOf({
   sort,
   status,
   open,
@@ -195,70 +194,4 @@ export async function filteredTransports(tx: Tx, query: BoardQuery): Promise<Tra
 export async function listTransports(tx: Tx, query: TransportQuery): Promise<Page<JsonRecord<Transport>>> {
   const page = await paginate(withFacts(await filteredTransports(tx, query)), boardOrder(query), query);
   return { ...page, items: page.items.map((row) => asAnswer(tx, row)) };
-}
-
-/** Null for a customer, who is never given a transport. */
-export async function countTransportsToday(tx: Tx): Promise<number | null> {
-  if (tx.actor.org_type === 'customer') return null;
-  const today = cappedCount(applyBoardFilter(liveTransports(tx), await ownersOf(tx), { today: true }));
-  return (await tx.db.selectNoFrom(today.as('count')).executeTakeFirstOrThrow()).count;
-}
-
-async function countByDay(
-  tx: Tx,
-  scoped: TransportSelection,
-  owners: Owner[],
-  filter: BoardFilter,
-): Promise<BoardCounts['days']> {
-  const direction = directionOf(filter);
-  const firstRows = applyBoardFilter(scoped, owners, filter)
-    .select(['org_id', 'window_start', 'trip_id'])
-    .orderBy('window_start', direction)
-    .limit(sql.lit(LIMITS.count + 1));
-  // The board lists a trip where its first car stands, so all its cars count for that day.
-  const startOfRow = sql`case when trip_id is null then window_start
-    else ${sql.raw(direction === 'asc' ? 'min' : 'max')}(window_start) over (partition by trip_id) end`;
-  const listed = tx.db
-    .selectFrom(firstRows.as('first_rows'))
-    .select(['org_id', startOfRow.as('window_start')]);
-  const rows = await tx.db
-    .selectFrom(listed.as('listed'))
-    .select(['org_id', sql<number[]>`array_agg(date_part('epoch', window_start) * 1000)`.as('starts')])
-    .groupBy('org_id')
-    .execute();
-
-  // Days are worked out here, because PostgreSQL lacks some time zone names and reads others differently.
-  const counts = new Map<string, number>();
-  for (const { org_id, starts } of rows) {
-    const timeZone = owners.find(({ id }) => id === org_id)?.timezone;
-    // Swedish dates are ISO dates, and this is many times quicker than luxon.
-    const { format } = new Intl.DateTimeFormat('sv', { timeZone });
-    for (const day of starts.map(format)) counts.set(day, (counts.get(day) ?? 0) + 1);
-  }
-  const days = [...counts].map(([day, count]) => ({ day, count })).sort((a, b) => a.day.localeCompare(b.day));
-  if (direction === 'desc') days.reverse();
-  const isCutShort = days.reduce((sum, { count }) => sum + count, 0) > LIMITS.count;
-  return isCutShort && days.length > 1 ? days.slice(0, -1) : days;
-}
-
-export function countFlags({ db }: Tx, transports: TransportSelection): Promise<FlagCounts> {
-  const counts = TRANSPORT_FLAGS.map((flag) => cappedCount(transports.where(hasAnyFlag([flag]))).as(flag));
-  return db.selectNoFrom(counts).executeTakeFirstOrThrow();
-}
-
-export async function countBoard(tx: Tx, query: BoardQuery): Promise<BoardCounts> {
-  const owners = await ownersOf(tx);
-  const scoped = await inScope(tx, query);
-  const count = (filter: BoardFilter): RawBuilder<number> =>
-    cappedCount(applyBoardFilter(scoped, owners, filter));
-  const pills = await tx.db
-    .selectNoFrom([
-      count({ attention: true }).as('attention'),
-      count({ today: true }).as('today'),
-      count({ open: true }).as('open'),
-      ...OPEN_TRANSPORT_STATUSES.map((status) => count({ status }).as(status)),
-    ])
-    .executeTakeFirstOrThrow();
-  const flags = query.attention ? await countFlags(tx, scoped) : undefined;
-  return { pills, flags, days: await countByDay(tx, scoped, owners, query) };
 }

@@ -81,6 +81,9 @@ test('a bad file or a used store is refused and nothing changes; the good file t
 
   await expect(restore(file, source)).rejects.toThrow('The database already holds data');
   await expect(backUp(placeOfStore(source), file)).rejects.toThrow('exists already');
+  await expect(backUp(placeOfStore(source), join(folder, 'typo/b.tar'))).rejects.toThrow(
+    'typo does not exist',
+  );
   expect(await contentsOf(source)).toEqual(before);
   expect(readFileSync(file).equals(good)).toBe(true);
 

@@ -1,4 +1,5 @@
 import { existsSync, lstatSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import pg from 'pg';
 import { withDatabaseAsItIs } from '../db/database';
@@ -87,6 +88,7 @@ export async function backUp(
   file: string,
   signal?: AbortSignal,
 ): Promise<Tally> {
+  if (!existsSync(dirname(file))) throw new Error(`The folder ${dirname(file)} does not exist.`);
   // An empty file may be replaced, but not a link, pipe or device, though those have no size either.
   const inTheWay = lstatSync(file, { throwIfNoEntry: false });
   if (inTheWay && (inTheWay.size || !inTheWay.isFile()))

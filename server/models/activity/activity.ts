@@ -3,11 +3,14 @@ import type { Page } from '@yardline/domain/fields';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
 import type * as z from 'zod';
+import { PLAN_FOR_VALUES } from '../../db/connection';
 import { NEWEST_FIRST, paginate } from '../../db/paging';
 import { holdsPhrase } from '../../db/search';
 import type { Tx } from '../../db/transaction';
 
-export function listActivity(
+const IS_RECENT = sql<boolean>`${sql.raw(PLAN_FOR_VALUES)} created_at > now() - interval '3 days'`;
+
+export async function listActivity(
   tx: Tx,
   { target_type, target_id, q, ...page }: z.output<typeof activityQuery>,
 ): Promise<Page<Activity>> {
@@ -24,5 +27,7 @@ export function listActivity(
     if (target_id) query = query.where('target_id', '=', target_id);
   }
   if (q) query = query.where(holdsPhrase('activity', q));
-  return paginate(query, NEWEST_FIRST, page);
+  // To list all history, the policy first gathers every readable record. A few days usually fill the page without that.
+  const recent = target_id ? undefined : await paginate(query.where(IS_RECENT), NEWEST_FIRST, page);
+  return recent?.next_cursor ? recent : paginate(query, NEWEST_FIRST, page);
 }

@@ -106,12 +106,14 @@ beforeEach(() => standIn.reset());
 afterEach(cleanupAsync);
 afterEach(() => standIn.failOnUnknownCalls());
 
-// The cache's and the toasts' timers would otherwise fire after the test file has been taken down.
+// The timers of the cache, the toasts and redux-persist would otherwise outlive the test file, and hold its worker.
 const timers = new Set();
-const startTimer = global.setTimeout;
-global.setTimeout = Object.assign((...args) => {
-  const timer = startTimer(...args);
-  timers.add(timer);
-  return timer;
-}, startTimer);
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = global[name];
+  global[name] = Object.assign((...args) => {
+    const timer = startTimer(...args);
+    timers.add(timer);
+    return timer;
+  }, startTimer);
+}
 afterAll(() => timers.forEach(clearTimeout));

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { transportsOf, windowAt } from '../server/testing/transports';
 import { answer, button, field, shown } from './support/controls';
-import { centreOf } from './support/drag';
+import { centreOf, touchDown } from './support/drag';
 import { afterFirstPoll } from './support/poll';
 import { DESKTOP } from './support/screens';
 import { expect, test } from './support/test';
@@ -75,6 +75,36 @@ test('at a desk, a drag gives a job another day or carrier, and asks before anyo
   await button(page, 'Book for Delta Haul, Wed 7 May').click();
   await expect(field(page, 'Carrier')).toHaveValue(carrier.user.org_id);
   await expect(field(page, 'Earliest')).toHaveValue(new RegExp(`^${WEDNESDAY}`));
+});
+
+test('on a tablet, a finger drags a job sideways, and moves none by scrolling', async ({ company, open }) => {
+  const job = await transportsOf(company).book({ ...on(MONDAY), carrier_org_id: null });
+  const page = await open(company.planner, WEEK, { ...DESKTOP, hasTouch: true });
+  const chip = page.getByTestId(job.number);
+  const start = await centreOf(chip);
+  const target = await centreOf(cell(page, 'Delta Haul', WEDNESDAY));
+
+  const scroll = await touchDown(page, start);
+  await scroll.slideTo(start.x, target.y);
+  await scroll.lift();
+
+  const finger = await touchDown(page, start);
+  await finger.slideTo(target.x);
+  await finger.slideTo(target.x, target.y);
+  await finger.lift();
+  await expect(shown(page, /moved to .*Delta Haul/)).toBeVisible();
+  expect(await company.planner.get(`/transports/${job.id}`)).toMatchObject({
+    ...on(WEDNESDAY),
+    version: job.version + 1,
+  });
+
+  await expect(cell(page, 'Delta Haul', WEDNESDAY).getByTestId(job.number)).toBeVisible();
+  const press = await touchDown(page, await centreOf(chip));
+  await expect(button(page, '9 May 2031')).toBeVisible();
+  await press.lift();
+  await button(page, '9 May 2031').click();
+  await button(page, 'Move').click();
+  await expect(cell(page, 'Delta Haul', FRIDAY).getByTestId(job.number)).toBeVisible();
 });
 
 test('a full week loads in one call and fits a desk, with the flagged jobs in front', async ({

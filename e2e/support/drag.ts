@@ -9,16 +9,13 @@ export async function centreOf(locator: Locator) {
 export async function touchDown(page: Page, start: { x: number; y: number }) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  let { x } = start;
+  let at = start;
   return {
-    async slideTo(target: number) {
-      const from = x;
+    async slideTo(x: number, y = at.y) {
+      const from = at;
       for (let step = 1; step <= 10; step++) {
-        x = from + ((target - from) * step) / 10;
-        await session.send('Input.dispatchTouchEvent', {
-          type: 'touchMove',
-          touchPoints: [{ x, y: start.y }],
-        });
+        at = { x: from.x + ((x - from.x) * step) / 10, y: from.y + ((y - from.y) * step) / 10 };
+        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [at] });
         await page.evaluate(() => new Promise(requestAnimationFrame));
       }
     },

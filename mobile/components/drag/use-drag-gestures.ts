@@ -6,7 +6,8 @@ import type { Drag } from './use-drag';
 const LONG_PRESS_MS = 300;
 
 interface DragGestures {
-  byBody: () => PanGesture;
+  /** In a browser only a mouse drags, unless `withFinger`: the frame must then not scroll sideways. */
+  byBody: (withFinger?: boolean) => PanGesture;
   byHandle: () => PanGesture;
   /** A drag ends with what a button under it takes for a tap. */
   wasDragged: () => boolean;
@@ -30,10 +31,9 @@ export function useDragGestures<Item>(item: Item, drag: Drag<Item>, enabled: boo
   }
 
   return {
-    // In a browser a finger on the item's body has to scroll, so there only a mouse drags by it.
-    byBody: () =>
+    byBody: (withFinger = false) =>
       Platform.OS === 'web'
-        ? pan((pointer) => pointer === PointerType.MOUSE)
+        ? pan((pointer) => withFinger || pointer === PointerType.MOUSE)
         : pan(() => true).activateAfterLongPress(LONG_PRESS_MS),
     byHandle: () => pan(() => true).minDistance(2),
     wasDragged: () => enabled && dragged.current,

@@ -1,8 +1,8 @@
 import type { WeekJob } from '@yardline/domain/planning';
 import { TRANSPORT_STATUS_LABELS } from '@yardline/domain/transport';
 import { tripProgress } from '@yardline/domain/trip';
-import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Drag } from '@/components/drag/use-drag';
 import { useDragGestures } from '@/components/drag/use-drag-gestures';
@@ -61,11 +61,21 @@ interface JobChipProps {
   onChooseMove: (job: WeekJob) => void;
 }
 
-/** A job in a cell of the week. A browser's finger cannot drag it, so a long press there asks where it goes. */
+/** A job in a cell of the week. In a browser, a finger that starts up or down scrolls, so a long press moves it too. */
 export function JobChip({ job, drag, isMoving, onChooseMove }: JobChipProps): ReactNode {
   const format = useTimeFormat();
   const mayMove = useOnline() && job.actions.includes('edit');
   const { byBody, wasDragged } = useDragGestures(job, drag, mayMove);
+  const isHeld = useRef(false);
+  function chooseMove(): void {
+    isHeld.current = !wasDragged();
+    if (isHeld.current) onChooseMove(job);
+  }
+  /** A browser would follow it with a click, which closes the sheet that has opened under the finger. */
+  function lift(event: GestureResponderEvent): void {
+    if (isHeld.current) event.preventDefault();
+    isHeld.current = false;
+  }
   const label = joined(
     nameOf(job),
     job.vehicle ? job.number : tripProgress(job),
@@ -76,13 +86,14 @@ export function JobChip({ job, drag, isMoving, onChooseMove }: JobChipProps): Re
     `${job.from.join(', ')} to ${job.to.join(', ')}`,
   );
   return (
-    <GestureDetector gesture={byBody()} touchAction="manipulation">
+    <GestureDetector gesture={byBody(true)} touchAction="pan-y">
       <View testID={job.number} collapsable={false} style={isMoving && layout.disabled}>
         <Touchable
           aria-label={label}
           onPress={() => wasDragged() || openWeekJob(job)}
           delayLongPress={700}
-          onLongPress={mayMove ? () => wasDragged() || onChooseMove(job) : undefined}
+          onLongPress={mayMove ? chooseMove : undefined}
+          onTouchEnd={lift}
         >
           <ChipFace job={job} />
         </Touchable>

@@ -24,10 +24,9 @@ const COUNTS = [
   { key: 'transports_today', label: 'Transports today', href: boardHref('today') },
 ] as const;
 
-function Hero({ wide }: { wide: boolean }): ReactNode {
+function Hero({ wide, hasJobs }: { wide: boolean; hasJobs: boolean }): ReactNode {
   const counts = useHomeCountsQuery();
-  const { next, others } = useDriverJobs();
-  const drives = useProfile().drives_only || next !== undefined || others.length > 0;
+  const drives = useProfile().drives_only || hasJobs;
   // Whoever has a job to drive is not led by counts of nothing.
   const isShown = ({ key }: (typeof COUNTS)[number]): boolean =>
     drives ? Boolean(counts.data?.[key]) : counts.data?.[key] !== null;
@@ -60,12 +59,19 @@ function Hero({ wide }: { wide: boolean }): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  // Only a planner always has something to put beside the notifications.
+  const { next, others } = useDriverJobs();
+  const hasJobs = next !== undefined || others.length > 0;
+  // The others may have nothing to put beside the notifications.
   const [isPlanner, isWide] = [useMay('planTransports'), useWide()];
-  const wide = isPlanner && isWide;
+  const wide = (isPlanner || hasJobs) && isWide;
   const Frame = wide ? Columns : Fragment;
   return (
-    <Screen title="Yardline" wide={wide} hero={<Hero wide={wide} />} onRefresh={useRefreshAll()}>
+    <Screen
+      title="Yardline"
+      wide={wide}
+      hero={<Hero wide={wide} hasJobs={hasJobs} />}
+      onRefresh={useRefreshAll()}
+    >
       <Frame>
         <HomeSections />
         <RecentNotifications />

@@ -20,7 +20,7 @@ export function useIsCarrier(): boolean {
 
 /** A carrier's open jobs, or those that one of the owner's people drives, with a trip as one job. */
 export function useDriverJobs(): DriverJobs {
-  const [{ id }, isCarrier, afterQueue] = [useProfile(), useIsCarrier(), useAfterQueue()];
+  const [{ id, name }, isCarrier, afterQueue] = [useProfile(), useIsCarrier(), useAfterQueue()];
   const cars = (useJobs().data?.items ?? [])
     .filter(({ driver_user_id }) => isCarrier || driver_user_id === id)
     // Sorted by the server's status, so that no card moves under the finger while its step is queued.
@@ -36,9 +36,14 @@ export function useDriverJobs(): DriverJobs {
       ? [{ job, stop }]
       : [];
   });
-  // A small carrier names no driver, and drives whatever it has taken on.
+  // A name that is only typed may be the user's own, or the first part of it.
+  const isMine = ({ driver_user_id, driver_name }: Job): boolean =>
+    driver_user_id
+      ? driver_user_id === id
+      : driver_name !== null && name.toLowerCase().startsWith(driver_name.toLowerCase());
+  // A carrier that names nobody else drives whatever it has taken on.
+  const worksAlone = jobs.every((job) => isMine(job) || !(job.driver_user_id ?? job.driver_name));
   const next =
-    ahead.find(({ job }) => job.driver_user_id === id) ??
-    ahead.find(({ job }) => job.driver_user_id === null && !job.awaits_confirmation);
+    ahead.find(({ job }) => isMine(job)) ?? ahead.find(({ job }) => worksAlone && !job.awaits_confirmation);
   return { next, others: jobs.filter((job) => job !== next?.job) };
 }

@@ -11,7 +11,7 @@ import { screenshot } from './support/screens';
 import { countTaps } from './support/taps';
 import { expect, test } from './support/test';
 
-test.use({ members: ['planner', 'employee', 'southEmployee', 'carrier'] });
+test.use({ members: ['planner', 'employee', 'southEmployee', 'carrier', 'rivalCarrier'] });
 
 const stopButton = (page: Page, task: string) =>
   page.getByRole('button', { name: new RegExp(`^${task} of TRIP-`) });
@@ -185,6 +185,41 @@ test.describe('without a signal', () => {
     expect((await planner.get(pathOf(left, 'handovers'))).problems).toMatchObject([
       { kind: 'left_behind', photo_ids: [expect.any(String)] },
     ]);
+  });
+
+  test('cars that the planner takes off during the stop keep their photos, and are not counted', async ({
+    company,
+    open,
+  }) => {
+    const { planner, carrier, rivalCarrier } = company;
+    const trip = await transportsOf(company).bookTrip(3, windowAt(1));
+    await carrier.post(tripPath(trip, 'confirm'), {});
+    const [given, cancelled, kept] = trip.transports.toSorted((a, b) => a.number.localeCompare(b.number));
+    const page = await open(carrier);
+    await goOffline(page, 'jobs');
+
+    await stopButton(page, 'Load 3 cars').click();
+    for (const name of ['Take photos', 'Take photo', 'Next car']) await button(page, name).click();
+    await planner.patch(pathOf(given), { carrier_org_id: rivalCarrier.user.org_id });
+    await planner.patch(pathOf(cancelled), { status: 'cancelled' });
+    for (const name of ['Take photo', 'Next car', 'Take photo', 'Done']) await button(page, name).click();
+    await sign(page, 'Seller');
+    await button(page, 'Mark 3 loaded').click();
+    await expect(queuedBadge(page)).toContainText('3 queued');
+
+    await page.context().setOffline(false);
+    await expect(shown(page, 'Not counted')).toHaveCount(2);
+    await expect(queuedBadge(page)).toBeHidden();
+    for (const [car, status, standing] of [
+      [given, 'scheduled', 'void'],
+      [cancelled, 'cancelled', 'void'],
+      [kept, 'in_transit', 'counts'],
+    ]) {
+      expect(await planner.get(pathOf(car))).toMatchObject({ status });
+      expect((await planner.get(pathOf(car, 'handovers'))).handovers).toMatchObject([
+        { standing, signature: { name: 'Seller' }, photo_ids: [expect.any(String)], missing_photo_ids: [] },
+      ]);
+    }
   });
 
   test('the yard inspects an arriving trip car after car, and the driver signs once', async ({

@@ -2,6 +2,7 @@ import { makeAndModel, plateOrVin } from '@yardline/domain/vehicle';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
+import { Notice } from '@/components/notice';
 import { Touchable } from '@/components/touchable';
 import { Plate } from '@/components/vehicle-title';
 import { color, layout, radius, size, space, text } from '@/constants/theme';
@@ -101,7 +102,7 @@ export function StopCamera({
               />
             )}
           </View>
-          {car.transport && <CarMarks {...car.transport} />}
+          {car.transport ? <CarMarks {...car.transport} /> : <Notice message="It no longer waits here" />}
         </View>
       )}
     />

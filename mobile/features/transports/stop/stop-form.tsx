@@ -52,7 +52,8 @@ export function StopForm({ scope, vehicle }: StopFormProps): ReactNode {
 
   // The car is held, since a poll may take it off the list while the camera or the sheet is open.
   const [open, setOpen] = useState<{ part: 'camera' | 'leaving'; car: StopCar }>();
-  const openCar = open && (cars.find(({ id }) => id === open.car.id) ?? open.car);
+  const openCar =
+    open && (cars.find(({ id }) => id === open.car.id) ?? { ...open.car, transport: undefined });
   const close = (): void => setOpen(undefined);
   const leaveBehind = (car: StopCar): (() => void) | undefined =>
     car.transport?.actions.includes('decline') ? () => setOpen({ part: 'leaving', car }) : undefined;

@@ -9,6 +9,7 @@ import { EmptyState, Spinner } from '@/components/states';
 import { BLANK_ANSWERS, type SeenJob } from '@/features/handover/answers';
 import type { InRound } from '@/features/handover/round/in-round';
 import { useDrafts, useIsOutboxRead } from '@/features/outbox/hooks';
+import { useQuickPoll } from '@/hooks/use-quick-poll';
 import { Proof } from '../handover/proof-screen';
 import { jobOfEntry, UNEXAMINED } from '../handover/step-draft';
 import { useTrip } from '../trip/use-trip';
@@ -26,6 +27,7 @@ interface Opened {
 }
 
 function StopOfTrip({ trip: id, at, car, check, kind }: Params & { kind: StepKind }): ReactNode {
+  useQuickPoll();
   const query = useTrip(id);
   const trip = readableData(query);
   const cars = trip?.transports ?? [];

@@ -92,14 +92,17 @@ test('a car that joins while the stop is open is not loaded unseen, and a half-c
   ]);
 });
 
-test('the driver is told at the buttons of a car that is cancelled while the stop is open', async () => {
+test('the driver is told in the camera and at the buttons of a car that is cancelled while the stop is open', async () => {
   await openStop();
   await screen.findByRole('checkbox', { name: 'BBB222', checked: true });
+  await pressAll('Take photos', 'Next car');
   serve([first]);
   await act(async () => {
     store.dispatch(api.util.invalidateTags(['Transport']));
     await jobsSnapshot.refresh();
   });
+  await screen.findByText('It no longer waits here');
+  await press('Close camera');
   await screen.findByText('No longer yours to load here: BBB222');
   expect(screen.getByRole('button', { name: 'Mark 1 loaded' })).toBeOnTheScreen();
 });
@@ -115,4 +118,21 @@ test('a dispatcher’s next stop is a job of their own, and never a colleague’
   await act(() => jobsSnapshot.refresh());
   await screen.findByText('Next stop');
   expect(screen.getByTestId('TR-10004')).toHaveTextContent(/Load at.*Ref. Lot 9.*Copy address/);
+});
+
+test('a typed name makes a job the next stop only of whoever bears it', async () => {
+  const [unnamed, typed] = [jobOf(10004), jobOf(10005, { driver_name: 'Piet de Boer' })];
+  serve([unnamed]);
+  await openApp('/', 'external');
+  await screen.findByText('Next stop');
+
+  serve([unnamed, typed]);
+  await act(() => jobsSnapshot.refresh());
+  await screen.findByTestId(typed.number);
+  expect(screen.queryByText('Next stop')).toBeNull();
+
+  const [firstName] = profileOf('external').name.split(' ');
+  serve([unnamed, typed, jobOf(10006, { driver_name: firstName.toLowerCase() })]);
+  await act(() => jobsSnapshot.refresh());
+  await waitFor(() => expect(screen.getByTestId('TR-10006')).toHaveTextContent(/Load at/));
 });

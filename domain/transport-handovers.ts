@@ -42,6 +42,8 @@ const damageReportSchema = z.object({
   handover_id: z.string(),
   damages: z.array(damageSchema),
   ground: z.enum(DAMAGE_GROUNDS),
+  /** Who had the car when it appeared. Null for an own driver. */
+  carrier_name: z.string().nullable(),
   raised_at: instantSchema,
   /** These are null until it is settled. */
   outcome: z.enum(SETTLEMENTS).nullable(),

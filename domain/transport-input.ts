@@ -179,7 +179,7 @@ export const settlementInput = z.object({
   outcome: z.enum(SETTLEMENTS, 'Choose carrier, earlier, ours or no_claim'),
   note: noteField.optional(),
   confirm: z.boolean().optional(),
-  /** The reports that the caller saw. One that has come since is then not settled unseen. */
+  /** The reports to settle. It is refused if a carrier of theirs has another open one, which the caller has not seen. */
   report_ids: z.array(idField).max(LIMITS.pageItems).optional(),
 });
 export type SettlementInput = z.output<typeof settlementInput>;

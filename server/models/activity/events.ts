@@ -160,7 +160,12 @@ export interface Events extends ShareEvents {
   };
   'transport.proof_withdrawn': OfOneCarrier & { kind: StepKind; reason: string };
   'transport.damage_flagged': OfOneCarrier & { damages: Damage[]; ground: DamageGround };
-  'transport.damage_settled': OfOneCarrier & { outcome: Settlement; note: string | null };
+  'transport.damage_settled': OfOneCarrier & {
+    outcome: Settlement;
+    note: string | null;
+    /** Those that have lost the job, and against which the damage now counts, or no longer does. */
+    formerCarrierIds: string[];
+  };
   'transport.commented': { record: TransportFacts; note: string };
   'transport.problem_reported': OfOneCarrier & {
     kind: TransportProblemKind;
@@ -169,7 +174,7 @@ export interface Events extends ShareEvents {
     author: Named;
   };
   'transport.problem_resolved': { record: TransportFacts; note?: string | null; isOfFormerCarrier: boolean };
-  'transport.deleted': { record: TransportFacts };
+  'transport.deleted': TransportChange;
 
   'order.created': { record: Order };
   'order.edited': OrderChange & OrderPeople;

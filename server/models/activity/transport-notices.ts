@@ -183,8 +183,19 @@ export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transp
     return [{ ...toCrewOf(flag, '', { admins: true, employeesAt: null }), text, ofTrip, isUrgent: true }];
   },
   'transport.damage_settled': (settlement) => {
-    const news = quoting(`damage settled. ${SETTLEMENT_LABELS[settlement.outcome]}`, settlement.note);
-    return [toCrewOf(settlement, news, { admins: true, employeesAt: null })];
+    const { record, outcome, note, formerCarrierIds } = settlement;
+    const news = quoting(`damage settled. ${SETTLEMENT_LABELS[outcome]}`, note);
+    // Without the note, which may tell of the carrier that took over.
+    const text = `${record.number} damage settled, from when you had the car. ${SETTLEMENT_LABELS[outcome]}`;
+    return [
+      toCrewOf(settlement, news, { admins: true, employeesAt: null }),
+      ...formerCarrierIds.map((partnerId): Notice => ({
+        text,
+        topic: 'transports',
+        opens: null,
+        to: { partnerId },
+      })),
+    ];
   },
   'transport.commented': ({ record, note }, actor) => [
     toCrew(record, quoting(`comment from ${actor.name}`, note)),
@@ -195,5 +206,9 @@ export const TRANSPORT_NOTICES: EventTable<Notice, Extract<keyof Events, `transp
   'transport.problem_resolved': ({ record, note, isOfFormerCarrier }) => [
     toCrew(record, quoting('problem resolved', note), isOfFormerCarrier ? { partnerId: null } : {}),
   ],
-  'transport.deleted': nobody,
+  'transport.deleted': ({ record, before }) => {
+    const news = `was deleted. The damage on ${plateOrVin(record.vehicle)} was not settled`;
+    const notice = toCrewOf({ record, carrierId: null }, news, { admins: true, employeesAt: null });
+    return before.flags.includes('damage') ? [notice] : [];
+  },
 };

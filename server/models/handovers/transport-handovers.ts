@@ -8,6 +8,7 @@ import type { Trip } from '@yardline/domain/trip';
 import type { Selectable } from 'kysely';
 import type { DB } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
+import { REPORT_CARRIER_NAME } from '../transports/damage';
 import { readTrip } from '../transports/trip';
 import { asDetail, liveTransports, readRow, type TransportRow } from '../transports/read';
 import { readCarHistories, type CarHistory } from './car-history';
@@ -130,6 +131,7 @@ export async function readTransportNote(tx: Tx, id: string): Promise<TransportNo
       'note',
       'settled_at',
       'settled_by_name',
+      REPORT_CARRIER_NAME,
     ])
     .where('transport_id', '=', id)
     .orderBy('raised_at')

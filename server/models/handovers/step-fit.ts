@@ -1,8 +1,10 @@
 import { HANDOVER_DONE_LABELS, type HandoverKind } from '@yardline/domain/handover';
-import { END_OF_STEP } from '@yardline/domain/transport';
 import { GRACE_DAYS, isTooEarly } from '@yardline/domain/transport-handovers';
 import { plateOrVin, type VehicleIdentity } from '@yardline/domain/vehicle';
+import type { NotNull } from 'kysely';
 import { DateTime } from 'luxon';
+import { isAnyOf } from '../../db/expressions';
+import type { EffectsTx } from '../../db/transaction';
 import type { TransportRow } from '../transports/read';
 import type { Misfit, Step } from './step-store';
 
@@ -18,17 +20,22 @@ function whyVoid(job: TransportRow, { carrier, vehicleId }: Step): string | fals
   return job.status === 'cancelled' && 'the job was cancelled';
 }
 
-function whyUnfit(job: TransportRow, { kind, at, evidence }: Step): string | false {
+function whyUnfit(
+  job: TransportRow,
+  { kind, at, place }: Step,
+  lastJourneyAt: string | undefined,
+): string | false {
   const { loaded_at, loading_inferred, delivered_at } = job;
   if (isTooEarly(at, job)) return LONG_BEFORE;
   if (kind === 'loading' && delivered_at && at > delivered_at) return 'that is after the delivery';
   if (kind === 'delivery' && loaded_at && !loading_inferred && at < loaded_at)
     return 'that is before the loading';
   if (!loaded_at && job.in_transit_on) return 'the car is in transit on another transport';
+  const startsJourney = kind === 'loading' && !delivered_at && (!loaded_at || at < loaded_at);
+  if (startsJourney && lastJourneyAt && at <= lastJourneyAt)
+    return 'the car has been on another transport since';
   const isToBeTaken = kind === 'loading' ? !loaded_at : !delivered_at;
-  const isRerouted =
-    evidence.location_id !== undefined && evidence.location_id !== job[`${END_OF_STEP[kind]}_location_id`];
-  return isToBeTaken && isRerouted && 'the route was changed';
+  return isToBeTaken && place !== undefined && 'the route was changed';
 }
 
 function deedInWords(
@@ -42,9 +49,29 @@ function deedInWords(
   return `${name} ${HANDOVER_DONE_LABELS[kind].toLowerCase()} ${plateOrVin(vehicle)} at ${when}`;
 }
 
-export function misfitOf(job: TransportRow, step: Step, senderName: string): Misfit | undefined {
+/** By vehicle id, for the cars that these steps load: when the latest delivered transport was loaded. */
+export async function readLastJourneys({ db }: EffectsTx, steps: Step[]): Promise<Map<string, string>> {
+  const ids = steps.filter(({ kind }) => kind === 'loading').map(({ vehicleId }) => vehicleId);
+  if (ids.length === 0) return new Map();
+  const journeys = await db
+    .selectFrom('transport')
+    .select(['vehicle_id', 'loaded_at'])
+    .where(isAnyOf('vehicle_id', ids))
+    .where('status', '=', 'delivered')
+    .orderBy('loaded_at')
+    .$narrowType<{ loaded_at: NotNull }>()
+    .execute();
+  return new Map(journeys.map(({ vehicle_id, loaded_at }) => [vehicle_id, loaded_at]));
+}
+
+export function misfitOf(
+  step: Step,
+  senderName: string,
+  lastJourneys: Map<string, string>,
+): Misfit | undefined {
+  const job = step.transport.row;
   const voidCause = whyVoid(job, step);
-  const cause = voidCause || whyUnfit(job, step);
+  const cause = voidCause || whyUnfit(job, step, lastJourneys.get(step.vehicleId));
   if (!cause) return undefined;
   const deed = deedInWords(job, senderName, step.kind, step.vehicle, step.at);
   return { standing: voidCause ? 'void' : 'unfit', text: `${deed}, but ${cause}` };

@@ -1,4 +1,3 @@
-import { STEP_KINDS } from '@yardline/domain/handover';
 import { END_OF_STEP, type TransportDetail } from '@yardline/domain/transport';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
 import type { HandoverInput } from '@yardline/domain/transport-input';
@@ -12,10 +11,8 @@ import type { EffectsTx, Tx } from '../../db/transaction';
 import type { Named } from '../activity/events';
 import type { LockedTransport } from '../transports/lock';
 import { asDetail, carrierOf, liveTransports, rowsOf } from '../transports/read';
-import { markTaken, retimeStep } from '../transports/steps';
 import { readIdentity } from '../vehicles/vehicle-identity';
 import { findAuthor } from './author';
-import { announceFindings } from './findings';
 import {
   answerEvidence,
   isOwnDrivers,
@@ -25,11 +22,10 @@ import {
   timeOnJob,
   type LateJob,
 } from './job-past';
-import { raiseMisfit } from './problem';
-import { misfitOf } from './step-fit';
+import { applySteps } from './step-effects';
+import { misfitOf, readLastJourneys } from './step-fit';
 import { findSameStep } from './step-repeat';
-import { settleAfterSteps, storeSteps, type Step } from './step-store';
-import { reviewCars } from './transport-review';
+import { storeSteps, type Step } from './step-store';
 
 // A loading or delivery from a phone's queue. It is never refused because the plan has moved on.
 
@@ -89,57 +85,14 @@ async function stepOf(job: LateJob, id: string, input: HandoverInput): Promise<S
   };
 }
 
-async function takeSteps(effects: EffectsTx, steps: Step[]): Promise<void> {
-  const isTaken = ({ kind, transport: { row } }: Step): boolean =>
-    Boolean(kind === 'loading' ? row.loaded_at : row.delivered_at);
-  const [repeated, untaken] = [steps.filter(isTaken), steps.filter((step) => !isTaken(step))];
-  for (const kind of STEP_KINDS)
-    await markTaken(
-      effects,
-      kind,
-      untaken.filter((step) => step.kind === kind),
-    );
-  for (const { transport, kind, at, author } of repeated.filter(({ evidence }) => evidence.performed_at)) {
-    const isEarliest = await retimeStep(effects, transport, kind, at);
-    effects.emit({ type: 'transport.step_repeated', record: transport.row, kind, at, author, isEarliest });
-  }
-}
-
 async function receiveSteps(effects: EffectsTx, arrived: Step[]): Promise<void> {
   const { actor } = effects;
+  const lastJourneys = await readLastJourneys(effects, arrived);
   const steps = arrived.map((step) => ({
     ...step,
-    misfit: misfitOf(step.transport.row, step, actor.role === 'external' ? actor.org_name : step.author.name),
+    misfit: misfitOf(step, actor.role === 'external' ? actor.org_name : step.author.name, lastJourneys),
   }));
-  const counting = steps.filter(({ misfit }) => misfit?.standing !== 'void');
-  const changed = counting.map(({ vehicleId, at, transport: { row } }) => ({
-    vehicleId,
-    since: row.loaded_at && row.loaded_at < at ? row.loaded_at : at,
-  }));
-  await takeSteps(
-    effects,
-    steps.filter(({ misfit }) => !misfit),
-  );
-  await storeSteps(effects, steps);
-  for (const step of steps)
-    if (step.misfit) await raiseMisfit(effects, step.transport.row, step, step.misfit);
-  if (counting.length === 0) return;
-
-  const historyOf = await reviewCars(effects, changed);
-  for (const { id, kind, vehicleId, vehicle, transport } of counting) {
-    const { number, booked_by } = transport.row;
-    const finding = {
-      vehicle: { id: vehicleId, ...vehicle },
-      where: `at the ${kind} of ${number}`,
-      locationId: null,
-    };
-    announceFindings(effects, historyOf(vehicleId).condition.changes.get(id), {
-      ...finding,
-      bookerId: booked_by,
-      carried: transport.row,
-    });
-  }
-  await settleAfterSteps(effects, counting);
+  await applySteps(effects, steps, storeSteps);
 }
 
 /** In the order of `ids`. */

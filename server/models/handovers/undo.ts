@@ -17,6 +17,7 @@ import { seatWhenReopened } from '../transports/trip-members';
 import { identityOf, IDENTITY_COLUMNS } from '../vehicles/vehicle-identity';
 import { settleVehicleAfter } from '../vehicles/vehicle-state';
 import { withRemark } from './remarks';
+import { reviveSteps } from './step-revival';
 import { updateProven } from './step-store';
 
 function valuesBefore({ status, scheduled_at, loaded_at, inferred_from }: TransportRow): TransportValues {
@@ -104,6 +105,7 @@ export async function undoStep(tx: Tx, id: string, input: UndoInput): Promise<Tr
       demandAction(tx, row, 'undo');
       const effects = tx.asEffects(row.org_id);
       await undoLatestStep(effects, transport, input.reason);
+      if (row.cancelled_at) await reviveSteps(tx, transport, row.cancelled_at);
       await settleVehicleAfter(effects, row.vehicle_id, `A step of ${row.number} was undone`);
     },
     read: () => readTransport(tx, id),

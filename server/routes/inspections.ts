@@ -18,6 +18,7 @@ import { listInspections, readInspection, readInspectionReport } from '../models
 import { deleteInspection, moveInspection } from '../models/handovers/inspection-correction';
 import { addInspection, addInspections } from '../models/handovers/inspection-write';
 import { walkIn } from '../models/handovers/walk-in';
+import { dropMovedDamages } from '../models/orders/moved-damages';
 import { sendPdf } from '../reports/send';
 
 export const inspectionRoutes: Routes = async (app, { runTask }) => {
@@ -55,7 +56,12 @@ export const inspectionRoutes: Routes = async (app, { runTask }) => {
   app.post(
     '/inspections/:id/move',
     { schema: { params: idParams, body: moveInput, response: { 200: inspectionSchema } } },
-    (request) => request.transact((tx) => moveInspection(tx, request.params.id, request.body)),
+    (request) =>
+      request.transact(async (tx) => {
+        const inspection = await moveInspection(tx, request.params.id, request.body);
+        await dropMovedDamages(tx, inspection.id);
+        return inspection;
+      }),
   );
 
   app.get(

@@ -67,6 +67,12 @@ async function rightsToStore(tx: Tx, photo: Arriving): Promise<EffectsTx> {
 
   const { actor } = tx;
   const isInCareNow = await isInCare(tx, vehicleId);
+  // The same words for any car, so that they do not tell whether it exists.
+  if (!isInCareNow && actor.role === 'external')
+    throw new ApiError(
+      'not_found',
+      'Vehicle not found. A carrier’s photo needs the transport_id of its job.',
+    );
   const effects = tx.asEffects(actor.org_id);
   const inspection = await inspectionOf(effects, photo);
   const isAwaited =

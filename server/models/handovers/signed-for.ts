@@ -5,11 +5,12 @@ import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import type { AnyTx, EffectsTx } from '../../db/transaction';
 
-export type Signed = Pick<Selectable<DB['handover']>, 'signature' | 'signed_for'>;
+export type Signed = Pick<Selectable<DB['handover']>, 'id' | 'vehicle' | 'signature' | 'signed_for'>;
 
 /**
  * Answers a function that gives the cars which a handover's signature covers, as far as the reader may see them. A car
- * stays on the list when its own handover is deleted, because the list was signed.
+ * stays on the list when its own handover is deleted, because the list was signed. A list always has the handover's
+ * own car, also when its sender left that out.
  */
 export async function readSignedCars(
   reader: AnyTx,
@@ -40,9 +41,13 @@ export async function readSignedCars(
     .execute();
   const readableIds = new Set(readable.map(({ id }) => id));
   const visible = listed.filter((other) => readableIds.has(other.id) || readableIds.has(signedCarId(other)));
-  return ({ signature, signed_for }) =>
-    signed_for
+  return (handover) => {
+    const { signature, signed_for } = handover;
+    if (!signature || signed_for.length === 0) return [];
+    const covered = signed_for
       .flatMap((id) => visible.find((other) => other.id === id) ?? [])
-      .filter((other) => signature && isDeepStrictEqual(other.signature, signature))
-      .map(({ vehicle }) => vehicle);
+      .filter((other) => isDeepStrictEqual(other.signature, signature));
+    const hasOwn = covered.some(({ id }) => id === handover.id);
+    return (hasOwn ? covered : [handover, ...covered]).map(({ vehicle }) => vehicle);
+  };
 }

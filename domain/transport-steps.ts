@@ -131,9 +131,7 @@ export function actionsFor(standing: Standing, role: Role): TransportAction[] {
     (action) =>
       roleAllows(role, action) &&
       stateAllows(standing, action) &&
-      (action !== 'resolve_problem' || mayResolve) &&
-      // Any ended transport can be deleted, but settling its damage comes first.
-      (action !== 'delete' || !standing.flags.includes('damage')),
+      (action !== 'resolve_problem' || mayResolve),
   );
 }
 

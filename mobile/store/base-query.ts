@@ -14,10 +14,20 @@ export interface Call extends Pick<
   body?: unknown;
   /** Never offers a retry when slow: for polls, and for calls that show their own progress. */
   quiet?: boolean;
+  /** Like a DELETE, it takes the record from the caller. */
+  removes?: boolean;
 }
 
 const SLOW_MS = 15_000;
 const slowAttempts = new Set<AbortController>();
+
+const unansweredRemovals = new Set<string>();
+
+/** Notes a removal that got no answer. If the next try finds the record gone, the first one had arrived. */
+function wasRemovedEarlier(url: string, { code }: Failure): boolean {
+  if (code === 'unreachable') unansweredRemovals.add(url);
+  return code === 'not_found' && unansweredRemovals.delete(url);
+}
 
 function offerRetry(attempt: AbortController): void {
   slowAttempts.add(attempt);
@@ -29,7 +39,7 @@ function offerRetry(attempt: AbortController): void {
 
 /** Sends a call, and sends it again each time the user taps Retry on the slow toast. */
 export async function send<Answer>(http: AxiosInstance, call: Call): Promise<Answer> {
-  const { body, quiet, ...config } = call;
+  const { body, quiet, removes = call.method === 'DELETE', ...config } = call;
   const attempt = new AbortController();
   const slowTimer = quiet ? undefined : setTimeout(() => offerRetry(attempt), SLOW_MS);
   // Without a body, axios would label a POST as a form, which the server refuses.
@@ -37,6 +47,7 @@ export async function send<Answer>(http: AxiosInstance, call: Call): Promise<Ans
   try {
     return await requestUnlessHeld<Answer>(http, { ...config, data, signal: attempt.signal });
   } catch (error) {
+    if (removes && wasRemovedEarlier(call.url, failureOf(error))) return null as Answer;
     if (!attempt.signal.aborted) throw error;
   } finally {
     clearTimeout(slowTimer);

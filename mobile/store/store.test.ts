@@ -4,7 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import Toast from 'react-native-toast-message';
 import { idOf, profileOf } from '@/testing/records';
 import { signInAs } from '@/testing/render';
-import { page, standIn } from '@/testing/stand-in';
+import { page, refusal, standIn } from '@/testing/stand-in';
 import { api, pagedQuery } from './api';
 import { send } from './base-query';
 import { endSession, http, persistor, store } from './store';
@@ -95,4 +95,15 @@ test('after 15 seconds a toast offers a retry, which answers the same caller', a
 
   expect((await answer).items).toEqual(['at last']);
   expect(hide).toHaveBeenCalled();
+});
+
+test('a record that is gone counts as deleted only after a try that got no answer', async () => {
+  const remove = () => send(http, { url: '/things/1', method: 'DELETE' });
+  standIn.on('DELETE /things/1', refusal('not_found', 'Thing not found'));
+  await expect(remove()).rejects.toMatchObject({ response: { status: 404 } });
+
+  standIn.reachable = false;
+  await expect(remove()).rejects.toThrow('Network Error');
+  standIn.reachable = true;
+  await expect(remove()).resolves.toBeNull();
 });

@@ -73,7 +73,12 @@ export const {
       invalidatesTags: AFFECTED,
     }),
     postToTransport: build.mutation<unknown, TransportPost>({
-      query: ({ id, path, body }) => ({ url: `/transports/${id}/${path}`, method: 'POST', body }),
+      query: ({ id, path, body }) => ({
+        url: `/transports/${id}/${path}`,
+        method: 'POST',
+        body,
+        removes: path === 'decline',
+      }),
       invalidatesTags: AFFECTED,
     }),
     deleteTransport: build.mutation<unknown, string>({

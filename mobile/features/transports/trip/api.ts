@@ -37,7 +37,7 @@ export const {
       invalidatesTags: AFFECTED,
     }),
     declineTrip: build.mutation<unknown, DeclineInput & { id: string }>({
-      query: ({ id, ...body }) => ({ url: `/trips/${id}/decline`, method: 'POST', body }),
+      query: ({ id, ...body }) => ({ url: `/trips/${id}/decline`, method: 'POST', body, removes: true }),
       invalidatesTags: AFFECTED,
     }),
   }),

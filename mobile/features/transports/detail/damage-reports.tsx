@@ -69,6 +69,9 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
       <View style={styles.facts}>
         <Text style={text.body}>{DAMAGE_GROUND_LABELS[ground]}.</Text>
         <Text style={text.muted}>{`Found: ${found}`}</Text>
+        {report.carrier_name && report.carrier_name !== transport.carrier_name && (
+          <Text style={text.muted}>{`${report.carrier_name} had the car then.`}</Text>
+        )}
         {sentAfterwards.map(({ id, created_at }) => (
           <Text key={id} style={text.muted}>
             {`A loading record reached the server after this report: ${format.dateTime(created_at)}`}
@@ -108,7 +111,9 @@ export function DamageReports({
   const [settling, setSettling] = useState<DamageReport[]>();
   const [maySettle, mayOrder] = [roleAllows(useProfile().role, 'settle'), useMay('editOrders')];
   if (reports.length === 0) return null;
-  const unsettled = reports.filter(({ outcome }) => !outcome);
+  const open = reports.filter(({ outcome }) => !outcome);
+  // After a takeover, each carrier's damage gets its own outcome.
+  const unsettled = open.filter(({ carrier_name }) => carrier_name === open[0]?.carrier_name);
   const isSettled = unsettled.length === 0;
   const button = { needsConnection: true, grow: true, size: 'small', variant: 'outlined' } as const;
   return (

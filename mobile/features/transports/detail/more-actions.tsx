@@ -40,7 +40,8 @@ export function MoreActions({
   const hasQueuedWork = useQueue().some(({ transport_id }) => transport_id === id);
 
   async function remove(): Promise<void> {
-    const message = 'It leaves every list, with its timeline and proofs.';
+    const unsettled = transport.flags.includes('damage') ? 'Its damage is not settled yet. ' : '';
+    const message = `${unsettled}It leaves every list, with its timeline and proofs.`;
     await confirmOrStop({ title: `Delete ${number}?`, message, confirmLabel: 'Delete', danger: true });
     await deleteTransport(id).unwrap();
     toast.success(`${number} deleted`);

@@ -25,6 +25,7 @@ export function SettleSheet({
   const { id, number, vehicle_id, carrier_name } = transport;
   const [settle] = useSettleMutation();
   const damages = reports.flatMap((report) => report.damages);
+  const formerCarrier = reports.find((report) => report.carrier_name !== carrier_name)?.carrier_name;
   const earlier = reports.findLast(({ outcome }) => outcome);
   const form = useSchemaForm(settlementFields, {
     outcome: earlier?.outcome ?? undefined,
@@ -55,6 +56,7 @@ export function SettleSheet({
   return (
     <FormSheet title="Settle the damage" submitLabel="Settle" form={form} onSubmit={save} onClose={onClose}>
       <TransportSummary transport={transport} />
+      {formerCarrier && <Notice message={`${formerCarrier} had the car then.`} />}
       {damages.map((damage, index) => (
         <Notice key={index} message={damageWithNote(damage)} />
       ))}
@@ -69,7 +71,7 @@ export function SettleSheet({
         control={form.control}
         name="note"
         label="Note (optional)"
-        hint={carrier_name ? `${carrier_name} can read this.` : undefined}
+        hint={carrier_name && !formerCarrier ? `${carrier_name} can read this.` : undefined}
         maxLength={2000}
       />
     </FormSheet>

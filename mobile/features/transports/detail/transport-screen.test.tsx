@@ -19,6 +19,7 @@ const report = {
   handover_id: idOf(502),
   damages: [dent],
   ground: 'loading_examined',
+  carrier_name: 'Delta Haul',
   raised_at: DELIVERED.delivered_at,
   ...{ outcome: null, note: null, settled_at: null, settled_by_name: null },
 };
@@ -115,6 +116,19 @@ describe('settling', () => {
       outcome: 'no_claim',
       report_ids: [report.id],
     });
+  });
+
+  test('takes one carrier’s damage at a time, and names a former carrier', async () => {
+    const former = { ...report, id: idOf(901), carrier_name: 'Rival Freight' };
+    const evidence = { ...damagedOnTheWay(), damage_reports: [former, report] };
+    standIn.on(`POST ${path}/settle`, await open({ ...DELIVERED, flags: ['damage'] }, evidence));
+    await press('Settle damage');
+    expect(await screen.findAllByText('Rival Freight had the car then.')).not.toEqual([]);
+    await press('No claim', 'radio');
+    await press('Settle');
+    await screen.findByText('Order the repair?');
+    await press('Not now');
+    expect(bodiesOf(`POST ${path}/settle`)).toMatchObject([{ report_ids: [former.id] }]);
   });
 
   test('offers no order when it is refused for damage that came meanwhile', async () => {

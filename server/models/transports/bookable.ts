@@ -76,8 +76,11 @@ async function findPasted(tx: Tx, text: string): Promise<Omit<Bookables, 'trunca
   const cars = await bookables(tx)
     .where((eb) => eb.or([isAnyOf('vin', vins), isAnyOf('plate_key', keys)]))
     .execute();
-  const named = (name: string): Bookable[] =>
-    cars.filter(({ vin, plate }) => vin === correctedVin(name) || fold(plate ?? '') === fold(name));
+  const plateKeys = cars.map(({ plate }) => fold(plate ?? ''));
+  function named(name: string): Bookable[] {
+    const [vin, key] = [correctedVin(name), fold(name)];
+    return cars.filter((car, index) => car.vin === vin || plateKeys[index] === key);
+  }
   const names = entries.flatMap((entry) => {
     const words = wordsOf(entry);
     return named(entry).length === 0 && words.some((word) => named(word).length > 0) ? words : [entry];

@@ -73,6 +73,13 @@ const atStop = ({ transports }) => ({
   })),
 });
 
+const onArrival = ({ transports }) => ({
+  inspections: transports.map(({ id, vehicle_id }) => ({
+    ...{ id: randomUUID(), vehicle_id, transport_id: id, kind: 'receive' },
+    ...{ items: rated(), odometer_km: 90_000, fuel_pct: 50 },
+  })),
+});
+
 test.for(
   Object.entries({
     confirming: (trip) => carrier.post(tripPath(trip, 'confirm'), { driver_user_id: carrier.user.id }),
@@ -80,11 +87,20 @@ test.for(
     reassigning: (trip) => planner.patch(tripPath(trip), { carrier_org_id: null }),
     loading: (trip) => carrier.patch(tripPath(trip), { status: 'in_transit' }),
     'loading from a queue': (trip) => carrier.post('/transports/proofs', atStop(trip)),
+    receiving: (trip) => employee.post('/inspections/batch', onArrival(trip)),
     cancelling: (trip) => planner.patch(tripPath(trip), { status: 'cancelled' }),
   }),
 )('%s takes as many statements for a trip of 8 as for one car', async ([, change]) => {
   const [eight, one] = [await bookTrip(8), await bookTrip(1)];
   expect(await costOf(() => change(eight))).toEqual(await costOf(() => change(one)));
+});
+
+test('a truck’s inspections that list a car twice are refused, and none is stored', async () => {
+  const trip = await bookTrip(2);
+  const inspections = [...onArrival(trip).inspections, onArrival(trip).inspections[0]];
+  const { body } = await employee.try('POST', '/inspections/batch', { inspections });
+  expect(body.fields).toEqual({ inspections: 'A vehicle is listed twice' });
+  expect(await admin.list(`/inspections?vehicle_id=${trip.transports[1].vehicle_id}`)).toEqual([]);
 });
 
 test('edits of different fields share their statements, so a connection keeps few plans', async () => {

@@ -1,16 +1,21 @@
 import { GRACE_MS } from '@yardline/domain/transport-handovers';
 import { vehicleState } from '@yardline/domain/vehicle-state';
 import { sql } from 'kysely';
+import { isAnyOf } from '../../db/expressions';
 import type { EffectsTx, Tx } from '../../db/transaction';
 import { ApiError, found } from '../../api-error';
 import { readHistories } from '../vehicles/vehicle-history';
 
-/** Whether the caller can read this vehicle, or awaits it at one of their yards. Then they may read its evidence. */
-export async function isInCare({ db }: Tx, vehicleId: string): Promise<boolean> {
-  const { rows } = await sql`
-    select from (select id from vehicle union all select vehicles_due_at_my_yards()) as in_care
-    where id = ${vehicleId} limit 1`.execute(db);
-  return rows.length > 0;
+/** Those of these vehicles that the caller can read, or awaits at one of their yards. They may read their evidence. */
+export async function whichInCare({ db }: Tx, vehicleIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from (select id from vehicle union all select vehicles_due_at_my_yards()) as in_care
+    where ${isAnyOf('id', vehicleIds)}`.execute(db);
+  return rows.map(({ id }) => id);
+}
+
+export async function isInCare(tx: Tx, vehicleId: string): Promise<boolean> {
+  return (await whichInCare(tx, [vehicleId])).length > 0;
 }
 
 /** Null for a vehicle of another organisation. */

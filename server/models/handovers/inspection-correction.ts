@@ -15,7 +15,7 @@ import { lockVehicles } from '../vehicles/vehicle-lock';
 import { settleVehicle, settleVehicleAfter } from '../vehicles/vehicle-state';
 import { announceFindings } from './findings';
 import { COMPLETED_PICKUP, readInspection } from './inspection';
-import { endPickup } from './inspection-links';
+import { endPickups } from './inspection-links';
 import { withRemark } from './remarks';
 import { reviewTransports } from './transport-review';
 import { undoLatestStep } from './undo';
@@ -71,7 +71,8 @@ async function endPickupOfRightCar(
     .where('status', '<>', 'cancelled')
     .executeTakeFirst();
   if (!isLive) throw invalid('complete_pickup_id', 'That pickup no longer brings this car to that yard');
-  await endPickup(effects, pickup.id, { id: recorded_by, name: recorded_by_name }, performed_at);
+  const author = { id: recorded_by, name: recorded_by_name };
+  await endPickups(effects, [{ id: pickup.id, author, at: performed_at }]);
 }
 
 /** A pickup that was undone or cancelled since then did not bring the car. */

@@ -29,10 +29,18 @@ export async function listPhotos(tx: Tx, vehicleId: string, filters: PhotoQuery)
 }
 
 /** Tells a phone that a record is stored, and which of its photos are not. */
-export async function receiptFor({ db }: EffectsTx, id: string, photoIds: string[]): Promise<Receipt> {
-  const stored = await db.selectFrom('photo').select('id').where(isAnyOf('id', photoIds)).execute();
-  return {
+export async function receiptsFor(
+  { db }: EffectsTx,
+  records: { id: string; photo_ids: string[] }[],
+): Promise<Receipt[]> {
+  const named = records.flatMap(({ photo_ids }) => photo_ids);
+  const stored = await db.selectFrom('photo').select('id').where(isAnyOf('id', named)).execute();
+  return records.map(({ id, photo_ids }) => ({
     id,
-    missing_photo_ids: photoIds.filter((photoId) => !stored.some((photo) => photo.id === photoId)),
-  };
+    missing_photo_ids: photo_ids.filter((photoId) => !stored.some((photo) => photo.id === photoId)),
+  }));
+}
+
+export async function receiptFor(effects: EffectsTx, id: string, photo_ids: string[]): Promise<Receipt> {
+  return found((await receiptsFor(effects, [{ id, photo_ids }]))[0], 'Record');
 }

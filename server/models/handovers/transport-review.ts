@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { asReadNow, newFindings } from '@yardline/domain/comparison';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { isAnyOf, jsonb } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
@@ -45,22 +46,24 @@ async function flagDamage(
   }
 }
 
-async function saveArrival(
-  { db }: EffectsTx,
-  job: ReviewedJob,
-  arrival: PastHandover | undefined,
-  history: CarHistory,
-): Promise<void> {
-  const values = {
-    received_by: arrival?.id ?? null,
-    arrival_photo_ids: arrival ? arrivalPhotoIds(arrival, history) : [],
-  };
-  if (
-    values.received_by === job.received_by &&
-    isDeepStrictEqual(values.arrival_photo_ids, job.arrival_photo_ids)
-  )
-    return;
-  await db.updateTable('transport').set(values).where('id', '=', job.id).execute();
+type Arrival = Pick<ReviewedJob, 'id' | 'received_by' | 'arrival_photo_ids'>;
+
+/** Nothing if the transport names this inspection and its photos already. */
+function changedArrival(job: ReviewedJob, arrival: PastHandover | undefined, history: CarHistory): Arrival[] {
+  const received_by = arrival?.id ?? null;
+  const arrival_photo_ids = arrival ? arrivalPhotoIds(arrival, history) : [];
+  const isSame =
+    received_by === job.received_by && isDeepStrictEqual(arrival_photo_ids, job.arrival_photo_ids);
+  return isSame ? [] : [{ id: job.id, received_by, arrival_photo_ids }];
+}
+
+async function saveArrivals({ db }: EffectsTx, arrivals: Arrival[]): Promise<void> {
+  if (arrivals.length === 0) return;
+  const ids = arrivals.map(({ id }) => id);
+  await sql`
+    update transport set received_by = given.received_by, arrival_photo_ids = given.arrival_photo_ids
+    from json_populate_recordset(null::transport, ${JSON.stringify(arrivals)}) as given
+    where transport.id = given.id and ${isAnyOf('transport.id', ids)}`.execute(db);
 }
 
 /**
@@ -79,19 +82,21 @@ export async function reviewCars(
     .select(['loaded_at', 'delivered_at', 'deleted_at', 'received_by', 'arrival_photo_ids'])
     .where(isAnyOf('vehicle_id', ids))
     .execute();
+  const arrivals: Arrival[] = [];
   for (const { vehicleId, since } of changed) {
     const history = historyOf(vehicleId);
     const jobs = allJobs.filter(({ vehicle_id }) => vehicle_id === vehicleId);
     for (const job of jobs.filter(({ deleted_at }) => !deleted_at)) {
       const arrival = receivingInspection(job, jobs, history);
       if (arrival?.id !== job.received_by || arrival.performed_at >= since)
-        await saveArrival(effects, job, arrival, history);
+        arrivals.push(...changedArrival(job, arrival, history));
       const suspects = suspectFindings(job, jobs, arrival, history).filter(
         ({ handover }) => handover.performed_at >= since,
       );
       if (suspects.length > 0) await flagDamage(effects, job, suspects, history);
     }
   }
+  await saveArrivals(effects, arrivals);
   return historyOf;
 }
 

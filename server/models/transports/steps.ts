@@ -40,7 +40,15 @@ function deliveredAt({ status, scheduled_at, loaded_at }: TransportRow, at: stri
   return { ...delivered, loaded_at: loaded_at && loaded_at < at ? loaded_at : at };
 }
 
-export async function markTaken(tx: AnyTx, kind: StepKind, steps: TakenStep[]): Promise<void> {
+const STEP_EVENTS = { loading: 'transport.loaded', delivery: 'transport.delivered' } as const;
+type StepEvent = (typeof STEP_EVENTS)[StepKind] | 'transport.received';
+
+export async function markTaken(
+  tx: AnyTx,
+  kind: StepKind,
+  steps: TakenStep[],
+  type: StepEvent = STEP_EVENTS[kind],
+): Promise<void> {
   const values = steps.map(({ transport, at }) =>
     (kind === 'loading' ? loadedAt : deliveredAt)(transport.row, at),
   );
@@ -49,7 +57,6 @@ export async function markTaken(tx: AnyTx, kind: StepKind, steps: TakenStep[]): 
     steps.map(({ transport }) => transport),
     (_row, index) => values[index] ?? {},
   );
-  const type = kind === 'loading' ? 'transport.loaded' : 'transport.delivered';
   for (const [index, each] of saved.entries()) tx.emit({ type, ...each, author: steps[index]?.author });
 }
 
@@ -71,15 +78,11 @@ export async function retimeStep(
 }
 
 /** A pickup whose vehicle is inspected on arrival has been delivered by then. */
-export async function completePickup(
-  effects: EffectsTx,
-  transport: LockedTransport,
-  inspector: Named,
-  at: string,
-): Promise<void> {
-  if (!isOpen(transport.row.status)) return void (await retimeStep(effects, transport, 'delivery', at));
-  const saved = await saveTransport(effects, transport, deliveredAt(transport.row, at));
-  effects.emit({ type: 'transport.received', ...saved, author: inspector });
+export async function completePickups(effects: EffectsTx, arrivals: TakenStep[]): Promise<void> {
+  const open = arrivals.filter(({ transport }) => isOpen(transport.row.status));
+  for (const { transport, at } of arrivals.filter((arrival) => !open.includes(arrival)))
+    await retimeStep(effects, transport, 'delivery', at);
+  await markTaken(effects, 'delivery', open, 'transport.received');
 }
 
 export async function cancelTransports(

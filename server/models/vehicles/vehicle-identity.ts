@@ -1,6 +1,7 @@
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import { sql } from 'kysely';
-import { jsonb } from '../../db/expressions';
+import { found } from '../../api-error';
+import { isAnyOf, jsonb } from '../../db/expressions';
 import type { EffectsTx } from '../../db/transaction';
 
 // Other records keep a copy of their vehicle's identity, for readers who may not see the vehicle.
@@ -11,8 +12,23 @@ export function identityOf({ plate, vin, make, model }: VehicleIdentity): Vehicl
   return { plate, vin, make, model };
 }
 
-export function readIdentity({ db }: EffectsTx, id: string): Promise<VehicleIdentity> {
-  return db.selectFrom('vehicle').select(IDENTITY_COLUMNS).where('id', '=', id).executeTakeFirstOrThrow();
+export async function readIdentities(
+  { db }: EffectsTx,
+  ids: string[],
+): Promise<(id: string) => VehicleIdentity> {
+  const vehicles = db.selectFrom('vehicle').select(['id', ...IDENTITY_COLUMNS]);
+  const rows = await vehicles.where(isAnyOf('id', ids)).execute();
+  return (id) =>
+    identityOf(
+      found(
+        rows.find((row) => row.id === id),
+        'Vehicle',
+      ),
+    );
+}
+
+export async function readIdentity(effects: EffectsTx, id: string): Promise<VehicleIdentity> {
+  return (await readIdentities(effects, [id]))(id);
 }
 
 /** The copies that follow a change. An ended transport, a submitted quote and a sent invoice keep their words. */

@@ -64,7 +64,7 @@ async function saveStates(
 }
 
 /** Works out locked vehicles' status, location and mileage from their history, and stores them. Answers by id. */
-async function settleVehicles(effects: EffectsTx, ids: string[]): Promise<Map<string, Settled>> {
+export async function settleVehicles(effects: EffectsTx, ids: string[]): Promise<Map<string, Settled>> {
   const vehicles = await effects.db
     .selectFrom('vehicle')
     .select(['id', 'org_id', ...IDENTITY_COLUMNS, 'status', 'location_id', 'mileage_km'])

@@ -70,6 +70,7 @@ export const inspectionBatchInput = z.object({
   inspections: z
     .array(inspectionInput)
     .min(1, 'Send an inspection')
+    .refine((all) => isDistinct(all.map(({ vehicle_id }) => vehicle_id)), 'A vehicle is listed twice')
     .max(LIMITS.vehiclesPerBooking, TOO_MANY_CARS),
 });
 export type InspectionBatchInput = z.output<typeof inspectionBatchInput>;

@@ -13,17 +13,10 @@ const company = await server.addCompany({
   members: ['planner', 'employee', 'carrier', 'rivalCarrier', 'supplier'],
 });
 const { admin, planner, employee, carrier, rivalCarrier, supplier, south, addVehicle } = company;
-const { book, bookTrip, vehicleOf } = transportsOf(company);
+const { book, bookTrip, hand, vehicleOf } = transportsOf(company);
 const { addOrder } = ordersOf(company);
 
 const TODAY = { status: 'scheduled', ...windowAt(-9, 12) };
-const hand = (job, handover, hours, fields = {}, user = carrier) =>
-  user.post(pathOf(job, 'proofs'), {
-    id: randomUUID(),
-    handover,
-    performed_at: hoursFromNow(hours),
-    ...fields,
-  });
 const inspect = (vehicleId, fields) =>
   employee.post('/inspections', inspectionOf(vehicleId, { repaired_damage_ids: [], ...fields }));
 const custodyOf = (job) => planner.get(pathOf(job, 'handovers'));

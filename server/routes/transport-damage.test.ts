@@ -8,16 +8,9 @@ import { useServer } from '../testing/use-server';
 const server = await useServer();
 const company = await server.addCompany();
 const { admin, planner, employee, southEmployee, carrier, rivalCarrier, south, addVehicle } = company;
-const { book } = transportsOf(company);
+const { book, hand } = transportsOf(company);
 
 const roofDent = (fields = {}) => fresh({ panel: 'roof', size: 'large', ...fields });
-const hand = (job, handover, hours, fields = {}, user = carrier) =>
-  user.post(pathOf(job, 'proofs'), {
-    id: randomUUID(),
-    handover,
-    performed_at: hoursFromNow(hours),
-    ...fields,
-  });
 const examine = (job, hours = -3, fields = {}) =>
   hand(job, 'loading', hours, { items: rated(), signature: SIGNED, ...fields });
 const inspect = (job, fields = {}, user = employee) =>

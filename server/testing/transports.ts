@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Company } from './company';
 
 export const hoursFromNow = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
@@ -55,6 +56,14 @@ export function transportsOf({ planner, admin, carrier, north, addVehicle }: Com
     book,
     bookTrip,
     timeline,
+    /** Sends a loading or delivery from a queue, dated `hours` from now. */
+    hand: (job: { id: string }, handover: string, hours: number, fields: object = {}, user = carrier) =>
+      user.post(pathOf(job, 'proofs'), {
+        id: randomUUID(),
+        handover,
+        performed_at: hoursFromNow(hours),
+        ...fields,
+      }),
     vehicleOf: ({ vehicle_id }: { vehicle_id: string }) => admin.get(`/vehicles/${vehicle_id}`),
   };
 }

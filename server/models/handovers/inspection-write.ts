@@ -4,7 +4,7 @@ import type { InspectionBatchInput } from '@yardline/domain/trip-input';
 import type { VehicleIdentity } from '@yardline/domain/vehicle';
 import type { Insertable } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { found, invalid } from '../../api-error';
+import { found } from '../../api-error';
 import { createOnce, findRepeats, type Created } from '../../db/create-once';
 import { insertAll } from '../../db/insert-all';
 import type { DB } from '../../db/tables';
@@ -127,8 +127,6 @@ export function addInspection(tx: Tx, sent: InspectionInput): Promise<Created<In
 
 /** The cars of an arriving trip, in one transaction, so that people hear of them once. */
 export async function addInspections(tx: Tx, { inspections }: InspectionBatchInput): Promise<Receipt[]> {
-  if (new Set(inspections.map(({ vehicle_id }) => vehicle_id)).size < inspections.length)
-    throw invalid('inspections', 'A vehicle is listed twice');
   const sent = inspections.map((inspection) => withAuthor(tx, inspection));
   const repeats = await findRepeats(tx, 'inspection', sent);
   const inputs = sent.map((input) => ({ ...input, id: input.id ?? newId() }));

@@ -1,6 +1,6 @@
 import { END_OF_STEP, type TransportDetail } from '@yardline/domain/transport';
 import type { EvidenceAnswer, JobReceipt } from '@yardline/domain/transport-handovers';
-import type { HandoverInput } from '@yardline/domain/transport-input';
+import { isDistinct, type HandoverInput } from '@yardline/domain/transport-input';
 import type { HandoverBatchInput } from '@yardline/domain/trip-input';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
@@ -159,7 +159,7 @@ async function addHandovers(tx: Tx, { handovers }: HandoverBatchInput): Promise<
       (await findSameStep(effects, job.transport.row, step)) === step.id;
     if (!isStored) steps.push(step);
   }
-  if (new Set(steps.map(({ vehicleId }) => vehicleId)).size < steps.length)
+  if (!isDistinct(steps.map(({ vehicleId }) => vehicleId)))
     throw invalid('handovers', 'A vehicle is listed twice');
   await receiveSteps(effects, steps);
   return readReceipts(effects, ids);

@@ -70,7 +70,7 @@ function Report({ transport, evidence, report }: EvidenceProps & { report: Damag
         <Text style={text.body}>{DAMAGE_GROUND_LABELS[ground]}.</Text>
         <Text style={text.muted}>{`Found: ${found}`}</Text>
         {report.carrier_name && report.carrier_name !== transport.carrier_name && (
-          <Text style={text.muted}>{`${report.carrier_name} had the car then.`}</Text>
+          <Text style={text.muted}>{`${report.carrier_name} had the car when this appeared.`}</Text>
         )}
         {sentAfterwards.map(({ id, created_at }) => (
           <Text key={id} style={text.muted}>

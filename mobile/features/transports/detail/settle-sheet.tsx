@@ -56,7 +56,7 @@ export function SettleSheet({
   return (
     <FormSheet title="Settle the damage" submitLabel="Settle" form={form} onSubmit={save} onClose={onClose}>
       <TransportSummary transport={transport} />
-      {formerCarrier && <Notice message={`${formerCarrier} had the car then.`} />}
+      {formerCarrier && <Notice message={`${formerCarrier} had the car when this appeared.`} />}
       {damages.map((damage, index) => (
         <Notice key={index} message={damageWithNote(damage)} />
       ))}

@@ -123,7 +123,7 @@ describe('settling', () => {
     const evidence = { ...damagedOnTheWay(), damage_reports: [former, report] };
     standIn.on(`POST ${path}/settle`, await open({ ...DELIVERED, flags: ['damage'] }, evidence));
     await press('Settle damage');
-    expect(await screen.findAllByText('Rival Freight had the car then.')).not.toEqual([]);
+    expect(await screen.findAllByText('Rival Freight had the car when this appeared.')).not.toEqual([]);
     await press('No claim', 'radio');
     await press('Settle');
     await screen.findByText('Order the repair?');
